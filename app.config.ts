@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BACKGROUND_COLOR = '#07111F';
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.ptarmigan';
+
+const config: ExpoConfig = {
+  name: 'Ptarmigan',
+  slug: 'ptarmigan',
+  version: '1.0.0',
+  scheme: 'ptarmigan',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy the session token off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Ptarmigan uses your location to show the rules where you stand and to mark a harvest.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY }],
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  cacheDir: '.cache/vitest',
+  test: {
+    include: ['**/*.test.ts'],
+    exclude: ['**/node_modules/**', '.cache/**', '**/*.phone.test.ts'],
+    globalSetup: ['test/support/checkDatabase.ts'],
+    setupFiles: ['test/support/configurePropertyTests.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
