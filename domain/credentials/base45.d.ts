@@ -1,0 +1,4 @@
+declare module '@digitalbazaar/base45' {
+  export function encode(input: Uint8Array): string;
+  export function decode(input: string): Uint8Array;
+}

@@ -1,0 +1,153 @@
+import { decode as decodeBase45, encode as encodeBase45 } from '@digitalbazaar/base45';
+import { base64urlnopad, hex } from '@scure/base';
+import { decode as decodeCbor, encode as encodeCbor, Tagged } from 'cborg';
+import { z } from 'zod';
+
+import { RESIDENCIES, residencySchema, type Residency } from '../accounts/user';
+import { calendarDateSchema, type CalendarDate } from '../dates/calendarDate';
+import { CREDENTIAL_KINDS, credentialKindSchema, type CredentialKind } from './credential';
+
+// docs/credential-format.md specifies this format.
+const CODE_PREFIX = 'PT1:';
+const MAX_CODE_LENGTH = 2048;
+const COSE_SIGN1_TAG = 18;
+const ALGORITHM_LABEL = 1;
+const KEY_ID_LABEL = 4;
+const EDDSA_ALGORITHM = -8;
+const SIGNATURE_BYTE_COUNT = 64;
+
+export interface SignedFields {
+  /** Random bytes in lower-case hexadecimal. */
+  serial: string;
+  name: string;
+  dob: CalendarDate;
+  number: string;
+  kind: CredentialKind;
+  type: string;
+  residency: Residency;
+  validFrom: CalendarDate;
+  validTo: CalendarDate | null;
+  issueDate: CalendarDate;
+}
+
+export interface Signer {
+  /** In base64url, as the JWKS lists it. */
+  keyId: string;
+  signMessage: (message: Uint8Array) => Uint8Array;
+}
+
+export interface DecodedCode {
+  fields: SignedFields;
+  keyId: string;
+  /** The bytes that `signature` covers. */
+  signedMessage: Uint8Array;
+  signature: Uint8Array;
+}
+
+const bytesSchema = z.instanceof(Uint8Array);
+
+const packedDateSchema = z
+  .int()
+  .transform((packedDate) => String(packedDate).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'))
+  .pipe(calendarDateSchema);
+
+const payloadSchema = z.tuple([
+  bytesSchema.transform((serial) => hex.encode(serial)),
+  z.string(),
+  packedDateSchema,
+  z.string(),
+  z.preprocess((index: number) => CREDENTIAL_KINDS[index], credentialKindSchema),
+  z.string(),
+  z.preprocess((index: number) => RESIDENCIES[index], residencySchema),
+  packedDateSchema,
+  packedDateSchema.nullable(),
+  packedDateSchema,
+]);
+
+const headerSchema = z.map(z.int(), z.unknown());
+
+const envelopeSchema = z.object({
+  tag: z.literal(COSE_SIGN1_TAG),
+  value: z.tuple([
+    bytesSchema,
+    headerSchema,
+    bytesSchema,
+    bytesSchema.refine((signature) => signature.length === SIGNATURE_BYTE_COUNT),
+  ]),
+});
+
+function packDate(date: CalendarDate): number {
+  return Number(date.replaceAll('-', ''));
+}
+
+function encodePayload(fields: SignedFields): Uint8Array {
+  return encodeCbor([
+    hex.decode(fields.serial),
+    fields.name,
+    packDate(fields.dob),
+    fields.number,
+    CREDENTIAL_KINDS.indexOf(fields.kind),
+    fields.type,
+    RESIDENCIES.indexOf(fields.residency),
+    packDate(fields.validFrom),
+    fields.validTo === null ? null : packDate(fields.validTo),
+    packDate(fields.issueDate),
+  ]);
+}
+
+function decodeStrictCbor(bytes: Uint8Array): unknown {
+  return decodeCbor(bytes, {
+    strict: true,
+    useMaps: true,
+    allowIndefinite: false,
+    rejectDuplicateMapKeys: true,
+    tags: Tagged.preserve(COSE_SIGN1_TAG),
+  });
+}
+
+function decodePayload(payload: Uint8Array): SignedFields {
+  const [serial, name, dob, number, kind, type, residency, validFrom, validTo, issueDate] =
+    payloadSchema.parse(decodeStrictCbor(payload));
+  return { serial, name, dob, number, kind, type, residency, validFrom, validTo, issueDate };
+}
+
+// The Sig_structure of RFC 9052, section 4.4, with no external data.
+function buildSignedMessage(protectedHeader: Uint8Array, payload: Uint8Array): Uint8Array {
+  return encodeCbor(['Signature1', protectedHeader, new Uint8Array(0), payload]);
+}
+
+export function encodeSignedCode(fields: SignedFields, signer: Signer): string {
+  const protectedHeader = encodeCbor(
+    new Map<number, number | Uint8Array>([
+      [ALGORITHM_LABEL, EDDSA_ALGORITHM],
+      [KEY_ID_LABEL, base64urlnopad.decode(signer.keyId)],
+    ]),
+  );
+  const payload = encodePayload(fields);
+  const signature = signer.signMessage(buildSignedMessage(protectedHeader, payload));
+  const envelope = encodeCbor(
+    new Tagged(COSE_SIGN1_TAG, [protectedHeader, new Map(), payload, signature]),
+  );
+  // The base45 encoder ignores byteOffset, and cborg can return a view into a pooled buffer.
+  return CODE_PREFIX + encodeBase45(new Uint8Array(envelope));
+}
+
+/** Parses `code` without checking its signature. Returns null if it is not a well-formed code. */
+export function decodeSignedCode(code: string): DecodedCode | null {
+  if (!code.startsWith(CODE_PREFIX) || code.length > MAX_CODE_LENGTH) return null;
+  try {
+    const envelope = decodeStrictCbor(decodeBase45(code.slice(CODE_PREFIX.length)));
+    const [protectedHeader, , payload, signature] = envelopeSchema.parse(envelope).value;
+    const header = headerSchema.parse(decodeStrictCbor(protectedHeader));
+    if (header.get(ALGORITHM_LABEL) !== EDDSA_ALGORITHM) return null;
+    return {
+      fields: decodePayload(payload),
+      keyId: base64urlnopad.encode(bytesSchema.parse(header.get(KEY_ID_LABEL))),
+      signedMessage: buildSignedMessage(protectedHeader, payload),
+      signature,
+    };
+  } catch {
+    // base45, CBOR and schema errors all mean the same to callers: this is not one of our codes.
+    return null;
+  }
+}

@@ -1,0 +1,16 @@
+export interface Coordinate {
+  lat: number;
+  lon: number;
+}
+
+/** GeoJSON order: longitude, then latitude. */
+export type Position = [lon: number, lat: number];
+export type Ring = Position[];
+/** The outer ring, then any holes. */
+export type Polygon = Ring[];
+
+/** Longitudes are from -180 to 180, and no polygon crosses the antimeridian. */
+export interface MultiPolygon {
+  type: 'MultiPolygon';
+  coordinates: Polygon[];
+}
