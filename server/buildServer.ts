@@ -1,0 +1,96 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyRequest } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { registerAccountRoutes } from './accounts/routes';
+import { registerCatalogueRoutes } from './catalogue/routes';
+import { registerCredentialRoutes } from './credentials/routes';
+import type { ServerDependencies } from './dependencies';
+import { registerHarvestRoutes } from './harvests/routes';
+import { registerHealthRoutes } from './health/routes';
+import type { ApiServer } from './http/apiServer';
+import { handleError } from './http/errorHandler';
+import { HttpError } from './http/httpError';
+import { enforceInputLimits, MAX_BODY_BYTES } from './http/inputLimits';
+import { registerOrderRoutes } from './orders/routes';
+import { registerPackageRoutes } from './packages/routes';
+import { registerPaymentRoutes } from './payments/routes';
+import { registerSpeciesRoutes } from './species/routes';
+import { registerVerifyRoutes } from './verify/routes';
+
+interface ServerOptions extends ServerDependencies {
+  /** Receives JSON log lines. Without it, nothing is logged. */
+  logStream?: { write: (line: string) => void };
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+  /** The limit for one client address on one instance. */
+  requestsPerMinute?: number;
+}
+
+// A village can share one address, and panning the map fetches many tiles.
+const DEFAULT_REQUESTS_PER_MINUTE = 12_000;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+// URLs can hold payment page tokens, so the log names the route pattern instead.
+function serializeRequest(request: FastifyRequest): Record<string, string | undefined> {
+  return { method: request.method, route: request.routeOptions.url, remoteAddress: request.ip };
+}
+
+export async function buildServer(options: ServerOptions): Promise<ApiServer> {
+  const { logStream, trustedProxies, requestsPerMinute, ...dependencies } = options;
+  const server = Fastify({
+    logger: logStream ? { stream: logStream, serializers: { req: serializeRequest } } : false,
+    trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new HttpError(404, 'unknown_route', 'There is nothing at this address.');
+  });
+  server.addHook('preValidation', enforceInputLimits);
+  // Routes that serve public, cacheable content replace this header.
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await server.register(rateLimit, {
+    max: requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
+    timeWindow: '1 minute',
+    errorResponseBuilder: (_request, { after }) =>
+      new HttpError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
+  });
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Ptarmigan API', version: '1.0.0' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+
+  registerHealthRoutes(server, dependencies);
+  registerAccountRoutes(server, dependencies);
+  registerCredentialRoutes(server, dependencies);
+  registerCatalogueRoutes(server, dependencies);
+  registerOrderRoutes(server, dependencies);
+  registerPaymentRoutes(server, dependencies);
+  registerPackageRoutes(server, dependencies);
+  registerHarvestRoutes(server, dependencies);
+  registerSpeciesRoutes(server, dependencies);
+  await registerVerifyRoutes(server);
+  return server;
+}

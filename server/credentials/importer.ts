@@ -1,0 +1,7 @@
+import type { Importer } from '../imports/importer';
+
+export const credentialsImporter: Importer = {
+  kind: 'credentials',
+  description: '',
+  importFiles: () => Promise.reject(new Error('UNIMPLEMENTED')),
+};

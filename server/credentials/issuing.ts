@@ -1,0 +1,89 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { encodeSignedCode, type Signer } from '@ptarmigan/domain/credentials/signedCode';
+import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
+import { eq } from 'drizzle-orm';
+
+import { customers, type Customer } from '../customers/tables';
+import { matchAny, upsertRows } from '../database/bulk';
+import type { Transaction } from '../database/connection';
+import { credentials, withdrawnSerials, type CredentialRow } from './tables';
+
+export type Holder = Pick<Customer, 'id' | 'name' | 'dob' | 'residency'>;
+
+export type CredentialDetails = Pick<
+  CredentialRow,
+  | 'number'
+  | 'productCode'
+  | 'kind'
+  | 'type'
+  | 'speciesCodes'
+  | 'validFrom'
+  | 'validTo'
+  | 'issueDate'
+>;
+
+const SERIAL_BYTE_COUNT = 10;
+
+/** Signs `credential` under a new random serial, unless `serial` is given. */
+export function signCredential(
+  credential: Omit<CredentialRow, 'serial' | 'signedPayload'>,
+  { name, dob, residency }: Holder,
+  signer: Signer,
+  serial: string = randomBytes(SERIAL_BYTE_COUNT).toString('hex'),
+): CredentialRow {
+  const signedPayload = encodeSignedCode({ ...credential, serial, name, dob, residency }, signer);
+  return { ...credential, serial, signedPayload };
+}
+
+export function buildCredential(
+  details: CredentialDetails,
+  holder: Holder,
+  signer: Signer,
+): CredentialRow {
+  const identity = {
+    id: randomUUID(),
+    customerId: holder.id,
+    normalizedNumber: normalizeIdentifier(details.number),
+  };
+  return signCredential({ ...details, ...identity, status: 'active' }, holder, signer);
+}
+
+export async function issueCredential(
+  transaction: Transaction,
+  signer: Signer,
+  holder: Holder,
+  details: CredentialDetails,
+): Promise<CredentialRow> {
+  const credential = buildCredential(details, holder, signer);
+  await transaction.insert(credentials).values(credential);
+  return credential;
+}
+
+/** Adds the current serials of `replacedCredentials` to the revocation list. */
+export async function withdrawSerials(
+  transaction: Transaction,
+  replacedCredentials: CredentialRow[],
+): Promise<void> {
+  const rows = replacedCredentials.map(({ serial, validTo }) => ({ serial, validTo }));
+  await upsertRows(transaction, withdrawnSerials, withdrawnSerials.serial, rows);
+}
+
+/** Signs every credential of `customerIds` under a new serial, and withdraws the old serials. */
+export async function reissueCredentials(
+  transaction: Transaction,
+  signer: Signer,
+  customerIds: string[],
+): Promise<void> {
+  const rows = await transaction
+    .select({ credential: credentials, holder: customers })
+    .from(credentials)
+    .innerJoin(customers, eq(customers.id, credentials.customerId))
+    .where(matchAny(credentials.customerId, customerIds))
+    .for('update', { of: credentials });
+
+  const previous = rows.map(({ credential }) => credential);
+  const reissued = rows.map(({ credential, holder }) => signCredential(credential, holder, signer));
+  await withdrawSerials(transaction, previous);
+  await upsertRows(transaction, credentials, credentials.id, reissued);
+}

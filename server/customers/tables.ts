@@ -1,0 +1,21 @@
+import { RESIDENCIES } from '@ptarmigan/domain/accounts/user';
+import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+export const customers = pgTable(
+  'customers',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    number: text().notNull(),
+    normalizedNumber: text().notNull().unique('customers_number_unique'),
+    name: text().notNull(),
+    dob: date().notNull(),
+    residency: text({ enum: RESIDENCIES }).notNull(),
+    email: text(),
+    permanentId: text(),
+    permanentType: text({ enum: ['senior', 'veteran'] }),
+    permanentIssueDate: date(),
+  },
+  (table) => [index('customers_dob_index').on(table.dob)],
+);
+
+export type Customer = typeof customers.$inferSelect;

@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+
+import type { z } from 'zod';
+
+import { OperatorError } from '../operatorError';
+import { assertReadableFile, normalizeKey } from './inputFile';
+
+const MAX_FILE_MEGABYTES = 500;
+
+export async function readJsonFile(filePath: string): Promise<unknown> {
+  await assertReadableFile(filePath, MAX_FILE_MEGABYTES);
+  const bytes = await readFile(filePath);
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)) as unknown;
+  } catch (error) {
+    throw new OperatorError(`${filePath}: the file is not UTF-8 JSON. ${String(error)}`);
+  }
+}
+
+/**
+ * Parses one JSON object, matching its property names to the schema's whatever their case.
+ * `location` starts the error message, for example `sections.json, item 3`.
+ */
+export function parseJsonObject<Schema extends z.ZodObject>(
+  value: unknown,
+  schema: Schema,
+  location: string,
+): z.output<Schema> {
+  if (typeof value !== 'object' || value === null) {
+    throw new OperatorError(`${location}: expected an object.`);
+  }
+  const valuesByKey = new Map<string, unknown>(
+    Object.entries(value).map(([name, propertyValue]) => [normalizeKey(name), propertyValue]),
+  );
+  const properties = Object.keys(schema.shape).map((name) => [
+    name,
+    valuesByKey.get(normalizeKey(name)),
+  ]);
+
+  const result = schema.safeParse(Object.fromEntries(properties));
+  if (result.success) return result.data;
+  const causes = result.error.issues
+    .slice(0, 5)
+    .map(({ path, message }) => `${location}, property ${path.join('.')}: ${message}`);
+  throw new OperatorError(causes.join('\n'));
+}
+
+export interface JsonItem<Value> {
+  value: Value;
+  filePath: string;
+  /** For error messages, for example `sections.json, item 3`. */
+  location: string;
+}
+
+/** Reads files that each hold an array of objects. */
+export async function readJsonItems<Schema extends z.ZodObject>(
+  filePaths: string[],
+  schema: Schema,
+): Promise<JsonItem<z.output<Schema>>[]> {
+  const items: JsonItem<z.output<Schema>>[] = [];
+  for (const filePath of filePaths) {
+    const document = await readJsonFile(filePath);
+    if (!Array.isArray(document)) throw new OperatorError(`${filePath}: expected a JSON array.`);
+    for (const [index, element] of document.entries()) {
+      const location = `${filePath}, item ${index + 1}`;
+      items.push({ value: parseJsonObject(element, schema, location), filePath, location });
+    }
+  }
+  return items;
+}

@@ -1,0 +1,91 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"customer_id" uuid,
+	"linked_at" timestamp with time zone,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email"),
+	CONSTRAINT "accounts_customer_unique" UNIQUE("customer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"started_at" timestamp with time zone NOT NULL,
+	"operator" text NOT NULL,
+	"command_line" text[] NOT NULL,
+	"succeeded" boolean
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"normalized_number" text NOT NULL,
+	"product_code" text NOT NULL,
+	"kind" text NOT NULL,
+	"type" text NOT NULL,
+	"species_codes" text[] NOT NULL,
+	"valid_from" date NOT NULL,
+	"valid_to" date,
+	"issue_date" date NOT NULL,
+	"status" text NOT NULL,
+	"serial" text NOT NULL,
+	"signed_payload" text NOT NULL,
+	CONSTRAINT "credentials_number_unique" UNIQUE("normalized_number")
+);
+--> statement-breakpoint
+CREATE TABLE "signing_keys" (
+	"id" text PRIMARY KEY NOT NULL,
+	"generation" integer GENERATED ALWAYS AS IDENTITY (sequence name "signing_keys_generation_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"public_key" text NOT NULL,
+	"encrypted_private_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "withdrawn_serials" (
+	"serial" text PRIMARY KEY NOT NULL,
+	"valid_to" date
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text NOT NULL,
+	"normalized_number" text NOT NULL,
+	"name" text NOT NULL,
+	"dob" date NOT NULL,
+	"residency" text NOT NULL,
+	"email" text,
+	"permanent_id" text,
+	"permanent_type" text,
+	"permanent_issue_date" date,
+	CONSTRAINT "customers_number_unique" UNIQUE("normalized_number")
+);
+--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "credentials_customer_index" ON "credentials" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "credentials_inactive_index" ON "credentials" USING btree ("valid_to") WHERE status <> 'active';--> statement-breakpoint
+CREATE INDEX "withdrawn_serials_valid_to_index" ON "withdrawn_serials" USING btree ("valid_to");--> statement-breakpoint
+CREATE INDEX "customers_dob_index" ON "customers" USING btree ("dob");

@@ -1,0 +1,5 @@
+import type { ServerDependencies } from '../dependencies';
+import type { ApiServer } from '../http/apiServer';
+
+// UNIMPLEMENTED
+export function registerOrderRoutes(_server: ApiServer, _dependencies: ServerDependencies): void {}

@@ -1,0 +1,8 @@
+import type { ServerDependencies } from '../dependencies';
+import type { ApiServer } from '../http/apiServer';
+
+// UNIMPLEMENTED
+export function registerPackageRoutes(
+  _server: ApiServer,
+  _dependencies: ServerDependencies,
+): void {}

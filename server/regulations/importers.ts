@@ -1,0 +1,4 @@
+import type { Importer } from '../imports/importer';
+
+// UNIMPLEMENTED
+export const regulationImporters: Importer[] = [];

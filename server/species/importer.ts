@@ -1,0 +1,7 @@
+import type { Importer } from '../imports/importer';
+
+export const speciesImporter: Importer = {
+  kind: 'species',
+  description: '',
+  importFiles: () => Promise.reject(new Error('UNIMPLEMENTED')),
+};

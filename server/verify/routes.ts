@@ -1,0 +1,4 @@
+import type { ApiServer } from '../http/apiServer';
+
+// UNIMPLEMENTED
+export async function registerVerifyRoutes(_server: ApiServer): Promise<void> {}
