@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTint, radii, spacing, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type BannerKind = 'info' | 'success' | 'warning' | 'error';
+
+interface BannerProps {
+  kind: BannerKind;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const APPEARANCES: Record<BannerKind, { tone: Tone; icon: IconName }> = {
+  info: { tone: 'blue', icon: 'information-outline' },
+  success: { tone: 'green', icon: 'check-circle-outline' },
+  warning: { tone: 'amber', icon: 'alert-outline' },
+  error: { tone: 'red', icon: 'alert-circle-outline' },
+};
+
+export function Banner({ kind, title, message, action }: BannerProps): ReactNode {
+  const { tone, icon } = APPEARANCES[kind];
+  const tint = { backgroundColor: getTint(tone, 'notice'), borderColor: getTint(tone, 'border') };
+  return (
+    <View
+      role={kind === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, tint]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={18} color={tone} />
+        <View style={styles.text}>
+          {title !== undefined && (
+            <Text variant="detailStrong" color={tone}>
+              {title}
+            </Text>
+          )}
+          {message !== undefined && <Text variant="detail">{message}</Text>}
+        </View>
+      </View>
+      {action && (
+        <Touchable
+          accessibilityLabel={action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          <Text variant="label" color={tone}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+/** Shows `message` as an error banner, or nothing if it is null. */
+export function ErrorBanner({ message }: { message: string | null }): ReactNode {
+  return message === null ? null : <Banner kind="error" message={message} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: radii.panel,
+    borderWidth: 1,
+  },
+  // The basis makes the action wrap below the text on narrow screens and at large text sizes.
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.md },
+});

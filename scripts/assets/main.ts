@@ -1,0 +1,5 @@
+import { renderImages } from './renderImages';
+import { subsetTextFonts } from './subsetFonts';
+
+await renderImages();
+await subsetTextFonts();
