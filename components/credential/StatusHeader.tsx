@@ -1,0 +1,102 @@
+import {
+  CREDENTIAL_STATUS_LABELS,
+  getCredentialStatus,
+  type CredentialStatus,
+} from '@ptarmigan/domain/credentials/status';
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { navigateBack } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing, touchTargets, type ColorName } from '@/constants/theme';
+import { useToday } from '@/hooks/useClock';
+import { usePendingHarvestDate } from '@/hooks/useUnsentHarvests';
+import type { WalletCredential } from '@/services/storage/walletStorage';
+
+import { HolographicBand } from './HolographicBand';
+
+type DisplayStatus = CredentialStatus | 'harvestRecorded';
+
+interface Appearance {
+  icon: IconName;
+  background: ColorName;
+  foreground: 'lightText' | 'lightPage';
+}
+
+const LABELS = { ...CREDENTIAL_STATUS_LABELS, harvestRecorded: 'Harvest recorded' };
+const MAX_LARGE_LABEL_LENGTH = 8;
+
+const APPEARANCES: Record<DisplayStatus, Appearance> = {
+  active: { icon: 'check-decagram', background: 'auroraBlue', foreground: 'lightText' },
+  notYetValid: {
+    icon: 'calendar-clock-outline',
+    background: 'lightAmber',
+    foreground: 'lightText',
+  },
+  harvestRecorded: { icon: 'clock-outline', background: 'lightAmber', foreground: 'lightText' },
+  used: { icon: 'check-all', background: 'lightSupporting', foreground: 'lightPage' },
+  expired: { icon: 'calendar-remove-outline', background: 'lightRed', foreground: 'lightPage' },
+  revoked: { icon: 'cancel', background: 'lightRed', foreground: 'lightPage' },
+};
+
+export function StatusHeader({ credential }: { credential: WalletCredential }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const credentialStatus = getCredentialStatus(credential, useToday());
+  const harvestDate = usePendingHarvestDate(credential.id);
+  const status =
+    credentialStatus === 'active' && harvestDate !== null ? 'harvestRecorded' : credentialStatus;
+  const { icon, background, foreground } = APPEARANCES[status];
+  const label = LABELS[status];
+
+  return (
+    <View style={[styles.header, { paddingTop: top, backgroundColor: colors[background] }]}>
+      <StatusBar style={foreground === 'lightText' ? 'dark' : 'light'} />
+      {status === 'active' && <HolographicBand />}
+      <View style={styles.status}>
+        <Row>
+          <Icon name={icon} size={28} color={foreground} />
+          <Text
+            role="heading"
+            variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'title' : 'figure'}
+            color={foreground}
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </Row>
+        {harvestDate !== null && (
+          <Text variant="detailStrong" color={foreground} centered maxFontSizeMultiplier={1.3}>
+            {formatDate(harvestDate)}, report not sent yet
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon="close"
+        color={foreground}
+        accessibilityLabel="Close"
+        onPress={navigateBack}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  status: {
+    flex: 1,
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: touchTargets.regular,
+    paddingVertical: spacing.xs,
+    pointerEvents: 'none',
+  },
+  label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 1 },
+});

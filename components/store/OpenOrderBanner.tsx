@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// UNIMPLEMENTED
+export function OpenOrderBanner(): ReactNode {
+  return null;
+}

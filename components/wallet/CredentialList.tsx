@@ -1,0 +1,90 @@
+import { groupCredentials } from '@ptarmigan/domain/credentials/walletGroups';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, spacing, touchTargets } from '@/constants/theme';
+import { useToday } from '@/hooks/useClock';
+import type { WalletCredential } from '@/services/storage/walletStorage';
+
+import { CredentialCard } from './CredentialCard';
+
+interface CredentialsProps {
+  credentials: WalletCredential[];
+}
+
+const FIRST_SCREEN_CARD_COUNT = 6;
+
+function CredentialGroup({ title, credentials }: CredentialsProps & { title?: string }): ReactNode {
+  return (
+    <>
+      {title !== undefined && credentials.length > 0 && <SectionLabel title={title} />}
+      {credentials.map((credential) => (
+        <CredentialCard key={credential.id} credential={credential} />
+      ))}
+    </>
+  );
+}
+
+function ExpiredGroup({ credentials }: CredentialsProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (credentials.length === 0) return null;
+
+  const title = `Expired (${credentials.length})`;
+  return (
+    <>
+      <Touchable
+        accessibilityLabel={title}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.toggle}
+      >
+        <Text variant="label" color="supporting">
+          {title}
+        </Text>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="supporting" />
+      </Touchable>
+      {isExpanded && <CredentialGroup credentials={credentials} />}
+    </>
+  );
+}
+
+export function CredentialList({ credentials }: CredentialsProps): ReactNode {
+  const { valid, upcoming, inactive, expired } = groupCredentials(credentials, useToday());
+  // The first screenful draws at once, however large the wallet is; the rest follows.
+  const isComplete = useDeferredValue(true, false);
+
+  return (
+    <>
+      {valid.length === 0 && <Text color="supporting">Nothing in your wallet is valid today.</Text>}
+      <CredentialGroup
+        title="Valid today"
+        credentials={isComplete ? valid : valid.slice(0, FIRST_SCREEN_CARD_COUNT)}
+      />
+      {isComplete && (
+        <>
+          <CredentialGroup title="Starts later" credentials={upcoming} />
+          <CredentialGroup title="Used or revoked" credentials={inactive} />
+          <ExpiredGroup credentials={expired} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    minHeight: touchTargets.gloved,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+});

@@ -1,0 +1,54 @@
+import { formatAge } from '@ptarmigan/domain/dates/formatAge';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { OpenOrderBanner } from '@/components/store/OpenOrderBanner';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { TabScreen } from '@/components/ui/Screen';
+import { colors } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCurrentMinute } from '@/hooks/useClock';
+import { useWallet } from '@/hooks/useWallet';
+
+import { CredentialList } from './CredentialList';
+import { EmptyWallet } from './EmptyWallet';
+import { WalletNotices } from './WalletNotices';
+
+export function WalletScreen(): ReactNode {
+  const credentials = useWallet((wallet) => wallet.credentials);
+  const checkedAt = useWallet((wallet) => wallet.lastSync?.serverTime);
+  const refresh = useAsyncAction(useWallet((wallet) => wallet.syncWithServer));
+  const now = useCurrentMinute();
+
+  return (
+    <TabScreen
+      title="Licences"
+      subtitle={checkedAt && `Last checked ${formatAge(checkedAt, now)}`}
+      headerAction={
+        <Button
+          label="Store"
+          icon="cart-outline"
+          variant="secondary"
+          onPress={() => router.navigate('/store')}
+        />
+      }
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isRunning}
+          onRefresh={refresh.runAction}
+          tintColor={colors.teal}
+        />
+      }
+    >
+      <WalletNotices />
+      <OpenOrderBanner />
+      {credentials.length > 0 ? <CredentialList credentials={credentials} /> : <EmptyWallet />}
+      <Banner
+        kind="info"
+        message="Drawing permits are not shown here. You still need to carry their paper tags."
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,2 @@
+// UNIMPLEMENTED
+export type MapViewProps = object;

@@ -1,0 +1,4 @@
+import type { FileStore } from '../fileStore';
+
+// UNIMPLEMENTED
+export const phoneFileStore = {} as FileStore;

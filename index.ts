@@ -1,0 +1,4 @@
+import { phoneDevice } from './device/phone/phoneDevice';
+import { start } from './start';
+
+start(phoneDevice);

@@ -1,0 +1,16 @@
+import type { FileStore } from '@/device/fileStore';
+
+import type { ApiClient } from './api/apiClient';
+import type { RecordStore } from './storage/recordStore';
+
+/** The I/O that stores and other services are built on. */
+export interface Services {
+  apiUrl: string;
+  /** Sends no token. Account stores receive a client that does. */
+  api: ApiClient;
+  records: RecordStore;
+  files: FileStore;
+  generateUuid: () => string;
+  /** Resolves to lower-case hexadecimal. */
+  computeSha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
+}

@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { getApiUrl } from './constants/config';
+import type { Device } from './device/device';
+import { AppContext, type AppContextValue } from './hooks/useApp';
+import { createServices } from './services/createServices';
+import { createAppStores } from './state/createAppStores';
+
+/** Mounts the routes with `device`. */
+export function start(device: Device): void {
+  const services = createServices(device, getApiUrl());
+  const contextValue: AppContextValue = { device, services, stores: createAppStores(services) };
+  const routes = require.context('./app');
+
+  function Root(): ReactNode {
+    return (
+      <AppContext value={contextValue}>
+        <ExpoRoot context={routes} />
+      </AppContext>
+    );
+  }
+
+  void preventAutoHideAsync();
+  registerRootComponent(Root);
+}

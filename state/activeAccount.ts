@@ -1,0 +1,86 @@
+import type { ApiClient } from '@/services/api/apiClient';
+import { ApiError, isUnauthorized } from '@/services/api/errors';
+import { yieldToEventLoop } from '@/services/concurrency';
+
+import { createHarvestsStore, type HarvestsStore } from './harvestsStore';
+import type {
+  AccountStoreDependencies,
+  AccountStoreLifecycle,
+  StoreDependencies,
+} from './lifecycle';
+import { createOrdersStore, type OrdersStore } from './ordersStore';
+import { createWalletStore, type WalletStore } from './walletStore';
+
+/** The stores and the API client of the account that is on this phone. */
+export interface ActiveAccount extends AccountStoreLifecycle {
+  id: string;
+  api: ApiClient;
+  wallet: WalletStore;
+  harvests: HarvestsStore;
+  orders: OrdersStore;
+}
+
+export interface TokenSource {
+  getToken: () => string | null;
+  onTokenRejected: (token: string) => void;
+}
+
+function createAccountApi(api: ApiClient, tokens: TokenSource, signal: AbortSignal): ApiClient {
+  return {
+    sendRequest: async (request) => {
+      const token = tokens.getToken();
+      if (token === null) throw new ApiError(401, 'sign_in_required', 'Sign in again to continue.');
+      try {
+        return await api.sendRequest({ ...request, token, signal });
+      } catch (error) {
+        if (isUnauthorized(error)) tokens.onTokenRejected(token);
+        throw error;
+      }
+    },
+  };
+}
+
+export function createActiveAccount(
+  storeDependencies: StoreDependencies,
+  accountId: string,
+  tokens: TokenSource,
+): ActiveAccount {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const api = createAccountApi(storeDependencies.services.api, tokens, signal);
+  const dependencies: AccountStoreDependencies = { ...storeDependencies, accountId, api, signal };
+  const wallet = createWalletStore(dependencies);
+  const harvests = createHarvestsStore(dependencies, wallet);
+  const orders = createOrdersStore(dependencies, wallet);
+  const lifecycles: AccountStoreLifecycle[] = [wallet, harvests, orders].map((store) =>
+    store.getState(),
+  );
+
+  // The wallet loads first and draws while the others are still being read.
+  async function loadStores(): Promise<void> {
+    for (const { loadFromStorage } of lifecycles) {
+      await loadFromStorage();
+      await yieldToEventLoop();
+    }
+  }
+  let loading: Promise<void> | undefined;
+  const loadFromStorage = (): Promise<void> => (loading ??= loadStores());
+
+  return {
+    id: accountId,
+    api,
+    wallet,
+    harvests,
+    orders,
+    loadFromStorage,
+    syncWithServer: async () => {
+      await loadFromStorage();
+      await Promise.all(lifecycles.map(({ syncWithServer }) => syncWithServer()));
+    },
+    eraseFromStorage: async () => {
+      controller.abort();
+      await loading;
+      await Promise.all(lifecycles.map(({ eraseFromStorage }) => eraseFromStorage()));
+    },
+  };
+}
