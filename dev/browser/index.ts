@@ -1,0 +1,15 @@
+import '@expo/metro-runtime';
+
+import { start } from '@/start';
+
+import { BrowserDateInput } from './BrowserDateInput';
+import { browserFileStore } from './fileStore';
+import { browserMapView } from './mapView';
+
+start({
+  files: browserFileStore,
+  // A web page cannot change the screen's brightness.
+  brightness: { maximizeBrightness: async () => {}, restoreBrightness: async () => {} },
+  DateInput: BrowserDateInput,
+  MapView: browserMapView,
+});

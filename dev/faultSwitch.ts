@@ -1,0 +1,97 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import type { ApiServer } from '@ptarmigan/server/http/apiServer';
+import { HttpError } from '@ptarmigan/server/http/httpError';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { sendPage } from './renderPage';
+
+const FAULT_DESCRIPTIONS = {
+  none: 'No fault',
+  delay: 'Handle the request, then delay the reply',
+  unauthorized: 'Answer 401',
+  rateLimited: 'Answer 429 with Retry-After',
+  serverError: 'Answer 503 with Retry-After',
+  droppedReply: 'Handle the request, then drop the connection',
+  htmlPage: 'Answer 200 with HTML, like a Wi-Fi sign-in page',
+};
+
+const faultSchema = z.object({
+  kind: z.enum(Object.keys(FAULT_DESCRIPTIONS) as (keyof typeof FAULT_DESCRIPTIONS)[]),
+  /** The fault applies to URLs that start with this. */
+  pathPrefix: z.string().default('/'),
+  delayMs: z.coerce.number().default(20_000),
+});
+type Fault = z.output<typeof faultSchema>;
+
+export interface FaultSwitch {
+  /** Applies to requests that arrive from now on. */
+  setFault: (fault: z.input<typeof faultSchema>) => void;
+}
+
+const RETRY_AFTER = { retryAfterSeconds: 30 };
+
+const PAGE = `
+<form method="post">
+  {{#options}}
+  <label><input type="radio" name="kind" value="{{kind}}" {{#checked}}checked{{/checked}} /> {{label}}</label>
+  {{/options}}
+  <label>For paths that start with <input name="pathPrefix" value="{{pathPrefix}}" /></label>
+  <label>Delay in milliseconds <input name="delayMs" type="number" value="{{delayMs}}" /></label>
+  <button>Apply</button>
+</form>`;
+
+/** Injects faults into `apiServer`, and serves the form that chooses them at `/faults`. */
+export function registerFaultSwitch(
+  apiServer: ApiServer,
+  toolsServer: FastifyInstance,
+): FaultSwitch {
+  let currentFault = faultSchema.parse({ kind: 'none' });
+  const faultsByRequest = new WeakMap<FastifyRequest, Fault>();
+
+  apiServer.addHook('onRequest', async (request, reply) => {
+    if (!request.url.startsWith(currentFault.pathPrefix)) return;
+    faultsByRequest.set(request, currentFault);
+    switch (currentFault.kind) {
+      case 'unauthorized':
+        throw new HttpError(401, 'sign_in_required', 'Sign in again to continue.');
+      case 'rateLimited':
+        throw new HttpError(429, 'rate_limited', 'Too many requests. Try again soon.', RETRY_AFTER);
+      case 'serverError':
+        throw new HttpError(
+          503,
+          'server_error',
+          'The server is busy. Try again soon.',
+          RETRY_AFTER,
+        );
+      case 'htmlPage':
+        return reply.type('text/html').send('<!doctype html><h1>Sign in to the lodge Wi-Fi</h1>');
+    }
+  });
+
+  apiServer.addHook('onSend', async (request) => {
+    const fault = faultsByRequest.get(request);
+    if (fault?.kind === 'delay') await delay(fault.delayMs, undefined, { ref: false });
+    if (fault?.kind === 'droppedReply') request.socket.destroy();
+  });
+
+  toolsServer.get('/faults', (_request, reply) => {
+    const options = Object.entries(FAULT_DESCRIPTIONS).map(([kind, label]) => ({
+      kind,
+      label,
+      checked: kind === currentFault.kind,
+    }));
+    return sendPage(reply, 'Faults', PAGE, { ...currentFault, options });
+  });
+  toolsServer.post('/faults', (request, reply) => {
+    currentFault = faultSchema.parse(request.body);
+    return reply.redirect('/faults', 303);
+  });
+
+  return {
+    setFault: (fault) => {
+      currentFault = faultSchema.parse(fault);
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+
+import { systemClock } from '@ptarmigan/server/dependencies';
+import { scheduleMaintenance } from '@ptarmigan/server/maintenance';
+import { OperatorError, runMain } from '@ptarmigan/server/operatorError';
+import getPort from 'get-port';
+
+import { buildBackend } from './backend';
+import { createDatabaseIfMissing, dropDatabase, getDevDatabaseUrl } from './databases';
+import { BROWSER_DIRECTORY, spawnExpo } from './expoCli';
+import { getSeedStatus, seedDatabase } from './seed/seedDatabase';
+import { SEED_ACCOUNTS } from './seed/seedAccounts';
+
+const PORTS = { api: 4000, tools: 4001, app: 8081 };
+const APP_URL = `http://localhost:${PORTS.app}/`;
+
+async function assertPortsAreFree(): Promise<void> {
+  for (const port of Object.values(PORTS)) {
+    if ((await getPort({ port })) !== port) {
+      throw new OperatorError(`Port ${port} is in use. Stop the process that listens on it.`);
+    }
+  }
+}
+
+async function prepareDatabase(databaseUrl: string, reseed: boolean): Promise<void> {
+  await createDatabaseIfMissing(databaseUrl);
+  const status = await getSeedStatus(databaseUrl);
+  if (reseed) {
+    await dropDatabase(databaseUrl);
+    await createDatabaseIfMissing(databaseUrl);
+  }
+  if (reseed || status === 'unseeded') await seedDatabase(databaseUrl, console.log);
+}
+
+await runMain(async () => {
+  const { values } = parseArgs({ options: { reseed: { type: 'boolean', default: false } } });
+  const databaseUrl = getDevDatabaseUrl();
+  await assertPortsAreFree();
+  await prepareDatabase(databaseUrl, values.reseed);
+
+  const backend = await buildBackend({
+    databaseUrl,
+    clock: systemClock,
+    apiPort: PORTS.api,
+    toolsPort: PORTS.tools,
+    appUrl: APP_URL,
+  });
+  scheduleMaintenance(backend.apiServer, backend.dependencies);
+  await backend.startListening();
+
+  const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(PORTS.app)], {
+    directory: BROWSER_DIRECTORY,
+    apiUrl: backend.apiUrl,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
+
+  console.table(SEED_ACCOUNTS);
+  console.log(`App:  ${APP_URL}`);
+  console.log(`API:  ${backend.apiUrl} (the officer's page is /verify)`);
+  console.log(`Inbox, payments and fault switch:  ${backend.toolsUrl}`);
+
+  await once(expo, 'exit');
+  await backend.closeBackend();
+});

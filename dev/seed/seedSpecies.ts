@@ -1,0 +1,4 @@
+import type { SeedContext } from './seedContext';
+
+// UNIMPLEMENTED
+export async function seedSpecies(_context: SeedContext): Promise<void> {}

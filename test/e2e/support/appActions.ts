@@ -1,0 +1,43 @@
+import { expect, type Page } from '@playwright/test';
+
+import { SEED_ACCOUNTS, type SeedRole } from '@/dev/seed/seedAccounts';
+
+export function getSeedAccount(role: SeedRole) {
+  return SEED_ACCOUNTS.find((account) => account.role === role)!;
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Screens beneath the current one stay in the document, so hidden matches are left out. */
+export function getText(page: Page, text: string | RegExp) {
+  const notHidden = page.locator(':not([aria-hidden=true] *)');
+  return page.getByText(text, { exact: true }).and(notHidden).filter({ visible: true });
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function submitSignIn(page: Page, account: { email: string; password: string }) {
+  const emailField = page.getByRole('textbox', { name: 'Email' });
+  if (await emailField.isEditable()) await emailField.fill(account.email);
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await getButton(page, 'Sign in').click();
+}
+
+/** Launches the app, signs in to a linked account, and waits for its wallet. */
+export async function signIn(page: Page, account: SeedRole | { email: string; password: string }) {
+  await page.goto('/');
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, typeof account === 'string' ? getSeedAccount(account) : account);
+  await expect(getText(page, /^Last checked/)).toBeVisible();
+}
+
+/** Kills the app, turns on airplane mode, and launches the app again. */
+export async function coldStartOffline(page: Page, path = '/') {
+  await page.goto('about:blank');
+  await page.context().setOffline(true);
+  await page.goto(path);
+}
