@@ -1,0 +1,56 @@
+import { normalizeIdentifier } from '../text/normalize';
+
+/** A single code is a range whose `first` equals its `last`. */
+interface HuntCodeRange {
+  prefix: string;
+  first: number;
+  last: number;
+}
+
+// Matches "RC867", "RC 867", "RG331-RG352" and "RG331-352".
+const RANGE_PATTERN = /([A-Z]+)[\s-]?(\d+)(?:\s*[-\u2010-\u2015]\s*(?:\1\s?)?(\d+))?/g;
+
+function parseHuntCodeRanges(text: string): HuntCodeRange[] {
+  const matches = [...text.toUpperCase().matchAll(RANGE_PATTERN)];
+  return matches.map(([, prefix = '', firstDigits = '', lastDigits = firstDigits]) => {
+    // In "RG331-52", the last number omits the leading digits that it shares with the first.
+    const sharedDigits = firstDigits.slice(0, -lastDigits.length);
+    const bounds = [Number(firstDigits), Number(sharedDigits + lastDigits)];
+    return { prefix, first: Math.min(...bounds), last: Math.max(...bounds) };
+  });
+}
+
+/**
+ * Whether `first` and `second` have a hunt code in common. Each is a code ("RG340"), a range
+ * ("RG331-RG352") or a list of these, in any case.
+ */
+export function doHuntCodesOverlap(first: string, second: string): boolean {
+  if (normalizeIdentifier(first) === normalizeIdentifier(second)) return true;
+  const secondRanges = parseHuntCodeRanges(second);
+  return parseHuntCodeRanges(first).some((range) =>
+    secondRanges.some(
+      (other) =>
+        other.prefix === range.prefix && other.first <= range.last && range.first <= other.last,
+    ),
+  );
+}
+
+function isRangeCovered(range: HuntCodeRange, coveringRanges: HuntCodeRange[]): boolean {
+  const sortedRanges = coveringRanges
+    .filter(({ prefix }) => prefix === range.prefix)
+    .sort((left, right) => left.first - right.first);
+  let firstUncovered = range.first;
+  for (const { first, last } of sortedRanges) {
+    if (first <= firstUncovered) firstUncovered = Math.max(firstUncovered, last + 1);
+  }
+  return firstUncovered > range.last;
+}
+
+/** Whether `coveringCodes` together include every code of `huntCode`, which may be a range. */
+export function isHuntCodeCovered(huntCode: string, coveringCodes: string[]): boolean {
+  const ranges = parseHuntCodeRanges(huntCode);
+  // A code without a number, such as "HT", can only be equal to another.
+  if (ranges.length === 0) return coveringCodes.some((code) => doHuntCodesOverlap(code, huntCode));
+  const coveringRanges = coveringCodes.flatMap(parseHuntCodeRanges);
+  return ranges.every((range) => isRangeCovered(range, coveringRanges));
+}
