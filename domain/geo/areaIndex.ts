@@ -1,0 +1,84 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+import { isInBoundingBox, mergeBoundingBoxes, type BoundingBox } from './boundingBox';
+import type { Coordinate, MultiPolygon } from './geometry';
+import { createPlanarRuler, type PlanarRuler } from './planarRuler';
+import { buildRingTree, measureRingDistance, reduceRingAround, type RingTree } from './ringTree';
+
+export interface NearbyBoundary<Area> {
+  area: Area;
+  /** To the area's nearest ring, whether the coordinate is inside the area or outside. */
+  distanceMeters: number;
+}
+
+export interface AreaIndex<Area> {
+  /** The first area that contains `coordinate`. A boundary belongs to its area; a hole does not. */
+  findArea: (coordinate: Coordinate) => Area | null;
+  /** The areas with a boundary within `radiusMeters` of `coordinate`, nearest first. */
+  findNearbyBoundaries: (coordinate: Coordinate, radiusMeters: number) => NearbyBoundary<Area>[];
+}
+
+/** The outer ring, then any holes. */
+type IndexedPolygon = RingTree[];
+
+interface IndexedArea<Area> {
+  area: Area;
+  box: BoundingBox;
+  polygons: IndexedPolygon[];
+  rings: RingTree[];
+}
+
+function indexArea<Area extends { geometry: MultiPolygon }>(area: Area): IndexedArea<Area> {
+  const polygons = area.geometry.coordinates.map((polygon) => polygon.map(buildRingTree));
+  const rings = polygons.flat();
+  return { area, polygons, rings, box: mergeBoundingBoxes(rings.map(({ root }) => root.box)) };
+}
+
+function isInPolygon(coordinate: Coordinate, polygon: IndexedPolygon): boolean {
+  const outerRing = polygon[0];
+  if (!outerRing || !isInBoundingBox(coordinate, outerRing.root.box)) return false;
+  const coordinates = polygon
+    .filter(({ root }) => isInBoundingBox(coordinate, root.box))
+    .map((ring) => reduceRingAround(ring, coordinate));
+  return booleanPointInPolygon([coordinate.lon, coordinate.lat], { type: 'Polygon', coordinates });
+}
+
+function measureNearestRing(rings: RingTree[], ruler: PlanarRuler, maxMeters: number): number {
+  let nearestMeters = Infinity;
+  for (const ring of rings) {
+    const ringMeters = measureRingDistance(ring, ruler, Math.min(nearestMeters, maxMeters));
+    nearestMeters = Math.min(nearestMeters, ringMeters);
+  }
+  return nearestMeters;
+}
+
+/**
+ * Reads each vertex once. A query then costs the logarithm of the vertex count, so one index serves
+ * a single fix and a bulk assignment alike. Rings must be closed.
+ */
+export function createAreaIndex<Area extends { geometry: MultiPolygon }>(
+  areas: readonly Area[],
+): AreaIndex<Area> {
+  const indexedAreas = areas.map(indexArea);
+
+  return {
+    findArea: (coordinate) =>
+      indexedAreas.find(
+        ({ box, polygons }) =>
+          isInBoundingBox(coordinate, box) &&
+          polygons.some((polygon) => isInPolygon(coordinate, polygon)),
+      )?.area ?? null,
+
+    findNearbyBoundaries: (coordinate, radiusMeters) => {
+      const ruler = createPlanarRuler(coordinate);
+      return indexedAreas
+        .filter(({ box }) => ruler.measureToBox(box) <= radiusMeters)
+        .map(({ area, rings }) => ({
+          area,
+          distanceMeters: measureNearestRing(rings, ruler, radiusMeters),
+        }))
+        .filter(({ distanceMeters }) => Number.isFinite(distanceMeters))
+        .sort((left, right) => left.distanceMeters - right.distanceMeters);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import {
+  computeBoundingBox,
+  isInBoundingBox,
+  mergeBoundingBoxes,
+  type BoundingBox,
+} from './boundingBox';
+import type { Coordinate, Ring } from './geometry';
+import type { PlanarRuler } from './planarRuler';
+
+const MAX_LEAF_SEGMENT_COUNT = 128;
+
+/** The vertices from `firstIndex` to `lastIndex`, both included. A leaf has no children. */
+interface RingNode {
+  firstIndex: number;
+  lastIndex: number;
+  box: BoundingBox;
+  children: RingNode[];
+}
+
+/** A binary tree of bounding boxes over a ring, so that a query reads only the nearby vertices. */
+export interface RingTree {
+  ring: Ring;
+  root: RingNode;
+}
+
+function buildNode(ring: Ring, firstIndex: number, lastIndex: number): RingNode {
+  if (lastIndex - firstIndex <= MAX_LEAF_SEGMENT_COUNT) {
+    const box = computeBoundingBox(ring.slice(firstIndex, lastIndex + 1));
+    return { firstIndex, lastIndex, box, children: [] };
+  }
+  const middleIndex = Math.floor((firstIndex + lastIndex) / 2);
+  const left = buildNode(ring, firstIndex, middleIndex);
+  const right = buildNode(ring, middleIndex, lastIndex);
+  const box = mergeBoundingBoxes([left.box, right.box]);
+  return { firstIndex, lastIndex, box, children: [left, right] };
+}
+
+export function buildRingTree(ring: Ring): RingTree {
+  return { ring, root: buildNode(ring, 0, ring.length - 1) };
+}
+
+/**
+ * A much shorter ring that contains `coordinate` exactly if the full ring does. Each run of vertices
+ * whose box excludes `coordinate` becomes one straight segment, which lies in the same box and so
+ * passes on the same side of it.
+ */
+export function reduceRingAround({ ring, root }: RingTree, coordinate: Coordinate): Ring {
+  const reducedRing = ring.slice(0, 1);
+
+  function visitNode({ firstIndex, lastIndex, box, children }: RingNode): void {
+    if (!isInBoundingBox(coordinate, box)) {
+      reducedRing.push(...ring.slice(lastIndex, lastIndex + 1));
+    } else if (children.length === 0) {
+      reducedRing.push(...ring.slice(firstIndex + 1, lastIndex + 1));
+    } else {
+      children.forEach(visitNode);
+    }
+  }
+
+  visitNode(root);
+  return reducedRing;
+}
+
+function measureLeafDistance(ring: Ring, leaf: RingNode, ruler: PlanarRuler): number {
+  let nearestMeters = Infinity;
+  for (let index = leaf.firstIndex; index < leaf.lastIndex; index++) {
+    const start = ring[index];
+    const end = ring[index + 1];
+    if (!start || !end) break;
+    // A segment along 180° is where a polygon was cut in two, not a boundary.
+    if (start[0] === end[0] && Math.abs(start[0]) === 180) continue;
+    nearestMeters = Math.min(nearestMeters, ruler.measureToSegment(start, end));
+  }
+  return nearestMeters;
+}
+
+/** Meters from the ruler's origin to the ring, or Infinity if that exceeds `maxMeters`. */
+export function measureRingDistance(
+  { ring, root }: RingTree,
+  ruler: PlanarRuler,
+  maxMeters: number,
+): number {
+  let nearestMeters = Infinity;
+
+  function visitNode(node: RingNode): void {
+    if (ruler.measureToBox(node.box) > Math.min(nearestMeters, maxMeters)) return;
+    if (node.children.length === 0) {
+      nearestMeters = Math.min(nearestMeters, measureLeafDistance(ring, node, ruler));
+    } else {
+      node.children.forEach(visitNode);
+    }
+  }
+
+  visitNode(root);
+  return nearestMeters <= maxMeters ? nearestMeters : Infinity;
+}
