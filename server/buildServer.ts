@@ -91,6 +91,6 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   registerPackageRoutes(server, dependencies);
   registerHarvestRoutes(server, dependencies);
   registerSpeciesRoutes(server, dependencies);
-  await registerVerifyRoutes(server);
+  await registerVerifyRoutes(server, dependencies);
   return server;
 }

@@ -1,0 +1,32 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+// Fails if an export made with --source-maps bundles code that must not ship in the app.
+const FORBIDDEN_SOURCE = /^\/(dev|test|scripts|server|node_modules\/(leaflet|react-native-web))\//;
+const ENTRY_SOURCE = '/start.tsx';
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+const [exportDirectory] = process.argv.slice(2);
+if (!exportDirectory) throw new Error('Usage: checkPhoneBundles.ts EXPORT_DIRECTORY');
+
+for (const platform of ['ios', 'android']) {
+  const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
+  const sources: string[] = [];
+  for (const fileName of await readdir(bundleDirectory)) {
+    if (!fileName.endsWith('.map')) continue;
+    const text = await readFile(path.join(bundleDirectory, fileName), 'utf8');
+    sources.push(...sourceMapSchema.parse(JSON.parse(text)).sources);
+  }
+
+  if (!sources.includes(ENTRY_SOURCE)) {
+    throw new Error(`The ${platform} source map does not list ${ENTRY_SOURCE}.`);
+  }
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
+  if (forbiddenSources.length > 0) {
+    throw new Error(`The ${platform} bundle includes ${forbiddenSources.join(', ')}.`);
+  }
+  console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or server/.`);
+}
