@@ -1,7 +1,46 @@
+import { upsertRows } from '../database/bulk';
+import { createDuplicateCheck } from '../imports/duplicateCheck';
 import type { Importer } from '../imports/importer';
+import { readCsvRows, type CsvLayout } from '../imports/readCsv';
+import { countChange, createSummary } from '../imports/summary';
+import { parseProduct, parseProductCode } from './parseProduct';
+import { products, type ProductRow } from './tables';
+
+const LAYOUT: CsvLayout = {
+  requiredColumns: ['code', 'name', 'kind', 'price', 'term', 'species', 'residency'],
+  optionalColumns: [
+    'residency_years',
+    'min_age',
+    'max_age',
+    'permanent_type',
+    'privileges',
+    'requires',
+    'limit',
+    'on_sale',
+    'notes',
+    'source',
+  ],
+  aliases: { product_code: 'code', species_allowed: 'species', who_may_buy: 'residency' },
+};
 
 export const catalogueImporter: Importer = {
   kind: 'catalogue',
-  description: '',
-  importFiles: () => Promise.reject(new Error('UNIMPLEMENTED')),
+  description: 'products and their fees (CSV); adds or updates',
+  importFiles: async ({ transaction, filePaths }) => {
+    const summary = createSummary();
+    const assertUnique = createDuplicateCheck('code');
+    const storedRows = await transaction.select().from(products);
+    const storedByCode = new Map(storedRows.map((stored) => [stored.code, stored]));
+
+    const changedProducts: ProductRow[] = [];
+    for (const row of await readCsvRows(filePaths, LAYOUT)) {
+      const code = parseProductCode(row);
+      assertUnique(row, code);
+      const stored = storedByCode.get(code);
+      const product = parseProduct(row, stored, storedRows.length + summary.added);
+      if (countChange(summary, stored, product)) changedProducts.push(product);
+    }
+    await upsertRows(transaction, products, products.code, changedProducts);
+    return summary;
+  },
 };

@@ -36,6 +36,27 @@ CREATE TABLE "audit_log" (
 	"succeeded" boolean
 );
 --> statement-breakpoint
+CREATE TABLE "products" (
+	"code" text PRIMARY KEY NOT NULL,
+	"sort_index" integer NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"price" integer NOT NULL,
+	"term" jsonb NOT NULL,
+	"species_codes" text[] NOT NULL,
+	"residencies" text[] NOT NULL,
+	"requires_residency_years" integer,
+	"min_age" integer,
+	"max_age" integer,
+	"permanent_type" text,
+	"privileges" text[] NOT NULL,
+	"required_privilege" text,
+	"limit" integer,
+	"is_on_sale" boolean NOT NULL,
+	"notes" text,
+	"source" text
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"customer_id" uuid NOT NULL,

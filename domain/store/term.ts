@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import {
+  addDays,
+  createCalendarDate,
+  formatDate,
+  formatMonthDay,
+  getYear,
+  type CalendarDate,
+} from '../dates/calendarDate';
+import { getRegulatoryYear, getRegulatoryYearEnd } from '../dates/regulatoryYear';
+import { formatCount } from '../text/formatCount';
+
+export const MAX_TERM_DAYS = 14;
+
+export const termSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['calendarYear', 'regulatoryYear', 'trappingYear', 'permanent']) }),
+  z.object({ type: z.literal('days'), dayCount: z.int().min(1).max(MAX_TERM_DAYS) }),
+]);
+export type Term = z.infer<typeof termSchema>;
+
+/** Both dates count in full. `validTo` is null if the period has no end. */
+export interface ValidityPeriod {
+  validFrom: CalendarDate;
+  validTo: CalendarDate | null;
+}
+
+/** The period of a product issued `today`. It never starts earlier, whatever `startDate` is. */
+export function getValidityPeriod(
+  term: Term,
+  today: CalendarDate,
+  startDate: CalendarDate | null = null,
+): ValidityPeriod {
+  switch (term.type) {
+    case 'calendarYear':
+      return { validFrom: today, validTo: createCalendarDate(getYear(today), 12, 31) };
+    case 'regulatoryYear':
+      return { validFrom: today, validTo: getRegulatoryYearEnd(getRegulatoryYear(today)) };
+    case 'trappingYear':
+      return { validFrom: today, validTo: createCalendarDate(getYear(today) + 1, 9, 30) };
+    case 'permanent':
+      return { validFrom: today, validTo: null };
+    case 'days': {
+      const validFrom = startDate !== null && startDate > today ? startDate : today;
+      return { validFrom, validTo: addDays(validFrom, term.dayCount - 1) };
+    }
+  }
+}
+
+export function containsDate({ validFrom, validTo }: ValidityPeriod, date: CalendarDate): boolean {
+  return validFrom <= date && (validTo === null || date <= validTo);
+}
+
+export function containsPeriod(outer: ValidityPeriod, inner: ValidityPeriod): boolean {
+  if (!containsDate(outer, inner.validFrom)) return false;
+  return inner.validTo === null ? outer.validTo === null : containsDate(outer, inner.validTo);
+}
+
+export function overlapsPeriod(left: ValidityPeriod, right: ValidityPeriod): boolean {
+  return containsDate(left, right.validFrom) || containsDate(right, left.validFrom);
+}
+
+/** Examples: `Until Dec 31, 2027`, `7 days, you pick the start`, `Jul 10 – Jul 16, 2027`. */
+export function formatTerm(
+  term: Term,
+  today: CalendarDate,
+  startDate: CalendarDate | null = null,
+): string {
+  const { validFrom, validTo } = getValidityPeriod(term, today, startDate);
+  if (validTo === null) return 'No expiry';
+  if (term.type !== 'days') return `Until ${formatDate(validTo)}`;
+  if (startDate === null) return `${formatCount(term.dayCount, 'day')}, you pick the start`;
+  if (validFrom === validTo) return formatDate(validTo);
+  return `${formatMonthDay(validFrom)} – ${formatDate(validTo)}`;
+}
