@@ -1,0 +1,109 @@
+import { formatBytes } from '@ptarmigan/domain/text/formatBytes';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { StatusChip } from '@/components/ui/Chip';
+import { IconTile } from '@/components/ui/IconTile';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing, type Tone } from '@/constants/theme';
+import { usePackages } from '@/hooks/usePackages';
+import { usePackageSummary } from '@/hooks/usePackageSummary';
+import type { PackageSummary } from '@/state/packages/packageSummary';
+
+import { DownloadButtons } from './DownloadButtons';
+import { DownloadError, DownloadProgress } from './DownloadProgress';
+import { STATUS_CHIPS } from './statusChips';
+
+interface DownloadOffer {
+  label: string;
+  detail: string;
+  tone: Tone;
+}
+
+function getDownloadOffer({ name, status }: PackageSummary): DownloadOffer {
+  switch (status) {
+    case 'stale':
+      return { label: 'Update download', detail: `${name} has changed`, tone: 'amber' };
+    case 'damaged':
+      return { label: 'Download again', detail: `${name} is damaged`, tone: 'red' };
+    default:
+      return { label: 'Download for offline', detail: `${name} rules and map`, tone: 'teal' };
+  }
+}
+
+function StartDownloadRow({ summary }: { summary: PackageSummary }): ReactNode {
+  const startDownload = usePackages((packages) => packages.startDownload);
+  const { label, detail, tone } = getDownloadOffer(summary);
+  const description = `${detail} · ${formatBytes(summary.totalBytes)}`;
+  return (
+    <Column gap="sm">
+      <Card flush>
+        <Touchable
+          accessibilityLabel={`${label}, ${description}`}
+          onPress={() => void startDownload(summary.id)}
+          style={styles.row}
+        >
+          <IconTile icon="download-outline" tone={tone} />
+          <Column gap="xs" fill>
+            <Text variant="rowTitle" color={tone}>
+              {label}
+            </Text>
+            <Text variant="caption" color="supporting">
+              {description}
+            </Text>
+          </Column>
+        </Touchable>
+      </Card>
+      <DownloadError summary={summary} />
+    </Column>
+  );
+}
+
+/** "Download for offline" with its size, then the download's progress, then its result. */
+export function RegionDownloadControl({ regionId }: { regionId: string }): ReactNode {
+  const summary = usePackageSummary(regionId);
+
+  if (summary.status === 'ready') {
+    return (
+      <Card flush>
+        <ListRow
+          icon="check-circle"
+          tone="green"
+          title="Downloaded"
+          detail={`${summary.name} works without a signal`}
+          onPress={() => router.navigate('/downloads')}
+        />
+      </Card>
+    );
+  }
+  if (summary.receivedBytes === null) {
+    return summary.published ? <StartDownloadRow summary={summary} /> : null;
+  }
+  return (
+    <Card>
+      <Row wrap style={styles.header}>
+        <Text variant="rowTitle">{summary.name}</Text>
+        <StatusChip {...STATUS_CHIPS[summary.status]} />
+      </Row>
+      <DownloadProgress summary={summary} />
+      <DownloadError summary={summary} />
+      <DownloadButtons summary={summary} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  header: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../api';
+import {
+  packageFileSchema,
+  packageVersionsResponseSchema,
+  type PackageVersion,
+} from '../packages/packageFile';
+
+export const packageVersionSchema = packageVersionsResponseSchema.shape.packages.element;
+
+/** The stored pointer: `sha256` names the package file, and `tileSetSha256` the tile directory. */
+export const installedPackageSchema = packageVersionSchema.extend({
+  source: packageFileSchema.shape.source,
+  installedAt: timestampSchema,
+  /** False if only the package file was fetched, to be read, without its tiles. */
+  isDownloaded: z.boolean(),
+  /** Null unless tiles are installed. */
+  tileSet: packageFileSchema.shape.tiles.unwrap().omit({ bundles: true }).nullable(),
+});
+export type InstalledPackage = z.infer<typeof installedPackageSchema>;
+
+/** The part of an installed package that is missing or differs from its hash. */
+export type PackageDamage = 'rules' | 'tiles';
+
+/** Compares hashes, because a server that is restored from a backup can reuse a version number. */
+export function isBehindServer(
+  installed: InstalledPackage,
+  published: PackageVersion | undefined,
+): boolean {
+  return published !== undefined && published.sha256 !== installed.sha256;
+}
+
+export function getInstalledBytes({
+  sizeBytes,
+  tileBytes,
+  isDownloaded,
+}: InstalledPackage): number {
+  return sizeBytes + (isDownloaded ? tileBytes : 0);
+}
+
+/** The size shown for a download of `target`. An update with unchanged tiles is only its file. */
+export function getDownloadBytes(
+  target: PackageVersion,
+  installed: InstalledPackage | undefined,
+): number {
+  const isRulesUpdate =
+    installed?.isDownloaded === true &&
+    isBehindServer(installed, target) &&
+    installed.tileSetSha256 === target.tileSetSha256;
+  return target.sizeBytes + (isRulesUpdate ? 0 : target.tileBytes);
+}

@@ -1,0 +1,98 @@
+import type { DownloadOptions } from '@/device/fileStore';
+
+import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
+import { NetworkError } from '../api/errors';
+import type { Services } from '../services';
+import { PackageError } from './errors';
+import { checkFreeSpace } from './freeSpace';
+import { getPackageDirectory } from './paths';
+
+interface RemoteFile {
+  packageId: string;
+  urlPath: string;
+  sizeBytes: number;
+  sha256: string;
+}
+
+interface TemporaryFile {
+  path: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** How often a file is requested, without delay, before a dropped connection is reported. */
+const MAX_TRANSFER_ATTEMPTS = 3;
+
+/** Aborts after `REQUEST_TIMEOUT_MS` without a byte, or once the body exceeds `sizeBytes`. */
+async function transferFile(
+  { apiUrl, files }: Services,
+  { urlPath, sizeBytes }: RemoteFile,
+  path: string,
+  { signal, onProgress }: DownloadOptions,
+): Promise<void> {
+  if (signal.aborted) throw new NetworkError('cancelled');
+  const controller = new AbortController();
+  let failure: Error = new NetworkError('unreachable');
+
+  function abortTransfer(error: Error): void {
+    failure = error;
+    controller.abort();
+  }
+  const handleCancel = (): void => abortTransfer(new NetworkError('cancelled'));
+  const handleTimeout = (): void => abortTransfer(new NetworkError('timeout'));
+  let idleTimer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS);
+
+  function handleProgress(receivedBytes: number): void {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(handleTimeout, REQUEST_TIMEOUT_MS);
+    if (receivedBytes > sizeBytes) abortTransfer(new PackageError('mismatch'));
+    else onProgress(receivedBytes);
+  }
+
+  signal.addEventListener('abort', handleCancel);
+  try {
+    const options = { signal: controller.signal, onProgress: handleProgress };
+    await files.downloadFile(apiUrl + urlPath, path, options);
+  } catch {
+    throw failure;
+  } finally {
+    clearTimeout(idleTimer);
+    signal.removeEventListener('abort', handleCancel);
+  }
+}
+
+async function retryDroppedTransfer(transfer: () => Promise<void>): Promise<void> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await transfer();
+    } catch (error) {
+      const isDropped = error instanceof NetworkError && error.reason === 'unreachable';
+      if (!isDropped || attempt === MAX_TRANSFER_ATTEMPTS) throw error;
+    }
+  }
+}
+
+/**
+ * Downloads `remoteFile` to a temporary name, and calls `installFile` only if its size and SHA-256
+ * match. The temporary file is deleted afterwards.
+ */
+export async function downloadVerifiedFile<Result>(
+  services: Services,
+  remoteFile: RemoteFile,
+  options: DownloadOptions,
+  installFile: (file: TemporaryFile) => Promise<Result>,
+): Promise<Result> {
+  const { files, generateUuid, computeSha256 } = services;
+  const { packageId, sizeBytes, sha256 } = remoteFile;
+  await checkFreeSpace(files, sizeBytes);
+  const path = `${getPackageDirectory(packageId)}/${generateUuid()}.tmp`;
+  try {
+    await retryDroppedTransfer(() => transferFile(services, remoteFile, path, options));
+    const bytes = await files.readBytes(path);
+    const isIntact = bytes.length === sizeBytes && (await computeSha256(bytes)) === sha256;
+    if (!isIntact) throw new PackageError('mismatch');
+    return await installFile({ path, bytes });
+  } finally {
+    // Garbage collection removes a temporary file that cannot be deleted now.
+    await files.deletePath(path).catch(() => {});
+  }
+}

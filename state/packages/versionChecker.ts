@@ -1,0 +1,58 @@
+import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
+import {
+  packageVersionsResponseSchema,
+  type PackageVersion,
+} from '@ptarmigan/domain/packages/packageFile';
+
+import { coalesceCalls } from '@/services/concurrency';
+import { PackageError } from '@/services/packages/errors';
+import { writeVersions } from '@/services/packages/packageRecords';
+
+import type { StoreDependencies } from '../lifecycle';
+import type { PackagesDataStore } from './packagesData';
+
+/** Each function rejects if its request fails, or if the package is not published. */
+export interface VersionChecker {
+  refreshVersions: () => Promise<void>;
+  fetchCurrentVersion: (packageId: string) => Promise<PackageVersion>;
+  /** Makes a request only if the stored list does not have the package. */
+  getKnownVersion: (packageId: string) => Promise<PackageVersion>;
+}
+
+export function createVersionChecker(
+  { services, clock }: StoreDependencies,
+  { getState, setState }: PackagesDataStore,
+): VersionChecker {
+  const refreshVersions = coalesceCalls(async () => {
+    try {
+      const versions = await services.api.sendRequest({
+        method: 'GET',
+        path: '/packages/versions',
+        responseSchema: packageVersionsResponseSchema,
+      });
+      // An emergency order is shown even if it cannot be saved; the readiness check reports that.
+      await Promise.allSettled([
+        clock.getState().recordServerTime(versions.serverTime),
+        writeVersions(services.records, versions),
+      ]);
+      setState({ versions, isServerUnreachable: false });
+    } catch (error) {
+      setState({ isServerUnreachable: true });
+      throw error;
+    }
+  });
+
+  async function fetchCurrentVersion(packageId: string): Promise<PackageVersion> {
+    await refreshVersions();
+    const published = findPublishedVersion(getState().versions, packageId);
+    if (!published) throw new PackageError('notPublished');
+    return published;
+  }
+
+  return {
+    refreshVersions,
+    fetchCurrentVersion,
+    getKnownVersion: async (packageId) =>
+      findPublishedVersion(getState().versions, packageId) ?? fetchCurrentVersion(packageId),
+  };
+}
