@@ -35,7 +35,9 @@ export function downloadPackageFile(
   options: DownloadOptions,
 ): Promise<PackageContent> {
   const { id, sizeBytes, sha256 } = target;
-  const remoteFile = { packageId: id, urlPath: `/regions/${id}/package`, sizeBytes, sha256 };
+  // With the hash in the query, the server refuses the request instead of sending a newer file.
+  const urlPath = `/regions/${id}/package?sha256=${sha256}`;
+  const remoteFile = { packageId: id, urlPath, sizeBytes, sha256 };
   return downloadVerifiedFile(services, remoteFile, options, async ({ path }) => {
     const content = parsePackageText(await services.files.readText(path), target);
     await yieldToEventLoop();

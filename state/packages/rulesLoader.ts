@@ -80,8 +80,8 @@ export function createRulesLoader(
     try {
       await installer.installRules(knownVersion);
     } catch (error) {
-      if (!(error instanceof PackageError)) throw error;
-      // The file may have been refused because a newer one was published since the last check.
+      if (error instanceof NetworkError && error.reason === 'timeout') throw error;
+      // The request also fails if a newer version was published since the last check.
       const currentVersion = await versionChecker.fetchCurrentVersion(packageId);
       if (currentVersion.sha256 === knownVersion.sha256) throw error;
       await installer.installRules(currentVersion);
