@@ -1,0 +1,128 @@
+import { errorResponseSchema } from '@ptarmigan/domain/api';
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
+import { expect } from 'vitest';
+
+import { test } from '@/test/support/backendTest';
+import { createAccount } from '@/test/support/factories';
+import type { TestBackend } from '@/test/support/testBackend';
+
+import { buildServer } from './buildServer';
+
+const SAMPLE_UUID = '7d444840-9dc0-4d1a-b245-5ffdce74fad2';
+
+async function listOperations(backend: TestBackend, method: 'get' | 'post') {
+  const { paths } = (await backend.sendRequest('GET', '/openapi.json')).json();
+  return Object.keys(paths)
+    .filter((path) => method in paths[path])
+    .map((path) => ({
+      buildUrl: (parameter: string) => path.replace(/{\w+}/g, parameter),
+      bodySchema: paths[path][method].requestBody?.content['application/json']?.schema,
+    }));
+}
+
+function postJson(backend: TestBackend, url: string, token: string, body: string) {
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  return backend.apiServer.inject({ method: 'POST', url, headers, body });
+}
+
+test('OpenAPI lists the routes that the app calls', async ({ backend }) => {
+  const { paths } = (await backend.sendRequest('GET', '/openapi.json')).json();
+  expect(Object.keys(paths)).toEqual(
+    expect.arrayContaining([
+      '/auth/login',
+      '/auth/link',
+      '/credentials',
+      '/products',
+      '/eligibility',
+      '/orders',
+      '/orders/{id}',
+      '/packages/versions',
+      '/regions/{id}/package',
+      '/sections/{category}',
+      '/species',
+      '/harvests',
+    ]),
+  );
+});
+
+test.for([
+  ['malformed', '{"id": '],
+  ['oversized', JSON.stringify({ notes: 'x'.repeat(1_000_000) })],
+  ['deeply nested', '['.repeat(30_000) + ']'.repeat(30_000)],
+  ['prototype-polluting', '{"__proto__": {"admin": true}}'],
+  ['NUL-containing', '{"name": "a\\u0000b"}'],
+])('every POST route refuses a %s body in the error shape', async ([, body], { backend }) => {
+  const { token } = await createAccount(backend);
+  for (const { buildUrl } of await listOperations(backend, 'post')) {
+    const url = buildUrl(SAMPLE_UUID);
+    const response = await postJson(backend, url, token, body);
+    expect(String(response.statusCode), url).toMatch(/^4/);
+    expect(errorResponseSchema.safeParse(response.json()).success, url).toBe(true);
+  }
+});
+
+test('no POST route fails on arbitrary values in its own fields', async ({ backend }) => {
+  for (const { buildUrl, bodySchema } of await listOperations(backend, 'post')) {
+    const { token } = await createAccount(backend);
+    const url = buildUrl(SAMPLE_UUID);
+    const fields = Object.keys(bodySchema?.properties ?? {}).map((name) => [name, fc.jsonValue()]);
+    await fc.assert(
+      fc.asyncProperty(fc.record(Object.fromEntries(fields)), async (body) => {
+        const response = await postJson(backend, url, token, JSON.stringify(body));
+        expect(response.statusCode, url).toBeLessThan(500);
+      }),
+      { numRuns: 25 },
+    );
+  }
+});
+
+test('no GET route fails on a bad path parameter', async ({ backend }) => {
+  const { token } = await createAccount(backend);
+  for (const { buildUrl } of await listOperations(backend, 'get')) {
+    for (const parameter of ['%00', '%E0', '..%2F..', '-1', '9'.repeat(30), 'x'.repeat(500)]) {
+      const response = await backend.sendRequest('GET', buildUrl(parameter), { token });
+      expect(response.statusCode, buildUrl(parameter)).toBeLessThan(500);
+    }
+  }
+});
+
+test('replies carry security headers and are not cached by default', async ({ backend }) => {
+  expect((await backend.sendRequest('GET', '/health')).headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringContaining('default-src'),
+    'strict-transport-security': expect.stringContaining('max-age'),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
+test('the rate limit counts each client behind a trusted proxy separately', async ({ backend }) => {
+  const server = await buildServer({
+    ...backend.dependencies,
+    requestsPerMinute: 1,
+    trustedProxies: '127.0.0.1',
+  });
+  const requestFrom = (address: string) =>
+    server.inject({ url: '/health', headers: { 'x-forwarded-for': address } });
+
+  await requestFrom('127.0.0.2');
+  expect((await requestFrom('127.0.0.2')).json().error.code).toBe('rate_limited');
+  expect((await requestFrom('127.0.0.3')).statusCode).toBe(200);
+});
+
+test('the log of a failed query holds no password, token or address', async ({ backend }) => {
+  const { email, password, token } = await createAccount(backend);
+  const logLines: string[] = [];
+  const server = await buildServer({
+    ...backend.dependencies,
+    logStream: { write: (line) => logLines.push(line) },
+  });
+  await backend.db.execute(sql`alter table accounts rename to missing_accounts`);
+
+  const headers = { authorization: `Bearer ${token}` };
+  await server.inject({ method: 'POST', url: '/auth/login', headers, body: { email, password } });
+
+  const log = logLines.join('');
+  expect(log).toContain('does not exist');
+  for (const secret of [email, password, token]) expect(log).not.toContain(secret);
+});

@@ -1,0 +1,64 @@
+import { expect } from 'vitest';
+
+import { test } from '@/test/support/backendTest';
+
+import { customers } from './tables';
+
+const HEADER = 'customer_number,name,dob,residency';
+const ADA = '007,Ada Sorensen,1985-04-23,resident';
+const RAVI = '008,Ravi Menon,1979-11-05,nonresident';
+
+test('importing the same file twice changes nothing', async ({ backend }) => {
+  const file = `${HEADER}\n${ADA}\n${RAVI}`;
+  expect((await backend.importText('customers', file)).stdout).toContain('2 added, 0 changed');
+  expect((await backend.importText('customers', file)).stdout).toContain(
+    '0 added, 0 changed, 0 removed, 2 unchanged',
+  );
+});
+
+test('a changed row updates its customer and keeps leading zeros', async ({ backend }) => {
+  await backend.importText('customers', `${HEADER}\n${ADA}`);
+  await backend.importText('customers', `${HEADER}\n007,Ada Berg,1985-04-23,Non-Resident`);
+  expect(await backend.db.select().from(customers)).toMatchObject([
+    { number: '007', name: 'Ada Berg', residency: 'nonresident' },
+  ]);
+});
+
+test('a file without the email column keeps the stored address', async ({ backend }) => {
+  await backend.importText('customers', `${HEADER},email\n${ADA},ADA@example.test`);
+  await backend.importText('customers', `${HEADER}\n${ADA}`);
+  expect(await backend.db.select().from(customers)).toMatchObject([{ email: 'ada@example.test' }]);
+});
+
+test('a dry run reports the changes and saves none', async ({ backend }) => {
+  const { stdout } = await backend.importText('customers', `${HEADER}\n${ADA}`, '--dry-run');
+  expect(stdout).toContain('1 added');
+  expect(await backend.db.$count(customers)).toBe(0);
+});
+
+test('a bad row after several batches rolls all of them back', async ({ backend }) => {
+  const rows = Array.from({ length: 5000 }, (_, index) => `C${index},Ann Lee,1980-01-01,resident`);
+  const file = [HEADER, ...rows, '9,Bo Lee,1980-01-01,visitor'].join('\n');
+  const { stderr } = await backend.importText('customers', file);
+
+  expect(stderr).toContain('row 5002, column residency: "visitor" is not one of');
+  expect(await backend.db.$count(customers)).toBe(0);
+});
+
+test.for([
+  [
+    `${HEADER}\n${ADA}\n0-07,Bo Lee,1980-01-01,alien`,
+    'row 3, column customer_number: "0-07" repeats row 2',
+  ],
+  [`${HEADER}\n1,Bo Lee,2999-01-01,alien`, 'row 2, column dob: 2999-01-01 is in the future'],
+  [`${HEADER}\n1,,1980-01-01,alien`, 'row 2, column name: the cell is empty'],
+  [`${HEADER},permanent_id\n${ADA},P-1`, 'row 2, column permanent_type'],
+])(
+  'a bad file is refused with its row, column and cause (%#)',
+  async ([file, expectedMessage], { backend }) => {
+    expect(await backend.importText('customers', file)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining(expectedMessage),
+    });
+  },
+);
