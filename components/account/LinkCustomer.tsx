@@ -20,7 +20,6 @@ const BIRTH_DATE_FIELD: TextFieldProps = {
   placeholder: 'MM/DD/YYYY',
   hint: 'Month first, such as 04/23/1985.',
   keyboardType: 'numbers-and-punctuation',
-  autoComplete: 'birthdate-full',
   autoCorrect: false,
 };
 

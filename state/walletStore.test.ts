@@ -1,0 +1,89 @@
+import { expect, vi } from 'vitest';
+
+import { test } from '@/test/support/backendTest';
+import { createAccount, createCredential } from '@/test/support/factories';
+import type { TestBackend } from '@/test/support/testBackend';
+import { createTestPhone } from '@/test/support/testPhone';
+
+async function signInWithTwoCredentials(backend: TestBackend) {
+  const account = await createAccount(backend);
+  const first = await createCredential(backend, account.customer, { number: 'FIRST' });
+  await createCredential(backend, account.customer, { number: 'SECOND' });
+  const phone = createTestPhone(backend.apiUrl);
+  const app = await phone.launchAndSignIn(account);
+  const relaunchWallet = async () => (await phone.launchApp()).getAccount().wallet;
+  const firstKey = `account/${account.id}/credential/${first.id}`;
+  return { account, phone, app, wallet: app.getAccount().wallet, relaunchWallet, firstKey };
+}
+
+test.for(['unauthorized', 'serverError', 'droppedReply', 'htmlPage'] as const)(
+  'W10: the %s fault changes neither the wallet, its last check nor storage',
+  async (kind, { backend }) => {
+    const { phone, app, wallet } = await signInWithTwoCredentials(backend);
+    const { credentials, lastSync } = wallet.getState();
+    const storedItems = new Map(phone.storage.items);
+
+    backend.faults.setFault({ kind });
+    await app.session.getState().syncWithServer();
+
+    expect(wallet.getState()).toMatchObject({
+      credentials,
+      lastSync,
+      syncFailure: expect.any(String),
+    });
+    expect(phone.storage.items).toEqual(storedItems);
+  },
+);
+
+test('W13: a corrupt credential leaves the others visible', async ({ backend }) => {
+  const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
+  phone.storage.items.set(firstKey, '{"version":1,"da');
+  expect((await relaunchWallet()).getState()).toMatchObject({
+    credentials: [{ number: 'SECOND' }],
+    damagedCount: 1,
+  });
+});
+
+test('W13: the next sync repairs a corrupt credential', async ({ backend }) => {
+  const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
+  phone.storage.items.set(firstKey, '{"version":1,"da');
+  await (await relaunchWallet()).getState().syncWithServer();
+  expect((await relaunchWallet()).getState().credentials).toHaveLength(2);
+});
+
+test('editing a stored field does not change what the wallet shows', async ({ backend }) => {
+  const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
+  const record = JSON.parse(phone.storage.items.get(firstKey)!);
+  record.data.validTo = '2099-12-31';
+  phone.storage.items.set(firstKey, JSON.stringify(record));
+
+  const { credentials } = (await relaunchWallet()).getState();
+  expect(credentials).toHaveLength(2);
+  expect(credentials.map(({ validTo }) => validTo)).not.toContain('2099-12-31');
+});
+
+test('a failed read is not taken for an empty wallet', async ({ backend }) => {
+  const { phone, wallet } = await signInWithTwoCredentials(backend);
+  vi.spyOn(phone.storage, 'multiGet').mockRejectedValue(new Error('Database is locked'));
+  await wallet.getState().loadFromStorage();
+
+  expect(wallet.getState().loadStatus).toBe('failed');
+  expect(wallet.getState().credentials).toHaveLength(2);
+});
+
+test('a wallet that cannot be saved is shown and reported', async ({ backend }) => {
+  const { account, phone, wallet } = await signInWithTwoCredentials(backend);
+  await createCredential(backend, account.customer);
+  vi.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('Disk is full'));
+  await wallet.getState().syncWithServer();
+
+  expect(wallet.getState().credentials).toHaveLength(3);
+  expect(wallet.getState().syncFailure).toBe('notSaved');
+});
+
+test('credentials that the server no longer lists leave the phone', async ({ backend }) => {
+  const { account, wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  await backend.runAdmin('unlink', account.email);
+  await wallet.getState().syncWithServer();
+  expect((await relaunchWallet()).getState()).toMatchObject({ credentials: [], damagedCount: 0 });
+});
