@@ -3,8 +3,14 @@ export interface Coordinate {
   lon: number;
 }
 
+/** The true position is probably within `accuracyMeters` of the coordinate. */
+export interface LocationFix extends Coordinate {
+  accuracyMeters: number;
+}
+
 /** GeoJSON order: longitude, then latitude. */
 export type Position = [lon: number, lat: number];
+/** The last position repeats the first. */
 export type Ring = Position[];
 /** The outer ring, then any holes. */
 export type Polygon = Ring[];

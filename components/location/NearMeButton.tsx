@@ -1,0 +1,84 @@
+import type { AreaSummary } from '@ptarmigan/domain/geo/areaResolution';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { openSearch, type SearchTarget } from '@/components/search/searchNavigation';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, getTint, radii, spacing, touchTargets } from '@/constants/theme';
+import { useLocationAccess } from '@/hooks/useLocation';
+import { useNearMe } from '@/hooks/useNearMe';
+
+import { NearMeDialog } from './NearMeDialog';
+
+const ICON_SIZE = 16;
+// Larger text would leave no room for the screen's title.
+const MAX_LABEL_SCALE = 1.4;
+
+function openArea({ id }: AreaSummary): void {
+  router.navigate({ pathname: '/area/[id]', params: { id } });
+}
+
+/** Opens the regulations for the user's position. Show a LocationOffBanner on the same screen. */
+export function NearMeButton({ searchTarget }: { searchTarget?: SearchTarget }): ReactNode {
+  const { isBlocked } = useLocationAccess();
+  const { state, locateArea, resetState } = useNearMe(openArea);
+  const isLocating = state.status === 'locating';
+  const color = isBlocked ? 'faint' : 'teal';
+
+  return (
+    <>
+      <Touchable
+        accessibilityLabel="Near me"
+        aria-busy={isLocating}
+        disabled={isBlocked || isLocating}
+        onPress={locateArea}
+        style={[styles.button, !isBlocked && styles.enabled]}
+      >
+        {isLocating ? (
+          <ActivityIndicator color={colors.teal} style={styles.spinner} aria-hidden />
+        ) : (
+          <Icon
+            name={isBlocked ? 'crosshairs-off' : 'crosshairs-gps'}
+            size={ICON_SIZE}
+            color={color}
+          />
+        )}
+        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          Near me
+        </Text>
+      </Touchable>
+      <NearMeDialog
+        state={state}
+        onConfirm={(area) => {
+          resetState();
+          openArea(area);
+        }}
+        onSearch={() => {
+          resetState();
+          openSearch(searchTarget);
+        }}
+        onRetry={locateArea}
+        onDismiss={resetState}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: touchTargets.gloved,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.softHairline,
+  },
+  enabled: { borderColor: getTint('teal', 'border'), backgroundColor: getTint('teal', 'notice') },
+  spinner: { width: ICON_SIZE, transform: [{ scale: 0.8 }] },
+});

@@ -1,0 +1,95 @@
+import { isLeafArea, type LeafArea, type RegArea } from '../regulations/regulation';
+import { createAreaIndex, type AreaIndex } from './areaIndex';
+import type { LocationFix } from './geometry';
+
+/** A less accurate fix always needs the user's confirmation. */
+const MAX_TRUSTED_ACCURACY_METERS = 500;
+/** How far from its area's outline an islet that the outline omits is looked for. */
+const MAX_ISLET_DISTANCE_METERS = 50_000;
+
+/** Has no geometry, so that keeping a result does not keep a region's boundaries in memory. */
+export type AreaSummary = Pick<RegArea, 'id' | 'name' | 'packageId'>;
+
+/** An area that a fix may be in. */
+export interface AreaCandidate {
+  area: AreaSummary;
+  /** 0 if the area contains the centre of the fix. */
+  distanceMeters: number;
+  /** Whether a simplified outline was measured instead of the full boundary. */
+  isFromOutline: boolean;
+}
+
+export interface UncertainResolution {
+  status: 'uncertain';
+  reason: 'lowAccuracy' | 'nearBoundary';
+  accuracyMeters: number;
+  /** Nearest first, and never empty. */
+  candidates: AreaCandidate[];
+}
+
+export type AreaResolution =
+  { status: 'found'; area: AreaSummary } | UncertainResolution | { status: 'outside' };
+
+/** The part of a package file that holds boundaries. */
+interface BoundarySet {
+  areas: RegArea[];
+  outlineErrorMeters: number;
+}
+
+// An index lives only as long as the package that it was built from.
+const indexCache = new WeakMap<RegArea[], AreaIndex<LeafArea>>();
+
+/** The index over the leaves of `areas`, built on first use. */
+function getAreaIndex(areas: RegArea[]): AreaIndex<LeafArea> {
+  const index = indexCache.get(areas) ?? createAreaIndex(areas.filter(isLeafArea));
+  indexCache.set(areas, index);
+  return index;
+}
+
+/** The areas that the accuracy circle of `fix`, widened by the outlines' error, touches. */
+export function findAreaCandidates(
+  fix: LocationFix,
+  { areas, outlineErrorMeters }: BoundarySet,
+): AreaCandidate[] {
+  const index = getAreaIndex(areas);
+  const containingArea = index.findArea(fix);
+  const matches = index
+    .findNearbyBoundaries(fix, fix.accuracyMeters + outlineErrorMeters)
+    .filter(({ area }) => area !== containingArea);
+  if (containingArea) matches.unshift({ area: containingArea, distanceMeters: 0 });
+
+  return matches.map(({ area: { id, name, packageId }, distanceMeters }) => ({
+    area: { id, name, packageId },
+    distanceMeters,
+    isFromOutline: outlineErrorMeters > 0,
+  }));
+}
+
+/** The ids of the regions whose full boundaries could change what `outlines` say about `fix`. */
+export function findRegionsToCheck(fix: LocationFix, outlines: BoundarySet): string[] {
+  const candidates = findAreaCandidates(fix, outlines);
+  const nearbyAreas =
+    candidates.length > 0
+      ? candidates
+      : findAreaCandidates({ ...fix, accuracyMeters: MAX_ISLET_DISTANCE_METERS }, outlines);
+  return [...new Set(nearbyAreas.map(({ area }) => area.packageId))];
+}
+
+/** Decides whether `candidates` name one area for certain, or the user has to confirm. */
+export function resolveArea(
+  { accuracyMeters }: LocationFix,
+  unsortedCandidates: AreaCandidate[],
+): AreaResolution {
+  const candidates = [...unsortedCandidates].sort(
+    (left, right) => left.distanceMeters - right.distanceMeters,
+  );
+  const [nearest] = candidates;
+  if (!nearest) return { status: 'outside' };
+  if (accuracyMeters > MAX_TRUSTED_ACCURACY_METERS) {
+    return { status: 'uncertain', reason: 'lowAccuracy', accuracyMeters, candidates };
+  }
+  if (candidates.length > 1 || nearest.distanceMeters > 0) {
+    return { status: 'uncertain', reason: 'nearBoundary', accuracyMeters, candidates };
+  }
+  return { status: 'found', area: nearest.area };
+}

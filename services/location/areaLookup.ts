@@ -1,0 +1,63 @@
+import {
+  findAreaCandidates,
+  findRegionsToCheck,
+  resolveArea,
+  type AreaResolution,
+} from '@ptarmigan/domain/geo/areaResolution';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
+import type { PackageFile } from '@ptarmigan/domain/packages/packageFile';
+import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
+
+/** "unavailable" means that the statewide package is not on the phone. */
+export type AreaLookupResult = AreaResolution | { status: 'unavailable' };
+
+interface BoundarySource {
+  loadStatewide: () => Promise<Pick<PackageFile, 'areas' | 'outlineErrorMeters'> | null>;
+  /** Null if the region is not held or cannot be read. */
+  readBoundaries: (regionId: string) => Promise<LeafArea[] | null>;
+  /** The hash of the held package, which changes when the region is updated or deleted. */
+  getRegionSha256: (regionId: string) => string | undefined;
+}
+
+export interface AreaLookup {
+  /** Uses a region's full boundaries if it is held, and its outlines otherwise. */
+  lookUpArea: (fix: LocationFix) => Promise<AreaLookupResult>;
+  /** Frees the boundaries that the last lookup used. No others are kept. */
+  releaseBoundaries: () => void;
+}
+
+interface LoadedRegion {
+  regionId: string;
+  sha256: string;
+  areas: LeafArea[];
+}
+
+export function createAreaLookup(source: BoundarySource): AreaLookup {
+  let cache = new Map<string, LoadedRegion>();
+
+  async function loadRegion(regionId: string): Promise<LoadedRegion | null> {
+    const sha256 = source.getRegionSha256(regionId);
+    if (sha256 === undefined) return null;
+    const areas = cache.get(sha256)?.areas ?? (await source.readBoundaries(regionId));
+    return areas && { regionId, sha256, areas };
+  }
+
+  async function lookUpArea(fix: LocationFix): Promise<AreaLookupResult> {
+    const statewide = await source.loadStatewide();
+    if (!statewide) return { status: 'unavailable' };
+
+    const loadResults = await Promise.all(findRegionsToCheck(fix, statewide).map(loadRegion));
+    const regions = loadResults.filter((region) => region !== null);
+    cache = new Map(regions.map((region) => [region.sha256, region]));
+
+    const exactCandidates = regions.flatMap(({ areas }) =>
+      findAreaCandidates(fix, { areas, outlineErrorMeters: 0 }),
+    );
+    const outlineCandidates = findAreaCandidates(fix, statewide).filter(
+      ({ area }) => !regions.some(({ regionId }) => regionId === area.packageId),
+    );
+    return resolveArea(fix, [...exactCandidates, ...outlineCandidates]);
+  }
+
+  return { lookUpArea, releaseBoundaries: () => cache.clear() };
+}
