@@ -1,0 +1,84 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import { doHuntCodesOverlap } from '../regulations/huntCodes';
+import type { RegEntry } from '../regulations/regulation';
+import { normalizeIdentifier } from '../text/normalize';
+import { compareAreaIds, compareText } from './unitLabel';
+
+/** The entries that share one published code, range or list of codes. */
+interface IndexedHuntCode {
+  huntCode: string;
+  normalizedCode: string;
+  isSingleCode: boolean;
+  entries: RegEntry[];
+}
+
+export type HuntIndex = IndexedHuntCode[];
+
+const CODE_DIGIT_COUNT = 3;
+const SINGLE_CODE_PATTERN = /^[a-z]*[\s-]?\d*$/i;
+/** Letters, digits, and the rest of a range, in normalized text. */
+const QUERY_PATTERN = /^(?:HUNT)?([A-Z]*)(\d{0,3})(.*)$/;
+
+export function buildHuntIndex(entries: readonly RegEntry[]): HuntIndex {
+  const codes = new Map<string, IndexedHuntCode>();
+  for (const entry of entries) {
+    const { huntCode } = entry;
+    if (huntCode === null) continue;
+    const indexedCode = codes.get(huntCode) ?? {
+      huntCode,
+      normalizedCode: normalizeIdentifier(huntCode),
+      isSingleCode: SINGLE_CODE_PATTERN.test(huntCode),
+      entries: [],
+    };
+    indexedCode.entries.push(entry);
+    codes.set(huntCode, indexedCode);
+  }
+  return [...codes.values()];
+}
+
+/** Null if `text` is too short to be the start of a code: one letter, or a unit's number. */
+function createCodeMatcher(text: string): ((code: IndexedHuntCode) => boolean) | null {
+  const [, letters = '', digits = '', rest = ''] =
+    QUERY_PATTERN.exec(normalizeIdentifier(text)) ?? [];
+  if (letters.length < 2 && digits.length < CODE_DIGIT_COUNT) return null;
+
+  const typedCode = letters + digits + rest;
+  // An unfinished "RG34" stands for RG340-349.
+  const numberRange = `${digits.padEnd(CODE_DIGIT_COUNT, '0')}-${digits.padEnd(CODE_DIGIT_COUNT, '9')}`;
+
+  return ({ huntCode, normalizedCode, isSingleCode }) => {
+    if (!normalizedCode.includes(letters)) return false;
+    if (rest !== '') return doHuntCodesOverlap(huntCode, text);
+    if (isSingleCode) return normalizedCode.includes(typedCode);
+    const codeLetters = letters || normalizedCode.replace(/\d.*/, '');
+    return doHuntCodesOverlap(huntCode, codeLetters + numberRange);
+  };
+}
+
+/**
+ * At most `limit` entries whose code starts with `text`, or whose range includes such a code. The
+ * entries of an ended regulatory year are left out if their code has newer ones.
+ */
+export function searchHunts(
+  indexes: readonly HuntIndex[],
+  text: string,
+  today: CalendarDate,
+  limit: number,
+): RegEntry[] {
+  const isMatch = createCodeMatcher(text);
+  if (!isMatch) return [];
+
+  return indexes
+    .flatMap((index) => index.filter(isMatch))
+    .flatMap(({ entries }) => {
+      const unexpiredEntries = entries.filter(({ effectiveTo }) => effectiveTo >= today);
+      return unexpiredEntries.length > 0 ? unexpiredEntries : entries;
+    })
+    .sort(
+      (left, right) =>
+        compareText(left.huntCode ?? '', right.huntCode ?? '') ||
+        compareText(left.effectiveFrom, right.effectiveFrom) ||
+        compareAreaIds(left.areaId, right.areaId),
+    )
+    .slice(0, limit);
+}

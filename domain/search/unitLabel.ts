@@ -1,0 +1,36 @@
+/** "13A" is `{ number: 13, letter: 'a' }`. A whole unit has an empty letter. */
+export interface UnitLabel {
+  number: number;
+  letter: string;
+}
+
+export const UNIT_WORD_PATTERN = '(?:game management unit|g ?m ?u|(?:sub ?)?unit)';
+
+const UNIT_LABEL_PATTERN = new RegExp(
+  `^(?:${UNIT_WORD_PATTERN} ?)*0?(\\d{1,2}) ?(?:sub ?unit )?([a-z]?)$`,
+);
+
+/** Reads folded text such as "13a", "gmu 13 a", "unit 13" or "07z". Null for any other text. */
+export function parseUnitLabel(foldedText: string): UnitLabel | null {
+  const [, digits, letter = ''] = UNIT_LABEL_PATTERN.exec(foldedText) ?? [];
+  if (digits === undefined) return null;
+  // The agency's data gives the letter Z to a unit without subunits.
+  return { number: Number(digits), letter: letter === 'z' ? '' : letter };
+}
+
+/** Whether `label` is `outerLabel` or one of its subunits. */
+export function isWithinUnit(label: UnitLabel | null, outerLabel: UnitLabel): boolean {
+  return label?.number === outerLabel.number && label.letter.startsWith(outerLabel.letter);
+}
+
+/** Compares code units, because `localeCompare` is a slow native call on Hermes. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Orders leaf area ids as "2", "13A", "13B", and then null. */
+export function compareAreaIds(left: string | null, right: string | null): number {
+  if (left === null || right === null) return Number(left === null) - Number(right === null);
+  return parseInt(left, 10) - parseInt(right, 10) || compareText(left, right);
+}
