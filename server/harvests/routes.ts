@@ -1,8 +1,82 @@
+import {
+  harvestPageSchema,
+  harvestRequestSchema,
+  submittedHarvestSchema,
+  type HarvestPage,
+  type SubmittedHarvest,
+} from '@ptarmigan/domain/harvests/harvest';
+import { and, eq, gt } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { acceptHarvest } from './acceptHarvest';
+import { harvests, type HarvestRow } from './tables';
 
-// UNIMPLEMENTED
-export function registerHarvestRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): void {}
+const PAGE_SIZE = 200;
+
+const pageQuerySchema = z.object({ after: z.coerce.number().int().min(0).default(0) });
+
+// The response schema removes the columns that the API does not expose.
+function serializeHarvest(row: HarvestRow): SubmittedHarvest {
+  return {
+    ...row,
+    userId: row.accountId,
+    state: 'submitted',
+    serverId: row.confirmationNumber,
+    error: null,
+    updatedAt: row.receivedAt.toISOString(),
+  };
+}
+
+export function registerHarvestRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  const { db, clock } = dependencies;
+  const authenticateRequest = createAuthenticator(dependencies);
+
+  server.post(
+    '/harvests',
+    {
+      schema: {
+        summary: 'Report a harvest',
+        description: 'A repeated id returns the first acceptance. A broken rule answers 422.',
+        security: SESSION_SECURITY,
+        body: harvestRequestSchema,
+        response: { 200: submittedHarvestSchema },
+      },
+    },
+    async (request): Promise<SubmittedHarvest> => {
+      const principal = await authenticateRequest(request);
+      return serializeHarvest(await acceptHarvest(db, principal, request.body, clock.getTime()));
+    },
+  );
+
+  server.get(
+    '/harvests',
+    {
+      schema: {
+        summary: "List the account's harvests that were accepted after a cursor",
+        security: SESSION_SECURITY,
+        querystring: pageQuerySchema,
+        response: { 200: harvestPageSchema },
+      },
+    },
+    async (request): Promise<HarvestPage> => {
+      const { accountId } = await authenticateRequest(request);
+      const { after } = request.query;
+      const rows = await db
+        .select()
+        .from(harvests)
+        .where(and(eq(harvests.accountId, accountId), gt(harvests.sequence, after)))
+        .orderBy(harvests.sequence)
+        .limit(PAGE_SIZE + 1);
+      const pageRows = rows.slice(0, PAGE_SIZE);
+      return {
+        userId: accountId,
+        harvests: pageRows.map(serializeHarvest),
+        cursor: pageRows.at(-1)?.sequence ?? after,
+        hasMore: rows.length > PAGE_SIZE,
+      };
+    },
+  );
+}

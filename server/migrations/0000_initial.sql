@@ -101,12 +101,40 @@ CREATE TABLE "customers" (
 	CONSTRAINT "customers_number_unique" UNIQUE("normalized_number")
 );
 --> statement-breakpoint
+CREATE TABLE "harvests" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "harvests_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"account_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"confirmation_number" text NOT NULL,
+	"type" text NOT NULL,
+	"credential_id" uuid,
+	"locking_tag_id" uuid,
+	"species" text NOT NULL,
+	"date" date NOT NULL,
+	"count" integer NOT NULL,
+	"sex" text,
+	"lat" double precision,
+	"lon" double precision,
+	"area_id" text,
+	"method" text NOT NULL,
+	"notes" text NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "harvests_confirmation_number_unique" UNIQUE("confirmation_number"),
+	CONSTRAINT "harvests_id_unique" UNIQUE("account_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_credential_id_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."credentials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_locking_tag_id_credentials_id_fk" FOREIGN KEY ("locking_tag_id") REFERENCES "public"."credentials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "credentials_customer_index" ON "credentials" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "credentials_inactive_index" ON "credentials" USING btree ("valid_to") WHERE status <> 'active';--> statement-breakpoint
 CREATE INDEX "withdrawn_serials_valid_to_index" ON "withdrawn_serials" USING btree ("valid_to");--> statement-breakpoint
-CREATE INDEX "customers_dob_index" ON "customers" USING btree ("dob");
+CREATE INDEX "customers_dob_index" ON "customers" USING btree ("dob");--> statement-breakpoint
+CREATE INDEX "harvests_account_index" ON "harvests" USING btree ("account_id","sequence");

@@ -1,0 +1,45 @@
+import type { CredentialKind } from '../credentials/credential';
+import { SPECIES_GROUPS } from '../species/speciesTable';
+import type { HarvestType } from './harvest';
+
+interface HarvestTypeDefinition {
+  label: string;
+  speciesCodes: ReadonlySet<string>;
+  credentialKinds: CredentialKind[];
+  /** The methods that the form offers. The first is the default. */
+  methods: [string, ...string[]];
+}
+
+export const HARVEST_TYPE_DEFINITIONS: Record<HarvestType, HarvestTypeDefinition> = {
+  hunt: {
+    label: 'Hunt',
+    speciesCodes: new Set([
+      ...SPECIES_GROUPS['big-game'],
+      ...SPECIES_GROUPS['small-game'],
+      ...SPECIES_GROUPS.furbearers,
+    ]),
+    credentialKinds: ['harvestTicket', 'permit', 'lockingTag', 'hunting', 'combo', 'trapping'],
+    methods: [
+      'Rifle',
+      'Shotgun',
+      'Handgun',
+      'Muzzleloader',
+      'Bow',
+      'Crossbow',
+      'Trap or snare',
+      'Other',
+    ],
+  },
+  sport_fish: {
+    label: 'Sport fish',
+    speciesCodes: new Set(SPECIES_GROUPS['sport-fish']),
+    credentialKinds: ['fishing', 'combo'],
+    methods: ['Rod and reel', 'Fly fishing', 'Trolling', 'Ice fishing', 'Spear', 'Other'],
+  },
+  pu_fish: {
+    label: 'Personal use',
+    speciesCodes: new Set(SPECIES_GROUPS['personal-use']),
+    credentialKinds: ['puPermit'],
+    methods: ['Dip net', 'Set gillnet', 'Other'],
+  },
+};

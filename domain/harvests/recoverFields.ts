@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import {
+  HARVEST_TYPES,
+  harvestFieldsSchema,
+  type HarvestFieldName,
+  type HarvestFields,
+} from './harvest';
+import { HARVEST_TYPE_DEFINITIONS } from './harvestTypes';
+
+interface RecoveredFields {
+  fields: HarvestFields;
+  /** The fields whose stored values were unusable, and which now hold defaults. */
+  corruptFields: HarvestFieldName[];
+}
+
+/** Keeps every usable field of a corrupt record. Returns null if `data` is not an object. */
+export function recoverFields(data: unknown): RecoveredFields | null {
+  const values = z.record(z.string(), z.unknown()).safeParse(data).data;
+  if (!values) return null;
+
+  const fieldNames = harvestFieldsSchema.keyof().options;
+  const isUsable = (name: HarvestFieldName): boolean =>
+    harvestFieldsSchema.shape[name].safeParse(values[name]).success;
+  const usableValues = Object.fromEntries(
+    fieldNames.filter(isUsable).map((name) => [name, values[name]]),
+  );
+  const species = typeof values.species === 'string' ? values.species : '';
+  const inferredType = HARVEST_TYPES.find((type) =>
+    HARVEST_TYPE_DEFINITIONS[type].speciesCodes.has(species),
+  );
+  return {
+    fields: harvestFieldsSchema.parse({ type: inferredType ?? 'hunt', ...usableValues }),
+    corruptFields: fieldNames.filter((name) => !isUsable(name)),
+  };
+}
