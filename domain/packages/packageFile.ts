@@ -24,7 +24,7 @@ const tileBundleSchema = z.object({
 });
 export type TileBundle = z.infer<typeof tileBundleSchema>;
 
-const tileSetSchema = z.object({
+export const tileSetSchema = z.object({
   /** The width and height of a tile in pixels. */
   tileSize: z.int(),
   minZoom: z.int(),
@@ -58,7 +58,16 @@ export const packageFileSchema = z.object({
 });
 export type PackageFile = z.infer<typeof packageFileSchema>;
 
-const packageVersionSchema = z.object({
+/** The body of `GET /sections/:category`: that category's part of the statewide package. */
+export const sectionsResponseSchema = packageFileSchema.pick({
+  version: true,
+  publishedAt: true,
+  source: true,
+  sections: true,
+});
+export type SectionsResponse = z.infer<typeof sectionsResponseSchema>;
+
+export const packageVersionSchema = z.object({
   id: packageIdSchema,
   /** The region's name, or "Statewide". */
   name: z.string(),
