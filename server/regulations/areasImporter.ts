@@ -1,0 +1,103 @@
+import type { MultiPolygon, Polygon } from '@ptarmigan/domain/geo/geometry';
+import { z } from 'zod';
+
+import type { Importer } from '../imports/importer';
+import { parseJsonObject, readJsonFile } from '../imports/readJson';
+import { OperatorError } from '../operatorError';
+import { formatAreaLabel, type AreaLabel } from './areaLabel';
+import { areaLabelSchema, optionalTextSchema, regionIdSchema } from './fieldSchemas';
+import { parseGeometry } from './parseGeometry';
+import { replaceRows, type RowContent } from './replaceRows';
+import { areas } from './tables';
+
+interface ImportedArea extends AreaLabel {
+  regionId: string;
+  description: string | null;
+  polygons: Polygon[];
+  /** Of the area's first feature, for error messages. */
+  location: string;
+}
+
+const collectionSchema = z.object({ features: z.array(z.unknown()).min(1) });
+const featureSchema = z.object({ properties: z.unknown(), geometry: z.unknown() });
+const propertiesSchema = z.object({
+  Region: regionIdSchema,
+  SubLabel: areaLabelSchema,
+  Description: optionalTextSchema,
+});
+
+function parseFeature(value: unknown, location: string): ImportedArea {
+  const feature = parseJsonObject(value, featureSchema, location);
+  const properties = parseJsonObject(feature.properties ?? {}, propertiesSchema, location);
+  return {
+    ...properties.SubLabel,
+    regionId: properties.Region,
+    description: properties.Description,
+    polygons: parseGeometry(feature.geometry, location),
+    location,
+  };
+}
+
+/** An export may have a feature for each island of one subunit. */
+function mergeFeature(area: ImportedArea, feature: ImportedArea): void {
+  if (feature.regionId !== area.regionId) {
+    throw new OperatorError(
+      `${feature.location}, property Region: ${formatAreaLabel(area)} is in region ` +
+        `${feature.regionId} here, but in region ${area.regionId} at ${area.location}.`,
+    );
+  }
+  area.description ??= feature.description;
+  for (const polygon of feature.polygons) area.polygons.push(polygon);
+}
+
+function assertUnitsAreNotRepeated(areasById: Map<string, ImportedArea>): void {
+  for (const [id, { unit, subunit }] of areasById) {
+    const wholeUnit = areasById.get(String(unit));
+    if (subunit === null || !wholeUnit) continue;
+    throw new OperatorError(
+      `${wholeUnit.location}, property SubLabel: unit ${unit} is given both whole and as ${id}.`,
+    );
+  }
+}
+
+function createRowContent(area: ImportedArea): RowContent<typeof areas> {
+  const { regionId, unit, subunit, description, polygons } = area;
+  const geometry: MultiPolygon = { type: 'MultiPolygon', coordinates: polygons };
+  return { regionId, unit, subunit, description, geometryJson: JSON.stringify(geometry) };
+}
+
+async function readAreas(
+  filePaths: string[],
+  reportProgress: (message: string) => void,
+): Promise<RowContent<typeof areas>[]> {
+  const areasById = new Map<string, ImportedArea>();
+  for (const filePath of filePaths) {
+    const features = collectionSchema.safeParse(await readJsonFile(filePath)).data?.features;
+    if (!features) {
+      throw new OperatorError(`${filePath}: expected a GeoJSON FeatureCollection with features.`);
+    }
+    for (const [index, value] of features.entries()) {
+      reportProgress(`${filePath}: feature ${index + 1} of ${features.length}`);
+      const feature = parseFeature(value, `${filePath}, feature ${index + 1}`);
+      // Releases the source coordinates, which would otherwise double the peak memory.
+      features[index] = null;
+      const area = areasById.get(formatAreaLabel(feature));
+      if (area) mergeFeature(area, feature);
+      else areasById.set(formatAreaLabel(feature), feature);
+    }
+  }
+  assertUnitsAreNotRepeated(areasById);
+  return [...areasById.values()].map(createRowContent);
+}
+
+export const areasImporter: Importer = {
+  kind: 'areas',
+  description: 'subunit boundaries (WGS84 GeoJSON); replaces all, then needs publish',
+  importFiles: async ({ transaction, filePaths, reportProgress }) =>
+    replaceRows(transaction, {
+      table: areas,
+      contents: await readAreas(filePaths, reportProgress),
+      getKey: formatAreaLabel,
+      batchRowCount: 1,
+    }),
+};

@@ -1,0 +1,89 @@
+import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
+import { emergencyOrderSchema } from '@ptarmigan/domain/regulations/regulation';
+import { z } from 'zod';
+
+import { upsertRows } from '../database/bulk';
+import type { Importer } from '../imports/importer';
+import { readJsonItems, type JsonItem } from '../imports/readJson';
+import { countChange, createSummary } from '../imports/summary';
+import { OperatorError } from '../operatorError';
+import { formatAreaLabel, loadKnownLabels } from './areaLabel';
+import {
+  areaLabelSchema,
+  normalizeHuntCode,
+  normalizeTerm,
+  optionalTextSchema,
+  textSchema,
+} from './fieldSchemas';
+import { parseOrderTime } from './parseOrderTime';
+import { emergencyOrders, type EmergencyOrderRow } from './tables';
+
+/** Accepts an array, one value, or nothing. */
+function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.preprocess((value) => [value ?? []].flat(), z.array(itemSchema));
+}
+
+const orderItemSchema = z.object({
+  number: textSchema,
+  action: textSchema.transform(normalizeTerm).pipe(emergencyOrderSchema.shape.action),
+  areas: createListSchema(areaLabelSchema.transform(formatAreaLabel)),
+  huntCodes: createListSchema(textSchema.transform(normalizeHuntCode)),
+  species: createListSchema(textSchema.transform(normalizeTerm)),
+  startsAt: textSchema,
+  endsAt: optionalTextSchema,
+  text: textSchema,
+});
+type OrderItem = JsonItem<z.output<typeof orderItemSchema>>;
+
+function parseOrder({ value, location }: OrderItem, knownLabels: Set<string>): EmergencyOrderRow {
+  if (value.areas.length === 0 && value.huntCodes.length === 0) {
+    throw new OperatorError(`${location}: an order needs areas or huntCodes.`);
+  }
+  const unknownLabel = value.areas.find((label) => !knownLabels.has(label));
+  if (unknownLabel) {
+    throw new OperatorError(
+      `${location}, property areas: ${unknownLabel} is not an imported area.`,
+    );
+  }
+
+  const startsAt = parseOrderTime(value.startsAt, 'start', `${location}, property startsAt`);
+  const endLocation = `${location}, property endsAt`;
+  const endsAt = value.endsAt === null ? null : parseOrderTime(value.endsAt, 'end', endLocation);
+  if (endsAt !== null && endsAt <= startsAt) {
+    throw new OperatorError(`${endLocation}: "${value.endsAt}" is not after "${value.startsAt}".`);
+  }
+  return { ...value, startsAt, endsAt };
+}
+
+/** Lets the operator confirm how the times were read. */
+function describeOrder({ number, action, startsAt, endsAt }: EmergencyOrderRow): string {
+  const end = endsAt === null ? 'further notice' : formatAlaskaDateTime(endsAt);
+  return `${number}: ${action} from ${formatAlaskaDateTime(startsAt)} until ${end}.`;
+}
+
+export const emergencyOrdersImporter: Importer = {
+  kind: 'emergency-orders',
+  description: 'openings and closures (JSON); adds or updates, with immediate effect',
+  importFiles: async ({ transaction, filePaths }) => {
+    const summary = createSummary();
+    const knownLabels = await loadKnownLabels(transaction);
+    const storedOrders = await transaction.select().from(emergencyOrders);
+    const storedByNumber = new Map(storedOrders.map((order) => [order.number, order]));
+
+    const locationsByNumber = new Map<string, string>();
+    const changedOrders: EmergencyOrderRow[] = [];
+    for (const item of await readJsonItems(filePaths, orderItemSchema)) {
+      const order = parseOrder(item, knownLabels);
+      const firstLocation = locationsByNumber.get(order.number);
+      if (firstLocation) {
+        const cause = `"${order.number}" repeats ${firstLocation}`;
+        throw new OperatorError(`${item.location}, property number: ${cause}.`);
+      }
+      locationsByNumber.set(order.number, item.location);
+      if (countChange(summary, storedByNumber.get(order.number), order)) changedOrders.push(order);
+    }
+    await upsertRows(transaction, emergencyOrders, emergencyOrders.number, changedOrders);
+    summary.notes = changedOrders.map(describeOrder);
+    return summary;
+  },
+};

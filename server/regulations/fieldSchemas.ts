@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { parseAreaLabel } from './areaLabel';
+import { findRegion } from './regions';
+
+// PostgreSQL rejects NUL in text, and unpaired surrogates in JSON.
+const trimmedTextSchema = z
+  .union([z.string(), z.number().transform(String)], { error: 'Expected text.' })
+  .transform((text) => text.trim())
+  .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'The text has an invalid character.');
+
+export const textSchema = trimmedTextSchema.refine((text) => text !== '', 'The text is empty.');
+
+/** Blank, null and missing all become null. */
+export const optionalTextSchema = trimmedTextSchema.nullish().transform((text) => text || null);
+
+/** A schema for text that `parseText` converts, or rejects by returning no value. */
+export function createParsedTextSchema<Value>(
+  parseText: (text: string) => Value | null | undefined,
+  expectedForm: string,
+): z.ZodType<Value, string | number> {
+  return textSchema.transform((text, context) => {
+    const value = parseText(text);
+    if (value !== null && value !== undefined) return value;
+    context.addIssue(`"${text}" is not ${expectedForm}.`);
+    return z.NEVER;
+  });
+}
+
+export const regionIdSchema = createParsedTextSchema(
+  (text) => findRegion(text)?.id,
+  'a region from 1 to 5',
+);
+
+export const areaLabelSchema = createParsedTextSchema(
+  parseAreaLabel,
+  'a unit or subunit such as 7 or 20E',
+);
+
+/** The form of a species, a permit kind or a place kind: lower case, with single spaces. */
+export function normalizeTerm(text: string): string {
+  return text.toLowerCase().replace(/\s+/g, ' ');
+}
+
+/** Example: `rg331 – rg352` becomes `RG331-RG352`. */
+export function normalizeHuntCode(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/\s+/g, ' ')
+    .replace(/ ?[-\u2010-\u2015] ?/g, '-')
+    .replace(/\b([A-Z]{2}) (\d{3})\b/g, '$1$2');
+}
