@@ -124,6 +124,106 @@ CREATE TABLE "harvests" (
 	CONSTRAINT "harvests_id_unique" UNIQUE("account_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "packages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"version" integer NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	"sha256" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"content_sha256" text NOT NULL,
+	"bundle_sha256s" text[] NOT NULL,
+	"tile_bytes" bigint NOT NULL,
+	"tile_set_sha256" text NOT NULL,
+	"is_listed" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "published_files" (
+	"sha256" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"gzipped_content" "bytea",
+	"superseded_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "tile_source" (
+	"tile_size" integer NOT NULL,
+	"min_zoom" integer NOT NULL,
+	"max_zoom" integer NOT NULL,
+	"attribution" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tiles" (
+	"z" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"sha256" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	CONSTRAINT "tiles_z_x_y_pk" PRIMARY KEY("z","x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "areas" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort_index" integer NOT NULL,
+	"content_sha256" text NOT NULL,
+	"region_id" text NOT NULL,
+	"unit" integer NOT NULL,
+	"subunit" text,
+	"description" text,
+	"geometry_json" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "emergency_orders" (
+	"number" text PRIMARY KEY NOT NULL,
+	"action" text NOT NULL,
+	"areas" text[] NOT NULL,
+	"hunt_codes" text[] NOT NULL,
+	"species" text[] NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hunts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort_index" integer NOT NULL,
+	"content_sha256" text NOT NULL,
+	"regulatory_year" integer NOT NULL,
+	"unit" integer NOT NULL,
+	"subunit" text,
+	"area_description" text,
+	"species" text NOT NULL,
+	"hunt_code" text,
+	"permit_kind" text,
+	"residency" text NOT NULL,
+	"bag_limit" text NOT NULL,
+	"season_text" text NOT NULL,
+	"season" jsonb NOT NULL,
+	"text_md" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort_index" integer NOT NULL,
+	"content_sha256" text NOT NULL,
+	"name" text NOT NULL,
+	"alt_names" text[] NOT NULL,
+	"kind" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sections" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort_index" integer NOT NULL,
+	"content_sha256" text NOT NULL,
+	"category" text NOT NULL,
+	"title" text NOT NULL,
+	"body_md" text NOT NULL,
+	"citation" text,
+	"region_id" text
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,8 +1,144 @@
+import { negotiate } from '@fastify/accept-negotiator';
+import {
+  packageVersionsResponseSchema,
+  sectionsResponseSchema,
+  sha256Schema,
+  packageIdSchema,
+  type PackageVersionsResponse,
+  type SectionsResponse,
+} from '@ptarmigan/domain/packages/packageFile';
+import { sectionCategorySchema } from '@ptarmigan/domain/regulations/regulation';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { HttpError } from '../http/httpError';
+import { MAX_TILE_ZOOM } from './importTiles';
+import { createPackageReader } from './packageReader';
+import { BUNDLE_CONTENT_TYPE, createPublishedFile, type PublishedFile } from './publishedFiles';
 
-// UNIMPLEMENTED
-export function registerPackageRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): void {}
+const CACHE_CONTROL = {
+  /** For a URL that holds the content's hash. */
+  immutable: 'public, max-age=31536000, immutable',
+  revalidate: 'public, no-cache',
+  tile: 'public, max-age=3600',
+};
+
+// react-native-maps on Android retries a 404, and throws on a body that is not an image.
+const TRANSPARENT_TILE = createPublishedFile(
+  Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=',
+    'base64',
+  ),
+  'image/png',
+);
+
+const tileIndexSchema = z.coerce
+  .number()
+  .int()
+  .min(0)
+  .max(2 ** MAX_TILE_ZOOM - 1);
+
+function sendFile(reply: FastifyReply, file: PublishedFile, cacheControl: string): FastifyReply {
+  const { headers } = reply.request;
+  // Weak, because the gzipped and the plain response share it.
+  const etag = `W/"${file.sha256}"`;
+  reply.header('cache-control', cacheControl).header('etag', etag);
+  if (file.gzippedContent) reply.header('vary', 'accept-encoding');
+  if (headers['if-none-match']?.includes(file.sha256)) return reply.status(304).send();
+
+  reply.type(file.contentType);
+  if (file.gzippedContent && negotiate(headers['accept-encoding'] ?? '', ['gzip'])) {
+    return reply.header('content-encoding', 'gzip').send(file.gzippedContent);
+  }
+  return reply.send(file.content);
+}
+
+function createNotPublishedError(): HttpError {
+  return new HttpError(404, 'package_not_found', 'These regulations have not been published.');
+}
+
+export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDependencies): void {
+  const reader = createPackageReader(db);
+
+  server.get(
+    '/packages/versions',
+    {
+      schema: {
+        summary: 'List the current packages and emergency orders',
+        response: { 200: packageVersionsResponseSchema },
+      },
+    },
+    async (): Promise<PackageVersionsResponse> => {
+      const now = clock.getTime();
+      const [packages, emergencyOrders] = await Promise.all([
+        reader.listVersions(),
+        reader.listEmergencyOrders(now),
+      ]);
+      return { serverTime: now.toISOString(), packages, emergencyOrders };
+    },
+  );
+
+  server.get(
+    '/regions/:id/package',
+    {
+      schema: {
+        summary: 'Download a package file',
+        params: z.object({ id: packageIdSchema }),
+        querystring: z.object({ sha256: sha256Schema.optional() }),
+      },
+    },
+    async ({ params, query }, reply) => {
+      const file = await reader.findPackageFile(params.id);
+      if (!file) throw createNotPublishedError();
+      if (query.sha256 && query.sha256 !== file.sha256) {
+        const message = 'These regulations were just updated. Download them again.';
+        throw new HttpError(409, 'package_superseded', message);
+      }
+      const cacheControl = query.sha256 ? CACHE_CONTROL.immutable : CACHE_CONTROL.revalidate;
+      return sendFile(reply, file, cacheControl);
+    },
+  );
+
+  server.get(
+    '/packages/bundles/:sha256',
+    { schema: { summary: 'Download a tile bundle', params: z.object({ sha256: sha256Schema }) } },
+    async ({ params }, reply) => {
+      const file = await reader.findFile(params.sha256);
+      if (file?.contentType !== BUNDLE_CONTENT_TYPE) {
+        throw new HttpError(404, 'bundle_not_found', 'This map was updated. Download it again.');
+      }
+      return sendFile(reply, file, CACHE_CONTROL.immutable);
+    },
+  );
+
+  server.get(
+    '/tiles/:z/:x/:y.png',
+    {
+      schema: {
+        summary: 'Get a base map tile, or a transparent image where there is none',
+        params: z.object({ z: tileIndexSchema, x: tileIndexSchema, y: tileIndexSchema }),
+      },
+    },
+    async ({ params }, reply) =>
+      sendFile(reply, (await reader.findTileFile(params)) ?? TRANSPARENT_TILE, CACHE_CONTROL.tile),
+  );
+
+  server.get(
+    '/sections/:category',
+    {
+      schema: {
+        summary: 'List the general regulatory text of one category',
+        params: z.object({ category: sectionCategorySchema }),
+        response: { 200: sectionsResponseSchema },
+      },
+    },
+    async ({ params }): Promise<SectionsResponse> => {
+      const published = await reader.findSections();
+      if (!published) throw createNotPublishedError();
+      const sections = published.sections.filter(({ category }) => category === params.category);
+      return { ...published, sections };
+    },
+  );
+}
