@@ -9,6 +9,8 @@ import { CREDENTIAL_KINDS, credentialKindSchema, type CredentialKind } from './c
 
 // docs/credential-format.md specifies this format.
 const CODE_PREFIX = 'PT1:';
+// The base45 decoder reads characters above U+00FF as zero instead of refusing them.
+const CODE_PATTERN = /^PT1:[0-9A-Z $%*+\-./:]+$/;
 const MAX_CODE_LENGTH = 2048;
 const COSE_SIGN1_TAG = 18;
 const ALGORITHM_LABEL = 1;
@@ -134,7 +136,7 @@ export function encodeSignedCode(fields: SignedFields, signer: Signer): string {
 
 /** Parses `code` without checking its signature. Returns null if it is not a well-formed code. */
 export function decodeSignedCode(code: string): DecodedCode | null {
-  if (!code.startsWith(CODE_PREFIX) || code.length > MAX_CODE_LENGTH) return null;
+  if (code.length > MAX_CODE_LENGTH || !CODE_PATTERN.test(code)) return null;
   try {
     const envelope = decodeStrictCbor(decodeBase45(code.slice(CODE_PREFIX.length)));
     const [protectedHeader, , payload, signature] = envelopeSchema.parse(envelope).value;

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../api';
 
+const PUBLIC_KEY_TEXT_LENGTH = 43;
+
 /** The body of `GET /.well-known/jwks.json`. `kid` and `x` are base64url. */
 export const publicKeySetSchema = z.object({
   keys: z.array(
@@ -11,7 +13,7 @@ export const publicKeySetSchema = z.object({
       alg: z.literal('EdDSA'),
       use: z.literal('sig'),
       kid: z.string(),
-      x: z.string(),
+      x: z.base64url().length(PUBLIC_KEY_TEXT_LENGTH),
     }),
   ),
 });
@@ -27,3 +29,11 @@ export const revocationListSchema = z.object({
   withdrawn: z.array(z.string()),
 });
 export type RevocationList = z.infer<typeof revocationListSchema>;
+export type Revocations = Omit<RevocationList, 'issuer'>;
+
+/** Everything that a verifier needs from the server to check codes offline. */
+export const verificationDataSchema = z.object({
+  keySet: publicKeySetSchema,
+  revocations: revocationListSchema,
+});
+export type VerificationData = z.infer<typeof verificationDataSchema>;

@@ -1,0 +1,70 @@
+// The app must not import this module: it would add the Ed25519 implementation to its bundle.
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { base64urlnopad } from '@scure/base';
+
+import { getAlaskaDate } from '../dates/alaskaTime';
+import { decodeSignedCode, type SignedFields } from './signedCode';
+import { getCredentialStatus, type CredentialStatus } from './status';
+import type { PublicKeySet, Revocations } from './verificationData';
+
+/** Only a code with a correct signature has `fields`. */
+type Outcome =
+  | { verdict: CredentialStatus | 'withdrawn'; fields: SignedFields }
+  | { verdict: 'malformed' | 'badSignature' | 'unknownKey' | 'cannotCheck'; fields: null };
+
+export type Verification = Outcome & { checkedAt: Date };
+
+interface VerificationOptions {
+  /** Null if it has never been downloaded. */
+  data: { keySet: PublicKeySet; revocations: Revocations } | null;
+  /** True if `data` came from the server for this check, rather than from storage. */
+  isDataCurrent: boolean;
+  deviceTime: Date;
+}
+
+// A space is a base45 digit, though never the last one, so inner spaces must stay. Mail and web
+// pages wrap long lines and turn spaces into no-break spaces.
+function normalizeCodeText(text: string): string {
+  return text
+    .trim()
+    .replace(/[\r\n]/g, '')
+    .replaceAll('\u00a0', ' ');
+}
+
+function getCheckTime({ data, isDataCurrent, deviceTime }: VerificationOptions): Date {
+  if (data === null) return deviceTime;
+  const serverTime = new Date(data.revocations.serverTime);
+  // The list omits codes that had expired at serverTime, so an earlier time would revive them.
+  return isDataCurrent || deviceTime < serverTime ? serverTime : deviceTime;
+}
+
+function getGenuineVerdict(
+  fields: SignedFields,
+  revocations: Revocations,
+  checkedAt: Date,
+): CredentialStatus | 'withdrawn' {
+  if (revocations.revoked.includes(fields.serial)) return 'revoked';
+  if (revocations.withdrawn.includes(fields.serial)) return 'withdrawn';
+  const status = revocations.used.includes(fields.serial) ? 'used' : 'active';
+  return getCredentialStatus({ ...fields, status }, getAlaskaDate(checkedAt));
+}
+
+/** Checks the signature, revocation status and dates of scanned or pasted `text`. */
+export function verifyCode(text: string, options: VerificationOptions): Verification {
+  const { data, isDataCurrent } = options;
+  const checkedAt = getCheckTime(options);
+  const code = decodeSignedCode(normalizeCodeText(text));
+  if (code === null) return { verdict: 'malformed', fields: null, checkedAt };
+
+  const key = data?.keySet.keys.find(({ kid }) => kid === code.keyId);
+  if (!data || !key) {
+    return { verdict: isDataCurrent ? 'unknownKey' : 'cannotCheck', fields: null, checkedAt };
+  }
+  const publicKey = base64urlnopad.decode(key.x);
+  if (!ed25519.verify(code.signature, code.signedMessage, publicKey, { zip215: false })) {
+    return { verdict: 'badSignature', fields: null, checkedAt };
+  }
+
+  const { fields } = code;
+  return { verdict: getGenuineVerdict(fields, data.revocations, checkedAt), fields, checkedAt };
+}
