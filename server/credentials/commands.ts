@@ -1,6 +1,93 @@
-import type { Command } from 'commander';
+import { describeSignedFields } from '@ptarmigan/domain/credentials/describeFields';
+import { VERDICT_TEXTS } from '@ptarmigan/domain/credentials/verdictText';
+import { verifyCode } from '@ptarmigan/domain/credentials/verifyCode';
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
+import { CommanderError, InvalidArgumentError, type Command } from 'commander';
 
 import type { AdminContext } from '../admin/context';
+import { deleteOlderKeys, rotateSigningKey, signAllCredentials } from './keyRotation';
+import { listRevocations, revokeCredential } from './revocations';
+import { listPublicKeys } from './signingKeys';
 
-// UNIMPLEMENTED
-export function addCredentialCommands(_program: Command, _context: AdminContext): void {}
+interface RotateOptions {
+  retire?: boolean;
+  newSecret?: boolean;
+}
+
+function parseReason(reason: string): string {
+  if (reason.trim() === '') throw new InvalidArgumentError('The reason must not be blank.');
+  return reason;
+}
+
+async function runRevoke(context: AdminContext, numberText: string): Promise<void> {
+  const revocation = await revokeCredential(await context.getDatabase(), numberText);
+  const description = `${revocation.number} (${revocation.type}, ${revocation.holderName})`;
+  context.printLine(
+    revocation.wasAlreadyRevoked
+      ? `${description} was already revoked.`
+      : `Revoked ${description}.`,
+  );
+}
+
+async function runRotate(context: AdminContext, options: RotateOptions): Promise<void> {
+  const signingSecret = context.getSigningSecret();
+  const db = await context.getDatabase();
+  const isNewSecret = options.newSecret ?? false;
+  const keyId = await rotateSigningKey(db, signingSecret, { isNewSecret });
+  context.printLine(`Key ${keyId} now signs new codes.`);
+  if (isNewSecret) context.printLine('Restart the server with the new SIGNING_SECRET now.');
+  if (!options.retire) {
+    context.printLine('Codes signed with older keys still verify.');
+    return;
+  }
+
+  // The older keys go last, so every stored code still verifies if the command is interrupted.
+  const signedCount = await signAllCredentials(db, signingSecret, context.reportProgress);
+  const retiredKeyIds = await deleteOlderKeys(db, keyId);
+  context.printLine(
+    `Signed ${formatCount(signedCount, 'credential')} again and retired ` +
+      `${formatCount(retiredKeyIds.length, 'key')}. Phones get the new codes when they next sync.`,
+  );
+}
+
+async function runVerify(context: AdminContext, code: string): Promise<void> {
+  const db = await context.getDatabase();
+  const now = context.clock.getTime();
+  const data = { keySet: await listPublicKeys(db), revocations: await listRevocations(db, now) };
+  const { verdict, fields } = verifyCode(code, { data, isDataCurrent: true, deviceTime: now });
+
+  const { label, explanation } = VERDICT_TEXTS[verdict];
+  context.printLine(`${label}\n${explanation}`);
+  if (fields !== null) {
+    context.printLine(`\nName: ${fields.name}\nType: ${fields.type}`);
+    for (const field of describeSignedFields(fields)) {
+      context.printLine(`${field.label}: ${field.value}`);
+    }
+  }
+  // Sets the exit code and prints nothing more.
+  if (verdict !== 'active') throw new CommanderError(1, 'verify.notValid', label);
+}
+
+export function addCredentialCommands(program: Command, context: AdminContext): void {
+  program
+    .command('revoke')
+    .description('revoke a credential permanently; no import restores it')
+    .argument('<number>', "the credential's number")
+    .requiredOption('--reason <text>', 'why it is revoked, kept in the audit log', parseReason)
+    .action((number: string) => runRevoke(context, number));
+
+  program
+    .command('keys')
+    .description('manage the keys that sign credentials')
+    .command('rotate')
+    .description('sign new codes with a new key; codes signed with older keys still verify')
+    .option('--retire', 'after a leak: sign every credential again and delete the older keys')
+    .option('--new-secret', 'accept a SIGNING_SECRET that does not decrypt the current key')
+    .action((options: RotateOptions) => runRotate(context, options));
+
+  program
+    .command('verify')
+    .description('check a scanned code; the exit code is 0 only if it is valid')
+    .argument('<code>', "the text of the QR code, in single quotes: 'PT1:...'")
+    .action((code: string) => runVerify(context, code));
+}
