@@ -1,8 +1,62 @@
+import compress from '@fastify/compress';
+import {
+  revocationListSchema,
+  type RevocationList,
+} from '@ptarmigan/domain/credentials/verificationData';
+
+import { listRevocations } from '../credentials/revocations';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { PAGE_ASSETS } from './pageAssets';
 
-// UNIMPLEMENTED
+// Replaces Helmet's policy, whose upgrade-insecure-requests breaks the page over plain HTTP.
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  "script-src 'self' 'wasm-unsafe-eval'",
+  "style-src 'self'",
+  "img-src 'self'",
+  "connect-src 'self'",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const PAGE_HEADERS = {
+  'content-security-policy': CONTENT_SECURITY_POLICY,
+  // The service worker checks each asset's hash, so a proxy must not rewrite it.
+  'cache-control': 'no-cache, no-transform',
+};
+
 export async function registerVerifyRoutes(
-  _server: ApiServer,
-  _dependencies: ServerDependencies,
-): Promise<void> {}
+  server: ApiServer,
+  { db, clock, agencyName }: ServerDependencies,
+): Promise<void> {
+  // A child context limits compression to these routes.
+  await server.register(async (context: ApiServer) => {
+    await context.register(compress, { encodings: ['gzip'] });
+
+    context.get(
+      '/revocations',
+      {
+        schema: {
+          summary: 'List the serials of unexpired codes that are revoked, used or withdrawn',
+          response: { 200: revocationListSchema },
+        },
+      },
+      async (): Promise<RevocationList> => ({
+        issuer: agencyName,
+        ...(await listRevocations(db, clock.getTime())),
+      }),
+    );
+
+    for (const { url, contentType, loadBody } of PAGE_ASSETS) {
+      context.get(url, { schema: { hide: true } }, async (_request, reply) => {
+        const body = await loadBody();
+        return reply.headers(PAGE_HEADERS).type(contentType).send(body);
+      });
+    }
+    context.get('/verify/', { schema: { hide: true } }, (_request, reply) =>
+      reply.redirect('/verify'),
+    );
+  });
+}
