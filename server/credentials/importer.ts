@@ -1,7 +1,195 @@
+import { identifierSchema } from '@ptarmigan/domain/accounts/requests';
+import type { Signer } from '@ptarmigan/domain/credentials/signedCode';
+import type { ValidityPeriod } from '@ptarmigan/domain/store/term';
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
+import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
+
+import { products, type ProductRow } from '../catalogue/tables';
+import { customers } from '../customers/tables';
+import { matchAny, upsertRows } from '../database/bulk';
+import type { Transaction } from '../database/connection';
+import type { CsvRow } from '../imports/csvRow';
+import { createDuplicateCheck } from '../imports/duplicateCheck';
 import type { Importer } from '../imports/importer';
+import { readCsvBatches, type CsvLayout } from '../imports/readCsv';
+import { countChange, createSummary } from '../imports/summary';
+import { buildCredential, withdrawSerials, type CredentialDetails, type Holder } from './issuing';
+import { credentials } from './tables';
+
+const LAYOUT: CsvLayout = {
+  requiredColumns: [
+    'customer_number',
+    'number',
+    'product_code',
+    'valid_from',
+    'valid_to',
+    'issue_date',
+  ],
+  dateColumns: ['valid_from', 'valid_to', 'issue_date'],
+  aliases: { licence_number: 'number', license_number: 'number' },
+};
+
+// Drawing hunts have codes such as DM422, or YM541 for a youth drawing.
+const DRAWING_PERMIT_CODE = /^([DY][A-Z]\d{3}$|DRAW)/;
+
+/** The part of a credential that an import decides. */
+type ImportedFields = CredentialDetails & { customerId: string };
+
+interface CredentialChange {
+  fields: ImportedFields;
+  holder: Holder;
+}
+
+function getIdentifier(row: CsvRow, column: string): string {
+  return normalizeIdentifier(row.getOptionalText(column) ?? '');
+}
+
+async function loadHolders(transaction: Transaction, rows: CsvRow[]): Promise<Map<string, Holder>> {
+  const { normalizedNumber, id, name, dob, residency } = customers;
+  const keys = rows.map((row) => getIdentifier(row, 'customer_number'));
+  const storedRows = await transaction
+    .select({ key: normalizedNumber, id, name, dob, residency })
+    .from(customers)
+    .where(matchAny(normalizedNumber, keys));
+  return new Map(storedRows.map(({ key, ...holder }) => [key, holder]));
+}
+
+async function loadStoredFields(
+  transaction: Transaction,
+  rows: CsvRow[],
+): Promise<Map<string, ImportedFields>> {
+  const keys = rows.map((row) => getIdentifier(row, 'number'));
+  const storedRows = await transaction
+    .select({
+      key: credentials.normalizedNumber,
+      customerId: credentials.customerId,
+      number: credentials.number,
+      productCode: credentials.productCode,
+      kind: credentials.kind,
+      type: credentials.type,
+      speciesCodes: credentials.speciesCodes,
+      validFrom: credentials.validFrom,
+      validTo: credentials.validTo,
+      issueDate: credentials.issueDate,
+    })
+    .from(credentials)
+    .where(matchAny(credentials.normalizedNumber, keys));
+  return new Map(storedRows.map(({ key, ...fields }) => [key, fields]));
+}
+
+function getHolder(row: CsvRow, holdersByKey: Map<string, Holder>): Holder {
+  const holder = holdersByKey.get(getIdentifier(row, 'customer_number'));
+  if (holder) return holder;
+  const cause = `no customer has the number "${row.getText('customer_number')}"`;
+  throw row.createError(
+    'customer_number',
+    `${cause}; import customers first, and keep leading zeros`,
+  );
+}
+
+/** Returns null for a drawing permit, whose paper tag the app does not replace. */
+function findProduct(row: CsvRow, productsByCode: Map<string, ProductRow>): ProductRow | null {
+  const code = row.getText('product_code');
+  const product = productsByCode.get(code.toUpperCase());
+  if (product) return product;
+  if (DRAWING_PERMIT_CODE.test(normalizeIdentifier(code))) return null;
+  throw row.createError('product_code', `"${code}" is not in the catalogue`);
+}
+
+function parseValidityPeriod(row: CsvRow, product: ProductRow): ValidityPeriod {
+  const validFrom = row.getDate('valid_from');
+  if (product.term.type === 'permanent') {
+    if (row.isBlank('valid_to')) return { validFrom, validTo: null };
+    throw row.createError('valid_to', `${product.code} is permanent, so the cell must be empty`);
+  }
+  if (row.isBlank('valid_to')) {
+    throw row.createError('valid_to', `the cell is empty, but ${product.code} is not permanent`);
+  }
+  const validTo = row.getDate('valid_to');
+  if (validTo < validFrom) {
+    throw row.createError('valid_to', `${validTo} is before valid_from, ${validFrom}`);
+  }
+  return { validFrom, validTo };
+}
+
+function parseFields(
+  row: CsvRow,
+  product: ProductRow,
+  holder: Holder,
+  stored: ImportedFields | undefined,
+): ImportedFields {
+  // A credential keeps the product details that it was issued with.
+  const { kind, type, speciesCodes } =
+    stored?.productCode === product.code ? stored : { ...product, type: product.name };
+  return {
+    customerId: holder.id,
+    number: row.parseCell('number', identifierSchema),
+    productCode: product.code,
+    kind,
+    type,
+    speciesCodes,
+    ...parseValidityPeriod(row, product),
+    issueDate: row.getDate('issue_date'),
+  };
+}
+
+async function saveChanges(
+  transaction: Transaction,
+  signer: Signer,
+  changes: CredentialChange[],
+): Promise<void> {
+  const signedRows = changes.map(({ fields, holder }) => buildCredential(fields, holder, signer));
+  const keys = signedRows.map((row) => row.normalizedNumber);
+  // Status and serial are read under a row lock, so a concurrent harvest or revocation is kept.
+  // Unchanged rows are never locked, and can take harvests throughout the import.
+  const replacedRows = await transaction
+    .select()
+    .from(credentials)
+    .where(matchAny(credentials.normalizedNumber, keys))
+    .for('update');
+  const keptColumnsByKey = new Map(
+    replacedRows.map(({ normalizedNumber, id, status }) => [normalizedNumber, { id, status }]),
+  );
+
+  const rows = signedRows.map((row) => ({ ...row, ...keptColumnsByKey.get(row.normalizedNumber) }));
+  await withdrawSerials(transaction, replacedRows);
+  await upsertRows(transaction, credentials, credentials.id, rows);
+}
 
 export const credentialsImporter: Importer = {
   kind: 'credentials',
-  description: '',
-  importFiles: () => Promise.reject(new Error('UNIMPLEMENTED')),
+  description: 'licences, tags and permits issued elsewhere (CSV); adds or updates',
+  importFiles: async ({ transaction, filePaths, getSigner, reportProgress }) => {
+    const summary = createSummary();
+    const assertUnique = createDuplicateCheck('number');
+    const productRows = await transaction.select().from(products);
+    const productsByCode = new Map(productRows.map((product) => [product.code, product]));
+    let drawingPermitCount = 0;
+
+    for await (const rows of readCsvBatches(filePaths, LAYOUT, reportProgress)) {
+      const holdersByKey = await loadHolders(transaction, rows);
+      const storedByKey = await loadStoredFields(transaction, rows);
+
+      const changes: CredentialChange[] = [];
+      for (const row of rows) {
+        const product = findProduct(row, productsByCode);
+        if (product === null) {
+          drawingPermitCount += 1;
+          continue;
+        }
+        const key = getIdentifier(row, 'number');
+        assertUnique(row, key);
+        const holder = getHolder(row, holdersByKey);
+        const stored = storedByKey.get(key);
+        const fields = parseFields(row, product, holder, stored);
+        if (countChange(summary, stored, fields)) changes.push({ fields, holder });
+      }
+      if (changes.length > 0) await saveChanges(transaction, await getSigner(), changes);
+    }
+
+    if (drawingPermitCount > 0) {
+      summary.notes.push(`${formatCount(drawingPermitCount, 'drawing permit')} skipped.`);
+    }
+    return summary;
+  },
 };
