@@ -1,0 +1,120 @@
+import type { Residency } from '../accounts/user';
+import type { CalendarDate } from '../dates/calendarDate';
+import { getRegulatoryYear } from '../dates/regulatoryYear';
+import { doesOrderNameArea } from './emergencyOrders';
+import type { Hunt } from './huntStatus';
+import type { EmergencyOrder, RegEntry } from './regulation';
+
+export interface HuntFilter {
+  isOpenNow: boolean;
+  species: string | null;
+  residency: Residency | null;
+}
+
+export const EMPTY_HUNT_FILTER: HuntFilter = { isOpenNow: false, species: null, residency: null };
+
+export type HuntListItem =
+  | { type: 'order'; key: string; order: EmergencyOrder }
+  | { type: 'species'; key: string; species: string; huntCount: number }
+  | { type: 'hunt'; key: string; hunt: Hunt };
+
+/**
+ * The regulatory years worth reading on `today`, in order; the first is the default. A year that
+ * has ended is listed only if nothing newer is published.
+ */
+export function listReadableYears(entries: RegEntry[], today: CalendarDate): number[] {
+  const years = [...new Set(entries.map((entry) => getRegulatoryYear(entry.effectiveFrom)))];
+  years.sort((left, right) => left - right);
+  const unendedYears = years.filter((year) => year >= getRegulatoryYear(today));
+  return unendedYears.length > 0 ? unendedYears : years.slice(-1);
+}
+
+export function getHuntsOfYear(hunts: Hunt[], regulatoryYear: number): Hunt[] {
+  return hunts.filter(({ entry }) => getRegulatoryYear(entry.effectiveFrom) === regulatoryYear);
+}
+
+/** "Both" and "not stated" match everyone, and aliens read the nonresident entries. */
+function matchesResidency(entry: RegEntry, residency: Residency): boolean {
+  if (entry.residency === 'both' || entry.residency === 'notStated') return true;
+  return entry.residency === (residency === 'alien' ? 'nonresident' : residency);
+}
+
+/** A hunt that an order may have opened or left open counts, so that its order is read. */
+function mayBeOpen({ status }: Hunt): boolean {
+  return status.kind === 'open' || status.kind === 'seeOrder';
+}
+
+export function filterHunts(hunts: Hunt[], { isOpenNow, species, residency }: HuntFilter): Hunt[] {
+  return hunts.filter(
+    (hunt) =>
+      (!isOpenNow || mayBeOpen(hunt)) &&
+      (species === null || hunt.entry.species === species) &&
+      (residency === null || matchesResidency(hunt.entry, residency)),
+  );
+}
+
+export function listSpecies(hunts: Hunt[]): string[] {
+  return [...new Set(hunts.map(({ entry }) => entry.species))].sort();
+}
+
+function listOrders(hunts: Hunt[]): EmergencyOrder[] {
+  return [...new Set(hunts.flatMap(({ effects }) => effects.map(({ order }) => order)))];
+}
+
+/**
+ * The orders that concern the leaf area `areaId` but touch none of its `hunts`, such as the opening
+ * of a hunt that is not in the published rules.
+ */
+export function findUnmatchedOrders(
+  orders: EmergencyOrder[],
+  areaId: string,
+  hunts: Hunt[],
+): EmergencyOrder[] {
+  const matchedOrders = listOrders(hunts);
+  return orders.filter((order) => {
+    if (matchedOrders.includes(order)) return false;
+    // With hunt codes, a whole unit or the whole state means only the areas that have those hunts.
+    if (order.huntCodes.length > 0) return order.areas.includes(areaId);
+    return order.areas.length === 0 || doesOrderNameArea(order, areaId);
+  });
+}
+
+/** Species under an order come first, then those with an open hunt. */
+function getSpeciesRank(hunts: Hunt[]): number {
+  if (hunts.some(({ effects }) => effects.length > 0)) return 0;
+  return hunts.some(mayBeOpen) ? 1 : 2;
+}
+
+/**
+ * Groups `hunts` by species, with each order once, above every hunt that it touches. Hunts keep
+ * their published order within a species, because "remainder" refers to the entries before it.
+ */
+export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]): HuntListItem[] {
+  const groups = listSpecies(hunts)
+    .map((species) => {
+      const speciesHunts = hunts.filter(({ entry }) => entry.species === species);
+      return { species, hunts: speciesHunts, orders: listOrders(speciesHunts) };
+    })
+    .sort((left, right) => getSpeciesRank(left.hunts) - getSpeciesRank(right.hunts));
+  const sharedOrders = listOrders(hunts).filter(
+    (order) => groups.filter(({ orders }) => orders.includes(order)).length > 1,
+  );
+
+  const items = [...sharedOrders, ...unmatchedOrders].map(createOrderItem);
+  for (const { species, hunts: speciesHunts, orders } of groups) {
+    items.push(
+      { type: 'species', key: `species:${species}`, species, huntCount: speciesHunts.length },
+      ...orders.filter((order) => !sharedOrders.includes(order)).map(createOrderItem),
+      ...speciesHunts.map(createHuntItem),
+    );
+  }
+  return items;
+}
+
+function createOrderItem(order: EmergencyOrder): HuntListItem {
+  return { type: 'order', key: `order:${order.number}`, order };
+}
+
+function createHuntItem(hunt: Hunt): HuntListItem {
+  return { type: 'hunt', key: `hunt:${hunt.entry.id}`, hunt };
+}

@@ -1,0 +1,180 @@
+import { describe, expect, test } from 'vitest';
+
+import { createEmergencyOrder, createEntry } from '@/test/support/regulationFactories';
+
+import { evaluateHunts } from './huntStatus';
+import type { EmergencyOrder, RegEntry } from './regulation';
+
+const BEFORE_SEASON = '2026-10-01T12:00-08:00';
+const IN_SEASON = '2026-12-10T12:00-09:00';
+const AFTER_SEASON = '2027-04-10T12:00-08:00';
+
+function getStatus(entry: RegEntry, time: string, ...orders: EmergencyOrder[]) {
+  return evaluateHunts([entry], orders, new Date(time))[0].status;
+}
+
+function getStatusKinds(entries: RegEntry[], time: string, ...orders: EmergencyOrder[]) {
+  return evaluateHunts(entries, orders, new Date(time)).map(({ status }) => status.kind);
+}
+
+/** By default, an opening of RC867 that is in force at AFTER_SEASON. */
+function createOpening(overrides: Partial<EmergencyOrder> = {}) {
+  return createEmergencyOrder({
+    action: 'opening',
+    startsAt: '2027-04-05T18:00-08:00',
+    endsAt: '2027-04-15T18:00-08:00',
+    ...overrides,
+  });
+}
+
+describe('a published season', () => {
+  test.each([
+    ['2026-10-26T23:59-08:00', { kind: 'opensLater', date: '2026-10-27' }],
+    ['2026-10-27T00:00-08:00', { kind: 'open', reason: 'season' }],
+    ['2027-03-31T23:59-08:00', { kind: 'open', reason: 'season' }],
+    ['2027-04-01T00:00-08:00', { kind: 'closed', reason: 'seasonEnded' }],
+    ['2027-07-01T00:00-08:00', { kind: 'rulesEnded' }],
+  ])('at %s is %o', (time, expected) => {
+    expect(getStatus(createEntry(), time)).toEqual(expected);
+  });
+
+  test('with no closed season is not open after its regulatory year', () => {
+    const entry = createEntry({ seasonText: 'No closed season' }, 2025);
+    expect(getStatus(entry, IN_SEASON)).toEqual({ kind: 'rulesEnded' });
+  });
+
+  test('with no closed season is not open before its regulatory year', () => {
+    const entry = createEntry({ seasonText: 'No closed season' }, 2027);
+    expect(getStatus(entry, IN_SEASON)).toEqual({ kind: 'opensLater', date: '2027-07-01' });
+  });
+
+  test('is to be announced once its dates have passed, if its wording allows for more', () => {
+    const entry = createEntry({ seasonText: 'Sept. 1-30; winter season may be announced' });
+    expect(getStatus(entry, IN_SEASON)).toEqual({ kind: 'toBeAnnounced' });
+  });
+});
+
+describe('a closure', () => {
+  test.each<[Partial<EmergencyOrder>, string]>([
+    [{ huntCodes: [], areas: ['20E'] }, 'closed'],
+    [{ huntCodes: [], areas: ['20'] }, 'closed'],
+    [{ huntCodes: [], areas: ['2'] }, 'open'],
+    [{ huntCodes: [], areas: ['20'], species: ['moose'] }, 'open'],
+    [{ huntCodes: ['RC867'], areas: ['20D'] }, 'open'],
+    [{ huntCodes: ['RC860'], areas: ['20E'] }, 'open'],
+    [{ huntCodes: ['RC860-RC870'] }, 'closed'],
+  ])('of %j leaves RC867 in 20E %s', (scope, expectedKind) => {
+    expect(getStatus(createEntry(), IN_SEASON, createEmergencyOrder(scope)).kind).toBe(
+      expectedKind,
+    );
+  });
+
+  test('of "goat" closes a mountain goat hunt', () => {
+    const closure = createEmergencyOrder({ species: ['goat'] });
+    const entry = createEntry({ species: 'mountain goat' });
+    expect(getStatus(entry, IN_SEASON, closure).kind).toBe('closed');
+  });
+
+  test('that is still to come is attached to a hunt that stays open', () => {
+    const order = createEmergencyOrder({ startsAt: '2026-12-20T23:59-09:00' });
+    const [hunt] = evaluateHunts([createEntry()], [order], new Date(IN_SEASON));
+    expect(hunt).toMatchObject({ status: { kind: 'open' }, effects: [{ order }] });
+  });
+
+  test('over the first days of a season moves its opening date', () => {
+    const closure = createEmergencyOrder({
+      startsAt: '2026-10-27T00:00-08:00',
+      endsAt: '2026-11-09T23:59:59.999-09:00',
+    });
+    const expected = { kind: 'opensLater', date: '2026-11-10' };
+    expect(getStatus(createEntry(), BEFORE_SEASON, closure)).toEqual(expected);
+  });
+
+  test('over a whole season to come removes its opening date', () => {
+    const closure = createEmergencyOrder({ startsAt: '2026-10-27T00:00-08:00' });
+    const expected = { kind: 'closed', reason: 'order' };
+    expect(getStatus(createEntry(), BEFORE_SEASON, closure)).toEqual(expected);
+  });
+
+  test('until further notice carries into the next regulatory year', () => {
+    const status = getStatus(createEntry({}, 2027), '2027-12-10T12:00Z', createEmergencyOrder());
+    expect(status.kind).toBe('closed');
+  });
+});
+
+describe('an opening', () => {
+  test.each([
+    ['2027-04-05T17:59-08:00', { kind: 'opensLater', date: '2027-04-05' }],
+    ['2027-04-05T18:00-08:00', { kind: 'open', reason: 'order' }],
+    ['2027-04-15T17:59-08:00', { kind: 'open', reason: 'order' }],
+    ['2027-04-15T18:00-08:00', { kind: 'closed', reason: 'seasonEnded' }],
+  ])('at %s gives %o', (time, expected) => {
+    expect(getStatus(createEntry(), time, createOpening())).toEqual(expected);
+  });
+
+  test('does not touch a nonresident "No open season" under the same code', () => {
+    const nonresident = createEntry({ residency: 'nonresident', seasonText: 'No open season' });
+    const entries = [createEntry(), nonresident];
+    expect(evaluateHunts(entries, [createOpening()], new Date(AFTER_SEASON))).toMatchObject([
+      { status: { kind: 'open' } },
+      { status: { kind: 'closed', reason: 'noOpenSeason' }, effects: [] },
+    ]);
+  });
+
+  test('refers to its text if all that it matches has no open season', () => {
+    const entry = createEntry({ seasonText: 'No open season' });
+    expect(getStatus(entry, AFTER_SEASON, createOpening())).toEqual({ kind: 'seeOrder' });
+  });
+
+  test('opens the resident and nonresident entries of a hunt that share a season', () => {
+    const entries = [createEntry(), createEntry({ residency: 'nonresident' })];
+    expect(getStatusKinds(entries, AFTER_SEASON, createOpening())).toEqual(['open', 'open']);
+  });
+
+  test.each<[string, Partial<RegEntry>]>([
+    ['zones', { areaDescription: 'Zone 2' }],
+    ['seasons', { residency: 'nonresident', seasonText: 'Nov. 1-15' }],
+    ['hunt codes', { huntCode: 'DC827' }],
+  ])('of a species refers to its text if the area has two %s', (_, overrides) => {
+    const opening = createOpening({ huntCodes: [], areas: ['20E'], species: ['caribou'] });
+    const entries = [createEntry(), createEntry(overrides)];
+    expect(getStatusKinds(entries, AFTER_SEASON, opening)).toEqual(['seeOrder', 'seeOrder']);
+  });
+
+  test('that names only an area refers to its text', () => {
+    const opening = createOpening({ huntCodes: [], areas: ['20E'] });
+    expect(getStatus(createEntry(), AFTER_SEASON, opening)).toEqual({ kind: 'seeOrder' });
+  });
+
+  test('of one code does not open a whole range', () => {
+    const entry = createEntry({ huntCode: 'RC860-RC870' });
+    expect(getStatus(entry, AFTER_SEASON, createOpening())).toEqual({ kind: 'seeOrder' });
+  });
+
+  test('is not made ambiguous by the entry of the next year, and does not open it', () => {
+    const entries = [createEntry(), createEntry({ seasonText: 'Nov. 1-30' }, 2027)];
+    expect(getStatusKinds(entries, AFTER_SEASON, createOpening())).toEqual(['open', 'opensLater']);
+  });
+
+  test('until further notice ends with its regulatory year', () => {
+    const opening = createOpening({ endsAt: null });
+    expect(getStatus(createEntry({}, 2027), '2027-07-10T12:00Z', opening).kind).toBe('opensLater');
+  });
+});
+
+describe('overlapping orders', () => {
+  test('a closure cuts an earlier opening short', () => {
+    const closure = createEmergencyOrder({ startsAt: '2027-04-08T23:59-08:00' });
+    expect(getStatus(createEntry(), AFTER_SEASON, createOpening(), closure).kind).toBe('closed');
+  });
+
+  test('an opening during an earlier closure refers to their text', () => {
+    const status = getStatus(createEntry(), AFTER_SEASON, createEmergencyOrder(), createOpening());
+    expect(status).toEqual({ kind: 'seeOrder' });
+  });
+
+  test('an opening after a closure has ended opens the hunt', () => {
+    const closure = createEmergencyOrder({ endsAt: '2027-04-05T18:00-08:00' });
+    expect(getStatus(createEntry(), AFTER_SEASON, closure, createOpening()).kind).toBe('open');
+  });
+});
