@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabScreen } from '@/components/ui/Screen';
-
-// UNIMPLEMENTED
-export default function RegulationsRoute(): ReactNode {
-  return <TabScreen title="Regulations">{null}</TabScreen>;
-}
+export { RegulationsScreen as default } from '@/components/regulations/RegulationsScreen';

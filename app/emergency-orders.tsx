@@ -1,0 +1,1 @@
+export { EmergencyOrdersScreen as default } from '@/components/regulations/EmergencyOrdersScreen';

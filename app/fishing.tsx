@@ -1,0 +1,1 @@
+export { FishingScreen as default } from '@/components/regulations/FishingScreen';

@@ -1,0 +1,55 @@
+import { formatAge } from '@ptarmigan/domain/dates/formatAge';
+import { hasOrderStarted } from '@ptarmigan/domain/regulations/emergencyOrders';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useCurrentMinute } from '@/hooks/useClock';
+import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
+import { useUnexpiredOrders } from '@/hooks/useHunts';
+
+import { describeOrderScope, ORDER_APPEARANCES } from './orderText';
+
+const MAX_ORDER_COUNT = 3;
+
+function openEmergencyOrders(): void {
+  router.navigate('/emergency-orders');
+}
+
+/** The newest orders in force, and a link to all of them. */
+export function EmergencyOrderSummary(): ReactNode {
+  const now = useCurrentMinute();
+  const { confirmedAt } = useEmergencyOrders();
+  const orders = useUnexpiredOrders();
+  const ordersInForce = orders.filter((order) => hasOrderStarted(order, now));
+  const counts = `${ordersInForce.length} in force, ${orders.length - ordersInForce.length} upcoming`;
+
+  return (
+    <>
+      <SectionLabel title="Emergency orders" />
+      <ListCard>
+        {ordersInForce.slice(-MAX_ORDER_COUNT).map((order) => (
+          <ListRow
+            key={order.number}
+            {...ORDER_APPEARANCES[order.action]}
+            detail={describeOrderScope(order)}
+            onPress={openEmergencyOrders}
+          />
+        ))}
+        <ListRow
+          icon="format-list-bulleted"
+          tone="supporting"
+          title="All emergency orders"
+          detail={
+            confirmedAt === null
+              ? 'Not checked yet'
+              : `${counts} · Checked ${formatAge(confirmedAt, now)}`
+          }
+          onPress={openEmergencyOrders}
+        />
+      </ListCard>
+    </>
+  );
+}

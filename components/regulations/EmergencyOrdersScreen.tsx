@@ -1,0 +1,66 @@
+import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
+import { findAreaByLabel } from '@ptarmigan/domain/regulations/areaTree';
+import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Layout';
+import { StackScreen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
+import { useUnexpiredOrders } from '@/hooks/useHunts';
+import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+
+import { EmergencyOrderCard } from './EmergencyOrderCard';
+import { openArea } from './regulationNavigation';
+import { RegulationNotices } from './RegulationNotices';
+
+function OrderAreaLinks({ order }: { order: EmergencyOrder }): ReactNode {
+  const { areas } = useStatewidePackage();
+  const namedAreas = order.areas.flatMap((label) => findAreaByLabel(areas, label) ?? []);
+  if (namedAreas.length === 0) return null;
+  return (
+    <Row wrap style={styles.links}>
+      {namedAreas.map(({ id, name }) => (
+        <Button key={id} label={name} variant="secondary" onPress={() => openArea(id)} />
+      ))}
+    </Row>
+  );
+}
+
+export function EmergencyOrdersScreen(): ReactNode {
+  const { confirmedAt } = useEmergencyOrders();
+  const orders = useUnexpiredOrders();
+  const checkNote =
+    confirmedAt === null
+      ? 'Connect to check for emergency orders.'
+      : `Checked ${formatAlaskaDateTime(new Date(confirmedAt))}. An order issued since then is not shown.`;
+
+  return (
+    <StackScreen title="Emergency orders">
+      <StatewideGate>
+        <RegulationNotices />
+        {orders.length === 0 ? (
+          <EmptyState icon="bullhorn-outline" title="No orders on this phone" message={checkNote} />
+        ) : (
+          <Text variant="caption" color="supporting">
+            {checkNote}
+          </Text>
+        )}
+        {orders.map((order) => (
+          <EmergencyOrderCard key={order.number} order={order}>
+            <OrderAreaLinks order={order} />
+          </EmergencyOrderCard>
+        ))}
+      </StatewideGate>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,143 @@
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import {
+  buildHuntList,
+  EMPTY_HUNT_FILTER,
+  filterHunts,
+  findUnmatchedOrders,
+  getHuntsOfYear,
+  listReadableYears,
+  listSpecies,
+  type HuntListItem,
+} from '@ptarmigan/domain/regulations/huntList';
+import type { RegArea, RegEntry } from '@ptarmigan/domain/regulations/regulation';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RegionDownloadControl } from '@/components/downloads/RegionDownloadControl';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { useGutter } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/useClock';
+import { useHunts, useUnexpiredOrders } from '@/hooks/useHunts';
+
+import { AreaBoundary } from './AreaBoundary';
+import { EmergencyOrderCard } from './EmergencyOrderCard';
+import { HuntCard } from './HuntCard';
+import { HuntFilters } from './HuntFilters';
+import { HuntStatusNotices } from './HuntStatusNotices';
+import { capitalizeText } from './huntText';
+import { RegulationNotices } from './RegulationNotices';
+
+interface HuntListProps {
+  area: RegArea;
+  /** Every entry of `area`, of every regulatory year. */
+  entries: RegEntry[];
+}
+
+function HuntListRow({ item }: { item: HuntListItem }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {item.type === 'species' && (
+        <SectionLabel title={capitalizeText(item.species)} count={item.huntCount} />
+      )}
+      {item.type === 'order' && <EmergencyOrderCard order={item.order} />}
+      {item.type === 'hunt' && <HuntCard hunt={item.hunt} />}
+    </View>
+  );
+}
+
+export function HuntList({ area, entries }: HuntListProps): ReactNode {
+  const gutter = useGutter();
+  const today = useToday();
+  const orders = useUnexpiredOrders();
+  const hunts = useHunts(entries);
+  const [filter, setFilter] = useState(EMPTY_HUNT_FILTER);
+  const [selectedYear, setSelectedYear] = useState<number | null>(null);
+
+  const years = listReadableYears(entries, today);
+  const year = years.find((option) => option === selectedYear) ?? years[0];
+  const yearHunts = year === undefined ? [] : getHuntsOfYear(hunts, year);
+  const visibleHunts = filterHunts(yearHunts, filter);
+
+  function selectYear(newYear: number): void {
+    setSelectedYear(newYear);
+    setFilter({ ...EMPTY_HUNT_FILTER, residency: filter.residency });
+  }
+
+  const header = (
+    <Column gap="sm">
+      <RegulationNotices packageId={area.packageId} />
+      {year !== undefined && (
+        <>
+          <HuntFilters
+            filter={filter}
+            onFilterChange={setFilter}
+            speciesOptions={listSpecies(yearHunts)}
+            year={year}
+            onYearChange={selectYear}
+            yearOptions={years}
+          />
+          <HuntStatusNotices regulatoryYear={year} />
+          <Text variant="caption" color="supporting">
+            Status on {formatDate(today)}. GPS finds the subunit, not the hunt: the written boundary
+            governs.
+          </Text>
+        </>
+      )}
+    </Column>
+  );
+
+  const footer = (
+    <Column style={styles.footer}>
+      {yearHunts.length === 0 && (
+        <EmptyState
+          icon="calendar-question"
+          tone="amber"
+          title="No hunts published"
+          message={`That does not mean ${area.name} is open or closed. Check the regulations booklet.`}
+        />
+      )}
+      {yearHunts.length > 0 && visibleHunts.length === 0 && (
+        <EmptyState
+          icon="filter-outline"
+          tone="supporting"
+          title="No hunts match"
+          message={`No published hunt in ${area.name} fits these filters.`}
+        >
+          <Button label="Clear filters" onPress={() => setFilter(EMPTY_HUNT_FILTER)} />
+        </EmptyState>
+      )}
+      {visibleHunts.length > 0 && (
+        <Text variant="caption" color="supporting">
+          If a species is not listed, do not take it as open or closed.
+        </Text>
+      )}
+      <AreaBoundary area={area} />
+      <RegionDownloadControl regionId={area.packageId} />
+    </Column>
+  );
+
+  return (
+    <FlashList
+      data={buildHuntList(visibleHunts, findUnmatchedOrders(orders, area.id, hunts))}
+      renderItem={({ item }) => <HuntListRow item={item} />}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // A new order is inserted above the hunts, and must not end up above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={{ paddingHorizontal: gutter }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,41 @@
+import {
+  findRegion,
+  getChildAreas,
+  getOtherUnitParts,
+} from '@ptarmigan/domain/regulations/areaTree';
+import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
+import { Fragment, type ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { ListCard } from '@/components/ui/Card';
+import { StackScreen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+
+import { AreaRow } from './AreaRow';
+import { RegulationNotices } from './RegulationNotices';
+
+/** A unit with subunits. Those that lie in another region follow, under that region's name. */
+export function UnitScreen({ unit, areas }: { unit: RegArea; areas: RegArea[] }): ReactNode {
+  const otherParts = getOtherUnitParts(areas, unit);
+  return (
+    <StackScreen title={unit.name}>
+      <RegulationNotices packageId={unit.packageId} />
+      {[unit, ...otherParts].map(({ id, packageId }) => (
+        <Fragment key={id}>
+          <SectionLabel title={`Region ${packageId} · ${findRegion(areas, packageId)?.name}`} />
+          <ListCard>
+            {getChildAreas(areas, id).map((subunit) => (
+              <AreaRow key={subunit.id} area={subunit} />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
+      {otherParts.length > 0 && (
+        <Banner
+          kind="info"
+          message={`${unit.name} lies in more than one region. Download each to have all of it offline.`}
+        />
+      )}
+    </StackScreen>
+  );
+}
