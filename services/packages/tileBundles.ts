@@ -3,7 +3,7 @@ import {
   type PackageVersion,
   type TileBundle,
 } from '@ptarmigan/domain/packages/packageFile';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { z } from 'zod';
 
 import type { DownloadOptions, FileStore } from '@/device/fileStore';
@@ -32,7 +32,9 @@ function getMarkerPath(version: PackageVersion, bundleSha256: string): string {
 /** Resolves to null if the marker is missing or was only partly written. */
 async function readMarker(files: FileStore, path: string): Promise<Marker | null> {
   if ((await files.getFileSize(path)) === null) return null;
-  return markerSchema.safeParse(parseJson(await files.readText(path))).data ?? null;
+  // Read as bytes, because iOS reports damaged text as a failed read.
+  const text = strFromU8(await files.readBytes(path));
+  return markerSchema.safeParse(parseJson(text)).data ?? null;
 }
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {

@@ -1,4 +1,4 @@
-import type { DownloadOptions } from '@/device/fileStore';
+import type { DownloadOptions, FileStore } from '@/device/fileStore';
 
 import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import { NetworkError } from '../api/errors';
@@ -21,6 +21,21 @@ interface TemporaryFile {
 
 /** How often a file is requested, without delay, before a dropped connection is reported. */
 const MAX_TRANSFER_ATTEMPTS = 3;
+
+async function downloadWithRetries(
+  files: FileStore,
+  url: string,
+  path: string,
+  options: DownloadOptions,
+): Promise<void> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await files.downloadFile(url, path, options);
+    } catch (error) {
+      if (options.signal.aborted || attempt === MAX_TRANSFER_ATTEMPTS) throw error;
+    }
+  }
+}
 
 /** Aborts after `REQUEST_TIMEOUT_MS` without a byte, or once the body exceeds `sizeBytes`. */
 async function transferFile(
@@ -51,23 +66,12 @@ async function transferFile(
   signal.addEventListener('abort', handleCancel);
   try {
     const options = { signal: controller.signal, onProgress: handleProgress };
-    await files.downloadFile(apiUrl + urlPath, path, options);
+    await downloadWithRetries(files, apiUrl + urlPath, path, options);
   } catch {
     throw failure;
   } finally {
     clearTimeout(idleTimer);
     signal.removeEventListener('abort', handleCancel);
-  }
-}
-
-async function retryDroppedTransfer(transfer: () => Promise<void>): Promise<void> {
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      return await transfer();
-    } catch (error) {
-      const isDropped = error instanceof NetworkError && error.reason === 'unreachable';
-      if (!isDropped || attempt === MAX_TRANSFER_ATTEMPTS) throw error;
-    }
   }
 }
 
@@ -86,7 +90,7 @@ export async function downloadVerifiedFile<Result>(
   await checkFreeSpace(files, sizeBytes);
   const path = `${getPackageDirectory(packageId)}/${generateUuid()}.tmp`;
   try {
-    await retryDroppedTransfer(() => transferFile(services, remoteFile, path, options));
+    await transferFile(services, remoteFile, path, options);
     const bytes = await files.readBytes(path);
     const isIntact = bytes.length === sizeBytes && (await computeSha256(bytes)) === sha256;
     if (!isIntact) throw new PackageError('mismatch');
