@@ -24,6 +24,7 @@ import {
   type PackagesData,
 } from './packages/packagesData';
 import { createRulesLoader } from './packages/rulesLoader';
+import { verifyInstalledPackages } from './packages/verification';
 import { createVersionChecker } from './packages/versionChecker';
 
 /**
@@ -47,6 +48,9 @@ export interface PackagesState extends PackagesData, StoreLifecycle {
   /** Checks the server, then replaces what is held of the package if it is behind or damaged. */
   updatePackage: (packageId: string) => Promise<void>;
   deletePackage: (packageId: string) => Promise<void>;
+  /** Checks the hashes of each installed package that has no entry in `verifications`. */
+  verifyPackages: () => Promise<void>;
+  clearVerifications: () => void;
 }
 
 export type PackagesStore = StoreApi<PackagesState>;
@@ -69,6 +73,7 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
         ...getContentChanges(state, id, content),
         installed: replaceEntry(state.installed, id, pointer),
         damage: replaceEntry(state.damage, id, undefined),
+        verifications: replaceEntry(state.verifications, id, undefined),
       }));
     }
 
@@ -186,6 +191,8 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
           await queue.cancelDownload(packageId);
           await installer.uninstallPackage(packageId);
         }),
+      verifyPackages: coalesceCalls(() => verifyInstalledPackages(services, store)),
+      clearVerifications: () => set({ verifications: {} }),
     };
   });
 }

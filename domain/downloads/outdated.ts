@@ -15,6 +15,10 @@ export interface VersionCheck {
 
 const MAX_CONFIRMATION_AGE_MS = 7 * MILLISECONDS_PER_DAY;
 
+export function isConfirmationExpired(confirmedAt: string, now: Date): boolean {
+  return now.getTime() - Date.parse(confirmedAt) > MAX_CONFIRMATION_AGE_MS;
+}
+
 export function findPublishedVersion(
   versions: PackageVersionsResponse | null,
   packageId: string,
@@ -38,7 +42,6 @@ export function getOutdatedReason(
   now: Date,
 ): OutdatedReason | null {
   if (isBehindServer(installed, findPublishedVersion(versions, installed.id))) return 'behind';
-  const confirmationAgeMs = now.getTime() - Date.parse(getConfirmedAt(installed, versions));
-  if (confirmationAgeMs > MAX_CONFIRMATION_AGE_MS) return 'unconfirmed';
+  if (isConfirmationExpired(getConfirmedAt(installed, versions), now)) return 'unconfirmed';
   return isServerUnreachable ? 'unreachable' : null;
 }

@@ -3,6 +3,7 @@ import type { TileBundle } from '@ptarmigan/domain/packages/packageFile';
 
 import type { Services } from '../services';
 import { readPackageFile } from './packageFiles';
+import { readPointer } from './packageRecords';
 import { findMissingBundles } from './tileBundles';
 
 async function readBundleList(
@@ -13,11 +14,12 @@ async function readBundleList(
   return content && (content.file.tiles?.bundles ?? []);
 }
 
-/** Compares the package file and every tile with its hash. Rejects if a file cannot be read. */
+/** Reads back the pointer, the package file and every tile. Rejects if one cannot be read. */
 export async function findDamage(
   services: Services,
   installed: InstalledPackage,
 ): Promise<PackageDamage | null> {
+  if ((await readPointer(services.records, installed.id)).status !== 'found') return 'rules';
   const bundles = await readBundleList(services, installed);
   if (!bundles) return 'rules';
   if (!installed.isDownloaded) return null;

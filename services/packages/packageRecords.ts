@@ -46,13 +46,17 @@ function getFoundValues<Value>(storedRecords: StoredRecord<Value>[]): Value[] {
   return storedRecords.flatMap((record) => (record.status === 'found' ? [record.value] : []));
 }
 
+export async function readVersions(records: RecordStore): Promise<PackageVersionsResponse | null> {
+  const record = await records.readRecord(VERSIONS_KEY, VERSIONS_FORMAT);
+  return record.status === 'found' ? record.value : null;
+}
+
 export async function readPackageRecords(records: RecordStore): Promise<PackageRecords> {
-  const versions = await records.readRecord(VERSIONS_KEY, VERSIONS_FORMAT);
   const pointerKeys = await records.listKeys(POINTER_PREFIX);
   const pointers = await records.readRecords(pointerKeys, POINTER_FORMAT);
   const downloadKeys = await records.listKeys(DOWNLOAD_PREFIX);
   return {
-    versions: versions.status === 'found' ? versions.value : null,
+    versions: await readVersions(records),
     pointers: getFoundValues(pointers),
     corruptPointerIds: pointers
       .filter(({ status }) => status === 'corrupt')

@@ -1,5 +1,6 @@
 import {
   getDownloadBytes,
+  getInstalledBytes,
   isBehindServer,
   type InstalledPackage,
 } from '@ptarmigan/domain/downloads/installedPackage';
@@ -62,8 +63,8 @@ export function selectPackageSummary(data: PackagesData, packageId: string): Pac
   };
 }
 
-/** Every package that is published, or of which the phone holds anything, in id order. */
-export function selectPackageIds({
+/** Every region that is published, or of which the phone holds anything, in id order. */
+export function selectRegionIds({
   versions,
   installed,
   damage,
@@ -71,9 +72,21 @@ export function selectPackageIds({
 }: PackagesData): string[] {
   const publishedIds = versions?.packages.map(({ id }) => id) ?? [];
   const storedIds = [installed, damage, downloads].flatMap((record) => Object.keys(record));
-  return [...new Set([...publishedIds, ...storedIds])].sort();
+  return [...new Set([...publishedIds, ...storedIds])]
+    .filter((packageId) => packageId !== STATEWIDE_PACKAGE_ID)
+    .sort((first, second) => Number(first) - Number(second));
 }
 
 export function selectStalePackageIds(data: PackagesData): string[] {
-  return selectPackageIds(data).filter((packageId) => selectStatus(data, packageId) === 'stale');
+  const packageIds = [STATEWIDE_PACKAGE_ID, ...selectRegionIds(data)];
+  return packageIds.filter((packageId) => selectStatus(data, packageId) === 'stale');
+}
+
+/** The size of the installed packages and of what unfinished downloads have received. */
+export function selectUsedBytes(data: PackagesData): number {
+  const sizes = [
+    ...Object.values(data.installed).map(getInstalledBytes),
+    ...Object.keys(data.downloads).map((id) => selectPackageSummary(data, id).receivedBytes ?? 0),
+  ];
+  return sizes.reduce((total, sizeBytes) => total + sizeBytes, 0);
 }

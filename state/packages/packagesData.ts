@@ -18,6 +18,8 @@ export interface PackagesData extends VersionCheck {
   installed: ByPackageId<InstalledPackage>;
   /** A package whose pointer is corrupt is listed here and not in `installed`. */
   damage: ByPackageId<PackageDamage>;
+  /** The installed packages that `verifyPackages` has read back. Its findings go to `damage`. */
+  verifications: ByPackageId<'completed' | 'unreadable'>;
   downloads: ByPackageId<Download>;
   /** Why the last start, pause, cancel or delete was refused. */
   commandErrors: ByPackageId<string>;
@@ -39,6 +41,7 @@ export const INITIAL_PACKAGES_DATA: PackagesData = {
   isServerUnreachable: false,
   installed: {},
   damage: {},
+  verifications: {},
   downloads: {},
   commandErrors: {},
   statewide: null,
