@@ -43,6 +43,13 @@ function normalizeSeasonText(text: string): string {
     .replace(/(the )?last day of feb(ruary)?|feb(ruary)? 28\/29/g, 'feb 29');
 }
 
+function splitClauses(text: string): string[] {
+  return normalizeSeasonText(text)
+    .split(';')
+    .map((clause) => clause.trim().replace(/^and /, ''))
+    .filter((clause) => clause !== '');
+}
+
 function findMonth(name: string): number | undefined {
   const index = MONTH_NAMES.findIndex((month) => name.length >= 3 && month.startsWith(name));
   return index === -1 ? undefined : index + 1;
@@ -130,10 +137,7 @@ function createUndatedSeason(seasonKind: Season['seasonKind']): Season {
 
 /** Reads a season as the agency words it. Throws a SeasonTextError rather than guess. */
 export function parseSeason(text: string, regulatoryYear: number): Season {
-  const clauses = normalizeSeasonText(text)
-    .split(';')
-    .map((clause) => clause.trim().replace(/^and /, ''))
-    .filter((clause) => clause !== '');
+  const clauses = splitClauses(text);
   if (clauses.length === 0) throw new SeasonTextError('it has no dates');
   if (clauses.every((clause) => CLOSED.test(clause))) return createUndatedSeason('closed');
   if (clauses.every((clause) => ALWAYS_OPEN.test(clause))) return createUndatedSeason('alwaysOpen');
@@ -154,4 +158,9 @@ export function parseSeason(text: string, regulatoryYear: number): Season {
     seasonStart: dates[0] ?? null,
     seasonEnd: dates.at(-1) ?? null,
   };
+}
+
+/** True also for a dated season such as "Sept. 1-30; winter season may be announced". */
+export function mentionsAnnouncement(text: string): boolean {
+  return splitClauses(text).some((clause) => ANNOUNCEMENT.test(clause));
 }
