@@ -1,4 +1,22 @@
-import type { SeedContext } from '../seedContext';
+import { fileURLToPath } from 'node:url';
 
-// UNIMPLEMENTED
-export async function seedRegulations(_context: SeedContext): Promise<void> {}
+import { getRegulatoryYear } from '@ptarmigan/domain/dates/regulatoryYear';
+
+import { ensureBasemap } from '../../basemap';
+import type { SeedContext } from '../seedContext';
+import { buildSampleAreasGeoJson, SAMPLE_PLACES_PATH } from './sampleAreas';
+import { buildSampleEmergencyOrdersJson } from './sampleEmergencyOrders';
+import { buildSampleHuntsCsv } from './sampleHunts';
+
+const SAMPLE_SECTIONS_PATH = fileURLToPath(new URL('sections.json', import.meta.url));
+
+/** Publishes a sample of the whole state. Its outlines and seasons are plausible, not the law. */
+export async function seedRegulations(context: SeedContext): Promise<void> {
+  const { today, runCommand, importText, printLine } = context;
+  await importText('areas', buildSampleAreasGeoJson());
+  await runCommand(['import', 'places', SAMPLE_PLACES_PATH]);
+  await importText('hunts', buildSampleHuntsCsv(), ['--year', String(getRegulatoryYear(today))]);
+  await runCommand(['import', 'sections', SAMPLE_SECTIONS_PATH]);
+  await importText('emergency-orders', buildSampleEmergencyOrdersJson(today));
+  await runCommand(['publish', '--tiles', await ensureBasemap(printLine)]);
+}
