@@ -4,8 +4,6 @@ import type { LocationFix } from './geometry';
 
 /** A less accurate fix always needs the user's confirmation. */
 const MAX_TRUSTED_ACCURACY_METERS = 500;
-/** How far from its area's outline an islet that the outline omits is looked for. */
-const MAX_ISLET_DISTANCE_METERS = 50_000;
 
 /** Has no geometry, so that keeping a result does not keep a region's boundaries in memory. */
 export type AreaSummary = Pick<RegArea, 'id' | 'name' | 'packageId'>;
@@ -63,16 +61,6 @@ export function findAreaCandidates(
     distanceMeters,
     isFromOutline: outlineErrorMeters > 0,
   }));
-}
-
-/** The ids of the regions whose full boundaries could change what `outlines` say about `fix`. */
-export function findRegionsToCheck(fix: LocationFix, outlines: BoundarySet): string[] {
-  const candidates = findAreaCandidates(fix, outlines);
-  const nearbyAreas =
-    candidates.length > 0
-      ? candidates
-      : findAreaCandidates({ ...fix, accuracyMeters: MAX_ISLET_DISTANCE_METERS }, outlines);
-  return [...new Set(nearbyAreas.map(({ area }) => area.packageId))];
 }
 
 /** Decides whether `candidates` name one area for certain, or the user has to confirm. */

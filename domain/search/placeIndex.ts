@@ -2,6 +2,9 @@ import type { Place } from '../regulations/regulation';
 import { foldText } from '../text/normalize';
 import { getKindRank, listSpellings, splitAndExpandWords } from './placeNames';
 
+/** How many places a phone can index within one frame. */
+export const PLACE_BATCH_SIZE = 500;
+
 /** One spelling of one name of a place. */
 export interface IndexedName {
   place: Place;

@@ -1,6 +1,5 @@
 import {
   findAreaCandidates,
-  findRegionsToCheck,
   resolveArea,
   type AreaResolution,
 } from '@ptarmigan/domain/geo/areaResolution';
@@ -46,17 +45,19 @@ export function createAreaLookup(source: BoundarySource): AreaLookup {
     const statewide = await source.loadStatewide();
     if (!statewide) return { status: 'unavailable' };
 
-    const loadResults = await Promise.all(findRegionsToCheck(fix, statewide).map(loadRegion));
+    // The outlines' error is bounded, so no other region can be near the fix.
+    const outlineCandidates = findAreaCandidates(fix, statewide);
+    const regionIds = new Set(outlineCandidates.map(({ area }) => area.packageId));
+    const loadResults = await Promise.all([...regionIds].map(loadRegion));
     const regions = loadResults.filter((region) => region !== null);
     cache = new Map(regions.map((region) => [region.sha256, region]));
 
-    const exactCandidates = regions.flatMap(({ areas }) =>
-      findAreaCandidates(fix, { areas, outlineErrorMeters: 0 }),
-    );
-    const outlineCandidates = findAreaCandidates(fix, statewide).filter(
-      ({ area }) => !regions.some(({ regionId }) => regionId === area.packageId),
-    );
-    return resolveArea(fix, [...exactCandidates, ...outlineCandidates]);
+    return resolveArea(fix, [
+      ...regions.flatMap(({ areas }) => findAreaCandidates(fix, { areas, outlineErrorMeters: 0 })),
+      ...outlineCandidates.filter(
+        ({ area }) => !regions.some(({ regionId }) => regionId === area.packageId),
+      ),
+    ]);
   }
 
   return { lookUpArea, releaseBoundaries: () => cache.clear() };
