@@ -1,4 +1,7 @@
+import { lazy } from 'react';
+
 import type { Device } from '@/device/device';
 
-// UNIMPLEMENTED
-export const browserMapView: Device['MapView'] = null;
+export const browserMapView: Device['MapView'] = lazy(async () => ({
+  default: (await import('./map/BrowserMapView')).BrowserMapView,
+}));

@@ -1,5 +1,6 @@
 import { computeBoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Position } from '../geo/geometry';
+import { METERS_PER_DEGREE_LATITUDE } from '../geo/planarRuler';
 import { projectCoordinate, unprojectPoint } from './tileGrid';
 
 /** A tile covers this many screen points at its own zoom, whatever its size in pixels. */
@@ -10,6 +11,8 @@ export const MIN_ZOOM = 3;
 export const PAN_LIMITS = { west: -189, south: 51, east: -129, north: 72 };
 
 const FRAME_PADDING_POINTS = 16;
+const ZOOM_TOLERANCE = 0.02;
+const CENTER_TOLERANCE_POINTS = 2;
 
 export interface MapCamera {
   center: Coordinate;
@@ -92,4 +95,19 @@ export function framePositions(positions: readonly Position[], viewport: Viewpor
   );
   const centerPoint = { x: (topLeft.x + bottomRight.x) / 2, y: (topLeft.y + bottomRight.y) / 2 };
   return { center: unprojectFromPoints(centerPoint, 0), zoom: Math.log2(scale) };
+}
+
+/** Allows for the rounding in the cameras that a map view reports. */
+export function isSameCamera(left: MapCamera, right: MapCamera): boolean {
+  const offset = projectToViewport(left.center, right, { width: 0, height: 0 });
+  return (
+    Math.abs(left.zoom - right.zoom) < ZOOM_TOLERANCE &&
+    Math.hypot(offset.x, offset.y) < CENTER_TOLERANCE_POINTS
+  );
+}
+
+/** The scale at the camera's centre. */
+export function getMetersPerPoint({ center, zoom }: MapCamera): number {
+  const metersPerDegree = METERS_PER_DEGREE_LATITUDE * Math.cos((center.lat * Math.PI) / 180);
+  return (360 * metersPerDegree) / (TILE_POINTS * 2 ** zoom);
 }

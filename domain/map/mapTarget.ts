@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import type { Coordinate, Position } from '../geo/geometry';
+import { findArea, getChildAreas } from '../regulations/areaTree';
+import { isLeafArea, type LeafArea, type RegArea } from '../regulations/regulation';
+import { framePositions, isWithinPanLimits, type MapCamera, type ViewportSize } from './camera';
+
+/** The zoom at which a single place or position is shown. */
+export const PLACE_ZOOM = 8;
+
+// The whole Aleutian chain would make the rest of the state too small to read.
+const MAINLAND_CORNERS: Position[] = [
+  [-168, 54],
+  [-130, 71.4],
+];
+
+/** What a link asks the map to show. */
+export type MapTarget =
+  | { kind: 'areas'; name: string; areas: LeafArea[] }
+  | { kind: 'place'; name: string | null; coordinate: Coordinate };
+
+const degreesSchema = z.string().trim().min(1).pipe(z.coerce.number());
+const placeParamsSchema = z.object({
+  lat: degreesSchema,
+  lon: degreesSchema.pipe(z.number().min(-180).max(180)),
+  name: z.string().optional(),
+});
+
+function listLeafAreas(areas: RegArea[], root: RegArea): LeafArea[] {
+  if (isLeafArea(root)) return [root];
+  return getChildAreas(areas, root.id).flatMap((child) => listLeafAreas(areas, child));
+}
+
+/** Reads `area`, or `lat`, `lon` and `name`. Null if they name nothing that the map covers. */
+export function parseMapTarget(
+  params: Record<string, unknown>,
+  areas: RegArea[],
+): MapTarget | null {
+  const area = typeof params.area === 'string' ? findArea(areas, params.area) : undefined;
+  if (area) return { kind: 'areas', name: area.name, areas: listLeafAreas(areas, area) };
+
+  const place = placeParamsSchema.safeParse(params).data;
+  if (!place || !isWithinPanLimits(place)) return null;
+  return {
+    kind: 'place',
+    name: place.name ?? null,
+    coordinate: { lat: place.lat, lon: place.lon },
+  };
+}
+
+/** Without a target, frames the mainland. */
+export function frameTarget(target: MapTarget | null, viewport: ViewportSize): MapCamera {
+  if (target?.kind === 'place') return { center: target.coordinate, zoom: PLACE_ZOOM };
+  const positions = target?.areas.flatMap(({ geometry }) => geometry.coordinates.flat(2)) ?? [];
+  return framePositions(positions.length > 0 ? positions : MAINLAND_CORNERS, viewport);
+}
