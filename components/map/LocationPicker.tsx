@@ -1,0 +1,110 @@
+import { formatCoordinate } from '@ptarmigan/domain/geo/formatCoordinate';
+import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { isWithinPanLimits } from '@ptarmigan/domain/map/camera';
+import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
+import { useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing, touchTargets } from '@/constants/theme';
+import { useApp } from '@/hooks/useApp';
+
+import { MapCanvas } from './MapCanvas';
+import { MapFooter } from './MapFooter';
+
+const TITLE = 'Pick on the map';
+const COORDINATE_DECIMAL_COUNT = 4;
+
+interface LocationPickerProps {
+  visible: boolean;
+  initialCoordinate: Coordinate | null;
+  onPick: (coordinate: Coordinate) => void;
+  onDismiss: () => void;
+}
+
+function PickerContent({
+  initialCoordinate,
+  onPick,
+  onDismiss,
+}: Omit<LocationPickerProps, 'visible'>): ReactNode {
+  const { MapView } = useApp().device;
+  const { top, bottom } = useSafeAreaInsets();
+  const [coordinate, setCoordinate] = useState(
+    initialCoordinate && isWithinPanLimits(initialCoordinate) ? initialCoordinate : null,
+  );
+  const [initialTarget] = useState<MapTarget | null>(
+    coordinate && { kind: 'place', name: null, coordinate },
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+      <Row style={styles.header}>
+        <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
+        <View style={styles.title}>
+          <Text variant="heading" role="heading" centered>
+            {TITLE}
+          </Text>
+          <Text variant="detail" color="supporting" centered aria-live="polite">
+            {coordinate
+              ? formatCoordinate(coordinate, COORDINATE_DECIMAL_COUNT)
+              : 'Zoom in and tap the spot'}
+          </Text>
+        </View>
+      </Row>
+      {MapView ? (
+        <StatewideGate>
+          <MapCanvas
+            MapView={MapView}
+            target={initialTarget}
+            marker={coordinate}
+            onPress={(pressedCoordinate) => setCoordinate(pressedCoordinate)}
+          />
+          <MapFooter />
+          <Column style={styles.actions}>
+            <Button
+              label="Use this location"
+              variant="prominent"
+              disabled={coordinate === null}
+              onPress={() => coordinate && onPick(coordinate)}
+            />
+          </Column>
+        </StatewideGate>
+      ) : (
+        <EmptyState
+          icon="map-outline"
+          title="No map in this version"
+          message="Use GPS for the location, or describe the place in the notes."
+        />
+      )}
+    </View>
+  );
+}
+
+/** A full-screen map on which the user marks one coordinate. It works offline. */
+export function LocationPicker({ visible, ...props }: LocationPickerProps): ReactNode {
+  return (
+    <Modal
+      visible={visible}
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={props.onDismiss}
+      aria-label={TITLE}
+    >
+      <PickerContent {...props} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: { padding: spacing.sm },
+  title: { flex: 1, paddingRight: touchTargets.regular + spacing.sm },
+  actions: { padding: spacing.md, paddingTop: spacing.xs },
+});

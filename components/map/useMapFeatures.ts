@@ -1,0 +1,47 @@
+import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
+import { buildAreaShapes, selectDrawnShapes } from '@ptarmigan/domain/map/areaShapes';
+import type { MapCamera, ViewportSize } from '@ptarmigan/domain/map/camera';
+import { layOutLabels, listCommunityLabels } from '@ptarmigan/domain/map/labelLayout';
+import { isLeafArea, type LeafArea } from '@ptarmigan/domain/regulations/regulation';
+import { useMemo } from 'react';
+
+import type { MapViewProps } from '@/device/mapView';
+import { useDownloadedRegionIds } from '@/hooks/useInstalledTiles';
+import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+
+import { AREA_STYLES } from './areaStyles';
+
+/** The boundaries and labels to draw for `camera`. */
+export function useMapFeatures(
+  camera: MapCamera,
+  size: ViewportSize,
+  selectedAreas: LeafArea[],
+): Pick<MapViewProps, 'polygons' | 'labels'> {
+  const { areas, places } = useStatewidePackage();
+  const downloadedRegionIds = useDownloadedRegionIds();
+  const allShapes = useMemo(() => buildAreaShapes(areas), [areas]);
+  const communityLabels = useMemo(() => listCommunityLabels(places), [places]);
+  const { findArea } = useMemo(() => createAreaIndex(areas.filter(isLeafArea)), [areas]);
+
+  const shapes = useMemo(
+    () => selectDrawnShapes(allShapes, camera, size),
+    [allShapes, camera, size],
+  );
+  const labels = useMemo(
+    () => layOutLabels({ shapes, findArea, communityLabels }, camera, size),
+    [shapes, findArea, communityLabels, camera, size],
+  );
+
+  const boundaries = shapes.map(({ id, rings, area }) => ({
+    id,
+    rings,
+    style: downloadedRegionIds.includes(area.packageId)
+      ? AREA_STYLES.downloaded
+      : AREA_STYLES.plain,
+  }));
+  // Separate polygons that are added last, so that no neighbour's boundary covers them.
+  const selectionOutlines = shapes
+    .filter(({ area }) => selectedAreas.some(({ id }) => id === area.id))
+    .map(({ id, rings }) => ({ id: `selection/${id}`, rings, style: AREA_STYLES.selection }));
+  return { polygons: [...boundaries, ...selectionOutlines], labels };
+}

@@ -1,0 +1,38 @@
+import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
+import { useMemo } from 'react';
+
+import type { MapTileLayer } from '@/device/mapView';
+
+import { useApp } from './useApp';
+import { useInstalledTiles, type InstalledTiles } from './useInstalledTiles';
+import { usePackages } from './usePackages';
+import { useStatewidePackage } from './useStatewidePackage';
+
+function createStoredLayer({ directory, tileSet }: InstalledTiles): MapTileLayer {
+  const { tileSize, minZoom, maxZoom } = tileSet;
+  return { source: { directory }, tileSize, minZoom, maxZoom };
+}
+
+/** Bottom first: the stored statewide overview, the server if it answers, then each stored region. */
+export function useTileLayers(): MapTileLayer[] {
+  const { apiUrl } = useApp().services;
+  const { tiles } = useStatewidePackage();
+  const installedTiles = useInstalledTiles();
+  // Android's tile requests have no timeout, and it retries the failed ones.
+  const isServerUnreachable = usePackages((packages) => packages.isServerUnreachable);
+
+  return useMemo(() => {
+    const overview = installedTiles.find(({ packageId }) => packageId === STATEWIDE_PACKAGE_ID);
+    const layers = overview ? [createStoredLayer(overview)] : [];
+    if (tiles && !isServerUnreachable) {
+      layers.push({
+        source: { baseUrl: `${apiUrl}/tiles` },
+        tileSize: tiles.tileSize,
+        minZoom: overview ? overview.tileSet.maxZoom + 1 : tiles.minZoom,
+        maxZoom: tiles.serverMaxZoom,
+      });
+    }
+    const regions = installedTiles.filter((installed) => installed !== overview);
+    return [...layers, ...regions.map(createStoredLayer)];
+  }, [apiUrl, tiles, installedTiles, isServerUnreachable]);
+}
