@@ -11,6 +11,8 @@ const TRANSFORMED_PACKAGES = [
   '@digitalbazaar',
   'cborg',
   'marked',
+  'polylabel',
+  'tinyqueue',
 ];
 
 export default {

@@ -47,9 +47,11 @@ function buildCustomersCsv(): string {
   return stringify(rows, { header: true, columns: [...columns, ...Object.keys(seniorColumns)] });
 }
 
-export async function seedAccounts(context: SeedContext): Promise<void> {
-  await context.importText('customers', buildCustomersCsv());
+export function seedCustomers(context: SeedContext): Promise<void> {
+  return context.importText('customers', buildCustomersCsv());
+}
 
+export async function seedAccounts(context: SeedContext): Promise<void> {
   const customerRows = await context.db.select().from(customers);
   const accountRows = SEED_ACCOUNTS.map(async ({ role, email, password, number }) => ({
     email,

@@ -11,9 +11,10 @@ import { OperatorError } from '@ptarmigan/server/operatorError';
 
 import { DEV_SIGNING_SECRET, runAdminCommand } from '../adminCommand';
 import { seedRegulations } from './regulations/seedRegulations';
-import { seedAccounts } from './seedAccounts';
+import { seedAccounts, seedCustomers } from './seedAccounts';
 import { seedCatalogue } from './seedCatalogue';
 import type { SeedContext } from './seedContext';
+import { seedCredentials } from './seedCredentials';
 import { seedSpecies } from './seedSpecies';
 
 /** Migrates the database. Throws if it belongs to a real deployment, which must get no test logins. */
@@ -62,6 +63,8 @@ export async function seedDatabase(
     await seedCatalogue(context);
     await seedSpecies(context);
     await seedRegulations(context);
+    await seedCustomers(context);
+    await seedCredentials(context);
     await seedAccounts(context);
   } finally {
     await rm(directory, { recursive: true });
