@@ -86,14 +86,17 @@ describe('revoke', () => {
     });
   });
 
-  test.for([[], ['--reason', ' ']])('needs a reason: %j', async (flags, { backend }) => {
-    const { signedPayload } = await issueLicence(backend);
+  test.for([{ flags: [] }, { flags: ['--reason', ' '] }])(
+    'needs a reason: $flags',
+    async ({ flags }, { backend }) => {
+      const { signedPayload } = await issueLicence(backend);
 
-    const { stderr } = await backend.runAdmin('revoke', 'AK-0012', ...flags);
+      const { stderr } = await backend.runAdmin('revoke', 'AK-0012', ...flags);
 
-    expect(stderr).toContain('--reason');
-    expect(await getVerdictLabel(backend, signedPayload)).toBe('Valid');
-  });
+      expect(stderr).toContain('--reason');
+      expect(await getVerdictLabel(backend, signedPayload)).toBe('Valid');
+    },
+  );
 
   test('names an unknown number', async ({ backend }) => {
     expect(await backend.runAdmin('revoke', 'AK-404', '--reason', 'Court order')).toMatchObject({

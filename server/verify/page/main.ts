@@ -3,7 +3,7 @@ import './configureZod';
 
 import { scanCamera } from './camera';
 import { elements, setText } from './elements';
-import { scanPhoto } from './qrReader';
+import { preloadQrReader, scanPhoto } from './qrReader';
 import { renderPage } from './render';
 import { ScanError } from './scanError';
 import { PAGE_URL, SERVICE_WORKER_URL } from './urls';
@@ -91,6 +91,9 @@ function bindUpdateTriggers(verifier: Verifier): void {
   setInterval(renderState, RENDER_INTERVAL_MS);
   updatePage();
 }
+
+// Loads the stored decoder before a service worker update can replace it with another version.
+if ('serviceWorker' in navigator && navigator.serviceWorker.controller) preloadQrReader();
 
 void createVerifier(renderPage).then((verifier) => {
   bindCodeInputs(verifier);

@@ -23,6 +23,11 @@ async function loadQrReader(): Promise<void> {
   }
 }
 
+/** A failure is ignored here, because the next scan retries and reports it. */
+export function preloadQrReader(): void {
+  loadQrReader().catch(() => {});
+}
+
 function readPixels(image: CanvasImageSource, width: number, height: number): ImageData {
   const scale = Math.min(1, MAX_IMAGE_SIDE_PIXELS / Math.max(width, height));
   canvas.width = Math.ceil(width * scale);

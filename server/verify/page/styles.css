@@ -28,7 +28,7 @@
 body {
   background: var(--page);
   color: var(--text);
-  font-family: Inter, system-ui, sans-serif;
+  font-family: -apple-system, Roboto, Arial, sans-serif;
   line-height: 1.35;
   overflow-wrap: anywhere;
   /* A result appears above the controls, and must not be scrolled out of view. */
@@ -186,6 +186,7 @@ main {
 
 .verdict-heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
   gap: 10px;
@@ -201,6 +202,8 @@ main {
   font-size: inherit;
   letter-spacing: -1px;
   line-height: 1.15;
+  /* "valid" or "genuine" alone on a line would read as the opposite verdict. */
+  white-space: nowrap;
 }
 
 #holder {
@@ -238,6 +241,13 @@ dd {
   font-size: 1.125rem;
   font-variant-numeric: tabular-nums;
   font-weight: 600;
+}
+
+@media (max-width: 359px) {
+  #credential-type,
+  dd {
+    font-size: 1rem;
+  }
 }
 
 #checked-at {
