@@ -132,6 +132,7 @@ main {
   /* Moves the buttons down to where a thumb reaches them. */
   min-height: calc(100svh - 440px);
   text-align: center;
+  text-wrap: balance;
 }
 
 .prompt .icon {
@@ -164,6 +165,7 @@ main {
   font-size: 0.9375rem;
   font-weight: 600;
   text-align: center;
+  text-wrap: balance;
 }
 
 #verdict[data-tone='success'] {
@@ -348,6 +350,7 @@ button.primary .icon {
 #camera-title {
   font-size: 1.125rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 #cancel-button {
