@@ -211,3 +211,28 @@ test('W10: a Wi-Fi sign-in page replaces neither page, keys nor list', async ({
 
   await expectVerdict(page, 'Revoked');
 });
+
+test('W10: a Wi-Fi sign-in page is not stored in place of the decoder', async ({
+  page,
+  backend,
+}) => {
+  const { signedPayload } = await issueLicence(backend);
+  backend.faults.setFault({ kind: 'htmlPage', pathPrefix: '/verify/reader.wasm' });
+  const decoderResponse = new Promise((resolve) => {
+    backend.apiServer.server.prependListener('request', (request, response) => {
+      if (request.url === '/verify/reader.wasm') response.on('close', resolve);
+    });
+  });
+  await page.goto(`${backend.apiUrl}/verify`);
+  await decoderResponse;
+
+  backend.faults.setFault({ kind: 'none' });
+  await expect(async () => {
+    await getButton(page, 'Update').click();
+    expect(await page.getByText('Ready to work offline.').isVisible()).toBe(true);
+  }).toPass();
+  await coldStartOffline(page, page.url());
+  await pickPhoto(page, await renderQrCode(signedPayload));
+
+  await expectVerdict(page, 'Valid');
+});
