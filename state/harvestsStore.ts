@@ -150,7 +150,7 @@ export function createHarvestsStore(
       history: null,
       isUpdatingHistory: false,
       isSending: false,
-      sendError: null,
+      sendFailure: null,
       loadFromStorage,
       syncWithServer,
       loadHistory: async () => {

@@ -1,8 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { TabScreen } from '@/components/ui/Screen';
+import { AccountGate } from '@/components/account/AccountGate';
+import { HarvestListScreen } from '@/components/harvest/HarvestListScreen';
 
-// UNIMPLEMENTED
 export default function HarvestRoute(): ReactNode {
-  return <TabScreen title="Harvest">{null}</TabScreen>;
+  return (
+    <AccountGate
+      screen="tab"
+      title="Harvest"
+      signInMessage="Sign in once, and you can record a harvest anywhere, with or without a signal."
+    >
+      <HarvestListScreen />
+    </AccountGate>
+  );
 }

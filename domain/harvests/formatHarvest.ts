@@ -1,6 +1,6 @@
 import { formatDate } from '../dates/calendarDate';
 import { getSpeciesName } from '../species/speciesTable';
-import type { HarvestFields, Sex } from './harvest';
+import type { HarvestFields, HarvestLocation, Sex } from './harvest';
 
 export const SEX_LABELS: Record<Sex, string> = { m: 'Male', f: 'Female', unknown: 'Unknown' };
 
@@ -15,13 +15,13 @@ export function formatHarvestDate({ date }: HarvestFields): string {
   return date === null ? 'No date' : formatDate(date);
 }
 
-/** Example: `Unit 20E · 64.0731° N, 141.9360° W`. Null if the harvest has no location. */
-export function formatHarvestLocation({ lat, lon, areaId }: HarvestFields): string | null {
+/** The unit and the coordinate, each on its own line. Null if the harvest has neither. */
+export function formatHarvestLocation({ lat, lon, areaId }: HarvestLocation): string | null {
   const parts = areaId === null ? [] : [`Unit ${areaId}`];
   if (lat !== null && lon !== null) {
     const latitude = `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}`;
     const longitude = `${Math.abs(lon).toFixed(4)}° ${lon < 0 ? 'W' : 'E'}`;
     parts.push(`${latitude}, ${longitude}`);
   }
-  return parts.length > 0 ? parts.join(' · ') : null;
+  return parts.length > 0 ? parts.join('\n') : null;
 }

@@ -29,6 +29,7 @@ export const harvestFieldsSchema = z.object({
 });
 export type HarvestFields = z.infer<typeof harvestFieldsSchema>;
 export type HarvestFieldName = keyof HarvestFields;
+export type HarvestLocation = Pick<HarvestFields, 'lat' | 'lon' | 'areaId'>;
 
 export const harvestSchema = harvestFieldsSchema.extend({
   id: z.string(),

@@ -2,7 +2,7 @@ import type { Harvest } from '@ptarmigan/domain/harvests/harvest';
 
 import { ApiError, isUnauthorized } from '../api/errors';
 import { coalesceCalls } from '../concurrency';
-import { getErrorMessage } from '../errorMessage';
+import { StorageError } from '../storage/recordStore';
 
 const MAX_ATTEMPTS_PER_ROUND = 5;
 const FIRST_RETRY_DELAY_MS = 30_000;
@@ -10,7 +10,7 @@ const FIRST_RETRY_DELAY_MS = 30_000;
 export interface QueueStatus {
   isSending: boolean;
   /** Why the last attempt left a harvest pending, or null. */
-  sendError: string | null;
+  sendFailure: 'unreachable' | 'serverError' | 'notSaved' | null;
 }
 
 interface HarvestQueueOptions {
@@ -27,6 +27,11 @@ interface HarvestQueueOptions {
 interface HarvestQueue {
   /** Starts a new round of attempts, and resolves when its first attempt has ended. */
   startRound: () => Promise<void>;
+}
+
+function classifyFailure(error: unknown): QueueStatus['sendFailure'] {
+  if (error instanceof StorageError) return 'notSaved';
+  return error instanceof ApiError ? 'serverError' : 'unreachable';
 }
 
 function getRetryDelayMs(attemptCount: number, errors: unknown[]): number {
@@ -61,10 +66,10 @@ export function createHarvestQueue(options: HarvestQueueOptions): HarvestQueue {
     if (pendingHarvests.length === 0) return;
 
     attemptCount += 1;
-    onStatusChange({ isSending: true, sendError: null });
+    onStatusChange({ isSending: true, sendFailure: null });
     const errors = await sendHarvests(pendingHarvests);
     const hasFailed = errors.length > 0;
-    onStatusChange({ isSending: false, sendError: hasFailed ? getErrorMessage(errors[0]) : null });
+    onStatusChange({ isSending: false, sendFailure: hasFailed ? classifyFailure(errors[0]) : null });
 
     const isPaused = signal.aborted || errors.some(isUnauthorized);
     if (hasFailed && !isPaused && attemptCount < MAX_ATTEMPTS_PER_ROUND) {

@@ -1,0 +1,123 @@
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { StackScreen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import { useHarvestForm, type HarvestFormOutcome } from '@/hooks/useHarvestForm';
+import type { LocalHarvest } from '@/services/harvests/harvestStorage';
+
+import { DeleteHarvestDialog } from './DeleteHarvestDialog';
+import { HarvestFormFields } from './HarvestFormFields';
+import { returnToHarvestList } from './harvestNavigation';
+
+const OUTCOME_MESSAGES: Record<HarvestFormOutcome, string> = {
+  saved: 'Draft saved',
+  submitted: 'Report queued',
+  deleted: 'Record deleted',
+};
+
+/** Asks before the screen closes with changes that storage has refused. */
+function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  function leaveScreen(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <Dialog
+      visible={blockedAction !== null}
+      title="Leave without saving?"
+      message="This phone could not store your latest changes. They will be lost if you leave."
+      dismissLabel="Keep editing"
+      onDismiss={() => setBlockedAction(null)}
+    >
+      <Button label="Leave" variant="destructive" onPress={leaveScreen} />
+    </Dialog>
+  );
+}
+
+/** Edits `storedHarvest`, or creates a harvest if it is omitted. */
+export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest }): ReactNode {
+  const form = useHarvestForm(storedHarvest);
+  const { outcome, invalidFieldCount, storageError } = form;
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  useEffect(() => {
+    if (outcome === null) return;
+    showToast(OUTCOME_MESSAGES[outcome]);
+    returnToHarvestList();
+  }, [outcome]);
+
+  const validationMessage =
+    invalidFieldCount > 0
+      ? `Not submitted. Fix ${formatCount(invalidFieldCount, 'field')} marked in red.`
+      : null;
+  const footer = (
+    <>
+      <ErrorBanner message={storageError ?? validationMessage} />
+      <Row wrap>
+        <Button
+          label="Save draft"
+          variant="secondary"
+          onPress={form.saveDraft}
+          style={styles.button}
+        />
+        <Button label="Submit" icon="send" onPress={form.submitHarvest} style={styles.button} />
+      </Row>
+    </>
+  );
+  const deleteButton = (
+    <IconButton
+      icon="trash-can-outline"
+      color="supporting"
+      accessibilityLabel="Delete record"
+      onPress={() => setIsConfirmingDelete(true)}
+    />
+  );
+
+  return (
+    <StackScreen
+      title={storedHarvest ? 'Edit harvest' : 'New harvest'}
+      headerAction={deleteButton}
+      footer={footer}
+    >
+      {storedHarvest?.state === 'rejected' && (
+        <Banner
+          kind="error"
+          title="This report was rejected"
+          message={storedHarvest.error ?? undefined}
+        />
+      )}
+      {storedHarvest?.corruptFields && (
+        <Banner
+          kind="warning"
+          title="This record was damaged"
+          message="Check every field before you submit it."
+        />
+      )}
+      <HarvestFormFields form={form} />
+      <DeleteHarvestDialog
+        visible={isConfirmingDelete}
+        onDelete={form.deleteHarvest}
+        onDismiss={() => setIsConfirmingDelete(false)}
+      />
+      <UnsavedChangesGuard hasUnsavedChanges={storageError !== null} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,174 @@
+import { listSelectableCredentials } from '@ptarmigan/domain/harvests/formDefaults';
+import { SEX_LABELS } from '@ptarmigan/domain/harvests/formatHarvest';
+import { HARVEST_TYPES, isSingleUse, SEXES } from '@ptarmigan/domain/harvests/harvest';
+import { HARVEST_TYPE_DEFINITIONS } from '@ptarmigan/domain/harvests/harvestTypes';
+import {
+  findCredential,
+  needsSeparateLockingTag,
+  type HarvestCredential,
+} from '@ptarmigan/domain/harvests/validateHarvest';
+import { getSpeciesName } from '@ptarmigan/domain/species/speciesTable';
+import { useState, type ReactNode } from 'react';
+
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { DateField } from '@/components/ui/DateField';
+import type { FieldProps } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Layout';
+import { PickerField } from '@/components/ui/PickerField';
+import { TextField } from '@/components/ui/TextField';
+import type { HarvestFormState } from '@/hooks/useHarvestForm';
+
+import { LocationField } from './LocationField';
+
+const MAX_COUNT_DIGITS = 6;
+
+const TYPE_OPTIONS = HARVEST_TYPES.map((type) => ({
+  value: type,
+  label: HARVEST_TYPE_DEFINITIONS[type].label,
+}));
+const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, label: SEX_LABELS[sex] }));
+
+/** A picker must show the stored value even if it would no longer offer it. */
+function includeSelection<Item>(items: Iterable<Item>, selection: Item | undefined): Item[] {
+  return [...new Set(selection ? [...items, selection] : items)];
+}
+
+interface CredentialFieldProps extends FieldProps {
+  credentials: HarvestCredential[];
+  selection: HarvestCredential | undefined;
+  onChange: (id: string | null) => void;
+}
+
+function CredentialField({ credentials, selection, ...props }: CredentialFieldProps): ReactNode {
+  const listedCredentials = includeSelection(credentials, selection);
+  const options = listedCredentials.map(({ id, type, number }) => {
+    const isAmbiguous = listedCredentials.some((other) => other.id !== id && other.type === type);
+    return { value: id, label: isAmbiguous ? `${type} ${number}` : type };
+  });
+  const usageNote = selection && isSingleUse(selection) ? ' · Submitting uses it up' : '';
+  return (
+    <PickerField
+      placeholder={options.length > 0 ? 'None' : 'None available in your wallet'}
+      hint={selection && selection.number + usageNote}
+      options={options}
+      value={selection?.id ?? null}
+      {...props}
+    />
+  );
+}
+
+interface CountFieldProps extends FieldProps {
+  initialCount: number | null;
+  onChange: (count: number | null) => void;
+}
+
+// Keeps the typed text, so that "1.5" is marked as invalid instead of being rewritten.
+function CountField({ initialCount, onChange, ...fieldProps }: CountFieldProps): ReactNode {
+  const [text, setText] = useState(initialCount?.toString() ?? '');
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChange(/^\s*\d+\s*$/.test(nextText) ? Number(nextText) : null);
+  }
+
+  return (
+    <TextField
+      {...fieldProps}
+      inputMode="numeric"
+      maxLength={MAX_COUNT_DIGITS}
+      selectTextOnFocus
+      value={text}
+      onChangeText={changeText}
+    />
+  );
+}
+
+export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNode {
+  const { fields, context, errors, changeFields } = form;
+  const { speciesCodes, methods } = HARVEST_TYPE_DEFINITIONS[fields.type];
+  const credentials = listSelectableCredentials(fields, context);
+  const speciesOptions = includeSelection(speciesCodes, fields.species)
+    .map((code) => ({ value: code, label: getSpeciesName(code) }))
+    .sort((left, right) => (left.label < right.label ? -1 : 1));
+  const methodOptions = includeSelection(methods, fields.method).map((method) => ({
+    value: method,
+    label: method,
+  }));
+
+  return (
+    <Column gap="lg">
+      <ChoiceField
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={fields.type}
+        error={errors.type}
+        onChange={(type) => changeFields({ type })}
+      />
+      <CredentialField
+        label="Licence, ticket or permit"
+        credentials={credentials}
+        selection={findCredential(context, fields.credentialId)}
+        error={errors.credentialId}
+        onChange={(credentialId) => changeFields({ credentialId })}
+      />
+      <PickerField
+        label="Species"
+        placeholder="Not chosen"
+        options={speciesOptions}
+        value={fields.species}
+        error={errors.species}
+        onChange={(species) => changeFields({ species: species ?? '' })}
+      />
+      {(fields.lockingTagId !== null || needsSeparateLockingTag(fields, context)) && (
+        <CredentialField
+          label="Locking tag"
+          credentials={credentials.filter(({ kind }) => kind === 'lockingTag')}
+          selection={findCredential(context, fields.lockingTagId)}
+          error={errors.lockingTagId}
+          onChange={(lockingTagId) => changeFields({ lockingTagId })}
+        />
+      )}
+      <DateField
+        label="Date"
+        value={fields.date}
+        error={errors.date}
+        onChange={(date) => changeFields({ date })}
+      />
+      <LocationField
+        location={fields}
+        error={errors.lat ?? errors.lon ?? errors.areaId}
+        onChange={changeFields}
+      />
+      <CountField
+        label="Count"
+        initialCount={fields.count}
+        error={errors.count}
+        onChange={(count) => changeFields({ count })}
+      />
+      <PickerField
+        label="Sex"
+        placeholder="Not recorded"
+        options={SEX_OPTIONS}
+        value={fields.sex}
+        error={errors.sex}
+        onChange={(sex) => changeFields({ sex })}
+      />
+      <PickerField
+        label="Method"
+        placeholder="Not recorded"
+        options={methodOptions}
+        value={fields.method}
+        error={errors.method}
+        onChange={(method) => changeFields({ method: method ?? '' })}
+      />
+      <TextField
+        label="Notes"
+        placeholder="Optional"
+        multiline
+        value={fields.notes}
+        error={errors.notes}
+        onChangeText={(notes) => changeFields({ notes })}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,149 @@
+import type { UncertainResolution } from '@ptarmigan/domain/geo/areaResolution';
+import { formatDistance } from '@ptarmigan/domain/geo/formatDistance';
+import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
+import { formatHarvestLocation } from '@ptarmigan/domain/harvests/formatHarvest';
+import type { HarvestLocation } from '@ptarmigan/domain/harvests/harvest';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ConfirmAreaDialog } from '@/components/location/ConfirmAreaDialog';
+import { LocationPicker } from '@/components/map/LocationPicker';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Field, InputFrame } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useApp } from '@/hooks/useApp';
+import { useAreaLookup } from '@/hooks/useAreaLookup';
+import { useFixRequest, useLocationAccess } from '@/hooks/useLocation';
+import type { FixResult } from '@/state/locationStore';
+
+function FixFailureBanner({ status }: Pick<FixResult, 'status'>): ReactNode {
+  const { isBlocked, restoreAccess } = useLocationAccess();
+  if (status === 'noFix') {
+    return <Banner kind="warning" message="No GPS position. Move under open sky and try again." />;
+  }
+  if (status === 'found' || !isBlocked) return null;
+  return (
+    <Banner
+      kind="info"
+      title={status === 'denied' ? 'Location permission denied' : 'Location is turned off'}
+      message="You can submit without GPS."
+      action={{ label: 'Turn on', onPress: restoreAccess }}
+    />
+  );
+}
+
+interface LocationFieldProps {
+  location: HarvestLocation;
+  error: string | undefined;
+  onChange: (change: Partial<HarvestLocation>) => void;
+}
+
+export function LocationField({ location, error, onChange }: LocationFieldProps): ReactNode {
+  const hasMap = useApp().device.MapView !== null;
+  const { requestFix, cancelFix, isLocating } = useFixRequest();
+  const lookUpArea = useAreaLookup();
+  const [fixResult, setFixResult] = useState<FixResult | null>(null);
+  const [uncertainArea, setUncertainArea] = useState<UncertainResolution | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
+  const latestFixRef = useRef<LocationFix | null>(null);
+
+  // The coordinate is saved first, because the area lookup may wait for a download.
+  async function applyFix(fix: LocationFix | null): Promise<void> {
+    latestFixRef.current = fix;
+    onChange({ lat: fix?.lat ?? null, lon: fix?.lon ?? null, areaId: null });
+    if (!fix) return;
+    const resolution = await lookUpArea(fix);
+    if (latestFixRef.current !== fix) return;
+    if (resolution.status === 'found') onChange({ areaId: resolution.area.id });
+    if (resolution.status === 'uncertain') setUncertainArea(resolution);
+  }
+
+  async function locateWithGps(): Promise<void> {
+    setFixResult(null);
+    const result = await requestFix();
+    if (result.status !== 'cancelled') setFixResult(result);
+    if (result.status === 'found') await applyFix(result.fix);
+  }
+
+  function setCoordinate(coordinate: Coordinate | null): void {
+    cancelFix();
+    setFixResult(null);
+    setIsPicking(false);
+    void applyFix(coordinate && { ...coordinate, accuracyMeters: 0 });
+  }
+
+  function confirmArea({ id }: { id: string }): void {
+    setUncertainArea(null);
+    onChange({ areaId: id });
+  }
+
+  const { lat, lon } = location;
+  const locationText = formatHarvestLocation(location);
+  const accuracyHint =
+    fixResult?.status === 'found'
+      ? `Accurate to about ${formatDistance(fixResult.fix.accuracyMeters)}`
+      : undefined;
+
+  return (
+    <Field
+      label="Location"
+      error={error}
+      hint={isLocating ? 'Finding your position. This can take a minute.' : accuracyHint}
+    >
+      <Column gap="sm">
+        {(locationText !== null || error !== undefined) && (
+          <InputFrame invalid={error !== undefined}>
+            <Text style={styles.value}>{locationText ?? 'Not recorded'}</Text>
+            <IconButton
+              icon="close"
+              color="faint"
+              accessibilityLabel="Remove location"
+              onPress={() => setCoordinate(null)}
+            />
+          </InputFrame>
+        )}
+        <Row wrap>
+          <Button
+            label={isLocating ? 'Stop GPS' : 'Use GPS'}
+            icon={isLocating ? 'close' : 'crosshairs-gps'}
+            variant="secondary"
+            onPress={isLocating ? cancelFix : locateWithGps}
+            style={styles.button}
+          />
+          {hasMap && (
+            <Button
+              label="Pick on map"
+              icon="map-marker-outline"
+              variant="secondary"
+              onPress={() => setIsPicking(true)}
+              style={styles.button}
+            />
+          )}
+        </Row>
+        {fixResult && <FixFailureBanner status={fixResult.status} />}
+      </Column>
+      <LocationPicker
+        visible={isPicking}
+        initialCoordinate={lat === null || lon === null || error ? null : { lat, lon }}
+        onPick={setCoordinate}
+        onDismiss={() => setIsPicking(false)}
+      />
+      {uncertainArea && (
+        <ConfirmAreaDialog
+          resolution={uncertainArea}
+          onConfirm={confirmArea}
+          onDismiss={() => setUncertainArea(null)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, padding: spacing.md },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

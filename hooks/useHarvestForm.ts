@@ -1,0 +1,105 @@
+import { applyFieldChange, createDefaultFields } from '@ptarmigan/domain/harvests/formDefaults';
+import { harvestFieldsSchema, type HarvestFields } from '@ptarmigan/domain/harvests/harvest';
+import {
+  validateHarvest,
+  type HarvestContext,
+  type HarvestErrors,
+} from '@ptarmigan/domain/harvests/validateHarvest';
+import { useRef, useState } from 'react';
+
+import { getErrorMessage } from '@/services/errorMessage';
+import type { LocalHarvest } from '@/services/harvests/harvestStorage';
+import { selectLatestHarvest } from '@/state/harvestSelectors';
+
+import { useAccount } from './useAccount';
+import { useApp } from './useApp';
+import { useHarvestContext } from './useHarvestContext';
+
+const CORRUPT_FIELD_MESSAGE = 'The saved value could not be read. Check this field.';
+
+export type HarvestFormOutcome = 'saved' | 'submitted' | 'deleted';
+
+export interface HarvestFormState {
+  fields: HarvestFields;
+  context: HarvestContext;
+  /** Empty on a new form until Submit is pressed. */
+  errors: HarvestErrors;
+  /** How many fields made the last Submit fail, and are still invalid. */
+  invalidFieldCount: number;
+  /** Why the last write failed, or null. */
+  storageError: string | null;
+  /** Set once the final write has succeeded. */
+  outcome: HarvestFormOutcome | null;
+  /** Also saves the draft. */
+  changeFields: (change: Partial<HarvestFields>) => void;
+  saveDraft: () => void;
+  submitHarvest: () => void;
+  deleteHarvest: () => void;
+}
+
+/** The form for `storedHarvest`, or for a new harvest, which is not stored until it is changed. */
+export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
+  const { harvests } = useAccount();
+  const { generateUuid } = useApp().services;
+  const [id] = useState(() => storedHarvest?.id ?? generateUuid());
+  const context = useHarvestContext(id);
+  const [fields, setFields] = useState(() =>
+    storedHarvest
+      ? harvestFieldsSchema.parse(storedHarvest)
+      : createDefaultFields(context, selectLatestHarvest(harvests.getState())),
+  );
+  const [corruptFields, setCorruptFields] = useState(storedHarvest?.corruptFields ?? []);
+  const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+  const [storageError, setStorageError] = useState<string | null>(null);
+  const [outcome, setOutcome] = useState<HarvestFormOutcome | null>(null);
+  // A GPS fix can arrive many renders after it was requested, or after the form has closed.
+  const latestFieldsRef = useRef(fields);
+  const isClosingRef = useRef(false);
+
+  const validationErrors = validateHarvest(fields, context);
+  const validationErrorCount = Object.keys(validationErrors).length;
+
+  /** Resolves to whether `write` succeeded. */
+  async function trackWrite(write: Promise<void>): Promise<boolean> {
+    const errorMessage = await write.then(() => null, getErrorMessage);
+    setStorageError(errorMessage);
+    return errorMessage === null;
+  }
+
+  function changeFields(change: Partial<HarvestFields>): void {
+    if (isClosingRef.current) return;
+    latestFieldsRef.current = applyFieldChange(latestFieldsRef.current, change, context);
+    setFields(latestFieldsRef.current);
+    setCorruptFields((names) => names.filter((name) => !(name in change)));
+    void trackWrite(harvests.getState().saveDraft(id, latestFieldsRef.current));
+  }
+
+  async function closeForm(
+    nextOutcome: HarvestFormOutcome,
+    writeHarvest: (id: string, fields: HarvestFields) => Promise<void>,
+  ): Promise<void> {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    if (await trackWrite(writeHarvest(id, latestFieldsRef.current))) setOutcome(nextOutcome);
+    else isClosingRef.current = false;
+  }
+
+  return {
+    fields,
+    context,
+    errors: {
+      ...Object.fromEntries(corruptFields.map((name) => [name, CORRUPT_FIELD_MESSAGE])),
+      ...((storedHarvest || hasTriedSubmit) && validationErrors),
+    },
+    invalidFieldCount: hasTriedSubmit && outcome === null ? validationErrorCount : 0,
+    storageError,
+    outcome,
+    changeFields,
+    saveDraft: () => void closeForm('saved', harvests.getState().saveDraft),
+    submitHarvest: () => {
+      if (validationErrorCount > 0) setHasTriedSubmit(true);
+      else void closeForm('submitted', harvests.getState().submitHarvest);
+    },
+    deleteHarvest: () => void closeForm('deleted', harvests.getState().deleteHarvest),
+  };
+}

@@ -1,0 +1,41 @@
+import type { Harvest } from '@ptarmigan/domain/harvests/harvest';
+
+import type { LocalHarvest } from '@/services/harvests/harvestStorage';
+
+import type { HarvestsState } from './harvestsStore';
+
+export function selectHarvest(
+  { localHarvests, history }: HarvestsState,
+  id: string,
+): LocalHarvest | undefined {
+  const hasId = (harvest: Harvest): boolean => harvest.id === id;
+  return localHarvests.find(hasId) ?? history?.harvests.find(hasId);
+}
+
+/** The harvest on which Submit was last pressed. */
+export function selectLatestHarvest({ localHarvests, history }: HarvestsState): Harvest | undefined {
+  const [latestLocalHarvest] = localHarvests
+    .filter(({ state }) => state === 'pending' || state === 'submitted')
+    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
+  return latestLocalHarvest ?? history?.harvests.at(-1);
+}
+
+// A harvest without a date needs attention, so it sorts as the newest.
+function compareNewestFirst(left: Harvest, right: Harvest): number {
+  if (left.date === right.date) return left.updatedAt < right.updatedAt ? 1 : -1;
+  return right.date === null || (left.date !== null && left.date < right.date) ? 1 : -1;
+}
+
+/** Splits the harvests into the two sections of the list, each with the newest first. */
+export function groupHarvests({
+  localHarvests,
+  history,
+}: Pick<HarvestsState, 'localHarvests' | 'history'>): { unsent: Harvest[]; submitted: Harvest[] } {
+  const localIds = new Set(localHarvests.map(({ id }) => id));
+  const historyHarvests = history?.harvests.filter(({ id }) => !localIds.has(id)) ?? [];
+  const harvests = [...localHarvests, ...historyHarvests].sort(compareNewestFirst);
+  return {
+    unsent: harvests.filter(({ state }) => state !== 'submitted'),
+    submitted: harvests.filter(({ state }) => state === 'submitted'),
+  };
+}
