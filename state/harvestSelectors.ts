@@ -13,7 +13,10 @@ export function selectHarvest(
 }
 
 /** The harvest on which Submit was last pressed. */
-export function selectLatestHarvest({ localHarvests, history }: HarvestsState): Harvest | undefined {
+export function selectLatestHarvest({
+  localHarvests,
+  history,
+}: HarvestsState): Harvest | undefined {
   const [latestLocalHarvest] = localHarvests
     .filter(({ state }) => state === 'pending' || state === 'submitted')
     .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));

@@ -40,7 +40,10 @@ function useListItems(): ListItem[] {
   const { localHarvests, history, unreadableIds } = useHarvests((harvests) => harvests);
   return useMemo(() => {
     const { unsent, submitted } = groupHarvests({ localHarvests, history });
-    return [...buildSection('Not sent', unsent, unreadableIds), ...buildSection('Sent', submitted, [])];
+    return [
+      ...buildSection('Not sent', unsent, unreadableIds),
+      ...buildSection('Sent', submitted, []),
+    ];
   }, [localHarvests, history, unreadableIds]);
 }
 

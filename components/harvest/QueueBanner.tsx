@@ -20,7 +20,9 @@ export function QueueBanner(): ReactNode {
   );
   const needsSignIn = useSession(selectNeedsSignIn);
   if (needsSignIn) {
-    return <SignInBanner message="You can still record harvests. They are sent once you sign in." />;
+    return (
+      <SignInBanner message="You can still record harvests. They are sent once you sign in." />
+    );
   }
 
   const pendingCount = localHarvests.filter(({ state }) => state === 'pending').length;

@@ -69,7 +69,10 @@ export function createHarvestQueue(options: HarvestQueueOptions): HarvestQueue {
     onStatusChange({ isSending: true, sendFailure: null });
     const errors = await sendHarvests(pendingHarvests);
     const hasFailed = errors.length > 0;
-    onStatusChange({ isSending: false, sendFailure: hasFailed ? classifyFailure(errors[0]) : null });
+    onStatusChange({
+      isSending: false,
+      sendFailure: hasFailed ? classifyFailure(errors[0]) : null,
+    });
 
     const isPaused = signal.aborted || errors.some(isUnauthorized);
     if (hasFailed && !isPaused && attemptCount < MAX_ATTEMPTS_PER_ROUND) {

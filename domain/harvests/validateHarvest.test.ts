@@ -1,0 +1,149 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { buildCredential, buildFields } from '@/test/support/harvestFixtures';
+
+import { addDays } from '../dates/calendarDate';
+import { SPECIES_GROUPS } from '../species/speciesTable';
+import type { HarvestFields } from './harvest';
+import { validateHarvest, type HarvestContext } from './validateHarvest';
+
+const TODAY = '2026-09-10';
+const FISHING_LICENCE = buildCredential('fishing', 'fishing', SPECIES_GROUPS['sport-fish']);
+const MOOSE_TICKET = buildCredential('moose ticket', 'harvestTicket', ['moose']);
+const CREDENTIALS = [
+  FISHING_LICENCE,
+  MOOSE_TICKET,
+  buildCredential('hunting', 'hunting', [...SPECIES_GROUPS['big-game'], 'grouse']),
+  buildCredential('moose permit', 'permit', ['moose']),
+  buildCredential('moose tag', 'lockingTag', ['moose']),
+  buildCredential('bear tag', 'lockingTag', ['brown-bear']),
+  buildCredential('stamp', 'permit', []),
+  buildCredential('dip net', 'puPermit', SPECIES_GROUPS.salmon),
+];
+const MOOSE = { type: 'hunt', species: 'moose', credentialId: 'moose ticket' } as const;
+
+function listInvalidFields(fields: Partial<HarvestFields>, context: Partial<HarvestContext> = {}) {
+  const errors = validateHarvest(buildFields({ date: TODAY, ...fields }), {
+    today: TODAY,
+    residency: 'resident',
+    credentials: CREDENTIALS,
+    ...context,
+  });
+  return Object.keys(errors);
+}
+
+type Case = [name: string, fields: Partial<HarvestFields>, invalidFields: string[]];
+
+describe('a resident', () => {
+  test.each<Case>([
+    ['a fish needs no credential', {}, []],
+    ['a fish on a licence is valid', { credentialId: 'fishing', count: 6 }, []],
+    ['a species is required', { species: '' }, ['species']],
+    ['a species must suit the type', { species: 'grouse' }, ['species']],
+    ['a date is required', { date: null }, ['date']],
+    ['a count is required', { count: null }, ['count']],
+    ['a credential must be in the wallet', { credentialId: 'other' }, ['credentialId']],
+    ['a stamp allows no species', { credentialId: 'stamp' }, ['credentialId', 'species']],
+    ['small game needs no ticket', { type: 'hunt', species: 'grouse', count: 5 }, []],
+    ['a moose on its ticket is valid', MOOSE, []],
+    ['a moose needs a credential', { ...MOOSE, credentialId: null }, ['credentialId']],
+    ['a licence is not a ticket', { ...MOOSE, credentialId: 'hunting' }, ['credentialId']],
+    ['a registration permit replaces the ticket', { ...MOOSE, credentialId: 'moose permit' }, []],
+    ['a ticket allows only its species', { ...MOOSE, species: 'caribou' }, ['species']],
+    ['a ticket covers one animal', { ...MOOSE, count: 2 }, ['count']],
+    ['a brown bear needs a tag', { type: 'hunt', species: 'brown-bear' }, ['lockingTagId']],
+    [
+      'a tag can be the credential',
+      { ...MOOSE, species: 'brown-bear', credentialId: 'bear tag' },
+      [],
+    ],
+    ['personal use needs a credential', { type: 'pu_fish' }, ['credentialId']],
+    ['a licence is not a permit', { type: 'pu_fish', credentialId: 'fishing' }, ['credentialId']],
+    ['a permit takes many fish', { type: 'pu_fish', credentialId: 'dip net', count: 25 }, []],
+    ['a latitude needs a longitude', { lat: 61.2 }, ['lat']],
+    ['a latitude is at most 90', { lat: 91, lon: -150 }, ['lat']],
+    ['Attu is a valid location', { lat: 52.9, lon: 172.9, areaId: '10' }, []],
+    ['an area id is a unit or subunit label', { areaId: 'region-3' }, ['lat']],
+    ['notes have a length limit', { notes: 'x'.repeat(1001) }, ['notes']],
+  ])('%s', (_name, fields, invalidFields) => {
+    expect(listInvalidFields(fields)).toEqual(invalidFields);
+  });
+});
+
+describe.each(['nonresident', 'alien'] as const)('residency "%s"', (residency) => {
+  test.each<Case>([
+    ['a moose needs a tag besides its ticket', MOOSE, ['lockingTagId']],
+    ['a ticket and a tag are valid', { ...MOOSE, lockingTagId: 'moose tag' }, []],
+    ['a tag is not a ticket', { ...MOOSE, credentialId: 'moose tag' }, ['credentialId']],
+    ['a ticket is not a tag', { ...MOOSE, lockingTagId: 'moose ticket' }, ['lockingTagId']],
+    ['a tag allows only its species', { ...MOOSE, lockingTagId: 'bear tag' }, ['species']],
+  ])('%s', (_name, fields, invalidFields) => {
+    expect(listInvalidFields(fields, { residency })).toEqual(invalidFields);
+  });
+});
+
+test.each([
+  ['20E', ['credentialId']],
+  ['25A', []],
+  [null, ['credentialId']],
+])('a black bear without a ticket in unit %s has the invalid fields %j', (areaId, expected) => {
+  expect(listInvalidFields({ type: 'hunt', species: 'black-bear', areaId })).toEqual(expected);
+});
+
+test.each(['used', 'revoked'] as const)('a %s ticket is refused', (status) => {
+  const credentials = [{ ...MOOSE_TICKET, status }];
+  expect(listInvalidFields(MOOSE, { credentials })).toEqual(['credentialId']);
+});
+
+test('an expired ticket still covers a date on which it was valid', () => {
+  const credentials = [{ ...MOOSE_TICKET, status: 'expired' as const }];
+  expect(listInvalidFields(MOOSE, { credentials, today: '2027-02-01' })).toEqual([]);
+});
+
+test('a count is valid exactly when it is an integer from 1 to 99', () => {
+  const validCounts = Array.from({ length: 99 }, (_, index) => index + 1);
+  fc.assert(
+    fc.property(fc.oneof(fc.integer({ min: -2, max: 102 }), fc.double()), (count) => {
+      expect(listInvalidFields({ count })).toEqual(validCounts.includes(count) ? [] : ['count']);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('a date is valid exactly when it is inside the credential and not after today', () => {
+  const dayOffset = fc.integer({ min: -4, max: 4 });
+  fc.assert(
+    fc.property(dayOffset, dayOffset, fc.option(dayOffset), (offset, firstOffset, lastOffset) => {
+      const licence = {
+        ...FISHING_LICENCE,
+        validFrom: addDays(TODAY, firstOffset),
+        validTo: lastOffset === null ? null : addDays(TODAY, lastOffset),
+      };
+      const fields = { credentialId: licence.id, date: addDays(TODAY, offset) };
+      const isValid = firstOffset <= offset && offset <= Math.min(0, lastOffset ?? 0);
+      expect(listInvalidFields(fields, { credentials: [licence] })).toEqual(
+        isValid ? [] : ['date'],
+      );
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('every bad field is marked at once', () => {
+  const badEntries = Object.entries({
+    credentialId: 'other',
+    species: '',
+    lockingTagId: 'other',
+    date: addDays(TODAY, 1),
+    lat: 200,
+    count: 0,
+    method: 'x'.repeat(41),
+    notes: 'x'.repeat(1001),
+  });
+  fc.assert(
+    fc.property(fc.subarray(badEntries), (entries) => {
+      expect(listInvalidFields(Object.fromEntries(entries))).toEqual(entries.map(([name]) => name));
+    }),
+  );
+});

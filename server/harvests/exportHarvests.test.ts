@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { parse } from 'csv-parse/sync';
+import { expect } from 'vitest';
+
+import { test } from '@/test/support/backendTest';
+import { createAccount } from '@/test/support/factories';
+import { buildFields } from '@/test/support/harvestFixtures';
+import { createHunter, insertHarvests } from '@/test/support/harvestScenario';
+import type { TestBackend } from '@/test/support/testBackend';
+
+async function exportRows(backend: TestBackend): Promise<Record<string, string>[]> {
+  const { stdout } = await backend.runAdmin('export', 'harvests');
+  return parse(stdout, { bom: true, columns: true, record_delimiter: ['\n', '\r'] });
+}
+
+async function exportNotes(backend: TestBackend, notesValues: string[]) {
+  const { token } = await createAccount(backend);
+  for (const notes of notesValues) {
+    const body = { id: randomUUID(), ...buildFields({ notes }) };
+    await backend.sendRequest('POST', '/harvests', { token, body });
+  }
+  return (await exportRows(backend)).map((row) => row.notes);
+}
+
+test('a row holds the harvest with its customer and credential numbers', async ({ backend }) => {
+  const { account, ticket, mooseFields } = await createHunter(backend);
+  const location = { lat: 64.07, lon: -141.93, areaId: '20E' };
+  const body = { ...mooseFields, ...location, id: randomUUID(), sex: 'm' };
+  const response = await backend.sendRequest('POST', '/harvests', { token: account.token, body });
+
+  expect(await exportRows(backend)).toEqual([
+    {
+      confirmation_number: response.json().serverId,
+      received_at: response.json().updatedAt,
+      customer_number: account.customer.number,
+      type: 'hunt',
+      credential_number: ticket.number,
+      product_code: ticket.productCode,
+      locking_tag_number: '',
+      species: 'moose',
+      date: mooseFields.date,
+      count: '1',
+      sex: 'm',
+      method: 'Rifle',
+      area: '20E',
+      latitude: '64.07',
+      longitude: '-141.93',
+      notes: '',
+    },
+  ]);
+});
+
+test('notes that start like a formula stay text', async ({ backend }) => {
+  const notesValues = ['=1+1', '+3 more', '-20 F at dawn', '@camp', '\t=1+1'];
+  expect(await exportNotes(backend, notesValues)).toEqual(notesValues.map((notes) => `'${notes}`));
+});
+
+test('notes keep their commas, quotes, line breaks and letters', async ({ backend }) => {
+  const notesValues = ['52" rack, 4 tines', 'one\ntwo', 'one\r=1+1', 'Utqiaġvik'];
+  expect(await exportNotes(backend, notesValues)).toEqual(notesValues);
+});
+
+test('an export longer than one batch holds each harvest once', async ({ backend }) => {
+  await insertHarvests(backend, await createAccount(backend), 2001);
+
+  const numbers = (await exportRows(backend)).map((row) => row.confirmation_number);
+
+  expect([numbers.length, new Set(numbers).size]).toEqual([2001, 2001]);
+});
+
+test('an empty export has its header', async ({ backend }) => {
+  const { stdout } = await backend.runAdmin('export', 'harvests');
+  expect(stdout).toMatch(/confirmation_number,.*,notes\n$/);
+});

@@ -1,0 +1,209 @@
+import { expect, vi } from 'vitest';
+
+import { StorageError } from '@/services/storage/recordStore';
+import { test } from '@/test/support/backendTest';
+import { createAccount } from '@/test/support/factories';
+import { buildFields, buildHarvest } from '@/test/support/harvestFixtures';
+import { HarvestApp, insertHarvests } from '@/test/support/harvestScenario';
+import type { TestBackend } from '@/test/support/testBackend';
+
+const ID = '3f0c1f52-6a0e-4d55-9d0b-0c8f4a1b7e21';
+const VERSION_1_HARVEST = {
+  id: ID,
+  userId: 'b1946ac9-2f6e-4c1d-8a53-7d2e5f0a9c44',
+  type: 'hunt',
+  credentialId: '9a7b330a-5c1e-4f0d-b2a4-6e8d1c3f5b70',
+  lockingTagId: null,
+  species: 'moose',
+  date: '2026-09-10',
+  count: 1,
+  sex: 'm',
+  lat: 64.07,
+  lon: -141.93,
+  areaId: '20E',
+  method: 'Rifle',
+  notes: 'By the river',
+  state: 'pending',
+  serverId: null,
+  error: null,
+  updatedAt: '2026-09-10T18:00:00.000Z',
+};
+
+async function signInWithHistory(backend: TestBackend, rowCount = 0) {
+  const account = await createAccount(backend);
+  if (rowCount > 0) await insertHarvests(backend, account, rowCount);
+  return HarvestApp.signIn(backend, account);
+}
+
+function restartWithRecord(app: HarvestApp, id: string, text: string) {
+  app.phone.storage.items.set(`account/${app.session.account?.id}/harvest/${id}`, text);
+  return app.restartApp();
+}
+
+function restartWithHistoryFile(app: HarvestApp, text: string) {
+  const [path] = app.phone.files.contents.keys();
+  app.phone.files.contents.set(path, Buffer.from(text));
+  return app.restartApp();
+}
+
+test('a version 1 record opens', async ({ backend }) => {
+  const text = JSON.stringify({ version: 1, data: VERSION_1_HARVEST });
+
+  const app = await restartWithRecord(await signInWithHistory(backend), ID, text);
+
+  expect(app.findHarvest(ID)).toEqual({ ...VERSION_1_HARVEST, userId: app.session.account?.id });
+});
+
+test('a version 1 history file opens', async ({ backend }) => {
+  const harvest = { ...VERSION_1_HARVEST, state: 'submitted', serverId: '7K3M-9Q2X-WD4B' };
+  const data = { harvests: [harvest], cursor: 1, isComplete: true };
+  const text = JSON.stringify({ version: 1, data });
+  const app = await restartWithHistoryFile(await signInWithHistory(backend, 1), text);
+
+  await app.harvests.loadHistory();
+
+  expect(app.findHarvest(ID)).toEqual(harvest);
+});
+
+test('a pending harvest is sent after the loss of AsyncStorage', async ({ backend }) => {
+  const account = await createAccount(backend);
+  const app = await HarvestApp.signIn(backend, account);
+  backend.faults.setFault({ kind: 'serverError' });
+  const id = await app.submitAndSync(buildFields());
+
+  app.phone.storage.items.clear();
+  const restartedApp = await app.restartApp();
+  backend.faults.setFault({ kind: 'none' });
+  await restartedApp.session.signIn(account);
+  await restartedApp.session.syncWithServer();
+
+  expect(restartedApp.findHarvest(id)?.state).toBe('submitted');
+});
+
+test('a corrupt key is restored from its mirror', async ({ backend }) => {
+  const app = await signInWithHistory(backend);
+  const id = await app.saveDraft(buildFields({ notes: 'By the river' }));
+
+  const restartedApp = await restartWithRecord(app, id, '{"version":1,"da');
+
+  expect(restartedApp.findHarvest(id)?.notes).toBe('By the river');
+});
+
+test('a deleted draft is not restored from its mirror', async ({ backend }) => {
+  const app = await signInWithHistory(backend);
+
+  await app.harvests.deleteHarvest(await app.saveDraft(buildFields()));
+
+  expect((await app.restartApp()).harvests.localHarvests).toEqual([]);
+});
+
+test('a corrupt pending record without a mirror becomes a draft', async ({ backend }) => {
+  const data = { ...buildHarvest({ state: 'pending' }), count: 'many' };
+  const text = JSON.stringify({ version: 1, data });
+
+  const app = await restartWithRecord(await signInWithHistory(backend), ID, text);
+
+  expect(app.findHarvest(ID)).toMatchObject({ state: 'draft', corruptFields: ['count'] });
+});
+
+test('an unreadable record is listed until it is deleted', async ({ backend }) => {
+  const app = await restartWithRecord(await signInWithHistory(backend), ID, 'not JSON');
+  expect(app.harvests.unreadableIds).toEqual([ID]);
+
+  await app.harvests.deleteHarvest(ID);
+
+  expect((await app.restartApp()).harvests.unreadableIds).toEqual([]);
+});
+
+test('H8: a refused write rejects, and queues nothing', async ({ backend }) => {
+  const app = await signInWithHistory(backend);
+  vi.spyOn(app.phone.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await expect(app.harvests.submitHarvest(ID, buildFields())).rejects.toThrow(StorageError);
+
+  expect(app.findHarvest(ID)).toBeUndefined();
+  expect((await app.restartApp()).findHarvest(ID)).toBeUndefined();
+});
+
+test('a draft is saved even if its mirror cannot be written', async ({ backend }) => {
+  const app = await signInWithHistory(backend);
+  vi.spyOn(app.phone.files, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+
+  const id = await app.saveDraft(buildFields());
+
+  expect((await app.restartApp()).findHarvest(id)?.state).toBe('draft');
+});
+
+test('a failed read is reported, and repeated at the next synchronization', async ({ backend }) => {
+  const app = await signInWithHistory(backend);
+  vi.spyOn(app.phone.storage, 'getAllKeys').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  await app.harvests.loadFromStorage();
+  expect(app.harvests.loadStatus).toBe('failed');
+
+  await app.harvests.syncWithServer();
+
+  expect(app.harvests.loadStatus).toBe('loaded');
+});
+
+test('sign-out erases submitted harvests and keeps unsent ones', async ({ backend }) => {
+  const app = await signInWithHistory(backend, 3);
+  backend.faults.setFault({ kind: 'serverError', pathPrefix: '/credentials' });
+  await app.submitAndSync(buildFields());
+  const draftId = await app.saveDraft(buildFields());
+
+  await app.session.signOut();
+
+  const names = [...app.phone.storage.items.keys(), ...app.phone.files.contents.keys()];
+  expect(names.filter((name) => name.includes('harvest'))).toEqual([
+    expect.stringContaining(draftId),
+    expect.stringContaining(draftId),
+  ]);
+});
+
+test('a new phone gets 2,000 harvests, none of them in AsyncStorage', async ({ backend }) => {
+  const app = await signInWithHistory(backend, 2000);
+
+  expect(app.harvests.history?.harvests).toHaveLength(2000);
+  expect([...app.phone.storage.items.keys()].join()).not.toContain('harvest');
+});
+
+test('a launch neither reads nor fetches a history that is current', async ({ backend }) => {
+  const app = await (await signInWithHistory(backend, 500)).restartApp();
+  const readText = vi.spyOn(app.phone.files, 'readText');
+  const sendRequest = vi.spyOn(app.phone.services.api, 'sendRequest');
+
+  await app.harvests.syncWithServer();
+
+  expect(app.harvests.history).toBeNull();
+  expect(readText).not.toHaveBeenCalled();
+  expect(sendRequest.mock.settledResults).toMatchObject([{ value: { harvests: [] } }]);
+});
+
+test('a harvest from another phone joins the history', async ({ backend }) => {
+  const account = await createAccount(backend);
+  const app = await (await HarvestApp.signIn(backend, account)).restartApp();
+  const id = await (await HarvestApp.signIn(backend, account)).submitAndSync(buildFields());
+
+  await app.harvests.syncWithServer();
+
+  expect(app.findHarvest(id)?.state).toBe('submitted');
+});
+
+test('a corrupt history file is fetched again', async ({ backend }) => {
+  const app = await restartWithHistoryFile(await signInWithHistory(backend, 3), '{"vers');
+
+  await app.harvests.loadHistory();
+
+  expect(app.harvests.history?.harvests).toHaveLength(3);
+});
+
+test('an interrupted history write leaves the earlier history readable', async ({ backend }) => {
+  const firstApp = await signInWithHistory(backend, 3);
+  await firstApp.phone.files.writeFile(`harvests/${firstApp.session.user?.id}/history/4.json`, '{');
+  backend.faults.setFault({ kind: 'serverError' });
+  const app = await firstApp.restartApp();
+
+  await app.harvests.loadHistory();
+
+  expect(app.harvests.history).toMatchObject({ harvests: { length: 3 }, isComplete: false });
+});

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import type { HarvestFields } from '@ptarmigan/domain/harvests/harvest';
+import type { Customer } from '@ptarmigan/server/customers/tables';
+import { harvests } from '@ptarmigan/server/harvests/tables';
+import { generateReferenceNumber } from '@ptarmigan/server/referenceNumber';
+import { onTestFinished } from 'vitest';
+
+import { selectHarvest } from '@/state/harvestSelectors';
+
+import { createAccount, createCredential } from './factories';
+import { buildFields, buildMooseFields } from './harvestFixtures';
+import type { TestBackend } from './testBackend';
+import { createTestPhone } from './testPhone';
+
+type Account = Awaited<ReturnType<typeof createAccount>>;
+type Phone = ReturnType<typeof createTestPhone>;
+
+/** An account that holds a moose ticket, and the fields of a moose harvest on that ticket. */
+export async function createHunter(backend: TestBackend, overrides: Partial<Customer> = {}) {
+  const account = await createAccount(backend, overrides);
+  const ticket = await createCredential(backend, account.customer, {
+    kind: 'harvestTicket',
+    type: 'Moose harvest ticket',
+    speciesCodes: ['moose'],
+  });
+  return { account, ticket, mooseFields: buildMooseFields({ credentialId: ticket.id }) };
+}
+
+export async function insertHarvests(backend: TestBackend, account: Account, rowCount: number) {
+  const rows = Array.from({ length: rowCount }, () => ({
+    ...buildFields(),
+    id: randomUUID(),
+    date: '2026-07-15',
+    count: 1,
+    accountId: account.id,
+    customerId: account.customer.id,
+    confirmationNumber: generateReferenceNumber(),
+    receivedAt: new Date(),
+  }));
+  await backend.db.insert(harvests).values(rows);
+}
+
+/** One launch of the app on a test phone. */
+export class HarvestApp {
+  private constructor(
+    readonly phone: Phone,
+    readonly stores: Awaited<ReturnType<Phone['launchApp']>>,
+  ) {
+    onTestFinished(() => this.stopApp());
+  }
+
+  static async signIn(backend: TestBackend, account: Account) {
+    const phone = createTestPhone(backend.apiUrl);
+    return new HarvestApp(phone, await phone.launchAndSignIn(account));
+  }
+
+  get session() {
+    return this.stores.session.getState();
+  }
+
+  get harvests() {
+    return this.stores.getAccount().harvests.getState();
+  }
+
+  get wallet() {
+    return this.stores.getAccount().wallet.getState();
+  }
+
+  findHarvest(id: string) {
+    return selectHarvest(this.harvests, id);
+  }
+
+  async saveDraft(fields: HarvestFields) {
+    const id = randomUUID();
+    await this.harvests.saveDraft(id, fields);
+    return id;
+  }
+
+  /** Submits a harvest, and waits for the queue's attempt to end. */
+  async submitAndSync(fields: HarvestFields, id: string = randomUUID()) {
+    await this.harvests.submitHarvest(id, fields);
+    await this.harvests.syncWithServer();
+    return id;
+  }
+
+  /** Kills the app at this instant, and cold-starts it from a copy of its storage. */
+  async restartApp() {
+    const phone = createTestPhone(this.phone.services.apiUrl);
+    this.phone.storage.items.forEach((text, key) => phone.storage.items.set(key, text));
+    this.phone.files.contents.forEach((file, path) => phone.files.contents.set(path, file));
+    await this.stopApp();
+    return new HarvestApp(phone, await phone.launchApp());
+  }
+
+  // Cancels this launch's requests and retry timers. What it erases is no longer in use.
+  private async stopApp() {
+    await this.session.account?.eraseFromStorage();
+  }
+}
