@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
@@ -72,4 +73,22 @@ test('an export longer than one batch holds each harvest once', async ({ backend
 test('an empty export has its header', async ({ backend }) => {
   const { stdout } = await backend.runAdmin('export', 'harvests');
   expect(stdout).toMatch(/confirmation_number,.*,notes\n$/);
+});
+
+test('--out writes the same CSV to a file', async ({ backend }) => {
+  await insertHarvests(backend, await createAccount(backend), 2);
+  const filePath = await backend.writeTemporaryFile('harvests.csv', 'an earlier export');
+
+  await backend.runAdmin('export', 'harvests', '--out', filePath);
+
+  const { stdout } = await backend.runAdmin('export', 'harvests');
+  expect((await readFile(filePath, 'utf8')).trim()).toBe(stdout.trim());
+});
+
+test('an --out path that cannot be written is named', async ({ backend }) => {
+  const filePath = `${await backend.writeTemporaryFile('file', '')}/harvests.csv`;
+
+  const result = await backend.runAdmin('export', 'harvests', '--out', filePath);
+
+  expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(filePath) });
 });
