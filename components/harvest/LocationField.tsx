@@ -6,7 +6,7 @@ import type { HarvestLocation } from '@ptarmigan/domain/harvests/harvest';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ConfirmAreaDialog } from '@/components/location/ConfirmAreaDialog';
+import { AreaChoices } from '@/components/location/ConfirmAreaDialog';
 import { LocationPicker } from '@/components/map/LocationPicker';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -54,6 +54,7 @@ export function LocationField({ location, error, onChange }: LocationFieldProps)
   // The coordinate is saved first, because the area lookup may wait for a download.
   async function applyFix(fix: LocationFix | null): Promise<void> {
     latestFixRef.current = fix;
+    setUncertainArea(null);
     onChange({ lat: fix?.lat ?? null, lon: fix?.lon ?? null, areaId: null });
     if (!fix) return;
     const resolution = await lookUpArea(fix);
@@ -106,6 +107,8 @@ export function LocationField({ location, error, onChange }: LocationFieldProps)
             />
           </InputFrame>
         )}
+        {/* Not a dialog: iOS cannot present one while the map picker is closing. */}
+        {uncertainArea && <AreaChoices resolution={uncertainArea} onConfirm={confirmArea} />}
         <Row wrap>
           <Button
             label={isLocating ? 'Stop GPS' : 'Use GPS'}
@@ -132,13 +135,6 @@ export function LocationField({ location, error, onChange }: LocationFieldProps)
         onPick={setCoordinate}
         onDismiss={() => setIsPicking(false)}
       />
-      {uncertainArea && (
-        <ConfirmAreaDialog
-          resolution={uncertainArea}
-          onConfirm={confirmArea}
-          onDismiss={() => setUncertainArea(null)}
-        />
-      )}
     </Field>
   );
 }

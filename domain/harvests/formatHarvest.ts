@@ -1,6 +1,9 @@
 import { formatDate } from '../dates/calendarDate';
+import { formatCoordinate } from '../geo/formatCoordinate';
 import { getSpeciesName } from '../species/speciesTable';
 import type { HarvestFields, HarvestLocation, Sex } from './harvest';
+
+const COORDINATE_DECIMAL_COUNT = 4;
 
 export const SEX_LABELS: Record<Sex, string> = { m: 'Male', f: 'Female', unknown: 'Unknown' };
 
@@ -19,9 +22,7 @@ export function formatHarvestDate({ date }: HarvestFields): string {
 export function formatHarvestLocation({ lat, lon, areaId }: HarvestLocation): string | null {
   const parts = areaId === null ? [] : [`Unit ${areaId}`];
   if (lat !== null && lon !== null) {
-    const latitude = `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}`;
-    const longitude = `${Math.abs(lon).toFixed(4)}° ${lon < 0 ? 'W' : 'E'}`;
-    parts.push(`${latitude}, ${longitude}`);
+    parts.push(formatCoordinate({ lat, lon }, COORDINATE_DECIMAL_COUNT));
   }
   return parts.length > 0 ? parts.join('\n') : null;
 }

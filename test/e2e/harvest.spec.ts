@@ -198,6 +198,18 @@ test('GPS gives a harvest its coordinate and unit', async ({ page, context, back
   expect(rows).toMatchObject([{ lat: 57.45, lon: -153.45, areaId: '8' }]);
 });
 
+test('a map pick gives a harvest its coordinate', async ({ page, backend }) => {
+  await signInWithTicket(page, backend);
+  await fillMooseForm(page);
+
+  await getButton(page, 'Pick on map').click();
+  await page.getByRole('application', { name: 'Map' }).click();
+  await getButton(page, 'Use this location').click();
+
+  const rows = await submitAndReadRows(page, backend);
+  expect(rows).toMatchObject([{ lat: expect.any(Number), lon: expect.any(Number) }]);
+});
+
 test('H1: three taps on Submit during a delay give one record and one number', async ({
   page,
   backend,
