@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { timestampSchema } from '../api';
 import {
   packageFileSchema,
-  packageVersionsResponseSchema,
+  packageVersionSchema,
+  tileSetSchema,
   type PackageVersion,
 } from '../packages/packageFile';
-
-export const packageVersionSchema = packageVersionsResponseSchema.shape.packages.element;
 
 /** The stored pointer: `sha256` names the package file, and `tileSetSha256` the tile directory. */
 export const installedPackageSchema = packageVersionSchema.extend({
@@ -16,7 +15,7 @@ export const installedPackageSchema = packageVersionSchema.extend({
   /** False if only the package file was fetched, to be read, without its tiles. */
   isDownloaded: z.boolean(),
   /** Null unless tiles are installed. */
-  tileSet: packageFileSchema.shape.tiles.unwrap().omit({ bundles: true }).nullable(),
+  tileSet: tileSetSchema.omit({ bundles: true }).nullable(),
 });
 export type InstalledPackage = z.infer<typeof installedPackageSchema>;
 

@@ -10,6 +10,7 @@ import type { DownloadOptions } from '@/device/fileStore';
 import { NetworkError } from '../api/errors';
 import { createTaskQueue } from '../concurrency';
 import type { Services } from '../services';
+import { checkFreeSpace } from './freeSpace';
 import { deleteUnreferencedFiles } from './garbageCollection';
 import { downloadPackageFile, readPackageFile } from './packageFiles';
 import { deletePointer, readPointer, writePointer } from './packageRecords';
@@ -59,7 +60,9 @@ export function createPackageInstaller(options: InstallerOptions): PackageInstal
     { signal = new AbortController().signal, onProgress = () => {} }: Partial<DownloadOptions> = {},
   ): Promise<PackageContent> {
     const storedContent = await readPackageFile(services, target);
-    return storedContent ?? downloadPackageFile(services, target, { signal, onProgress });
+    if (storedContent) return storedContent;
+    await checkFreeSpace(files, target.sizeBytes);
+    return downloadPackageFile(services, target, { signal, onProgress });
   }
 
   /** Returns only the bundle list, so that no geometry stays in memory while tiles download. */
@@ -85,6 +88,7 @@ export function createPackageInstaller(options: InstallerOptions): PackageInstal
       onRemainingBytes(missingBytes - receivedBytes);
     for (const bundle of bundles) {
       onRemainingBytes(missingBytes);
+      await checkFreeSpace(files, missingBytes);
       await runLocked(target.id, () =>
         downloadBundle(services, target, bundle, { signal, onProgress }),
       );

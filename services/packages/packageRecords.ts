@@ -1,9 +1,9 @@
 import {
   installedPackageSchema,
-  packageVersionSchema,
   type InstalledPackage,
 } from '@ptarmigan/domain/downloads/installedPackage';
 import {
+  packageVersionSchema,
   packageVersionsResponseSchema,
   type PackageVersion,
   type PackageVersionsResponse,

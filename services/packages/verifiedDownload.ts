@@ -4,7 +4,6 @@ import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import { NetworkError } from '../api/errors';
 import type { Services } from '../services';
 import { PackageError } from './errors';
-import { checkFreeSpace } from './freeSpace';
 import { getPackageDirectory } from './paths';
 
 interface RemoteFile {
@@ -87,7 +86,6 @@ export async function downloadVerifiedFile<Result>(
 ): Promise<Result> {
   const { files, generateUuid, computeSha256 } = services;
   const { packageId, sizeBytes, sha256 } = remoteFile;
-  await checkFreeSpace(files, sizeBytes);
   const path = `${getPackageDirectory(packageId)}/${generateUuid()}.tmp`;
   try {
     await transferFile(services, remoteFile, path, options);

@@ -23,7 +23,9 @@ export function createVersionChecker(
   { services, clock }: StoreDependencies,
   { getState, setState }: PackagesDataStore,
 ): VersionChecker {
-  const refreshVersions = coalesceCalls(async () => {
+  let pendingRequest: Promise<void> | null = null;
+
+  async function requestVersions(): Promise<void> {
     try {
       const versions = await services.api.sendRequest({
         method: 'GET',
@@ -39,11 +41,19 @@ export function createVersionChecker(
     } catch (error) {
       setState({ isServerUnreachable: true });
       throw error;
+    } finally {
+      pendingRequest = null;
     }
+  }
+
+  const refreshVersions = coalesceCalls(() => {
+    pendingRequest = requestVersions();
+    return pendingRequest;
   });
 
   async function fetchCurrentVersion(packageId: string): Promise<PackageVersion> {
-    await refreshVersions();
+    // Queueing behind a request that hangs would make the user wait for two timeouts.
+    await (pendingRequest ?? refreshVersions());
     const published = findPublishedVersion(getState().versions, packageId);
     if (!published) throw new PackageError('notPublished');
     return published;
