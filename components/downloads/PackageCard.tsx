@@ -2,10 +2,10 @@ import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 import { formatBytes } from '@ptarmigan/domain/text/formatBytes';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openAreaOnMap } from '@/components/regulations/regulationNavigation';
 import { Card } from '@/components/ui/Card';
 import { StatusChip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -80,7 +80,7 @@ function PackageAction({ summary }: { summary: PackageSummary }): ReactNode {
       icon="map-outline"
       label="View on map"
       accessibilityLabel={`View on map: ${name}`}
-      onPress={() => router.dismissTo(`/map?region=${id}`)}
+      onPress={() => openAreaOnMap(`region-${id}`)}
     />
   );
 }

@@ -1,9 +1,13 @@
 import type { FileStore } from '@/device/fileStore';
 
+interface MemoryFileStore extends FileStore {
+  contents: Map<string, Buffer>;
+  /** A write that would exceed this fails, as on a full disk. */
+  capacityBytes: number;
+}
+
 /** An in-memory FileStore that downloads over real HTTP. Tests inspect it through `contents`. */
-export function createMemoryFileStore(
-  capacityBytes = 1e10,
-): FileStore & { contents: Map<string, Buffer> } {
+export function createMemoryFileStore(capacityBytes = 1e10): MemoryFileStore {
   const contents = new Map<string, Buffer>();
 
   function readFile(path: string) {
@@ -16,13 +20,22 @@ export function createMemoryFileStore(
     return [...contents.keys()].filter((path) => path.startsWith(`${directory}/`));
   }
 
-  return {
+  function getFreeBytes() {
+    return [...contents.values()].reduce((total, file) => total - file.length, store.capacityBytes);
+  }
+
+  function writeFile(path: string, data: Buffer) {
+    contents.delete(path);
+    if (data.length > getFreeBytes()) throw new Error(`No space left for "${path}".`);
+    contents.set(path, data);
+  }
+
+  const store: MemoryFileStore = {
     contents,
+    capacityBytes,
     readBytes: async (path) => new Uint8Array(readFile(path)),
     readText: async (path) => readFile(path).toString(),
-    writeFile: async (path, data) => {
-      contents.set(path, Buffer.from(data));
-    },
+    writeFile: async (path, data) => writeFile(path, Buffer.from(data)),
     moveFile: async (sourcePath, destinationPath) => {
       contents.set(destinationPath, readFile(sourcePath));
       contents.delete(sourcePath);
@@ -37,8 +50,7 @@ export function createMemoryFileStore(
       return [...new Set(names)];
     },
     getFileSize: async (path) => contents.get(path)?.length ?? null,
-    getFreeBytes: async () =>
-      [...contents.values()].reduce((freeBytes, file) => freeBytes - file.length, capacityBytes),
+    getFreeBytes: async () => getFreeBytes(),
     getImageUri: async (path) => `memory:///${path}`,
     downloadFile: async (url, path, { signal, onProgress }) => {
       const response = await fetch(url, { signal });
@@ -46,9 +58,10 @@ export function createMemoryFileStore(
         throw new Error(`GET ${url} answered ${response.status}.`);
       contents.set(path, Buffer.alloc(0));
       for await (const chunk of response.body) {
-        contents.set(path, Buffer.concat([readFile(path), chunk]));
+        writeFile(path, Buffer.concat([readFile(path), chunk]));
         onProgress(readFile(path).length);
       }
     },
   };
+  return store;
 }
