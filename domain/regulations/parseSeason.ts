@@ -24,7 +24,9 @@ const CLOSED = /^(no open season|no season|closed|season closed)$/;
 const ALWAYS_OPEN = /^(no closed season|(open )?(all year|year[- ]round))$/;
 const ANNOUNCEMENT =
   /\b(announced|tba|tbd|to be determined)\b|^(opened |opens? )?(only )?by emergency order|^up to (an? )?\d+[- ]days?\b/;
-const BARE_ANNOUNCEMENT = /(?:^|[ ,(]+)((season |dates )?(to|may) be announced|tba|tbd)\)?$/;
+const BARE_ANNOUNCEMENT = /^((season |dates )?(to|may) be announced|tba|tbd)$/;
+const WINDOW_ANNOUNCEMENT =
+  /(\d,? | \()((season |dates )?(to|may) be announced|tba|tbd)\b| \(up to /;
 
 const NAMED_DATE = /^(?:([a-z]+) (\d\d?)|(\d\d?)(?: ([a-z]+))?)(?: (\d{4}))?$/;
 const NUMERIC_DATE = /^(\d\d?)\/(\d\d?)\/(\d{4})$/;
@@ -36,9 +38,9 @@ function normalizeSeasonText(text: string): string {
     .replace(/\((general|subsistence) hunt only\)/g, '')
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1')
     .replace(/([a-z])(\d)/g, '$1 $2')
+    .replace(/[.\s]*[-\u2010-\u2015\u2212]\s*/g, '-')
     .replace(/\n/g, ';')
     .replace(/[.\s]+/g, ' ')
-    .replace(/ ?[-\u2010-\u2015\u2212] ?/g, '-')
     .replace(/, ?(\d{4})/g, ' $1')
     .replace(/(the )?last day of feb(ruary)?|feb(ruary)? 28\/29/g, 'feb 29');
 }
@@ -116,19 +118,18 @@ function startsWithDate(clause: string): boolean {
 
 /**
  * Dates in an announcement are the window in which it may come, and are not open days. Throws for
- * wording such as "Dec. 1-31; may be announced", whose dates could be either.
+ * wording such as "Dec. 1-31; may be announced" or "Dec. 1-31, quota to be announced", whose dates
+ * could be either.
  */
 function assertUnambiguousAnnouncement(clause: string, hasDatedClauses: boolean): void {
-  const windowText = clause.replace(BARE_ANNOUNCEMENT, '');
-  const isQualifiedByOtherClause = windowText === '' && hasDatedClauses;
-  const mayIncludeOpenPeriod =
-    startsWithDate(clause) && /\b(and|or|also|additional|winter|spring)\b/.test(windowText);
-  if (isQualifiedByOtherClause || mayIncludeOpenPeriod) {
-    throw new SeasonTextError(
-      'its dates could be open days or the window for an announcement; write ' +
-        '"Sept. 1-30; winter season may be announced" or "Dec. 1-31 (may be announced)"',
-    );
-  }
+  const isAmbiguous = startsWithDate(clause)
+    ? !WINDOW_ANNOUNCEMENT.test(clause)
+    : hasDatedClauses && BARE_ANNOUNCEMENT.test(clause);
+  if (!isAmbiguous) return;
+  throw new SeasonTextError(
+    'its dates could be open days or the window for an announcement; write ' +
+      '"Sept. 1-30; winter season may be announced" or "Dec. 1-31 (may be announced)"',
+  );
 }
 
 function createUndatedSeason(seasonKind: Season['seasonKind']): Season {
