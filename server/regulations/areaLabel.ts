@@ -8,11 +8,11 @@ export interface AreaLabel {
   subunit: string | null;
 }
 
-const AREA_LABEL = /^(?:GMU|UNIT|SUBUNIT)?0?([1-9]\d?)([A-Z])?$/;
+const AREA_LABEL = /^(?:GMU|UNIT|SUBUNIT)?0?([1-9]\d?)(?:\.0+)?([A-Z])?$/;
 // ADF&G codes a unit without subunits as "07Z".
 const NO_SUBUNIT = 'Z';
 
-/** Reads "20E", "01A", "07Z", "7" or "Unit 1(A)". Returns null for any other text. */
+/** Reads "20E", "01A", "07Z", "7", "7.0" or "Unit 1(A)". Returns null for any other text. */
 export function parseAreaLabel(text: string): AreaLabel | null {
   const match = AREA_LABEL.exec(text.toUpperCase().replace(/[\s()]/g, ''));
   if (!match) return null;

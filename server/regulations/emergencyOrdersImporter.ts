@@ -1,8 +1,10 @@
 import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
+import { doHuntCodesOverlap } from '@ptarmigan/domain/regulations/huntCodes';
 import { emergencyOrderSchema } from '@ptarmigan/domain/regulations/regulation';
 import { z } from 'zod';
 
 import { upsertRows } from '../database/bulk';
+import type { Transaction } from '../database/connection';
 import type { Importer } from '../imports/importer';
 import { readJsonItems, type JsonItem } from '../imports/readJson';
 import { countChange, createSummary } from '../imports/summary';
@@ -16,7 +18,7 @@ import {
   textSchema,
 } from './fieldSchemas';
 import { parseOrderTime } from './parseOrderTime';
-import { emergencyOrders, type EmergencyOrderRow } from './tables';
+import { emergencyOrders, hunts, type EmergencyOrderRow } from './tables';
 
 /** Accepts an array, one value, or nothing. */
 function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
@@ -61,6 +63,26 @@ function describeOrder({ number, action, startsAt, endsAt }: EmergencyOrderRow):
   return `${number}: ${action} from ${formatAlaskaDateTime(startsAt)} until ${end}.`;
 }
 
+/** A misspelled name would touch no hunt. It is not refused, because an order cannot wait. */
+async function listUnknownNameWarnings(
+  transaction: Transaction,
+  orders: EmergencyOrderRow[],
+): Promise<string[]> {
+  const knownHunts = await transaction
+    .selectDistinct({ huntCode: hunts.huntCode, species: hunts.species })
+    .from(hunts);
+  const isUnknownCode = (code: string): boolean =>
+    !knownHunts.some(({ huntCode }) => huntCode !== null && doHuntCodesOverlap(code, huntCode));
+  const isUnknownSpecies = (name: string): boolean =>
+    !knownHunts.some(({ species }) => species === name);
+
+  return orders.flatMap(({ number, huntCodes, species }) =>
+    [...huntCodes.filter(isUnknownCode), ...species.filter(isUnknownSpecies)].map(
+      (name) => `Warning: ${number} names "${name}", which no imported hunt has.`,
+    ),
+  );
+}
+
 export const emergencyOrdersImporter: Importer = {
   kind: 'emergency-orders',
   description: 'openings and closures (JSON); adds or updates, with immediate effect',
@@ -83,7 +105,8 @@ export const emergencyOrdersImporter: Importer = {
       if (countChange(summary, storedByNumber.get(order.number), order)) changedOrders.push(order);
     }
     await upsertRows(transaction, emergencyOrders, emergencyOrders.number, changedOrders);
-    summary.notes = changedOrders.map(describeOrder);
+    const warnings = await listUnknownNameWarnings(transaction, changedOrders);
+    summary.notes = [...changedOrders.map(describeOrder), ...warnings];
     return summary;
   },
 };

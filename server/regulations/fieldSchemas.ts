@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseAreaLabel } from './areaLabel';
-import { findRegion } from './regions';
+import { parseRegion } from './regions';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in JSON.
 const trimmedTextSchema = z
@@ -28,7 +28,7 @@ export function createParsedTextSchema<Value>(
 }
 
 export const regionIdSchema = createParsedTextSchema(
-  (text) => findRegion(text)?.id,
+  (text) => parseRegion(text)?.id,
   'a region from 1 to 5',
 );
 
@@ -39,7 +39,7 @@ export const areaLabelSchema = createParsedTextSchema(
 
 /** The form of a species, a permit kind or a place kind: lower case, with single spaces. */
 export function normalizeTerm(text: string): string {
-  return text.toLowerCase().replace(/\s+/g, ' ');
+  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/\.$/, '');
 }
 
 /** Example: `rg331 – rg352` becomes `RG331-RG352`. */

@@ -15,9 +15,9 @@ export const REGIONS: Region[] = [
   { id: '5', numeral: 'V', name: 'Arctic and Western' },
 ];
 
-/** Reads "3", "03", "Region III" or a region's name. */
-export function findRegion(text: string): Region | undefined {
-  const key = normalizeKey(text).replace(/^(region)?0?/, '');
+/** Reads "3", "03", "3.0", "Region III" or a region's name. */
+export function parseRegion(text: string): Region | undefined {
+  const key = normalizeKey(text.replace(/\.0+$/, '')).replace(/^(region)?0?/, '');
   return REGIONS.find(({ id, numeral, name }) =>
     [id, numeral, name].map(normalizeKey).includes(key),
   );

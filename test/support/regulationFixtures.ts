@@ -149,7 +149,7 @@ export function importHunts(backend: TestBackend, hunts: FixtureHunt[], year?: n
   return backend.importText('hunts', csv, '--year', String(regulatoryYear));
 }
 
-async function assertSuccess(command: Promise<CommandResult>) {
+export async function assertSuccess(command: Promise<CommandResult>) {
   const { exitCode, stderr } = await command;
   if (exitCode !== 0) throw new Error(stderr);
 }
