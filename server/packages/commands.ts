@@ -35,6 +35,15 @@ export function addPublishCommand(program: Command, context: AdminContext): void
         reportProgress: context.reportProgress,
       });
       for (const savedPackage of savedPackages) context.printLine(describePackage(savedPackage));
+      const untiledNames = savedPackages.flatMap(({ row }) =>
+        row.tileBytes === 0 ? [row.name] : [],
+      );
+      if (untiledNames.length > 0) {
+        context.printLine(
+          `No map tiles cover: ${untiledNames.join(', ')}. ` +
+            '--tiles takes a z/x/y directory whose y counts from the north.',
+        );
+      }
       if (!source.official) {
         context.printLine('Without --official, the app says "Sample data, not the law".');
       }

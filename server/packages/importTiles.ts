@@ -73,11 +73,17 @@ async function readTileImage(tileFile: TileFile): Promise<TileImage> {
   return { ...tileFile, file, width: header.width, height: header.height };
 }
 
-function assertTileSize({ filePath, width, height }: TileImage, tileSize: number): void {
-  if (width === tileSize && height === tileSize) return;
-  throw new OperatorError(
-    `${filePath}: the tile is ${width}x${height} pixels; expected ${tileSize}x${tileSize}.`,
-  );
+function describeSize({ filePath, width, height }: TileImage): string {
+  return `${filePath} is ${width}x${height} pixels`;
+}
+
+function assertTileSize(image: TileImage, firstImage: TileImage): void {
+  if (image.width !== image.height) {
+    throw new OperatorError(`${describeSize(image)}; a tile must be square.`);
+  }
+  if (image.width !== firstImage.width) {
+    throw new OperatorError(`${describeSize(image)}, but ${describeSize(firstImage)}.`);
+  }
 }
 
 async function readAttribution(directory: string): Promise<string> {
@@ -96,11 +102,11 @@ export async function importTiles(
   if (!tileFiles[0]) {
     throw new OperatorError(`${directory}: there are no tiles named z/x/y.png or z/x/y.jpg.`);
   }
-  const tileSize = (await readTileImage(tileFiles[0])).width;
+  const firstImage = await readTileImage(tileFiles[0]);
   const zooms = new Set(tileFiles.map(({ address }) => address.z));
   await transaction.delete(tileSource);
   await transaction.insert(tileSource).values({
-    tileSize,
+    tileSize: firstImage.width,
     minZoom: Math.min(...zooms),
     maxZoom: Math.max(...zooms),
     attribution: await readAttribution(directory),
@@ -111,7 +117,7 @@ export async function importTiles(
     reportProgress(`${directory}: tile ${start + 1} of ${tileFiles.length}`);
     const batch = tileFiles.slice(start, start + BATCH_TILE_COUNT);
     const images = await Promise.all(batch.map(readTileImage));
-    for (const image of images) assertTileSize(image, tileSize);
+    for (const image of images) assertTileSize(image, firstImage);
 
     const files = images.map(({ file }) => file);
     const rows = images.map(({ address, file }) => ({

@@ -6,7 +6,7 @@ import {
   type SectionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
 import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
-import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../database/connection';
@@ -53,7 +53,7 @@ export function createPackageReader(db: Database): PackageReader {
   const ordersQuery = db
     .select()
     .from(emergencyOrders)
-    .where(or(isNull(emergencyOrders.endsAt), gte(emergencyOrders.endsAt, sql.placeholder('now'))))
+    .where(or(isNull(emergencyOrders.endsAt), gt(emergencyOrders.endsAt, sql.placeholder('now'))))
     .orderBy(emergencyOrders.startsAt, emergencyOrders.number)
     .prepare('select_emergency_orders');
   const packageHashQuery = db

@@ -10,13 +10,20 @@ import { buildSampleHuntsCsv } from './sampleHunts';
 
 const SAMPLE_SECTIONS_PATH = fileURLToPath(new URL('sections.json', import.meta.url));
 
-/** Publishes a sample of the whole state. Its outlines and seasons are plausible, not the law. */
-export async function seedRegulations(context: SeedContext): Promise<void> {
-  const { today, runCommand, importText, printLine } = context;
+/** Imports a sample of the whole state. Its outlines and seasons are plausible, not the law. */
+export async function importSampleRegulations({
+  today,
+  runCommand,
+  importText,
+}: SeedContext): Promise<void> {
   await importText('areas', buildSampleAreasGeoJson());
   await runCommand(['import', 'places', SAMPLE_PLACES_PATH]);
   await importText('hunts', buildSampleHuntsCsv(), ['--year', String(getRegulatoryYear(today))]);
   await runCommand(['import', 'sections', SAMPLE_SECTIONS_PATH]);
   await importText('emergency-orders', buildSampleEmergencyOrdersJson(today));
-  await runCommand(['publish', '--tiles', await ensureBasemap(printLine)]);
+}
+
+export async function seedRegulations(context: SeedContext): Promise<void> {
+  await importSampleRegulations(context);
+  await context.runCommand(['publish', '--tiles', await ensureBasemap(context.printLine)]);
 }
