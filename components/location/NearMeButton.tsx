@@ -1,8 +1,7 @@
-import type { AreaSummary } from '@ptarmigan/domain/geo/areaResolution';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { openArea } from '@/components/regulations/regulationNavigation';
 import { openSearch, type SearchTarget } from '@/components/search/searchNavigation';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -17,14 +16,10 @@ const ICON_SIZE = 16;
 // Larger text would leave no room for the screen's title.
 const MAX_LABEL_SCALE = 1.4;
 
-function openArea({ id }: AreaSummary): void {
-  router.navigate({ pathname: '/area/[id]', params: { id } });
-}
-
 /** Opens the regulations for the user's position. Show a LocationOffBanner on the same screen. */
 export function NearMeButton({ searchTarget }: { searchTarget?: SearchTarget }): ReactNode {
   const { isBlocked } = useLocationAccess();
-  const { state, locateArea, resetState } = useNearMe(openArea);
+  const { state, locateArea, resetState } = useNearMe((area) => openArea(area.id));
   const isLocating = state.status === 'locating';
   const color = isBlocked ? 'faint' : 'teal';
 
@@ -54,7 +49,7 @@ export function NearMeButton({ searchTarget }: { searchTarget?: SearchTarget }):
         state={state}
         onConfirm={(area) => {
           resetState();
-          openArea(area);
+          openArea(area.id);
         }}
         onSearch={() => {
           resetState();

@@ -38,7 +38,7 @@ interface BoundarySet {
 const indexCache = new WeakMap<RegArea[], AreaIndex<LeafArea>>();
 
 /** The index over the leaves of `areas`, built on first use. */
-function getAreaIndex(areas: RegArea[]): AreaIndex<LeafArea> {
+export function getAreaIndex(areas: RegArea[]): AreaIndex<LeafArea> {
   const index = indexCache.get(areas) ?? createAreaIndex(areas.filter(isLeafArea));
   indexCache.set(areas, index);
   return index;

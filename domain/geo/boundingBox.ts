@@ -8,13 +8,20 @@ export interface BoundingBox {
   north: number;
 }
 
-export function computeBoundingBox(positions: readonly Position[]): BoundingBox {
+/** The box around `positions`, or around those from `firstIndex` to `lastIndex`, both included. */
+export function computeBoundingBox(
+  positions: readonly Position[],
+  firstIndex = 0,
+  lastIndex = positions.length - 1,
+): BoundingBox {
   let west = Infinity;
   let south = Infinity;
   let east = -Infinity;
   let north = -Infinity;
-  // Runs once per vertex. Destructuring and Math.min are several times slower on Hermes.
-  for (const position of positions) {
+  // Runs once per vertex, on an interpreter, so it avoids iterators and calls.
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const position = positions[index];
+    if (!position) break;
     const lon = position[0];
     const lat = position[1];
     if (lon < west) west = lon;

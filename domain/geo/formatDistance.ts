@@ -1,5 +1,5 @@
 const METERS_PER_FOOT = 0.3048;
-const METERS_PER_MILE = 1609.344;
+export const METERS_PER_MILE = 1609.344;
 
 /** In the units that Alaskans use. Examples: `260 ft`, `0.4 mi`, `12 mi`. */
 export function formatDistance(meters: number): string {

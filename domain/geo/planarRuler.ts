@@ -11,7 +11,7 @@ export interface PlanarRuler {
 }
 
 /** The equivalent difference from -180 to 180, so that 179° E is 2° from 179° W. */
-function wrapLongitude(degrees: number): number {
+export function wrapLongitude(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
 }
 

@@ -25,7 +25,7 @@ export interface RingTree {
 
 function buildNode(ring: Ring, firstIndex: number, lastIndex: number): RingNode {
   if (lastIndex - firstIndex <= MAX_LEAF_SEGMENT_COUNT) {
-    const box = computeBoundingBox(ring.slice(firstIndex, lastIndex + 1));
+    const box = computeBoundingBox(ring, firstIndex, lastIndex);
     return { firstIndex, lastIndex, box, children: [] };
   }
   const middleIndex = Math.floor((firstIndex + lastIndex) / 2);

@@ -4,36 +4,68 @@ import { getKindRank, listSpellings, splitAndExpandWords } from './placeNames';
 
 /** How many places a phone can index within one frame. */
 export const PLACE_BATCH_SIZE = 500;
+export const MAX_PREFIX_LENGTH = 2;
+
+// The lowest score is best: by kind of place, then quality of match, main name first, then length.
+const KIND_RANK_WEIGHT = 100_000;
+export const MATCH_SCORES = { exact: 0, leadingWords: 10_000, prefix: 20_000, anyWords: 30_000 };
+const ALT_NAME_SCORE = 1000;
 
 /** One spelling of one name of a place. */
 export interface IndexedName {
   place: Place;
   /** Null for the place's main name. */
   altName: string | null;
-  kindRank: number;
+  /** The part of the score that does not depend on the query. */
+  baseScore: number;
   /** The folded words, each after a space: " bear creek". */
   spacedText: string;
   /** The folded words without spaces, so that "De Long" equals "DeLong". */
   compactText: string;
 }
 
-/** Names by the first character of each of their words. */
-export type PlaceIndex = Map<string, IndexedName[]>;
+export interface WordBucket {
+  nameCount: number;
+  namesByBaseScore: Map<number, IndexedName[]>;
+}
+
+/** Both maps are keyed by every prefix of up to MAX_PREFIX_LENGTH characters. */
+export interface PlaceIndex {
+  byNamePrefix: Map<string, IndexedName[]>;
+  byWordPrefix: Map<string, WordBucket>;
+}
+
+export function appendToGroup<Key>(
+  groups: Map<Key, IndexedName[]>,
+  key: Key,
+  name: IndexedName,
+): void {
+  const group = groups.get(key);
+  if (group) group.push(name);
+  else groups.set(key, [name]);
+}
+
+function addToWordBucket({ byWordPrefix }: PlaceIndex, prefix: string, name: IndexedName): void {
+  const bucket: WordBucket = byWordPrefix.get(prefix) ?? {
+    nameCount: 0,
+    namesByBaseScore: new Map(),
+  };
+  if (bucket.nameCount === 0) byWordPrefix.set(prefix, bucket);
+  bucket.nameCount++;
+  appendToGroup(bucket.namesByBaseScore, name.baseScore, name);
+}
 
 function addName(index: PlaceIndex, place: Place, altName: string | null): void {
+  const rankScore = getKindRank(place) * KIND_RANK_WEIGHT + (altName === null ? 0 : ALT_NAME_SCORE);
   for (const spelling of listSpellings(altName ?? place.name)) {
     const words = splitAndExpandWords(foldText(spelling));
-    const indexedName: IndexedName = {
-      place,
-      altName,
-      kindRank: getKindRank(place),
-      spacedText: ` ${words.join(' ')}`,
-      compactText: words.join(''),
-    };
-    for (const word of words) {
-      const bucket = index.get(word.charAt(0));
-      if (!bucket) index.set(word.charAt(0), [indexedName]);
-      else if (bucket[bucket.length - 1] !== indexedName) bucket.push(indexedName);
+    const compactText = words.join('');
+    const baseScore = rankScore + compactText.length;
+    const name = { place, altName, baseScore, compactText, spacedText: ` ${words.join(' ')}` };
+
+    for (let length = 1; length <= MAX_PREFIX_LENGTH; length++) {
+      appendToGroup(index.byNamePrefix, compactText.slice(0, length), name);
+      for (const word of words) addToWordBucket(index, word.slice(0, length), name);
     }
   }
 }
@@ -44,4 +76,10 @@ export function addPlacesToIndex(index: PlaceIndex, places: readonly Place[]): v
     addName(index, place, null);
     for (const altName of place.altNames) addName(index, place, altName);
   }
+}
+
+export function buildPlaceIndex(places: readonly Place[]): PlaceIndex {
+  const index: PlaceIndex = { byNamePrefix: new Map(), byWordPrefix: new Map() };
+  addPlacesToIndex(index, places);
+  return index;
 }

@@ -1,0 +1,132 @@
+import type { Place } from '@ptarmigan/domain/regulations/regulation';
+import { MAX_RESULT_COUNT, runSearch, type SearchResult } from '@ptarmigan/domain/search/search';
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { openArea } from '@/components/regulations/regulationNavigation';
+import { RegulationNotices } from '@/components/regulations/RegulationNotices';
+import { Card } from '@/components/ui/Card';
+import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { useGutter } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/useClock';
+import { useSearchCoverage } from '@/hooks/useSearchCoverage';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+
+import { CoverageBanner } from './CoverageBanner';
+import { NearestUnitsDialog } from './NearestUnitsDialog';
+import { describeResult, getResultKey } from './resultRows';
+import { returnToMapAtArea, returnToMapAtPlace, type SearchTarget } from './searchNavigation';
+
+interface SearchResultsProps {
+  query: string;
+  target: SearchTarget;
+}
+
+function NoResults({ query, isLoading }: { query: string; isLoading: boolean }): ReactNode {
+  if (query === '') {
+    return (
+      <EmptyState
+        icon="map-search-outline"
+        title="Where are you hunting?"
+        message="Type a town, creek or peak, a unit such as 13A, or a hunt code such as RC867."
+      />
+    );
+  }
+  if (isLoading) return <LoadingState message="Searching" />;
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="supporting"
+      title="No matches"
+      message="Check the spelling, or try a larger place nearby."
+    />
+  );
+}
+
+export function SearchResults({ query, target }: SearchResultsProps): ReactNode {
+  const gutter = useGutter();
+  const today = useToday();
+  const { areas } = useStatewidePackage();
+  const { index, isComplete } = useSearchIndex();
+  const coverage = useSearchCoverage(query !== '');
+  const isLoading = !isComplete || coverage.isFetching;
+  const [placeOutsideUnits, setPlaceOutsideUnits] = useState<Place | null>(null);
+  const { results, isTruncated } = useMemo(
+    () => runSearch(index, query, today),
+    [index, query, today],
+  );
+
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+
+  function openResult(result: SearchResult): void {
+    Keyboard.dismiss();
+    if (result.type === 'hunt') router.navigate(`/hunt/${result.entry.id}`);
+    else if (result.type === 'unit' && target === 'map') returnToMapAtArea(result.area.id);
+    else if (result.type === 'unit') openArea(result.area.id);
+    else if (target === 'map') returnToMapAtPlace(result.place);
+    else if (result.place.areaId !== null) openArea(result.place.areaId);
+    else setPlaceOutsideUnits(result.place);
+  }
+
+  const footer = (
+    <Column style={styles.footer}>
+      {results.length > 0 && isLoading && <LoadingState message="Searching more regions" />}
+      {results.length > 0 && !isLoading && (
+        <Text variant="caption" color="supporting" aria-live="polite">
+          {isTruncated
+            ? `The first ${MAX_RESULT_COUNT} matches. Type more, or add a unit: “bear creek 20”.`
+            : `${formatCount(results.length, 'match', 'matches')}.`}
+          {results.some(({ type }) => type === 'place') &&
+            ' A place is listed under the unit of its map point, and may reach into others.'}
+        </Text>
+      )}
+      <RegulationNotices />
+    </Column>
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={results}
+        keyExtractor={getResultKey}
+        renderItem={({ item }) => (
+          <Card flush style={styles.row}>
+            <ListRow
+              {...describeResult(item, { areas, today, results })}
+              onPress={() => openResult(item)}
+            />
+          </Card>
+        )}
+        // A better match must push the others down, not appear above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={query === '' ? null : <CoverageBanner coverage={coverage} />}
+        ListEmptyComponent={<NoResults query={query} isLoading={isLoading} />}
+        ListFooterComponent={footer}
+        contentContainerStyle={{ paddingHorizontal: gutter }}
+      />
+      {placeOutsideUnits && (
+        <NearestUnitsDialog
+          place={placeOutsideUnits}
+          onDismiss={() => setPlaceOutsideUnits(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: spacing.sm },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { StackScreen, useGutter } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
+
+import { SEARCH_LABEL } from './SearchLauncher';
+import { SearchResults } from './SearchResults';
+
+export function SearchScreen(): ReactNode {
+  const params = useLocalSearchParams<{ for?: string }>();
+  const [text, setText] = useState('');
+  // The field shows each keystroke at once, and the list follows.
+  const query = useDeferredValue(text.trim());
+
+  return (
+    <StackScreen title="Search" scrollable={false}>
+      <View style={{ paddingHorizontal: useGutter(), paddingBottom: spacing.xs }}>
+        <SearchField label={SEARCH_LABEL} value={text} onChangeText={setText} autoFocus />
+      </View>
+      <StatewideGate>
+        <SearchResults query={query} target={params.for === 'map' ? 'map' : 'regulations'} />
+      </StatewideGate>
+    </StackScreen>
+  );
+}
