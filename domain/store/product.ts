@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { residencySchema } from '../accounts/user';
-import { credentialKindSchema } from '../credentials/credential';
+import { credentialKindSchema, type CredentialKind } from '../credentials/credential';
 import { termSchema } from './term';
 
 /** What a licence or stamp lets its holder do. */
@@ -14,6 +14,14 @@ const privilegeSchema = z.enum([
   'crew',
 ]);
 export type Privilege = z.infer<typeof privilegeSchema>;
+
+/** The privileges of a product whose catalogue row lists none. */
+export const DEFAULT_PRIVILEGES: Partial<Record<CredentialKind, Privilege[]>> = {
+  hunting: ['bigGame', 'smallGame'],
+  fishing: ['fishing'],
+  trapping: ['trapping'],
+  crewmember: ['crew'],
+};
 
 export const productSchema = z.object({
   /** The product code. */

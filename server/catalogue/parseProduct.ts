@@ -2,7 +2,7 @@ import { RESIDENCIES, type Residency } from '@ptarmigan/domain/accounts/user';
 import { CREDENTIAL_KINDS, type CredentialKind } from '@ptarmigan/domain/credentials/credential';
 import { resolveSpeciesCodes } from '@ptarmigan/domain/species/speciesTable';
 import { parsePrice } from '@ptarmigan/domain/store/price';
-import type { Privilege } from '@ptarmigan/domain/store/product';
+import { DEFAULT_PRIVILEGES, type Privilege } from '@ptarmigan/domain/store/product';
 import { MAX_TERM_DAYS, type Term } from '@ptarmigan/domain/store/term';
 import { z } from 'zod';
 
@@ -146,7 +146,7 @@ export function parseProduct(
   const listedPrivileges = parseOptional('privileges', stored?.privileges, (column) =>
     parseChoices(row, column, PRIVILEGES_BY_NAME),
   );
-  const privileges = listedPrivileges ?? PRIVILEGES_BY_NAME.get(kind) ?? [];
+  const privileges = listedPrivileges ?? DEFAULT_PRIVILEGES[kind] ?? [];
   const defaultLimit = privileges.length === 0 ? 1 : null;
   const isOnSale =
     parseOptional('on_sale', stored?.isOnSale, (column) =>

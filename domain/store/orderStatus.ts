@@ -1,0 +1,46 @@
+export const ORDER_STATUSES = [
+  'created',
+  'awaiting_payment',
+  'paid',
+  'failed',
+  'cancelled',
+  'fulfilled',
+] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+/** An order never leaves any other status. */
+export const OPEN_ORDER_STATUSES: OrderStatus[] = ['created', 'awaiting_payment', 'paid'];
+
+const FULFILMENT_TIMEOUT_MS = 10 * 60_000;
+
+export function isOrderOpen({ status }: { status: OrderStatus }): boolean {
+  return OPEN_ORDER_STATUSES.includes(status);
+}
+
+export function isTransitionAllowed(
+  order: { status: OrderStatus; total: number },
+  nextStatus: OrderStatus,
+): boolean {
+  switch (order.status) {
+    case 'created':
+      return nextStatus === (order.total === 0 ? 'fulfilled' : 'awaiting_payment');
+    case 'awaiting_payment':
+      return nextStatus === 'paid' || nextStatus === 'failed' || nextStatus === 'cancelled';
+    case 'paid':
+      return nextStatus === 'fulfilled';
+    case 'failed':
+    case 'cancelled':
+    case 'fulfilled':
+      return false;
+  }
+}
+
+/** True once a paid order has waited 10 minutes for its credentials. */
+export function isFulfilmentOverdue(
+  { status, paidAt }: { status: OrderStatus; paidAt: string | null },
+  nowMs: number,
+): boolean {
+  return (
+    status === 'paid' && paidAt !== null && nowMs - Date.parse(paidAt) >= FULFILMENT_TIMEOUT_MS
+  );
+}
