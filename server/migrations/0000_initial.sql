@@ -124,6 +124,24 @@ CREATE TABLE "harvests" (
 	CONSTRAINT "harvests_id_unique" UNIQUE("account_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"total" bigint NOT NULL,
+	"declaration" jsonb NOT NULL,
+	"payment_token" text NOT NULL,
+	"payment_ref" text,
+	"refund_status" text,
+	"credential_ids" uuid[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	"swept_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "orders_payment_token_unique" UNIQUE("payment_token")
+);
+--> statement-breakpoint
 CREATE TABLE "packages" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -231,10 +249,14 @@ ALTER TABLE "harvests" ADD CONSTRAINT "harvests_account_id_accounts_id_fk" FOREI
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_credential_id_credentials_id_fk" FOREIGN KEY ("credential_id") REFERENCES "public"."credentials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_locking_tag_id_credentials_id_fk" FOREIGN KEY ("locking_tag_id") REFERENCES "public"."credentials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "credentials_customer_index" ON "credentials" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "credentials_inactive_index" ON "credentials" USING btree ("valid_to") WHERE status <> 'active';--> statement-breakpoint
 CREATE INDEX "withdrawn_serials_valid_to_index" ON "withdrawn_serials" USING btree ("valid_to");--> statement-breakpoint
 CREATE INDEX "customers_dob_index" ON "customers" USING btree ("dob");--> statement-breakpoint
-CREATE INDEX "harvests_account_index" ON "harvests" USING btree ("account_id","sequence");
+CREATE INDEX "harvests_account_index" ON "harvests" USING btree ("account_id","sequence");--> statement-breakpoint
+CREATE INDEX "orders_customer_index" ON "orders" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "orders_sweep_index" ON "orders" USING btree ("swept_at") WHERE status in ('awaiting_payment', 'paid') or refund_status = 'due';

@@ -1,5 +1,128 @@
+import { eligibilityResponseSchema, orderSchema, type Order } from '@ptarmigan/domain/store/order';
+import { eligibilityRequestSchema, orderRequestSchema } from '@ptarmigan/domain/store/requests';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import { createAuthenticator, requireCustomerId, SESSION_SECURITY } from '../accounts/sessions';
+import { unwrapQueryError } from '../database/errors';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { HttpError } from '../http/httpError';
+import { ProcessorError } from '../payments/paymentProcessor';
+import { assessOrder } from './assessOrder';
+import { placeOrder } from './placeOrder';
+import { cancelOrder, fulfilIfPaid, queryPayment } from './settleOrder';
+import { orders, type OrderRow } from './tables';
 
-// UNIMPLEMENTED
-export function registerOrderRoutes(_server: ApiServer, _dependencies: ServerDependencies): void {}
+const ORDER_ROUTE_SCHEMA = {
+  security: SESSION_SECURITY,
+  params: z.object({ id: z.string() }),
+  response: { 200: orderSchema },
+};
+
+function serializeOrder(row: OrderRow, publicUrl: string): Order {
+  return {
+    id: row.id,
+    userId: row.accountId,
+    items: row.items,
+    total: row.total,
+    status: row.status,
+    paymentRef: row.paymentRef,
+    paymentUrl: row.status === 'awaiting_payment' ? `${publicUrl}/pay/${row.paymentToken}` : null,
+    declaration: row.declaration,
+    credentialIds: row.credentialIds,
+    createdAt: row.createdAt.toISOString(),
+    paidAt: row.paidAt?.toISOString() ?? null,
+  };
+}
+
+export function registerOrderRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  const { db, publicUrl } = dependencies;
+  const authenticateRequest = createAuthenticator(dependencies);
+
+  async function loadOwnOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
+    const customerId = requireCustomerId(await authenticateRequest(request));
+    const isOwnOrder = and(eq(orders.id, orderId), eq(orders.customerId, customerId));
+    const isUuid = z.uuid().safeParse(orderId).success;
+    const [order] = isUuid ? await db.select().from(orders).where(isOwnOrder) : [];
+    if (!order) throw new HttpError(404, 'unknown_order', 'Your account has no such order.');
+    return order;
+  }
+
+  /** Returns `order` unchanged if `runStep` fails. The next poll or the sweep repeats the step. */
+  async function attemptStep(
+    request: FastifyRequest,
+    runStep: typeof queryPayment,
+    order: OrderRow,
+  ): Promise<OrderRow> {
+    try {
+      return await runStep(dependencies, order);
+    } catch (error) {
+      const cause = String(unwrapQueryError(error));
+      request.log.error({ orderId: order.id, step: runStep.name, cause }, 'Order step failed');
+      return order;
+    }
+  }
+
+  server.post(
+    '/eligibility',
+    {
+      schema: {
+        summary: 'Price an order and list any reasons to refuse it, without placing it',
+        security: SESSION_SECURITY,
+        body: eligibilityRequestSchema,
+        response: { 200: eligibilityResponseSchema },
+      },
+    },
+    async (request) => {
+      const customerId = requireCustomerId(await authenticateRequest(request));
+      const { total, refusals } = await db.transaction((transaction) =>
+        assessOrder(dependencies, transaction, customerId, request.body),
+      );
+      return { eligible: refusals.length === 0, total, refusals };
+    },
+  );
+
+  server.post(
+    '/orders',
+    {
+      schema: {
+        summary: 'Place an order, or return the one that the request repeats',
+        security: SESSION_SECURITY,
+        body: orderRequestSchema,
+        response: { 200: orderSchema },
+      },
+    },
+    async (request) => {
+      const principal = await authenticateRequest(request);
+      const buyer = { accountId: principal.accountId, customerId: requireCustomerId(principal) };
+      return serializeOrder(await placeOrder(dependencies, buyer, request.body), publicUrl);
+    },
+  );
+
+  server.get(
+    '/orders/:id',
+    { schema: { summary: 'Get an order, and fulfil it if it is paid', ...ORDER_ROUTE_SCHEMA } },
+    async (request) => {
+      const storedOrder = await loadOwnOrder(request, request.params.id);
+      const order = await attemptStep(request, queryPayment, storedOrder);
+      return serializeOrder(await attemptStep(request, fulfilIfPaid, order), publicUrl);
+    },
+  );
+
+  server.post(
+    '/orders/:id/cancel',
+    { schema: { summary: 'Cancel an order unless it has been paid', ...ORDER_ROUTE_SCHEMA } },
+    async (request) => {
+      const storedOrder = await loadOwnOrder(request, request.params.id);
+      const order = await cancelOrder(dependencies, storedOrder).catch((error: unknown) => {
+        if (!(error instanceof ProcessorError)) throw error;
+        request.log.error({ cause: error.message }, 'Cancellation failed');
+        const message = 'We could not confirm that this order is unpaid. Try again soon.';
+        throw new HttpError(503, 'processor_unavailable', message);
+      });
+      return serializeOrder(await attemptStep(request, fulfilIfPaid, order), publicUrl);
+    },
+  );
+}
