@@ -1,0 +1,60 @@
+import type { Order } from '@ptarmigan/domain/store/order';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useOrders } from '@/hooks/useOrders';
+
+import { ignoreUnauthorized } from './RequestErrorBanner';
+
+function PaymentActions({
+  orderId,
+  paymentUrl,
+}: {
+  orderId: string;
+  paymentUrl: string;
+}): ReactNode {
+  const cancelOrder = useOrders((state) => state.cancelOrder);
+  const payment = useAsyncAction(() => openURL(paymentUrl));
+  const cancellation = useAsyncAction(() => cancelOrder(orderId).catch(ignoreUnauthorized));
+  return (
+    <>
+      <ErrorBanner message={cancellation.errorMessage ?? payment.errorMessage} />
+      <Button label="Open payment page" variant="prominent" onPress={payment.runAction} />
+      <Button
+        label="Cancel order"
+        variant="link"
+        busy={cancellation.isRunning}
+        onPress={cancellation.runAction}
+      />
+    </>
+  );
+}
+
+function RetryActions({ order }: { order: Order }): ReactNode {
+  const restoreCart = useOrders((state) => state.restoreCart);
+  const { runAction, errorMessage } = useAsyncAction(async () => {
+    await restoreCart(order);
+    router.replace('/store/checkout');
+  });
+  return (
+    <>
+      <ErrorBanner message={errorMessage} />
+      <Button label="Try again" variant="prominent" onPress={runAction} />
+    </>
+  );
+}
+
+export function OrderActions({ order }: { order: Order }): ReactNode {
+  if (order.paymentUrl !== null) {
+    return <PaymentActions orderId={order.id} paymentUrl={order.paymentUrl} />;
+  }
+  if (order.status === 'failed' || order.status === 'cancelled')
+    return <RetryActions order={order} />;
+  return (
+    <Button label="Go to Licences" variant="secondary" onPress={() => router.dismissTo('/')} />
+  );
+}

@@ -1,0 +1,54 @@
+import type { Order } from '@ptarmigan/domain/store/order';
+import { isFulfilmentOverdue, isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
+import { isUnknownOrder } from '@/state/ordersStore';
+
+import { useClock } from './useClock';
+import { useOrders } from './useOrders';
+
+interface PolledOrder {
+  /** Undefined until the server has returned the order. */
+  order: Order | undefined;
+  isOverdue: boolean;
+  /** Why the last request failed, or null. */
+  error: unknown;
+  /** Asks the server now. Never rejects. */
+  pollOrder: () => Promise<void>;
+}
+
+const POLL_INTERVAL_MS = 3000;
+
+/** Polls while the screen has focus, until the order is closed or its fulfilment is overdue. */
+export function usePolledOrder(orderId: string): PolledOrder {
+  const order = useOrders((state) => state.ordersById.get(orderId));
+  const refreshOrder = useOrders((state) => state.refreshOrder);
+  const isOverdue = useClock(
+    ({ timeMs }) => order !== undefined && isFulfilmentOverdue(order, timeMs),
+  );
+  const [error, setError] = useState<unknown>(null);
+  const isPolling = (!order || isOrderOpen(order)) && !isOverdue && !isUnknownOrder(error);
+
+  const pollOrder = useCallback(
+    () => refreshOrder(orderId).then(() => setError(null), setError),
+    [refreshOrder, orderId],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPolling) return;
+      let currentPoll: Promise<void> | null = null;
+      const startPoll = (): void => {
+        currentPoll ??= pollOrder().then(() => {
+          currentPoll = null;
+        });
+      };
+      startPoll();
+      const timer = setInterval(startPoll, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [isPolling, pollOrder]),
+  );
+
+  return { order, isOverdue, error, pollOrder };
+}
