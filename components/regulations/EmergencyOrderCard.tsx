@@ -1,8 +1,9 @@
 import { hasOrderStarted } from '@ptarmigan/domain/regulations/emergencyOrders';
 import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +16,24 @@ interface EmergencyOrderCardProps {
   order: EmergencyOrder;
   /** Links shown below the order's text. */
   children?: ReactNode;
+}
+
+// An order can run to pages, which would push the hunts that it touches out of view.
+const MAX_UNCOLLAPSED_LENGTH = 320;
+const COLLAPSED_LINE_COUNT = 4;
+
+function CollapsibleText({ text }: { text: string }): ReactNode {
+  const [isCollapsed, setIsCollapsed] = useState(text.length > MAX_UNCOLLAPSED_LENGTH);
+  return (
+    <>
+      <Text variant="detail" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+        {text}
+      </Text>
+      {isCollapsed && (
+        <Button label="Read the whole order" variant="link" onPress={() => setIsCollapsed(false)} />
+      )}
+    </>
+  );
 }
 
 export function EmergencyOrderCard({ order, children }: EmergencyOrderCardProps): ReactNode {
@@ -32,7 +51,7 @@ export function EmergencyOrderCard({ order, children }: EmergencyOrderCardProps)
           {hasStarted ? 'In force' : 'Upcoming'}
         </Text>
       </Row>
-      <Text variant="detail">{order.text}</Text>
+      <CollapsibleText key={order.number} text={order.text} />
       <Text variant="caption" color="supporting">
         Order {order.number} · {describeOrderScope(order)} · {describeOrderTimes(order)}
       </Text>

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { FactChip, StatusChip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
@@ -24,6 +24,7 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
   const chip = getHuntStatusChip(status);
   const seasonLines = listSeasonLines(entry);
   const residency = HUNT_RESIDENCY_LABELS[entry.residency];
+  const facts = [entry.huntCode, entry.permitKind].filter((fact) => fact !== null);
   const spokenParts = [
     capitalizeText(entry.species),
     entry.huntCode,
@@ -42,16 +43,11 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
       onPress={() => router.navigate(`/hunt/${entry.id}`)}
     >
       <Card edgeTone={chip.tone} style={styles.card}>
-        <Row style={styles.heading}>
-          <Column gap="xs" fill style={styles.season}>
-            {seasonLines.map((line) => (
-              <Text key={line} variant="rowTitle">
-                {line}
-              </Text>
-            ))}
-          </Column>
+        <Row gap="xs" wrap style={styles.heading}>
+          <Text variant="detailStrong">{residency}</Text>
           <StatusChip {...chip} />
         </Row>
+        <Text variant="rowTitle">{seasonLines.join('\n')}</Text>
         {effects.map((effect) => (
           <Text
             key={effect.order.number}
@@ -67,11 +63,13 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
             {entry.areaDescription}
           </Text>
         )}
-        <Row gap="xs" wrap style={styles.facts}>
-          <FactChip label={residency} />
-          {entry.huntCode !== null && <FactChip label={entry.huntCode} />}
-          {entry.permitKind !== null && <FactChip label={capitalizeText(entry.permitKind)} />}
-        </Row>
+        {facts.length > 0 && (
+          <Row gap="xs" wrap style={styles.facts}>
+            {facts.map((fact) => (
+              <FactChip key={fact} label={capitalizeText(fact)} />
+            ))}
+          </Row>
+        )}
       </Card>
     </Touchable>
   );
@@ -79,7 +77,6 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
-  heading: { alignItems: 'flex-start' },
-  season: { paddingTop: 2 },
+  heading: { justifyContent: 'space-between' },
   facts: { paddingTop: spacing.xs },
 });

@@ -68,7 +68,7 @@ export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): Reac
   const { entry, status, effects } = hunt;
   return (
     <>
-      <RegulationNotices packageId={area.packageId} />
+      <RegulationNotices packageId={area.packageId} includeTime />
       <HuntStatusNotices regulatoryYear={getRegulatoryYear(entry.effectiveFrom)} />
       {effects.map(({ order }) => (
         <EmergencyOrderCard key={order.number} order={order} />

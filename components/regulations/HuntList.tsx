@@ -114,7 +114,7 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
       )}
       {visibleHunts.length > 0 && (
         <Text variant="caption" color="supporting">
-          If a species is not listed, do not take it as open or closed.
+          For a species that is not listed, check the regulations booklet.
         </Text>
       )}
       <AreaBoundary area={area} />

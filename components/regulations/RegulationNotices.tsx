@@ -1,4 +1,4 @@
-import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
+import { formatAlaskaDateTime, getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { formatAge } from '@ptarmigan/domain/dates/formatAge';
 import type { OutdatedReason } from '@ptarmigan/domain/downloads/outdated';
@@ -7,16 +7,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { usePackageStatus } from '@/hooks/usePackageStatus';
+
+import { SourceLabel } from './SourceLabel';
 
 interface RegulationNoticesProps {
   /** The package that the screen's content comes from. If it is not held, the statewide one. */
   packageId?: string;
+  /** Adds the time of day to "Last updated", which then needs a line of its own. */
+  includeTime?: boolean;
 }
 
 function describeOutdatedReason(reason: OutdatedReason, confirmedAge: string): string {
@@ -24,15 +26,16 @@ function describeOutdatedReason(reason: OutdatedReason, confirmedAge: string): s
     case 'behind':
       return 'A newer version has been published.';
     case 'unconfirmed':
-      return `Last checked ${confirmedAge}.`;
+      return `Last checked for changes ${confirmedAge}.`;
     case 'unreachable':
-      return `No connection. Checked ${confirmedAge}.`;
+      return `Cannot connect. Last checked ${confirmedAge}.`;
   }
 }
 
 /** Where a package's rules come from, how old they are, and why they may be outdated. */
 export function RegulationNotices({
   packageId = STATEWIDE_PACKAGE_ID,
+  includeTime = false,
 }: RegulationNoticesProps): ReactNode {
   const packageStatus = usePackageStatus(packageId);
   const statewideStatus = usePackageStatus(STATEWIDE_PACKAGE_ID);
@@ -41,22 +44,16 @@ export function RegulationNotices({
   if (status === null) return null;
 
   const { source, publishedAt, confirmedAt, outdatedReason, errorMessage } = status;
-  const sourceColor = source.official ? 'supporting' : 'amber';
+  const publicationTime = new Date(publishedAt);
+  const lastUpdated = includeTime
+    ? formatAlaskaDateTime(publicationTime)
+    : formatDate(getAlaskaDate(publicationTime));
   return (
     <Column gap="sm">
-      <Row wrap style={styles.provenance}>
-        <Row gap="xs" style={styles.source}>
-          <Icon
-            name={source.official ? 'check-decagram-outline' : 'flask-outline'}
-            size={14}
-            color={sourceColor}
-          />
-          <Text variant="chip" color={sourceColor} style={styles.source}>
-            {source.official ? `Source: ${source.text ?? 'official'}` : 'Sample data, not the law'}
-          </Text>
-        </Row>
+      <Row gap="xs" wrap style={styles.provenance}>
+        <SourceLabel source={source} />
         <Text variant="caption" color="faint">
-          Last updated {formatDate(getAlaskaDate(new Date(publishedAt)))}
+          Last updated {lastUpdated}
         </Text>
       </Row>
       {outdatedReason !== null && (
@@ -80,6 +77,5 @@ export function RegulationNotices({
 }
 
 const styles = StyleSheet.create({
-  provenance: { justifyContent: 'space-between', rowGap: spacing.xs },
-  source: { flexShrink: 1 },
+  provenance: { justifyContent: 'space-between' },
 });

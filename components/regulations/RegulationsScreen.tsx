@@ -1,14 +1,16 @@
 import { getChildAreas } from '@ptarmigan/domain/regulations/areaTree';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { StatewideGate } from '@/components/downloads/StatewideGate';
 import { LocationOffBanner } from '@/components/location/LocationOffBanner';
 import { NearMeButton } from '@/components/location/NearMeButton';
 import { ReferenceLinks } from '@/components/reference/ReferenceLinks';
 import { SearchLauncher } from '@/components/search/SearchLauncher';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Layout';
 import { TabScreen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useStatewidePackage } from '@/hooks/useStatewidePackage';
@@ -31,27 +33,38 @@ function RegionList(): ReactNode {
 export function RegulationsScreen(): ReactNode {
   return (
     <TabScreen title="Regulations" headerAction={<NearMeButton />}>
+      <LocationOffBanner />
+      <SearchLauncher />
+      <Row wrap>
+        <Button
+          label="Fishing"
+          icon="fish"
+          variant="secondary"
+          style={styles.link}
+          onPress={() => router.navigate('/fishing')}
+        />
+        <Button
+          label="Downloads"
+          icon="download-outline"
+          variant="secondary"
+          style={styles.link}
+          onPress={() => router.navigate('/downloads')}
+        />
+      </Row>
+
       <StatewideGate>
-        <LocationOffBanner />
-        <SearchLauncher />
-        <RegulationNotices />
         <SectionLabel title="Hunting" />
+        <RegulationNotices />
         <RegionList />
         <EmergencyOrderSummary />
       </StatewideGate>
-
-      <SectionLabel title="Fishing and downloads" />
-      <ListCard>
-        <ListRow icon="fish" title="Fishing" onPress={() => router.navigate('/fishing')} />
-        <ListRow
-          icon="download-outline"
-          title="Offline downloads"
-          onPress={() => router.navigate('/downloads')}
-        />
-      </ListCard>
 
       <SectionLabel title="General rules" />
       <ReferenceLinks />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1 },
+});

@@ -1,5 +1,6 @@
 import { formatDate, formatMonthDay, getYear } from '@ptarmigan/domain/dates/calendarDate';
-import { mayBeAnnounced, type HuntStatus } from '@ptarmigan/domain/regulations/huntStatus';
+import type { HuntStatus } from '@ptarmigan/domain/regulations/huntStatus';
+import { mentionsAnnouncement } from '@ptarmigan/domain/regulations/parseSeason';
 import type { RegEntry } from '@ptarmigan/domain/regulations/regulation';
 
 import type { StatusChipProps } from '@/components/ui/Chip';
@@ -29,7 +30,7 @@ export function formatPeriod({ start, end }: RegEntry['periods'][number]): strin
 
 /** One line for each period, or the published wording if it says more than its dates do. */
 export function listSeasonLines(entry: RegEntry): string[] {
-  const hasQualifier = mayBeAnnounced(entry) || entry.seasonText.includes('(');
+  const hasQualifier = mentionsAnnouncement(entry.seasonText) || entry.seasonText.includes('(');
   if (entry.periods.length === 0 || hasQualifier) return [capitalizeText(entry.seasonText)];
   return entry.periods.map(formatPeriod);
 }

@@ -42,7 +42,7 @@ export function describeOrderEffect({ order, isCertain }: OrderEffect, now: Date
   const isClosure = order.action === 'closure';
   const hasStarted = hasOrderStarted(order, now);
   if (!isCertain) {
-    const effect = isClosure ? 'closes some of these hunts' : 'may open this hunt';
+    const effect = isClosure ? 'closes some of these hunts' : 'may apply to this hunt';
     const start = hasStarted ? '' : ` from ${formatTimestamp(order.startsAt)}`;
     return `Order ${order.number} ${effect}${start}`;
   }

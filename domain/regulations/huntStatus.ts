@@ -10,6 +10,7 @@ import {
   isOrderInForce,
   type OrderEffect,
 } from './emergencyOrders';
+import { mentionsAnnouncement } from './parseSeason';
 import type { EmergencyOrder, RegEntry } from './regulation';
 
 export type HuntStatus =
@@ -52,11 +53,6 @@ function getOrderStatus(
   return openings.some(({ isCertain }) => isCertain)
     ? { kind: 'open', reason: 'order' }
     : { kind: 'seeOrder' };
-}
-
-/** Also true of dated wording such as "Sept. 1-30; winter season may be announced". */
-export function mayBeAnnounced({ seasonKind, seasonText }: RegEntry): boolean {
-  return seasonKind === 'toBeAnnounced' || (seasonKind === 'dated' && /announce/i.test(seasonText));
 }
 
 function isDateInSeason(entry: RegEntry, date: CalendarDate): boolean {
@@ -102,7 +98,7 @@ function getHuntStatus(entry: RegEntry, effects: OrderEffect[], now: Date): Hunt
 
   const nextOpening = findNextOpening(entry, effects, now);
   if (nextOpening) return { kind: 'opensLater', date: getAlaskaDate(nextOpening) };
-  if (mayBeAnnounced(entry)) return { kind: 'toBeAnnounced' };
+  if (mentionsAnnouncement(entry.seasonText)) return { kind: 'toBeAnnounced' };
   if (entry.seasonKind === 'closed') return { kind: 'closed', reason: 'noOpenSeason' };
 
   // A season that is still to come, yet never opens, has been cancelled by a closure.
