@@ -1,8 +1,8 @@
-import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
+import { getAreaIndex } from '@ptarmigan/domain/geo/areaResolution';
 import { buildAreaShapes, selectDrawnShapes } from '@ptarmigan/domain/map/areaShapes';
 import type { MapCamera, ViewportSize } from '@ptarmigan/domain/map/camera';
 import { layOutLabels, listCommunityLabels } from '@ptarmigan/domain/map/labelLayout';
-import { isLeafArea, type LeafArea } from '@ptarmigan/domain/regulations/regulation';
+import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 import { useMemo } from 'react';
 
 import type { MapViewProps } from '@/device/mapView';
@@ -21,15 +21,15 @@ export function useMapFeatures(
   const downloadedRegionIds = useDownloadedRegionIds();
   const allShapes = useMemo(() => buildAreaShapes(areas), [areas]);
   const communityLabels = useMemo(() => listCommunityLabels(places), [places]);
-  const { findArea } = useMemo(() => createAreaIndex(areas.filter(isLeafArea)), [areas]);
+  const areaIndex = getAreaIndex(areas);
 
   const shapes = useMemo(
     () => selectDrawnShapes(allShapes, camera, size),
     [allShapes, camera, size],
   );
   const labels = useMemo(
-    () => layOutLabels({ shapes, findArea, communityLabels }, camera, size),
-    [shapes, findArea, communityLabels, camera, size],
+    () => layOutLabels({ shapes, areaIndex, communityLabels }, camera, size),
+    [shapes, areaIndex, communityLabels, camera, size],
   );
 
   const boundaries = shapes.map(({ id, rings, area }) => ({

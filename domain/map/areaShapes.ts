@@ -11,7 +11,7 @@ import {
   type ViewportSize,
 } from './camera';
 
-const MIN_ISLAND_POINTS = 6;
+const MIN_ISLAND_POINTS = 2;
 const MAX_ISLAND_COUNT = 120;
 /** As a fraction of the shape's size. */
 const ANCHOR_PRECISION = 0.02;

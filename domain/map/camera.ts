@@ -1,6 +1,6 @@
 import { computeBoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Position } from '../geo/geometry';
-import { METERS_PER_DEGREE_LATITUDE } from '../geo/planarRuler';
+import { METERS_PER_DEGREE_LATITUDE, wrapLongitude } from '../geo/planarRuler';
 import { projectCoordinate, unprojectPoint } from './tileGrid';
 
 /** A tile covers this many screen points at its own zoom, whatever its size in pixels. */
@@ -38,11 +38,6 @@ function clamp(value: number, min: number, max: number): number {
 /** The equivalent longitude from -360 to 0, in which Alaska is continuous: 173° E is -187. */
 export function unwrapLongitude(lon: number): number {
   return lon - 360 * Math.ceil(lon / 360);
-}
-
-/** The equivalent longitude from -180 to 180. */
-export function wrapLongitude(lon: number): number {
-  return lon - 360 * Math.round(lon / 360);
 }
 
 /** Projects to points at `zoom`, continuously across the antimeridian. */

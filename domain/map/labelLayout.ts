@@ -1,25 +1,21 @@
+import type { AreaIndex } from '../geo/areaIndex';
 import type { Coordinate } from '../geo/geometry';
 import type { LeafArea, Place } from '../regulations/regulation';
-import { filterShapesInViewport, type AreaShape } from './areaShapes';
-import {
-  projectToPoints,
-  projectToViewport,
-  unprojectFromPoints,
-  type MapCamera,
-  type ScreenPoint,
-  type ViewportSize,
-} from './camera';
-import { MAIN_TOWNS } from './mainTowns';
-import { OVERVIEW_MAX_ZOOM } from './tileGrid';
+import { listAreaLabelCandidates } from './areaLabelCandidates';
+import type { AreaShape } from './areaShapes';
+import { projectToViewport, type MapCamera, type ScreenPoint, type ViewportSize } from './camera';
+import { MAIN_TOWNS, TILE_TOWN_ZOOM, TILE_TOWNS } from './mainTowns';
 
-/** Below this zoom, the default base map's own tiles name the main towns. */
-const MIN_COMMUNITY_ZOOM = OVERVIEW_MAX_ZOOM - 0.5;
+/** Each label is a native view. */
 const MAX_LABEL_COUNT = 50;
 const CHARACTER_POINTS = { area: 8, community: 6.5 };
-const LABEL_HEIGHT_POINTS = { area: 18, community: 39 };
+const LABEL_HEIGHT_POINTS = { area: 18, community: 24 };
+/** A community's name is below its dot, so the label's centre is below its coordinate. */
+const LABEL_OFFSET_POINTS = { area: 0, community: 8 };
 const LABEL_PADDING_POINTS = 10;
 const LABEL_GAP_POINTS = 10;
-const SAMPLE_SPACING_POINTS = 64;
+
+const TOWN_RANKS_BY_NAME = new Map(MAIN_TOWNS.map(({ name }, index) => [name, index]));
 
 export interface MapLabel {
   id: string;
@@ -31,7 +27,7 @@ export interface MapLabel {
 interface LabelSources {
   /** Largest first. */
   shapes: AreaShape[];
-  findArea: (coordinate: Coordinate) => LeafArea | null;
+  areaIndex: AreaIndex<LeafArea>;
   /** From `listCommunityLabels`. */
   communityLabels: MapLabel[];
 }
@@ -41,8 +37,7 @@ type LabelBox = ScreenPoint & ViewportSize;
 
 /** The communities among `places`, with the main towns first. */
 export function listCommunityLabels(places: Place[]): MapLabel[] {
-  const ranksByName = new Map(MAIN_TOWNS.map(({ name }, index) => [name, index]));
-  const getRank = ({ name }: Place): number => ranksByName.get(name) ?? MAIN_TOWNS.length;
+  const getRank = ({ name }: Place): number => TOWN_RANKS_BY_NAME.get(name) ?? MAIN_TOWNS.length;
   return places
     .filter(({ kind }) => kind === 'community')
     .sort((left, right) => getRank(left) - getRank(right))
@@ -54,53 +49,25 @@ export function listCommunityLabels(places: Place[]): MapLabel[] {
     }));
 }
 
-function createAreaLabel({ id }: LeafArea, coordinate: Coordinate): MapLabel {
-  return { id: `area/${id}`, kind: 'area', text: id, coordinate };
-}
-
-/** A grid over the viewport, in points at the camera's zoom. It is fixed to the ground. */
-function listSamplePoints({ center, zoom }: MapCamera, viewport: ViewportSize): ScreenPoint[] {
-  function listGridLines(middle: number, length: number): number[] {
-    const firstIndex = Math.ceil((middle - length / 2) / SAMPLE_SPACING_POINTS);
-    const lastIndex = Math.floor((middle + length / 2) / SAMPLE_SPACING_POINTS);
-    const lineCount = lastIndex - firstIndex + 1;
-    return Array.from(
-      { length: lineCount },
-      (_, index) => (firstIndex + index) * SAMPLE_SPACING_POINTS,
-    );
-  }
-  const centerPoint = projectToPoints(center, zoom);
-  const rows = listGridLines(centerPoint.y, viewport.height);
-  return listGridLines(centerPoint.x, viewport.width).flatMap((x) => rows.map((y) => ({ x, y })));
-}
-
-/** Candidates within the visible part of each area, nearest to the middle of that part first. */
-function listSampledLabels(
-  findArea: LabelSources['findArea'],
-  camera: MapCamera,
-  viewport: ViewportSize,
-): MapLabel[] {
-  const pointsByArea = new Map<LeafArea, ScreenPoint[]>();
-  for (const point of listSamplePoints(camera, viewport)) {
-    const area = findArea(unprojectFromPoints(point, camera.zoom));
-    if (area) pointsByArea.set(area, [...(pointsByArea.get(area) ?? []), point]);
-  }
-  return [...pointsByArea].flatMap(([area, points]) => {
-    const meanX = points.reduce((sum, { x }) => sum + x, 0) / points.length;
-    const meanY = points.reduce((sum, { y }) => sum + y, 0) / points.length;
-    const measureOffset = ({ x, y }: ScreenPoint): number => Math.hypot(x - meanX, y - meanY);
-    return points
-      .sort((left, right) => measureOffset(left) - measureOffset(right))
-      .map((point) => createAreaLabel(area, unprojectFromPoints(point, camera.zoom)));
-  });
-}
-
-export function measureLabel(label: MapLabel, camera: MapCamera, viewport: ViewportSize): LabelBox {
+function measureLabel(label: MapLabel, camera: MapCamera, viewport: ViewportSize): LabelBox {
+  const { x, y } = projectToViewport(label.coordinate, camera, viewport);
   return {
-    ...projectToViewport(label.coordinate, camera, viewport),
+    x,
+    y: y + LABEL_OFFSET_POINTS[label.kind],
     width: label.text.length * CHARACTER_POINTS[label.kind] + LABEL_PADDING_POINTS,
     height: LABEL_HEIGHT_POINTS[label.kind],
   };
+}
+
+/** The town names in the default base map's tiles, each to the right of its coordinate. */
+function measureTileTowns(camera: MapCamera, viewport: ViewportSize): LabelBox[] {
+  if (Math.round(camera.zoom) !== TILE_TOWN_ZOOM) return [];
+  return TILE_TOWNS.map((town) => {
+    const { x, y } = projectToViewport(town, camera, viewport);
+    const width = town.name.length * CHARACTER_POINTS.community;
+    // The gap between labels alone clears the text's height.
+    return { x: x + width / 2, y, width, height: 0 };
+  });
 }
 
 function isInViewport({ x, y, width, height }: LabelBox, viewport: ViewportSize): boolean {
@@ -117,31 +84,35 @@ function isTooClose(left: LabelBox, right: LabelBox): boolean {
 }
 
 /**
- * Chooses labels that fit the viewport without touching: at most one for each area, then the
- * communities. An area whose anchor is off screen is labelled in its visible part.
+ * Chooses labels that fit the viewport without touching: the main towns, then at most one for each
+ * area, then the other communities.
  */
 export function layOutLabels(
-  { shapes, findArea, communityLabels }: LabelSources,
+  { shapes, areaIndex, communityLabels }: LabelSources,
   camera: MapCamera,
   viewport: ViewportSize,
 ): MapLabel[] {
-  const candidates = [
-    ...filterShapesInViewport(shapes, camera, viewport).map(({ area, getAnchor }) =>
-      createAreaLabel(area, getAnchor()),
-    ),
-    ...listSampledLabels(findArea, camera, viewport),
-    ...(camera.zoom >= MIN_COMMUNITY_ZOOM ? communityLabels : []),
-  ];
   const labelsById = new Map<string, MapLabel>();
-  const occupiedBoxes: LabelBox[] = [];
-  for (const label of candidates) {
-    if (labelsById.size === MAX_LABEL_COUNT) break;
-    if (labelsById.has(label.id)) continue;
+  const occupiedBoxes = measureTileTowns(camera, viewport);
+
+  /** `isAcceptable` is the costly check, so it runs last. */
+  function addLabelIfFits(label: MapLabel, isAcceptable = (): boolean => true): void {
+    if (labelsById.size === MAX_LABEL_COUNT || labelsById.has(label.id)) return;
     const box = measureLabel(label, camera, viewport);
-    if (!isInViewport(box, viewport) || occupiedBoxes.some((other) => isTooClose(box, other)))
-      continue;
+    const hasRoom =
+      isInViewport(box, viewport) && !occupiedBoxes.some((other) => isTooClose(box, other));
+    if (!hasRoom || !isAcceptable()) return;
     labelsById.set(label.id, label);
     occupiedBoxes.push(box);
   }
+
+  const communities = Math.round(camera.zoom) > TILE_TOWN_ZOOM ? communityLabels : [];
+  for (const label of communities.filter(({ text }) => TOWN_RANKS_BY_NAME.has(text)))
+    addLabelIfFits(label);
+  for (const candidate of listAreaLabelCandidates(shapes, areaIndex, camera, viewport)) {
+    const { areaId, coordinate, isAcceptable } = candidate;
+    addLabelIfFits({ id: `area/${areaId}`, kind: 'area', text: areaId, coordinate }, isAcceptable);
+  }
+  for (const label of communities) addLabelIfFits(label);
   return [...labelsById.values()];
 }

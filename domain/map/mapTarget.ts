@@ -10,7 +10,7 @@ export const PLACE_ZOOM = 8;
 
 // The whole Aleutian chain would make the rest of the state too small to read.
 const MAINLAND_CORNERS: Position[] = [
-  [-168, 54],
+  [-168, 51],
   [-130, 71.4],
 ];
 

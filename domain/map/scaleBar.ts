@@ -1,6 +1,5 @@
+import { METERS_PER_MILE } from '../geo/formatDistance';
 import { getMetersPerPoint, type MapCamera } from './camera';
-
-const METERS_PER_MILE = 1609.344;
 
 /** The longest distance of 1, 2 or 5 miles times a power of ten that fits in `maxWidthPoints`. */
 export function computeScaleBar(

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { projectToPoints, TILE_POINTS } from '@ptarmigan/domain/map/camera';
-import { MAIN_TOWNS } from '@ptarmigan/domain/map/mainTowns';
+import { TILE_TOWN_ZOOM, TILE_TOWNS } from '@ptarmigan/domain/map/mainTowns';
 import {
   OVERVIEW_MAX_ZOOM,
   unprojectPoint,
@@ -17,9 +17,6 @@ import { BASEMAP_COLORS } from './style';
 const FONT_DIRECTORY = path.resolve(import.meta.dirname, '../../assets/fonts');
 const LINE_HEIGHT_POINTS = 15;
 const MAX_NAME_RADIUS_POINTS = 120;
-
-/** How many of MAIN_TOWNS each zoom shows. At higher zooms the app draws the community names. */
-const TOWN_COUNTS_BY_ZOOM: Record<number, number> = { 4: 3, 5: 22 };
 
 const { land, sea, inlandWater, landLabel, waterLabel, townLabel } = BASEMAP_COLORS;
 const NAME_STYLES = {
@@ -91,7 +88,8 @@ export function drawNames(context: SKRSContext2D, tile: TileAddress): void {
   for (const name of FEATURE_NAMES.filter(({ minZoom }) => minZoom <= tile.z)) {
     drawAtCoordinate(context, tile, name, () => drawFeatureName(context, name));
   }
-  for (const town of MAIN_TOWNS.slice(0, TOWN_COUNTS_BY_ZOOM[tile.z] ?? 0)) {
+  if (tile.z !== TILE_TOWN_ZOOM) return;
+  for (const town of TILE_TOWNS) {
     drawAtCoordinate(context, tile, town, () => drawTown(context, town.name));
   }
 }

@@ -65,7 +65,7 @@ function drawInlandWater(context: SKRSContext2D, tile: TileAddress, polygons: Ti
   context.fillStyle = BASEMAP_COLORS.inlandWater;
   // The outline shows rivers narrower than a pixel, and joins the source's fragments.
   context.strokeStyle = BASEMAP_COLORS.inlandWater;
-  context.lineWidth = 0.5 + 2 ** (tile.z - 8);
+  context.lineWidth = 0.5 + 2 ** (tile.z - 9);
   for (const rings of polygons) {
     context.beginPath();
     for (const ring of rings) traceRoundedRing(context, ring);
@@ -77,6 +77,8 @@ function drawInlandWater(context: SKRSContext2D, tile: TileAddress, polygons: Ti
 export function drawWater(context: SKRSContext2D, tile: TileAddress, sources: WaterSources): void {
   context.lineJoin = 'round';
   context.lineCap = 'round';
+  const linkPath = traceRings(sources.getRiverLinks(tile).flat());
+  strokePath(context, linkPath, BASEMAP_COLORS.inlandWater, 2 ** (tile.z - 7));
   drawInlandWater(context, tile, [...sources.getRivers(tile), ...sources.getLakes(tile)]);
   drawSeas(context, tile, sources.getSeas(tile));
 }

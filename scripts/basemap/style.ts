@@ -5,7 +5,7 @@ export const TILE_PIXELS = TILE_POINTS * PIXEL_RATIO;
 
 export const BASEMAP_COLORS = {
   land: '#293D56',
-  sea: '#081527',
+  sea: '#081426',
   nearshore: '#0C2039',
   inlandWater: '#0C2039',
   coast: '#56728E',

@@ -1,12 +1,8 @@
 import 'leaflet/dist/leaflet.css';
 
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
-import {
-  isSameCamera,
-  MIN_ZOOM,
-  wrapLongitude,
-  type MapCamera,
-} from '@ptarmigan/domain/map/camera';
+import { wrapLongitude } from '@ptarmigan/domain/geo/planarRuler';
+import { isSameCamera, MIN_ZOOM, type MapCamera } from '@ptarmigan/domain/map/camera';
 import { Map as LeafletMap, SVG, type LatLng, type LeafletMouseEvent } from 'leaflet';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 

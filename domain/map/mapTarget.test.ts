@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+
+import { createBoxPolygon, createLeafArea } from '@/test/support/mapFixtures';
+
+import type { RegArea } from '../regulations/regulation';
+import { parseMapTarget } from './mapTarget';
+
+const UNIT_12 = createLeafArea('12', [createBoxPolygon(-144, 62, 3, 1)]);
+const UNIT_20E = createLeafArea('20E', [createBoxPolygon(-144, 63, 3, 2)], 'region-3-unit-20');
+const BRANCH = { description: null, geometry: null, packageId: '3' };
+const AREAS: RegArea[] = [
+  { ...BRANCH, id: 'region-3', level: 'region', parentId: null, name: 'Interior' },
+  { ...BRANCH, id: 'region-3-unit-20', level: 'unit', parentId: 'region-3', name: 'Unit 20' },
+  UNIT_12,
+  UNIT_20E,
+];
+
+test('a subunit’s id targets that subunit, in either case', () => {
+  expect(parseMapTarget({ area: '20e' }, AREAS)).toEqual({
+    kind: 'areas',
+    name: 'Unit 20E',
+    areas: [UNIT_20E],
+  });
+});
+
+test('a region’s id targets every leaf area below it', () => {
+  expect(parseMapTarget({ area: 'region-3' }, AREAS)).toMatchObject({ areas: [UNIT_20E, UNIT_12] });
+});
+
+test('a coordinate west of 180° targets a place', () => {
+  expect(parseMapTarget({ lat: '52.9', lon: '173.2', name: 'Attu' }, AREAS)).toEqual({
+    kind: 'place',
+    name: 'Attu',
+    coordinate: { lat: 52.9, lon: 173.2 },
+  });
+});
+
+test.each([
+  { area: '99Z' },
+  { lat: '61' },
+  { lat: 'north', lon: '-150' },
+  { lat: '61', lon: '' },
+  { lat: '61', lon: '210' },
+  { lat: '47.6', lon: '-122.3' },
+])('%o targets nothing', (params) => {
+  expect(parseMapTarget(params, AREAS)).toBeNull();
+});

@@ -1,0 +1,54 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { formatTilePath, projectCoordinate } from '@ptarmigan/domain/map/tileGrid';
+import sharp from 'sharp';
+import { beforeAll, expect, test } from 'vitest';
+
+import { ensureBasemap } from '@/dev/basemap';
+
+import { BASEMAP_COLORS, TILE_PIXELS } from './style';
+
+const RENDER_TIMEOUT_MS = 300_000;
+// Reducing a tile to 16 colours shifts each channel slightly.
+const MAX_CHANNEL_ERROR = 4;
+
+let tileDirectory: string;
+
+beforeAll(async () => {
+  tileDirectory = await ensureBasemap(() => {});
+}, RENDER_TIMEOUT_MS);
+
+async function readPixel(coordinate: Coordinate, zoom: number) {
+  const { x, y } = projectCoordinate(coordinate, zoom);
+  const tilePath = formatTilePath({ z: zoom, x: Math.floor(x), y: Math.floor(y) });
+  const left = Math.floor((x % 1) * TILE_PIXELS);
+  const top = Math.floor((y % 1) * TILE_PIXELS);
+  return sharp(path.join(tileDirectory, tilePath))
+    .extract({ left, top, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+}
+
+test.each([
+  { name: 'the Interior', lat: 65.3, lon: -149, surface: 'land' },
+  { name: 'Attu, west of 180°', lat: 52.9, lon: 172.9, surface: 'land' },
+  { name: 'Unimak, east of 180°', lat: 54.75, lon: -164.2, surface: 'land' },
+  { name: 'the Gulf of Alaska', lat: 58, lon: -145, surface: 'sea' },
+  { name: 'the Bering Sea just east of 180°', lat: 55, lon: -179.9999, surface: 'sea' },
+  { name: 'the Bering Sea just west of 180°', lat: 55, lon: 179.9999, surface: 'sea' },
+  { name: 'Iliamna Lake', lat: 59.42, lon: -155.65, surface: 'inlandWater' },
+] as const)('$name is drawn as $surface', async ({ lat, lon, surface }) => {
+  const expectedPixel = Buffer.from(BASEMAP_COLORS[surface].slice(1), 'hex');
+  for (const zoom of [6, 8]) {
+    const pixel = await readPixel({ lat, lon }, zoom);
+    const errors = Array.from(expectedPixel, (value, index) => Math.abs(value - pixel[index]!));
+    expect(Math.max(...errors)).toBeLessThanOrEqual(MAX_CHANNEL_ERROR);
+  }
+});
+
+test('the metadata credits OpenStreetMap', async () => {
+  const metadata = JSON.parse(await readFile(path.join(tileDirectory, 'metadata.json'), 'utf8'));
+  expect(metadata).toEqual({ attribution: '© OpenStreetMap contributors' });
+});
