@@ -61,8 +61,9 @@ export function listMapSymbols({
   }
   if (marker) {
     const content = (
-      <View role="img" aria-label="Marked spot" style={styles.marker}>
-        <View style={styles.markerCenter} />
+      <View collapsable={false} role="img" aria-label="Marked spot" style={styles.marker}>
+        <View style={styles.markerHead} />
+        <View style={styles.markerStem} />
       </View>
     );
     symbols.push({ id: 'marker', coordinate: marker, zIndex: 3, content });
@@ -71,6 +72,8 @@ export function listMapSymbols({
 }
 
 const PLACE_TEXT_GAP = 2;
+const MARKER_HEAD_SIZE = 22;
+const MARKER_STEM_HEIGHT = 14;
 
 const styles = StyleSheet.create({
   areaLabel: {
@@ -104,15 +107,15 @@ const styles = StyleSheet.create({
     borderColor: colors.text,
     backgroundColor: colors.blue,
   },
-  marker: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
+  // The padding puts the pin's point at the centre.
+  marker: { alignItems: 'center', paddingBottom: MARKER_HEAD_SIZE + MARKER_STEM_HEIGHT },
+  markerHead: {
+    width: MARKER_HEAD_SIZE,
+    height: MARKER_HEAD_SIZE,
     borderRadius: radii.capsule,
-    borderWidth: 2,
+    borderWidth: 7,
     borderColor: colors.amber,
-    backgroundColor: getTint('amber', 'badge'),
+    backgroundColor: colors.page,
   },
-  markerCenter: { width: 9, height: 9, borderRadius: radii.capsule, backgroundColor: colors.amber },
+  markerStem: { width: 2, height: MARKER_STEM_HEIGHT, backgroundColor: colors.amber },
 });

@@ -45,6 +45,7 @@ function MeasuredMap({
   const maxZoom = Math.max(tiles?.serverMaxZoom ?? 0, PLACE_ZOOM) + OVERZOOM_LEVELS;
   const [camera, setCamera] = useState(() => clampCamera(frameTarget(target, size), maxZoom));
   const [framedTarget, setFramedTarget] = useState(target);
+  const [viewKey, setViewKey] = useState(0);
   const [locateMessage, setLocateMessage] = useState<string | null>(null);
   const position = useWatchedFix();
   const tileLayers = useTileLayers();
@@ -55,9 +56,11 @@ function MeasuredMap({
     setCamera(clampCamera(nextCamera, maxZoom));
   }
 
-  if (target !== framedTarget) {
+  if (target && target !== framedTarget) {
     setFramedTarget(target);
-    if (target) moveCamera(frameTarget(target, size));
+    moveCamera(frameTarget(target, size));
+    // A link arrives while the map is hidden, and Android's view restores its old camera when shown.
+    setViewKey(viewKey + 1);
   }
 
   return (
@@ -65,6 +68,7 @@ function MeasuredMap({
       <View style={StyleSheet.absoluteFill}>
         <Suspense fallback={<LoadingState message="Loading the map" />}>
           <MapView
+            key={viewKey}
             {...features}
             size={size}
             tileLayers={tileLayers}

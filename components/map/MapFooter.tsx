@@ -2,7 +2,7 @@ import { formatDistance } from '@ptarmigan/domain/geo/formatDistance';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RegulationNotices } from '@/components/regulations/RegulationNotices';
+import { SourceLabel } from '@/components/regulations/SourceLabel';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
@@ -15,11 +15,11 @@ const MAX_TEXT_SCALE = 1.3;
 
 /** The boundaries' source, the legend and the credits. */
 export function MapFooter(): ReactNode {
-  const { tiles, outlineErrorMeters } = useStatewidePackage();
+  const { source, tiles, outlineErrorMeters } = useStatewidePackage();
   return (
     <Column gap="xs" style={styles.footer}>
       <Row wrap style={styles.row}>
-        <RegulationNotices />
+        <SourceLabel source={source} />
         <Row gap="xs">
           <View style={styles.downloadedSwatch} />
           <Text variant="caption" color="supporting" maxFontSizeMultiplier={MAX_TEXT_SCALE}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatewideGate } from '@/components/downloads/StatewideGate';
 import { LocationOffBanner } from '@/components/location/LocationOffBanner';
@@ -7,10 +8,10 @@ import { NearMeButton } from '@/components/location/NearMeButton';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
 import { SearchLauncher } from '@/components/search/SearchLauncher';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Layout';
 import { TabScreen } from '@/components/ui/Screen';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useApp } from '@/hooks/useApp';
-import { useLocationAccess } from '@/hooks/useLocation';
 
 import { RegulationsMap } from './RegulationsMap';
 
@@ -29,30 +30,36 @@ function NoMapScreen(): ReactNode {
   );
 }
 
+// The map has no title row, because a small phone has little height to spare.
 export function MapScreen(): ReactNode {
   const { MapView } = useApp().device;
-  const { isBlocked } = useLocationAccess();
+  const { top } = useSafeAreaInsets();
   if (!MapView) return <NoMapScreen />;
 
   return (
-    <TabScreen
-      title="Map"
-      subtitle="Tap a unit for its rules"
-      headerAction={<NearMeButton searchTarget="map" />}
-      scrollable={false}
-    >
-      {isBlocked && (
-        <View style={styles.banner}>
-          <LocationOffBanner />
-        </View>
-      )}
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <Column gap="sm" style={styles.header}>
+        <LocationOffBanner />
+        <Row>
+          <Column fill>
+            <SearchLauncher target="map" />
+          </Column>
+          <NearMeButton searchTarget="map" />
+        </Row>
+      </Column>
       <StatewideGate>
         <RegulationsMap MapView={MapView} />
       </StatewideGate>
-    </TabScreen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.softHairline,
+  },
 });

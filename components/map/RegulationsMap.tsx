@@ -1,7 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import { openArea } from '@/components/regulations/regulationNavigation';
-import { SearchLauncher } from '@/components/search/SearchLauncher';
 import { ListCard } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
@@ -26,7 +25,6 @@ export function RegulationsMap({ MapView }: { MapView: ComponentType<MapViewProp
         marker={target?.kind === 'place' ? target.coordinate : null}
         onPress={resolvePress}
       >
-        <SearchLauncher target="map" />
         {target && (
           <MapMessage
             text={target.name ?? 'Marked spot'}

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 
 const MAX_WIDTH_POINTS = 96;
 
 export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
   const { miles, widthPoints } = computeScaleBar(camera, MAX_WIDTH_POINTS);
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.scale}>
       <Text variant="tabLabel">{miles} mi</Text>
       <View style={[styles.bar, { width: widthPoints }]} />
     </View>
@@ -19,5 +19,6 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  scale: { padding: spacing.xs, borderRadius: radii.tag, backgroundColor: colors.panel },
   bar: { height: spacing.xs, borderWidth: 1, borderTopWidth: 0, borderColor: colors.text },
 });
