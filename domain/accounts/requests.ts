@@ -23,20 +23,30 @@ const passwordSchema = z
   .string('Enter your password.')
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
+// Control and direction characters could disguise the text that an officer reads.
+const noHiddenCharacters = z.regex(
+  /^[^\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]*$/,
+  'Remove the hidden characters.',
+);
+
 export const personNameSchema = z
   .string('Enter your full name.')
   .overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim())
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`)
   .refine((name) => foldText(name) !== '', 'Enter your full name.')
-  // Control and direction characters could disguise the name that an officer reads.
-  .regex(/^[^\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]*$/, 'Remove the hidden characters.');
+  .check(noHiddenCharacters);
 
 /** A licence, customer or permanent ID number, as printed. */
 export const identifierSchema = z
   .string('Enter the number.')
   .trim()
   .max(MAX_IDENTIFIER_LENGTH, `Use at most ${MAX_IDENTIFIER_LENGTH} characters.`)
-  .refine((identifier) => normalizeIdentifier(identifier) !== '', 'Enter the number.');
+  .refine((identifier) => normalizeIdentifier(identifier) !== '', 'Enter the number.')
+  .refine(
+    (identifier) => !/^\d([.,]\d+)?E\+\d+$/i.test(identifier),
+    'A spreadsheet has rounded this number. Use all of its digits, formatted as text.',
+  )
+  .check(noHiddenCharacters);
 
 const BIRTH_DATE_MESSAGE = 'Enter your date of birth as month, day and year, such as 04/23/1985.';
 

@@ -51,6 +51,7 @@ test.for([
     'row 3, column customer_number: "0-07" repeats row 2',
   ],
   [`${HEADER}\n1,Bo Lee,2999-01-01,alien`, 'row 2, column dob: 2999-01-01 is in the future'],
+  [`${HEADER}\n2.44174E+11,Bo Lee,1980-01-01,alien`, 'A spreadsheet has rounded this number'],
   [`${HEADER}\n1,,1980-01-01,alien`, 'row 2, column name: the cell is empty'],
   [`${HEADER},permanent_id\n${ADA},P-1`, 'row 2, column permanent_type'],
 ])(

@@ -15,7 +15,7 @@ export interface CsvFile {
 /** One data row. Each getter throws an error that names the file, row, column and cause. */
 export class CsvRow {
   constructor(
-    private readonly file: CsvFile,
+    readonly file: CsvFile,
     /** As a spreadsheet numbers it: from 1, counting the title, header and empty rows. */
     readonly rowNumber: number,
     private readonly cells: string[],

@@ -83,18 +83,18 @@ function indexColumns(filePath: string, header: CsvHeader): Map<string, number> 
   return columnIndexes;
 }
 
+function listOrderDependentDates(cells: string[], dateIndexes: number[]): string[] {
+  return dateIndexes.map((index) => cells[index] ?? '').filter((text) => /^\s*\d\d?\D/.test(text));
+}
+
 /** Reads until a date such as 04/23/1985 shows which order the file's dates are in. */
 async function detectDateOrder(
   filePath: string,
   header: CsvHeader,
-  dateColumns: string[],
+  dateIndexes: number[],
 ): Promise<DateOrder | null> {
-  if (dateColumns.length === 0) return null;
-  const indexes = dateColumns.map((column) => header.columns.indexOf(column));
   for await (const cells of readRecords(filePath, header.delimiter)) {
-    for (const index of indexes) {
-      const text = cells[index] ?? '';
-      if (!/^\s*\d\d?\D/.test(text)) continue;
+    for (const text of listOrderDependentDates(cells, dateIndexes)) {
       const isMonthFirstValid = parseDateText(text, 'monthFirst') !== null;
       const isDayFirstValid = parseDateText(text, 'dayFirst') !== null;
       if (isMonthFirstValid !== isDayFirstValid)
@@ -110,8 +110,10 @@ async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerato
   const file: CsvFile = {
     path: filePath,
     columnIndexes: indexColumns(filePath, header),
-    dateOrder: await detectDateOrder(filePath, header, layout.dateColumns ?? []),
+    dateOrder: null,
   };
+  const dateIndexes = (layout.dateColumns ?? []).map((column) => header.columns.indexOf(column));
+  let hasScannedDates = false;
 
   let rowNumber = 0;
   let hasDataRows = false;
@@ -124,6 +126,10 @@ async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerato
         `${filePath}, row ${rowNumber}: the row has ${cellCount} cells but the header has ` +
           `${header.columns.length}; put quotes around text that contains the separator.`,
       );
+    }
+    if (!hasScannedDates && listOrderDependentDates(cells, dateIndexes).length > 0) {
+      file.dateOrder = await detectDateOrder(filePath, header, dateIndexes);
+      hasScannedDates = true;
     }
     hasDataRows = true;
     yield new CsvRow(file, rowNumber, cells);
