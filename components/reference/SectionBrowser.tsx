@@ -59,7 +59,13 @@ export function SectionBrowser({ category, initialRegionId }: SectionBrowserProp
     setRegionId(null);
   }
 
-  const regionOptions = [{ name: 'All regions', packageId: null }, ...getChildAreas(areas, null)];
+  // The region that a link selects comes first, so that its chip is in view.
+  const regions = getChildAreas(areas, null);
+  const regionOptions = [
+    { name: 'All regions', packageId: null },
+    ...regions.filter(({ packageId }) => packageId === initialRegionId),
+    ...regions.filter(({ packageId }) => packageId !== initialRegionId),
+  ];
   const header = (
     <Column gap="sm">
       <RegulationNotices />

@@ -11,8 +11,10 @@ import { Row } from '@/components/ui/Layout';
 import { StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
 import { useUnexpiredOrders } from '@/hooks/useHunts';
+import { usePackages } from '@/hooks/usePackages';
 import { useStatewidePackage } from '@/hooks/useStatewidePackage';
 
 import { EmergencyOrderCard } from './EmergencyOrderCard';
@@ -35,6 +37,7 @@ function OrderAreaLinks({ order }: { order: EmergencyOrder }): ReactNode {
 export function EmergencyOrdersScreen(): ReactNode {
   const { confirmedAt } = useEmergencyOrders();
   const orders = useUnexpiredOrders();
+  const check = useAsyncAction(usePackages((packages) => packages.checkVersions));
   const checkNote =
     confirmedAt === null
       ? 'Connect to check for emergency orders.'
@@ -56,6 +59,13 @@ export function EmergencyOrdersScreen(): ReactNode {
             <OrderAreaLinks order={order} />
           </EmergencyOrderCard>
         ))}
+        <Button
+          label="Check for new orders"
+          icon="refresh"
+          variant="secondary"
+          busy={check.isRunning}
+          onPress={check.runAction}
+        />
       </StatewideGate>
     </StackScreen>
   );

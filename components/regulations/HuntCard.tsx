@@ -24,13 +24,17 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
   const chip = getHuntStatusChip(status);
   const seasonLines = listSeasonLines(entry);
   const residency = HUNT_RESIDENCY_LABELS[entry.residency];
+  // "Closure ends Jan 20" beside "No open season" would suggest that the hunt opens then.
+  const shownEffects = effects.filter(
+    ({ order }) => entry.seasonKind !== 'closed' || order.action === 'opening',
+  );
   const facts = [entry.huntCode, entry.permitKind].filter((fact) => fact !== null);
   const spokenParts = [
     capitalizeText(entry.species),
     entry.huntCode,
     residency,
     chip.label,
-    ...effects.map((effect) => describeOrderEffect(effect, now)),
+    ...shownEffects.map((effect) => describeOrderEffect(effect, now)),
     ...seasonLines,
     entry.bagLimit,
     entry.areaDescription,
@@ -48,7 +52,7 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
           <StatusChip {...chip} />
         </Row>
         <Text variant="rowTitle">{seasonLines.join('\n')}</Text>
-        {effects.map((effect) => (
+        {shownEffects.map((effect) => (
           <Text
             key={effect.order.number}
             variant="detailStrong"

@@ -12,7 +12,7 @@ import {
 import type { RegArea, RegEntry } from '@ptarmigan/domain/regulations/regulation';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { RegionDownloadControl } from '@/components/downloads/RegionDownloadControl';
 import { Button } from '@/components/ui/Button';
@@ -21,9 +21,11 @@ import { Column } from '@/components/ui/Layout';
 import { useGutter } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
 import { useHunts, useUnexpiredOrders } from '@/hooks/useHunts';
+import { usePackages } from '@/hooks/usePackages';
 
 import { AreaBoundary } from './AreaBoundary';
 import { EmergencyOrderCard } from './EmergencyOrderCard';
@@ -56,6 +58,7 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
   const today = useToday();
   const orders = useUnexpiredOrders();
   const hunts = useHunts(entries);
+  const refresh = useAsyncAction(usePackages((packages) => packages.checkVersions));
   const [filter, setFilter] = useState(EMPTY_HUNT_FILTER);
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
 
@@ -130,6 +133,13 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
       getItemType={(item) => item.type}
       // A new order is inserted above the hunts, and must not end up above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isRunning}
+          onRefresh={refresh.runAction}
+          tintColor={colors.teal}
+        />
+      }
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingHorizontal: gutter }}

@@ -49,7 +49,7 @@ export function RegulationNotices({
     ? formatAlaskaDateTime(publicationTime)
     : formatDate(getAlaskaDate(publicationTime));
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.notices}>
       <Row gap="xs" wrap style={styles.provenance}>
         <SourceLabel source={source} />
         <Text variant="caption" color="faint">
@@ -77,5 +77,6 @@ export function RegulationNotices({
 }
 
 const styles = StyleSheet.create({
+  notices: { maxWidth: '100%' },
   provenance: { justifyContent: 'space-between' },
 });

@@ -5,7 +5,8 @@ export function openArea(areaId: string): void {
 }
 
 export function openAreaOnMap(areaId: string): void {
-  router.navigate(`/map?area=${areaId}`);
+  // `navigate` would push a second tab navigator, with a second map, above this screen.
+  router.dismissTo(`/map?area=${areaId}`);
 }
 
 export function openMethodsAndMeans(regionId: string): void {

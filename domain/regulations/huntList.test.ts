@@ -87,6 +87,16 @@ describe('buildHuntList', () => {
     ]);
   });
 
+  test('puts an order directly above the hunt that it touches', () => {
+    const otherMoose = createEntry({ id: 'other', species: 'moose', huntCode: 'DM794' });
+    const closure = createEmergencyOrder({ number: '1', huntCodes: ['RM865'] });
+    expect(listItemKeys([otherMoose, moose], closure).slice(1)).toEqual([
+      'hunt:other',
+      'order:1',
+      'hunt:moose',
+    ]);
+  });
+
   test('keeps the published order of hunts within a species', () => {
     const portion = createEntry({ id: 'portion', seasonText: 'No open season' });
     const remainder = createEntry({ id: 'remainder' });

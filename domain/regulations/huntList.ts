@@ -86,8 +86,9 @@ function getSpeciesRank(hunts: Hunt[]): number {
 }
 
 /**
- * Groups `hunts` by species, with each order once, above every hunt that it touches. Hunts keep
- * their published order within a species, because "remainder" refers to the entries before it.
+ * Groups `hunts` by species. An order precedes the first hunt that it touches, or the whole list if
+ * it touches several species. Hunts keep their published order within a species, because
+ * "remainder" refers to the entries before it.
  */
 export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]): HuntListItem[] {
   const groups = listSpecies(hunts)
@@ -101,20 +102,27 @@ export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]):
   );
 
   const items = [...sharedOrders, ...unmatchedOrders].map(createOrderItem);
-  for (const { species, hunts: speciesHunts, orders } of groups) {
-    items.push(
-      { type: 'species', key: `species:${species}`, species, huntCount: speciesHunts.length },
-      ...orders.filter((order) => !sharedOrders.includes(order)).map(createOrderItem),
-      ...speciesHunts.map(createHuntItem),
-    );
+  const listedOrders = [...sharedOrders];
+  for (const { species, hunts: speciesHunts } of groups) {
+    items.push({
+      type: 'species',
+      key: `species:${species}`,
+      species,
+      huntCount: speciesHunts.length,
+    });
+    for (const hunt of speciesHunts) {
+      const newOrders = listOrders([hunt]).filter((order) => !listedOrders.includes(order));
+      listedOrders.push(...newOrders);
+      items.push(...newOrders.map(createOrderItem), {
+        type: 'hunt',
+        key: `hunt:${hunt.entry.id}`,
+        hunt,
+      });
+    }
   }
   return items;
 }
 
 function createOrderItem(order: EmergencyOrder): HuntListItem {
   return { type: 'order', key: `order:${order.number}`, order };
-}
-
-function createHuntItem(hunt: Hunt): HuntListItem {
-  return { type: 'hunt', key: `hunt:${hunt.entry.id}`, hunt };
 }
