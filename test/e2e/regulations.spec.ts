@@ -1,0 +1,259 @@
+import type { Page } from '@playwright/test';
+import { MILLISECONDS_PER_DAY } from '@ptarmigan/domain/dates/calendarDate';
+import { emergencyOrders } from '@ptarmigan/server/regulations/tables';
+
+import { FIXTURE_HUNTS, importHunts, publishFixture } from '@/test/support/regulationFixtures';
+import type { TestBackend } from '@/test/support/testBackend';
+
+import { expectAccessible } from './support/accessibility';
+import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { expect, test } from './support/fixtures';
+
+// A regulatory year later than any in the seed, so that only this file's hunts are in it.
+const YEAR = new Date().getFullYear() + 3;
+const RESIDENT_SEASON = `Oct 27, ${YEAR} – Mar 31, ${YEAR + 1}`;
+
+const HUNTS = [
+  ...FIXTURE_HUNTS,
+  {
+    species: 'moose',
+    residency: 'both',
+    hunt_code: 'RM865',
+    bag_limit: 'One bull',
+    season_text: 'Feb. 1-15',
+    notes: 'Report within **5 days**.',
+  },
+];
+
+function getHunt(page: Page, labelStart: string) {
+  return getButton(page, new RegExp(`^${labelStart}`));
+}
+
+function getHunts(page: Page) {
+  return getButton(page, /^(Caribou|Moose), /);
+}
+
+async function downloadRegion(page: Page) {
+  await page.goto('/area/region-3');
+  await getButton(page, /^Download for offline/).click();
+  await expect(getButton(page, /^Downloaded/)).toBeVisible();
+}
+
+function importClosure(backend: TestBackend, startsAt: string) {
+  const closure = {
+    number: '03-07',
+    action: 'closure',
+    huntCodes: ['RC867'],
+    startsAt,
+    text: 'The quota has been met.',
+  };
+  return backend.importText('emergency-orders', JSON.stringify([closure]));
+}
+
+async function advanceDays(page: Page, backend: TestBackend, dayCount: number) {
+  backend.clock.advanceTime(dayCount * MILLISECONDS_PER_DAY);
+  await page.clock.setSystemTime(backend.clock.getTime());
+}
+
+test.beforeEach(async ({ page, backend }) => {
+  backend.clock.setTime(`${YEAR}-12-10T12:00-09:00`);
+  await backend.db.delete(emergencyOrders);
+  await publishFixture(backend, { hunts: HUNTS });
+  await page.clock.install({ time: backend.clock.getTime() });
+});
+
+test('acceptance check 12: Fishing shows "Coming later", even offline on a new install', async ({
+  page,
+}) => {
+  await coldStartOffline(page);
+  await openTab(page, 'Regulations');
+  await getButton(page, 'Fishing').click();
+
+  await expect(getText(page, 'Coming later')).toBeVisible();
+});
+
+test('acceptance check 7: RC867 in 20E is read offline after a cold start', async ({ page }) => {
+  await downloadRegion(page);
+  await coldStartOffline(page);
+
+  await openTab(page, 'Regulations');
+  await getButton(page, /^Interior and Northeast, Region 3 · Downloaded/).click();
+  await getButton(page, /^Unit 20,/).click();
+  await getButton(page, /^Unit 20E/).click();
+
+  await expect(getHunt(page, 'Caribou, RC867, Residents, Open,')).toContainText(RESIDENT_SEASON);
+  await expect(getHunt(page, 'Caribou, RC867, Nonresidents, Closed')).toContainText(
+    'No open season',
+  );
+  await expectAccessible(page);
+});
+
+test('a link to a hunt opens its details offline', async ({ page }) => {
+  await page.goto('/area/20E');
+  await getHunt(page, 'Moose').click();
+  await page.waitForURL('/hunt/*');
+  await coldStartOffline(page, page.url());
+
+  await expect(getText(page, 'Opens Feb 1')).toBeVisible();
+  await expect(getText(page, 'Feb. 1-15')).toBeVisible();
+  await expect(getText(page, `Jul 1, ${YEAR} – Jun 30, ${YEAR + 1}`)).toBeVisible();
+  await expect(getText(page, 'Report within 5 days.')).toBeVisible();
+  await expect(getText(page, /^Last updated Dec 10, \d+, 12:\d\d PM AKST$/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a region that is not on the phone says so, and loads after reconnecting', async ({
+  page,
+  context,
+}) => {
+  await downloadRegion(page);
+  await coldStartOffline(page, '/area/14C');
+  await expect(getText(page, 'Not downloaded')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect(getHunt(page, 'Moose')).toBeVisible();
+});
+
+test('a subunit opens on the map in the existing tabs', async ({ page }) => {
+  await page.goto('/area/20E');
+
+  await getButton(page, 'Show Unit 20E on the map').click();
+
+  await expect(page).toHaveURL('/map?area=20E');
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+});
+
+test('missing data is never shown as a hunt', async ({ page }) => {
+  const titlesByPath = {
+    '/area/20D': 'No hunts published',
+    '/area/99Z': 'Area not found',
+    '/hunt/20E-unknown': 'Hunt not found',
+    '/reference/personalUse': 'No text published',
+  };
+  for (const [path, title] of Object.entries(titlesByPath)) {
+    await page.goto(path);
+    await expect(getText(page, title)).toBeVisible();
+  }
+});
+
+test('filters narrow the hunts by residency, species and status', async ({ page }) => {
+  const getFilter = (name: string) => page.getByRole('checkbox', { name, exact: true });
+  await page.goto('/area/20E');
+
+  await getFilter('Nonresident').click();
+  await expect(getHunts(page)).toHaveText([/No open season/, /RM865/]);
+  await getFilter('Moose').click();
+  await expect(getHunts(page)).toHaveText([/RM865/]);
+  await getFilter('Open now').click();
+  await expect(getText(page, 'No hunts match')).toBeVisible();
+  await getButton(page, 'Clear filters').click();
+  await expect(getHunts(page)).toHaveCount(3);
+});
+
+test('D10: a new closure appears above its hunt without a package download', async ({
+  page,
+  backend,
+}) => {
+  await downloadRegion(page);
+  await advanceDays(page, backend, 1);
+  await importClosure(backend, `${YEAR}-12-11`);
+  const packagePaths = new Set<string>();
+  page.on('request', (request) => {
+    if (request.url().includes('/package')) packagePaths.add(new URL(request.url()).pathname);
+  });
+
+  await page.goto('/area/20E');
+
+  await expect(getHunt(page, 'Caribou, RC867, Residents, Closed')).toBeVisible();
+  const orderAboveHunt = ':text("The quota has been met."):above([aria-label*="RC867, Residents"])';
+  await expect(page.locator(orderAboveHunt)).toBeVisible();
+  expect([...packagePaths]).toEqual(['/packages/versions']);
+  await expectAccessible(page);
+});
+
+test('a cached closure takes effect at its minute while offline', async ({ page, backend }) => {
+  await importClosure(backend, `${YEAR}-12-12 11:59 PM`);
+  await downloadRegion(page);
+  await page.clock.setFixedTime(`${YEAR}-12-12T23:58:59-09:00`);
+  await coldStartOffline(page, '/area/20E');
+  await expect(getHunt(page, 'Caribou, RC867, Residents, Open,')).toContainText(
+    `Closure 03-07 starts Dec 12, ${YEAR}, 11:59 PM AKST`,
+  );
+
+  await page.clock.setFixedTime(`${YEAR}-12-12T23:59:00-09:00`);
+
+  await expect(getHunt(page, 'Caribou, RC867, Residents, Closed')).toBeVisible();
+});
+
+test('next year’s rules are offered without hiding this year’s', async ({ page, backend }) => {
+  await importHunts(backend, [{ season_text: 'Nov. 1-30' }], YEAR + 1);
+  await backend.runAdmin('publish');
+  await page.goto('/area/20E');
+  await expect(getText(page, RESIDENT_SEASON)).toBeVisible();
+
+  await page.getByRole('radio', { name: `${YEAR + 1}–` }).click();
+
+  await expect(getText(page, `These rules start on Jul 1, ${YEAR + 1}`)).toBeVisible();
+  await expect(getHunts(page)).toHaveText([/Opens Nov 1/]);
+});
+
+test('rules whose year has ended say so', async ({ page, backend }) => {
+  await advanceDays(page, backend, 365);
+  await page.goto('/area/20E');
+
+  await expect(getText(page, `These rules ended on Jun 30, ${YEAR + 1}`)).toBeVisible();
+  await expect(getHunt(page, 'Caribou, RC867, Residents, Rules ended')).toBeVisible();
+});
+
+test('an official publication names its source instead of the sample warning', async ({
+  page,
+  backend,
+}) => {
+  await page.goto('/area/20E');
+  await expect(getText(page, 'Sample data, not the law')).toBeVisible();
+
+  await backend.runAdmin('publish', '--official', '--source', 'Hunting handbook');
+  await page.goto('/area/14C');
+
+  await expect(getText(page, 'Source: Hunting handbook')).toBeVisible();
+  await expect(getText(page, 'Sample data, not the law')).toBeHidden();
+});
+
+test.describe('"May be outdated" is shown', () => {
+  test.beforeEach(({ page }) => downloadRegion(page));
+
+  test('while the package is behind the server, until Update fetches it', async ({
+    page,
+    backend,
+  }) => {
+    await importHunts(backend, [{ bag_limit: 'Two caribou' }]);
+    await backend.runAdmin('publish');
+    await page.goto('/area/20E');
+    await expect(getText(page, 'A newer version has been published.')).toBeVisible();
+
+    await getButton(page, 'Update').click();
+
+    await expect(getText(page, 'Two caribou')).toBeVisible();
+    await expect(getText(page, 'May be outdated')).toBeHidden();
+  });
+
+  test('while the server is unreachable, until Update reaches it', async ({ page, backend }) => {
+    backend.faults.setFault({ kind: 'serverError' });
+    await page.goto('/area/20E');
+    await expect(getText(page, /^Cannot connect\. Last checked/)).toBeVisible();
+
+    backend.faults.setFault({ kind: 'none' });
+    await getButton(page, 'Update').click();
+
+    await expect(getText(page, 'May be outdated')).toBeHidden();
+  });
+
+  test('when the last check is more than 7 days old', async ({ page, backend }) => {
+    await advanceDays(page, backend, 10.5);
+    await coldStartOffline(page, '/area/20E');
+
+    await expect(getText(page, 'May be outdated')).toBeVisible();
+    await expect(getText(page, 'Last checked for changes 10 days ago.')).toBeVisible();
+  });
+});
