@@ -9,7 +9,7 @@ import { expect } from 'vitest';
 import { test } from '@/test/support/backendTest';
 import type { TestBackend } from '@/test/support/testBackend';
 
-import { SEED_ACCOUNTS, seedAccounts } from './seedAccounts';
+import { SEED_ACCOUNTS, seedAccounts, seedCustomers } from './seedAccounts';
 import { seedCatalogue } from './seedCatalogue';
 import type { SeedContext } from './seedContext';
 import { seedCredentials } from './seedCredentials';
@@ -27,6 +27,7 @@ async function seedResidentWallet(backend: TestBackend, today: string) {
     printLine: () => {},
   };
   await seedCatalogue(context);
+  await seedCustomers(context);
   await seedAccounts(context);
   await seedCredentials(context);
 
