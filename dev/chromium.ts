@@ -15,6 +15,22 @@ const CHROMIUM_COMMANDS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+// This list replaces Playwright's. The omnibox pages cost most of a second for each new context,
+// and the other features use the network or get in the way of automation.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function findChromium(): string {
   const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
   for (const command of commands) {
@@ -25,7 +41,7 @@ export function findChromium(): string {
 }
 
 /** Launches a headless Chromium that can reach only this machine. */
-export function launchChromium(apiPort: number, extraFlags: string[] = []): Promise<Browser> {
+export function launchChromium(apiPort: number): Promise<Browser> {
   const resolverRules = [
     `MAP ${new URL(API_ORIGIN).host} 127.0.0.1:${apiPort}`,
     'MAP * ~NOTFOUND',
@@ -34,7 +50,11 @@ export function launchChromium(apiPort: number, extraFlags: string[] = []): Prom
   ];
   return chromium.launch({
     executablePath: findChromium(),
-    args: [`--host-resolver-rules=${resolverRules.join(', ')}`, '--disable-quic', ...extraFlags],
+    args: [
+      `--host-resolver-rules=${resolverRules.join(', ')}`,
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      '--disable-quic',
+    ],
   });
 }
 
