@@ -5,7 +5,7 @@ import {
   type WalletReadiness,
 } from '@ptarmigan/domain/downloads/readiness';
 import type { PackageVersionsResponse } from '@ptarmigan/domain/packages/packageFile';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { coalesceCalls } from '@/services/concurrency';
 import { readVersions } from '@/services/packages/packageRecords';
@@ -20,7 +20,7 @@ import { useApp } from './useApp';
 import { useCurrentMinute } from './useClock';
 import { usePackages } from './usePackages';
 
-type StoredRecords = Omit<ReadinessInput, 'packages'>;
+type StoredRecords = Omit<ReadinessInput, 'packages'> | 'checking' | 'unreadable';
 
 interface ReadinessCheck {
   readiness: Readiness | 'checking' | 'unreadable';
@@ -49,11 +49,11 @@ async function readOrdersConfirmedAt(
 }
 
 /** Reads the wallet and the orders from storage whenever either of them or `checkCount` changes. */
-function useStoredRecords(checkCount: number): StoredRecords | 'checking' | 'unreadable' {
+function useStoredRecords(checkCount: number): StoredRecords {
   const { records } = useApp().services;
   const account = useOptionalAccount();
   const versions = usePackages((packages) => packages.versions);
-  const [result, setResult] = useState<ReturnType<typeof useStoredRecords>>('checking');
+  const [result, setResult] = useState<StoredRecords>('checking');
 
   useEffect(() => {
     let isCurrent = true;
@@ -91,15 +91,19 @@ export function useReadiness(): ReadinessCheck {
   useEffect(() => {
     if (unverifiedPackage) void verifyPackages();
   }, [unverifiedPackage, verifyPackages]);
-  useEffect(clearVerifications, [clearVerifications, checkCount]);
+  // A layout effect, so that the verdict of an earlier visit is never drawn.
+  useLayoutEffect(() => clearVerifications(), [clearVerifications]);
+
+  function repeatCheck(): void {
+    clearVerifications();
+    setCheckCount((count) => count + 1);
+  }
 
   function getReadiness(): ReadinessCheck['readiness'] {
     if (loadStatus === 'failed' || storedRecords === 'unreadable') return 'unreadable';
-    if (loadStatus === 'loading' || storedRecords === 'checking' || unverifiedPackage) {
-      return 'checking';
-    }
+    if (loadStatus === 'loading' || storedRecords === 'checking') return 'checking';
     return assessReadiness({ ...storedRecords, packages: listPackageReadiness(packages) }, now);
   }
 
-  return { readiness: getReadiness(), repeatCheck: () => setCheckCount((count) => count + 1) };
+  return { readiness: getReadiness(), repeatCheck };
 }

@@ -1,6 +1,7 @@
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
+import { findRegion, listRegionUnits } from '@ptarmigan/domain/regulations/areaTree';
 import { formatBytes } from '@ptarmigan/domain/text/formatBytes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { colors, getTint, spacing, touchTargets } from '@/constants/theme';
 import { useApp } from '@/hooks/useApp';
 import { usePackages } from '@/hooks/usePackages';
 import { usePackageSummary } from '@/hooks/usePackageSummary';
+import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
 import type { PackageSummary, SummaryStatus } from '@/state/packages/packageSummary';
 
 import { DeletePackageButton } from './DeletePackageButton';
@@ -37,6 +39,13 @@ function formatVersion({ installed, published }: PackageSummary): string {
   const size = formatBytes(version.sizeBytes + version.tileBytes);
   const date = formatDate(getAlaskaDate(new Date(version.publishedAt)));
   return `${size} · Version ${version.version} · ${date}`;
+}
+
+function RegionUnits({ packageId }: { packageId: string }): ReactNode {
+  const areas = useOptionalStatewidePackage()?.areas ?? [];
+  const region = findRegion(areas, packageId);
+  if (!region) return null;
+  return <Text variant="caption">Units {listRegionUnits(areas, region).join(', ')}</Text>;
 }
 
 interface CardActionProps {
@@ -98,6 +107,7 @@ export function PackageCard({ packageId }: { packageId: string }): ReactNode {
         <View style={styles.header}>
           <Column gap="xs" fill style={styles.summary}>
             <Text variant="rowTitle">{name}</Text>
+            <RegionUnits packageId={packageId} />
             <Text variant="caption" color="supporting">
               {formatVersion(summary)}
             </Text>

@@ -24,7 +24,7 @@ type Verdict = Readiness['level'] | 'checking' | 'unreadable';
 const VERDICTS: Record<Verdict, { title: string; detail: string; tone: Tone; icon: IconName }> = {
   checking: {
     title: 'Checking this phone',
-    detail: 'Reading back everything that is saved',
+    detail: 'Reading back what is saved',
     tone: 'blue',
     icon: 'shield-search',
   },
@@ -48,7 +48,7 @@ const VERDICTS: Record<Verdict, { title: string; detail: string; tone: Tone; ico
   },
   ready: {
     title: 'Ready for offline',
-    detail: 'Every saved file was read and checked',
+    detail: 'Every saved file was checked',
     tone: 'green',
     icon: 'shield-check',
   },

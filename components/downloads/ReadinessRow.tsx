@@ -13,6 +13,7 @@ interface ReadinessRowProps {
 }
 
 const LEVEL_ICONS: Record<ReadinessItem['level'], { name: IconName; color: Tone }> = {
+  checking: { name: 'progress-clock', color: 'blue' },
   ready: { name: 'check-circle', color: 'green' },
   outdated: { name: 'update', color: 'amber' },
   missing: { name: 'alert-circle-outline', color: 'amber' },

@@ -15,6 +15,7 @@ const REGION: PackageReadiness = {
   name: 'Interior',
   isDownloaded: true,
   isBehind: false,
+  isChecking: false,
   fault: null,
   download: null,
 };
@@ -75,6 +76,12 @@ test.for<[string, Partial<ReadinessInput>, title: string, fixLabel: string | und
     'Southeast',
     'Resume',
   ],
+  [
+    'a download in progress',
+    { packages: [STATEWIDE, REGION, { ...OTHER_REGION, download: 'active' }] },
+    'Rules and maps',
+    undefined,
+  ],
   ['an unsaved emergency order', { ordersConfirmedAt: null }, 'Emergency orders', 'Retry'],
 ])('%s is the one thing reported as missing', ([, overrides, title, fixLabel]) => {
   const { level, items } = assessPhone(overrides);
@@ -92,4 +99,10 @@ test('a region that is behind the server is outdated, not missing', () => {
 
 test('a check that is over 7 days old is outdated, not missing', () => {
   expect(assessPhone({ ordersConfirmedAt: '2026-09-01T20:00:00.000Z' }).level).toBe('outdated');
+});
+
+test('there is no verdict until every package has been read back', () => {
+  expect(assessPhone({ packages: [STATEWIDE, { ...REGION, isChecking: true }] }).level).toBe(
+    'checking',
+  );
 });

@@ -19,6 +19,8 @@ export interface PackageReadiness {
   name: string;
   isDownloaded: boolean;
   isBehind: boolean;
+  /** True until its files have been read back. */
+  isChecking: boolean;
   fault: PackageDamage | 'unreadable' | null;
   download: 'active' | 'stopped' | null;
 }
@@ -39,19 +41,21 @@ export type ReadinessFix = { label: string } & (
 );
 
 export interface ReadinessItem {
-  level: 'ready' | 'outdated' | 'missing';
+  level: 'ready' | 'outdated' | 'missing' | 'checking';
   title: string;
   detail: string;
   fix?: ReadinessFix;
 }
 
 export interface Readiness {
-  /** The worst level among `items`. */
+  /** The first of `LEVEL_PRECEDENCE` that an item has, or else "ready". */
   level: ReadinessItem['level'];
   items: ReadinessItem[];
 }
 
 type Finding = Omit<ReadinessItem, 'title'>;
+
+const LEVEL_PRECEDENCE = ['checking', 'missing', 'outdated'] as const;
 
 const CHECK_AGAIN: ReadinessFix = { label: 'Retry', action: 'checkAgain' };
 
@@ -82,7 +86,7 @@ function assessWallet(wallet: WalletReadiness | null, now: Date): Finding {
   return reportMissing('None is valid', { label: 'View', action: 'openWallet' });
 }
 
-/** Null if the package is whole and current, or is a region that the user has not asked for. */
+/** Null if the package is whole and current, is downloading, or is a region that was not requested. */
 function findPackageProblem(packageReadiness: PackageReadiness): Finding | null {
   const { id, isDownloaded, isBehind, fault, download } = packageReadiness;
   const createFix = (label: string): ReadinessFix | undefined =>
@@ -94,30 +98,40 @@ function findPackageProblem(packageReadiness: PackageReadiness): Finding | null 
     const detail = 'A newer version is published';
     return isBehind ? { level: 'outdated', detail, fix: createFix('Update') } : null;
   }
+  if (download === 'active') return null;
   if (download) return reportMissing('Its download has not finished', createFix('Resume'));
   return id === STATEWIDE_PACKAGE_ID ? reportMissing('Not downloaded', createFix('Get')) : null;
 }
 
-function assessPackages(packages: PackageReadiness[]): ReadinessItem[] {
-  const items: ReadinessItem[] = [];
-  const readyNames: string[] = [];
-  for (const packageReadiness of packages) {
-    const problem = findPackageProblem(packageReadiness);
-    if (problem) items.push({ title: packageReadiness.name, ...problem });
-    else if (packageReadiness.isDownloaded) readyNames.push(packageReadiness.name);
-  }
+function joinNames(packages: PackageReadiness[]): string {
+  return packages.map(({ name }) => name).join(', ');
+}
 
+/** One line for the packages that have no problem of their own. Null if there are none. */
+function summarizePackages(packages: PackageReadiness[]): Finding | null {
+  if (packages.some(({ isChecking }) => isChecking)) {
+    return { level: 'checking', detail: 'Reading every file' };
+  }
   const hasRegion = packages.some(
     ({ id, isDownloaded, fault, download }) =>
       id !== STATEWIDE_PACKAGE_ID && (isDownloaded || fault !== null || download !== null),
   );
-  const title = 'Rules and maps';
-  if (!hasRegion) {
-    items.unshift({ title, ...reportMissing('No region is downloaded. Choose yours below.') });
-  } else if (readyNames.length > 0) {
-    items.unshift({ title, level: 'ready', detail: readyNames.join(', ') });
-  }
-  return items;
+  if (!hasRegion) return reportMissing('No region is downloaded. Choose yours below.');
+
+  const remaining = packages.filter((candidate) => !findPackageProblem(candidate));
+  const downloading = remaining.filter(({ isDownloaded, download }) => !isDownloaded && download);
+  if (downloading.length > 0) return reportMissing(`Still downloading ${joinNames(downloading)}`);
+  const downloaded = remaining.filter(({ isDownloaded }) => isDownloaded);
+  return downloaded.length > 0 ? { level: 'ready', detail: joinNames(downloaded) } : null;
+}
+
+function assessPackages(packages: PackageReadiness[]): ReadinessItem[] {
+  const summary = summarizePackages(packages);
+  const problems = packages.flatMap((packageReadiness) => {
+    const problem = findPackageProblem(packageReadiness);
+    return problem ? [{ title: packageReadiness.name, ...problem }] : [];
+  });
+  return summary ? [{ title: 'Rules and maps', ...summary }, ...problems] : problems;
 }
 
 function assessOrders(confirmedAt: string | null, now: Date): Finding {
@@ -135,7 +149,6 @@ export function assessReadiness(input: ReadinessInput, now: Date): Readiness {
     ...assessPackages(input.packages),
     { title: 'Emergency orders', ...assessOrders(input.ordersConfirmedAt, now) },
   ];
-  const levels = items.map(({ level }) => level);
-  if (levels.includes('missing')) return { level: 'missing', items };
-  return { level: levels.includes('outdated') ? 'outdated' : 'ready', items };
+  const levels = new Set(items.map(({ level }) => level));
+  return { level: LEVEL_PRECEDENCE.find((level) => levels.has(level)) ?? 'ready', items };
 }

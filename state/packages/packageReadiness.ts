@@ -17,6 +17,7 @@ function getPackageReadiness(data: PackagesData, id: string): PackageReadiness {
     name: selectPackageName(data, id),
     isDownloaded: installed?.isDownloaded ?? false,
     isBehind: installed !== undefined && isBehindServer(installed, published),
+    isChecking: installed !== undefined && !(id in data.verifications),
     fault: data.verifications[id] === 'unreadable' ? 'unreadable' : (data.damage[id] ?? null),
     download: id in data.downloads ? downloadState : null,
   };

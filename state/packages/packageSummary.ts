@@ -40,9 +40,10 @@ function selectStatus(data: PackagesData, packageId: string): SummaryStatus {
 }
 
 export function selectPackageName(data: PackagesData, packageId: string): string {
+  // "Statewide" alone would read as if every region were downloaded.
+  if (packageId === STATEWIDE_PACKAGE_ID) return 'State overview';
   const version = findPublishedVersion(data.versions, packageId) ?? data.installed[packageId];
-  if (version) return version.name;
-  return packageId === STATEWIDE_PACKAGE_ID ? 'Statewide' : `Region ${packageId}`;
+  return version?.name ?? `Region ${packageId}`;
 }
 
 export function selectPackageSummary(data: PackagesData, packageId: string): PackageSummary {
