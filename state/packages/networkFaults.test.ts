@@ -1,6 +1,5 @@
 import { afterEach, expect, vi } from 'vitest';
 
-import { sendWholeFile } from '@/test/support/downloadProxy';
 import {
   expectDownloaded,
   installRegion,

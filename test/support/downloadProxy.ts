@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { TestBackend } from './testBackend';
 
-export interface FileResponse {
+interface FileResponse {
   kind: 'package' | 'bundle';
   body: Buffer;
   /** Its headers are set, and none of its body has been written. */
@@ -16,7 +16,7 @@ function classifyUrl(url: string): FileResponse['kind'] | 'other' {
   return url.startsWith('/packages/bundles/') ? 'bundle' : 'other';
 }
 
-export function sendWholeFile({ body, response }: FileResponse) {
+function sendWholeFile({ body, response }: FileResponse) {
   response.end(body);
 }
 
