@@ -1,5 +1,10 @@
 import { applyFieldChange, createDefaultFields } from '@ptarmigan/domain/harvests/formDefaults';
-import { harvestFieldsSchema, type HarvestFields } from '@ptarmigan/domain/harvests/harvest';
+import {
+  HARVEST_FIELD_NAMES,
+  harvestFieldsSchema,
+  type HarvestFieldName,
+  type HarvestFields,
+} from '@ptarmigan/domain/harvests/harvest';
 import {
   validateHarvest,
   type HarvestContext,
@@ -24,8 +29,8 @@ export interface HarvestFormState {
   context: HarvestContext;
   /** Empty on a new form until Submit is pressed. */
   errors: HarvestErrors;
-  /** How many fields made the last Submit fail, and are still invalid. */
-  invalidFieldCount: number;
+  /** The fields that block Submit. Empty until it is pressed. */
+  invalidFields: HarvestFieldName[];
   /** Why the last write failed, or null. */
   storageError: string | null;
   /** Set once the final write has succeeded. */
@@ -57,7 +62,7 @@ export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
   const isClosingRef = useRef(false);
 
   const validationErrors = validateHarvest(fields, context);
-  const validationErrorCount = Object.keys(validationErrors).length;
+  const invalidFields = HARVEST_FIELD_NAMES.filter((name) => name in validationErrors);
 
   /** Resolves to whether `write` succeeded. */
   async function trackWrite(write: Promise<void>): Promise<boolean> {
@@ -91,13 +96,13 @@ export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
       ...Object.fromEntries(corruptFields.map((name) => [name, CORRUPT_FIELD_MESSAGE])),
       ...((storedHarvest || hasTriedSubmit) && validationErrors),
     },
-    invalidFieldCount: hasTriedSubmit && outcome === null ? validationErrorCount : 0,
+    invalidFields: hasTriedSubmit && outcome === null ? invalidFields : [],
     storageError,
     outcome,
     changeFields,
     saveDraft: () => void closeForm('saved', harvests.getState().saveDraft),
     submitHarvest: () => {
-      if (validationErrorCount > 0) setHasTriedSubmit(true);
+      if (invalidFields.length > 0) setHasTriedSubmit(true);
       else void closeForm('submitted', harvests.getState().submitHarvest);
     },
     deleteHarvest: () => void closeForm('deleted', harvests.getState().deleteHarvest),

@@ -134,6 +134,16 @@ test('a draft is saved even if its mirror cannot be written', async ({ backend }
   expect((await app.restartApp()).findHarvest(id)?.state).toBe('draft');
 });
 
+test('a slow mirror does not delay the next save of a draft', async ({ backend }) => {
+  const app = await signInWithHistory(backend);
+  vi.spyOn(app.phone.files, 'writeFile').mockReturnValue(new Promise(() => {}));
+
+  await app.harvests.saveDraft(ID, buildFields({ notes: 'B' }));
+  await app.harvests.saveDraft(ID, buildFields({ notes: 'By' }));
+
+  expect((await app.restartApp()).findHarvest(ID)?.notes).toBe('By');
+});
+
 test('a failed read is reported, and repeated at the next synchronization', async ({ backend }) => {
   const app = await signInWithHistory(backend);
   vi.spyOn(app.phone.storage, 'getAllKeys').mockRejectedValueOnce(new Error('SQLITE_BUSY'));

@@ -18,7 +18,7 @@ import { StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useWallet } from '@/hooks/useWallet';
 
-import { STATE_CHIPS, TYPE_ICONS } from './harvestAppearance';
+import { FIELD_LABELS, STATE_CHIPS, TYPE_ICONS } from './harvestAppearance';
 import { QueueBanner } from './QueueBanner';
 
 function useCredentialName(credentialId: string | null): string | null {
@@ -33,14 +33,14 @@ function useCredentialName(credentialId: string | null): string | null {
 export function HarvestDetails({ harvest }: { harvest: Harvest }): ReactNode {
   const chip = STATE_CHIPS[harvest.state];
   const rows = [
-    { label: 'Date', value: formatHarvestDate(harvest) },
-    { label: 'Licence, ticket or permit', value: useCredentialName(harvest.credentialId) },
-    { label: 'Locking tag', value: useCredentialName(harvest.lockingTagId) },
-    { label: 'Location', value: formatHarvestLocation(harvest) },
-    { label: 'Count', value: harvest.count?.toString() },
-    { label: 'Sex', value: harvest.sex && SEX_LABELS[harvest.sex] },
-    { label: 'Method', value: harvest.method },
-    { label: 'Notes', value: harvest.notes },
+    { label: FIELD_LABELS.date, value: formatHarvestDate(harvest) },
+    { label: FIELD_LABELS.credentialId, value: useCredentialName(harvest.credentialId) },
+    { label: FIELD_LABELS.lockingTagId, value: useCredentialName(harvest.lockingTagId) },
+    { label: FIELD_LABELS.lat, value: formatHarvestLocation(harvest) },
+    { label: FIELD_LABELS.count, value: harvest.count?.toString() },
+    { label: FIELD_LABELS.sex, value: harvest.sex && SEX_LABELS[harvest.sex] },
+    { label: FIELD_LABELS.method, value: harvest.method },
+    { label: FIELD_LABELS.notes, value: harvest.notes },
   ];
 
   return (
@@ -79,8 +79,9 @@ export function HarvestDetails({ harvest }: { harvest: Harvest }): ReactNode {
         )}
       </ListCard>
       <Text variant="caption" color="faint" centered>
-        This report can no longer be edited. To correct it, contact the agency with its confirmation
-        number.
+        {harvest.state === 'pending'
+          ? 'A queued report cannot be edited. Its confirmation number appears here once it is sent.'
+          : 'To correct this report, contact the agency with its confirmation number.'}
       </Text>
     </StackScreen>
   );

@@ -1,4 +1,3 @@
-import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { useHarvestForm, type HarvestFormOutcome } from '@/hooks/useHarvestForm'
 import type { LocalHarvest } from '@/services/harvests/harvestStorage';
 
 import { DeleteHarvestDialog } from './DeleteHarvestDialog';
+import { FIELD_LABELS } from './harvestAppearance';
 import { HarvestFormFields } from './HarvestFormFields';
 import { returnToHarvestList } from './harvestNavigation';
 
@@ -51,7 +51,7 @@ function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
 /** Edits `storedHarvest`, or creates a harvest if it is omitted. */
 export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest }): ReactNode {
   const form = useHarvestForm(storedHarvest);
-  const { outcome, invalidFieldCount, storageError } = form;
+  const { outcome, invalidFields, storageError } = form;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   useEffect(() => {
@@ -60,10 +60,8 @@ export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest })
     returnToHarvestList();
   }, [outcome]);
 
-  const validationMessage =
-    invalidFieldCount > 0
-      ? `Not submitted. Fix ${formatCount(invalidFieldCount, 'field')} marked in red.`
-      : null;
+  const invalidLabels = invalidFields.map((name) => FIELD_LABELS[name]).join(' · ');
+  const validationMessage = invalidLabels ? `Not submitted. Check: ${invalidLabels}` : null;
   const footer = (
     <>
       <ErrorBanner message={storageError ?? validationMessage} />

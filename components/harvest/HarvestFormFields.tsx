@@ -18,6 +18,7 @@ import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
 import type { HarvestFormState } from '@/hooks/useHarvestForm';
 
+import { FIELD_LABELS } from './harvestAppearance';
 import { LocationField } from './LocationField';
 
 const MAX_COUNT_DIGITS = 6;
@@ -49,7 +50,7 @@ function CredentialField({ credentials, selection, ...props }: CredentialFieldPr
   return (
     <PickerField
       placeholder={options.length > 0 ? 'None' : 'None available in your wallet'}
-      hint={selection && selection.number + usageNote}
+      hint={selection && `Number ${selection.number}${usageNote}`}
       options={options}
       value={selection?.id ?? null}
       {...props}
@@ -87,6 +88,12 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
   const { fields, context, errors, changeFields } = form;
   const { speciesCodes, methods } = HARVEST_TYPE_DEFINITIONS[fields.type];
   const credentials = listSelectableCredentials(fields, context);
+  const lockingTags = credentials.filter(
+    (credential) =>
+      credential.kind === 'lockingTag' && credential.speciesCodes.includes(fields.species),
+  );
+  const hasLockingTagField =
+    fields.lockingTagId !== null || needsSeparateLockingTag(fields, context);
   const speciesOptions = includeSelection(speciesCodes, fields.species)
     .map((code) => ({ value: code, label: getSpeciesName(code) }))
     .sort((left, right) => (left.label < right.label ? -1 : 1));
@@ -98,38 +105,38 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
   return (
     <Column gap="lg">
       <ChoiceField
-        label="Type"
+        label={FIELD_LABELS.type}
         options={TYPE_OPTIONS}
         value={fields.type}
         error={errors.type}
         onChange={(type) => changeFields({ type })}
       />
       <CredentialField
-        label="Licence, ticket or permit"
+        label={FIELD_LABELS.credentialId}
         credentials={credentials}
         selection={findCredential(context, fields.credentialId)}
         error={errors.credentialId}
         onChange={(credentialId) => changeFields({ credentialId })}
       />
       <PickerField
-        label="Species"
+        label={FIELD_LABELS.species}
         placeholder="Not chosen"
         options={speciesOptions}
         value={fields.species}
         error={errors.species}
         onChange={(species) => changeFields({ species: species ?? '' })}
       />
-      {(fields.lockingTagId !== null || needsSeparateLockingTag(fields, context)) && (
+      {hasLockingTagField && (
         <CredentialField
-          label="Locking tag"
-          credentials={credentials.filter(({ kind }) => kind === 'lockingTag')}
+          label={FIELD_LABELS.lockingTagId}
+          credentials={lockingTags}
           selection={findCredential(context, fields.lockingTagId)}
           error={errors.lockingTagId}
           onChange={(lockingTagId) => changeFields({ lockingTagId })}
         />
       )}
       <DateField
-        label="Date"
+        label={FIELD_LABELS.date}
         value={fields.date}
         error={errors.date}
         onChange={(date) => changeFields({ date })}
@@ -140,13 +147,13 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
         onChange={changeFields}
       />
       <CountField
-        label="Count"
+        label={FIELD_LABELS.count}
         initialCount={fields.count}
         error={errors.count}
         onChange={(count) => changeFields({ count })}
       />
       <PickerField
-        label="Sex"
+        label={FIELD_LABELS.sex}
         placeholder="Not recorded"
         options={SEX_OPTIONS}
         value={fields.sex}
@@ -154,7 +161,7 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
         onChange={(sex) => changeFields({ sex })}
       />
       <PickerField
-        label="Method"
+        label={FIELD_LABELS.method}
         placeholder="Not recorded"
         options={methodOptions}
         value={fields.method}
@@ -162,7 +169,7 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
         onChange={(method) => changeFields({ method: method ?? '' })}
       />
       <TextField
-        label="Notes"
+        label={FIELD_LABELS.notes}
         placeholder="Optional"
         multiline
         value={fields.notes}

@@ -93,7 +93,7 @@ function EmptyList(): ReactNode {
     <EmptyState
       icon="clipboard-text-outline"
       title={loadStatus === 'loaded' && history.isComplete ? 'No harvests yet' : 'Nothing to show'}
-      message="Record a kill or a catch where it happens. It needs no signal, and is sent when you have one."
+      message="Record a kill or a catch on the spot. The report is sent when you have a signal."
     >
       <Button label="Record a harvest" onPress={() => openHarvest(NEW_HARVEST_ID)} />
     </EmptyState>

@@ -20,6 +20,8 @@ import { useAreaLookup } from '@/hooks/useAreaLookup';
 import { useFixRequest, useLocationAccess } from '@/hooks/useLocation';
 import type { FixResult } from '@/state/locationStore';
 
+import { FIELD_LABELS } from './harvestAppearance';
+
 function FixFailureBanner({ status }: Pick<FixResult, 'status'>): ReactNode {
   const { isBlocked, restoreAccess } = useLocationAccess();
   if (status === 'noFix') {
@@ -91,9 +93,9 @@ export function LocationField({ location, error, onChange }: LocationFieldProps)
 
   return (
     <Field
-      label="Location"
+      label={FIELD_LABELS.lat}
       error={error}
-      hint={isLocating ? 'Finding your position. This can take a minute.' : accuracyHint}
+      hint={isLocating ? 'Finding your position. Wait for it before you submit.' : accuracyHint}
     >
       <Column gap="sm">
         {(locationText !== null || error !== undefined) && (

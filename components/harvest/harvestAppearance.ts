@@ -1,4 +1,8 @@
-import type { HarvestState, HarvestType } from '@ptarmigan/domain/harvests/harvest';
+import type {
+  HarvestFieldName,
+  HarvestState,
+  HarvestType,
+} from '@ptarmigan/domain/harvests/harvest';
 
 import type { StatusChipProps } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
@@ -14,4 +18,19 @@ export const TYPE_ICONS: Record<HarvestType, IconName> = {
   hunt: 'target',
   sport_fish: 'fish',
   pu_fish: 'basket-outline',
+};
+
+export const FIELD_LABELS: Record<HarvestFieldName, string> = {
+  type: 'Type',
+  credentialId: 'Licence, ticket or permit',
+  lockingTagId: 'Locking tag',
+  species: 'Species',
+  date: 'Date',
+  lat: 'Location',
+  lon: 'Location',
+  areaId: 'Location',
+  count: 'Count',
+  sex: 'Sex',
+  method: 'Method',
+  notes: 'Notes',
 };

@@ -31,6 +31,8 @@ export type HarvestFields = z.infer<typeof harvestFieldsSchema>;
 export type HarvestFieldName = keyof HarvestFields;
 export type HarvestLocation = Pick<HarvestFields, 'lat' | 'lon' | 'areaId'>;
 
+export const HARVEST_FIELD_NAMES = harvestFieldsSchema.keyof().options;
+
 export const harvestSchema = harvestFieldsSchema.extend({
   id: z.string(),
   userId: z.string(),

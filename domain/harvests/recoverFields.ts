@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  HARVEST_FIELD_NAMES,
   HARVEST_TYPES,
   harvestFieldsSchema,
   type HarvestFieldName,
@@ -19,11 +20,10 @@ export function recoverFields(data: unknown): RecoveredFields | null {
   const values = z.record(z.string(), z.unknown()).safeParse(data).data;
   if (!values) return null;
 
-  const fieldNames = harvestFieldsSchema.keyof().options;
   const isUsable = (name: HarvestFieldName): boolean =>
     harvestFieldsSchema.shape[name].safeParse(values[name]).success;
   const usableValues = Object.fromEntries(
-    fieldNames.filter(isUsable).map((name) => [name, values[name]]),
+    HARVEST_FIELD_NAMES.filter(isUsable).map((name) => [name, values[name]]),
   );
   const species = typeof values.species === 'string' ? values.species : '';
   const inferredType = HARVEST_TYPES.find((type) =>
@@ -31,6 +31,6 @@ export function recoverFields(data: unknown): RecoveredFields | null {
   );
   return {
     fields: harvestFieldsSchema.parse({ type: inferredType ?? 'hunt', ...usableValues }),
-    corruptFields: fieldNames.filter((name) => !isUsable(name)),
+    corruptFields: HARVEST_FIELD_NAMES.filter((name) => !isUsable(name)),
   };
 }

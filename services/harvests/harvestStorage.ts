@@ -5,6 +5,7 @@ import {
 } from '@ptarmigan/domain/harvests/harvest';
 import { recoverFields } from '@ptarmigan/domain/harvests/recoverFields';
 
+import { createTaskQueue } from '../concurrency';
 import type { Services } from '../services';
 import { getAccountKey } from '../storage/accountKeys';
 import {
@@ -48,6 +49,19 @@ export function createHarvestStorage(
   const keyPrefix = getAccountKey(accountId, 'harvest/');
   const mirrorDirectory = `harvests/${accountId}/mirror`;
   const getMirrorPath = (id: string): string => `${mirrorDirectory}/${id}${MIRROR_EXTENSION}`;
+  const enqueueFileTask = createTaskQueue();
+  const unmirroredHarvests = new Map<string, Harvest>();
+
+  /** Never rejects: the key is written first, so a failed mirror is not a failed save. */
+  function writeMirror(harvest: Harvest): Promise<void> {
+    unmirroredHarvests.set(harvest.id, harvest);
+    return enqueueFileTask(async () => {
+      const isSuperseded = unmirroredHarvests.get(harvest.id) !== harvest;
+      if (isSuperseded) return;
+      unmirroredHarvests.delete(harvest.id);
+      await files.writeFile(getMirrorPath(harvest.id), serializeRecord(HARVEST_FORMAT, harvest));
+    }).catch(() => {});
+  }
 
   async function listIds(): Promise<Set<string>> {
     const keys = await records.listKeys(keyPrefix);
@@ -99,14 +113,13 @@ export function createHarvestStorage(
     },
     writeHarvest: async (harvest) => {
       await records.writeRecord(keyPrefix + harvest.id, HARVEST_FORMAT, harvest);
-      // The harvest is saved by now, so a failure of the mirror is not reported as a failed save.
-      await files
-        .writeFile(getMirrorPath(harvest.id), serializeRecord(HARVEST_FORMAT, harvest))
-        .catch(() => {});
+      const mirrorWrite = writeMirror(harvest);
+      // A draft is saved on every keystroke, and a slow file write must not delay the next save.
+      if (harvest.state !== 'draft') await mirrorWrite;
     },
     deleteHarvest: async (id) => {
       // The mirror goes first, or an interrupted delete would restore the record.
-      await files.deletePath(getMirrorPath(id)).catch((cause: unknown) => {
+      await enqueueFileTask(() => files.deletePath(getMirrorPath(id))).catch((cause: unknown) => {
         throw new StorageError('write', cause);
       });
       await records.deleteRecords([keyPrefix + id]);

@@ -14,6 +14,7 @@ import { expect, test } from './support/fixtures';
 
 const TICKET_TYPE = 'Moose harvest ticket';
 const HARVEST_DATE = addDays(getAlaskaDate(new Date()), -1);
+const KODIAK_ISLAND = { latitude: 57.45, longitude: -153.45 };
 const STORAGE_ERROR = 'Could not save on this phone. Free some space and try again.';
 
 async function signInWithTicket(page: Page, backend: TestBackend) {
@@ -187,7 +188,7 @@ test('an unreadable record is listed with Delete', async ({ page, backend }) => 
 
 test('GPS gives a harvest its coordinate and unit', async ({ page, context, backend }) => {
   await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 57.45, longitude: -153.45, accuracy: 10 });
+  await context.setGeolocation({ ...KODIAK_ISLAND, accuracy: 10 });
   await signInWithTicket(page, backend);
   await fillMooseForm(page);
 
@@ -196,6 +197,18 @@ test('GPS gives a harvest its coordinate and unit', async ({ page, context, back
   await expect(getText(page, /^Unit 8/)).toBeVisible();
   const rows = await submitAndReadRows(page, backend);
   expect(rows).toMatchObject([{ lat: 57.45, lon: -153.45, areaId: '8' }]);
+});
+
+test('a GPS fix worse than 500 m asks for the unit', async ({ page, context, backend }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ ...KODIAK_ISLAND, accuracy: 900 });
+  await signInWithTicket(page, backend);
+  await fillMooseForm(page);
+
+  await getButton(page, 'Use GPS').click();
+  await getButton(page, /^Unit 8/).click();
+
+  expect(await submitAndReadRows(page, backend)).toMatchObject([{ areaId: '8' }]);
 });
 
 test('a map pick gives a harvest its coordinate', async ({ page, backend }) => {
@@ -246,6 +259,22 @@ test('H4: a badge shows until a launch with a signal sends the harvest', async (
 
   await expect(getText(page, 'Used')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Harvest', exact: true })).toBeVisible();
+});
+
+test('H5: a busy server leaves the harvest Pending, and Send now sends it', async ({
+  page,
+  backend,
+}) => {
+  await signInWithTicket(page, backend);
+  await fillMooseForm(page);
+  backend.faults.setFault({ kind: 'serverError' });
+  await getButton(page, 'Submit').click();
+  await expect(getText(page, /^The server cannot take reports/)).toBeVisible();
+  backend.faults.setFault({ kind: 'none' });
+
+  await getButton(page, 'Send now').click();
+
+  await expect(getText(page, 'Submitted')).toBeVisible();
 });
 
 test('H8: when storage refuses a write, the form stays open and says so', async ({
