@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { harvests } from '@ptarmigan/server/harvests/tables';
-import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, vi } from 'vitest';
 
@@ -30,6 +29,7 @@ interface Step {
 
 /** Runs `steps`, then launches once without a fault. */
 async function runSteps(backend: TestBackend, steps: Step[]) {
+  await backend.db.delete(harvests);
   const account = await createAccount(backend);
   const submittedIds: string[] = [];
   let app = await HarvestApp.signIn(backend, account);
@@ -70,7 +70,7 @@ async function runSteps(backend: TestBackend, steps: Step[]) {
   app = await app.restartApp();
   await app.session.syncWithServer();
   await app.harvests.loadHistory();
-  return { app, account, submittedIds };
+  return { app, submittedIds };
 }
 
 test(
@@ -83,12 +83,11 @@ test(
     const property = fc.asyncProperty(
       fc.array(step, { minLength: 5, maxLength: 20 }),
       async (steps) => {
-        const { app, account, submittedIds } = await runSteps(backend, steps);
+        const { app, submittedIds } = await runSteps(backend, steps);
 
         const rows = await backend.db
           .select({ id: harvests.id, serverId: harvests.confirmationNumber })
-          .from(harvests)
-          .where(eq(harvests.accountId, account.id));
+          .from(harvests);
         const { unsent, submitted } = groupHarvests(app.harvests);
         expect(rows.map(({ id }) => id).sort()).toEqual(submittedIds.sort());
         expect(unsent).toEqual([]);

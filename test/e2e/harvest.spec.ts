@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { addDays, formatDate } from '@ptarmigan/domain/dates/calendarDate';
-import { credentials } from '@ptarmigan/server/credentials/tables';
 import { harvests } from '@ptarmigan/server/harvests/tables';
-import { eq } from 'drizzle-orm';
 
 import { createAccount, createCredential } from '@/test/support/factories';
 import type { TestBackend } from '@/test/support/testBackend';
@@ -165,13 +163,13 @@ test('a rejected harvest opens for editing with the server’s reason', async ({
 }) => {
   const { ticket } = await signInWithTicket(page, backend);
   await queueMooseOffline(page);
-  await backend.db.update(credentials).set({ status: 'used' }).where(eq(credentials.id, ticket.id));
+  await backend.runAdmin('revoke', ticket.number, '--reason', 'Issued in error');
 
   await context.setOffline(false);
 
   await getButton(page, /^Moose.*Rejected/).click();
   const banner = page.getByRole('alert').filter({ hasText: 'This report was rejected' });
-  await expect(banner).toContainText(`${ticket.number} is already used`);
+  await expect(banner).toContainText(`${ticket.number} has been revoked`);
   await expect(getField(page, 'Notes')).toBeEditable();
 });
 
