@@ -19,11 +19,11 @@ const DECLARATION = {
 } as const;
 
 const test = storeTest.extend<{ phone: TestPhone; orders: OrdersStore }>({
-  phone: ({ backend }, use) => use(createTestPhone(backend.apiUrl)),
-  orders: async ({ phone, buyer }, use) => {
+  phone: ({ backend }, provideFixture) => provideFixture(createTestPhone(backend.apiUrl)),
+  orders: async ({ phone, buyer }, provideFixture) => {
     const { orders } = (await phone.launchAndSignIn(buyer)).getAccount();
     await orders.getState().fetchProducts();
-    await use(orders);
+    await provideFixture(orders);
   },
 });
 

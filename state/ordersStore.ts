@@ -89,7 +89,8 @@ export function createOrdersStore(
       return enqueueStorageTask(async () => {
         const stored = await readOrders(services.records, accountId);
         const updated = { ...stored, ...getChanges(stored) };
-        await writeOrders(services.records, accountId, updated);
+        const hasChanged = JSON.stringify(updated) !== JSON.stringify(stored);
+        if (hasChanged) await writeOrders(services.records, accountId, updated);
         set({ ...updated, loadStatus: 'loaded' });
       });
     }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { buildCartItem } from '@/test/support/storeFixtures';
+
 import { checkCart, checkItem, type EligibilityContext } from './eligibility';
 import { convertItemToHolding, type Holding } from './holdings';
 import type { CartItem } from './order';
@@ -8,34 +10,8 @@ import { groupProducts } from './storeGroups';
 
 const TODAY = '2027-07-10';
 
-function createItem(id: string, overrides: Partial<CartItem>): CartItem {
-  return {
-    id,
-    name: id,
-    kind: 'combo',
-    price: 2000,
-    currency: 'USD',
-    year: 2027,
-    requiresResidencyYears: null,
-    zeroCostEligible: false,
-    term: { type: 'calendarYear' },
-    speciesCodes: [],
-    residencies: ['resident', 'nonresident', 'alien'],
-    minAge: null,
-    maxAge: null,
-    permanentType: null,
-    privileges: [],
-    requiredPrivilege: null,
-    limit: null,
-    notes: null,
-    source: null,
-    startDate: null,
-    ...overrides,
-  };
-}
-
 function createTicket(species: string, limit: number) {
-  return createItem(species, {
+  return buildCartItem(species, {
     kind: 'harvestTicket',
     term: { type: 'regulatoryYear' },
     speciesCodes: [species],
@@ -47,18 +23,18 @@ function createTicket(species: string, limit: number) {
 
 function createWeekLicence(startDate: string | null, overrides: Partial<CartItem> = {}) {
   const term = { type: 'days', dayCount: 7 } as const;
-  return createItem('week', { privileges: ['fishing'], term, startDate, ...overrides });
+  return buildCartItem('week', { privileges: ['fishing'], term, startDate, ...overrides });
 }
 
-const FISHING = createItem('fishing', { privileges: ['fishing'] });
-const HUNTING = createItem('hunting', { privileges: ['bigGame', 'smallGame'] });
-const SMALL_GAME = createItem('small game', { privileges: ['smallGame'] });
-const COMBO = createItem('combo', { privileges: ['bigGame', 'smallGame', 'fishing'] });
-const HUNTING_TRAPPING = createItem('hunting and trapping', {
+const FISHING = buildCartItem('fishing', { privileges: ['fishing'] });
+const HUNTING = buildCartItem('hunting', { privileges: ['bigGame', 'smallGame'] });
+const SMALL_GAME = buildCartItem('small game', { privileges: ['smallGame'] });
+const COMBO = buildCartItem('combo', { privileges: ['bigGame', 'smallGame', 'fishing'] });
+const HUNTING_TRAPPING = buildCartItem('hunting and trapping', {
   privileges: ['bigGame', 'smallGame', 'trapping'],
 });
-const STAMP = createItem('stamp', { privileges: ['kingSalmon'], requiredPrivilege: 'fishing' });
-const SENIOR = createItem('senior', {
+const STAMP = buildCartItem('stamp', { privileges: ['kingSalmon'], requiredPrivilege: 'fishing' });
+const SENIOR = buildCartItem('senior', {
   price: 0,
   residencies: ['resident'],
   privileges: COMBO.privileges,
@@ -121,7 +97,7 @@ describe('age', () => {
   });
 
   test('a child product is refused above its maximum age', () => {
-    const childLicence = createItem('child', { privileges: ['crew'], maxAge: 10 });
+    const childLicence = buildCartItem('child', { privileges: ['crew'], maxAge: 10 });
     expect(getResult(childLicence, { dob: '2016-07-11' })).toBe('eligible');
     expect(getResult(childLicence, { dob: '2016-07-10' })).toBe('wrong_age');
   });

@@ -223,5 +223,5 @@ test('no database connection is held during a call to the processor', async ({
   await sweepOrders(backend.dependencies);
   await backend.sendRequest('POST', `/orders/${id}/cancel`, buyer);
 
-  expect(busyConnectionCounts).toEqual([0, 0, 0, 0]);
+  expect(busyConnectionCounts).toEqual([0, 0, 0, 0, 0]);
 });

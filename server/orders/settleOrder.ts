@@ -81,7 +81,7 @@ export async function cancelOrder(
 ): Promise<OrderRow> {
   if (order.status !== 'awaiting_payment') return order;
   // Without a payment to cancel, a page that is loading now could still create one.
-  if (order.paymentRef === null) await createPayment(dependencies, order);
+  await createPayment(dependencies, order);
   const payment = await requireProcessor(dependencies).cancelPayment(order.id);
   return recordPayment(dependencies, order, payment);
 }

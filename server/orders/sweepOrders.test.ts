@@ -1,6 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import fc from 'fast-check';
 import { expect } from 'vitest';
 
+import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 import { createAccount } from '@/test/support/factories';
 import {
   blockCredentialInserts,
@@ -115,4 +117,35 @@ test('an order that cannot be fulfilled is reported and stops no other', async (
 
   expect(await backend.db.select().from(credentials)).toMatchObject([{ productCode: 'RES-FISH' }]);
   expect(await fetchOrder(backend, buyer, blockedOrder.id)).toMatchObject({ status: 'paid' });
+});
+
+test('after any concurrent events and a sweep, a buyer has a licence exactly if charged', async ({
+  backend,
+}) => {
+  const { db, processor, dependencies } = backend;
+  processor.sendsNotices = false;
+  const eventNames = fc.constantFrom('pay', 'decline', 'cancel', 'notify', 'poll', 'sweep');
+  const eventBatches = fc.array(fc.array(eventNames, { maxLength: 3 }), { maxLength: 3 });
+
+  const property = fc.asyncProperty(eventBatches, async (batches) => {
+    const buyer = await createAccount(backend);
+    const { id } = await startPayment(backend, buyer, 'RES-FISH');
+    const actionsByEvent = {
+      pay: () => submitCard(backend, id),
+      decline: () => submitCard(backend, id, TEST_CARDS.declined),
+      cancel: () => backend.sendRequest('POST', `/orders/${id}/cancel`, buyer),
+      notify: () => processor.sendNotice(id),
+      poll: () => fetchOrder(backend, buyer, id),
+      sweep: () => sweepOrders(dependencies),
+    };
+
+    for (const batch of batches) await Promise.all(batch.map((name) => actionsByEvent[name]()));
+    await sweepOrders(dependencies);
+
+    const chargeCount = Number(processor.paymentsByOrderId.get(id)?.status === 'paid');
+    expect(await db.$count(credentials, eq(credentials.customerId, buyer.customer.id))).toBe(
+      chargeCount,
+    );
+  });
+  await fc.assert(property, { numRuns: 30 });
 });
