@@ -20,8 +20,8 @@ import type { FastifyInstance } from 'fastify';
 import { sendPage } from '../renderPage';
 
 export const TEST_CARDS = { approved: '4242 4242 4242 4242', declined: '4000 0000 0000 0002' };
-const PAYMENT_SECRET = 'development-only-payment-secret-0001';
-const API_PREFIX = '/processor';
+export const PAYMENT_SECRET = 'development-only-payment-secret-0001';
+export const API_PREFIX = '/processor';
 
 type FakePayment = Payment & PaymentRequest & { createdAt: Date };
 type OrderRoute = { Params: { orderId: string } };
