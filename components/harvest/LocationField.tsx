@@ -6,7 +6,7 @@ import type { HarvestLocation } from '@ptarmigan/domain/harvests/harvest';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AreaChoices } from '@/components/location/ConfirmAreaDialog';
+import { AreaChoices } from '@/components/location/AreaChoices';
 import { LocationPicker } from '@/components/map/LocationPicker';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

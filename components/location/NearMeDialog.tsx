@@ -6,7 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { LoadingState } from '@/components/ui/EmptyState';
 import type { NearMeFailure, NearMeState } from '@/hooks/useNearMe';
 
-import { AreaChoices, CONFIRM_AREA_TITLE } from './ConfirmAreaDialog';
+import { AreaChoices, CONFIRM_AREA_TITLE } from './AreaChoices';
 
 interface NearMeDialogProps {
   state: NearMeState;

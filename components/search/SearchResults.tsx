@@ -1,5 +1,5 @@
 import type { Place } from '@ptarmigan/domain/regulations/regulation';
-import { MAX_RESULT_COUNT, runSearch, type SearchResult } from '@ptarmigan/domain/search/search';
+import { MAX_RESULT_COUNT, runSearch, type SearchOutcome, type SearchResult } from '@ptarmigan/domain/search/search';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -20,7 +20,7 @@ import { useSearchCoverage } from '@/hooks/useSearchCoverage';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { useStatewidePackage } from '@/hooks/useStatewidePackage';
 
-import { CoverageBanner } from './CoverageBanner';
+import { CoverageBanner, CoverageSummary } from './CoverageBanner';
 import { NearestUnitsDialog } from './NearestUnitsDialog';
 import { describeResult, getResultKey } from './resultRows';
 import { returnToMapAtArea, returnToMapAtPlace, type SearchTarget } from './searchNavigation';
@@ -51,6 +51,18 @@ function NoResults({ query, isLoading }: { query: string; isLoading: boolean }):
   );
 }
 
+function ResultSummary({ results, isTruncated }: SearchOutcome): ReactNode {
+  return (
+    <Text variant="caption" color="supporting" aria-live="polite">
+      {isTruncated
+        ? `The first ${MAX_RESULT_COUNT} matches. Type more, or add a unit: “bear creek 20”.`
+        : `${formatCount(results.length, 'match', 'matches')}.`}
+      {results.some(({ type }) => type === 'place') &&
+        ' A place is listed under the unit of its map point, and may reach into others.'}
+    </Text>
+  );
+}
+
 export function SearchResults({ query, target }: SearchResultsProps): ReactNode {
   const gutter = useGutter();
   const today = useToday();
@@ -58,11 +70,14 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
   const { index, isComplete } = useSearchIndex();
   const coverage = useSearchCoverage(query !== '');
   const isLoading = !isComplete || coverage.isFetching;
+  const isLimited = query !== '' && !coverage.isFetching && coverage.missingRegionIds.length > 0;
   const [placeOutsideUnits, setPlaceOutsideUnits] = useState<Place | null>(null);
-  const { results, isTruncated } = useMemo(
+  const outcome = useMemo(
     () => runSearch(index, query, today),
     [index, query, today],
   );
+  const { results } = outcome;
+  const hasResults = results.length > 0;
 
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
@@ -77,18 +92,18 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
     else setPlaceOutsideUnits(result.place);
   }
 
+  // With the keyboard open, a banner above the results would hide them.
+  const header = (
+    <Column style={styles.row}>
+      {hasResults ? <CoverageSummary coverage={coverage} /> : <CoverageBanner coverage={coverage} />}
+    </Column>
+  );
+
   const footer = (
     <Column style={styles.footer}>
-      {results.length > 0 && isLoading && <LoadingState message="Searching more regions" />}
-      {results.length > 0 && !isLoading && (
-        <Text variant="caption" color="supporting" aria-live="polite">
-          {isTruncated
-            ? `The first ${MAX_RESULT_COUNT} matches. Type more, or add a unit: “bear creek 20”.`
-            : `${formatCount(results.length, 'match', 'matches')}.`}
-          {results.some(({ type }) => type === 'place') &&
-            ' A place is listed under the unit of its map point, and may reach into others.'}
-        </Text>
-      )}
+      {hasResults && isLoading && <LoadingState message="Searching more regions" />}
+      {hasResults && !isLoading && <ResultSummary {...outcome} />}
+      {hasResults && isLimited && <CoverageBanner coverage={coverage} />}
       <RegulationNotices />
     </Column>
   );
@@ -111,7 +126,7 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={query === '' ? null : <CoverageBanner coverage={coverage} />}
+        ListHeaderComponent={isLimited ? header : null}
         ListEmptyComponent={<NoResults query={query} isLoading={isLoading} />}
         ListFooterComponent={footer}
         contentContainerStyle={{ paddingHorizontal: gutter }}

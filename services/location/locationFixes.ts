@@ -79,7 +79,9 @@ export function acquireFix(signal: AbortSignal): Promise<LocationFix | null> {
     function handleFix(fix: LocationFix): void {
       if (!bestFix) {
         clearTimeout(timer);
-        timer = setTimeout(() => settleWith(bestFix), REFINEMENT_TIMEOUT_MS);
+        // The timer fires late if the app was suspended, and the fix is then stale.
+        const staleAtMs = Date.now() + MAX_FIX_AGE_MS;
+        timer = setTimeout(() => settleWith(Date.now() < staleAtMs ? bestFix : null), REFINEMENT_TIMEOUT_MS);
       }
       if (!bestFix || fix.accuracyMeters <= bestFix.accuracyMeters) bestFix = fix;
       if (fix.accuracyMeters <= SUFFICIENT_ACCURACY_METERS) settleWith(fix);

@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useLocationAccess } from '@/hooks/useLocation';
@@ -26,9 +25,7 @@ function describeUncertainty({ reason, accuracyMeters }: UncertainResolution): s
     : 'You are too close to a boundary to be sure. Which unit are you in?';
 }
 
-function describeCandidate({ distanceMeters, isFromOutline }: AreaCandidate): string {
-  // An outline can put a position on the wrong side, so its distances are not worth stating.
-  if (isFromOutline) return 'At or near your position';
+function describeDistance({ distanceMeters }: AreaCandidate): string {
   return distanceMeters === 0 ? 'Most likely' : `About ${formatDistance(distanceMeters)} away`;
 }
 
@@ -36,6 +33,8 @@ function describeCandidate({ distanceMeters, isFromOutline }: AreaCandidate): st
 export function AreaChoices({ resolution, onConfirm }: AreaChoicesProps): ReactNode {
   const { access } = useLocationAccess();
   const { reason, candidates } = resolution;
+  // This close to a boundary, an outline may put the position on the wrong side of it.
+  const isOutlineTooCoarse = reason === 'nearBoundary' && candidates.some(({ isFromOutline }) => isFromOutline);
   return (
     <>
       <Text color="supporting">{describeUncertainty(resolution)}</Text>
@@ -44,7 +43,7 @@ export function AreaChoices({ resolution, onConfirm }: AreaChoicesProps): ReactN
           <ListRow
             key={candidate.area.id}
             title={candidate.area.name}
-            detail={describeCandidate(candidate)}
+            detail={isOutlineTooCoarse ? 'At or near your position' : describeDistance(candidate)}
             onPress={() => onConfirm(candidate.area)}
           />
         ))}
@@ -52,24 +51,12 @@ export function AreaChoices({ resolution, onConfirm }: AreaChoicesProps): ReactN
       {reason === 'lowAccuracy' && access === 'approximate' && (
         <Banner kind="info" message="Turn on Precise Location for Ptarmigan in Settings." />
       )}
-      {reason === 'nearBoundary' && candidates.some(({ isFromOutline }) => isFromOutline) && (
+      {isOutlineTooCoarse && (
         <Banner
           kind="info"
           message="This phone has only a rough outline here. Download the region for its full boundaries."
         />
       )}
     </>
-  );
-}
-
-interface ConfirmAreaDialogProps extends AreaChoicesProps {
-  onDismiss: () => void;
-}
-
-export function ConfirmAreaDialog({ onDismiss, ...props }: ConfirmAreaDialogProps): ReactNode {
-  return (
-    <Dialog visible title={CONFIRM_AREA_TITLE} onDismiss={onDismiss}>
-      <AreaChoices {...props} />
-    </Dialog>
   );
 }

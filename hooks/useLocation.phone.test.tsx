@@ -1,0 +1,74 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createLocationStore } from '@/state/locationStore';
+import { fakeLocation } from '@/test/support/fakeExpoLocation';
+
+import { AppContext } from './useApp';
+import { useFixRequest, useLocationAccess, useWatchedFix } from './useLocation';
+
+jest.mock('expo-location', () => jest.requireActual('@/test/support/fakeExpoLocation'));
+jest.mock('expo-router', () => ({
+  useFocusEffect: (effect: () => void) => jest.requireActual('react').useEffect(effect, [effect]),
+}));
+
+async function mountHook<Result>(useHook: () => Result) {
+  const app = { stores: { location: createLocationStore() } };
+  const hook = renderHook(useHook, {
+    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
+  });
+  await act(async () => {});
+  return hook;
+}
+
+async function changeAppState(appState: string) {
+  await act(async () => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(appState);
+  });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  fakeLocation.resetState();
+});
+
+test('a permission granted in the settings is noticed on foreground', async () => {
+  fakeLocation.permission = 'denied';
+  const { result } = await mountHook(useLocationAccess);
+  expect(result.current.isBlocked).toBe(true);
+  fakeLocation.permission = 'granted';
+  await changeAppState('active');
+  expect(result.current.isBlocked).toBe(false);
+});
+
+test('useWatchedFix prompts the first time, and then follows the position', async () => {
+  fakeLocation.permission = 'undetermined';
+  const { result } = await mountHook(useWatchedFix);
+  act(() => fakeLocation.emitLocation({ accuracy: 25 }));
+  expect(result.current).toEqual({ lat: 64, lon: -142, accuracyMeters: 25 });
+});
+
+test('useWatchedFix watches only in the foreground', async () => {
+  await mountHook(useWatchedFix);
+  await changeAppState('background');
+  expect(fakeLocation.countWatchers()).toBe(0);
+  await changeAppState('active');
+  expect(fakeLocation.countWatchers()).toBe(1);
+});
+
+test('useWatchedFix discards the fix from before the app was in the background', async () => {
+  const { result } = await mountHook(useWatchedFix);
+  act(() => fakeLocation.emitLocation());
+  await changeAppState('background');
+  await changeAppState('active');
+  expect(result.current).toBeNull();
+});
+
+test('leaving the screen cancels a fix request', async () => {
+  const { result, unmount } = await mountHook(useFixRequest);
+  const onResult = jest.fn();
+  await act(async () => void result.current.requestFix().then(onResult));
+  unmount();
+  await act(async () => {});
+  expect(onResult).toHaveBeenCalledWith({ status: 'cancelled' });
+});

@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { METERS_PER_DEGREE_LATITUDE } from '@ptarmigan/domain/geo/planarRuler';
+
+import { CHICKEN, publishFixture, TOK } from '@/test/support/regulationFixtures';
+
+import { expectAccessible } from './support/accessibility';
+import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { expect, test } from './support/fixtures';
+import { downloadRegion } from './support/regulationActions';
+
+const ATTU = { lat: 52.88, lon: 173 };
+const SEATTLE = { lat: 47.6, lon: -122.3 };
+
+async function setPosition(page: Page, { lat, lon }: Coordinate, accuracy = 10) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+}
+
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+test('acceptance check 5: Near me opens the regulations of the subunit', async ({ page }) => {
+  await setPosition(page, CHICKEN);
+  await page.goto('/');
+  await openTab(page, 'Regulations');
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'Unit 20E')).toBeVisible();
+  await expect(getText(page, 'Caribou').first()).toBeVisible();
+});
+
+test('Near me uses the new position after the user has moved', async ({ page }) => {
+  await setPosition(page, CHICKEN);
+  await page.goto('/regulations');
+  await getButton(page, 'Near me').click();
+  await getButton(page, 'Back').click();
+  await setPosition(page, TOK);
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'Unit 12')).toBeVisible();
+});
+
+test('an accuracy worse than 500 m asks the user to confirm the area', async ({ page }) => {
+  await setPosition(page, CHICKEN, 800);
+  await page.goto('/regulations');
+  await getButton(page, 'Near me').click();
+  await expect(getText(page, /^Your position could be off by 0.5.mi/)).toBeVisible();
+  await getButton(page, 'Unit 20E, Most likely').click();
+  await expect(getHeading(page, 'Unit 20E')).toBeVisible();
+});
+
+test('D8: offline, a fix 80 m from a boundary and accurate to 150 m offers both subunits', async ({ page, backend }) => {
+  // In the fixture, Unit 12 meets 20E at 63.5° N.
+  await publishFixture(backend);
+  await setPosition(page, { lat: 63.5 + 80 / METERS_PER_DEGREE_LATITUDE, lon: -142.5 }, 150);
+  await downloadRegion(page, '3');
+  await coldStartOffline(page, '/regulations');
+  await getButton(page, 'Near me').click();
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(getButton(page, 'Unit 20E, Most likely')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, /^Unit 12, About 260.ft away$/).click();
+  await expect(getHeading(page, 'Unit 12')).toBeVisible();
+});
+
+test('D9: a fix on Attu opens Unit 10', async ({ page }) => {
+  await setPosition(page, ATTU);
+  await page.goto('/regulations');
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'Unit 10')).toBeVisible();
+});
+
+test('D9: a fix in Seattle gives a plain message and search', async ({ page }) => {
+  await setPosition(page, SEATTLE);
+  await page.goto('/regulations');
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'No unit here')).toBeVisible();
+  await getButton(page, 'Search').click();
+  await expect(page.getByRole('textbox', { name: /^Search places/ })).toBeVisible();
+});
+
+test('D9: without a fix, Near me explains the wait and then offers search', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(null);
+  await page.clock.install();
+  await page.goto('/regulations');
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'Finding your position')).toBeVisible();
+  await page.clock.fastForward('02:00');
+  await expect(getHeading(page, 'No position found')).toBeVisible();
+  await expect(getButton(page, 'Search')).toBeVisible();
+});
+
+test('a denied permission disables Near me and points to search', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await page.goto('/regulations');
+  await expect(getText(page, 'Near me needs it. Search for a place or unit instead.')).toBeVisible();
+  await expect(getButton(page, 'Near me')).toBeDisabled();
+});
