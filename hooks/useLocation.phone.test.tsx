@@ -23,7 +23,8 @@ async function mountHook<Result>(useHook: () => Result) {
 
 async function changeAppState(appState: string) {
   await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(appState);
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+      listener(appState);
   });
 }
 
@@ -62,6 +63,15 @@ test('useWatchedFix discards the fix from before the app was in the background',
   await changeAppState('background');
   await changeAppState('active');
   expect(result.current).toBeNull();
+});
+
+test('a fix request shares the receiver with a watch, and leaves it running', async () => {
+  await mountHook(useWatchedFix);
+  const { result } = await mountHook(useFixRequest);
+  await act(async () => void result.current.requestFix());
+  expect(fakeLocation.countWatchers()).toBe(1);
+  await act(async () => fakeLocation.emitLocation());
+  expect(fakeLocation.countWatchers()).toBe(1);
 });
 
 test('leaving the screen cancels a fix request', async () => {

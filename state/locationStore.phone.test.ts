@@ -42,7 +42,10 @@ test('the first request prompts, and then returns a fix', async () => {
   fakeLocation.permission = 'undetermined';
   const { result } = await startFixRequest();
   fakeLocation.emitLocation();
-  expect(await result).toEqual({ status: 'found', fix: { lat: 64, lon: -142, accuracyMeters: 10 } });
+  expect(await result).toEqual({
+    status: 'found',
+    fix: { lat: 64, lon: -142, accuracyMeters: 10 },
+  });
 });
 
 test('a request after a denial fails without prompting again', async () => {

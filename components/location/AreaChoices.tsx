@@ -34,7 +34,8 @@ export function AreaChoices({ resolution, onConfirm }: AreaChoicesProps): ReactN
   const { access } = useLocationAccess();
   const { reason, candidates } = resolution;
   // This close to a boundary, an outline may put the position on the wrong side of it.
-  const isOutlineTooCoarse = reason === 'nearBoundary' && candidates.some(({ isFromOutline }) => isFromOutline);
+  const isOutlineTooCoarse =
+    reason === 'nearBoundary' && candidates.some(({ isFromOutline }) => isFromOutline);
   return (
     <>
       <Text color="supporting">{describeUncertainty(resolution)}</Text>

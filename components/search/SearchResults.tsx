@@ -1,5 +1,10 @@
 import type { Place } from '@ptarmigan/domain/regulations/regulation';
-import { MAX_RESULT_COUNT, runSearch, type SearchOutcome, type SearchResult } from '@ptarmigan/domain/search/search';
+import {
+  MAX_RESULT_COUNT,
+  runSearch,
+  type SearchOutcome,
+  type SearchResult,
+} from '@ptarmigan/domain/search/search';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
@@ -72,10 +77,7 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
   const isLoading = !isComplete || coverage.isFetching;
   const isLimited = query !== '' && !coverage.isFetching && coverage.missingRegionIds.length > 0;
   const [placeOutsideUnits, setPlaceOutsideUnits] = useState<Place | null>(null);
-  const outcome = useMemo(
-    () => runSearch(index, query, today),
-    [index, query, today],
-  );
+  const outcome = useMemo(() => runSearch(index, query, today), [index, query, today]);
   const { results } = outcome;
   const hasResults = results.length > 0;
 
@@ -95,7 +97,11 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
   // With the keyboard open, a banner above the results would hide them.
   const header = (
     <Column style={styles.row}>
-      {hasResults ? <CoverageSummary coverage={coverage} /> : <CoverageBanner coverage={coverage} />}
+      {hasResults ? (
+        <CoverageSummary coverage={coverage} />
+      ) : (
+        <CoverageBanner coverage={coverage} />
+      )}
     </Column>
   );
 

@@ -53,7 +53,16 @@ function describeUnit(area: RegArea, { areas }: RowContext): ResultRow {
   };
 }
 
-function describeHunt(entry: RegEntry, { today }: RowContext): ResultRow {
+/** Whether another result has the same code, subunit and residency as `entry`. */
+function isHuntAmbiguous(entry: RegEntry, results: SearchResult[]): boolean {
+  return results.some((result) => {
+    if (result.type !== 'hunt' || result.entry === entry) return false;
+    const { huntCode, areaId, residency } = result.entry;
+    return huntCode === entry.huntCode && areaId === entry.areaId && residency === entry.residency;
+  });
+}
+
+function describeHunt(entry: RegEntry, { today, results }: RowContext): ResultRow {
   const year = getRegulatoryYear(entry.effectiveFrom);
   return {
     title: `${entry.huntCode} · ${capitalizeText(entry.species)}`,
@@ -61,6 +70,7 @@ function describeHunt(entry: RegEntry, { today }: RowContext): ResultRow {
       `Unit ${entry.areaId}`,
       HUNT_RESIDENCY_LABELS[entry.residency],
       year !== getRegulatoryYear(today) && formatRegulatoryYear(year),
+      isHuntAmbiguous(entry, results) && (entry.areaDescription ?? entry.seasonText),
     ]),
     icon: 'target',
     tone: 'amber',
@@ -68,7 +78,7 @@ function describeHunt(entry: RegEntry, { today }: RowContext): ResultRow {
 }
 
 /** Whether another result has the same name, kind and subunit as `place`. */
-function isAmbiguous(place: Place, results: SearchResult[]): boolean {
+function isPlaceAmbiguous(place: Place, results: SearchResult[]): boolean {
   return results.some((result) => {
     if (result.type !== 'place' || result.place === place) return false;
     const { name, kind, areaId } = result.place;
@@ -83,7 +93,7 @@ function describePlace({ place, altName }: PlaceMatch, { results }: RowContext):
     detail: joinDetails([
       formatPlaceKind(place.kind),
       place.areaId === null ? 'Outside the units' : `Unit ${place.areaId}`,
-      isAmbiguous(place, results) && formatCoordinate(place, 2),
+      isPlaceAmbiguous(place, results) && formatCoordinate(place, 2),
     ]),
     icon: PLACE_ICONS.get(place.kind) ?? 'map-marker-outline',
     tone: 'blue',

@@ -11,7 +11,13 @@ function createArea(id: string, ...polygons: Polygon[]) {
 }
 
 function createRectangle(west: number, south: number, east: number, north: number): Ring {
-  return [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
 }
 
 /** A jagged ring around 62° N, 150° W, long enough for a tree of several levels. */
@@ -34,16 +40,24 @@ const areaWithHole = fc
 const offset = fc.noBias(fc.integer({ min: -3000, max: 3000 })).map((step) => step / 10_000);
 const nearbyCoordinate = fc.tuple(offset, offset).map(([x, y]) => ({ lon: -150 + x, lat: 62 + y }));
 
-const UNIT_10 = createArea('10', [createRectangle(179, 51, 180, 52)], [createRectangle(-180, 51, -179, 52)]);
+const UNIT_10 = createArea(
+  '10',
+  [createRectangle(179, 51, 180, 52)],
+  [createRectangle(-180, 51, -179, 52)],
+);
 
 test('findArea agrees with a plain Turf test of the whole geometry', () => {
   fc.assert(
-    fc.property(areaWithHole, fc.array(nearbyCoordinate, { minLength: 50 }), (area, coordinates) => {
-      const { findArea } = createAreaIndex([area]);
-      expect(coordinates.map((coordinate) => findArea(coordinate) !== null)).toEqual(
-        coordinates.map(({ lat, lon }) => booleanPointInPolygon([lon, lat], area.geometry)),
-      );
-    }),
+    fc.property(
+      areaWithHole,
+      fc.array(nearbyCoordinate, { minLength: 50 }),
+      (area, coordinates) => {
+        const { findArea } = createAreaIndex([area]);
+        expect(coordinates.map((coordinate) => findArea(coordinate) !== null)).toEqual(
+          coordinates.map(({ lat, lon }) => booleanPointInPolygon([lon, lat], area.geometry)),
+        );
+      },
+    ),
   );
 });
 
@@ -61,12 +75,20 @@ test("the boundary distance is within 0.5% and 10 m of Turf's great-circle dista
   fc.assert(
     fc.property(areaWithHole, nearbyCoordinate, (area, { lat, lon }) => {
       const expectedMeters = Math.min(
-        ...area.geometry.coordinates.flat().map((coordinates) =>
-          pointToLineDistance([lon, lat], { type: 'LineString', coordinates }, { units: 'meters' }),
-        ),
+        ...area.geometry.coordinates
+          .flat()
+          .map((coordinates) =>
+            pointToLineDistance(
+              [lon, lat],
+              { type: 'LineString', coordinates },
+              { units: 'meters' },
+            ),
+          ),
       );
       const [nearest] = createAreaIndex([area]).findNearbyBoundaries({ lat, lon }, Infinity);
-      expect(Math.abs(nearest!.distanceMeters - expectedMeters)).toBeLessThan(expectedMeters * 0.005 + 10);
+      expect(Math.abs(nearest!.distanceMeters - expectedMeters)).toBeLessThan(
+        expectedMeters * 0.005 + 10,
+      );
     }),
   );
 });

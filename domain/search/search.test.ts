@@ -30,7 +30,11 @@ const INDEX: SearchIndex = {
     createArea('13', 'region-4-unit-13'),
     ...['1A', '7', '14C', '13B', '13A', '14A'].map((label) => createArea(label)),
   ]),
-  hunts: [buildHuntIndex(['RC867', 'RC860', 'RG331-RG352', 'RG340', 'DE318'].map((code) => createEntry(code)))],
+  hunts: [
+    buildHuntIndex(
+      ['RC867', 'RC860', 'RG331-RG352', 'RG340', 'DE318'].map((code) => createEntry(code)),
+    ),
+  ],
   places: [buildPlaceIndex([createPlace('Delta Junction')])],
 };
 
@@ -41,11 +45,26 @@ function findIds(text: string, overrides: Partial<SearchIndex> = {}) {
   });
 }
 
-test.each(['13a', '13 A', '13-A', '13 (a)', 'GMU 13A', 'gmu13a', 'G.M.U. 13A', 'Unit 13(A)', 'subunit 13a', 'unit 13, subunit A', 'game management unit 13a'])('"%s" finds subunit 13A', (text) => {
+test.each([
+  '13a',
+  '13 A',
+  '13-A',
+  '13 (a)',
+  'GMU 13A',
+  'gmu13a',
+  'G.M.U. 13A',
+  'Unit 13(A)',
+  'subunit 13a',
+  'unit 13, subunit A',
+  'game management unit 13a',
+])('"%s" finds subunit 13A', (text) => {
   expect(findIds(text)).toEqual(['13A']);
 });
 
-test.each([['07Z', '7'], ['01A', '1A']])('the agency\'s code "%s" finds Unit %s', (text, expectedId) => {
+test.each([
+  ['07Z', '7'],
+  ['01A', '1A'],
+])('the agency\'s code "%s" finds Unit %s', (text, expectedId) => {
   expect(findIds(text)).toEqual([expectedId]);
 });
 
@@ -61,9 +80,12 @@ test('"gmu" alone lists every unit', () => {
   expect(findIds('gmu')).toEqual(['7', 'region-4-unit-13', 'region-2-unit-14', 'region-4-unit-14']);
 });
 
-test.each(['13f', 'unit 99', 'RC868', 'RC8670', 'RG330', 'RG353', 'DG340', 'r'])('"%s" finds nothing', (text) => {
-  expect(findIds(text)).toEqual([]);
-});
+test.each(['13f', 'unit 99', 'RC868', 'RC8670', 'RG330', 'RG353', 'DG340', 'r'])(
+  '"%s" finds nothing',
+  (text) => {
+    expect(findIds(text)).toEqual([]);
+  },
+);
 
 test.each(['RC867', 'rc 867', 'rc-867', '867', 'hunt RC867'])('"%s" finds hunt RC867', (text) => {
   expect(findIds(text)).toEqual(['RC867']);
@@ -73,9 +95,12 @@ test.each(['rc', 'rc86'])('the unfinished code "%s" finds every hunt that it sta
   expect(findIds(text)).toEqual(['RC860', 'RC867']);
 });
 
-test.each(['RG331', 'RG345', 'RG352', 'rg35', '345'])('"%s" finds the range that includes it', (text) => {
-  expect(findIds(text)).toEqual(['RG331-RG352']);
-});
+test.each(['RG331', 'RG345', 'RG352', 'rg35', '345'])(
+  '"%s" finds the range that includes it',
+  (text) => {
+    expect(findIds(text)).toEqual(['RG331-RG352']);
+  },
+);
 
 test('a typed range finds the codes in it', () => {
   expect(findIds('RG335-RG345')).toEqual(['RG331-RG352', 'RG340']);

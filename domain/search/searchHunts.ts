@@ -1,8 +1,9 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { doHuntCodesOverlap } from '../regulations/huntCodes';
 import type { RegEntry } from '../regulations/regulation';
+import { compareText } from '../text/compareText';
 import { normalizeIdentifier } from '../text/normalize';
-import { compareAreaIds, compareText } from './unitLabel';
+import { compareAreaIds } from './unitLabel';
 
 /** The entries that share one published code, range or list of codes. */
 interface IndexedHuntCode {

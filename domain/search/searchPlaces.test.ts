@@ -24,7 +24,15 @@ const PLACES = [
   createPlace('Nome', { altNames: ['Sitŋasuaq'] }),
   createPlace('Metlakatla', { altNames: ['Maxłakxaała'] }),
   createPlace('Kake', { altNames: ['Ḵéex̱ʼ'] }),
-  ...['McKinley, Mount', "Saint Mary's", 'St. Paul', 'Stony River', 'Fort Yukon', 'De Long Peak', 'Camp 6'].map((name) => createPlace(name)),
+  ...[
+    'McKinley, Mount',
+    "Saint Mary's",
+    'St. Paul',
+    'Stony River',
+    'Fort Yukon',
+    'De Long Peak',
+    'Camp 6',
+  ].map((name) => createPlace(name)),
 ];
 
 test.each([
@@ -50,20 +58,28 @@ test.each([
   expect(findNames(PLACES, text)).toEqual([expectedName]);
 });
 
-test.each(['', '   ', '.*', '(', '\\', '🦌', 'ukon', 'constructor'])('"%s" finds nothing', (text) => {
-  expect(findNames(PLACES, text)).toEqual([]);
-});
+test.each(['', '   ', '.*', '(', '\\', '🦌', 'ukon', 'constructor'])(
+  '"%s" finds nothing',
+  (text) => {
+    expect(findNames(PLACES, text)).toEqual([]);
+  },
+);
 
 test('"st" is both an abbreviation and a prefix', () => {
   expect(findNames(PLACES, 'st')).toEqual(['St. Paul', "Saint Mary's", 'Stony River']);
 });
 
 test('a match reports the other name that it matched', () => {
-  expect(searchPlaces([buildPlaceIndex(PLACES)], 'barr', 10)).toEqual([{ place: UTQIAGVIK, altName: 'Barrow' }]);
+  expect(searchPlaces([buildPlaceIndex(PLACES)], 'barr', 10)).toEqual([
+    { place: UTQIAGVIK, altName: 'Barrow' },
+  ]);
 });
 
 test('a community ranks above other features', () => {
-  expect(findNames([createPlace('Barrow', { kind: 'cape' }), UTQIAGVIK], 'barrow')).toEqual(['Utqiaġvik', 'Barrow']);
+  expect(findNames([createPlace('Barrow', { kind: 'cape' }), UTQIAGVIK], 'barrow')).toEqual([
+    'Utqiaġvik',
+    'Barrow',
+  ]);
 });
 
 test('matches rank as the exact name, whole leading words, a prefix, then a later word', () => {
@@ -131,9 +147,11 @@ test('the index returns the same places in the same order as a naive search', ()
   // Three letters make matches and ties frequent.
   const word = fc.string({ unit: fc.constantFrom('a', 'b', 'e'), minLength: 1, maxLength: 4 });
   const words = fc.array(word, { minLength: 1, maxLength: 3 }).map((list) => list.join(' '));
-  const placeList = fc.uniqueArray(words, { minLength: 100, maxLength: 200 }).map((names) =>
-    names.map((name, index) => createPlace(name, { kind: index % 5 ? 'stream' : 'community' })),
-  );
+  const placeList = fc
+    .uniqueArray(words, { minLength: 100, maxLength: 200 })
+    .map((names) =>
+      names.map((name, index) => createPlace(name, { kind: index % 5 ? 'stream' : 'community' })),
+    );
   fc.assert(
     fc.property(placeList, words, fc.integer({ min: 1, max: 60 }), (places, text, limit) => {
       // The two indexes overlap, as the statewide package and a region do.

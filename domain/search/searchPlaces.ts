@@ -1,4 +1,5 @@
 import type { Place } from '../regulations/regulation';
+import { compareText } from '../text/compareText';
 import {
   appendToGroup,
   MATCH_SCORES,
@@ -9,7 +10,7 @@ import {
 } from './placeIndex';
 import { getPlaceKey } from './placeNames';
 import { parsePlaceQueries, type PlaceQuery } from './placeQuery';
-import { compareAreaIds, compareText } from './unitLabel';
+import { compareAreaIds } from './unitLabel';
 
 export interface PlaceMatch {
   place: Place;

@@ -1,12 +1,7 @@
 import type { RegArea } from '../regulations/regulation';
+import { compareText } from '../text/compareText';
 import { foldText } from '../text/normalize';
-import {
-  compareText,
-  isWithinUnit,
-  parseUnitLabel,
-  UNIT_WORD_PATTERN,
-  type UnitLabel,
-} from './unitLabel';
+import { isWithinUnit, parseUnitLabel, UNIT_WORD_PATTERN, type UnitLabel } from './unitLabel';
 
 /** Units and subunits in numerical order. A unit that spans two regions appears twice. */
 export type UnitIndex = { area: RegArea; label: UnitLabel }[];

@@ -1,3 +1,5 @@
+import { compareText } from '../text/compareText';
+
 /** "13A" is `{ number: 13, letter: 'a' }`. A whole unit has an empty letter. */
 export interface UnitLabel {
   number: number;
@@ -21,12 +23,6 @@ export function parseUnitLabel(foldedText: string): UnitLabel | null {
 /** Whether `label` is `outerLabel` or one of its subunits. */
 export function isWithinUnit(label: UnitLabel | null, outerLabel: UnitLabel): boolean {
   return label?.number === outerLabel.number && label.letter.startsWith(outerLabel.letter);
-}
-
-/** Compares code units, because `localeCompare` is a slow native call on Hermes. */
-export function compareText(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
 }
 
 /** Orders leaf area ids as "2", "13A", "13B", and then null. */

@@ -9,7 +9,15 @@ import { createAreaLookup } from './areaLookup';
 
 function createLeaf(packageId: string, id: string, ...coordinates: Polygon[]): LeafArea {
   const geometry = { type: 'MultiPolygon', coordinates } as const;
-  return { id, level: 'subunit', parentId: null, name: `Unit ${id}`, description: null, geometry, packageId };
+  return {
+    id,
+    level: 'subunit',
+    parentId: null,
+    name: `Unit ${id}`,
+    description: null,
+    geometry,
+    packageId,
+  };
 }
 
 // From south to north along 144.5° W: the sea, 13C from 62°, 20D from 63°, and 20E from 64°.
@@ -32,8 +40,8 @@ function createLookup(heldRegionIds = ['3', '4']) {
   const hashes = new Map(heldRegionIds.map((regionId) => [regionId, `hash-${regionId}`]));
   const source = {
     loadStatewide: vi.fn().mockResolvedValue({ areas: AREAS, outlineErrorMeters: 500 }),
-    readBoundaries: vi.fn(
-      async (regionId: string): Promise<LeafArea[] | null> => AREAS.filter(({ packageId }) => packageId === regionId),
+    readBoundaries: vi.fn(async (regionId: string): Promise<LeafArea[] | null> =>
+      AREAS.filter(({ packageId }) => packageId === regionId),
     ),
     getRegionSha256: (regionId: string) => hashes.get(regionId),
   };
@@ -63,7 +71,10 @@ test('an accuracy worse than 500 m needs confirmation, even far from a boundary'
 
 test('D8: a fix 80 m from a boundary and accurate to 150 m offers both subunits', async () => {
   const result = await createLookup().lookUpArea(createFix(64, 80, 150));
-  expect(result).toMatchObject({ reason: 'nearBoundary', candidates: createCandidates('20E', '20D') });
+  expect(result).toMatchObject({
+    reason: 'nearBoundary',
+    candidates: createCandidates('20E', '20D'),
+  });
 });
 
 test('a fix 80 m from a full boundary and accurate to 50 m needs no confirmation', async () => {

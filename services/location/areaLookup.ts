@@ -42,6 +42,7 @@ export function createAreaLookup(source: BoundarySource): AreaLookup {
   }
 
   async function lookUpArea(fix: LocationFix): Promise<AreaLookupResult> {
+    const initialCache = cache;
     const statewide = await source.loadStatewide();
     if (!statewide) return { status: 'unavailable' };
 
@@ -50,7 +51,8 @@ export function createAreaLookup(source: BoundarySource): AreaLookup {
     const regionIds = new Set(outlineCandidates.map(({ area }) => area.packageId));
     const loadResults = await Promise.all([...regionIds].map(loadRegion));
     const regions = loadResults.filter((region) => region !== null);
-    cache = new Map(regions.map((region) => [region.sha256, region]));
+    // A release during the read must not be undone.
+    if (cache === initialCache) cache = new Map(regions.map((region) => [region.sha256, region]));
 
     return resolveArea(fix, [
       ...regions.flatMap(({ areas }) => findAreaCandidates(fix, { areas, outlineErrorMeters: 0 })),
@@ -60,5 +62,9 @@ export function createAreaLookup(source: BoundarySource): AreaLookup {
     ]);
   }
 
-  return { lookUpArea, releaseBoundaries: () => cache.clear() };
+  function releaseBoundaries(): void {
+    cache = new Map();
+  }
+
+  return { lookUpArea, releaseBoundaries };
 }

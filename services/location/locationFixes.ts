@@ -4,7 +4,10 @@ import {
   watchPositionAsync,
   type LocationObject,
   type LocationOptions,
+  type LocationSubscription,
 } from 'expo-location';
+
+import { coalesceCalls } from '../concurrency';
 
 /** Without a network, the receiver must first read the satellites' orbits from their signal. */
 export const FIX_TIMEOUT_MS = 90_000;
@@ -30,25 +33,39 @@ function convertLocation({ coords, timestamp }: LocationObject): LocationFix | n
   return { lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy };
 }
 
-/** Calls `onFix` with each fresh fix. Returns a function that stops the receiver. */
+const listeners = new Set<{ onFix: (fix: LocationFix) => void; onError: () => void }>();
+let subscription: LocationSubscription | null = null;
+
+function broadcastLocation(location: LocationObject): void {
+  const fix = convertLocation(location);
+  if (fix) listeners.forEach(({ onFix }) => onFix(fix));
+}
+
+function broadcastError(): void {
+  listeners.forEach(({ onError }) => onError());
+}
+
+/** Ends the one watch that all listeners share, and starts another if there are any. */
+const restartWatch = coalesceCalls(async () => {
+  subscription?.remove();
+  subscription = null;
+  if (listeners.size === 0) return;
+  try {
+    subscription = await watchPositionAsync(WATCH_OPTIONS, broadcastLocation, broadcastError);
+  } catch {
+    broadcastError();
+  }
+});
+
+/** Calls `onFix` with each fresh fix. Returns a function that stops watching. */
 export function watchFixes(onFix: (fix: LocationFix) => void, onError: () => void): () => void {
-  let isWatching = true;
-
-  function handleLocation(location: LocationObject): void {
-    const fix = convertLocation(location);
-    if (isWatching && fix) onFix(fix);
-  }
-
-  function handleError(): void {
-    if (isWatching) onError();
-  }
-
-  const subscribing = watchPositionAsync(WATCH_OPTIONS, handleLocation, handleError).catch(
-    handleError,
-  );
+  const listener = { onFix, onError };
+  listeners.add(listener);
+  // A running watch may stay silent until the position changes, while a new one reports at once.
+  void restartWatch();
   return () => {
-    isWatching = false;
-    void subscribing.then((subscription) => subscription?.remove());
+    listeners.delete(listener);
+    if (listeners.size === 0) void restartWatch();
   };
 }
 
@@ -81,7 +98,10 @@ export function acquireFix(signal: AbortSignal): Promise<LocationFix | null> {
         clearTimeout(timer);
         // The timer fires late if the app was suspended, and the fix is then stale.
         const staleAtMs = Date.now() + MAX_FIX_AGE_MS;
-        timer = setTimeout(() => settleWith(Date.now() < staleAtMs ? bestFix : null), REFINEMENT_TIMEOUT_MS);
+        timer = setTimeout(
+          () => settleWith(Date.now() < staleAtMs ? bestFix : null),
+          REFINEMENT_TIMEOUT_MS,
+        );
       }
       if (!bestFix || fix.accuracyMeters <= bestFix.accuracyMeters) bestFix = fix;
       if (fix.accuracyMeters <= SUFFICIENT_ACCURACY_METERS) settleWith(fix);

@@ -6,8 +6,8 @@ import { CHICKEN, publishFixture, TOK } from '@/test/support/regulationFixtures'
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
-import { downloadRegion } from './support/regulationActions';
 
 const ATTU = { lat: 52.88, lon: 173 };
 const SEATTLE = { lat: 47.6, lon: -122.3 };
@@ -40,6 +40,14 @@ test('Near me uses the new position after the user has moved', async ({ page }) 
   await expect(getHeading(page, 'Unit 12')).toBeVisible();
 });
 
+test('Near me works while the Map is already watching the position', async ({ page }) => {
+  await setPosition(page, CHICKEN);
+  await page.goto('/map');
+  await expect(page.getByRole('img', { name: 'Your position' })).toBeVisible();
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'Unit 20E')).toBeVisible();
+});
+
 test('an accuracy worse than 500 m asks the user to confirm the area', async ({ page }) => {
   await setPosition(page, CHICKEN, 800);
   await page.goto('/regulations');
@@ -49,11 +57,15 @@ test('an accuracy worse than 500 m asks the user to confirm the area', async ({ 
   await expect(getHeading(page, 'Unit 20E')).toBeVisible();
 });
 
-test('D8: offline, a fix 80 m from a boundary and accurate to 150 m offers both subunits', async ({ page, backend }) => {
+test('D8: offline, a fix 80 m from a boundary and accurate to 150 m offers both subunits', async ({
+  page,
+  backend,
+}) => {
   // In the fixture, Unit 12 meets 20E at 63.5° N.
   await publishFixture(backend);
   await setPosition(page, { lat: 63.5 + 80 / METERS_PER_DEGREE_LATITUDE, lon: -142.5 }, 150);
-  await downloadRegion(page, '3');
+  await openDownloads(page);
+  await downloadRegion(page, 'Interior and Northeast');
   await coldStartOffline(page, '/regulations');
   await getButton(page, 'Near me').click();
 
@@ -80,7 +92,10 @@ test('D9: a fix in Seattle gives a plain message and search', async ({ page }) =
   await expect(page.getByRole('textbox', { name: /^Search places/ })).toBeVisible();
 });
 
-test('D9: without a fix, Near me explains the wait and then offers search', async ({ page, context }) => {
+test('D9: without a fix, Near me explains the wait and then offers search', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(null);
   await page.clock.install();
@@ -95,6 +110,8 @@ test('D9: without a fix, Near me explains the wait and then offers search', asyn
 test('a denied permission disables Near me and points to search', async ({ page, context }) => {
   await context.grantPermissions([]);
   await page.goto('/regulations');
-  await expect(getText(page, 'Near me needs it. Search for a place or unit instead.')).toBeVisible();
+  await expect(
+    getText(page, 'Near me needs it. Search for a place or unit instead.'),
+  ).toBeVisible();
   await expect(getButton(page, 'Near me')).toBeDisabled();
 });

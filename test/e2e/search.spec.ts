@@ -2,15 +2,16 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText } from './support/appActions';
+import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
-import { downloadRegion } from './support/regulationActions';
 
 function getSearchField(page: Page) {
   return page.getByRole('textbox', { name: /^Search places/ });
 }
 
 async function openSearchOfflineWithRegion3(page: Page) {
-  await downloadRegion(page, '3');
+  await openDownloads(page);
+  await downloadRegion(page, 'Interior and Northeast');
   await coldStartOffline(page, '/regulations');
   await getButton(page, /^Search places/).click();
 }
@@ -40,7 +41,8 @@ test('offline, a hunt code opens the hunt', async ({ page }) => {
 });
 
 test('search names the regions that it lacks, and adds them on reconnect', async ({ page }) => {
-  await downloadRegion(page, '3');
+  await openDownloads(page);
+  await downloadRegion(page, 'Interior and Northeast');
   await page.goto('/search');
   await page.context().setOffline(true);
   await getSearchField(page).fill('RG231');

@@ -21,7 +21,10 @@ export const fakeLocation = {
   },
   countWatchers: () => watchers.size,
   emitLocation: ({ accuracy = 10, ageMs = 0 } = {}) => {
-    const location = { coords: { latitude: 64, longitude: -142, accuracy }, timestamp: Date.now() - ageMs };
+    const location = {
+      coords: { latitude: 64, longitude: -142, accuracy },
+      timestamp: Date.now() - ageMs,
+    };
     for (const { onLocation } of watchers) onLocation(location as LocationObject);
   },
   emitError: () => {
@@ -53,7 +56,11 @@ export async function requestForegroundPermissionsAsync() {
   return getForegroundPermissionsAsync();
 }
 
-export async function watchPositionAsync(_options: unknown, onLocation: LocationCallback, onError: LocationErrorCallback) {
+export async function watchPositionAsync(
+  _options: unknown,
+  onLocation: LocationCallback,
+  onError: LocationErrorCallback,
+) {
   const watcher = { onLocation, onError };
   watchers.add(watcher);
   return { remove: () => watchers.delete(watcher) };
