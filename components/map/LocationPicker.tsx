@@ -1,6 +1,6 @@
 import { formatCoordinate } from '@ptarmigan/domain/geo/formatCoordinate';
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
-import { isWithinPanLimits } from '@ptarmigan/domain/map/camera';
+import { isWithinPanLimits, type MapCamera } from '@ptarmigan/domain/map/camera';
 import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
 import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -20,6 +20,8 @@ import { MapFooter } from './MapFooter';
 
 const TITLE = 'Pick on the map';
 const COORDINATE_DECIMAL_COUNT = 4;
+/** Below this zoom a fingertip covers many miles, so a press also zooms in for a second look. */
+const MIN_PICKING_ZOOM = 7;
 
 interface LocationPickerProps {
   visible: boolean;
@@ -38,9 +40,16 @@ function PickerContent({
   const [coordinate, setCoordinate] = useState(
     initialCoordinate && isWithinPanLimits(initialCoordinate) ? initialCoordinate : null,
   );
-  const [initialTarget] = useState<MapTarget | null>(
+  const [target, setTarget] = useState<MapTarget | null>(
     coordinate && { kind: 'place', name: null, coordinate },
   );
+
+  function markCoordinate(pressedCoordinate: Coordinate, { zoom }: MapCamera): void {
+    if (!isWithinPanLimits(pressedCoordinate)) return;
+    setCoordinate(pressedCoordinate);
+    if (zoom < MIN_PICKING_ZOOM)
+      setTarget({ kind: 'place', name: null, coordinate: pressedCoordinate });
+  }
 
   return (
     <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
@@ -51,9 +60,7 @@ function PickerContent({
             {TITLE}
           </Text>
           <Text variant="detail" color="supporting" centered aria-live="polite">
-            {coordinate
-              ? formatCoordinate(coordinate, COORDINATE_DECIMAL_COUNT)
-              : 'Zoom in and tap the spot'}
+            {coordinate ? formatCoordinate(coordinate, COORDINATE_DECIMAL_COUNT) : 'Tap the spot'}
           </Text>
         </View>
       </Row>
@@ -61,9 +68,9 @@ function PickerContent({
         <StatewideGate>
           <MapCanvas
             MapView={MapView}
-            target={initialTarget}
+            target={target}
             marker={coordinate}
-            onPress={(pressedCoordinate) => setCoordinate(pressedCoordinate)}
+            onPress={markCoordinate}
           />
           <MapFooter />
           <Column style={styles.actions}>

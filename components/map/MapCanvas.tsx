@@ -129,7 +129,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },
-  top: { padding: spacing.md, pointerEvents: 'box-none' },
+  top: { zIndex: 1, padding: spacing.md, pointerEvents: 'box-none' },
   scale: {
     position: 'absolute',
     left: spacing.md,

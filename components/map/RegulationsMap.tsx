@@ -17,6 +17,24 @@ export function RegulationsMap({ MapView }: { MapView: ComponentType<MapViewProp
   const { target, isNotFound, clearTarget } = useMapTarget();
   const { unresolvedAreas, resolvePress, resetPress } = useAreaPress(openArea);
 
+  function renderMessage(): ReactNode {
+    if (unresolvedAreas?.length === 0) {
+      return <MapMessage text="No hunting unit there." onDismiss={resetPress} />;
+    }
+    if (isNotFound)
+      return <MapMessage text="That place is not on this map." onDismiss={clearTarget} />;
+    return (
+      target && (
+        <MapMessage
+          text={target.name ?? 'Marked spot'}
+          icon="map-marker-outline"
+          tone="amber"
+          onDismiss={clearTarget}
+        />
+      )
+    );
+  }
+
   return (
     <>
       <MapCanvas
@@ -25,18 +43,7 @@ export function RegulationsMap({ MapView }: { MapView: ComponentType<MapViewProp
         marker={target?.kind === 'place' ? target.coordinate : null}
         onPress={resolvePress}
       >
-        {target && (
-          <MapMessage
-            text={target.name ?? 'Marked spot'}
-            icon="map-marker-outline"
-            tone="amber"
-            onDismiss={clearTarget}
-          />
-        )}
-        {isNotFound && <MapMessage text="That place is not on this map." onDismiss={clearTarget} />}
-        {unresolvedAreas?.length === 0 && (
-          <MapMessage text="No hunting unit there. Tap inside a boundary." onDismiss={resetPress} />
-        )}
+        {renderMessage()}
       </MapCanvas>
       <MapFooter />
       {unresolvedAreas !== null && unresolvedAreas.length > 1 && (

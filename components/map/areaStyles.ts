@@ -5,6 +5,6 @@ const plain = { strokeColor: colors.tealDark, strokeWidth: 1, fillColor: 'transp
 
 export const AREA_STYLES = {
   plain,
-  downloaded: { ...plain, fillColor: getTint('teal', 'tile') },
-  selection: { ...plain, strokeColor: colors.amber, strokeWidth: 2 },
+  downloaded: { ...plain, fillColor: getTint('teal', 'badge') },
+  selection: { ...plain, strokeColor: colors.amber, strokeWidth: 1.5 },
 } satisfies Record<string, MapPolygonStyle>;

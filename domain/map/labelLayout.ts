@@ -13,7 +13,9 @@ const LABEL_HEIGHT_POINTS = { area: 18, community: 24 };
 /** A community's name is below its dot, so the label's centre is below its coordinate. */
 const LABEL_OFFSET_POINTS = { area: 0, community: 8 };
 const LABEL_PADDING_POINTS = 10;
-const LABEL_GAP_POINTS = 10;
+/** Two labels keep the smaller of their gaps. */
+const LABEL_GAP_POINTS = { area: 10, community: 2 };
+const TILE_TEXT_HEIGHT_POINTS = 12;
 
 const TOWN_RANKS_BY_NAME = new Map(MAIN_TOWNS.map(({ name }, index) => [name, index]));
 
@@ -33,14 +35,17 @@ interface LabelSources {
 }
 
 /** `x` and `y` are the centre. */
-type LabelBox = ScreenPoint & ViewportSize;
+type LabelBox = ScreenPoint & ViewportSize & { gap: number };
+
+function getTownRank(name: string): number {
+  return TOWN_RANKS_BY_NAME.get(name) ?? MAIN_TOWNS.length;
+}
 
 /** The communities among `places`, with the main towns first. */
 export function listCommunityLabels(places: Place[]): MapLabel[] {
-  const getRank = ({ name }: Place): number => TOWN_RANKS_BY_NAME.get(name) ?? MAIN_TOWNS.length;
   return places
     .filter(({ kind }) => kind === 'community')
-    .sort((left, right) => getRank(left) - getRank(right))
+    .sort((left, right) => getTownRank(left.name) - getTownRank(right.name))
     .map(({ name, lat, lon }) => ({
       id: `community/${name}/${lat}/${lon}`,
       kind: 'community',
@@ -56,6 +61,7 @@ function measureLabel(label: MapLabel, camera: MapCamera, viewport: ViewportSize
     y: y + LABEL_OFFSET_POINTS[label.kind],
     width: label.text.length * CHARACTER_POINTS[label.kind] + LABEL_PADDING_POINTS,
     height: LABEL_HEIGHT_POINTS[label.kind],
+    gap: LABEL_GAP_POINTS[label.kind],
   };
 }
 
@@ -65,8 +71,13 @@ function measureTileTowns(camera: MapCamera, viewport: ViewportSize): LabelBox[]
   return TILE_TOWNS.map((town) => {
     const { x, y } = projectToViewport(town, camera, viewport);
     const width = town.name.length * CHARACTER_POINTS.community;
-    // The gap between labels alone clears the text's height.
-    return { x: x + width / 2, y, width, height: 0 };
+    return {
+      x: x + width / 2,
+      y,
+      width,
+      height: TILE_TEXT_HEIGHT_POINTS,
+      gap: LABEL_GAP_POINTS.community,
+    };
   });
 }
 
@@ -77,9 +88,10 @@ function isInViewport({ x, y, width, height }: LabelBox, viewport: ViewportSize)
 }
 
 function isTooClose(left: LabelBox, right: LabelBox): boolean {
+  const gap = Math.min(left.gap, right.gap);
   return (
-    Math.abs(left.x - right.x) < (left.width + right.width) / 2 + LABEL_GAP_POINTS &&
-    Math.abs(left.y - right.y) < (left.height + right.height) / 2 + LABEL_GAP_POINTS
+    Math.abs(left.x - right.x) < (left.width + right.width) / 2 + gap &&
+    Math.abs(left.y - right.y) < (left.height + right.height) / 2 + gap
   );
 }
 
@@ -107,8 +119,8 @@ export function layOutLabels(
   }
 
   const communities = Math.round(camera.zoom) > TILE_TOWN_ZOOM ? communityLabels : [];
-  for (const label of communities.filter(({ text }) => TOWN_RANKS_BY_NAME.has(text)))
-    addLabelIfFits(label);
+  const mainTowns = communities.filter(({ text }) => getTownRank(text) < TILE_TOWNS.length);
+  for (const label of mainTowns) addLabelIfFits(label);
   for (const candidate of listAreaLabelCandidates(shapes, areaIndex, camera, viewport)) {
     const { areaId, coordinate, isAcceptable } = candidate;
     addLabelIfFits({ id: `area/${areaId}`, kind: 'area', text: areaId, coordinate }, isAcceptable);
