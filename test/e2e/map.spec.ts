@@ -1,0 +1,155 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from './support/accessibility';
+import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { expect, test } from './support/fixtures';
+import {
+  findPlaceTile,
+  getMap,
+  getMapLabel,
+  getPlacePath,
+  measureTileOverlap,
+  tapCoordinate,
+} from './support/mapActions';
+
+// In Region 3. Its many small lakes are in the region's own tile, but not in the overview.
+const NORTH_SLOPE_TILE = findPlaceTile({ lat: 69.9, lon: -149.8 });
+const MIN_MATCHING_OVERLAP = 0.9;
+const ALEUTIAN_ISLANDS = [
+  { name: 'Attu, west of 180°', lat: 52.9, lon: 172.95 },
+  { name: 'Adak, east of 180°', lat: 51.78, lon: -176.64 },
+];
+
+test.use({ deviceScaleFactor: 2 });
+
+function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+async function downloadRegion(page: Page, regionId: string) {
+  await page.goto(`/area/region-${regionId}`);
+  await getButton(page, /^Download for offline/).click();
+  await expect(getButton(page, /^Downloaded/)).toBeVisible({ timeout: 60_000 });
+}
+
+async function allowLocation(page: Page, latitude: number, longitude: number) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude, longitude, accuracy: 20 });
+}
+
+test('acceptance check 6: with location denied, a banner explains it and search works', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await openTab(page, 'Map');
+  await expect(getText(page, 'Location permission denied')).toBeVisible();
+
+  await getButton(page, 'Search places, units, hunts').click();
+  await page.keyboard.type('chicken');
+  await getButton(page, /^Chicken/)
+    .first()
+    .click();
+
+  await expect(page.getByRole('img', { name: 'Marked spot' })).toBeInViewport();
+  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+});
+
+test('acceptance check 7: a downloaded region’s regulations and tiles load offline', async ({
+  page,
+  backend,
+}) => {
+  await downloadRegion(page, '3');
+
+  await coldStartOffline(page, '/regulations');
+  await getButton(page, /^(Region 3, )?Interior/).click();
+  await getButton(page, /^Unit 20\b/).click();
+  await getButton(page, /^Unit 20E/).click();
+  await expect(getButton(page, /RC867/).first()).toBeVisible();
+
+  await coldStartOffline(page, getPlacePath(NORTH_SLOPE_TILE.center));
+  await expect
+    .poll(() => measureTileOverlap(page, backend, NORTH_SLOPE_TILE, 'water'))
+    .toBeGreaterThan(MIN_MATCHING_OVERLAP);
+});
+
+test('offline, a region that is not downloaded shows only the enlarged overview', async ({
+  page,
+  backend,
+}) => {
+  await downloadRegion(page, '1');
+
+  await coldStartOffline(page, getPlacePath(NORTH_SLOPE_TILE.center));
+
+  await expect
+    .poll(() => measureTileOverlap(page, backend, NORTH_SLOPE_TILE, 'land'))
+    .toBeGreaterThan(0.8);
+  expect(await measureTileOverlap(page, backend, NORTH_SLOPE_TILE, 'water')).toBeLessThan(0.7);
+});
+
+for (const island of ALEUTIAN_ISLANDS) {
+  test(`${island.name}, is drawn and a tap on it opens Unit 10`, async ({ page, backend }) => {
+    const tile = findPlaceTile(island);
+    await page.goto(getPlacePath(tile.center));
+    await expect
+      .poll(() => measureTileOverlap(page, backend, tile, 'land'))
+      .toBeGreaterThan(MIN_MATCHING_OVERLAP);
+    await expect(getMapLabel(page, '10')).toBeInViewport();
+
+    await tapCoordinate(page, island, tile.center);
+
+    await expect(getHeading(page, 'Unit 10')).toBeVisible();
+  });
+}
+
+test('a tap at sea opens no unit', async ({ page }) => {
+  const gulfOfAlaska = { lat: 57, lon: -145 };
+  await page.goto(getPlacePath(gulfOfAlaska));
+
+  await tapCoordinate(page, { lat: 57, lon: -145.5 }, gulfOfAlaska);
+
+  await expect(getText(page, /^No hunting unit there/)).toBeVisible();
+});
+
+test('a link to an area frames it again after the user has moved the map', async ({ page }) => {
+  await page.goto('/map?area=20E');
+  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+  await getButton(page, 'Zoom out').click();
+  await getButton(page, 'Zoom out').click();
+  await expect(getMapLabel(page, 'Chicken')).toBeHidden();
+
+  await getMapLabel(page, '20E').click();
+  await getButton(page, 'Show Unit 20E on the map').click();
+
+  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+});
+
+test('"Show my position" zooms to the position', async ({ page }) => {
+  await allowLocation(page, 63.3, -142.9);
+  await page.goto('/map');
+
+  await getButton(page, 'Show my position').click();
+
+  await expect(getMapLabel(page, 'Tok')).toBeInViewport();
+  await expect(page.getByRole('img', { name: 'Your position' })).toBeInViewport();
+});
+
+test('"Show my position" in Seattle says that the map does not cover it', async ({ page }) => {
+  await allowLocation(page, 47.6, -122.3);
+  await page.goto('/map');
+
+  await getButton(page, 'Show my position').click();
+
+  await expect(getText(page, 'You are outside the area that this map covers.')).toBeVisible();
+});
+
+test('on a small phone, the map is accessible and shows its notice and credits', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/map?area=20E');
+  await expect(getMapLabel(page, '20E')).toBeInViewport();
+
+  await expect(getText(page, 'Sample data, not the law')).toBeInViewport({ ratio: 1 });
+  await expect(getText(page, '© OpenStreetMap contributors')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+});
