@@ -14,13 +14,15 @@ export const SEARCH_LABEL = 'Search places, units, hunts';
 
 /** Looks like a search field and opens the search screen. */
 export function SearchLauncher({ target }: { target?: SearchTarget }): ReactNode {
+  // On the Map, the launcher shares its row with Near me.
+  const text = target === 'map' ? 'Search places' : SEARCH_LABEL;
   return (
     <Touchable accessibilityLabel={SEARCH_LABEL} onPress={() => openSearch(target)}>
       <InputFrame>
         <Row gap="md" fill style={styles.content}>
           <Icon name="magnify" color="faint" />
           <Text color="faint" numberOfLines={1} style={styles.label}>
-            {SEARCH_LABEL}
+            {text}
           </Text>
         </Row>
       </InputFrame>

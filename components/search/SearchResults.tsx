@@ -12,7 +12,7 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { openArea } from '@/components/regulations/regulationNavigation';
-import { RegulationNotices } from '@/components/regulations/RegulationNotices';
+import { SourceLabel } from '@/components/regulations/SourceLabel';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -71,7 +71,7 @@ function ResultSummary({ results, isTruncated }: SearchOutcome): ReactNode {
 export function SearchResults({ query, target }: SearchResultsProps): ReactNode {
   const gutter = useGutter();
   const today = useToday();
-  const { areas } = useStatewidePackage();
+  const { areas, source } = useStatewidePackage();
   const { index, isComplete } = useSearchIndex();
   const coverage = useSearchCoverage(query !== '');
   const isLoading = !isComplete || coverage.isFetching;
@@ -96,12 +96,10 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
 
   // With the keyboard open, a banner above the results would hide them.
   const header = (
-    <Column style={styles.row}>
-      {hasResults ? (
-        <CoverageSummary coverage={coverage} />
-      ) : (
-        <CoverageBanner coverage={coverage} />
-      )}
+    <Column gap="sm" style={styles.header}>
+      <SourceLabel source={source} />
+      {isLimited && hasResults && <CoverageSummary coverage={coverage} />}
+      {isLimited && !hasResults && <CoverageBanner coverage={coverage} />}
     </Column>
   );
 
@@ -110,7 +108,6 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
       {hasResults && isLoading && <LoadingState message="Searching more regions" />}
       {hasResults && !isLoading && <ResultSummary {...outcome} />}
       {hasResults && isLimited && <CoverageBanner coverage={coverage} />}
-      <RegulationNotices />
     </Column>
   );
 
@@ -132,7 +129,7 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={isLimited ? header : null}
+        ListHeaderComponent={header}
         ListEmptyComponent={<NoResults query={query} isLoading={isLoading} />}
         ListFooterComponent={footer}
         contentContainerStyle={{ paddingHorizontal: gutter }}
@@ -148,6 +145,7 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
   row: { marginTop: spacing.sm },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.xxl },
 });

@@ -1,5 +1,4 @@
 import type { Place } from '../regulations/regulation';
-import { foldText } from '../text/normalize';
 
 // Gazetteers file "Mount Saint Elias" as "Saint Elias, Mount".
 const INVERTED_NAME_PATTERN = /^(.+), *((?:mount|mt|lake|point|cape|port|fort|saint|the)\b.*)$/i;
