@@ -6,7 +6,7 @@ import type { DownloadOptions } from '@/device/fileStore';
 import { yieldToEventLoop } from '../concurrency';
 import type { Services } from '../services';
 import { PackageError } from './errors';
-import { getPackageFilePath } from './paths';
+import { getPackageDirectory, getPackageFilePath } from './paths';
 import { downloadVerifiedFile } from './verifiedDownload';
 
 function parsePackageText(text: string, expected: PackageVersion): PackageContent | null {
@@ -37,7 +37,7 @@ export function downloadPackageFile(
   const { id, sizeBytes, sha256 } = target;
   // With the hash in the query, the server refuses the request instead of sending a newer file.
   const urlPath = `/regions/${id}/package?sha256=${sha256}`;
-  const remoteFile = { packageId: id, urlPath, sizeBytes, sha256 };
+  const remoteFile = { urlPath, sizeBytes, sha256, temporaryDirectory: getPackageDirectory(id) };
   return downloadVerifiedFile(services, remoteFile, options, async ({ path }) => {
     const content = parsePackageText(await services.files.readText(path), target);
     await yieldToEventLoop();

@@ -11,7 +11,7 @@ import type { DownloadOptions, FileStore } from '@/device/fileStore';
 import { parseJson } from '../parseJson';
 import type { Services } from '../services';
 import { PackageError } from './errors';
-import { getMarkerDirectory, getTileDirectory } from './paths';
+import { getMarkerDirectory, getPackageDirectory, getTileDirectory } from './paths';
 import { createTimeSlicer } from './timeSlicing';
 import { downloadVerifiedFile } from './verifiedDownload';
 
@@ -67,7 +67,8 @@ export function downloadBundle(
 ): Promise<void> {
   const { files, computeSha256 } = services;
   const urlPath = `/packages/bundles/${sha256}`;
-  const remoteFile = { packageId: target.id, urlPath, sizeBytes, sha256 };
+  const temporaryDirectory = getPackageDirectory(target.id);
+  const remoteFile = { urlPath, sizeBytes, sha256, temporaryDirectory };
   return downloadVerifiedFile(services, remoteFile, options, async ({ bytes }) => {
     const tiles = extractTiles(bytes, tileCount);
     const yieldIfDue = createTimeSlicer();

@@ -4,13 +4,13 @@ import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import { NetworkError } from '../api/errors';
 import type { Services } from '../services';
 import { PackageError } from './errors';
-import { getPackageDirectory } from './paths';
 
 interface RemoteFile {
-  packageId: string;
   urlPath: string;
   sizeBytes: number;
   sha256: string;
+  /** The caller must delete what a killed app leaves in this directory. */
+  temporaryDirectory: string;
 }
 
 interface TemporaryFile {
@@ -85,8 +85,8 @@ export async function downloadVerifiedFile<Result>(
   installFile: (file: TemporaryFile) => Promise<Result>,
 ): Promise<Result> {
   const { files, generateUuid, computeSha256 } = services;
-  const { packageId, sizeBytes, sha256 } = remoteFile;
-  const path = `${getPackageDirectory(packageId)}/${generateUuid()}.tmp`;
+  const { sizeBytes, sha256, temporaryDirectory } = remoteFile;
+  const path = `${temporaryDirectory}/${generateUuid()}.tmp`;
   try {
     await transferFile(services, remoteFile, path, options);
     const bytes = await files.readBytes(path);
