@@ -14,6 +14,7 @@ import { z } from 'zod';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { HttpError } from '../http/httpError';
+import { coalesceCalls } from './coalesceCalls';
 import { MAX_TILE_ZOOM } from './importTiles';
 import { createPackageReader } from './packageReader';
 import { BUNDLE_CONTENT_TYPE, createPublishedFile, type PublishedFile } from './publishedFiles';
@@ -61,6 +62,15 @@ function createNotPublishedError(): HttpError {
 
 export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDependencies): void {
   const reader = createPackageReader(db);
+  // Every phone asks for this at launch, so under load the requests share their queries.
+  const loadVersions = coalesceCalls(async (): Promise<PackageVersionsResponse> => {
+    const now = clock.getTime();
+    const [packages, emergencyOrders] = await Promise.all([
+      reader.listVersions(),
+      reader.listEmergencyOrders(now),
+    ]);
+    return { serverTime: now.toISOString(), packages, emergencyOrders };
+  });
 
   server.get(
     '/packages/versions',
@@ -70,14 +80,7 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
         response: { 200: packageVersionsResponseSchema },
       },
     },
-    async (): Promise<PackageVersionsResponse> => {
-      const now = clock.getTime();
-      const [packages, emergencyOrders] = await Promise.all([
-        reader.listVersions(),
-        reader.listEmergencyOrders(now),
-      ]);
-      return { serverTime: now.toISOString(), packages, emergencyOrders };
-    },
+    loadVersions,
   );
 
   server.get(

@@ -79,7 +79,7 @@ async function readAreas(
     for (const [index, value] of features.entries()) {
       reportProgress(`${filePath}: feature ${index + 1} of ${features.length}`);
       const feature = parseFeature(value, `${filePath}, feature ${index + 1}`);
-      // Releases the source coordinates, which would otherwise double the peak memory.
+      // Lets the source coordinates be garbage-collected.
       features[index] = null;
       const area = areasById.get(formatAreaLabel(feature));
       if (area) mergeFeature(area, feature);
