@@ -11,7 +11,7 @@ import { PROJECT_DIRECTORY } from './expoCli';
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/basemap');
 const RENDERER_DIRECTORY = 'scripts/basemap';
 const OTHER_RENDERER_INPUTS = ['domain/map/mainTowns.ts', 'domain/map/tileGrid.ts'];
-// One below the renderer's default, which has four times the tiles.
+// One below the renderer's default, which has over three times the tiles.
 const DEV_MAX_ZOOM = 8;
 const PROGRESS_INTERVAL_TILES = 500;
 

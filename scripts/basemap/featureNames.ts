@@ -10,7 +10,7 @@ export interface FeatureName extends Coordinate {
 }
 
 export const FEATURE_NAMES: FeatureName[] = [
-  { kind: 'sea', text: 'Arctic Ocean', lat: 75.2, lon: -156, minZoom: 3 },
+  { kind: 'sea', text: 'Arctic Ocean', lat: 74, lon: -154, minZoom: 3 },
   { kind: 'sea', text: 'Pacific Ocean', lat: 49.5, lon: -152, minZoom: 3 },
   { kind: 'sea', text: 'Bering\nSea', lat: 57.6, lon: -177, minZoom: 3 },
   { kind: 'sea', text: 'Gulf of\nAlaska', lat: 56.2, lon: -144, minZoom: 4 },
