@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { AREA_STYLES } from '@/components/map/areaStyles';
+import { publishFixture } from '@/test/support/regulationFixtures';
+
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 import {
   findPlaceTile,
@@ -24,12 +28,6 @@ test.use({ deviceScaleFactor: 2 });
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
-}
-
-async function downloadRegion(page: Page, regionId: string) {
-  await page.goto(`/area/region-${regionId}`);
-  await getButton(page, /^Download for offline/).click();
-  await expect(getButton(page, /^Downloaded/)).toBeVisible({ timeout: 60_000 });
 }
 
 async function allowLocation(page: Page, latitude: number, longitude: number) {
@@ -58,7 +56,8 @@ test('acceptance check 7: a downloaded region’s regulations and tiles load off
   page,
   backend,
 }) => {
-  await downloadRegion(page, '3');
+  await openDownloads(page);
+  await downloadRegion(page, 'Interior and Northeast');
 
   await coldStartOffline(page, '/regulations');
   await getButton(page, /^(Region 3, )?Interior/).click();
@@ -76,7 +75,7 @@ test('offline, a region that is not downloaded shows only the enlarged overview'
   page,
   backend,
 }) => {
-  await downloadRegion(page, '1');
+  await openDownloads(page);
 
   await coldStartOffline(page, getPlacePath(NORTH_SLOPE_TILE.center));
 
@@ -108,6 +107,30 @@ test('a tap at sea opens no unit', async ({ page }) => {
   await tapCoordinate(page, { lat: 57, lon: -145.5 }, gulfOfAlaska);
 
   await expect(getText(page, /^No hunting unit there/)).toBeVisible();
+});
+
+test('a tap that is close to two units asks which', async ({ page, backend }) => {
+  await publishFixture(backend);
+  const northOfSharedCorner = { lat: 65.51, lon: -143 };
+  await page.goto(getPlacePath(northOfSharedCorner));
+
+  await getMap(page).tap();
+
+  await expect(getButton(page, 'Unit 20E')).toBeVisible();
+  await getButton(page, 'Unit 20D').click();
+  await expect(getHeading(page, 'Unit 20D')).toBeVisible();
+});
+
+test('only the subunits of a downloaded region are tinted', async ({ page, backend }) => {
+  // Southcentral has one of the fixture's five subunits.
+  await publishFixture(backend);
+  await openDownloads(page);
+  await downloadRegion(page, 'Southcentral');
+
+  await page.goto('/map');
+
+  await expect(getMap(page).locator(`[fill="${AREA_STYLES.downloaded.fillColor}"]`)).toHaveCount(1);
+  await expect(getMap(page).locator(`[fill="${AREA_STYLES.plain.fillColor}"]`)).toHaveCount(4);
 });
 
 test('a link to an area frames it again after the user has moved the map', async ({ page }) => {
