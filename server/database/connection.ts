@@ -9,12 +9,34 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type QueryExecutor = Database | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
+/**
+ * Given a pool, Drizzle 0.45 never releases a connection whose BEGIN fails, so a few database
+ * restarts would exhaust the pool. Each transaction therefore gets a connection checked out here.
+ */
+function createDatabase(pool: pg.Pool): Database {
+  const db = drizzle(pool, DRIZZLE_CONFIG);
+  db.transaction = async (runQueries, transactionConfig) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(runQueries, transactionConfig);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
+}
 
 /** Opens a pool and checks that PostgreSQL accepts a connection. */
-export async function connectDatabase(databaseUrl: string): Promise<Database> {
+export async function connectDatabase(
+  databaseUrl: string,
+  poolConfig?: pg.PoolConfig,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolConfig,
   });
   // An unhandled 'error' event ends the process. The query on a lost connection rejects by itself,
   // and the pool replaces the connection, so these listeners have nothing more to do.
@@ -32,7 +54,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
       { cause: error },
     );
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return createDatabase(pool);
 }
 
 export function closeDatabase(db: Database): Promise<void> {
