@@ -51,6 +51,8 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // The database closes after the server, so a request during shutdown can still be served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);

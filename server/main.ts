@@ -13,10 +13,17 @@ import { readSettings, serverSettingsSchema } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
+const DATABASE_TIMEOUTS_MS = {
+  // Requests that wait for a long import's row locks must not occupy the pool until it ends.
+  statement_timeout: 15_000,
+  // Releases the locks of an instance whose host vanished without closing its connections.
+  idle_in_transaction_session_timeout: 30_000,
+};
+
 await runMain(async () => {
   const settings = readSettings(serverSettingsSchema, process.env);
   const payments = createProcessorFromSettings(process.env);
-  const db = await connectDatabase(settings.DATABASE_URL);
+  const db = await connectDatabase(settings.DATABASE_URL, DATABASE_TIMEOUTS_MS);
   await assertMigrated(db);
   // A wrong SIGNING_SECRET must stop the server now, not fail after a buyer has paid.
   await db.transaction((transaction) => loadSigner(transaction, settings.SIGNING_SECRET));
@@ -41,6 +48,8 @@ await runMain(async () => {
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
     if (err) server.log.error({ stack: err.stack }, 'Uncaught error');
+    // A keep-alive connection that is busy now would otherwise stay open after its response.
+    server.server.keepAliveTimeout = 1;
     await server.close();
     await closeDatabase(db);
   });
