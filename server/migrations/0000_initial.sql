@@ -242,6 +242,28 @@ CREATE TABLE "sections" (
 	"region_id" text
 );
 --> statement-breakpoint
+CREATE TABLE "species" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort_index" integer NOT NULL,
+	"is_listed" boolean NOT NULL,
+	"common_name" text NOT NULL,
+	"other_names" text[] NOT NULL,
+	"scientific_name" text NOT NULL,
+	"tsn" integer,
+	"group" text NOT NULL,
+	"description" text NOT NULL,
+	"id_marks" text NOT NULL,
+	"look_alikes" jsonb NOT NULL,
+	"images" jsonb NOT NULL,
+	"content_sha256" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "species_images" (
+	"sha256" text PRIMARY KEY NOT NULL,
+	"format" text NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,0 +1,145 @@
+import type { Anatomy, Fin, Head } from '../drawing/fish';
+
+export const SALMON_HEAD: Head = {
+  top: '0,8 6,-4 30,-22 70,-43 125,-66',
+  bottom: '5,24 14,34 50,50 110,70',
+  upperLip: '0,8 6,13 30,16 65,25 100,36',
+  lowerLip: '5,24 11,22 35,27 70,32 100,36',
+  maxilla: '14,10 42,10 76,17 103,26 111,35 102,40 68,28 30,16',
+  cheek: '124,-36 140,-8 143,22 131,46 108,55',
+  gillCover: '146,-52 178,-34 198,0 197,32 177,61 135,78',
+  creases: [
+    '22,35 62,45 108,50',
+    '70,53 120,62 168,56',
+    '92,62 128,69 160,66',
+    '52,6 74,12 94,2 98,-16',
+  ],
+  eye: { x: 68, y: -9, radius: 11.5 },
+  toothLength: 4,
+};
+
+/** A spawning male's long, hooked jaws. */
+export const KYPED_HEAD: Head = {
+  top: '5,32 -1,18 4,1 24,-13 60,-25 105,-46 155,-73',
+  bottom: '17,39 14,50 26,63 70,72 135,84',
+  upperLip: '5,32 13,27 24,17 50,14 92,26 138,46',
+  lowerLip: '17,39 24,40 35,47 62,47 100,44 138,46',
+  maxilla: '30,11 58,6 100,16 136,32 147,44 136,50 94,28 50,14',
+  cheek: '158,-40 176,-10 179,26 166,54 142,65',
+  gillCover: '182,-60 215,-38 236,0 234,38 211,72 165,91',
+  creases: [
+    '36,59 85,60 142,60',
+    '96,69 150,73 203,66',
+    '122,78 160,81 194,77',
+    '84,2 106,8 124,-2 128,-20',
+  ],
+  eye: { x: 102, y: -14, radius: 11 },
+  toothLength: 9,
+};
+
+export const TROUT_HEAD: Head = {
+  top: '0,9 5,-4 26,-22 64,-42 120,-62',
+  bottom: '5,21 13,31 46,47 105,65',
+  upperLip: '0,9 6,14 28,16 56,23 82,31',
+  lowerLip: '5,21 10,20 32,22 58,27 82,31',
+  maxilla: '12,11 36,10 62,14 82,21 89,30 80,35 55,26 26,16',
+  cheek: '114,-36 130,-10 132,18 120,41 96,50',
+  gillCover: '136,-48 168,-32 186,0 184,29 165,56 125,71',
+  creases: [
+    '20,32 54,41 96,45',
+    '62,49 110,57 156,51',
+    '84,57 118,63 149,60',
+    '42,4 64,9 84,0 88,-18',
+  ],
+  eye: { x: 60, y: -11, radius: 13 },
+  toothLength: 2.5,
+};
+
+/** The upper jaw reaches well behind the eye. */
+export const LONG_JAWED_HEAD: Head = {
+  ...SALMON_HEAD,
+  top: '0,8 6,-4 30,-21 70,-39 125,-58',
+  bottom: '3,23 12,33 50,49 110,66',
+  maxilla: '14,10 44,10 80,17 110,26 119,35 109,40 70,28 30,16',
+  gillCover: '148,-46 180,-30 200,0 198,30 177,57 135,72',
+  creases: ['22,34 62,44 108,49', '70,51 120,59 168,53', '52,6 74,11 94,2 98,-16'],
+  eye: { x: 66, y: -10, radius: 12.5 },
+};
+
+export const DORSAL_FIN: Fin = {
+  name: 'dorsal',
+  base: [405, 515],
+  edge: '58,-80 76,-76 102,-46 130,-14',
+  rayCount: 12,
+};
+export const ADIPOSE_FIN: Fin = {
+  name: 'adipose',
+  base: [712, 744],
+  edge: '40,-17 51,-12 53,-3 47,3',
+  rayCount: 12,
+};
+export const PECTORAL_FIN: Fin = {
+  name: 'pectoral',
+  base: '190,66 198,48',
+  edge: '108,40 112,26 96,4 72,-12',
+  rayCount: 12,
+};
+export const PELVIC_FIN: Fin = {
+  name: 'pelvic',
+  base: '478,94 502,86',
+  edge: '66,62 80,54 85,32 78,12',
+  rayCount: 9,
+};
+
+/** A salmon's anal fin is longer than it is tall, and a trout's is taller than it is long. */
+export const SALMON_ANAL_FIN: Fin = {
+  name: 'anal',
+  base: [650, 765],
+  edge: '48,58 64,52 96,16 132,-14',
+  rayCount: 15,
+};
+export const TROUT_ANAL_FIN: Fin = {
+  name: 'anal',
+  base: [662, 742],
+  edge: '58,72 75,66 90,32 102,-2',
+  rayCount: 10,
+};
+
+export const SALMON_TAIL: Fin = {
+  name: 'tail',
+  base: '846,-35 856,0 846,35',
+  edge: '152,-72 143,-42 120,2 112,35 120,68 143,112 152,142',
+  rayCount: 22,
+};
+export const FORKED_TAIL: Fin = {
+  name: 'tail',
+  base: '842,-29 852,0 842,29',
+  edge: '158,-76 144,-46 110,-2 92,29 110,60 144,104 158,134',
+  rayCount: 22,
+};
+export const SQUARE_TAIL: Fin = {
+  name: 'tail',
+  base: '846,-38 856,0 846,38',
+  edge: '148,-60 150,-40 139,2 133,38 139,74 150,116 148,136',
+  rayCount: 22,
+};
+
+export const TROUT_ANATOMY: Anatomy = {
+  head: TROUT_HEAD,
+  back: '200,-83 300,-99 410,-104 520,-96 640,-76 750,-53 820,-41 860,-42 900,-50',
+  belly: '190,84 300,100 420,105 540,97 650,78 750,51 820,41 860,42 900,50',
+  lateralLine: '172,-28 260,-16 450,-6 700,-1 880,0',
+  fins: [
+    DORSAL_FIN,
+    ADIPOSE_FIN,
+    SQUARE_TAIL,
+    TROUT_ANAL_FIN,
+    PELVIC_FIN,
+    { ...PECTORAL_FIN, base: '178,60 186,42' },
+  ],
+};
+
+/** Replaces the fins of `anatomy` that have the same names as `fins`. */
+export function replaceFins(anatomy: Anatomy, ...fins: Fin[]): Fin[] {
+  return anatomy.fins.map((fin) => fins.find(({ name }) => name === fin.name) ?? fin);
+}
