@@ -17,7 +17,7 @@ export type FixResult =
   { status: 'found'; fix: LocationFix } | { status: 'cancelled' } | { status: FixFailure };
 
 /** No function rejects. Positions are not kept, so a stale one can never be shown. */
-export interface LocationState {
+interface LocationState {
   access: LocationAccess;
   /** Reads `access` again without prompting. */
   refreshAccess: () => Promise<void>;

@@ -8,7 +8,7 @@ import type { PackageFile } from '@ptarmigan/domain/packages/packageFile';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 
 /** "unavailable" means that the statewide package is not on the phone. */
-export type AreaLookupResult = AreaResolution | { status: 'unavailable' };
+type AreaLookupResult = AreaResolution | { status: 'unavailable' };
 
 interface BoundarySource {
   loadStatewide: () => Promise<Pick<PackageFile, 'areas' | 'outlineErrorMeters'> | null>;
