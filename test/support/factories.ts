@@ -33,7 +33,7 @@ export async function createCustomer({ db }: TestBackend, overrides: Partial<Cus
       normalizedNumber: normalizeIdentifier(number),
     })
     .returning();
-  return customer;
+  return customer!;
 }
 
 async function insertAccount({ db, clock }: TestBackend, customerId: string | null) {
