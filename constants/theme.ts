@@ -52,6 +52,7 @@ export const fontFamilies = {
   regular: 'Inter-Regular',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
+  icons: 'Icons',
 } as const;
 
 const { regular, semibold, bold } = fontFamilies;

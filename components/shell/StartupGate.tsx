@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
+import iconFont from '@/assets/fonts/Icons.ttf';
 import interBold from '@/assets/fonts/Inter-Bold.ttf';
 import interRegular from '@/assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
@@ -13,6 +14,7 @@ const FONT_SOURCES = {
   [fontFamilies.regular]: interRegular,
   [fontFamilies.semibold]: interSemiBold,
   [fontFamilies.bold]: interBold,
+  [fontFamilies.icons]: iconFont,
 };
 
 /** Keeps the splash screen up until the fonts and the stored session have been read. */

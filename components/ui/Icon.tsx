@@ -1,9 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
-import { colors, type ColorName } from '@/constants/theme';
+import glyphMap from '@/assets/fonts/Icons.json';
+import iconFont from '@/assets/fonts/Icons.ttf';
+import { colors, fontFamilies, type ColorName } from '@/constants/theme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** To add an icon, list it in scripts/assets/iconNames.ts. */
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -11,7 +14,9 @@ interface IconProps {
   color?: ColorName;
 }
 
+const Glyph = createIconSet(glyphMap, fontFamilies.icons, iconFont);
+
 /** A decorative glyph. The text or control beside it carries the meaning for screen readers. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <Glyph name={name} size={size} color={colors[color]} aria-hidden />;
 }

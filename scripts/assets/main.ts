@@ -1,5 +1,6 @@
 import { renderImages } from './renderImages';
-import { subsetTextFonts } from './subsetFonts';
+import { subsetIconFont, subsetTextFonts } from './subsetFonts';
 
 await renderImages();
 await subsetTextFonts();
+await subsetIconFont();

@@ -2,8 +2,10 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 import subsetFont from 'subset-font';
+import { z } from 'zod';
 
 import { fontFamilies } from '../../constants/theme';
+import { ICON_NAMES } from './iconNames';
 
 const FONT_DIRECTORY = 'assets/fonts';
 
@@ -23,11 +25,18 @@ const CODE_POINT_RANGES: [first: number, last: number][] = [
 ];
 const EXTRA_CHARACTERS = 'ǪǫǤǥʼḴḵḶḷṈṉ–—‘’“”•…−≤≥';
 
+// Keeps kerning, the placement of accents and tabular figures, and drops the alternate glyphs.
+const SUBSET_OPTIONS = {
+  targetFormat: 'sfnt',
+  noHinting: true,
+  keepFeatures: ['kern', 'ccmp', 'mark', 'mkmk', 'tnum'],
+} as const;
+
 const { resolve: resolveModule } = createRequire(import.meta.url);
 
 async function writeSubset(modulePath: string, family: string, characters: string): Promise<void> {
   const font = await readFile(resolveModule(modulePath));
-  const subset = await subsetFont(font, characters, { targetFormat: 'sfnt' });
+  const subset = await subsetFont(font, characters, SUBSET_OPTIONS);
   await writeFile(`${FONT_DIRECTORY}/${family}.ttf`, subset);
 }
 
@@ -39,4 +48,24 @@ export async function subsetTextFonts(): Promise<void> {
   for (const [family, weight] of Object.entries(INTER_WEIGHTS)) {
     await writeSubset(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`, family, characters);
   }
+}
+
+export async function subsetIconFont(): Promise<void> {
+  const directory = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+  const glyphMapPath = resolveModule(`${directory}/glyphmaps/MaterialCommunityIcons.json`);
+  // Parsing keeps the listed names, and fails on one that the font does not have.
+  const glyphMap = z
+    .object(Object.fromEntries(ICON_NAMES.map((name) => [name, z.int()])))
+    .parse(JSON.parse(await readFile(glyphMapPath, 'utf8')));
+
+  const characters = String.fromCodePoint(...Object.values(glyphMap));
+  await writeSubset(
+    `${directory}/Fonts/MaterialCommunityIcons.ttf`,
+    fontFamilies.icons,
+    characters,
+  );
+  await writeFile(
+    `${FONT_DIRECTORY}/${fontFamilies.icons}.json`,
+    `${JSON.stringify(glyphMap, null, 2)}\n`,
+  );
 }
