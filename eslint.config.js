@@ -97,6 +97,7 @@ export default defineConfig([
       forbidDirectories(['server', 'scripts', 'dev', 'test']),
     ],
   ),
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   // Playwright fixtures receive a callback named `use`, which is not a React hook.
   { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
 ]);

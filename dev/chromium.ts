@@ -5,7 +5,7 @@ import { chromium, type Browser, type BrowserContext } from '@playwright/test';
 import { OperatorError } from '@ptarmigan/server/operatorError';
 import which from 'which';
 
-import { API_ORIGIN, APP_ORIGIN } from './origins';
+import { APP_ORIGIN } from './origins';
 
 const CHROMIUM_COMMANDS = [
   'chromium',
@@ -40,10 +40,12 @@ export function findChromium(): string {
   throw new OperatorError('Chromium was not found. Install it, or set CHROMIUM_PATH.');
 }
 
-/** Launches a headless Chromium that can reach only this machine. */
-export function launchChromium(apiPort: number): Promise<Browser> {
+/** Launches a headless Chromium that can reach only this machine, with each origin on its port. */
+export function launchChromium(portsByOrigin: Record<string, number>): Promise<Browser> {
   const resolverRules = [
-    `MAP ${new URL(API_ORIGIN).host} 127.0.0.1:${apiPort}`,
+    ...Object.entries(portsByOrigin).map(
+      ([origin, port]) => `MAP ${new URL(origin).host} 127.0.0.1:${port}`,
+    ),
     'MAP * ~NOTFOUND',
     'EXCLUDE 127.0.0.1',
     'EXCLUDE localhost',

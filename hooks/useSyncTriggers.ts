@@ -5,6 +5,8 @@ import { AppState } from 'react-native';
 import { useApp } from './useApp';
 
 const CLOCK_UPDATE_INTERVAL_MS = 1000;
+// Lets the first screen be drawn before the other stores are created and loaded.
+const LAUNCH_SYNC_DELAY_MS = 100;
 
 /** Keeps the clock current, and synchronizes at launch, on foreground and on reconnect. */
 export function useSyncTriggers(): void {
@@ -12,7 +14,7 @@ export function useSyncTriggers(): void {
 
   useEffect(() => {
     const { updateClock } = stores.clock.getState();
-    const timer = setInterval(updateClock, CLOCK_UPDATE_INTERVAL_MS);
+    const clockTimer = setInterval(updateClock, CLOCK_UPDATE_INTERVAL_MS);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
       updateClock();
@@ -21,10 +23,11 @@ export function useSyncTriggers(): void {
     const networkSubscription = addNetworkStateListener(({ isConnected }) => {
       if (isConnected) void stores.syncStores();
     });
-    void stores.syncStores();
+    const launchTimer = setTimeout(stores.syncStores, LAUNCH_SYNC_DELAY_MS);
 
     return () => {
-      clearInterval(timer);
+      clearInterval(clockTimer);
+      clearTimeout(launchTimer);
       appStateSubscription.remove();
       networkSubscription.remove();
     };

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError, isUnauthorized } from '@/services/api/errors';
-import { yieldToEventLoop } from '@/services/concurrency';
 
+import { createOnDemand } from './createOnDemand';
 import { createHarvestsStore, type HarvestsStore } from './harvestsStore';
 import type {
   AccountStoreDependencies,
@@ -51,35 +51,36 @@ export function createActiveAccount(
   const dependencies: AccountStoreDependencies = { ...storeDependencies, accountId, api, signal };
   const wallet = createWalletStore(dependencies);
   const harvests = createHarvestsStore(dependencies, wallet);
-  const orders = createOrdersStore(dependencies, wallet);
-  const lifecycles: AccountStoreLifecycle[] = [wallet, harvests, orders].map((store) =>
-    store.getState(),
-  );
+  const getOrders = createOnDemand(() => createOrdersStore(dependencies, wallet));
 
-  // The wallet loads first and draws while the others are still being read.
-  async function loadStores(): Promise<void> {
-    for (const { loadFromStorage } of lifecycles) {
-      await loadFromStorage();
-      await yieldToEventLoop();
-    }
-  }
-  let loading: Promise<void> | undefined;
-  const loadFromStorage = (): Promise<void> => (loading ??= loadStores());
+  // Harvests load first, or a ticket with a pending harvest would be drawn as active for a moment.
+  const loadFromStorage = createOnDemand(async () => {
+    await harvests.getState().loadFromStorage();
+    await wallet.getState().loadFromStorage();
+  });
+
+  const loadAllStores = createOnDemand(async (): Promise<AccountStoreLifecycle[]> => {
+    await loadFromStorage();
+    await getOrders().getState().loadFromStorage();
+    return [wallet.getState(), harvests.getState(), getOrders().getState()];
+  });
 
   return {
     id: accountId,
     api,
     wallet,
     harvests,
-    orders,
+    get orders() {
+      return getOrders();
+    },
     loadFromStorage,
     syncWithServer: async () => {
-      await loadFromStorage();
+      const lifecycles = await loadAllStores();
       await Promise.all(lifecycles.map(({ syncWithServer }) => syncWithServer()));
     },
     eraseFromStorage: async () => {
       controller.abort();
-      await loading;
+      const lifecycles = await loadAllStores();
       await Promise.all(lifecycles.map(({ eraseFromStorage }) => eraseFromStorage()));
     },
   };

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/services';
 
 import { createClockStore, type ClockStore } from './clockStore';
-import type { StoreLifecycle } from './lifecycle';
+import { createOnDemand } from './createOnDemand';
 import { createLocationStore, type LocationStore } from './locationStore';
 import { createPackagesStore, type PackagesStore } from './packagesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
@@ -23,31 +23,39 @@ export function createAppStores(services: Services): AppStores {
   const clock = createClockStore(services.records);
   const dependencies = { services, clock };
   const session = createSessionStore(dependencies);
-  const packages = createPackagesStore(dependencies);
-  const species = createSpeciesStore(dependencies);
-  const location = createLocationStore();
+  // The wallet needs none of these, so their modules are not evaluated before it is drawn.
+  const getPackages = createOnDemand(() => createPackagesStore(dependencies));
+  const getSpecies = createOnDemand(() => createSpeciesStore(dependencies));
+  const getLocation = createOnDemand(() => createLocationStore());
 
-  const publicStores: StoreLifecycle[] = [packages.getState(), species.getState()];
-  let loading: Promise<unknown> | undefined;
+  const loadPublicStores = createOnDemand(async () => {
+    const lifecycles = [getPackages().getState(), getSpecies().getState()];
+    await Promise.all(lifecycles.map(({ loadFromStorage }) => loadFromStorage()));
+    return lifecycles;
+  });
 
   async function syncPublicStores(): Promise<void> {
-    loading ??= Promise.all(publicStores.map(({ loadFromStorage }) => loadFromStorage()));
-    await loading;
-    await Promise.all(publicStores.map(({ syncWithServer }) => syncWithServer()));
+    const lifecycles = await loadPublicStores();
+    await Promise.all(lifecycles.map(({ syncWithServer }) => syncWithServer()));
   }
 
   return {
     clock,
     session,
-    packages,
-    species,
-    location,
+    get packages() {
+      return getPackages();
+    },
+    get species() {
+      return getSpecies();
+    },
+    get location() {
+      return getLocation();
+    },
     loadStartupState: async () => {
       await clock.getState().loadFromStorage();
       await session.getState().loadFromStorage();
     },
     syncStores: async () => {
-      await session.getState().account?.loadFromStorage();
       await Promise.all([session.getState().syncWithServer(), syncPublicStores()]);
     },
   };

@@ -54,10 +54,10 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       },
     };
 
-    function activateAccount(accountId: string, session: Session): void {
+    function activateAccount(accountId: string, session: Session): Promise<void> {
       const account = createActiveAccount(dependencies, accountId, tokens);
       set({ account, ...session });
-      void account.loadFromStorage();
+      return account.loadFromStorage();
     }
 
     async function startSession(path: string, body: unknown): Promise<void> {
@@ -71,7 +71,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       if (!isSameAccount) await get().signOut();
       await writeSession(records, session.user.id, session);
       if (isSameAccount) set(session);
-      else activateAccount(session.user.id, session);
+      else await activateAccount(session.user.id, session);
       void get().account?.syncWithServer();
     }
 
@@ -107,7 +107,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       token: null,
       loadFromStorage: async () => {
         const stored = await readSession(records);
-        if (stored) activateAccount(stored.accountId, stored.session);
+        if (stored) await activateAccount(stored.accountId, stored.session);
       },
       syncWithServer: async () => {
         // If the user cannot be refreshed, the stored one stays; the wallet reports the failure.
@@ -135,7 +135,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
           await account.eraseFromStorage();
           await deleteSession(records, account.id);
         } catch (error) {
-          activateAccount(account.id, { user, token });
+          await activateAccount(account.id, { user, token });
           throw error;
         }
         set({ account: null, user: null, token: null });

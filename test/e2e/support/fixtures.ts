@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { installWebBuild, launchChromium } from '@/dev/chromium';
-import { APP_ORIGIN } from '@/dev/origins';
+import { API_ORIGIN, APP_ORIGIN } from '@/dev/origins';
 import { findFreePort, startTestBackend, type TestBackend } from '@/test/support/testBackend';
 
 import { WEB_BUILD_DIRECTORY } from './globalSetup';
@@ -12,7 +12,7 @@ export const test = baseTest.extend<{ backend: TestBackend }, { apiPort: number 
   apiPort: [async ({}, use) => use(await findFreePort()), { scope: 'worker' }],
   browser: [
     async ({ apiPort }, use) => {
-      const browser = await launchChromium(apiPort);
+      const browser = await launchChromium({ [API_ORIGIN]: apiPort });
       await use(browser);
       await browser.close();
     },
