@@ -1,4 +1,5 @@
 import { countDaysBetween, getYear, type CalendarDate } from '../dates/calendarDate';
+import { compareText } from '../text/compareText';
 import { CREDENTIAL_KINDS, type Credential } from './credential';
 import { getCredentialStatus } from './status';
 
@@ -15,10 +16,6 @@ function getWalletGroup(credential: Groupable, today: CalendarDate): WalletGroup
   const status = getCredentialStatus(credential, today);
   if (status === 'active') return 'valid';
   return status === 'notYetValid' ? 'upcoming' : 'inactive';
-}
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
 }
 
 // Licences come before tags and tickets, because an officer asks for the licence first.
