@@ -1,5 +1,6 @@
 import { expect, vi } from 'vitest';
 
+import walletRecordsV1 from '@/test/fixtures/wallet-records-v1.json';
 import { test } from '@/test/support/backendTest';
 import { createAccount, createCredential } from '@/test/support/factories';
 import type { TestBackend } from '@/test/support/testBackend';
@@ -86,4 +87,17 @@ test('credentials that the server no longer lists leave the phone', async ({ bac
   await backend.runAdmin('unlink', account.email);
   await wallet.getState().syncWithServer();
   expect((await relaunchWallet()).getState()).toMatchObject({ credentials: [], damagedCount: 0 });
+});
+
+test('the session and wallet records of format version 1 open whole', async () => {
+  const phone = createTestPhone('');
+  await phone.storage.multiSet(Object.entries(walletRecordsV1));
+  const { session, getAccount } = await phone.launchApp();
+
+  expect(session.getState()).toMatchObject({ token: 'fixture-token', user: { dob: '1985-04-23' } });
+  expect(getAccount().wallet.getState()).toMatchObject({
+    credentials: [{ name: 'Paul Iñuŋŋuaq', number: 'P-204871', validTo: null }],
+    lastSync: { issuer: 'Sample Wildlife Agency' },
+    damagedCount: 0,
+  });
 });

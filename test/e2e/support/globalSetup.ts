@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { findChromium } from '@/dev/chromium';
 import { dropDatabase } from '@/dev/databases';
-import { BROWSER_DIRECTORY, exportWebBuild } from '@/dev/expoCli';
+import { BROWSER_DIRECTORY, exportProject } from '@/dev/expoCli';
 import { API_ORIGIN } from '@/dev/origins';
 import { seedDatabase } from '@/dev/seed/seedDatabase';
 import { createTestDatabase } from '@/test/support/testDatabase';
@@ -16,7 +16,9 @@ export default async function prepareTestRun() {
   process.env.E2E_TEMPLATE_URL = templateUrl;
   await Promise.all([
     seedDatabase(templateUrl, () => {}),
-    process.env.E2E_REUSE_BUILD ? null : exportWebBuild(WEB_BUILD_DIRECTORY, API_ORIGIN),
+    process.env.E2E_REUSE_BUILD
+      ? null
+      : exportProject(BROWSER_DIRECTORY, WEB_BUILD_DIRECTORY, API_ORIGIN),
   ]);
   return () => dropDatabase(templateUrl);
 }

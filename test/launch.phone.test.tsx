@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import QRCode from 'react-native-qrcode-svg';
+
+import { phoneDevice } from '@/device/phone/phoneDevice';
+import { AppContext } from '@/hooks/useApp';
+import { createServices } from '@/services/createServices';
+import { createAppStores } from '@/state/createAppStores';
+
+import walletRecordsV1 from './fixtures/wallet-records-v1.json';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
+jest.mock('react-native-qrcode-svg', () => jest.fn(() => null));
+
+/** Mounts the real routes with the phone's device, a stored wallet and no network. */
+async function launchOffline() {
+  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await AsyncStorage.multiSet(Object.entries(walletRecordsV1));
+  const services = createServices(phoneDevice, 'http://127.0.0.1');
+  const app = { device: phoneDevice, services, stores: createAppStores(services) };
+  renderRouter('./app', {
+    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
+  });
+}
+
+async function showCredential() {
+  fireEvent.press(await screen.findByLabelText(/^Show Permanent senior licence/));
+  // Jest has no layout engine, and the code is drawn once its space has been measured.
+  for (const view of screen.root.findAll(({ props }) => Boolean(props.onLayout))) {
+    fireEvent(view, 'layout', {
+      persist: () => {},
+      nativeEvent: { layout: { width: 390, height: 600 } },
+    });
+  }
+}
+
+test('offline, the stored licence is one press from launch', async () => {
+  await launchOffline();
+  await showCredential();
+
+  expect(screen.getByText('Valid')).toBeOnTheScreen();
+  expect(screen.getByText('Paul Iñuŋŋuaq')).toBeOnTheScreen();
+  expect(jest.mocked(QRCode).mock.lastCall![0].value).toMatch(/^PT1:/);
+});
+
+test('a tick of the clock does not render the code again', async () => {
+  await launchOffline();
+  await showCredential();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const clockText = screen.getByTestId('live-clock').props.children.join('');
+  jest.mocked(QRCode).mockClear();
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.getByTestId('live-clock')).not.toHaveTextContent(clockText);
+  expect(QRCode).not.toHaveBeenCalled();
+});
