@@ -34,11 +34,15 @@ export interface Backend {
 
 const HOST = '127.0.0.1';
 
+export function getLoopbackUrl(port: number): string {
+  return `http://${HOST}:${port}`;
+}
+
 /** Builds the real server with fake mail and payments, for `npm run dev` and for tests. */
 export async function buildBackend(options: BackendOptions): Promise<Backend> {
   const { databaseUrl, clock, apiPort, toolsPort, appUrl } = options;
-  const apiUrl = `http://${HOST}:${apiPort}`;
-  const toolsUrl = `http://${HOST}:${toolsPort}`;
+  const apiUrl = getLoopbackUrl(apiPort);
+  const toolsUrl = getLoopbackUrl(toolsPort);
 
   const toolsServer = Fastify({ forceCloseConnections: true });
   await toolsServer.register(formbody);

@@ -2,9 +2,12 @@ import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process'
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 export const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 export const BROWSER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/browser');
+
+const RETRY_INTERVAL_MS = 250;
 
 interface ExpoOptions {
   /** The directory of the Expo project. */
@@ -30,13 +33,25 @@ export function spawnExpo(commandLine: string[], options: ExpoOptions): ChildPro
   });
 }
 
-/** Writes a production web build to `outputDirectory`. */
-export async function exportWebBuild(
+/** Resolves once the development server at `appUrl` has built the bundle that its page loads. */
+export async function waitForWebBundle(appUrl: string): Promise<void> {
+  let page: Response | null = null;
+  while (!page) {
+    await delay(RETRY_INTERVAL_MS);
+    page = await fetch(appUrl, { headers: { accept: 'text/html' } }).catch(() => null);
+  }
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
+  if (!bundlePath) throw new Error(`The page at ${appUrl} has no script element.`);
+  await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
+}
+
+/** Writes a production build for each platform of the Expo project in `directory`. */
+export async function exportProject(
+  directory: string,
   outputDirectory: string,
   apiUrl: string,
-  directory: string = BROWSER_DIRECTORY,
 ): Promise<void> {
-  const commandLine = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  const commandLine = ['export', '--output-dir', outputDirectory];
   const child = spawnExpo(commandLine, {
     directory,
     apiUrl,

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
 import { systemClock } from '@ptarmigan/server/dependencies';
@@ -6,9 +5,9 @@ import { scheduleMaintenance } from '@ptarmigan/server/maintenance';
 import { OperatorError, runMain } from '@ptarmigan/server/operatorError';
 import getPort from 'get-port';
 
-import { buildBackend } from './backend';
+import { buildBackend, getLoopbackUrl, type Backend } from './backend';
 import { createDatabaseIfMissing, dropDatabase, getDevDatabaseUrl } from './databases';
-import { BROWSER_DIRECTORY, spawnExpo } from './expoCli';
+import { BROWSER_DIRECTORY, spawnExpo, waitForWebBundle } from './expoCli';
 import { getSeedStatus, seedDatabase } from './seed/seedDatabase';
 import { SEED_ACCOUNTS } from './seed/seedAccounts';
 
@@ -24,7 +23,6 @@ async function assertPortsAreFree(): Promise<void> {
 }
 
 async function prepareDatabase(databaseUrl: string, reseed: boolean): Promise<void> {
-  await createDatabaseIfMissing(databaseUrl);
   const status = await getSeedStatus(databaseUrl);
   if (reseed) {
     await dropDatabase(databaseUrl);
@@ -33,12 +31,8 @@ async function prepareDatabase(databaseUrl: string, reseed: boolean): Promise<vo
   if (reseed || status === 'unseeded') await seedDatabase(databaseUrl, console.log);
 }
 
-await runMain(async () => {
-  const { values } = parseArgs({ options: { reseed: { type: 'boolean', default: false } } });
-  const databaseUrl = getDevDatabaseUrl();
-  await assertPortsAreFree();
-  await prepareDatabase(databaseUrl, values.reseed);
-
+async function startBackend(databaseUrl: string, reseed: boolean): Promise<Backend> {
+  await prepareDatabase(databaseUrl, reseed);
   const backend = await buildBackend({
     databaseUrl,
     clock: systemClock,
@@ -48,19 +42,31 @@ await runMain(async () => {
   });
   scheduleMaintenance(backend.apiServer, backend.dependencies);
   await backend.startListening();
+  return backend;
+}
+
+await runMain(async () => {
+  const { values } = parseArgs({ options: { reseed: { type: 'boolean', default: false } } });
+  const databaseUrl = getDevDatabaseUrl();
+  await assertPortsAreFree();
+  await createDatabaseIfMissing(databaseUrl);
 
   const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(PORTS.app)], {
     directory: BROWSER_DIRECTORY,
-    apiUrl: backend.apiUrl,
+    apiUrl: getLoopbackUrl(PORTS.api),
     stdio: ['ignore', 'inherit', 'inherit'],
   });
-  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
+  // Neither process outlives the other.
+  process.on('exit', () => expo.kill());
+  expo.on('exit', (exitCode) => process.exit(exitCode));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
+  const [backend] = await Promise.all([
+    startBackend(databaseUrl, values.reseed),
+    waitForWebBundle(APP_URL),
+  ]);
   console.table(SEED_ACCOUNTS);
-  console.log(`App:  ${APP_URL}`);
   console.log(`API:  ${backend.apiUrl} (the officer's page is /verify)`);
   console.log(`Inbox, payments and fault switch:  ${backend.toolsUrl}`);
-
-  await once(expo, 'exit');
-  await backend.closeBackend();
+  console.log(`Ptarmigan is ready:  ${APP_URL}`);
 });
