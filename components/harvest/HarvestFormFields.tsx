@@ -4,10 +4,11 @@ import { HARVEST_TYPES, isSingleUse, SEXES } from '@ptarmigan/domain/harvests/ha
 import { HARVEST_TYPE_DEFINITIONS } from '@ptarmigan/domain/harvests/harvestTypes';
 import {
   findCredential,
-  needsSeparateLockingTag,
+  getRequirements,
   type HarvestCredential,
 } from '@ptarmigan/domain/harvests/validateHarvest';
 import { getSpeciesName } from '@ptarmigan/domain/species/speciesTable';
+import { compareText } from '@ptarmigan/domain/text/compareText';
 import { useState, type ReactNode } from 'react';
 
 import { ChoiceField } from '@/components/ui/ChoiceField';
@@ -22,6 +23,9 @@ import { FIELD_LABELS } from './harvestAppearance';
 import { LocationField } from './LocationField';
 
 const MAX_COUNT_DIGITS = 6;
+const OPTIONAL_PERMIT_HINT =
+  'Choose your registration permit. A drawing permit must also be reported to the agency.';
+const OPTIONAL_TAG_HINT = 'Some units waive this tag. Submit without one only if yours does.';
 
 const TYPE_OPTIONS = HARVEST_TYPES.map((type) => ({
   value: type,
@@ -40,17 +44,23 @@ interface CredentialFieldProps extends FieldProps {
   onChange: (id: string | null) => void;
 }
 
-function CredentialField({ credentials, selection, ...props }: CredentialFieldProps): ReactNode {
+function CredentialField({
+  credentials,
+  selection,
+  hint,
+  ...props
+}: CredentialFieldProps): ReactNode {
   const listedCredentials = includeSelection(credentials, selection);
   const options = listedCredentials.map(({ id, type, number }) => {
     const isAmbiguous = listedCredentials.some((other) => other.id !== id && other.type === type);
     return { value: id, label: isAmbiguous ? `${type} ${number}` : type };
   });
-  const usageNote = selection && isSingleUse(selection) ? ' · Submitting uses it up' : '';
+  const numberText = selection && `Number ${selection.number}`;
+  const isConsumed = selection !== undefined && isSingleUse(selection);
   return (
     <PickerField
       placeholder={options.length > 0 ? 'None' : 'None available in your wallet'}
-      hint={selection && `Number ${selection.number}${usageNote}`}
+      hint={isConsumed ? `${numberText} · Submitting uses it up` : (hint ?? numberText)}
       options={options}
       value={selection?.id ?? null}
       {...props}
@@ -92,11 +102,11 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
     (credential) =>
       credential.kind === 'lockingTag' && credential.speciesCodes.includes(fields.species),
   );
-  const hasLockingTagField =
-    fields.lockingTagId !== null || needsSeparateLockingTag(fields, context);
+  const requirements = getRequirements(fields, context);
+  const hasLockingTagField = fields.lockingTagId !== null || requirements.lockingTag !== 'none';
   const speciesOptions = includeSelection(speciesCodes, fields.species)
     .map((code) => ({ value: code, label: getSpeciesName(code) }))
-    .sort((left, right) => (left.label < right.label ? -1 : 1));
+    .sort((left, right) => compareText(left.label, right.label));
   const methodOptions = includeSelection(methods, fields.method).map((method) => ({
     value: method,
     label: method,
@@ -113,6 +123,7 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
       />
       <CredentialField
         label={FIELD_LABELS.credentialId}
+        hint={requirements.ticketOrPermit === 'optional' ? OPTIONAL_PERMIT_HINT : undefined}
         credentials={credentials}
         selection={findCredential(context, fields.credentialId)}
         error={errors.credentialId}
@@ -129,6 +140,7 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
       {hasLockingTagField && (
         <CredentialField
           label={FIELD_LABELS.lockingTagId}
+          hint={requirements.lockingTag === 'optional' ? OPTIONAL_TAG_HINT : undefined}
           credentials={lockingTags}
           selection={findCredential(context, fields.lockingTagId)}
           error={errors.lockingTagId}

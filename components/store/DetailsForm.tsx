@@ -1,3 +1,4 @@
+import { getLimitScope } from '@ptarmigan/domain/store/describeProduct';
 import type { Refusal } from '@ptarmigan/domain/store/order';
 import type { Product } from '@ptarmigan/domain/store/product';
 import { formatTerm } from '@ptarmigan/domain/store/term';
@@ -41,7 +42,8 @@ function listQuantityOptions(limit: number): Option<string>[] {
   });
 }
 
-function ItemFields({ product: { term, limit }, control }: FieldsProps): ReactNode {
+function ItemFields({ product, control }: FieldsProps): ReactNode {
+  const { term, limit } = product;
   const today = useToday();
   if (term.type === 'days') {
     return (
@@ -68,7 +70,7 @@ function ItemFields({ product: { term, limit }, control }: FieldsProps): ReactNo
       render={({ field }) => (
         <ChoiceField
           label="How many"
-          hint={`Up to ${limit} a year.`}
+          hint={`Up to ${limit} ${getLimitScope(product)}.`}
           options={listQuantityOptions(limit)}
           value={field.value}
           onChange={field.onChange}

@@ -8,10 +8,11 @@ import type { HarvestFields } from './harvest';
 import type { HarvestContext } from './validateHarvest';
 
 const TODAY = '2026-09-10';
-const HUNTING = buildCredential('hunting', 'hunting', ['moose', 'deer', 'grouse']);
+const HUNTING = buildCredential('hunting', 'hunting', [...SPECIES_GROUPS['big-game'], 'grouse']);
 const FISHING = buildCredential('fishing', 'fishing', SPECIES_GROUPS['sport-fish']);
 const TICKET = buildCredential('ticket', 'harvestTicket', ['moose']);
-const TAG = buildCredential('tag', 'lockingTag', ['moose']);
+const TAG = buildCredential('tag', 'lockingTag', ['moose', 'wolf']);
+const BEAR_TAG = buildCredential('bear tag', 'lockingTag', ['brown-bear']);
 const RESIDENT: HarvestContext = {
   today: TODAY,
   residency: 'resident',
@@ -69,6 +70,32 @@ test.each([{ species: 'moose' }, { credentialId: 'ticket' }, { credentialId: 'ta
 test('changing to small game releases the ticket and the tag', () => {
   const fields = fillForm(NONRESIDENT, { species: 'moose' }, { species: 'grouse' });
   expect(fields).toMatchObject({ credentialId: 'hunting', lockingTagId: null });
+});
+
+test('a tag is not suggested for a cheaper species', () => {
+  const fields = fillForm(NONRESIDENT, { species: 'moose' }, { species: 'wolf' });
+  expect(fields).toMatchObject({ credentialId: 'hunting', lockingTagId: null });
+});
+
+test('choosing a tag for a cheaper species keeps that species', () => {
+  const fields = fillForm(NONRESIDENT, { species: 'wolf' }, { credentialId: 'tag' });
+  expect(fields).toMatchObject({ species: 'wolf', credentialId: 'tag', lockingTagId: null });
+});
+
+test('a tag that may be waived is suggested if it is held', () => {
+  const context = { ...RESIDENT, credentials: [HUNTING, BEAR_TAG] };
+  expect(fillForm(context, { species: 'brown-bear' }).lockingTagId).toBe('bear tag');
+});
+
+test('a tag that the user removed stays unused when the date changes', () => {
+  const context = { ...RESIDENT, credentials: [HUNTING, BEAR_TAG] };
+  const changes = [{ species: 'brown-bear' }, { lockingTagId: null }, { date: '2026-09-09' }];
+  expect(fillForm(context, ...changes).lockingTagId).toBeNull();
+});
+
+test('a species without tickets gets its registration permit if it is held', () => {
+  const credentials = [HUNTING, buildCredential('RG365', 'permit', ['goat'])];
+  expect(fillForm({ ...RESIDENT, credentials }, { species: 'goat' }).credentialId).toBe('RG365');
 });
 
 test('changing the type resets only the fields that depend on it', () => {

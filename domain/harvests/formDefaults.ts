@@ -1,16 +1,17 @@
+import { containsDate } from '../store/term';
+import { compareText } from '../text/compareText';
 import {
   HARVEST_TYPES,
   harvestFieldsSchema,
   isSingleUse,
+  isTicketOrPermit,
   type HarvestFields,
   type HarvestType,
 } from './harvest';
 import { HARVEST_TYPE_DEFINITIONS } from './harvestTypes';
 import {
-  coversDate,
   findCredential,
   getRequirements,
-  needsSeparateLockingTag,
   type HarvestContext,
   type HarvestCredential,
 } from './validateHarvest';
@@ -24,9 +25,9 @@ export function listSelectableCredentials(
   const selectable = credentials
     .filter(({ status }) => status !== 'used' && status !== 'revoked')
     .filter((credential) => credential.speciesCodes.some((code) => speciesCodes.has(code)))
-    .filter((credential) => coversDate(credential, today) || coversDate(credential, date ?? today))
+    .filter((credential) => [today, date ?? today].some((day) => containsDate(credential, day)))
     // Deer tickets must be used in numerical order.
-    .sort((left, right) => (left.number < right.number ? -1 : 1));
+    .sort((left, right) => compareText(left.number, right.number));
   return credentialKinds.flatMap((kind) => selectable.filter((item) => item.kind === kind));
 }
 
@@ -36,31 +37,34 @@ function listMatchingCredentials(
 ): HarvestCredential[] {
   return listSelectableCredentials(fields, context)
     .filter(({ speciesCodes }) => fields.species === '' || speciesCodes.includes(fields.species))
-    .filter((credential) => coversDate(credential, fields.date ?? context.today));
+    .filter((credential) => containsDate(credential, fields.date ?? context.today));
 }
 
 // A permit names one hunt or fishery, so it is suggested only if there is no alternative.
 function suggestCredentialId(fields: HarvestFields, context: HarvestContext): string | null {
-  const { needsTicketOrPermit } = getRequirements(fields, context);
-  const matches = listMatchingCredentials(fields, context).filter(
-    ({ kind }) => !needsTicketOrPermit || kind === 'harvestTicket' || kind === 'permit',
-  );
-  if (matches.some(({ id }) => id === fields.credentialId)) return fields.credentialId;
+  const { ticketOrPermit } = getRequirements(fields, context);
+  const matches = listMatchingCredentials(fields, context);
+  const usesTicketOrPermit =
+    ticketOrPermit === 'required' ||
+    (ticketOrPermit === 'optional' && matches.some(isTicketOrPermit));
+  const candidates = usesTicketOrPermit ? matches.filter(isTicketOrPermit) : matches;
+  if (candidates.some(({ id }) => id === fields.credentialId)) return fields.credentialId;
 
-  const [first, ...alternatives] = matches.filter(
-    (credential) => needsTicketOrPermit || !isSingleUse(credential),
+  const [first, ...alternatives] = candidates.filter(
+    (credential) => usesTicketOrPermit || !isSingleUse(credential),
   );
   const isPermit = first?.kind === 'permit' || first?.kind === 'puPermit';
   return !first || (isPermit && alternatives.length > 0) ? fields.credentialId : first.id;
 }
 
+// A tag's own species is its first. It also covers cheaper ones, but only the user chooses that.
 function suggestLockingTagId(fields: HarvestFields, context: HarvestContext): string | null {
-  if (!needsSeparateLockingTag(fields, context)) return null;
-  // A tag can also cover cheaper species, so the one that covers the fewest is used first.
-  const tags = listMatchingCredentials(fields, context)
-    .filter(({ kind }) => kind === 'lockingTag')
-    .sort((left, right) => left.speciesCodes.length - right.speciesCodes.length);
-  return (tags.find(({ id }) => id === fields.lockingTagId) ?? tags[0])?.id ?? null;
+  if (getRequirements(fields, context).lockingTag === 'none') return null;
+  const tags = listMatchingCredentials(fields, context).filter(({ kind }) => kind === 'lockingTag');
+  const tag =
+    tags.find(({ id }) => id === fields.lockingTagId) ??
+    tags.find(({ speciesCodes }) => speciesCodes[0] === fields.species);
+  return tag?.id ?? null;
 }
 
 /** Applies `change`, then fills in the fields that follow from it. */
@@ -76,17 +80,27 @@ export function applyFieldChange(
     fields.credentialId = null;
     fields.method = methods[0];
   }
+  const credential = findCredential(context, change.credentialId ?? null);
+  if (credential && isSingleUse(credential) && !credential.speciesCodes.includes(fields.species)) {
+    fields.species = credential.speciesCodes[0] ?? '';
+  }
+  const isNewAnimal = fields.type !== previous.type || fields.species !== previous.species;
+  if (isNewAnimal) fields.lockingTagId = null;
+
+  // Any other change of date must not undo a choice, such as leaving an optional tag unused.
+  const crossesValidityPeriod = context.credentials.some(
+    (item) =>
+      containsDate(item, fields.date ?? context.today) !==
+      containsDate(item, previous.date ?? context.today),
+  );
   if ('credentialId' in change) {
-    const credential = findCredential(context, fields.credentialId);
-    const [onlySpecies, ...otherSpecies] = credential?.speciesCodes ?? [];
-    if (onlySpecies && otherSpecies.length === 0) fields.species = onlySpecies;
-    // If the species also needs a ticket, the tag moves to its own field.
-    if (credential?.kind === 'lockingTag' && getRequirements(fields, context).needsTicketOrPermit) {
+    // If the hunt also has a ticket or permit, the tag moves to its own field.
+    if (credential?.kind === 'lockingTag') {
       fields.lockingTagId = credential.id;
       fields.credentialId = suggestCredentialId(fields, context);
     }
     fields.lockingTagId = suggestLockingTagId(fields, context);
-  } else if ('type' in change || 'species' in change || 'date' in change) {
+  } else if (isNewAnimal || crossesValidityPeriod) {
     fields.credentialId = suggestCredentialId(fields, context);
     fields.lockingTagId = suggestLockingTagId(fields, context);
   }

@@ -66,9 +66,13 @@ export const harvestPageSchema = z.object({
 });
 export type HarvestPage = z.infer<typeof harvestPageSchema>;
 
+export function isTicketOrPermit({ kind }: { kind: CredentialKind }): boolean {
+  return kind === 'harvestTicket' || kind === 'permit';
+}
+
 /** A ticket, tag or registration permit covers one animal. */
-export function isSingleUse({ kind }: { kind: CredentialKind }): boolean {
-  return kind === 'harvestTicket' || kind === 'lockingTag' || kind === 'permit';
+export function isSingleUse(credential: { kind: CredentialKind }): boolean {
+  return isTicketOrPermit(credential) || credential.kind === 'lockingTag';
 }
 
 /** Whether accepting `harvest` sets the status of `credential` to "used". */

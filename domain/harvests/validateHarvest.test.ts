@@ -16,7 +16,7 @@ const CREDENTIALS = [
   MOOSE_TICKET,
   buildCredential('hunting', 'hunting', [...SPECIES_GROUPS['big-game'], 'grouse']),
   buildCredential('moose permit', 'permit', ['moose']),
-  buildCredential('moose tag', 'lockingTag', ['moose']),
+  buildCredential('moose tag', 'lockingTag', ['moose', 'elk']),
   buildCredential('bear tag', 'lockingTag', ['brown-bear']),
   buildCredential('stamp', 'permit', []),
   buildCredential('dip net', 'puPermit', SPECIES_GROUPS.salmon),
@@ -52,7 +52,13 @@ describe('a resident', () => {
     ['a registration permit replaces the ticket', { ...MOOSE, credentialId: 'moose permit' }, []],
     ['a ticket allows only its species', { ...MOOSE, species: 'caribou' }, ['species']],
     ['a ticket covers one animal', { ...MOOSE, count: 2 }, ['count']],
-    ['a brown bear needs a tag', { type: 'hunt', species: 'brown-bear' }, ['lockingTagId']],
+    ['a brown bear’s tag may be waived', { type: 'hunt', species: 'brown-bear' }, []],
+    ['a muskox’s tag may be waived', { type: 'hunt', species: 'muskox' }, []],
+    [
+      'a bison’s permit may be on paper',
+      { ...MOOSE, species: 'bison', credentialId: 'hunting' },
+      [],
+    ],
     [
       'a tag can be the credential',
       { ...MOOSE, species: 'brown-bear', credentialId: 'bear tag' },
@@ -78,6 +84,13 @@ describe.each(['nonresident', 'alien'] as const)('residency "%s"', (residency) =
     ['a tag is not a ticket', { ...MOOSE, credentialId: 'moose tag' }, ['credentialId']],
     ['a ticket is not a tag', { ...MOOSE, lockingTagId: 'moose ticket' }, ['lockingTagId']],
     ['a tag allows only its species', { ...MOOSE, lockingTagId: 'bear tag' }, ['species']],
+    [
+      'a tag covers a cheaper species',
+      { type: 'hunt', species: 'elk', lockingTagId: 'moose tag' },
+      [],
+    ],
+    ['a brown bear needs a tag', { type: 'hunt', species: 'brown-bear' }, ['lockingTagId']],
+    ['a wolf’s tag may be waived', { type: 'hunt', species: 'wolf' }, []],
   ])('%s', (_name, fields, invalidFields) => {
     expect(listInvalidFields(fields, { residency })).toEqual(invalidFields);
   });

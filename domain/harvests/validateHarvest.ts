@@ -4,9 +4,16 @@ import { formatDate, type CalendarDate } from '../dates/calendarDate';
 import {
   getHuntRequirements,
   getSpeciesName,
+  hasTicketUnits,
   type HuntRequirements,
 } from '../species/speciesTable';
-import { isSingleUse, type HarvestFieldName, type HarvestFields } from './harvest';
+import { containsDate } from '../store/term';
+import {
+  isSingleUse,
+  isTicketOrPermit,
+  type HarvestFieldName,
+  type HarvestFields,
+} from './harvest';
 import { HARVEST_TYPE_DEFINITIONS } from './harvestTypes';
 
 const MAX_COUNT = 99;
@@ -36,13 +43,13 @@ export function findCredential(
   return context.credentials.find((credential) => credential.id === id);
 }
 
-export function coversDate({ validFrom, validTo }: HarvestCredential, date: CalendarDate): boolean {
-  return date >= validFrom && (validTo === null || date <= validTo);
-}
-
+/** `lockingTag` is about the field `lockingTagId`, so it is "none" if `credentialId` is a tag. */
 export function getRequirements(fields: HarvestFields, context: HarvestContext): HuntRequirements {
   const unitText = fields.areaId?.match(LEAF_AREA_ID_PATTERN)?.[1];
-  return getHuntRequirements(fields.species, context.residency, unitText ? Number(unitText) : null);
+  const unitNumber = unitText ? Number(unitText) : null;
+  const requirements = getHuntRequirements(fields.species, context.residency, unitNumber);
+  const isTag = findCredential(context, fields.credentialId)?.kind === 'lockingTag';
+  return isTag ? { ...requirements, lockingTag: 'none' } : requirements;
 }
 
 function checkAvailability(credential: HarvestCredential | undefined): string | undefined {
@@ -62,9 +69,13 @@ function checkCredential(fields: HarvestFields, context: HarvestContext): string
   if (credential && !credentialKinds.includes(credential.kind)) {
     return `${credential.type} does not cover this type of harvest.`;
   }
-  const isTicketOrPermit = credential?.kind === 'harvestTicket' || credential?.kind === 'permit';
-  if (getRequirements(fields, context).needsTicketOrPermit && !isTicketOrPermit) {
-    return `${getSpeciesName(fields.species)} needs a harvest ticket or a registration permit.`;
+  if (credential && isTicketOrPermit(credential)) return undefined;
+  if (getRequirements(fields, context).ticketOrPermit === 'required') {
+    const advice =
+      hasTicketUnits(fields.species) && fields.areaId === null
+        ? 'If your unit needs neither, set the location.'
+        : 'For a drawing permit, report to the agency instead.';
+    return `${getSpeciesName(fields.species)} needs a harvest ticket or a registration permit. ${advice}`;
   }
 }
 
@@ -74,17 +85,9 @@ function checkLockingTag(fields: HarvestFields, context: HarvestContext): string
     if (tag && tag.kind !== 'lockingTag') return `${tag.type} is not a locking tag.`;
     return checkAvailability(tag);
   }
-  if (needsSeparateLockingTag(fields, context)) {
+  if (getRequirements(fields, context).lockingTag === 'required') {
     return `${getSpeciesName(fields.species)} needs a locking tag.`;
   }
-}
-
-/** Whether the species needs a locking tag and `credentialId` is not one. */
-export function needsSeparateLockingTag(fields: HarvestFields, context: HarvestContext): boolean {
-  return (
-    getRequirements(fields, context).needsLockingTag &&
-    findCredential(context, fields.credentialId)?.kind !== 'lockingTag'
-  );
 }
 
 function checkSpecies(
@@ -107,7 +110,7 @@ function checkDate(
 ): string | undefined {
   if (date === null) return 'Choose the date of the harvest.';
   if (date > today) return 'The date cannot be in the future.';
-  const mismatch = credentials.find((credential) => !coversDate(credential, date));
+  const mismatch = credentials.find((credential) => !containsDate(credential, date));
   if (mismatch) {
     const end = mismatch.validTo === null ? '' : ` to ${formatDate(mismatch.validTo)}`;
     return `Your ${mismatch.type} is valid from ${formatDate(mismatch.validFrom)}${end}.`;

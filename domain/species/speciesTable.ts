@@ -114,38 +114,50 @@ export function resolveSpeciesCodes(groupOrCode: string): readonly string[] | nu
   return Object.entries(SPECIES_GROUPS).find(([name]) => name === groupOrCode)?.[1] ?? null;
 }
 
-interface BigGameRule {
-  /** The game management units in which a harvest ticket or a permit is needed. */
-  ticketUnits: 'all' | readonly number[];
-  /** Nonresidents and aliens need a locking tag for every big game species. */
-  residentNeedsLockingTag: boolean;
-}
-
-// AS 16.05.340(a) and 5 AAC 92.010. Tag waivers for single units (5 AAC 92.015) are not modelled.
-const BIG_GAME_RULES = new Map<string, BigGameRule>(
-  Object.entries({
-    bison: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    'black-bear': {
-      ticketUnits: [1, 2, 3, 4, 5, 6, 7, 11, 12, 13, 14, 15, 16, 20],
-      residentNeedsLockingTag: false,
-    },
-    'brown-bear': { ticketUnits: [], residentNeedsLockingTag: true },
-    caribou: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    deer: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    elk: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    goat: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    moose: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    muskox: { ticketUnits: 'all', residentNeedsLockingTag: true },
-    sheep: { ticketUnits: 'all', residentNeedsLockingTag: false },
-    wolf: { ticketUnits: [], residentNeedsLockingTag: false },
-    wolverine: { ticketUnits: [], residentNeedsLockingTag: false },
-  } satisfies Record<keyof typeof BIG_GAME_NAMES, BigGameRule>),
-);
+/** "optional" means that it depends on the hunt, in a way that the app cannot check. */
+type Requirement = 'required' | 'optional' | 'none';
 
 export interface HuntRequirements {
   /** A registration permit replaces the harvest ticket. */
-  needsTicketOrPermit: boolean;
-  needsLockingTag: boolean;
+  ticketOrPermit: Requirement;
+  lockingTag: Requirement;
+}
+
+interface BigGameRule {
+  ticketOrPermit: Requirement;
+  /** If present, `ticketOrPermit` applies only in these game management units. */
+  ticketUnits?: readonly number[];
+  residentTag: Requirement;
+  /** Also applies to aliens. */
+  nonresidentTag: Requirement;
+}
+
+// AS 16.05.340(a) and 5 AAC 92.010. A tag is optional if some units waive it. A permit is optional
+// if the species has no harvest ticket, because its hunter may hold a drawing permit on paper.
+const BIG_GAME_RULES = new Map<string, BigGameRule>(
+  Object.entries({
+    bison: { ticketOrPermit: 'optional', residentTag: 'none', nonresidentTag: 'required' },
+    'black-bear': {
+      ticketOrPermit: 'required',
+      ticketUnits: [1, 2, 3, 4, 5, 6, 7, 11, 12, 13, 14, 15, 16, 20],
+      residentTag: 'none',
+      nonresidentTag: 'required',
+    },
+    'brown-bear': { ticketOrPermit: 'none', residentTag: 'optional', nonresidentTag: 'required' },
+    caribou: { ticketOrPermit: 'required', residentTag: 'none', nonresidentTag: 'required' },
+    deer: { ticketOrPermit: 'required', residentTag: 'none', nonresidentTag: 'required' },
+    elk: { ticketOrPermit: 'optional', residentTag: 'none', nonresidentTag: 'required' },
+    goat: { ticketOrPermit: 'optional', residentTag: 'none', nonresidentTag: 'required' },
+    moose: { ticketOrPermit: 'required', residentTag: 'none', nonresidentTag: 'required' },
+    muskox: { ticketOrPermit: 'optional', residentTag: 'optional', nonresidentTag: 'required' },
+    sheep: { ticketOrPermit: 'required', residentTag: 'none', nonresidentTag: 'required' },
+    wolf: { ticketOrPermit: 'none', residentTag: 'none', nonresidentTag: 'optional' },
+    wolverine: { ticketOrPermit: 'none', residentTag: 'none', nonresidentTag: 'required' },
+  } satisfies Record<keyof typeof BIG_GAME_NAMES, BigGameRule>),
+);
+
+export function hasTicketUnits(speciesCode: string): boolean {
+  return BIG_GAME_RULES.get(speciesCode)?.ticketUnits !== undefined;
 }
 
 /** If `unitNumber` is null, a ticket that any unit requires is required. */
@@ -155,11 +167,10 @@ export function getHuntRequirements(
   unitNumber: number | null,
 ): HuntRequirements {
   const rule = BIG_GAME_RULES.get(speciesCode);
-  if (!rule) return { needsTicketOrPermit: false, needsLockingTag: false };
+  if (!rule) return { ticketOrPermit: 'none', lockingTag: 'none' };
+  const isExemptUnit = unitNumber !== null && rule.ticketUnits?.includes(unitNumber) === false;
   return {
-    needsTicketOrPermit:
-      rule.ticketUnits === 'all' ||
-      rule.ticketUnits.some((unit) => unitNumber === null || unit === unitNumber),
-    needsLockingTag: residency !== 'resident' || rule.residentNeedsLockingTag,
+    ticketOrPermit: isExemptUnit ? 'none' : rule.ticketOrPermit,
+    lockingTag: residency === 'resident' ? rule.residentTag : rule.nonresidentTag,
   };
 }

@@ -24,6 +24,11 @@ export function formatResidencies(residencies: Residency[]): string {
     .join(' and ');
 }
 
+/** The words that follow `limit`. A used locking tag can be replaced. */
+export function getLimitScope({ kind }: Product): string {
+  return kind === 'lockingTag' ? 'at a time' : 'a year';
+}
+
 /** Example: `['For residents', 'Age 10+', 'Needs a hunting licence']`. */
 export function listRequirements(product: Product): string[] {
   const { residencies, minAge, maxAge, permanentType, requiredPrivilege } = product;

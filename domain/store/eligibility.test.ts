@@ -44,6 +44,11 @@ const SENIOR = buildCartItem('senior', {
 });
 const MOOSE = createTicket('moose', 1);
 const DEER = createTicket('deer', 3);
+const MOOSE_TAG = buildCartItem('moose tag', {
+  kind: 'lockingTag',
+  speciesCodes: ['moose', 'elk'],
+  limit: 1,
+});
 const PRODUCTS = [
   FISHING,
   HUNTING,
@@ -175,6 +180,24 @@ describe('what the buyer holds', () => {
   test('a ticket with another product code counts toward the limit for its species', () => {
     const holdings = [createHolding(HUNTING), createHolding(MOOSE, { productId: 'imported' })];
     expect(getResult(MOOSE, { holdings })).toBe('already_covered');
+  });
+
+  test('a used ticket counts toward the limit', () => {
+    const holdings = [createHolding(HUNTING), createHolding(MOOSE, { isUsed: true })];
+    expect(getResult(MOOSE, { holdings })).toBe('already_held');
+  });
+
+  test.for([
+    { isUsed: false, expected: 'already_held' },
+    { isUsed: true, expected: 'eligible' },
+  ])('a tag with isUsed $isUsed makes another one $expected', ({ isUsed, expected }) => {
+    const holdings = [createHolding(MOOSE_TAG, { isUsed })];
+    expect(getResult(MOOSE_TAG, { holdings })).toBe(expected);
+  });
+
+  test('a tag does not block the tag of a cheaper species that it covers', () => {
+    const elkTag = { ...MOOSE_TAG, id: 'elk tag', speciesCodes: ['elk'] };
+    expect(getResult(elkTag, { holdings: [createHolding(MOOSE_TAG)] })).toBe('eligible');
   });
 
   test('a ticket of the last regulatory year does not count', () => {

@@ -1,5 +1,6 @@
 import type { Credential } from '../credentials/credential';
 import { formatDate, getYear, type CalendarDate } from '../dates/calendarDate';
+import { getLimitScope } from './describeProduct';
 import type { CartItem, Refusal } from './order';
 import { DEFAULT_PRIVILEGES, type Privilege, type Product } from './product';
 import {
@@ -17,6 +18,7 @@ export interface Holding
   credentialId?: string;
   orderId?: string;
   isRevoked?: boolean;
+  isUsed?: boolean;
 }
 
 type HeldCredential = Pick<
@@ -39,6 +41,7 @@ export function convertCredentialToHolding(
     validFrom,
     validTo,
     isRevoked: status === 'revoked',
+    isUsed: status === 'used',
   };
 }
 
@@ -67,19 +70,21 @@ function createDuplicateRefusal(item: Product, holding: Holding, advice = ''): R
   };
 }
 
-// An imported ticket or tag may have another product code than the one on sale.
 function countsTowardLimit(item: Product, period: ValidityPeriod, holding: Holding): boolean {
+  // A used tag may have gone on another species, or on last season's animal.
+  if (holding.kind === 'lockingTag' && holding.isUsed) return false;
+  // An imported ticket or tag may have another product code. Its own species is its first.
   const isSameAnimal =
     (item.kind === 'harvestTicket' || item.kind === 'lockingTag') &&
     holding.kind === item.kind &&
-    holding.speciesCodes.some((code) => item.speciesCodes.includes(code));
+    holding.speciesCodes[0] === item.speciesCodes[0];
   if (holding.productId !== item.id && !isSameAnimal) return false;
   return item.term.type === 'days'
     ? getYear(holding.validFrom) === getYear(period.validFrom)
     : overlapsPeriod(holding, period);
 }
 
-/** Used tickets and tags count toward the limit. */
+/** Used tickets and permits count toward the limit. */
 export function checkLimit(
   item: Product,
   period: ValidityPeriod,
@@ -88,11 +93,13 @@ export function checkLimit(
   const counted = holdings.filter((holding) => countsTowardLimit(item, period, holding));
   const [firstCounted] = counted;
   if (!firstCounted || item.limit === null || counted.length < item.limit) return null;
-  if (item.limit === 1)
-    return createDuplicateRefusal(item, firstCounted, 'The limit is one a year.');
+  const scope = getLimitScope(item);
+  if (item.limit === 1) {
+    return createDuplicateRefusal(item, firstCounted, `The limit is one ${scope}.`);
+  }
   return {
     code: 'limit_reached',
-    message: `The limit is ${item.limit} a year, counting those in your wallet and your cart.`,
+    message: `The limit is ${item.limit} ${scope}, counting those in your wallet and your cart.`,
   };
 }
 

@@ -35,6 +35,7 @@ export const productSchema = z.object({
   requiresResidencyYears: z.int().nullable(),
   zeroCostEligible: z.boolean(),
   term: termSchema,
+  /** A locking tag lists its own species first. */
   speciesCodes: z.array(z.string()),
   /** Who may buy it. */
   residencies: z.array(residencySchema),
@@ -44,7 +45,7 @@ export const productSchema = z.object({
   permanentType: z.enum(['senior', 'veteran']).nullable(),
   privileges: z.array(privilegeSchema),
   requiredPrivilege: privilegeSchema.nullable(),
-  /** How many a customer may get in a year. Null if only overlapping privileges limit it. */
+  /** The most in a year, or the most unused locking tags. Null if only `privileges` limit it. */
   limit: z.int().nullable(),
   notes: z.string().nullable(),
   /** The citation and date of the fee. */
