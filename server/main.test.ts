@@ -18,17 +18,17 @@ async function hasBlockedQuery({ db }: TestBackend) {
 }
 
 test('a missing setting stops the server with a message that names it', async ({ backend }) => {
-  await expect(
-    startServerProcess({ DATABASE_URL: backend.databaseUrl, MAIL_FROM: undefined }),
-  ).rejects.toThrow(/code 1: Setting MAIL_FROM is missing\.\n$/);
+  await expect(startServerProcess(backend, { MAIL_FROM: undefined })).rejects.toThrow(
+    /code 1: Setting MAIL_FROM is missing\.\n$/,
+  );
 });
 
 test('a SIGNING_SECRET that does not decrypt the key stops the server', async ({ backend }) => {
   await backend.runAdmin('keys', 'rotate');
 
-  await expect(
-    startServerProcess({ DATABASE_URL: backend.databaseUrl, SIGNING_SECRET: 'x'.repeat(32) }),
-  ).rejects.toThrow('code 1: Setting SIGNING_SECRET does not decrypt');
+  await expect(startServerProcess(backend, { SIGNING_SECRET: 'x'.repeat(32) })).rejects.toThrow(
+    'code 1: Setting SIGNING_SECRET does not decrypt',
+  );
 });
 
 test('SIGTERM finishes a request in flight and exits with code 0', async ({
@@ -36,7 +36,7 @@ test('SIGTERM finishes a request in flight and exits with code 0', async ({
   onTestFinished,
 }) => {
   const { token } = await createAccount(backend);
-  const server = await startServerProcess({ DATABASE_URL: backend.databaseUrl });
+  const server = await startServerProcess(backend);
   onTestFinished(async () => void (await server.stopProcess('SIGKILL')));
 
   // The table lock keeps the request in flight until the server has stopped listening.

@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { vi } from 'vitest';
 
-import { API_PREFIX, PAYMENT_SECRET } from '@/dev/payments/fakeProcessor';
-
 import { startServerProcess, type ServerProcess } from './serverProcess';
 import type { TestBackend } from './testBackend';
 
@@ -14,15 +12,9 @@ export const RETRY_OPTIONS = { timeout: 180_000, interval: 100 };
  * Two server processes on the database of `backend`, and a client that alternates between them.
  * Faults are scheduled by the count of responses, so a slow machine gets as many as a fast one.
  */
-export async function startFaultyCluster({ db, databaseUrl, toolsUrl }: TestBackend) {
-  const settings = {
-    DATABASE_URL: databaseUrl,
-    PGAPPNAME: APPLICATION_NAME,
-    PAYMENT_URL: toolsUrl + API_PREFIX,
-    PAYMENT_SECRET,
-    REQUESTS_PER_MINUTE: '1000000',
-  };
-  const stableServer = await startServerProcess(settings);
+export async function startFaultyCluster(backend: TestBackend) {
+  const settings = { PGAPPNAME: APPLICATION_NAME };
+  const stableServer = await startServerProcess(backend, settings);
   let unstableServer: ServerProcess | undefined;
   let attemptCount = 0;
   let responseCount = 0;
@@ -37,7 +29,7 @@ export async function startFaultyCluster({ db, databaseUrl, toolsUrl }: TestBack
   }
 
   async function terminateConnections() {
-    const { rows } = await db.execute(sql`
+    const { rows } = await backend.db.execute(sql`
       select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and application_name = ${APPLICATION_NAME}`);
     faultCounts.terminatedConnections += rows.length;
@@ -79,7 +71,7 @@ export async function startFaultyCluster({ db, databaseUrl, toolsUrl }: TestBack
     faultCounts,
     /** Starts the second process, which is killed after the next `lifetimeResponses` responses. */
     startUnstableServer: async (lifetimeResponses: number) => {
-      unstableServer = await startServerProcess(settings);
+      unstableServer = await startServerProcess(backend, settings);
       killResponseCount = responseCount + lifetimeResponses;
     },
     /** Repeats a GET, or with `body` a POST, until it succeeds. Resolves to the response body. */

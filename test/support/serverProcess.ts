@@ -7,8 +7,9 @@ import { setTimeout } from 'node:timers/promises';
 import type { Environment } from '@ptarmigan/server/settings';
 
 import { DEV_SIGNING_SECRET } from '@/dev/adminCommand';
+import { API_PREFIX, PAYMENT_SECRET } from '@/dev/payments/fakeProcessor';
 
-import { findFreePort } from './testBackend';
+import { findFreePort, type TestBackend } from './testBackend';
 
 interface ExitStatus {
   exitCode: number | null;
@@ -45,9 +46,13 @@ function isRunning({ exitCode, signalCode }: ChildProcess): boolean {
   return exitCode === null && signalCode === null;
 }
 
-/** Starts the production server as a child process. Rejects with its stderr if it exits instead. */
+/**
+ * Starts the production server as a child process, on a backend's database and fake processor.
+ * Rejects with the process's stderr if it exits before it listens.
+ */
 export async function startServerProcess(
-  settings: Environment,
+  { databaseUrl, toolsUrl }: TestBackend,
+  settings: Environment = {},
   { entryPath = SERVER_ENTRY_PATH, logFileDescriptor }: ProcessOptions = {},
 ): Promise<ServerProcess> {
   const port = await findFreePort();
@@ -56,6 +61,7 @@ export async function startServerProcess(
     stdio: ['ignore', logFileDescriptor ?? 'ignore', 'pipe'],
     env: {
       ...process.env,
+      DATABASE_URL: databaseUrl,
       HOST,
       PORT: String(port),
       PUBLIC_URL: url,
@@ -64,8 +70,8 @@ export async function startServerProcess(
       // No caller makes the server send mail.
       SMTP_URL: `smtp://${HOST}:${port}`,
       MAIL_FROM: 'licences@example.test',
-      PAYMENT_URL: '',
-      PAYMENT_SECRET: '',
+      PAYMENT_URL: toolsUrl + API_PREFIX,
+      PAYMENT_SECRET,
       ...settings,
     },
   });
