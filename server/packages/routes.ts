@@ -1,4 +1,3 @@
-import { negotiate } from '@fastify/accept-negotiator';
 import {
   packageVersionsResponseSchema,
   sectionsResponseSchema,
@@ -8,7 +7,6 @@ import {
   type SectionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
 import { sectionCategorySchema } from '@ptarmigan/domain/regulations/regulation';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
@@ -17,7 +15,8 @@ import { HttpError } from '../http/httpError';
 import { coalesceCalls } from './coalesceCalls';
 import { MAX_TILE_ZOOM } from './importTiles';
 import { createPackageReader } from './packageReader';
-import { BUNDLE_CONTENT_TYPE, createPublishedFile, type PublishedFile } from './publishedFiles';
+import { BUNDLE_CONTENT_TYPE, createPublishedFile } from './publishedFiles';
+import { sendFile } from './sendFile';
 
 const CACHE_CONTROL = {
   /** For a URL that holds the content's hash. */
@@ -40,21 +39,6 @@ const tileIndexSchema = z.coerce
   .int()
   .min(0)
   .max(2 ** MAX_TILE_ZOOM - 1);
-
-function sendFile(reply: FastifyReply, file: PublishedFile, cacheControl: string): FastifyReply {
-  const { headers } = reply.request;
-  // Weak, because the gzipped and the plain response share it.
-  const etag = `W/"${file.sha256}"`;
-  reply.header('cache-control', cacheControl).header('etag', etag);
-  if (file.gzippedContent) reply.header('vary', 'accept-encoding');
-  if (headers['if-none-match']?.includes(file.sha256)) return reply.status(304).send();
-
-  reply.type(file.contentType);
-  if (file.gzippedContent && negotiate(headers['accept-encoding'] ?? '', ['gzip'])) {
-    return reply.header('content-encoding', 'gzip').send(file.gzippedContent);
-  }
-  return reply.send(file.content);
-}
 
 function createNotPublishedError(): HttpError {
   return new HttpError(404, 'package_not_found', 'These regulations have not been published.');

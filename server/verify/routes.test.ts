@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import { test } from '@/test/support/backendTest';
 import { createAccount, createCredential, createCustomer } from '@/test/support/factories';
 import type { TestBackend } from '@/test/support/testBackend';
 
 import type { CredentialDetails } from '../credentials/issuing';
-import { credentials, type CredentialRow } from '../credentials/tables';
+import { credentials, withdrawnSerials, type CredentialRow } from '../credentials/tables';
+import { CACHE_LIFETIME_MS, MIN_CACHED_SERIAL_COUNT } from './revocationsFile';
 
 async function createSerial(
   backend: TestBackend,
@@ -26,6 +27,13 @@ async function createWithdrawnSerial(
   const { serial } = await createCredential(backend, account.customer, details);
   await backend.runAdmin('unlink', account.email);
   return serial;
+}
+
+async function createLongList({ db }: TestBackend) {
+  const rows = Array.from({ length: MIN_CACHED_SERIAL_COUNT }, (_, index) => ({
+    serial: String(index),
+  }));
+  await db.insert(withdrawnSerials).values(rows);
 }
 
 async function fetchRevocations(backend: TestBackend) {
@@ -69,6 +77,32 @@ describe('GET /revocations', () => {
 
   test('lists a revoked permanent credential', async ({ backend }) => {
     const serial = await createSerial(backend, 'revoked', { validTo: null });
+
+    expect((await fetchRevocations(backend)).revoked).toEqual([serial]);
+  });
+
+  test('a short list shows a revocation at once', async ({ backend }) => {
+    await fetchRevocations(backend);
+    const serial = await createSerial(backend, 'revoked');
+
+    expect((await fetchRevocations(backend)).revoked).toEqual([serial]);
+  });
+
+  test('a long list is served from the cache', async ({ backend }) => {
+    await createLongList(backend);
+    vi.spyOn(backend.clock, 'getTime').mockReturnValue(new Date());
+    const firstList = await fetchRevocations(backend);
+    await createSerial(backend, 'revoked');
+
+    expect(await fetchRevocations(backend)).toEqual(firstList);
+  });
+
+  test('a long list shows a revocation once the cache expires', async ({ backend }) => {
+    await createLongList(backend);
+    await fetchRevocations(backend);
+    const serial = await createSerial(backend, 'revoked');
+
+    backend.clock.advanceTime(CACHE_LIFETIME_MS);
 
     expect((await fetchRevocations(backend)).revoked).toEqual([serial]);
   });

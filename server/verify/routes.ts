@@ -1,13 +1,11 @@
 import compress from '@fastify/compress';
-import {
-  revocationListSchema,
-  type RevocationList,
-} from '@ptarmigan/domain/credentials/verificationData';
+import { revocationListSchema } from '@ptarmigan/domain/credentials/verificationData';
 
-import { listRevocations } from '../credentials/revocations';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { sendFile } from '../packages/sendFile';
 import { PAGE_ASSETS } from './pageAssets';
+import { createRevocationsLoader } from './revocationsFile';
 
 // Replaces Helmet's policy, whose upgrade-insecure-requests breaks the page over plain HTTP.
 const CONTENT_SECURITY_POLICY = [
@@ -29,25 +27,23 @@ const PAGE_HEADERS = {
 
 export async function registerVerifyRoutes(
   server: ApiServer,
-  { db, clock, agencyName }: ServerDependencies,
+  dependencies: ServerDependencies,
 ): Promise<void> {
+  const loadRevocationsFile = createRevocationsLoader(dependencies);
+  server.get(
+    '/revocations',
+    {
+      schema: {
+        summary: 'List the serials of unexpired codes that are revoked, used or withdrawn',
+        response: { 200: revocationListSchema },
+      },
+    },
+    async (_request, reply) => sendFile(reply, await loadRevocationsFile(), 'no-store'),
+  );
+
   // A child context limits compression to these routes.
   await server.register(async (context: ApiServer) => {
     await context.register(compress, { encodings: ['gzip'] });
-
-    context.get(
-      '/revocations',
-      {
-        schema: {
-          summary: 'List the serials of unexpired codes that are revoked, used or withdrawn',
-          response: { 200: revocationListSchema },
-        },
-      },
-      async (): Promise<RevocationList> => ({
-        issuer: agencyName,
-        ...(await listRevocations(db, clock.getTime())),
-      }),
-    );
 
     for (const { url, contentType, loadBody } of PAGE_ASSETS) {
       context.get(url, { schema: { hide: true } }, async (_request, reply) => {
