@@ -126,3 +126,18 @@ test('the log of a failed query holds no password, token or address', async ({ b
   expect(log).toContain('does not exist');
   for (const secret of [email, password, token]) expect(log).not.toContain(secret);
 });
+
+test('a request logs one line, with the route pattern instead of the URL', async ({ backend }) => {
+  const logLines: string[] = [];
+  const server = await buildServer({
+    ...backend.dependencies,
+    logStream: { write: (line) => logLines.push(line) },
+  });
+
+  await server.inject({ url: '/pay/secret-token' });
+
+  expect(logLines.map((line) => JSON.parse(line))).toMatchObject([
+    { method: 'GET', route: '/pay/:token', statusCode: 404 },
+  ]);
+  expect(logLines[0]).not.toContain('secret-token');
+});

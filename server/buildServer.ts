@@ -1,10 +1,8 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyRequest } from 'fastify';
+import Fastify from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -16,9 +14,12 @@ import type { ServerDependencies } from './dependencies';
 import { registerHarvestRoutes } from './harvests/routes';
 import { registerHealthRoutes } from './health/routes';
 import type { ApiServer } from './http/apiServer';
+import { setDefaultHeaders } from './http/defaultHeaders';
 import { handleError } from './http/errorHandler';
 import { HttpError } from './http/httpError';
 import { enforceInputLimits, MAX_BODY_BYTES } from './http/inputLimits';
+import { RequestLogController } from './http/requestLog';
+import { compileSerializer } from './http/responseSerializer';
 import { registerOrderRoutes } from './orders/routes';
 import { registerPackageRoutes } from './packages/routes';
 import { registerPaymentRoutes } from './payments/routes';
@@ -38,15 +39,11 @@ interface ServerOptions extends ServerDependencies {
 const DEFAULT_REQUESTS_PER_MINUTE = 12_000;
 const REQUEST_TIMEOUT_MS = 60_000;
 
-// URLs can hold payment page tokens, so the log names the route pattern instead.
-function serializeRequest(request: FastifyRequest): Record<string, string | undefined> {
-  return { method: request.method, route: request.routeOptions.url, remoteAddress: request.ip };
-}
-
 export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   const { logStream, trustedProxies, requestsPerMinute, ...dependencies } = options;
   const server = Fastify({
-    logger: logStream ? { stream: logStream, serializers: { req: serializeRequest } } : false,
+    logger: logStream ? { stream: logStream } : false,
+    logController: new RequestLogController(),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -56,18 +53,14 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new HttpError(404, 'unknown_route', 'There is nothing at this address.');
   });
+  server.addHook('onRequest', setDefaultHeaders);
   server.addHook('preValidation', enforceInputLimits);
-  // Routes that serve public, cacheable content replace this header.
-  server.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
 
-  await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await server.register(rateLimit, {
     max: requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',

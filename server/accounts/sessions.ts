@@ -1,7 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import { addDays } from 'date-fns';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { FastifyRequest } from 'fastify';
 
 import type { QueryExecutor } from '../database/connection';
@@ -18,7 +19,7 @@ export interface Principal {
 export const SESSION_SECURITY = [{ session: [] }];
 const SESSION_LIFETIME_DAYS = 30;
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
@@ -42,28 +43,39 @@ export async function deleteSession(db: QueryExecutor, request: FastifyRequest):
   await db.delete(sessions).where(eq(sessions.tokenHash, getTokenHash(request)));
 }
 
+/** Selects the account of a current session. Run a query on it with `executeAuthenticated`. */
+export const principalSubquery = new QueryBuilder()
+  .select({ accountId: sessions.accountId, customerId: accounts.customerId })
+  .from(sessions)
+  .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+  .where(
+    and(
+      eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+      gt(sessions.expiresAt, sql.placeholder('now')),
+    ),
+  )
+  .as('principal');
+
+/** Executes a query on `principalSubquery` for the request's token. Throws a 401 if it has no rows. */
+export async function executeAuthenticated<Row>(
+  query: { execute: (placeholders: Record<string, unknown>) => Promise<Row[]> },
+  request: FastifyRequest,
+  now: Date,
+): Promise<[Row, ...Row[]]> {
+  const [firstRow, ...otherRows] = await query.execute({ tokenHash: getTokenHash(request), now });
+  if (!firstRow) throw new HttpError(401, 'sign_in_required', 'Sign in again to continue.');
+  return [firstRow, ...otherRows];
+}
+
 /** Returns a function that resolves a request's bearer token to its account, or throws a 401. */
 export function createAuthenticator({
   db,
   clock,
 }: ServerDependencies): (request: FastifyRequest) => Promise<Principal> {
-  const sessionQuery = db
-    .select({
-      accountId: accounts.id,
-      customerId: accounts.customerId,
-      expiresAt: sessions.expiresAt,
-    })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
-
+  const principalQuery = db.select().from(principalSubquery).prepare('select_principal');
   return async (request) => {
-    const [session] = await sessionQuery.execute({ tokenHash: getTokenHash(request) });
-    if (!session || session.expiresAt <= clock.getTime()) {
-      throw new HttpError(401, 'sign_in_required', 'Sign in again to continue.');
-    }
-    return { accountId: session.accountId, customerId: session.customerId };
+    const [principal] = await executeAuthenticated(principalQuery, request, clock.getTime());
+    return principal;
   };
 }
 

@@ -7,9 +7,9 @@ import { getCredentialStatus } from '@ptarmigan/domain/credentials/status';
 import { publicKeySetSchema } from '@ptarmigan/domain/credentials/verificationData';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { getYear, type CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
+import { executeAuthenticated, principalSubquery, SESSION_SECURITY } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { listPublicKeys } from './signingKeys';
@@ -43,14 +43,13 @@ function serializeCredential(
 
 export function registerCredentialRoutes(
   server: ApiServer,
-  dependencies: ServerDependencies,
+  { db, clock, agencyName }: ServerDependencies,
 ): void {
-  const { db, clock, agencyName } = dependencies;
-  const authenticateRequest = createAuthenticator(dependencies);
+  // This is the busiest route, so one query both authenticates and reads.
   const credentialsQuery = db
     .select()
-    .from(credentials)
-    .where(eq(credentials.customerId, sql.placeholder('customerId')))
+    .from(principalSubquery)
+    .leftJoin(credentials, eq(credentials.customerId, principalSubquery.customerId))
     .prepare('select_customer_credentials');
 
   server.get(
@@ -63,9 +62,10 @@ export function registerCredentialRoutes(
       },
     },
     async (request): Promise<CredentialsResponse> => {
-      const { accountId, customerId } = await authenticateRequest(request);
-      const rows = await credentialsQuery.execute({ customerId });
       const now = clock.getTime();
+      const joinedRows = await executeAuthenticated(credentialsQuery, request, now);
+      const { accountId, customerId } = joinedRows[0].principal;
+      const rows = joinedRows.flatMap((row) => row.credentials ?? []);
       const today = getAlaskaDate(now);
       const serverTime = now.toISOString();
       return {
