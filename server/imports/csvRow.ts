@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { parseDateText, type DateOrder } from '@ptarmigan/domain/dates/parseDateText';
+import type { LRUCache } from 'lru-cache';
 import type { z } from 'zod';
 
 import { OperatorError } from '../operatorError';
@@ -10,6 +11,8 @@ export interface CsvFile {
   columnIndexes: Map<string, number>;
   /** Null if no date in the file shows whether the month or the day comes first. */
   dateOrder: DateOrder | null;
+  /** Dates repeat from row to row, and are slow to parse. */
+  datesByText: LRUCache<string, CalendarDate>;
 }
 
 /** One data row. Each getter throws an error that names the file, row, column and cause. */
@@ -81,6 +84,12 @@ export class CsvRow {
 
   getDate(column: string): CalendarDate {
     const text = this.getText(column);
+    const date = this.file.datesByText.get(text) ?? this.parseDate(column, text);
+    this.file.datesByText.set(text, date);
+    return date;
+  }
+
+  private parseDate(column: string, text: string): CalendarDate {
     const { dateOrder } = this.file;
     const date = parseDateText(text, dateOrder ?? 'monthFirst');
     if (date === null) {

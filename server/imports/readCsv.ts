@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 
 import { parseDateText, type DateOrder } from '@ptarmigan/domain/dates/parseDateText';
 import { CsvError, parse } from 'csv-parse';
+import { LRUCache } from 'lru-cache';
 
 import { OperatorError } from '../operatorError';
 import { CsvRow, type CsvFile } from './csvRow';
@@ -27,6 +28,7 @@ const MAX_FILE_MEGABYTES = 2000;
 const MAX_ROW_BYTES = 128_000;
 const MAX_HEADER_ROW_NUMBER = 20;
 const BATCH_ROW_COUNT = 2000;
+const MAX_CACHED_DATE_COUNT = 50_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 function readRecords(filePath: string, delimiter: string): AsyncIterable<string[]> {
@@ -111,6 +113,7 @@ async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerato
     path: filePath,
     columnIndexes: indexColumns(filePath, header),
     dateOrder: null,
+    datesByText: new LRUCache({ max: MAX_CACHED_DATE_COUNT }),
   };
   const dateIndexes = (layout.dateColumns ?? []).map((column) => header.columns.indexOf(column));
   let hasScannedDates = false;
