@@ -29,19 +29,19 @@ function encodeBytes(bytes: Iterable<number>) {
   return `PT1:${encodeBase45(Uint8Array.from(bytes))}`;
 }
 
-test('decoding returns the fields and key id that were encoded', () => {
-  fc.assert(
-    fc.property(fieldsArbitrary, (fields) => {
-      const decoded = decodeSignedCode(encodeSignedCode(fields, signer));
+test('decoding returns the fields and key id that were encoded', async () => {
+  await fc.assert(
+    fc.asyncProperty(fieldsArbitrary, async (fields) => {
+      const decoded = decodeSignedCode(await encodeSignedCode(fields, signer));
       expect(decoded).toMatchObject({ fields, keyId: signer.keyId });
     }),
   );
 });
 
-test('a code never ends with a space, so trimming is safe', () => {
-  fc.assert(
-    fc.property(fieldsArbitrary, (fields) => {
-      expect(encodeSignedCode(fields, signer)).not.toMatch(/ $/);
+test('a code never ends with a space, so trimming is safe', async () => {
+  await fc.assert(
+    fc.asyncProperty(fieldsArbitrary, async (fields) => {
+      expect(await encodeSignedCode(fields, signer)).not.toMatch(/ $/);
     }),
   );
 });
@@ -69,18 +69,21 @@ test.each([
   ['an array that declares 2^32 - 1 items', encodeBytes([0xd2, 0x9a, 0xff, 0xff, 0xff, 0xff])],
   ['a byte string that declares 4 GB', encodeBytes([0xd2, 0x84, 0x5a, 0xff, 0xff, 0xff, 0xff])],
   ['30 MB of base45', `PT1:${'000'.repeat(10_000_000)}`],
-  ['another format version', encodeSignedCode(SAMPLE_FIELDS, signer).replace('PT1:', 'PT2:')],
+  [
+    'another format version',
+    (await encodeSignedCode(SAMPLE_FIELDS, signer)).replace('PT1:', 'PT2:'),
+  ],
 ])('%s is refused', (_description, code) => {
   expect(decodeSignedCode(code)).toBeNull();
 });
 
-test('a character outside the base45 alphabet is refused', () => {
-  const code = encodeSignedCode(SAMPLE_FIELDS, signer);
+test('a character outside the base45 alphabet is refused', async () => {
+  const code = await encodeSignedCode(SAMPLE_FIELDS, signer);
   expect(decodeSignedCode(code.replace('0', 'Ω'))).toBeNull();
 });
 
-test('every truncation of a code is refused', () => {
-  const code = encodeSignedCode(SAMPLE_FIELDS, signer);
+test('every truncation of a code is refused', async () => {
+  const code = await encodeSignedCode(SAMPLE_FIELDS, signer);
   for (let length = 0; length < code.length; length += 1) {
     expect(decodeSignedCode(code.slice(0, length))).toBeNull();
   }

@@ -35,7 +35,7 @@ export interface SignedFields {
 export interface Signer {
   /** In base64url, as the JWKS lists it. */
   keyId: string;
-  signMessage: (message: Uint8Array) => Uint8Array;
+  signMessage: (message: Uint8Array) => Promise<Uint8Array>;
 }
 
 export interface DecodedCode {
@@ -118,7 +118,7 @@ function buildSignedMessage(protectedHeader: Uint8Array, payload: Uint8Array): U
   return encodeCbor(['Signature1', protectedHeader, new Uint8Array(0), payload]);
 }
 
-export function encodeSignedCode(fields: SignedFields, signer: Signer): string {
+export async function encodeSignedCode(fields: SignedFields, signer: Signer): Promise<string> {
   const protectedHeader = encodeCbor(
     new Map<number, number | Uint8Array>([
       [ALGORITHM_LABEL, EDDSA_ALGORITHM],
@@ -126,12 +126,14 @@ export function encodeSignedCode(fields: SignedFields, signer: Signer): string {
     ]),
   );
   const payload = encodePayload(fields);
-  const signature = signer.signMessage(buildSignedMessage(protectedHeader, payload));
+  const signature = await signer.signMessage(buildSignedMessage(protectedHeader, payload));
   const envelope = encodeCbor(
     new Tagged(COSE_SIGN1_TAG, [protectedHeader, new Map(), payload, signature]),
   );
   // The base45 encoder ignores byteOffset, and cborg can return a view into a pooled buffer.
-  return CODE_PREFIX + encodeBase45(new Uint8Array(envelope));
+  const text = encodeBase45(new Uint8Array(envelope));
+  // Unlike `+`, join flattens the encoder's rope, whose node for each character slows bulk signing.
+  return [CODE_PREFIX, text].join('');
 }
 
 /** Parses `code` without checking its signature. Returns null if it is not a well-formed code. */

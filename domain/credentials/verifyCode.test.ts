@@ -9,7 +9,7 @@ import { publicKeySetSchema, type PublicKeySet, type Revocations } from './verif
 import { verifyCode } from './verifyCode';
 
 const agencyKey = createTestKey();
-const CODE = encodeSignedCode(SAMPLE_FIELDS, agencyKey.signer);
+const CODE = await encodeSignedCode(SAMPLE_FIELDS, agencyKey.signer);
 
 interface Overrides extends Partial<Revocations> {
   keySet?: PublicKeySet;
@@ -51,8 +51,8 @@ test.each([
   expect(checkCode(CODE, { deviceTime }).verdict).toBe(expected);
 });
 
-test('a permanent code does not expire', () => {
-  const code = encodeSignedCode({ ...SAMPLE_FIELDS, validTo: null }, agencyKey.signer);
+test('a permanent code does not expire', async () => {
+  const code = await encodeSignedCode({ ...SAMPLE_FIELDS, validTo: null }, agencyKey.signer);
   expect(checkCode(code, { deviceTime: '2090-01-01T00:00:00Z' }).verdict).toBe('active');
 });
 
@@ -80,9 +80,9 @@ test('changing any byte makes the code fail, and reveals no fields', () => {
   }
 });
 
-test("another key's signature under the agency's key id is refused", () => {
+test("another key's signature under the agency's key id is refused", async () => {
   const signer = { ...createTestKey().signer, keyId: agencyKey.signer.keyId };
-  expect(checkCode(encodeSignedCode(SAMPLE_FIELDS, signer))).toMatchObject({
+  expect(checkCode(await encodeSignedCode(SAMPLE_FIELDS, signer))).toMatchObject({
     verdict: 'badSignature',
     fields: null,
   });
@@ -91,8 +91,8 @@ test("another key's signature under the agency's key id is refused", () => {
 test.each([
   [true, 'unknownKey'],
   [false, 'cannotCheck'],
-])('with isDataCurrent %s, an unlisted key gives %s', (isDataCurrent, expected) => {
-  const code = encodeSignedCode(SAMPLE_FIELDS, createTestKey().signer);
+])('with isDataCurrent %s, an unlisted key gives %s', async (isDataCurrent, expected) => {
+  const code = await encodeSignedCode(SAMPLE_FIELDS, createTestKey().signer);
   expect(checkCode(code, { isDataCurrent })).toMatchObject({ verdict: expected, fields: null });
 });
 

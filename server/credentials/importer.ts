@@ -138,7 +138,9 @@ async function saveChanges(
   signer: Signer,
   changes: CredentialChange[],
 ): Promise<void> {
-  const signedRows = changes.map(({ fields, holder }) => buildCredential(fields, holder, signer));
+  const signedRows = await Promise.all(
+    changes.map(({ fields, holder }) => buildCredential(fields, holder, signer)),
+  );
   const keys = signedRows.map((row) => row.normalizedNumber);
   // Status and serial are read under a row lock, so a concurrent harvest or revocation is kept.
   // Unchanged rows are never locked, and can take harvests throughout the import.

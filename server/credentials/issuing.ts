@@ -26,21 +26,21 @@ export type CredentialDetails = Pick<
 const SERIAL_BYTE_COUNT = 10;
 
 /** Signs `credential` under a new random serial, unless `serial` is given. */
-export function signCredential(
+export async function signCredential(
   credential: Omit<CredentialRow, 'serial' | 'signedPayload'>,
   { name, dob, residency }: Holder,
   signer: Signer,
   serial: string = randomBytes(SERIAL_BYTE_COUNT).toString('hex'),
-): CredentialRow {
-  const signedPayload = encodeSignedCode({ ...credential, serial, name, dob, residency }, signer);
-  return { ...credential, serial, signedPayload };
+): Promise<CredentialRow> {
+  const fields = { ...credential, serial, name, dob, residency };
+  return { ...credential, serial, signedPayload: await encodeSignedCode(fields, signer) };
 }
 
 export function buildCredential(
   details: CredentialDetails,
   holder: Holder,
   signer: Signer,
-): CredentialRow {
+): Promise<CredentialRow> {
   const identity = {
     id: randomUUID(),
     customerId: holder.id,
@@ -55,7 +55,7 @@ export async function issueCredential(
   holder: Holder,
   details: CredentialDetails,
 ): Promise<CredentialRow> {
-  const credential = buildCredential(details, holder, signer);
+  const credential = await buildCredential(details, holder, signer);
   await transaction.insert(credentials).values(credential);
   return credential;
 }
@@ -83,7 +83,9 @@ export async function reissueCredentials(
     .for('update', { of: credentials });
 
   const previous = rows.map(({ credential }) => credential);
-  const reissued = rows.map(({ credential, holder }) => signCredential(credential, holder, signer));
+  const reissued = await Promise.all(
+    rows.map(({ credential, holder }) => signCredential(credential, holder, signer)),
+  );
   await withdrawSerials(transaction, previous);
   await upsertRows(transaction, credentials, credentials.id, reissued);
 }

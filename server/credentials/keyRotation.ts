@@ -46,8 +46,10 @@ async function signNextBatch(
     .for('update', { of: credentials });
 
   // The serials stay, so the revocation list covers both the old codes and the new ones.
-  const signedRows = rows.map(({ credential, holder }) =>
-    signCredential(credential, holder, signer, credential.serial),
+  const signedRows = await Promise.all(
+    rows.map(({ credential, holder }) =>
+      signCredential(credential, holder, signer, credential.serial),
+    ),
   );
   await upsertRows(transaction, credentials, credentials.id, signedRows);
   return signedRows;

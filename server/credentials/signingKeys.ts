@@ -5,6 +5,7 @@ import {
   sign,
   type KeyObject,
 } from 'node:crypto';
+import { promisify } from 'node:util';
 
 import type { Signer } from '@ptarmigan/domain/credentials/signedCode';
 import type { PublicKeySet } from '@ptarmigan/domain/credentials/verificationData';
@@ -19,8 +20,11 @@ import { signingKeys } from './tables';
 export const SIGNING_KEY_LOCK = 'signing-key';
 const KEY_ID_BYTE_COUNT = 6;
 
-function createSigner(keyId: string, privateKey: KeyObject): Signer {
-  return { keyId, signMessage: (message) => sign(null, message, privateKey) };
+// With a callback, `sign` runs on the thread pool, so a batch is signed on several cores.
+const signAsync = promisify(sign);
+
+export function createSigner(keyId: string, privateKey: KeyObject): Signer {
+  return { keyId, signMessage: (message) => signAsync(null, message, privateKey) };
 }
 
 export async function createSigningKey(

@@ -1,7 +1,8 @@
-import { generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import { generateKeyPairSync, randomBytes } from 'node:crypto';
 
-import type { SignedFields, Signer } from '@ptarmigan/domain/credentials/signedCode';
+import type { SignedFields } from '@ptarmigan/domain/credentials/signedCode';
 import type { PublicKeySet } from '@ptarmigan/domain/credentials/verificationData';
+import { createSigner } from '@ptarmigan/server/credentials/signingKeys';
 import { credentials } from '@ptarmigan/server/credentials/tables';
 import { eq } from 'drizzle-orm';
 
@@ -25,7 +26,7 @@ export function createTestKey() {
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const kid = randomBytes(6).toString('base64url');
   const x = publicKey.export({ format: 'jwk' }).x!;
-  const signer: Signer = { keyId: kid, signMessage: (message) => sign(null, message, privateKey) };
+  const signer = createSigner(kid, privateKey);
   const keySet: PublicKeySet = {
     keys: [{ kty: 'OKP', crv: 'Ed25519', alg: 'EdDSA', use: 'sig', kid, x }],
   };
