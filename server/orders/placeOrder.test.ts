@@ -3,11 +3,14 @@ import { describe, expect } from 'vitest';
 import { createAccount, createCredential, createUnlinkedAccount } from '@/test/support/factories';
 import { buildOrderRequest, fetchOrder, placeOrder, postOrder } from '@/test/support/orderActions';
 import { test } from '@/test/support/storeTest';
+import type { TestBackend } from '@/test/support/testBackend';
 
 import { buildServer } from '../buildServer';
 import { products } from '../catalogue/tables';
 import { credentials } from '../credentials/tables';
 import { orders } from './tables';
+
+type Account = Awaited<ReturnType<typeof createAccount>>;
 
 const SENIOR = {
   dob: '1967-07-10',
@@ -244,6 +247,38 @@ describe('another account', () => {
 
     expect(response.statusCode).toBe(409);
     expect(await fetchOrder(backend, buyer, order.id)).toEqual(order);
+  });
+});
+
+describe('an account that links a record after another was unlinked', () => {
+  async function relinkCustomer(backend: TestBackend, { email, customer }: Account) {
+    await backend.runAdmin('unlink', email);
+    const { token } = await createUnlinkedAccount(backend);
+    const body = { dob: customer.dob, number: customer.number };
+    await backend.sendRequest('POST', '/auth/link', { token, body });
+    return { token, customer };
+  }
+
+  test("cannot read the other's order", async ({ backend, buyer }) => {
+    const order = await placeOrder(backend, buyer, 'RES-FISH');
+    const newAccount = await relinkCustomer(backend, buyer);
+
+    const response = await backend.sendRequest('GET', `/orders/${order.id}`, newAccount);
+
+    expect(response.statusCode).toBe(404);
+  });
+
+  test("is not given the other's open order for the same product", async ({ backend, buyer }) => {
+    await placeOrder(backend, buyer, 'RES-FISH');
+    const newAccount = await relinkCustomer(backend, buyer);
+
+    const response = await postOrder(
+      backend,
+      newAccount,
+      buildOrderRequest(newAccount, 'RES-FISH'),
+    );
+
+    expect(response.json().error.code).toBe('in_open_order');
   });
 });
 

@@ -12,6 +12,8 @@ import { fulfilOrder } from './fulfilOrder';
 import { lockCustomerOrders, updateOrder } from './orderRows';
 import { orders, type OrderRow } from './tables';
 
+type Buyer = Pick<OrderRow, 'accountId' | 'customerId'>;
+
 const PAYMENT_TOKEN_BYTE_COUNT = 32;
 
 function createRefusalError(
@@ -23,27 +25,30 @@ function createRefusalError(
   return new HttpError(422, code, item ? `${item.name}: ${message}` : message, { fields });
 }
 
-/** The customer's order with the same id, or else their open order for any of the same products. */
+/** The account's order with the same id, or else its open order for any of the same products. */
 async function findRepeatedOrder(
   transaction: Transaction,
-  customerId: string,
+  { accountId, customerId }: Buyer,
   request: OrderRequest,
 ): Promise<OrderRow | undefined> {
   const [sameIdOrder] = await transaction
     .select()
     .from(orders)
-    .where(and(eq(orders.id, request.id), eq(orders.customerId, customerId)));
+    .where(and(eq(orders.id, request.id), eq(orders.accountId, accountId)));
   if (sameIdOrder) return sameIdOrder;
 
   const productIds = request.items.map(({ productId }) => productId);
   const openOrders = await listOpenOrders(transaction, customerId);
-  return openOrders.find(({ items }) => items.some(({ id }) => productIds.includes(id)));
+  return openOrders.find(
+    (order) =>
+      order.accountId === accountId && order.items.some(({ id }) => productIds.includes(id)),
+  );
 }
 
 /** Does not call the processor: the payment page creates the payment. */
 export function placeOrder(
   dependencies: ServerDependencies,
-  buyer: Pick<OrderRow, 'accountId' | 'customerId'>,
+  buyer: Buyer,
   request: OrderRequest,
 ): Promise<OrderRow> {
   const { customerId } = buyer;
@@ -51,7 +56,7 @@ export function placeOrder(
 
   return dependencies.db.transaction(async (transaction) => {
     await lockCustomerOrders(transaction, customerId);
-    const repeatedOrder = await findRepeatedOrder(transaction, customerId, request);
+    const repeatedOrder = await findRepeatedOrder(transaction, buyer, request);
     if (repeatedOrder) return repeatedOrder;
 
     const { items, total, refusals } = await assessOrder(

@@ -42,8 +42,8 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
   const authenticateRequest = createAuthenticator(dependencies);
 
   async function loadOwnOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
-    const customerId = requireCustomerId(await authenticateRequest(request));
-    const isOwnOrder = and(eq(orders.id, orderId), eq(orders.customerId, customerId));
+    const { accountId } = await authenticateRequest(request);
+    const isOwnOrder = and(eq(orders.id, orderId), eq(orders.accountId, accountId));
     const isUuid = z.uuid().safeParse(orderId).success;
     const [order] = isUuid ? await db.select().from(orders).where(isOwnOrder) : [];
     if (!order) throw new HttpError(404, 'unknown_order', 'Your account has no such order.');

@@ -20,6 +20,20 @@ test('the page shows the items and the total', async ({ backend, buyer }) => {
   expect(body).toContain('Pay $30');
 });
 
+test('the page dates a term from the day of payment', async ({ backend, buyer }) => {
+  const order = await placeOrder(backend, buyer, 'RES-FISH');
+  backend.clock.setTime('2028-01-01T00:05:00-09:00');
+
+  expect((await fetchPaymentPage(backend, order)).body).toContain('Dec 31, 2028');
+});
+
+test('the page cancels the order of an account that was unlinked', async ({ backend, buyer }) => {
+  const order = await placeOrder(backend, buyer, 'RES-FISH');
+  await backend.runAdmin('unlink', buyer.email);
+
+  expect((await fetchPaymentPage(backend, order)).body).toContain('Order cancelled');
+});
+
 test('the CSP lets the form reach only the processor and the app link', async ({
   backend,
   buyer,

@@ -62,7 +62,7 @@ function buildCsp(formUrl: string | undefined, appUrl: string): string {
 /** Sends the card form if `order` can be paid through `payment`, and otherwise the reason. */
 export function sendPaymentPage(
   reply: FastifyReply,
-  { agencyName, appUrl }: ServerDependencies,
+  { agencyName, appUrl, clock }: ServerDependencies,
   order?: OrderRow,
   payment?: Payment,
 ): FastifyReply {
@@ -76,7 +76,7 @@ export function sendPaymentPage(
     total: order && formatPrice(order.total),
     items: order?.items.map(({ name, term, startDate, price }) => ({
       name,
-      term: formatTerm(term, getAlaskaDate(order.createdAt), startDate),
+      term: formatTerm(term, getAlaskaDate(order.paidAt ?? clock.getTime()), startDate),
       price: formatPrice(price),
     })),
   });

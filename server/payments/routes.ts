@@ -1,14 +1,28 @@
 import { acknowledgementSchema, type Acknowledgement } from '@ptarmigan/domain/api';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { accounts } from '../accounts/tables';
+import type { Database } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { HttpError } from '../http/httpError';
-import { createPayment, fulfilIfPaid, NOTICE_PATH, recordPayment } from '../orders/settleOrder';
-import { orders } from '../orders/tables';
+import {
+  cancelOrder,
+  createPayment,
+  fulfilIfPaid,
+  NOTICE_PATH,
+  recordPayment,
+} from '../orders/settleOrder';
+import { orders, type OrderRow } from '../orders/tables';
 import { sendPaymentPage } from './paymentPage';
 import { ProcessorError } from './paymentProcessor';
+
+/** After `unlink`, the buyer would pay for credentials that another account receives. */
+async function isBuyerLinked(db: Database, order: OrderRow): Promise<boolean> {
+  const isLinked = and(eq(accounts.id, order.accountId), eq(accounts.customerId, order.customerId));
+  return (await db.$count(accounts, isLinked)) > 0;
+}
 
 function registerPageRoute(server: ApiServer, dependencies: ServerDependencies): void {
   server.get(
@@ -25,6 +39,9 @@ function registerPageRoute(server: ApiServer, dependencies: ServerDependencies):
       }
 
       try {
+        if (!(await isBuyerLinked(dependencies.db, storedOrder))) {
+          return sendPaymentPage(reply, dependencies, await cancelOrder(dependencies, storedOrder));
+        }
         const payment = await createPayment(dependencies, storedOrder);
         // The reference is stored before the form is served, so the sweep finds every charge.
         const order = await recordPayment(dependencies, storedOrder, payment);
