@@ -29,3 +29,9 @@ test('an invalid setting is named without its value', () => {
     readSettings(serverSettingsSchema, { ...ENVIRONMENT, SIGNING_SECRET: 'hunter2' }),
   ).toThrow(/^Setting SIGNING_SECRET is invalid: must have at least 32 characters\.$/);
 });
+
+test('TRUSTED_PROXIES must list addresses', () => {
+  expect(() =>
+    readSettings(serverSettingsSchema, { ...ENVIRONMENT, TRUSTED_PROXIES: 'true' }),
+  ).toThrow('Setting TRUSTED_PROXIES is invalid');
+});

@@ -16,6 +16,12 @@ export const databaseSettingsSchema = z.object({
 
 export const signingSettingsSchema = z.object({ SIGNING_SECRET: secretSetting });
 
+const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every((address) => addressSchema.safeParse(address.trim()).success);
+}
+
 export const serverSettingsSchema = z.object({
   ...databaseSettingsSchema.shape,
   ...signingSettingsSchema.shape,
@@ -26,7 +32,10 @@ export const serverSettingsSchema = z.object({
   APP_URL: z.string().endsWith('/', 'must end with "/"').default('ptarmigan://'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(isAddressList, 'must be IP addresses or CIDR ranges, separated by commas')
+    .optional(),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().optional(),
 });
 

@@ -1,5 +1,9 @@
 import { systemClock } from '../dependencies';
-import { runAdmin } from './runAdmin';
+import { isBrokenPipe, runAdmin } from './runAdmin';
+
+process.stdout.on('error', (error) => {
+  if (!isBrokenPipe(error)) throw error;
+});
 
 process.exitCode = await runAdmin(process.argv.slice(2), {
   environment: process.env,

@@ -52,3 +52,15 @@ test('each command leaves an audit row with its outcome', async ({ backend }) =>
     { commandLine: ['unlink', 'nobody@example.test'], succeeded: false },
   ]);
 });
+
+test('a failed query is reported without its parameters', async ({ backend }) => {
+  await backend.db.execute('alter table customers add constraint blocked check (false)');
+
+  const result = await backend.importText(
+    'customers',
+    'customer_number,name,dob,residency\n1,Ada Sorensen,1985-04-23,resident',
+  );
+
+  expect(result.exitCode).toBe(1);
+  expect(result.stderr).toMatch(/^A database query failed: .* check constraint "blocked"\.\n$/);
+});

@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import type { Writable } from 'node:stream';
 
 import { Command, CommanderError } from 'commander';
-import { eq } from 'drizzle-orm';
+import { DrizzleQueryError, eq } from 'drizzle-orm';
 
 import { addAccountCommands } from '../accounts/commands';
 import { addCredentialCommands } from '../credentials/commands';
@@ -30,6 +30,29 @@ interface AdminOptions {
   stderr: Writable;
 }
 
+/** True if the reader of standard output, such as `head`, has exited. */
+export function isBrokenPipe(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'EPIPE';
+}
+
+function getOperatorName(): string {
+  try {
+    return userInfo().username;
+  } catch {
+    // A container can run under a user id that has no name.
+    return `uid ${process.getuid?.()}`;
+  }
+}
+
+/** Rethrows an error that is a bug, so that its stack is printed. */
+function describeFailure(error: unknown): string {
+  if (error instanceof OperatorError) return error.message;
+  // Drizzle's own message repeats the query's parameters, which can be thousands of customers.
+  if (error instanceof DrizzleQueryError)
+    return `A database query failed: ${error.cause?.message}.`;
+  throw error;
+}
+
 /** Runs one operator command line, records it in the audit log, and returns its exit code. */
 export async function runAdmin(commandLine: string[], options: AdminOptions): Promise<number> {
   const { environment, clock, stdout, stderr } = options;
@@ -42,7 +65,7 @@ export async function runAdmin(commandLine: string[], options: AdminOptions): Pr
     await prepareSchema(db);
     const [auditRow] = await db
       .insert(auditLog)
-      .values({ startedAt: clock.getTime(), operator: userInfo().username, commandLine })
+      .values({ startedAt: clock.getTime(), operator: getOperatorName(), commandLine })
       .returning();
     auditId = auditRow?.id;
     return db;
@@ -80,12 +103,15 @@ export async function runAdmin(commandLine: string[], options: AdminOptions): Pr
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
-    if (!(error instanceof OperatorError)) throw error;
-    stderr.write(`${error.message}\n`);
+    if (!isBrokenPipe(error)) stderr.write(`${describeFailure(error)}\n`);
     return 1;
   } finally {
     if (db && auditId !== undefined) {
-      await db.update(auditLog).set({ succeeded }).where(eq(auditLog.id, auditId));
+      await db
+        .update(auditLog)
+        .set({ succeeded })
+        .where(eq(auditLog.id, auditId))
+        .catch(() => stderr.write('The outcome could not be written to the audit log.\n'));
     }
     if (db) await closeDatabase(db);
   }
