@@ -34,7 +34,7 @@ export const credentialSchema = z.object({
   permanent: z.boolean(),
   /** The status when the server answered. Use `getCredentialStatus` for the status today. */
   status: z.enum(['active', 'expired', 'revoked', 'used']),
-  /** The only entry of `speciesCodes`, or null if it has none or several. */
+  /** A locking tag's own species, or else the only entry of `speciesCodes`, or else null. */
   speciesCode: z.string().nullable(),
   speciesCodes: z.array(z.string()),
   signedPayload: z.string(),

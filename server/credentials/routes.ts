@@ -21,6 +21,7 @@ function serializeCredential(
   today: CalendarDate,
   fetchedAt: string,
 ): Credential {
+  const hasOwnSpecies = row.kind === 'lockingTag' || row.speciesCodes.length === 1;
   return {
     id: row.id,
     userId,
@@ -34,7 +35,7 @@ function serializeCredential(
     issueDate: row.issueDate,
     permanent: row.validTo === null,
     status: getCredentialStatus(row, today) === 'expired' ? 'expired' : row.status,
-    speciesCode: row.speciesCodes.length === 1 ? (row.speciesCodes[0] ?? null) : null,
+    speciesCode: hasOwnSpecies ? (row.speciesCodes[0] ?? null) : null,
     speciesCodes: row.speciesCodes,
     signedPayload: row.signedPayload,
     fetchedAt,
