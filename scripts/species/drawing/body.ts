@@ -20,6 +20,9 @@ export interface Body {
   getHeadWeight: (point: Point) => number;
 }
 
+/** Nearer the snout than this, the outline can curl back on itself. */
+const JAW_TIP_LENGTH = 24;
+
 export function createBody({ head, ...anatomy }: Anatomy): Body {
   const back = parseCurve(`${head.top} ${anatomy.back}`);
   const belly = parseCurve(`${head.bottom} ${anatomy.belly}`);
@@ -36,7 +39,10 @@ export function createBody({ head, ...anatomy }: Anatomy): Body {
     outline: [...back, ...belly.toReversed(), ...mouth],
     length: getPointAt(back, 1).x,
     getPoint: (x, depth) => ({ x, y: interpolate(getBackY(x), getBellyY(x), depth) }),
-    getDepth: ({ x, y }) => (y - getBackY(x)) / Math.max(1, getBellyY(x) - getBackY(x)),
+    getDepth: (point) => {
+      const x = Math.max(point.x, JAW_TIP_LENGTH);
+      return (point.y - getBackY(x)) / (getBellyY(x) - getBackY(x));
+    },
     getHeadWeight: ({ x, y }) => {
       const softness = 0.5 + 1.5 * Math.max(0, gillTop.y - y, y - gillBottom.y);
       return smoothStep(softness, -softness, x - getGillX(y) + 0.6 * Math.max(0, gillTop.y - y));

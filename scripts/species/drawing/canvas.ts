@@ -48,6 +48,13 @@ function createPath(polygon: Point[]): Path2D {
   return new Path2D(`M${polygon.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`);
 }
 
+function createBoundingBox(path: Path2D, margin: number): Path2D {
+  const [left, top, right, bottom] = path.getBounds();
+  const box = new Path2D();
+  box.rect(left - margin, top - margin, right - left + 2 * margin, bottom - top + 2 * margin);
+  return box;
+}
+
 export function drawClipped(layer: Layer, polygon: Point[], draw: () => void): void {
   layer.save();
   layer.clip(createPath(polygon));
@@ -59,8 +66,13 @@ export function fillPolygon(layer: Layer, polygon: Point[], paint: Paint): void 
   layer.save();
   layer.fillStyle = paint.color;
   layer.globalAlpha = paint.opacity ?? 1;
-  if (paint.blur) layer.filter = `blur(${paint.blur * PIXELS_PER_UNIT}px)`;
-  layer.fill(createPath(polygon));
+  const path = createPath(polygon);
+  if (paint.blur) {
+    // Without a clip, Skia blurs the whole canvas for each shape.
+    layer.clip(createBoundingBox(path, 3 * paint.blur + 1));
+    layer.filter = `blur(${paint.blur * PIXELS_PER_UNIT}px)`;
+  }
+  layer.fill(path);
   layer.restore();
 }
 

@@ -38,9 +38,10 @@ const ALL_RAYS: Range = [0, 1];
 
 /** How far a ray bows, as a fraction of its length, at the first ray and at the last. */
 const RAY_CURVATURES: Record<Fin['name'], [first: number, last: number]> = {
+  spinyDorsal: [-0.08, -0.04],
   dorsal: [-0.11, -0.04],
   adipose: [-0.3, 0.1],
-  tail: [-0.06, 0.06],
+  tail: [-0.075, 0.075],
   anal: [0.1, 0.03],
   pelvic: [0.12, -0.06],
   pectoral: [0.12, -0.08],
@@ -72,7 +73,7 @@ function createFinShape(fin: Fin, body: Body): FinShape {
   const margin = listFractions(fin.rayCount)
     .slice(1)
     .flatMap((position) => {
-      const notchDepth = fin.notchDepth ?? 0.025 * getNoise(position * 40, origin.x) ** 2;
+      const notchDepth = fin.notchDepth ?? 0.014 * getNoise(position * 40, origin.x) ** 2;
       return sampleBezier([
         getPointAt(edge, position - raySpacing),
         getPointAt(getRay(position - raySpacing / 2), 1 - 2 * notchDepth),
@@ -98,7 +99,7 @@ function drawSoftRays(layer: Layer, { getRay }: FinShape, rayCount: number): voi
   for (const position of listFractions(rayCount)) {
     const [ray, fold] = [getRay(position), getRay(position + raySpacing / 2)];
     const gap = getDistance(getPointAt(ray, 0.7), getPointAt(fold, 0.7));
-    const opacity = 0.14 + 0.3 * getNoise(position * 9, rayCount);
+    const opacity = 0.08 + 0.32 * getNoise(position * 9, rayCount);
     strokeCurve(layer, fold, { color: SHADOW, width: Math.min(3, gap * 0.7), opacity, blur: 0.4 });
     strokeCurve(layer, sliceCurve(ray, 0, 0.75), { color: HIGHLIGHT, width: 1.6, opacity: 0.16 });
     // A soft ray forks towards its tip.
@@ -125,7 +126,7 @@ function drawSpines(
       taper: 'end',
     });
     strokeCurve(layer, spine, { color, width: 7, taper: 'end' });
-    strokeCurve(layer, spine, { color: HIGHLIGHT, width: 4, opacity: 0.35, taper: 'end' });
+    strokeCurve(layer, spine, { color: HIGHLIGHT, width: 3.5, opacity: 0.24, taper: 'end' });
   }
 }
 
@@ -176,7 +177,7 @@ export function drawFin(target: Layer, body: Body, fin: Fin, { fins }: Fish): vo
     strokeCurve(layer, shape.outline, {
       color: HIGHLIGHT,
       width: 2.4,
-      opacity: 0.28,
+      opacity: 0.2,
       taper: 'none',
     });
     strokeCurve(layer, shape.base, { color: SHADOW, width: 12, opacity: 0.3, blur: 3 });
@@ -186,13 +187,13 @@ export function drawFin(target: Layer, body: Body, fin: Fin, { fins }: Fish): vo
   if (isPairedFin(fin)) {
     const middleRay = shape.getRay(0.5);
     fadeLayer(layer, getPointAt(middleRay, 0.2), getPointAt(middleRay, 0));
-    const shadow = [
-      ...sliceCurve(shape.getRay(0), 0.15, 1),
-      getPointAt(middleRay, 1),
-      ...sliceCurve(shape.getRay(1), 1, 0.15),
-    ];
+    const shadow = shape.outline.filter(({ x }) => x > getPointAt(middleRay, 0.15).x);
     drawClipped(target, body.outline, () =>
-      fillPolygon(target, translateCurve(shadow, 2, 6), { color: SHADOW, opacity: 0.3, blur: 4 }),
+      fillPolygon(target, translateCurve(shadow, 2, 6), {
+        color: SHADOW,
+        opacity: 0.42,
+        blur: 3.5,
+      }),
     );
   }
   drawLayer(target, layer);

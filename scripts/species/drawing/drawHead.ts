@@ -21,9 +21,9 @@ import {
 import type { Fish, Head } from './fish';
 import { getNoise } from './noise';
 
-const DEFAULT_MOUTH_COLOR = '#a88a84';
-const TOOTH_COLOR = '#f4efe0';
-const TEETH_PER_JAW = 9;
+const DEFAULT_MOUTH_COLOR = '#7d6460';
+const TOOTH_COLOR = '#ddd6c2';
+const TEETH_PER_JAW = 8;
 
 function drawCrease(layer: Layer, curve: Point[], strength: number): void {
   strokeCurve(layer, translateCurve(curve, 1.5, 1.5), {
@@ -44,14 +44,17 @@ function drawCrease(layer: Layer, curve: Point[], strength: number): void {
 /** `direction` is 1 for teeth that point down, and -1 for teeth that point up. */
 function drawTeeth(layer: Layer, lip: Point[], toothLength: number, direction: number): void {
   for (const fraction of listFractions(TEETH_PER_JAW)) {
-    const { x, y } = getPointAt(lip, interpolate(0.1, 0.72, fraction));
-    const length = toothLength * (1.1 - 0.6 * fraction) * (0.4 + 1.2 * getNoise(x, y));
+    const { x, y } = getPointAt(
+      lip,
+      interpolate(0.08, 0.66, fraction) + 0.06 * getNoise(fraction * 31, direction),
+    );
+    const length = toothLength * (0.3 + 0.9 * (1 - fraction) ** 2) * (0.4 + 1.2 * getNoise(x, y));
     const tooth = sampleBezier([
       { x, y: y - direction * 2 },
       { x: x - length * 0.1, y: y + direction * length * 0.6 },
       { x: x + length * 0.2, y: y + direction * length },
     ]);
-    strokeCurve(layer, tooth, { color: TOOTH_COLOR, width: 1.6 + length * 0.3, taper: 'end' });
+    strokeCurve(layer, tooth, { color: TOOTH_COLOR, width: 1.2 + length * 0.3, taper: 'end' });
   }
 }
 
@@ -70,9 +73,14 @@ export function drawMouth(layer: Layer, fish: Fish): void {
     ...farCheek,
   ];
   fillPolygon(layer, interior, { color: fish.mouth ?? DEFAULT_MOUTH_COLOR });
-  drawClipped(layer, interior, () =>
-    strokeCurve(layer, upperLip, { color: SHADOW, width: 10, opacity: 0.6, blur: 3 }),
-  );
+  drawClipped(layer, interior, () => {
+    strokeCurve(layer, upperLip, { color: SHADOW, width: 18, opacity: 0.7, blur: 4 });
+    fillPolygon(layer, createEllipse(getPointAt(upperLip, 1), 44), {
+      color: SHADOW,
+      opacity: 0.75,
+      blur: 14,
+    });
+  });
   if (head.toothLength > 0) {
     drawTeeth(layer, upperLip, head.toothLength * 0.85, 1);
     drawTeeth(layer, lowerLip, head.toothLength, -1);
@@ -122,18 +130,18 @@ function drawGillCover(layer: Layer, head: Head, shine: number): void {
     ]),
     0.25,
   );
-  drawCrease(layer, cheek, 0.5);
-  drawCrease(layer, gillCover, 0.95);
+  drawCrease(layer, cheek, 0.42);
+  drawCrease(layer, gillCover, 0.72);
 }
 
 function drawJaws(layer: Layer, { anatomy: { head }, gums }: Fish): void {
   const [lowerLip, maxilla] = [parseCurve(head.lowerLip), parseCurve(head.maxilla)];
+  const { gumWidth = 7 } = head;
   strokeCurve(layer, translateCurve(lowerLip, 0, 2), {
     color: SHADOW,
-    width: 12,
-    opacity: 0.3,
-    blur: 3,
-    taper: 'end',
+    width: gumWidth + 8,
+    opacity: 0.55,
+    blur: 2,
   });
   strokeCurve(layer, translateCurve(lowerLip, 0, 5), {
     color: HIGHLIGHT,
@@ -144,7 +152,7 @@ function drawJaws(layer: Layer, { anatomy: { head }, gums }: Fish): void {
   strokeCurve(
     layer,
     lowerLip,
-    gums ? { color: gums, width: 9, blur: 0.5 } : { color: SHADOW, width: 2, opacity: 0.6 },
+    gums ? { color: gums, width: gumWidth, blur: 0.5 } : { color: SHADOW, width: 2, opacity: 0.6 },
   );
   strokeCurve(layer, parseCurve(head.upperLip), { color: SHADOW, width: 2, opacity: 0.6 });
 
@@ -159,11 +167,11 @@ function drawJaws(layer: Layer, { anatomy: { head }, gums }: Fish): void {
     strokeCurve(layer, translateCurve(sliceCurve(maxilla, 0, 0.5), -1, 4), {
       color: HIGHLIGHT,
       width: 5,
-      opacity: 0.4,
+      opacity: 0.28,
       blur: 1.6,
     });
   });
-  strokeCurve(layer, maxilla, { color: SHADOW, width: 1.6, opacity: 0.65 });
+  strokeCurve(layer, maxilla, { color: SHADOW, width: 1.3, opacity: 0.5 });
 }
 
 /** Draws over the skin, so `layer` must be clipped to the body's outline. */
@@ -188,18 +196,21 @@ export function drawHeadBones(layer: Layer, fish: Fish): void {
 
 export function drawHeadSpines(layer: Layer, head: Head): void {
   for (const spine of (head.spines ?? []).map(parseCurve)) {
-    strokeCurve(layer, translateCurve(spine, 0.5, 2), {
-      color: SHADOW,
-      width: 6,
-      opacity: 0.4,
-      blur: 0.8,
+    const [{ x, y }, tip] = [getPointAt(spine, 0), getPointAt(spine, 1)];
+    strokeCurve(layer, spine, {
+      color: HIGHLIGHT,
+      width: 7,
+      opacity: 0.16,
+      blur: 1.5,
+      taper: 'end',
     });
-    strokeCurve(layer, spine, { color: HIGHLIGHT, width: 4, opacity: 0.45, blur: 0.3 });
+    drawCrease(layer, sampleBezier([{ x, y: y - 5 }, tip]), 0.25);
+    drawCrease(layer, sampleBezier([{ x, y: y + 6 }, tip]), 0.6);
   }
 }
 
 export function drawEye(layer: Layer, eye: Head['eye'], irisColor: string): void {
-  const { x, y, radius } = eye;
+  const { x, y, radius, pupilRadius = radius * 0.65 } = eye;
   const iris = createEllipse(eye, radius);
   fillPolygon(layer, createEllipse(eye, radius * 1.5, radius * 1.35), {
     color: SHADOW,
@@ -209,28 +220,29 @@ export function drawEye(layer: Layer, eye: Head['eye'], irisColor: string): void
   strokeCurve(layer, sliceCurve(createEllipse(eye, radius * 1.3), 0.2, 0.8), {
     color: HIGHLIGHT,
     width: 2,
-    opacity: 0.35,
-    blur: 0.6,
+    opacity: 0.22,
+    blur: 0.8,
   });
-  fillPolygon(layer, createEllipse(eye, radius + 1.2), { color: SHADOW, opacity: 0.85 });
+  fillPolygon(layer, createEllipse(eye, radius + 1), { color: SHADOW, opacity: 0.7 });
   fillPolygon(layer, iris, { color: irisColor });
   drawClipped(layer, iris, () =>
-    strokeCurve(layer, translateCurve(createEllipse(eye, radius * 1.1), 0, radius * 0.18), {
+    strokeCurve(layer, translateCurve(createEllipse(eye, radius * 1.1), 0, 2), {
       color: SHADOW,
-      width: radius * 0.5,
-      opacity: 0.55,
-      blur: 1.4,
+      width: 7.5,
+      opacity: 0.6,
+      blur: 1.6,
       taper: 'none',
     }),
   );
-  fillPolygon(layer, createEllipse(eye, radius * 0.68, radius * 0.64), {
-    color: HIGHLIGHT,
-    opacity: 0.4,
-  });
-  fillPolygon(layer, createEllipse(eye, radius * 0.6, radius * 0.56), { color: '#04070a' });
+  fillPolygon(layer, createEllipse(eye, radius * 0.72, radius * 0.66), { color: irisColor });
+  fillPolygon(layer, createEllipse(eye, pupilRadius, pupilRadius * 0.9), { color: '#04070a' });
   fillPolygon(
     layer,
-    createEllipse({ x: x - radius * 0.22, y: y - radius * 0.3 }, radius * 0.2, radius * 0.14),
-    { color: HIGHLIGHT, opacity: 0.9, blur: 0.3 },
+    createEllipse(
+      { x: x - pupilRadius * 0.34, y: y - pupilRadius * 0.46 },
+      pupilRadius * 0.26,
+      pupilRadius * 0.15,
+    ),
+    { color: HIGHLIGHT, opacity: 0.75, blur: 0.5 },
   );
 }

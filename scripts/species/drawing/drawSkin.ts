@@ -26,7 +26,7 @@ import { getNoise } from './noise';
 import { drawSpots } from './spots';
 
 const ROUNDING_SHADE =
-  '0 #06101866, 0.12 #06101814, 0.3 #06101800, 0.62 #10202c00, 0.86 #10202c30, 0.96 #10202c58, 1 #10202c48';
+  '0 #06101866, 0.12 #06101814, 0.3 #06101800, 0.6 #10202c00, 0.82 #10202c1c, 0.95 #10202c48, 1 #10202c28';
 const SHEEN =
   '0.1 #ffffff00, 0.22 #f4fbff70, 0.3 #ffffff14, 0.42 #ffffff20, 0.54 #ffffff60, 0.7 #ffffff00';
 
@@ -61,14 +61,21 @@ function getRangeWeight([min, max]: Range, value: number, margin: number): numbe
   );
 }
 
+function getBarLevel({ x, y }: Point, barSpacing: number): number {
+  return 0.2 * Math.sin(2 * Math.PI * (x / barSpacing + getNoise(x / 80, y / 70)));
+}
+
 function drawMottling(layer: Layer, body: Body, mottling: Mottling, seed: number): void {
-  const { size, threshold, softness = 0.05 } = mottling;
+  const { size, threshold, barSpacing, softness = 0.05 } = mottling;
   const [red, green, blue, opacity] = parseColor(mottling.color);
   shadeBody(layer, body, ({ x, y }, depth) => {
     const weight = getRangeWeight(mottling.x, x, 40) * getRangeWeight(mottling.depth, depth, 0.16);
     if (weight === 0) return null;
     const jitter = 14 * getNoise(x / 9, y / 7);
-    const noise = getNoise((x + jitter) / size[0] + 37 * seed, y / size[1] + 11.5 * seed);
+    const blotches = getNoise((x + jitter) / size[0] + 37 * seed, y / size[1] + 11.5 * seed);
+    const grain = 0.16 * (getNoise(x / 3.5, y / 3.5) - 0.5);
+    const noise =
+      blotches + grain + (barSpacing ? getBarLevel({ x: x + jitter, y }, barSpacing) : 0);
     const coverage = smoothStep(
       threshold - softness,
       threshold + softness,
@@ -78,7 +85,7 @@ function drawMottling(layer: Layer, body: Body, mottling: Mottling, seed: number
   });
 }
 
-function drawScales(layer: Layer, body: Body, { scaleSize, shine }: Fish): void {
+function drawScales(layer: Layer, body: Body, scaleSize: number, shine: number): void {
   const random = randomLcg(scaleSize);
   const getHeight = (x: number): number => body.getPoint(x, 1).y - body.getPoint(x, 0).y;
   const maxHeight = getHeight(body.length * 0.42);
@@ -95,12 +102,13 @@ function drawScales(layer: Layer, body: Body, { scaleSize, shine }: Fish): void 
       if (strength < 0.1) continue;
       const halfHeight = (getHeight(x) * angleStep * Math.cos(angle)) / 4;
       const rim = sliceCurve(createEllipse(center, scaleSize * 0.55, halfHeight * 1.1), 0, 0.5);
-      const rimOpacity = strength * interpolate(0.26, 0.07, smoothStep(-0.5, 0.7, angle));
+      const rimOpacity =
+        strength * getNoise(x / 50, center.y / 30) * 0.48 * smoothStep(0.85, -0.3, angle);
       strokeCurve(layer, rim, { color: SHADOW, width: 0.7 + scaleSize / 18, opacity: rimOpacity });
       const glint = createEllipse(center, scaleSize * 0.4, halfHeight * 0.8);
       fillPolygon(layer, glint, {
         color: HIGHLIGHT,
-        opacity: strength ** 3 * shine * (0.06 + 0.3 * random() ** 3),
+        opacity: strength ** 3 * shine * 0.4 * random() ** 4,
       });
     }
   }
@@ -112,7 +120,7 @@ function drawLighting(layer: Layer, body: Body, shine: number): void {
   shadeBody(layer, body, (_point, depth) => getShade(depth, 1));
   shadeBody(layer, body, ({ x, y }, depth) => {
     const strength = getRangeWeight([90, body.length * 0.8], x, 140) * getNoise(x / 70, y / 14);
-    return getSheen(depth, strength * (0.45 + 0.7 * shine));
+    return getSheen(depth, strength * (0.75 + 0.5 * shine));
   });
   strokeCurve(layer, body.belly, { color: SHADOW, width: 3, opacity: 0.3, blur: 1 });
   // The rim light separates a dark back from the app's dark panels.
@@ -126,7 +134,7 @@ export function drawSkin(layer: Layer, body: Body, fish: Fish): void {
   fish.mottling?.forEach((mottling, index) => drawMottling(layer, body, mottling, index + 1));
   for (const { curve, ...stroke } of fish.streaks ?? [])
     strokeCurve(layer, parseCurve(curve), stroke);
-  drawScales(layer, body, fish);
+  if (fish.scaleSize) drawScales(layer, body, fish.scaleSize, fish.shine);
 
   const lateralLine = parseCurve(fish.anatomy.lateralLine);
   strokeCurve(layer, lateralLine, { color: SHADOW, width: 1.8, opacity: 0.4 });

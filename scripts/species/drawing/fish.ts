@@ -23,14 +23,15 @@ export interface Head {
   /** Each runs from its base to its tip. */
   spines?: CurveText[];
   barbel?: CurveText;
-  eye: { x: number; y: number; radius: number };
+  eye: { x: number; y: number; radius: number; pupilRadius?: number };
   /** A flatfish has both eyes on one side. */
   secondEye?: Head['eye'];
   toothLength: number;
+  gumWidth?: number;
 }
 
 export interface Fin {
-  name: 'dorsal' | 'adipose' | 'tail' | 'anal' | 'pelvic' | 'pectoral';
+  name: 'spinyDorsal' | 'dorsal' | 'adipose' | 'tail' | 'anal' | 'pelvic' | 'pectoral';
   /** An x range along the back or the belly, or a curve on the side. */
   base: Range | CurveText;
   /** The ray tips from first to last, relative to the start of `base`. */
@@ -57,6 +58,8 @@ export interface Spots {
   /** 0 gives an ellipse, and 1 a ragged blotch. */
   roughness?: number;
   haloColor?: string;
+  /** The least distance between two centres, as a multiple of the sum of the radii. */
+  spacing?: number;
 }
 
 interface BodyRegion {
@@ -70,6 +73,8 @@ export interface Mottling extends BodyRegion {
   /** The noise level, from 0 to 1, above which the colour shows. */
   threshold: number;
   softness?: number;
+  /** Gathers the colour into vertical bars this far apart. */
+  barSpacing?: number;
 }
 
 export interface FinSpots extends Spots {
@@ -95,7 +100,8 @@ interface Coloring {
   iris: string;
   mouth?: string;
   gums?: string;
-  scaleSize: number;
+  /** Omitted where the scales are too small to see. */
+  scaleSize?: number;
   /** From 0 for matt skin to 1 for bright silver. */
   shine: number;
   mottling?: Mottling[];
@@ -108,4 +114,6 @@ export interface Fish extends Coloring {
   anatomy: Anatomy;
   /** Mirrors the finished picture, to show the right side. */
   facesRight?: boolean;
+  /** Shows only the head and the tail, at twice the size. */
+  isCloseUp?: boolean;
 }

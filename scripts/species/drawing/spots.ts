@@ -6,8 +6,6 @@ import type { Spots } from './fish';
 import { getNoise } from './noise';
 
 const ATTEMPTS_PER_SPOT = 30;
-/** The least distance between two spots' centres, as a multiple of the sum of their radii. */
-const MIN_SPACING = 1.4;
 
 /** Scatters up to `count` spots that do not touch. `getCenter` maps the unit square to the surface. */
 export function drawSpots(
@@ -15,7 +13,7 @@ export function drawSpots(
   spots: Spots,
   getCenter: (along: number, across: number) => Point,
 ): void {
-  const { color, count, haloColor, elongation = 1, roughness = 0.5 } = spots;
+  const { color, count, haloColor, elongation = 1, roughness = 0.5, spacing = 1.5 } = spots;
   const random = randomLcg(count);
   const placedSpots: (Point & { radius: number })[] = [];
 
@@ -29,7 +27,7 @@ export function drawSpots(
     const isCrowded = placedSpots.some(
       (other) =>
         Math.hypot((other.x - center.x) / elongation, other.y - center.y) <
-        MIN_SPACING * (other.radius + radius),
+        spacing * (other.radius + radius),
     );
     if (isCrowded) continue;
     placedSpots.push({ ...center, radius });

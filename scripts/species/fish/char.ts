@@ -1,5 +1,6 @@
 import type { Anatomy, FinColoring, Fish, Head } from '../drawing/fish';
 import {
+  DEEPLY_FORKED_TAIL,
   FORKED_TAIL,
   LONG_JAWED_HEAD,
   PECTORAL_FIN,
@@ -11,7 +12,7 @@ import {
 } from './salmonidParts';
 
 const WHITE = '#fbf8f0';
-const CREAM = '#e9e6bc';
+const CREAM = '#dfdcb0';
 
 /** The lower jaw of a spawning male hooks up in front of the snout. */
 const HOOKED_HEAD: Head = {
@@ -30,7 +31,7 @@ const DOLLY_VARDEN_ANATOMY: Anatomy = {
   lateralLine: '186,-24 270,-14 450,-6 700,-1 880,0',
   fins: replaceFins(
     TROUT_ANATOMY,
-    { ...SQUARE_TAIL, edge: '152,-56 149,-34 133,6 126,38 133,70 149,110 152,132' },
+    { ...SQUARE_TAIL, edge: '146,-56 152,-48 144,-22 131,10 126,38 131,66 144,98 152,124 146,132' },
     { ...PELVIC_FIN, base: '478,85 502,77' },
     { ...PECTORAL_FIN, base: '191,60 199,42' },
   ),
@@ -52,9 +53,9 @@ function createCharFins(upperFins: FinColoring, lowerGradient: string): Fish['fi
 export const CHAR: Record<string, Fish> = {
   'dolly-varden-sea': {
     anatomy: DOLLY_VARDEN_ANATOMY,
-    body: '0 #2c4a48, 0.18 #456e68, 0.4 #76968f, 0.6 #a0b5b0, 0.78 #dbe2dc, 1 #ffffff',
+    body: '0 #2c4a48, 0.18 #456e68, 0.4 #628680, 0.62 #8ca5a2, 0.8 #dbe2dc, 1 #ffffff',
     iris: '#d6c888',
-    scaleSize: 4.5,
+
     shine: 0.7,
     spots: [
       {
@@ -62,14 +63,16 @@ export const CHAR: Record<string, Fish> = {
         count: 110,
         radius: [1.8, 2.8],
         roughness: 0.15,
+        spacing: 2.8,
         x: [205, 870],
         depth: [0.05, 0.28],
       },
       {
-        color: '#fbb4ac',
+        color: '#ffb0a8',
         count: 115,
         radius: [2.8, 4.2],
         roughness: 0.15,
+        spacing: 2.2,
         x: [215, 870],
         depth: [0.3, 0.68],
       },
@@ -85,7 +88,7 @@ export const CHAR: Record<string, Fish> = {
     body: '0 #24382c, 0.25 #36553e, 0.55 #52704c, 0.68 #8a6a3a, 0.78 #e2502a, 1 #f0602c',
     head: '0 #202e26, 0.45 #3a4e3a, 0.75 #38403a, 1 #44463f',
     iris: '#d6b050',
-    scaleSize: 4.5,
+
     shine: 0.15,
     streaks: [
       { curve: '-4,8 6,30 56,42', color: '#ee8a30', width: 18, blur: 3 },
@@ -97,15 +100,17 @@ export const CHAR: Record<string, Fish> = {
         count: 90,
         radius: [1.7, 2.7],
         roughness: 0.15,
+        spacing: 2.8,
         x: [205, 870],
         depth: [0.05, 0.26],
       },
       {
-        color: '#ff5238',
-        haloColor: '#a8c8c870',
+        color: '#ff5a3c',
+        haloColor: '#ffb09050',
         count: 105,
         radius: [2.9, 4.2],
         roughness: 0.15,
+        spacing: 2.2,
         x: [215, 870],
         depth: [0.28, 0.68],
       },
@@ -121,14 +126,15 @@ export const CHAR: Record<string, Fish> = {
     body: '0 #38433a, 0.2 #586248, 0.42 #8a8450, 0.62 #c4963f, 0.8 #ee8c2c, 1 #f6a850',
     head: '0 #38433a, 0.35 #69704c, 0.62 #b8a05c, 0.85 #efdcb0',
     iris: '#dcb850',
-    scaleSize: 4.5,
+
     shine: 0.35,
     spots: [
       {
-        color: '#ffc0a4',
-        count: 44,
-        radius: [5.5, 9],
-        roughness: 0.15,
+        color: '#fbb79ce0',
+        count: 40,
+        radius: [6, 9.5],
+        roughness: 0.2,
+        spacing: 1.9,
         x: [220, 850],
         depth: [0.2, 0.64],
       },
@@ -136,10 +142,14 @@ export const CHAR: Record<string, Fish> = {
     fins: createCharFins({ gradient: '0 #77734a, 1 #7a6448' }, '0 #e09a48, 1 #d8582a'),
   },
   'lake-trout': {
-    anatomy: { ...FORK_TAILED_ANATOMY, head: LONG_JAWED_HEAD },
+    anatomy: {
+      ...FORK_TAILED_ANATOMY,
+      head: LONG_JAWED_HEAD,
+      fins: replaceFins(FORK_TAILED_ANATOMY, DEEPLY_FORKED_TAIL),
+    },
     body: '0 #313f37, 0.22 #485a4a, 0.52 #6a7a62, 0.74 #9ca488, 0.88 #e6e4cc, 1 #faf8ec',
     iris: '#d2c070',
-    scaleSize: 4.5,
+
     shine: 0.3,
     spots: [
       {

@@ -2,13 +2,13 @@ import type { Fish } from '../drawing/fish';
 import {
   ADIPOSE_FIN,
   DORSAL_FIN,
-  FORKED_TAIL,
+  DEEPLY_FORKED_TAIL,
+  IRIDESCENCE,
   PECTORAL_FIN,
   PELVIC_FIN,
   SALMON_ANAL_FIN,
   TROUT_ANAL_FIN,
 } from './salmonidParts';
-import { IRIDESCENCE } from './seaSalmon';
 
 const GRAYLING: Fish = {
   anatomy: {
@@ -24,20 +24,20 @@ const GRAYLING: Fish = {
       eye: { x: 53, y: -7, radius: 15 },
       toothLength: 0,
     },
-    back: '180,-86 280,-102 390,-103 520,-90 640,-68 750,-44 820,-31 858,-33 895,-42',
-    belly: '180,82 300,96 420,99 540,90 650,70 750,43 820,31 858,33 895,42',
+    back: '180,-83 280,-97 390,-97 520,-85 640,-65 750,-44 820,-31 858,-33 895,-42',
+    belly: '180,78 300,88 420,90 540,82 650,64 750,43 820,31 858,33 895,42',
     lateralLine: '150,-22 260,-13 450,-6 700,-1 880,0',
     fins: [
       {
         name: 'dorsal',
         base: [255, 520],
-        edge: '34,-78 110,-132 220,-158 330,-138 392,-80 378,-30 335,-2',
+        edge: '40,-74 110,-112 220,-138 330,-134 404,-90 392,-42 335,-2',
         rayCount: 22,
       },
       ADIPOSE_FIN,
-      FORKED_TAIL,
+      DEEPLY_FORKED_TAIL,
       TROUT_ANAL_FIN,
-      { ...PELVIC_FIN, base: '410,92 436,84', edge: '92,78 114,72 116,44 96,16' },
+      { ...PELVIC_FIN, base: '410,83 436,75', edge: '92,78 114,72 116,44 96,16' },
       { ...PECTORAL_FIN, base: '154,58 162,40' },
     ],
   },
@@ -46,29 +46,32 @@ const GRAYLING: Fish = {
   scaleSize: 13,
   shine: 0.7,
   mottling: IRIDESCENCE,
-  streaks: [{ curve: '190,68 300,80 420,82', color: '#b8924890', width: 10, blur: 3 }],
+  streaks: [
+    { curve: '190,62 300,72 420,74', color: '#b8924890', width: 10, blur: 3 },
+    { curve: '22,31 48,41 80,49', color: '#14161ec0', width: 7, blur: 1 },
+  ],
   spots: [{ color: '#10121c', count: 24, radius: [2.4, 3.8], x: [180, 430], depth: [0.3, 0.66] }],
   fins: {
     all: { gradient: '0 #7d8094, 1 #5c5c78' },
     dorsal: {
-      gradient: '0 #3a4260, 0.6 #414672, 0.9 #5a4a80, 0.95 #d8607c, 1 #ee7c84',
+      gradient: '0 #454c62, 0.6 #434a66, 0.9 #544a6c, 0.96 #b85c74, 1 #d4747c',
       spots: [
         {
-          color: '#62e0d8',
-          count: 130,
-          radius: [2.4, 4],
-          elongation: 1.3,
-          roughness: 0.2,
-          rays: [0.33, 1],
-          rowCount: 14,
+          color: '#62cfc8d8',
+          count: 135,
+          radius: [2.2, 3.6],
+          elongation: 1.6,
+          roughness: 0.3,
+          rays: [0.14, 1],
+          rowCount: 18,
         },
         {
-          color: '#ee8cac',
-          count: 42,
-          radius: [2.2, 3.4],
+          color: '#dd84a0d0',
+          count: 58,
+          radius: [1.8, 3],
           roughness: 0.2,
-          rays: [0, 0.33],
-          rowCount: 7,
+          rays: [0, 0.62],
+          rowCount: 13,
         },
       ],
     },
@@ -96,7 +99,7 @@ const SHEEFISH: Fish = {
     fins: [
       { ...DORSAL_FIN, base: [430, 535], edge: '62,-104 78,-96 100,-52 126,-12' },
       ADIPOSE_FIN,
-      FORKED_TAIL,
+      DEEPLY_FORKED_TAIL,
       { ...SALMON_ANAL_FIN, edge: '52,72 66,62 92,18 130,-14' },
       { ...PELVIC_FIN, base: '458,90 482,82' },
       { ...PECTORAL_FIN, base: '196,62 204,44' },
@@ -118,7 +121,7 @@ const SHEEFISH: Fish = {
 const PIKE: Fish = {
   anatomy: {
     head: {
-      top: '6,6 12,-2 45,-11 85,-25 118,-43 170,-56',
+      top: '5,7 9,-3 45,-12 85,-24 118,-42 170,-56',
       bottom: '-2,14 3,24 50,39 130,57',
       upperLip: '6,6 14,9 45,11 85,16 124,24',
       lowerLip: '-2,14 8,16 45,21 88,23 124,24',
@@ -140,7 +143,7 @@ const PIKE: Fish = {
         rayCount: 17,
       },
       { name: 'anal', base: [702, 796], edge: '42,56 78,68 110,46 122,14 116,-8', rayCount: 14 },
-      { ...FORKED_TAIL, edge: '140,-62 157,-54 140,-10 108,29 140,68 157,112 140,120' },
+      { ...DEEPLY_FORKED_TAIL, edge: '140,-62 157,-54 140,-10 108,29 140,68 157,112 140,120' },
       { ...PELVIC_FIN, base: '478,80 500,73', edge: '52,56 76,58 86,36 74,12' },
       { ...PECTORAL_FIN, base: '232,62 246,48', edge: '58,54 82,52 90,28 76,2' },
     ],
@@ -154,7 +157,7 @@ const PIKE: Fish = {
   ],
   spots: [
     {
-      color: '#e9e8a8',
+      color: '#dfe0a0',
       count: 175,
       radius: [3.4, 5.2],
       elongation: 2.1,
@@ -174,7 +177,7 @@ const PIKE: Fish = {
   ],
   fins: {
     all: {
-      gradient: '0 #8a8a40, 0.5 #b08a3e, 1 #bd6c34',
+      gradient: '0 #74803c, 0.5 #9c823e, 1 #a86636',
       spots: [{ color: '#262812', count: 42, radius: [2.8, 4.8], elongation: 1.9, roughness: 0.9 }],
     },
     pectoral: { spots: [] },
@@ -231,15 +234,22 @@ const BURBOT: Fish = {
   },
   body: '0 #5c5630, 0.25 #857a3c, 0.55 #ad9c4e, 0.78 #cdc084, 1 #efe9cc',
   iris: '#c9b878',
-  scaleSize: 3.5,
+
   shine: 0.2,
   mottling: [
-    { color: '#2e2a16e0', x: [130, 960], depth: [-0.2, 0.78], size: [19, 13], threshold: 0.48 },
+    {
+      color: '#2e2a16e0',
+      x: [130, 960],
+      depth: [-0.2, 0.78],
+      size: [15, 11],
+      threshold: 0.5,
+      softness: 0.08,
+    },
     { color: '#3a341cb0', x: [-40, 960], depth: [-0.2, 0.7], size: [8, 6], threshold: 0.54 },
   ],
   fins: {
     all: {
-      gradient: '0 #8c803f, 0.7 #a8964c, 1 #6a5c30',
+      gradient: '0 #6c6234, 0.7 #8c7e42, 1 #5a4e2a',
       spots: [{ color: '#2e2a16cc', count: 120, radius: [2.2, 5], roughness: 1 }],
     },
     pelvic: { gradient: '0 #ddd4a8, 1 #bfb27c', spots: [] },

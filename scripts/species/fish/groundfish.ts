@@ -18,20 +18,20 @@ const HALIBUT: Fish = {
       secondEye: { x: 86, y: -44, radius: 13 },
       toothLength: 4.5,
     },
-    back: '220,-132 330,-166 440,-176 550,-154 660,-106 760,-52 820,-29 858,-31 900,-46',
-    belly: '220,134 330,165 440,174 550,152 660,104 760,52 820,29 858,31 900,46',
+    back: '220,-125 330,-150 440,-156 550,-137 660,-95 760,-48 820,-29 858,-31 900,-46',
+    belly: '220,127 330,150 440,155 550,135 660,93 760,48 820,29 858,31 900,46',
     lateralLine: HALIBUT_LATERAL_LINE,
     fins: [
       {
         name: 'dorsal',
         base: [84, 800],
-        edge: '2,-12 110,-78 230,-130 330,-178 372,-186 420,-166 540,-92 650,-20 724,22',
+        edge: '2,-12 110,-72 230,-114 325,-152 368,-163 415,-143 540,-78 650,-16 724,24',
         rayCount: 84,
       },
       {
         name: 'anal',
         base: [262, 800],
-        edge: '10,18 90,62 160,100 196,106 244,86 360,12 470,-60 546,-103',
+        edge: '10,18 90,52 156,86 192,94 238,73 360,8 470,-54 546,-95',
         rayCount: 64,
       },
       {
@@ -40,24 +40,31 @@ const HALIBUT: Fish = {
         edge: '162,-92 154,-56 138,-10 133,27 138,64 154,110 162,146',
         rayCount: 20,
       },
-      { name: 'pelvic', base: '190,112 204,108', edge: '36,48 50,48 56,36 50,20', rayCount: 6 },
+      { name: 'pelvic', base: '190,108 204,104', edge: '36,48 50,48 56,36 50,20', rayCount: 6 },
       { name: 'pectoral', base: '220,36 223,10', edge: '58,18 90,0 108,-26 106,-44', rayCount: 14 },
     ],
   },
   body: '0 #5a5238, 0.3 #6c6344, 0.6 #6f6546, 1 #655c40',
   iris: '#c9b060',
-  scaleSize: 5,
+
   shine: 0.08,
   mottling: [
     {
-      color: '#35321fa8',
+      color: '#35321f98',
       x: [-40, 940],
       depth: [-0.2, 1.2],
-      size: [42, 34],
+      size: [32, 26],
       threshold: 0.52,
-      softness: 0.09,
+      softness: 0.18,
     },
-    { color: '#a89e7880', x: [-40, 940], depth: [-0.2, 1.2], size: [13, 11], threshold: 0.62 },
+    {
+      color: '#a89e7880',
+      x: [-40, 940],
+      depth: [-0.2, 1.2],
+      size: [11, 10],
+      threshold: 0.67,
+      softness: 0.1,
+    },
   ],
   streaks: [{ curve: HALIBUT_LATERAL_LINE, color: '#d6cda488', width: 5, blur: 0.8 }],
   spots: [
@@ -72,7 +79,7 @@ const HALIBUT: Fish = {
   ],
   fins: {
     all: {
-      gradient: '0 #655c40, 1 #82754f',
+      gradient: '0 #575036, 1 #746848',
       spots: [{ color: '#35321f70', count: 60, radius: [3, 7], roughness: 1 }],
     },
   },
@@ -82,9 +89,9 @@ const LINGCOD: Fish = {
   anatomy: {
     head: {
       top: '9,2 16,-9 48,-28 92,-52 150,-70',
-      bottom: '-2,19 2,33 44,57 125,81',
+      bottom: '-3,25 1,41 44,62 125,83',
       upperLip: '9,2 16,7 44,14 84,27 122,42',
-      lowerLip: '-2,19 6,20 42,31 84,38 122,42',
+      lowerLip: '-3,25 6,25 42,35 84,40 122,42',
       maxilla: '14,-2 48,2 90,13 124,26 135,40 122,47 82,28 36,12',
       cheek: '164,-42 186,-12 190,22 174,52 140,63',
       gillCover: '192,-56 232,-42 262,-14 250,26 220,66 168,88',
@@ -102,16 +109,16 @@ const LINGCOD: Fish = {
     lateralLine: '236,-44 340,-46 500,-32 700,-10 890,0',
     fins: [
       {
-        name: 'dorsal',
+        name: 'spinyDorsal',
         base: [212, 545],
-        edge: '14,-40 66,-66 150,-66 240,-48 304,-22 342,0',
+        edge: '22,-36 76,-62 160,-62 250,-46 312,-24 350,-8',
         rayCount: 25,
         notchDepth: 0.12,
       },
       {
         name: 'dorsal',
         base: [545, 820],
-        edge: '18,-30 56,-54 130,-44 220,-20 280,4 290,28',
+        edge: '20,-22 60,-52 130,-44 220,-20 280,4 290,28',
         rayCount: 22,
       },
       {
@@ -137,16 +144,31 @@ const LINGCOD: Fish = {
   },
   body: '0 #4c4c3a, 0.25 #6c6e52, 0.55 #8b9072, 0.78 #b2bba2, 1 #e2e8d8',
   iris: '#d0aa48',
-  mouth: '#b5bfae',
-  scaleSize: 4.5,
+  mouth: '#7d8678',
+
   shine: 0.15,
   mottling: [
-    { color: '#2b271cd8', x: [-40, 940], depth: [-0.2, 0.68], size: [34, 26], threshold: 0.51 },
-    { color: '#d6d8b880', x: [-40, 940], depth: [-0.2, 0.8], size: [10, 8], threshold: 0.64 },
+    {
+      color: '#2b271cd8',
+      x: [-40, 940],
+      depth: [-0.2, 0.68],
+      size: [28, 24],
+      barSpacing: 105,
+      threshold: 0.52,
+      softness: 0.13,
+    },
+    {
+      color: '#d6d8b880',
+      x: [-40, 940],
+      depth: [-0.2, 0.8],
+      size: [9, 7],
+      threshold: 0.68,
+      softness: 0.1,
+    },
   ],
   spots: [
     {
-      color: '#c4863a',
+      color: '#b07c3c',
       haloColor: '#33291a70',
       count: 170,
       radius: [2, 4],
@@ -165,7 +187,7 @@ const LINGCOD: Fish = {
   ],
   fins: {
     all: {
-      gradient: '0 #74765a, 1 #8a8460',
+      gradient: '0 #62644c, 1 #757052',
       spots: [{ color: '#2b271cb0', count: 60, radius: [2.6, 6], roughness: 1 }],
     },
     pelvic: { gradient: '0 #c2c8b2, 1 #8a8c70', spots: [] },

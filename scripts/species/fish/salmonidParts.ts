@@ -1,7 +1,7 @@
-import type { Anatomy, Fin, Head } from '../drawing/fish';
+import type { Anatomy, Fin, Head, Mottling } from '../drawing/fish';
 
 export const SALMON_HEAD: Head = {
-  top: '0,8 6,-4 30,-22 70,-43 125,-66',
+  top: '0,8 2,0 12,-9 32,-22 70,-43 125,-66',
   bottom: '5,24 14,34 50,50 110,70',
   upperLip: '0,8 6,13 30,16 65,25 100,36',
   lowerLip: '5,24 11,22 35,27 70,32 100,36',
@@ -15,16 +15,16 @@ export const SALMON_HEAD: Head = {
     '52,6 74,12 94,2 98,-16',
   ],
   eye: { x: 68, y: -9, radius: 11.5 },
-  toothLength: 4,
+  toothLength: 3.5,
 };
 
 /** A spawning male's long, hooked jaws. */
 export const KYPED_HEAD: Head = {
-  top: '5,32 -1,18 4,1 24,-13 60,-25 105,-46 155,-73',
-  bottom: '17,39 14,50 26,63 70,72 135,84',
-  upperLip: '5,32 13,27 24,17 50,14 92,26 138,46',
-  lowerLip: '17,39 24,40 35,47 62,47 100,44 138,46',
-  maxilla: '30,11 58,6 100,16 136,32 147,44 136,50 94,28 50,14',
+  top: '4,36 -3,21 2,4 22,-9 60,-22 105,-44 155,-73',
+  bottom: '19,36 13,48 23,61 68,66 135,82',
+  upperLip: '4,36 11,28 24,18 50,16 92,28 138,46',
+  lowerLip: '19,36 25,42 37,46 62,41 98,38 138,46',
+  maxilla: '30,13 58,9 100,19 136,34 146,45 135,50 94,30 50,16',
   cheek: '158,-40 176,-10 179,26 166,54 142,65',
   gillCover: '182,-60 215,-38 236,0 234,38 211,72 165,91',
   creases: [
@@ -52,42 +52,44 @@ export const TROUT_HEAD: Head = {
     '42,4 64,9 84,0 88,-18',
   ],
   eye: { x: 60, y: -11, radius: 13 },
-  toothLength: 2.5,
+  toothLength: 0,
 };
 
 /** The upper jaw reaches well behind the eye. */
 export const LONG_JAWED_HEAD: Head = {
   ...SALMON_HEAD,
   top: '0,8 6,-4 30,-21 70,-39 125,-58',
-  bottom: '3,23 12,33 50,49 110,66',
+  bottom: '3,21 11,32 50,49 110,66',
   maxilla: '14,10 44,10 80,17 110,26 119,35 109,40 70,28 30,16',
   gillCover: '148,-46 180,-30 200,0 198,30 177,57 135,72',
   creases: ['22,34 62,44 108,49', '70,51 120,59 168,53', '52,6 74,11 94,2 98,-16'],
+  lowerLip: '3,21 10,19 33,22 68,29 100,36',
   eye: { x: 66, y: -10, radius: 12.5 },
+  toothLength: 0,
 };
 
 export const DORSAL_FIN: Fin = {
   name: 'dorsal',
   base: [405, 515],
-  edge: '58,-80 76,-76 102,-46 130,-14',
+  edge: '56,-78 70,-78 88,-58 108,-32 134,-8',
   rayCount: 12,
 };
 export const ADIPOSE_FIN: Fin = {
   name: 'adipose',
   base: [712, 744],
-  edge: '40,-17 51,-12 53,-3 47,3',
+  edge: '40,-13 52,-9 57,0 51,6',
   rayCount: 12,
 };
 export const PECTORAL_FIN: Fin = {
   name: 'pectoral',
   base: '190,66 198,48',
-  edge: '108,40 112,26 96,4 72,-12',
+  edge: '116,36 117,27 94,6 62,-12',
   rayCount: 12,
 };
 export const PELVIC_FIN: Fin = {
   name: 'pelvic',
   base: '478,94 502,86',
-  edge: '66,62 80,54 85,32 78,12',
+  edge: '78,56 86,50 82,28 70,8',
   rayCount: 9,
 };
 
@@ -95,32 +97,36 @@ export const PELVIC_FIN: Fin = {
 export const SALMON_ANAL_FIN: Fin = {
   name: 'anal',
   base: [650, 765],
-  edge: '48,58 64,52 96,16 132,-14',
+  edge: '52,52 64,49 80,24 104,-2 134,-20',
   rayCount: 15,
 };
 export const TROUT_ANAL_FIN: Fin = {
   name: 'anal',
   base: [662, 742],
-  edge: '58,72 75,66 90,32 102,-2',
+  edge: '64,68 77,65 86,30 104,-8',
   rayCount: 10,
 };
 
 export const SALMON_TAIL: Fin = {
   name: 'tail',
   base: '846,-35 856,0 846,35',
-  edge: '152,-72 143,-42 120,2 112,35 120,68 143,112 152,142',
+  edge: '148,-70 152,-63 139,-34 121,2 114,35 121,68 139,104 152,133 148,140',
   rayCount: 22,
 };
 export const FORKED_TAIL: Fin = {
   name: 'tail',
   base: '842,-29 852,0 842,29',
-  edge: '158,-76 144,-46 110,-2 92,29 110,60 144,104 158,134',
+  edge: '153,-72 157,-65 141,-36 117,0 106,29 117,58 141,94 157,123 153,130',
   rayCount: 22,
+};
+export const DEEPLY_FORKED_TAIL: Fin = {
+  ...FORKED_TAIL,
+  edge: '153,-72 158,-64 142,-34 112,2 93,29 112,56 142,92 158,122 153,130',
 };
 export const SQUARE_TAIL: Fin = {
   name: 'tail',
   base: '846,-38 856,0 846,38',
-  edge: '148,-60 150,-40 139,2 133,38 139,74 150,116 148,136',
+  edge: '142,-56 150,-48 146,-22 138,8 134,38 138,68 146,98 150,124 142,132',
   rayCount: 22,
 };
 
@@ -137,6 +143,32 @@ export const TROUT_ANATOMY: Anatomy = {
     PELVIC_FIN,
     { ...PECTORAL_FIN, base: '178,60 186,42' },
   ],
+};
+
+export const IRIDESCENCE: Mottling[] = [
+  {
+    color: '#c9a6d850',
+    x: [110, 860],
+    depth: [0.32, 0.56],
+    size: [110, 34],
+    threshold: 0.45,
+    softness: 0.25,
+  },
+  {
+    color: '#8fdbe048',
+    x: [60, 880],
+    depth: [0.2, 0.44],
+    size: [90, 26],
+    threshold: 0.48,
+    softness: 0.25,
+  },
+];
+
+export const SILVER_FINS = {
+  all: { gradient: '0 #d3dbdc, 0.5 #a3b1b6, 1 #73858e' },
+  dorsal: { gradient: '0 #587680, 1 #687e89' },
+  adipose: { gradient: '0 #3a5b66, 1 #566f7a' },
+  pectoral: { gradient: '0 #bcc8cc, 0.5 #788a93, 1 #465762' },
 };
 
 /** Replaces the fins of `anatomy` that have the same names as `fins`. */

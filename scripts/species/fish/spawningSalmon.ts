@@ -1,4 +1,4 @@
-import type { Anatomy, Fish } from '../drawing/fish';
+import type { Anatomy, Fish, Mottling } from '../drawing/fish';
 import {
   ADIPOSE_FIN,
   DORSAL_FIN,
@@ -20,7 +20,7 @@ const MALE_ANATOMY: Anatomy = {
   lateralLine: '220,-32 300,-21 460,-10 700,-2 880,0',
   fins: [
     { ...DORSAL_FIN, base: [425, 535] },
-    { ...ADIPOSE_FIN, edge: '44,-21 57,-15 59,-4 50,4' },
+    { ...ADIPOSE_FIN, edge: '44,-17 58,-12 63,-1 55,7' },
     SALMON_TAIL,
     SALMON_ANAL_FIN,
     { ...PELVIC_FIN, base: '492,107 516,99' },
@@ -28,7 +28,17 @@ const MALE_ANATOMY: Anatomy = {
   ],
 };
 
-const SPAWNING_MALE = { anatomy: MALE_ANATOMY, iris: '#d8b24e', scaleSize: 8, shine: 0.15 };
+// A spawner's skin thickens over its scales.
+const SPAWNING_MALE = { anatomy: MALE_ANATOMY, iris: '#d8b24e', shine: 0.15 };
+
+const BLOTCHES: Mottling = {
+  color: '#1c100c38',
+  x: [0, 900],
+  depth: [0, 1],
+  size: [30, 20],
+  threshold: 0.54,
+  softness: 0.2,
+};
 
 export const SPAWNING_SALMON: Record<string, Fish> = {
   'chinook-salmon-spawning': {
@@ -38,6 +48,7 @@ export const SPAWNING_SALMON: Record<string, Fish> = {
     mouth: '#17181c',
     gums: '#0b0c0f',
     mottling: [
+      BLOTCHES,
       {
         color: '#5c553099',
         x: [170, 380],
@@ -74,16 +85,27 @@ export const SPAWNING_SALMON: Record<string, Fish> = {
       head: {
         ...KYPED_HEAD,
         top: '4,41 -5,24 0,1 22,-16 60,-28 105,-47 155,-73',
-        upperLip: '4,41 12,32 24,18 50,14 92,26 138,46',
+        upperLip: '4,41 12,32 24,19 50,16 92,28 138,46',
       },
     },
-    body: '0 #263c33, 0.2 #3f5240, 0.33 #7d2c38, 0.5 #b52c44, 0.7 #97283c, 0.86 #4c3c40, 1 #4a4c4e',
+    body: '0 #263c33, 0.2 #3f5240, 0.33 #74303a, 0.5 #a82c3c, 0.68 #8c2836, 0.86 #58484a, 1 #6c6e6c',
     head: '0 #22382f, 0.4 #3c5a44, 0.7 #4c5c48, 1 #414846',
     mouth: '#2a2c31',
     gums: '#f4f0ea',
+    mottling: [
+      BLOTCHES,
+      {
+        color: '#2f4436b0',
+        x: [200, 900],
+        depth: [0, 0.36],
+        size: [26, 24],
+        threshold: 0.42,
+        softness: 0.2,
+      },
+    ],
     spots: [{ color: BLACK, count: 110, radius: [1.7, 3.1], x: [180, 880], depth: [0.03, 0.3] }],
     fins: {
-      all: { gradient: '0 #4d4c46, 1 #4d5a54' },
+      all: { gradient: '0 #57564e, 1 #5e6c64' },
       tail: {
         gradient: '0 #74404a, 0.45 #626a5c, 1 #4d5a54',
         spots: [{ color: BLACK, count: 26, radius: [1.9, 3], rays: [0.02, 0.26] }],
@@ -101,9 +123,10 @@ export const SPAWNING_SALMON: Record<string, Fish> = {
         edge: '66,-64 83,-58 105,-26 126,10',
       }),
     },
-    body: '0 #9c1a1c, 0.2 #cb2424, 0.5 #de3028, 0.78 #bd2724, 1 #7d302a',
-    head: '0 #39552a, 0.35 #5c7f38, 0.6 #73904a, 0.74 #aab48a, 0.9 #e0dfc8',
+    body: '0 #9c1a1c, 0.2 #c42622, 0.5 #d83628, 0.78 #bd2724, 1 #7d302a',
+    head: '0 #39552a, 0.35 #5c7838, 0.6 #75884a, 0.74 #aab48a, 0.9 #e0dfc8',
     gums: '#e9e4d6',
+    mottling: [BLOTCHES],
     streaks: [{ curve: '4,14 50,8 100,22 146,44', color: '#1c2618b0', width: 20, blur: 4 }],
     fins: {
       all: { gradient: '0 #bd2a26, 1 #8b4430' },
@@ -125,7 +148,7 @@ export const SPAWNING_SALMON: Record<string, Fish> = {
     },
     body: '0 #3d3a2e, 0.25 #5f5a40, 0.45 #77704f, 0.6 #8c6c66, 0.72 #6c6650, 0.79 #e6e0cc, 1 #faf6e8',
     head: '0 #36392b, 0.45 #5a6042, 0.7 #70704f, 0.85 #d9d5c0',
-    scaleSize: 5,
+
     mouth: '#ddd2cc',
     gums: '#3a3d42',
     mottling: [
@@ -170,13 +193,29 @@ export const SPAWNING_SALMON: Record<string, Fish> = {
     head: '0 #323f2c, 0.4 #5c6a3e, 0.7 #85884f, 1 #a3a386',
     gums: '#e9e4d6',
     mottling: [
-      { color: '#8c2650f0', x: [260, 840], depth: [0.2, 0.86], size: [19, 190], threshold: 0.46 },
-      { color: '#33203ad8', x: [260, 820], depth: [0.42, 0.95], size: [17, 130], threshold: 0.53 },
+      {
+        color: '#87293ee8',
+        x: [260, 840],
+        depth: [0.2, 0.86],
+        size: [17, 90],
+        barSpacing: 66,
+        threshold: 0.45,
+        softness: 0.1,
+      },
+      {
+        color: '#33203ad8',
+        x: [260, 820],
+        depth: [0.46, 0.92],
+        size: [17, 70],
+        barSpacing: 66,
+        threshold: 0.54,
+        softness: 0.12,
+      },
     ],
     fins: {
       all: { gradient: '0 #66704c, 1 #48524a' },
-      anal: { gradient: '0 #5c5850, 0.66 #3f4044, 0.82 #ffffff' },
-      pelvic: { gradient: '0 #6c6c58, 0.66 #3f4044, 0.82 #ffffff' },
+      anal: { gradient: '0 #5c5850, 0.72 #3f4044, 0.92 #eeeee6' },
+      pelvic: { gradient: '0 #6c6c58, 0.72 #3f4044, 0.92 #eeeee6' },
     },
   },
 };

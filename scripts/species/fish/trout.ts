@@ -1,13 +1,14 @@
 import type { Anatomy, FinSpots, Fish } from '../drawing/fish';
 import {
+  IRIDESCENCE,
   LONG_JAWED_HEAD,
   PECTORAL_FIN,
   PELVIC_FIN,
   replaceFins,
+  SILVER_FINS,
   TROUT_ANATOMY,
   TROUT_HEAD,
 } from './salmonidParts';
-import { IRIDESCENCE, SILVER_FINS } from './seaSalmon';
 
 const BLACK = '#12150f';
 const DORSAL_SPOTS: FinSpots[] = [{ color: BLACK, count: 48, radius: [1.8, 2.9] }];
@@ -24,7 +25,7 @@ const SLIM_ANATOMY: Anatomy = {
 export const TROUT: Record<string, Fish> = {
   'rainbow-trout': {
     anatomy: TROUT_ANATOMY,
-    body: '0 #3a4f2e, 0.16 #5f7a42, 0.33 #a3ad72, 0.43 #d58c86, 0.52 #dc6478, 0.61 #dfa09a, 0.72 #cfd0b0, 0.88 #f3f0e0, 1 #ffffff',
+    body: '0 #3a4f2e, 0.16 #5f7a42, 0.33 #a3ad72, 0.43 #c9948a, 0.52 #d46e7c, 0.61 #d8a49c, 0.72 #cfd0b0, 0.88 #f3f0e0, 1 #ffffff',
     head: '0 #3a4f2e, 0.3 #6c8249, 0.55 #b3b088, 0.8 #e6e0cc, 1 #ffffff',
     iris: '#d9bd62',
     mouth: '#e3d6d0',
@@ -92,11 +93,11 @@ export const TROUT: Record<string, Fish> = {
     },
     body: '0 #414a28, 0.18 #6c7638, 0.38 #aaa458, 0.56 #cdb672, 0.74 #d9c48c, 0.9 #efe6cc, 1 #faf6e8',
     iris: '#d9b552',
-    scaleSize: 6,
+
     shine: 0.4,
     streaks: [
       { curve: '125,14 160,12 198,8', color: '#cf7a6080', width: 46, blur: 9 },
-      { curve: '34,41 78,53 136,63', color: '#ee3418', width: 14, blur: 1 },
+      { curve: '30,38 76,51 138,62', color: '#ff4420', width: 15, blur: 1 },
     ],
     spots: [
       {
