@@ -50,11 +50,11 @@ function listPaths({ files }: TestPhone, extension = '') {
 
 /** `phone` has been launched once, and has never opened the guide. */
 const test = backendTest.extend<{ phone: TestPhone }>({
-  phone: async ({ backend }, use) => {
+  phone: async ({ backend }, provideFixture) => {
     await importSpecies(backend);
     const phone = createTestPhone(backend.apiUrl);
     await launchAndSync(phone);
-    await use(phone);
+    await provideFixture(phone);
   },
 });
 
