@@ -10,9 +10,12 @@ export interface ClockState {
   timeMs: number;
   today: CalendarDate;
   isPhoneClockBehind: boolean;
+  /** Known only from a reply since this launch: offline, it looks like time that has passed. */
+  isPhoneClockAhead: boolean;
   /** The phone's time, but never earlier than the last time that the server gave. */
   getTime: () => Date;
   updateClock: () => void;
+  /** Neither rejects. Without a stored server time, the phone's clock is used. */
   recordServerTime: (serverTime: string) => Promise<void>;
   loadFromStorage: () => Promise<void>;
 }
@@ -25,14 +28,20 @@ const CLOCK_SKEW_TOLERANCE_MS = 5 * 60_000;
 
 export function createClockStore(records: RecordStore): ClockStore {
   let serverTimeMs = 0;
+  let phoneTimeAtReplyMs = 0;
   const getTime = (): Date => new Date(Math.max(Date.now(), serverTimeMs));
 
-  function readClock(): Pick<ClockState, 'timeMs' | 'today' | 'isPhoneClockBehind'> {
+  function readClock(): Pick<
+    ClockState,
+    'timeMs' | 'today' | 'isPhoneClockBehind' | 'isPhoneClockAhead'
+  > {
     const time = getTime();
     return {
       timeMs: time.getTime(),
       today: getAlaskaDate(time),
       isPhoneClockBehind: Date.now() < serverTimeMs - CLOCK_SKEW_TOLERANCE_MS,
+      isPhoneClockAhead:
+        Math.min(Date.now(), phoneTimeAtReplyMs) > serverTimeMs + CLOCK_SKEW_TOLERANCE_MS,
     };
   }
 
@@ -42,12 +51,15 @@ export function createClockStore(records: RecordStore): ClockStore {
     updateClock: () => set(readClock()),
     recordServerTime: async (serverTime) => {
       serverTimeMs = Date.parse(serverTime);
+      phoneTimeAtReplyMs = Date.now();
       get().updateClock();
-      await records.writeRecord(SERVER_TIME_KEY, SERVER_TIME_FORMAT, serverTime);
+      await records.writeRecord(SERVER_TIME_KEY, SERVER_TIME_FORMAT, serverTime).catch(() => {});
     },
     loadFromStorage: async () => {
-      const record = await records.readRecord(SERVER_TIME_KEY, SERVER_TIME_FORMAT);
-      if (record.status === 'found') serverTimeMs = Date.parse(record.value);
+      const record = await records
+        .readRecord(SERVER_TIME_KEY, SERVER_TIME_FORMAT)
+        .catch(() => null);
+      if (record?.status === 'found') serverTimeMs = Date.parse(record.value);
       get().updateClock();
     },
   }));

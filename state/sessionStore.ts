@@ -106,7 +106,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       user: null,
       token: null,
       loadFromStorage: async () => {
-        const stored = await readSession(records);
+        const stored = await readSession(dependencies.services);
         if (stored) await activateAccount(stored.accountId, stored.session);
       },
       syncWithServer: async () => {

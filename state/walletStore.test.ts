@@ -1,5 +1,7 @@
+import { credentials as credentialsTable } from '@ptarmigan/server/credentials/tables';
 import { expect, vi } from 'vitest';
 
+import walletBackupV1 from '@/test/fixtures/wallet-backup-v1.json';
 import walletRecordsV1 from '@/test/fixtures/wallet-records-v1.json';
 import { test } from '@/test/support/backendTest';
 import { createAccount, createCredential } from '@/test/support/factories';
@@ -100,4 +102,42 @@ test('the session and wallet records of format version 1 open whole', async () =
     lastSync: { issuer: 'Sample Wildlife Agency' },
     damagedCount: 0,
   });
+});
+
+test('an unsaved wallet is saved by a retry without a connection', async ({ backend }) => {
+  const { account, phone, wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  await createCredential(backend, account.customer);
+  const write = vi.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('Disk is full'));
+  await wallet.getState().syncWithServer();
+
+  write.mockRestore();
+  backend.faults.setFault({ kind: 'droppedReply' });
+  await wallet.getState().syncWithServer();
+  expect((await relaunchWallet()).getState().credentials).toHaveLength(3);
+});
+
+test('a reply whose codes do not decode replaces nothing', async ({ backend }) => {
+  const { wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  await backend.db.update(credentialsTable).set({ signedPayload: 'PT9:UNKNOWN' });
+  await wallet.getState().syncWithServer();
+  expect((await relaunchWallet()).getState().credentials).toHaveLength(2);
+});
+
+test('the wallet survives the loss of AsyncStorage', async ({ backend }) => {
+  const { phone, relaunchWallet } = await signInWithTwoCredentials(backend);
+  phone.storage.items.clear();
+  expect((await relaunchWallet()).getState().credentials).toHaveLength(2);
+});
+
+test('signing out deletes the backup of the wallet', async ({ backend }) => {
+  const { phone, app } = await signInWithTwoCredentials(backend);
+  await app.session.getState().signOut();
+  expect([...phone.files.contents.keys()]).toEqual([]);
+});
+
+test('the wallet backup of format version 1 opens whole', async () => {
+  const phone = createTestPhone('');
+  await phone.files.writeFile('wallet/backup.json', JSON.stringify(walletBackupV1));
+  const { wallet } = (await phone.launchApp()).getAccount();
+  expect(wallet.getState().credentials).toMatchObject([{ name: 'Paul Iñuŋŋuaq' }]);
 });

@@ -1,9 +1,12 @@
-import { credentialsResponseSchema } from '@ptarmigan/domain/credentials/credential';
+import {
+  credentialsResponseSchema,
+  type CredentialsResponse,
+} from '@ptarmigan/domain/credentials/credential';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isUnauthorized, NetworkError } from '@/services/api/errors';
+import { isUnauthorized } from '@/services/api/errors';
 import { coalesceCalls } from '@/services/concurrency';
-import { StorageError } from '@/services/storage/recordStore';
+import { deleteWalletBackup, writeWalletBackup } from '@/services/storage/walletBackup';
 import {
   convertToWallet,
   deleteWallet,
@@ -25,33 +28,57 @@ export interface WalletState extends Wallet, AccountStoreLifecycle {
 
 export type WalletStore = StoreApi<WalletState>;
 
-function classifyFailure(error: unknown): SyncFailure {
-  if (error instanceof StorageError) return 'notSaved';
-  return isUnauthorized(error) ? 'unauthorized' : 'unreachable';
-}
-
 export function createWalletStore(dependencies: AccountStoreDependencies): WalletStore {
   const { accountId, api, clock } = dependencies;
-  const { records } = dependencies.services;
+  const { records, files } = dependencies.services;
+  let unsavedResponse: CredentialsResponse | null = null;
 
-  return createStore<WalletState>((set) => {
-    const syncWithServer = coalesceCalls(async () => {
-      set({ isSyncing: true });
+  return createStore<WalletState>((set, get) => {
+    async function loadFromStorage(): Promise<void> {
+      try {
+        set({ ...(await readWallet(records, accountId)), loadStatus: 'loaded' });
+      } catch {
+        set({ loadStatus: 'failed' });
+      }
+    }
+
+    async function fetchWallet(): Promise<SyncFailure | null> {
       try {
         const response = await api.sendRequest({
           method: 'GET',
           path: '/credentials',
           responseSchema: credentialsResponseSchema,
         });
-        if (response.userId !== accountId) throw new NetworkError('invalidResponse');
-        // The screen shows the server's answer even if it cannot be saved.
-        set({ ...convertToWallet(response), loadStatus: 'loaded' });
+        const wallet = convertToWallet(response);
+        if (response.userId !== accountId || wallet.damagedCount > 0) return 'unreachable';
+        set({ ...wallet, loadStatus: 'loaded' });
+        unsavedResponse = response;
         await clock.getState().recordServerTime(response.serverTime);
-        await writeWallet(records, response);
-        set({ isSyncing: false, syncFailure: null });
+        return null;
       } catch (error) {
-        set({ isSyncing: false, syncFailure: classifyFailure(error) });
+        return isUnauthorized(error) ? 'unauthorized' : 'unreachable';
       }
+    }
+
+    // This also runs after a failed request, so an earlier response can still be saved offline.
+    async function saveWallet(): Promise<SyncFailure | null> {
+      if (!unsavedResponse) return null;
+      try {
+        await writeWallet(records, unsavedResponse);
+      } catch {
+        return 'notSaved';
+      }
+      await writeWalletBackup(files, unsavedResponse);
+      unsavedResponse = null;
+      return null;
+    }
+
+    const syncWithServer = coalesceCalls(async () => {
+      set({ isSyncing: true });
+      if (get().loadStatus === 'failed') await loadFromStorage();
+      const fetchFailure = await fetchWallet();
+      const saveFailure = await saveWallet();
+      set({ isSyncing: false, syncFailure: saveFailure ?? fetchFailure });
     });
 
     return {
@@ -61,17 +88,12 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
       loadStatus: 'loading',
       isSyncing: false,
       syncFailure: null,
-      loadFromStorage: async () => {
-        try {
-          set({ ...(await readWallet(records, accountId)), loadStatus: 'loaded' });
-        } catch {
-          set({ loadStatus: 'failed' });
-        }
-      },
+      loadFromStorage,
       syncWithServer,
       eraseFromStorage: async () => {
         // Requests are cancelled by now, so this only waits for a write that is in progress.
         await syncWithServer();
+        await deleteWalletBackup(files);
         await deleteWallet(records, accountId);
       },
     };

@@ -1,11 +1,14 @@
 import { userSchema, type User } from '@ptarmigan/domain/accounts/user';
 import { z } from 'zod';
 
+import type { Services } from '../services';
 import { ACCOUNT_KEY_PREFIX, getAccountKey } from './accountKeys';
 import type { RecordFormat, RecordStore } from './recordStore';
+import { readWalletBackup } from './walletBackup';
+import { writeWallet } from './walletStorage';
 
 export interface Session {
-  /** Null only if the stored record was corrupt. */
+  /** Null only if the stored record was corrupt or lost. */
   user: User | null;
   /** Null when the account needs a new sign-in. */
   token: string | null;
@@ -16,21 +19,32 @@ const SESSION_FORMAT: RecordFormat<Session> = {
   schema: z.object({ user: userSchema.nullable(), token: z.string().nullable() }),
 };
 
+const LOST_SESSION: Session = { user: null, token: null };
+
 function getSessionKey(accountId: string): string {
   return getAccountKey(accountId, 'session');
 }
 
+/** Rebuilds AsyncStorage from the wallet's backup. Returns the account id, if there is a backup. */
+async function restoreAccount({ records, files }: Services): Promise<string | undefined> {
+  const backup = await readWalletBackup(files);
+  if (!backup) return undefined;
+  await writeWallet(records, backup);
+  await writeSession(records, backup.userId, LOST_SESSION);
+  return backup.userId;
+}
+
 /** The account id comes from the key, so a corrupt session record cannot hide the wallet. */
 export async function readSession(
-  records: RecordStore,
+  services: Services,
 ): Promise<{ accountId: string; session: Session } | null> {
-  const keys = await records.listKeys(ACCOUNT_KEY_PREFIX);
-  const accountId = keys.find((key) => key.endsWith('/session'))?.split('/')[1];
+  const keys = await services.records.listKeys(ACCOUNT_KEY_PREFIX);
+  const sessionKey = keys.find((key) => key.endsWith('/session'));
+  const accountId = sessionKey?.split('/')[1] ?? (await restoreAccount(services));
   if (accountId === undefined) return null;
 
-  const record = await records.readRecord(getSessionKey(accountId), SESSION_FORMAT);
-  const session = record.status === 'found' ? record.value : { user: null, token: null };
-  return { accountId, session };
+  const record = await services.records.readRecord(getSessionKey(accountId), SESSION_FORMAT);
+  return { accountId, session: record.status === 'found' ? record.value : LOST_SESSION };
 }
 
 export function writeSession(

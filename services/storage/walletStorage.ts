@@ -73,11 +73,13 @@ export function convertToWallet(response: CredentialsResponse): Wallet {
 export async function readWallet(records: RecordStore, accountId: string): Promise<Wallet> {
   const keys = await records.listKeys(getCredentialPrefix(accountId));
   const credentialRecords = await records.readRecords(keys, CREDENTIAL_FORMAT);
-  const lastSyncRecord = await records.readRecord(getLastSyncKey(accountId), LAST_SYNC_FORMAT);
+  const lastSyncRecord = await records
+    .readRecord(getLastSyncKey(accountId), LAST_SYNC_FORMAT)
+    .catch(() => null);
   return buildWallet(
     credentialRecords.flatMap((record) => (record.status === 'found' ? [record.value] : [])),
     keys.length,
-    lastSyncRecord.status === 'found' ? lastSyncRecord.value : null,
+    lastSyncRecord?.status === 'found' ? lastSyncRecord.value : null,
   );
 }
 
