@@ -45,13 +45,20 @@ function explainRoleError(error: unknown): never {
   );
 }
 
-async function runOnServer(action: (db: Database) => Promise<unknown>): Promise<void> {
-  const db = await connectDatabase(getSiblingDatabaseUrl('postgres')).catch(explainRoleError);
+export async function runWithDatabase(
+  databaseUrl: string,
+  action: (db: Database) => Promise<unknown>,
+): Promise<void> {
+  const db = await connectDatabase(databaseUrl);
   try {
-    await action(db).catch(explainRoleError);
+    await action(db);
   } finally {
     await closeDatabase(db);
   }
+}
+
+function runOnServer(action: (db: Database) => Promise<unknown>): Promise<void> {
+  return runWithDatabase(getSiblingDatabaseUrl('postgres'), action).catch(explainRoleError);
 }
 
 export function createDatabaseIfMissing(databaseUrl: string, templateUrl?: string): Promise<void> {

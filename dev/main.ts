@@ -5,10 +5,11 @@ import { scheduleMaintenance } from '@ptarmigan/server/maintenance';
 import { OperatorError, runMain } from '@ptarmigan/server/operatorError';
 import getPort from 'get-port';
 
+import { DEV_SIGNING_SECRET } from './adminCommand';
 import { buildBackend, getLoopbackUrl, type Backend } from './backend';
-import { createDatabaseIfMissing, dropDatabase, getDevDatabaseUrl } from './databases';
+import { getDevDatabaseUrl } from './databases';
 import { BROWSER_DIRECTORY, spawnExpo, waitForWebBundle } from './expoCli';
-import { getSeedStatus, seedDatabase } from './seed/seedDatabase';
+import { claimDevDatabase, migrateAndSeedOnce, resetDevDatabase } from './prepareDevDatabase';
 import { SEED_ACCOUNTS } from './seed/seedAccounts';
 
 const PORTS = { api: 4000, tools: 4001, app: 8081 };
@@ -22,17 +23,8 @@ async function assertPortsAreFree(): Promise<void> {
   }
 }
 
-async function prepareDatabase(databaseUrl: string, reseed: boolean): Promise<void> {
-  const status = await getSeedStatus(databaseUrl);
-  if (reseed) {
-    await dropDatabase(databaseUrl);
-    await createDatabaseIfMissing(databaseUrl);
-  }
-  if (reseed || status === 'unseeded') await seedDatabase(databaseUrl, console.log);
-}
-
-async function startBackend(databaseUrl: string, reseed: boolean): Promise<Backend> {
-  await prepareDatabase(databaseUrl, reseed);
+async function startBackend(databaseUrl: string): Promise<Backend> {
+  await migrateAndSeedOnce(databaseUrl);
   const backend = await buildBackend({
     databaseUrl,
     clock: systemClock,
@@ -49,7 +41,8 @@ await runMain(async () => {
   const { values } = parseArgs({ options: { reseed: { type: 'boolean', default: false } } });
   const databaseUrl = getDevDatabaseUrl();
   await assertPortsAreFree();
-  await createDatabaseIfMissing(databaseUrl);
+  if (values.reseed) await resetDevDatabase(databaseUrl);
+  await claimDevDatabase(databaseUrl);
 
   const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(PORTS.app)], {
     directory: BROWSER_DIRECTORY,
@@ -61,11 +54,10 @@ await runMain(async () => {
   expo.on('exit', (exitCode) => process.exit(exitCode));
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
-  const [backend] = await Promise.all([
-    startBackend(databaseUrl, values.reseed),
-    waitForWebBundle(APP_URL),
-  ]);
+  const [backend] = await Promise.all([startBackend(databaseUrl), waitForWebBundle(APP_URL)]);
   console.table(SEED_ACCOUNTS);
+  const urlSetting = process.env.DATABASE_URL ? '' : `DATABASE_URL='${databaseUrl}' `;
+  console.log(`For npm run admin:  export ${urlSetting}SIGNING_SECRET=${DEV_SIGNING_SECRET}`);
   console.log(`API:  ${backend.apiUrl} (the officer's page is /verify)`);
   console.log(`Inbox, payments and fault switch:  ${backend.toolsUrl}`);
   console.log(`Ptarmigan is ready:  ${APP_URL}`);
