@@ -3,6 +3,14 @@ import type { ExpoConfig } from 'expo/config';
 const BACKGROUND_COLOR = '#07111F';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.ptarmigan';
 
+const FONT_PATHS = ['Icons', 'Inter-Regular', 'Inter-SemiBold', 'Inter-Bold'].map(
+  (family) => `./assets/fonts/${family}.ttf`,
+);
+
+if (process.env.NODE_ENV === 'production' && !process.env.EXPO_PUBLIC_API_URL) {
+  throw new Error("Build setting EXPO_PUBLIC_API_URL is missing. Set it to the server's address.");
+}
+
 const config: ExpoConfig = {
   name: 'Ptarmigan',
   slug: 'ptarmigan',
@@ -31,6 +39,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Otherwise Android copies the fonts to its cache at launch, which fails on a full phone.
+    ['expo-font', { android: { fonts: FONT_PATHS } }],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',

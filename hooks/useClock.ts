@@ -1,12 +1,11 @@
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { ClockState } from '@/state/clockStore';
 
 import { useApp } from './useApp';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export function useClock<Selection>(selector: (state: ClockState) => Selection): Selection {
   return useStore(useApp().stores.clock, selector);
@@ -19,6 +18,6 @@ export function useToday(): CalendarDate {
 
 /** The current time, rounded down to the minute. The component renders again each minute. */
 export function useCurrentMinute(): Date {
-  const minute = useClock((clock) => Math.floor(clock.timeMs / MILLISECONDS_PER_MINUTE));
-  return useMemo(() => new Date(minute * MILLISECONDS_PER_MINUTE), [minute]);
+  const minute = useClock((clock) => Math.floor(clock.timeMs / millisecondsInMinute));
+  return useMemo(() => new Date(minute * millisecondsInMinute), [minute]);
 }

@@ -1,6 +1,7 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { useApp } from './useApp';
 
@@ -20,8 +21,12 @@ export function useSyncTriggers(): void {
       updateClock();
       void stores.syncStores();
     });
-    const networkSubscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) void stores.syncStores();
+    // Android also reports each change of signal strength, which is not a reconnect.
+    let previousState: NetworkState = {};
+    const networkSubscription = addNetworkStateListener((networkState) => {
+      if (networkState.isConnected && !shallow(networkState, previousState))
+        void stores.syncStores();
+      previousState = networkState;
     });
     const launchTimer = setTimeout(stores.syncStores, LAUNCH_SYNC_DELAY_MS);
 

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addNetworkStateListener } from 'expo-network';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { phoneDevice } from '@/device/phone/phoneDevice';
@@ -13,7 +15,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
+}));
 jest.mock('react-native-qrcode-svg', () => jest.fn(() => null));
 
 /** Mounts the real routes with the phone's device, a stored wallet and no network. */
@@ -27,6 +31,16 @@ async function launchOffline() {
   });
 }
 
+async function launchAndSettle() {
+  await launchOffline();
+  await screen.findByText('May be outdated');
+  jest.mocked(fetch).mockClear();
+}
+
+function countCredentialRequests() {
+  return jest.mocked(fetch).mock.calls.filter(([url]) => url.endsWith('/credentials')).length;
+}
+
 async function showCredential() {
   fireEvent.press(await screen.findByLabelText(/^Show Permanent senior licence/));
   // Jest has no layout engine, and the code is drawn once its space has been measured.
@@ -37,6 +51,8 @@ async function showCredential() {
     });
   }
 }
+
+beforeEach(() => void jest.mocked(QRCode).mockImplementation(() => null));
 
 test('offline, the stored licence is one press from launch', async () => {
   await launchOffline();
@@ -57,4 +73,31 @@ test('a tick of the clock does not render the code again', async () => {
   await act(() => jest.advanceTimersByTimeAsync(2000));
   expect(screen.getByTestId('live-clock')).not.toHaveTextContent(clockText);
   expect(QRCode).not.toHaveBeenCalled();
+});
+
+test('pulling the wallet down requests the credentials', async () => {
+  await launchAndSettle();
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(countCredentialRequests()).toBe(1);
+});
+
+test('repeated reports of the same network state synchronize once', async () => {
+  await launchAndSettle();
+  const [reportNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  for (let count = 0; count < 3; count += 1) {
+    await act(async () => reportNetworkState({ isConnected: true }));
+  }
+  expect(countCredentialRequests()).toBe(1);
+});
+
+test('a screen that throws leaves the wallet one press away', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.mocked(QRCode).mockImplementation(() => {
+    throw new Error('Render failed');
+  });
+  await launchOffline();
+  await showCredential();
+
+  fireEvent.press(await screen.findByLabelText('Go to licences'));
+  expect(await screen.findByLabelText(/^Show Permanent/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { Fragment, lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -8,16 +8,15 @@ import { StackScreen, TabScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useOptionalAccount } from '@/hooks/useAccount';
 import { useSession } from '@/hooks/useSession';
+import { useWallet } from '@/hooks/useWallet';
 
 import { useOpenAuthScreen } from './authNavigation';
 import { BrandHeader } from './BrandHeader';
+import { LinkCustomer } from './LinkCustomer';
 import { SignInBanner } from './SignInBanner';
 
-// Keeps the form libraries out of the wallet's cold start.
-const LinkCustomer = lazy(async () => ({ default: (await import('./LinkCustomer')).LinkCustomer }));
-
 interface AccountGateProps {
-  /** The kind and title of the screen that stands in for `children`. */
+  /** The kind and title of the screen shown instead of `children`. */
   screen: 'tab' | 'stack';
   title: string;
   /** Says why this screen needs an account. */
@@ -46,32 +45,36 @@ function SignInPrompt({ message }: { message: string }): ReactNode {
   );
 }
 
+function PromptScreen({ screen, title, children }: AccountGateProps): ReactNode {
+  const Screen = screen === 'tab' ? TabScreen : StackScreen;
+  return <Screen title={title}>{children}</Screen>;
+}
+
+function LinkGate(props: AccountGateProps): ReactNode {
+  const isUserUnlinked = useSession((session) => session.user?.customerId === null);
+  // After a lost reply, the wallet can learn of the link before the session does.
+  const hasCredentials = useWallet((wallet) => wallet.credentials.length > 0);
+  if (!isUserUnlinked || hasCredentials) return props.children;
+
+  return (
+    <PromptScreen {...props}>
+      <SignInBanner message="You need to be signed in to link your record." />
+      <LinkCustomer />
+    </PromptScreen>
+  );
+}
+
 /**
  * Renders `children`, which may call `useAccount`, for a linked account. Otherwise it asks the user
  * to sign in or to link. An expired session passes, so that stored data stays visible.
  */
-export function AccountGate({
-  screen,
-  title,
-  signInMessage,
-  children,
-}: AccountGateProps): ReactNode {
+export function AccountGate(props: AccountGateProps): ReactNode {
   const account = useOptionalAccount();
-  const needsLink = useSession((session) => session.user?.customerId === null);
-  if (account && !needsLink) return <Fragment key={account.id}>{children}</Fragment>;
-
-  const Screen = screen === 'tab' ? TabScreen : StackScreen;
+  if (account) return <LinkGate key={account.id} {...props} />;
   return (
-    <Screen title={title}>
-      {account ? (
-        <Suspense>
-          <SignInBanner message="You need to be signed in to link your record." />
-          <LinkCustomer />
-        </Suspense>
-      ) : (
-        <SignInPrompt message={signInMessage} />
-      )}
-    </Screen>
+    <PromptScreen {...props}>
+      <SignInPrompt message={props.signInMessage} />
+    </PromptScreen>
   );
 }
 

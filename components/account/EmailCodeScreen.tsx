@@ -61,6 +61,11 @@ function EmailStep({
         />
         <ErrorBanner message={errorMessage} />
         <Button label="Send code" variant="prominent" busy={isSubmitting} onPress={submitForm} />
+        <Button
+          label="I already have a code"
+          variant="link"
+          onPress={control.handleSubmit((request) => onCodeSent(request.email))}
+        />
       </Card>
     </>
   );

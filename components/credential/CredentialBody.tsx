@@ -18,7 +18,7 @@ const QUIET_ZONE_RATIO = 4 / 45;
 const MAX_LARGE_NAME_LENGTH = 18;
 
 export function CredentialBody({ credential }: { credential: WalletCredential }): ReactNode {
-  const isPhoneClockBehind = useClock((clock) => clock.isPhoneClockBehind);
+  const isClockWrong = useClock((clock) => clock.isPhoneClockBehind || clock.isPhoneClockAhead);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [headingHeight, setHeadingHeight] = useState(0);
   // The code shrinks before it would need scrolling, whatever the name's length or the text size.
@@ -35,7 +35,7 @@ export function CredentialBody({ credential }: { credential: WalletCredential })
         style={styles.heading}
         onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}
       >
-        {isPhoneClockBehind && (
+        {isClockWrong && (
           <Text
             role="alert"
             variant="detailStrong"
@@ -43,7 +43,7 @@ export function CredentialBody({ credential }: { credential: WalletCredential })
             centered
             maxFontSizeMultiplier={1.3}
           >
-            This phone’s clock is wrong. The status is as of the last check.
+            This phone’s clock is wrong. Check the dates below.
           </Text>
         )}
         <Text

@@ -20,8 +20,8 @@ export function CredentialDetails({ credential }: { credential: WalletCredential
         </Text>
       )}
       <View style={styles.grid}>
-        {describeSignedFields(credential).map(({ label, value }) => (
-          <View key={label} accessible style={styles.cell}>
+        {describeSignedFields(credential).map(({ label, value }, index) => (
+          <View key={label} accessible style={index % 2 === 0 ? styles.leftCell : styles.rightCell}>
             <Text variant="label" color="lightSupporting">
               {label}
             </Text>
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.lightBorder,
   },
-  cell: { width: '50%', gap: 2 },
+  leftCell: { width: '56%', gap: 2, paddingRight: spacing.sm },
+  rightCell: { width: '44%', gap: 2 },
   value: { fontVariant: ['tabular-nums'] },
 });

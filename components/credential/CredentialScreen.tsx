@@ -25,7 +25,7 @@ function CredentialDisplay({ credential }: { credential: WalletCredential }): Re
   return (
     <View style={styles.screen}>
       <StatusHeader credential={credential} />
-      <CredentialBody credential={credential} />
+      <CredentialBody key={credential.id} credential={credential} />
       <View style={[styles.footer, { paddingBottom: bottom }]}>
         <LiveClock />
         <CredentialSwitcher currentId={credential.id} />

@@ -14,18 +14,30 @@ import type { WalletCredential } from '@/services/storage/walletStorage';
 
 interface SwitchButtonProps {
   credential: WalletCredential;
+  label: string;
   selected: boolean;
 }
 
-function SwitchButton({ credential, selected }: SwitchButtonProps): ReactNode {
+const BUTTON_WIDTH = 136;
+const ITEM_WIDTH = BUTTON_WIDTH + spacing.sm;
+const VISIBLE_BUTTON_COUNT = 3;
+const NUMBER_SUFFIX_LENGTH = 4;
+
+/** The type, with the end of the number if another credential has the same type. */
+function getLabel({ id, type, number }: WalletCredential, credentials: WalletCredential[]): string {
+  const isTypeRepeated = credentials.some((other) => other.type === type && other.id !== id);
+  return isTypeRepeated ? `${type} …${number.slice(-NUMBER_SUFFIX_LENGTH)}` : type;
+}
+
+function SwitchButton({ credential, label, selected }: SwitchButtonProps): ReactNode {
   const color = selected ? 'lightPage' : 'lightText';
   return (
     <Touchable
-      accessibilityLabel={`${selected ? 'Showing' : 'Switch to'} ${credential.type}`}
+      accessibilityLabel={`${selected ? 'Showing' : 'Switch to'} ${label}`}
       onPress={() => router.setParams({ id: credential.id })}
       style={[styles.button, selected && styles.selectedButton]}
     >
-      <Icon name={KIND_APPEARANCES[credential.kind].icon} color={color} />
+      <Icon name={KIND_APPEARANCES[credential.kind].icon} size={18} color={color} />
       <Text
         variant="chip"
         color={color}
@@ -33,7 +45,7 @@ function SwitchButton({ credential, selected }: SwitchButtonProps): ReactNode {
         maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
-        {credential.type}
+        {label}
       </Text>
     </Touchable>
   );
@@ -45,27 +57,37 @@ export function CredentialSwitcher({ currentId }: { currentId: string }): ReactN
   const { valid } = groupCredentials(credentials, useToday());
   if (valid.every(({ id }) => id === currentId)) return null;
 
+  const currentIndex = valid.findIndex(({ id }) => id === currentId);
   return (
     <FlatList
       horizontal
       data={valid}
-      initialNumToRender={3}
+      initialNumToRender={VISIBLE_BUTTON_COUNT}
+      initialScrollIndex={Math.max(0, currentIndex - 1)}
+      getItemLayout={(_data, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.list}
-      renderItem={({ item }) => <SwitchButton credential={item} selected={item.id === currentId} />}
+      renderItem={({ item }) => (
+        <SwitchButton
+          credential={item}
+          label={getLabel(item, valid)}
+          selected={item.id === currentId}
+        />
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  list: { paddingLeft: spacing.sm, paddingBottom: spacing.sm },
   button: {
-    maxWidth: 164,
+    width: BUTTON_WIDTH,
     minHeight: touchTargets.gloved,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs,
+    marginRight: spacing.sm,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.lightBorder,

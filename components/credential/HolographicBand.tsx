@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -17,9 +18,9 @@ const AURORA_COLORS = [auroraTeal, auroraBlue, auroraViolet, auroraTeal, auroraB
 const HIGHLIGHT_COLORS = [`${lightPage}00`, `${lightPage}B3`, `${lightPage}00`] as const;
 const HORIZONTAL = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
 
-// Unequal durations keep one layer moving while the other turns round.
-const AURORA_SWEEP_MS = 3100;
-const HIGHLIGHT_SWEEP_MS = 1900;
+const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
+const AURORA_PERIOD_MS = 6200;
+const HIGHLIGHT_PERIOD_MS = 3800;
 // The motion is what tells a live screen from a screenshot, so Reduce Motion only slows it.
 const REDUCED_MOTION_SLOWDOWN = 3;
 const HIGHLIGHT_WIDTH = 90;
@@ -34,29 +35,27 @@ function useOscillation(
 ): Animated.AnimatedInterpolation<number> {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const options = {
-      duration: durationMs,
-      easing: Easing.inOut(Easing.sin),
-      useNativeDriver: true,
-    };
+    // A loop of one timing runs natively; a loop of a sequence would wait for JavaScript.
     const animation = Animated.loop(
-      Animated.sequence([
-        Animated.timing(progress, { ...options, toValue: 1 }),
-        Animated.timing(progress, { ...options, toValue: 0 }),
-      ]),
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: durationMs,
+        easing: Easing.linear,
+        useNativeDriver: HAS_NATIVE_DRIVER,
+      }),
     );
     animation.start();
     return () => animation.stop();
   }, [progress, durationMs]);
-  return progress.interpolate({ inputRange: [0, 1], outputRange: [start, end] });
+  return progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [start, end, start] });
 }
 
 /** Fills its parent. It moves, unlike a screenshot, and answers a touch, unlike a recording. */
 export function HolographicBand(): ReactNode {
   const { width } = useWindowDimensions();
   const slowdown = useReduceMotion() ? REDUCED_MOTION_SLOWDOWN : 1;
-  const auroraX = useOscillation(0, -width, AURORA_SWEEP_MS * slowdown);
-  const highlightX = useOscillation(0, width - HIGHLIGHT_WIDTH, HIGHLIGHT_SWEEP_MS * slowdown);
+  const auroraX = useOscillation(0, -width, AURORA_PERIOD_MS * slowdown);
+  const highlightX = useOscillation(0, width - HIGHLIGHT_WIDTH, HIGHLIGHT_PERIOD_MS * slowdown);
   const [rippleCenter] = useState(() => new Animated.ValueXY());
   const [rippleProgress] = useState(() => new Animated.Value(1));
 
@@ -67,7 +66,7 @@ export function HolographicBand(): ReactNode {
       toValue: 1,
       duration: RIPPLE_DURATION_MS,
       easing: Easing.out(Easing.quad),
-      useNativeDriver: true,
+      useNativeDriver: HAS_NATIVE_DRIVER,
     }).start();
   }
 

@@ -15,7 +15,7 @@ import { Row } from '@/components/ui/Layout';
 import { navigateBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, touchTargets, type ColorName } from '@/constants/theme';
-import { useToday } from '@/hooks/useClock';
+import { useClock, useToday } from '@/hooks/useClock';
 import { usePendingHarvestDate } from '@/hooks/useUnsentHarvests';
 import type { WalletCredential } from '@/services/storage/walletStorage';
 
@@ -47,23 +47,33 @@ const APPEARANCES: Record<DisplayStatus, Appearance> = {
 
 export function StatusHeader({ credential }: { credential: WalletCredential }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const credentialStatus = getCredentialStatus(credential, useToday());
+  const today = useToday();
+  const isPhoneClockBehind = useClock((clock) => clock.isPhoneClockBehind);
+  const credentialStatus = getCredentialStatus(credential, today);
   const harvestDate = usePendingHarvestDate(credential.id);
   const status =
     credentialStatus === 'active' && harvestDate !== null ? 'harvestRecorded' : credentialStatus;
   const { icon, background, foreground } = APPEARANCES[status];
   const label = LABELS[status];
+  const isLongLabel = label.length > MAX_LARGE_LABEL_LENGTH;
+  const notes = [
+    harvestDate !== null && `${formatDate(harvestDate)}, report not sent yet`,
+    isPhoneClockBehind && `As of ${formatDate(today)}`,
+  ].filter((note) => note !== false);
 
   return (
     <View style={[styles.header, { paddingTop: top, backgroundColor: colors[background] }]}>
       <StatusBar style={foreground === 'lightText' ? 'dark' : 'light'} />
       {status === 'active' && <HolographicBand />}
-      <View style={styles.status}>
-        <Row>
+      <View style={[styles.status, !isLongLabel && styles.centeredStatus]}>
+        <Row style={styles.labelRow}>
           <Icon name={icon} size={28} color={foreground} />
           <Text
             role="heading"
-            variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'title' : 'figure'}
+            variant={isLongLabel ? 'title' : 'figure'}
+            // A line break would leave "valid" standing alone.
+            numberOfLines={status === 'notYetValid' ? 1 : undefined}
+            adjustsFontSizeToFit
             color={foreground}
             maxFontSizeMultiplier={1.3}
             style={styles.label}
@@ -71,11 +81,17 @@ export function StatusHeader({ credential }: { credential: WalletCredential }): 
             {label}
           </Text>
         </Row>
-        {harvestDate !== null && (
-          <Text variant="detailStrong" color={foreground} centered maxFontSizeMultiplier={1.3}>
-            {formatDate(harvestDate)}, report not sent yet
+        {notes.map((note) => (
+          <Text
+            key={note}
+            variant="detailStrong"
+            color={foreground}
+            centered
+            maxFontSizeMultiplier={1.3}
+          >
+            {note}
           </Text>
-        )}
+        ))}
       </View>
       <IconButton
         icon="close"
@@ -94,9 +110,11 @@ const styles = StyleSheet.create({
     minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: touchTargets.regular,
+    paddingLeft: spacing.sm,
     paddingVertical: spacing.xs,
     pointerEvents: 'none',
   },
+  centeredStatus: { paddingLeft: touchTargets.regular },
+  labelRow: { maxWidth: '100%' },
   label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 1 },
 });

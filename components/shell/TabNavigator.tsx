@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -55,7 +55,8 @@ function TabButton({ tab, selected, unsentCount, onPress }: TabButtonProps): Rea
   const color = selected ? 'teal' : 'faint';
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for a tab, and its own tab bars use buttons.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       accessibilityLabel={unsentCount > 0 ? `${tab.label}, ${unsentCount} unsent` : tab.label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}

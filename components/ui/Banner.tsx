@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint, radii, spacing, type Tone } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ const APPEARANCES: Record<BannerKind, { tone: Tone; icon: IconName }> = {
 };
 
 export function Banner({ kind, title, message, action }: BannerProps): ReactNode {
+  useErrorAnnouncement(kind === 'error' ? (title ?? message) : undefined);
   const { tone, icon } = APPEARANCES[kind];
   const tint = { backgroundColor: getTint(tone, 'notice'), borderColor: getTint(tone, 'border') };
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, touchTargets } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -20,6 +21,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useErrorAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="detailStrong" color="supporting">

@@ -13,6 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { StatusChip, type StatusChipProps } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, getTint, spacing } from '@/constants/theme';
@@ -84,9 +85,14 @@ export function CredentialCard({ credential }: { credential: WalletCredential })
           <IconTile icon={icon} tone={tone} />
           <View style={styles.text}>
             <Text variant="rowTitle">{credential.type}</Text>
-            <Text variant="caption" color="supporting">
-              {years} · {credential.number}
-            </Text>
+            <Row gap="xs" wrap>
+              <Text variant="caption" color="supporting">
+                {years} ·
+              </Text>
+              <Text variant="caption" color="supporting">
+                {credential.number}
+              </Text>
+            </Row>
             <StatusChip {...chip} />
             {notes.map((note) => (
               <Text key={note} variant="caption" color="supporting">

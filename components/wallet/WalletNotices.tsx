@@ -4,23 +4,31 @@ import type { ReactNode } from 'react';
 import { SignInBanner } from '@/components/account/SignInBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useClock } from '@/hooks/useClock';
+import { useSession } from '@/hooks/useSession';
 import { useWallet } from '@/hooks/useWallet';
+import { selectNeedsSignIn } from '@/state/sessionStore';
 
+function useRetryAction(): { label: string; onPress: () => void } {
+  const isSyncing = useWallet((wallet) => wallet.isSyncing);
+  const onPress = useWallet((wallet) => wallet.syncWithServer);
+  return { label: isSyncing ? 'Checking' : 'Retry', onPress };
+}
+
+/** Faults of the phone itself, shown above the credentials. */
 export function WalletNotices(): ReactNode {
-  const { damagedCount, lastSync, syncFailure, isSyncing, syncWithServer } = useWallet(
-    (wallet) => wallet,
-  );
-  const isPhoneClockBehind = useClock((clock) => clock.isPhoneClockBehind);
-  const retryAction = { label: isSyncing ? 'Checking' : 'Retry', onPress: syncWithServer };
+  const damagedCount = useWallet((wallet) => wallet.damagedCount);
+  const isUnsaved = useWallet((wallet) => wallet.syncFailure === 'notSaved');
+  const isClockBehind = useClock((clock) => clock.isPhoneClockBehind);
+  const isClockAhead = useClock((clock) => clock.isPhoneClockAhead);
+  const retryAction = useRetryAction();
 
   return (
     <>
-      <SignInBanner message="You can still show your licences. Sign in to refresh, buy or report." />
-      {isPhoneClockBehind && (
+      {(isClockBehind || isClockAhead) && (
         <Banner
           kind="warning"
           title="This phone’s clock is wrong"
-          message="It is earlier than the last check, so the time of that check is used. Set the clock to automatic."
+          message={`It is ${isClockBehind ? 'behind' : 'ahead'}, so a status may be wrong too. Set the date and time to automatic.`}
         />
       )}
       {damagedCount > 0 && (
@@ -31,22 +39,29 @@ export function WalletNotices(): ReactNode {
           action={retryAction}
         />
       )}
-      {syncFailure === 'notSaved' && (
+      {isUnsaved && (
         <Banner
           kind="error"
           title="Not saved for offline use"
-          message="Free some space on this phone before you lose signal."
-          action={retryAction}
-        />
-      )}
-      {syncFailure === 'unreachable' && lastSync !== null && (
-        <Banner
-          kind="warning"
-          title="May be outdated"
-          message="Showing what is saved on this phone."
+          message="Free some space on this phone, then retry."
           action={retryAction}
         />
       )}
     </>
+  );
+}
+
+/** Arrives seconds after launch, so it goes below the list, where it moves no Show button. */
+export function ConnectionNotice(): ReactNode {
+  const needsSignIn = useSession(selectNeedsSignIn);
+  const retryAction = useRetryAction();
+  if (needsSignIn) return <SignInBanner message="Your licences still show." />;
+  return (
+    <Banner
+      kind="warning"
+      title="May be outdated"
+      message="Your licences still show."
+      action={retryAction}
+    />
   );
 }

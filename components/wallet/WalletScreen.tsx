@@ -10,16 +10,22 @@ import { TabScreen } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useSession } from '@/hooks/useSession';
 import { useWallet } from '@/hooks/useWallet';
+import { selectNeedsSignIn } from '@/state/sessionStore';
 
 import { CredentialList } from './CredentialList';
 import { EmptyWallet } from './EmptyWallet';
-import { WalletNotices } from './WalletNotices';
+import { ConnectionNotice, WalletNotices } from './WalletNotices';
 
 export function WalletScreen(): ReactNode {
   const credentials = useWallet((wallet) => wallet.credentials);
   const checkedAt = useWallet((wallet) => wallet.lastSync?.serverTime);
   const refresh = useAsyncAction(useWallet((wallet) => wallet.syncWithServer));
+  const isOutdated = useWallet(
+    (wallet) => wallet.syncFailure === 'unreachable' && wallet.lastSync !== null,
+  );
+  const needsSignIn = useSession(selectNeedsSignIn);
   const now = useCurrentMinute();
 
   return (
@@ -34,6 +40,7 @@ export function WalletScreen(): ReactNode {
           onPress={() => router.navigate('/store')}
         />
       }
+      footer={(needsSignIn || isOutdated) && <ConnectionNotice />}
       refreshControl={
         <RefreshControl
           refreshing={refresh.isRunning}

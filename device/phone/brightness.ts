@@ -9,32 +9,37 @@ import type { ScreenBrightness } from '../device';
 
 const MAX_BRIGHTNESS = 1;
 
-export function createPhoneBrightness(): ScreenBrightness {
+// Android overrides the brightness of the app's window only, and can drop the override.
+const androidBrightness: ScreenBrightness = {
+  maximizeBrightness: () => setBrightnessAsync(MAX_BRIGHTNESS),
+  restoreBrightness: () => restoreSystemBrightnessAsync(),
+};
+
+// iOS sets the brightness of the whole screen and never restores it, so the old value is kept.
+function createIosBrightness(): ScreenBrightness {
   let originalBrightness: number | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  let lastOperation = Promise.resolve();
 
   // Overlapping calls would read the maximum as the original value, so they run in order.
   function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
-
-  async function maximizeBrightness(): Promise<void> {
-    originalBrightness ??= await getBrightnessAsync();
-    await setBrightnessAsync(MAX_BRIGHTNESS);
-  }
-
-  async function restoreBrightness(): Promise<void> {
-    if (originalBrightness === null) return;
-    // Android overrides only the app's window: setting the old value would leave it overridden.
-    if (Platform.OS === 'android') await restoreSystemBrightnessAsync();
-    else await setBrightnessAsync(originalBrightness);
-    originalBrightness = null;
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
   }
 
   return {
-    maximizeBrightness: () => enqueueOperation(maximizeBrightness),
-    restoreBrightness: () => enqueueOperation(restoreBrightness),
+    maximizeBrightness: () =>
+      enqueueOperation(async () => {
+        originalBrightness ??= await getBrightnessAsync();
+        await setBrightnessAsync(MAX_BRIGHTNESS);
+      }),
+    restoreBrightness: () =>
+      enqueueOperation(async () => {
+        if (originalBrightness !== null) await setBrightnessAsync(originalBrightness);
+        originalBrightness = null;
+      }),
   };
+}
+
+export function createPhoneBrightness(): ScreenBrightness {
+  return Platform.OS === 'android' ? androidBrightness : createIosBrightness();
 }

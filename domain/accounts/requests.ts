@@ -23,9 +23,9 @@ const passwordSchema = z
   .string('Enter your password.')
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
-// Control and direction characters could disguise the text that an officer reads.
+// Control, zero-width and direction characters could disguise the text that an officer reads.
 const noHiddenCharacters = z.regex(
-  /^[^\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]*$/,
+  /^[^\u0000-\u001f\u007f\u00ad\u200b\u202a-\u202e\u2060\u2066-\u2069]*$/,
   'Remove the hidden characters.',
 );
 

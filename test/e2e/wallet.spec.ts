@@ -163,3 +163,27 @@ test('W6: setting the clock back does not revive a licence', async ({ page, back
   await expect(page.getByRole('heading')).toHaveText('Expired');
   await expect(page.getByRole('alert')).toContainText('This phone’s clock is wrong');
 });
+
+test('a clock that is ahead of the server gets a warning', async ({ page }) => {
+  await page.clock.install({ time: Date.now() + 365 * DAY_MS });
+  await signIn(page, 'resident');
+  await expect(getText(page, 'This phone’s clock is wrong')).toBeVisible();
+});
+
+test('unreadable storage at launch is reported, and Try again opens the wallet', async ({
+  page,
+}) => {
+  await signIn(page, 'resident');
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = () => {
+      throw new Error('Database is locked');
+    };
+    addEventListener('pointerdown', () => Object.assign(Storage.prototype, { getItem }));
+  });
+  await page.reload();
+  await expect(getText(page, /storage could not be read/)).toBeVisible();
+
+  await getButton(page, 'Try again').click();
+  await expect(getText(page, 'Valid today')).toBeVisible();
+});
