@@ -1,33 +1,15 @@
 import { expect, vi } from 'vitest';
 
 import { StorageError } from '@/services/storage/recordStore';
+import storedHistory from '@/test/fixtures/harvest-history-v1.json' with { type: 'json' };
+import storedHarvest from '@/test/fixtures/harvest-v1.json' with { type: 'json' };
 import { test } from '@/test/support/backendTest';
 import { createAccount } from '@/test/support/factories';
 import { buildFields, buildHarvest } from '@/test/support/harvestFixtures';
 import { HarvestApp, insertHarvests } from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
 
-const ID = '3f0c1f52-6a0e-4d55-9d0b-0c8f4a1b7e21';
-const VERSION_1_HARVEST = {
-  id: ID,
-  userId: 'b1946ac9-2f6e-4c1d-8a53-7d2e5f0a9c44',
-  type: 'hunt',
-  credentialId: '9a7b330a-5c1e-4f0d-b2a4-6e8d1c3f5b70',
-  lockingTagId: null,
-  species: 'moose',
-  date: '2026-09-10',
-  count: 1,
-  sex: 'm',
-  lat: 64.07,
-  lon: -141.93,
-  areaId: '20E',
-  method: 'Rifle',
-  notes: 'By the river',
-  state: 'pending',
-  serverId: null,
-  error: null,
-  updatedAt: '2026-09-10T18:00:00.000Z',
-};
+const ID = storedHarvest.data.id;
 
 async function signInWithHistory(backend: TestBackend, rowCount = 0) {
   const account = await createAccount(backend);
@@ -47,22 +29,20 @@ function restartWithHistoryFile(app: HarvestApp, text: string) {
 }
 
 test('a version 1 record opens', async ({ backend }) => {
-  const text = JSON.stringify({ version: 1, data: VERSION_1_HARVEST });
+  const text = JSON.stringify(storedHarvest);
 
   const app = await restartWithRecord(await signInWithHistory(backend), ID, text);
 
-  expect(app.findHarvest(ID)).toEqual({ ...VERSION_1_HARVEST, userId: app.session.account?.id });
+  expect(app.findHarvest(ID)).toEqual({ ...storedHarvest.data, userId: app.session.account?.id });
 });
 
 test('a version 1 history file opens', async ({ backend }) => {
-  const harvest = { ...VERSION_1_HARVEST, state: 'submitted', serverId: '7K3M-9Q2X-WD4B' };
-  const data = { harvests: [harvest], cursor: 1, isComplete: true };
-  const text = JSON.stringify({ version: 1, data });
+  const text = JSON.stringify(storedHistory);
   const app = await restartWithHistoryFile(await signInWithHistory(backend, 1), text);
 
   await app.harvests.loadHistory();
 
-  expect(app.findHarvest(ID)).toEqual(harvest);
+  expect(app.findHarvest(ID)).toEqual(storedHistory.data.harvests[0]);
 });
 
 test('a pending harvest is sent after the loss of AsyncStorage', async ({ backend }) => {
