@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -60,6 +60,12 @@ export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest })
     returnToHarvestList();
   }, [outcome]);
 
+  // On a small phone, the keyboard and the footer together would hide the marked fields.
+  function submitHarvest(): void {
+    Keyboard.dismiss();
+    form.submitHarvest();
+  }
+
   const invalidLabels = invalidFields.map((name) => FIELD_LABELS[name]).join(' · ');
   const validationMessage = invalidLabels ? `Not submitted. Check: ${invalidLabels}` : null;
   const footer = (
@@ -72,7 +78,7 @@ export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest })
           onPress={form.saveDraft}
           style={styles.button}
         />
-        <Button label="Submit" icon="send" onPress={form.submitHarvest} style={styles.button} />
+        <Button label="Submit" icon="send" onPress={submitHarvest} style={styles.button} />
       </Row>
     </>
   );

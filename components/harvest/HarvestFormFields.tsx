@@ -86,6 +86,8 @@ function CountField({ initialCount, onChange, ...fieldProps }: CountFieldProps):
     <TextField
       {...fieldProps}
       inputMode="numeric"
+      // iOS's number pad has no return key. This adds a Done button above it.
+      enterKeyHint="done"
       maxLength={MAX_COUNT_DIGITS}
       selectTextOnFocus
       value={text}

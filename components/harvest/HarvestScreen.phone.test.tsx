@@ -1,6 +1,7 @@
 import { HARVEST_TYPES } from '@ptarmigan/domain/harvests/harvest';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { Keyboard } from 'react-native';
 
 import { PhoneDateInput } from '@/device/phone/PhoneDateInput';
 import { AccountContext } from '@/hooks/useAccount';
@@ -74,6 +75,20 @@ test('a partial draft opens with every bad field marked', async () => {
 test('a corrupt draft keeps its other fields', async () => {
   await openRecord(serializeDraft({ count: 'many' }));
   expect(screen.getByDisplayValue('By the river')).toBeOnTheScreen();
+});
+
+test('a refused Submit closes the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await openRecord(serializeDraft({ count: 0 }));
+
+  await pressButton('Submit');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('the count’s number pad has a Done key', async () => {
+  await openRecord(serializeDraft({}));
+  expect(screen.getByLabelText('Count')).toHaveProp('enterKeyHint', 'done');
 });
 
 test('any damaged draft opens and can be deleted', async () => {

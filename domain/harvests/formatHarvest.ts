@@ -11,7 +11,7 @@ export const SEX_LABELS: Record<Sex, string> = { m: 'Male', f: 'Female', unknown
 export function formatHarvestTitle({ species, count }: HarvestFields): string {
   if (species === '') return 'No species yet';
   const name = getSpeciesName(species);
-  return count !== null && count > 1 ? `${name} × ${count}` : name;
+  return count !== null && count > 1 ? `${name} ×\u00a0${count}` : name;
 }
 
 export function formatHarvestDate({ date }: HarvestFields): string {

@@ -5,7 +5,7 @@ import { harvests } from '@ptarmigan/server/harvests/tables';
 import type { TestBackend } from '@/test/support/testBackend';
 
 import { expectAccessible } from './support/accessibility';
-import { coldStartOffline, getButton, getText } from './support/appActions';
+import { coldStartOffline, getButton, getText, openTab, signIn } from './support/appActions';
 import { expect, test } from './support/fixtures';
 import {
   fillMooseForm,
@@ -94,6 +94,18 @@ test('a ticket with a pending harvest cannot be chosen again', async ({ page, ba
 
   const options = getField(page, 'Licence, ticket or permit').getByRole('option');
   await expect(options).toHaveText(['None available in your wallet']);
+});
+
+test('a nonresident’s moose tag can be used up on an elk', async ({ page }) => {
+  await signIn(page, 'nonresident');
+  await openNewForm(page);
+  await getField(page, 'Species').selectOption('elk');
+  await getField(page, 'Locking tag').selectOption('Nonresident moose locking tag');
+
+  await getButton(page, 'Submit').click();
+
+  await openTab(page, 'Licences');
+  await expect(getButton(page, /^Show Nonresident moose locking tag.*Used$/)).toBeVisible();
 });
 
 test('an unreadable record is listed with Delete', async ({ page, backend }) => {
