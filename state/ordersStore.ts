@@ -1,4 +1,6 @@
+import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import {
+  createCartItem,
   eligibilityResponseSchema,
   mergeDeclarations,
   orderSchema,
@@ -7,9 +9,11 @@ import {
   type Order,
   type Refusal,
 } from '@ptarmigan/domain/store/order';
-import { isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
+import { isOrderFinished } from '@ptarmigan/domain/store/orderStatus';
 import { productsResponseSchema, type Product } from '@ptarmigan/domain/store/product';
 import type { EligibilityRequest } from '@ptarmigan/domain/store/requests';
+import { getValidityPeriod } from '@ptarmigan/domain/store/term';
+import { compareText } from '@ptarmigan/domain/text/compareText';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '@/services/api/errors';
@@ -30,8 +34,9 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
   loadStatus: 'loading' | 'loaded' | 'failed';
   /** Null until fetched. Not stored, because nothing can be bought offline. */
   products: Product[] | null;
-  /** The orders that the server has returned since launch. */
+  /** `unfinishedOrders`, and every order that the server has returned since launch. */
   ordersById: ReadonlyMap<string, Order>;
+  /** Also updates the cart's copies of the products. */
   fetchProducts: () => Promise<void>;
   checkEligibility: (items: CartItem[], declaration: Declaration) => Promise<Refusal[]>;
   addToCart: (items: CartItem[], declaration: Declaration) => Promise<void>;
@@ -57,6 +62,11 @@ function buildRequestBody(items: CartItem[], declaration: Declaration): Eligibil
   };
 }
 
+// A start date that has passed in the cart is shown as today, so it is also ordered as today.
+function updateStartDate(item: CartItem, today: CalendarDate): CartItem {
+  return createCartItem(item, getValidityPeriod(item.term, today, item.startDate).validFrom);
+}
+
 function omitOrderedItems(cartItems: CartItem[], order: Order): CartItem[] {
   return cartItems.filter((cartItem) => !order.items.some(({ id }) => id === cartItem.id));
 }
@@ -65,16 +75,19 @@ function getStoredChanges(
   stored: StoredOrders,
   requestedId: string,
   order: Order,
+  isFinished: boolean,
 ): Partial<StoredOrders> {
-  const otherIds = stored.openOrderIds.filter((id) => id !== order.id);
-  const openOrderIds = isOrderOpen(order) ? [...otherIds, order.id].sort() : otherIds;
-  if (stored.unconfirmedOrderId !== requestedId) return { openOrderIds };
+  const otherOrders = stored.unfinishedOrders.filter(({ id }) => id !== order.id);
+  const unfinishedOrders = isFinished
+    ? otherOrders
+    : [...otherOrders, order].sort((left, right) => compareText(left.createdAt, right.createdAt));
+  if (stored.unconfirmedOrderId !== requestedId) return { unfinishedOrders };
   const cartItems = omitOrderedItems(stored.cartItems, order);
-  return { openOrderIds, cartItems, unconfirmedOrderId: null };
+  return { unfinishedOrders, cartItems, unconfirmedOrderId: null };
 }
 
 export function createOrdersStore(
-  { services, accountId, api }: AccountStoreDependencies,
+  { services, accountId, api, clock }: AccountStoreDependencies,
   wallet: WalletStore,
 ): OrdersStore {
   const enqueueStorageTask = createTaskQueue();
@@ -91,7 +104,9 @@ export function createOrdersStore(
         const updated = { ...stored, ...getChanges(stored) };
         const hasChanged = JSON.stringify(updated) !== JSON.stringify(stored);
         if (hasChanged) await writeOrders(services.records, accountId, updated);
-        set({ ...updated, loadStatus: 'loaded' });
+        const storedEntries = updated.unfinishedOrders.map((order) => [order.id, order] as const);
+        const ordersById = new Map([...storedEntries, ...get().ordersById]);
+        set({ ...updated, ordersById, loadStatus: 'loaded' });
       });
     }
 
@@ -102,16 +117,31 @@ export function createOrdersStore(
       const order = await api.sendRequest({ ...request, responseSchema: orderSchema });
       if (order.status === 'fulfilled') void wallet.getState().syncWithServer();
       set({ ordersById: new Map(get().ordersById).set(order.id, order) });
-      await updateStored((stored) => getStoredChanges(stored, orderId, order));
+      const isFinished = isOrderFinished(order, wallet.getState().credentials);
+      await updateStored((stored) => getStoredChanges(stored, orderId, order, isFinished));
       return order;
     }
 
-    async function placeOrder(items: CartItem[], declaration: Declaration): Promise<Order> {
-      // Reusing the id of an unanswered request makes the retry idempotent.
-      const id = get().unconfirmedOrderId ?? services.generateUuid();
+    async function sendOrder(
+      id: string,
+      items: CartItem[],
+      declaration: Declaration,
+    ): Promise<Order> {
       await updateStored(() => ({ unconfirmedOrderId: id, declaration }));
-      const body = { id, ...buildRequestBody(items, declaration) };
+      const datedItems = items.map((item) => updateStartDate(item, clock.getState().today));
+      const body = { id, ...buildRequestBody(datedItems, declaration) };
       return requestOrder(id, { method: 'POST', path: '/orders', body });
+    }
+
+    async function placeOrder(items: CartItem[], declaration: Declaration): Promise<Order> {
+      const { unconfirmedOrderId } = get();
+      if (unconfirmedOrderId !== null) {
+        // Reusing the id of an unanswered request makes a retry idempotent. If that request was
+        // for other products and did arrive, the server returns its order, and `items` need a new id.
+        const order = await sendOrder(unconfirmedOrderId, items, declaration);
+        if (omitOrderedItems(items, order).length < items.length) return order;
+      }
+      return sendOrder(services.generateUuid(), items, declaration);
     }
 
     async function refreshOrder(orderId: string): Promise<Order> {
@@ -120,10 +150,11 @@ export function createOrdersStore(
         return await requestOrder(orderId, { method: 'GET', path });
       } catch (error) {
         if (isUnknownOrder(error)) {
-          await updateStored(({ unconfirmedOrderId, openOrderIds }) => ({
+          await updateStored(({ unconfirmedOrderId, unfinishedOrders }) => ({
             unconfirmedOrderId: unconfirmedOrderId === orderId ? null : unconfirmedOrderId,
-            openOrderIds: openOrderIds.filter((id) => id !== orderId),
+            unfinishedOrders: unfinishedOrders.filter(({ id }) => id !== orderId),
           }));
+          set({ ordersById: new Map([...get().ordersById].filter(([id]) => id !== orderId)) });
         }
         throw error;
       }
@@ -134,12 +165,9 @@ export function createOrdersStore(
       loadStatus: 'loading',
       products: null,
       ordersById: new Map(),
-      loadFromStorage: () =>
-        enqueueStorageTask(async () => {
-          set({ ...(await readOrders(services.records, accountId)), loadStatus: 'loaded' });
-        }).catch(() => set({ loadStatus: 'failed' })),
+      loadFromStorage: () => updateStored(() => ({})).catch(() => set({ loadStatus: 'failed' })),
       syncWithServer: async () => {
-        const orderIds = [get().unconfirmedOrderId, ...get().openOrderIds];
+        const orderIds = [get().unconfirmedOrderId, ...get().unfinishedOrders.map(({ id }) => id)];
         // An order that cannot be refreshed stays listed, and its screen shows the failure.
         await Promise.allSettled(orderIds.filter((id) => id !== null).map(get().refreshOrder));
       },
@@ -152,6 +180,11 @@ export function createOrdersStore(
           responseSchema: productsResponseSchema,
         });
         set({ products });
+        await updateStored(({ cartItems }) => ({
+          cartItems: cartItems.map((item) =>
+            createCartItem(products.find(({ id }) => id === item.id) ?? item, item.startDate),
+          ),
+        }));
       },
       checkEligibility: async (items, declaration) => {
         const { refusals } = await api.sendRequest({

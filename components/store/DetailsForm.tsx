@@ -1,9 +1,8 @@
 import { getLimitScope } from '@ptarmigan/domain/store/describeProduct';
-import type { Refusal } from '@ptarmigan/domain/store/order';
 import type { Product } from '@ptarmigan/domain/store/product';
 import { formatTerm } from '@ptarmigan/domain/store/term';
 import type { ReactNode } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 
 import { RESIDENCY_HINT, RESIDENCY_OPTIONS } from '@/components/account/residencyOptions';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
+import type { EligibilityPreview } from '@/hooks/useEligibilityPreview';
 
 import { RefusalNotice } from './RefusalNotice';
 import { RequestErrorBanner } from './RequestErrorBanner';
@@ -20,7 +20,7 @@ import { useDetailsForm } from './useDetailsForm';
 
 interface DetailsFormProps {
   product: Product;
-  predictedRefusal: Refusal | null;
+  preview: EligibilityPreview;
 }
 
 interface FieldsProps {
@@ -104,6 +104,7 @@ function BuyerFields({ product, control }: FieldsProps): ReactNode {
           label="Years of residency"
           hint="Full years that you have lived in Alaska without a break."
           inputMode="numeric"
+          enterKeyHint="done"
           maxLength={3}
         />
       )}
@@ -121,16 +122,20 @@ function BuyerFields({ product, control }: FieldsProps): ReactNode {
   );
 }
 
-export function DetailsForm({ product, predictedRefusal }: DetailsFormProps): ReactNode {
+export function DetailsForm({ product, preview }: DetailsFormProps): ReactNode {
   const { control, submitForm, isSubmitting, errorMessage, refusal, skipsCheckout } =
-    useDetailsForm(product);
+    useDetailsForm(product, preview.getDefaultStartDate(product));
+  const { errors, isSubmitted } = useFormState({ control });
+  const startDate = useWatch({ control, name: 'startDate' });
+  // The server's answer replaces the prediction, which would otherwise refuse the item just added.
+  const predictedRefusal =
+    isSubmitting || isSubmitted ? null : preview.predictRefusal(product, startDate);
   // On a small screen, the marked field can be out of view from the button.
-  const { errors } = useFormState({ control });
   const fieldsMessage = Object.keys(errors).length > 0 ? 'Check the marked fields above.' : null;
 
   return (
     <>
-      {predictedRefusal && !refusal && <RefusalNotice kind="warning" refusal={predictedRefusal} />}
+      {predictedRefusal && <RefusalNotice kind="warning" refusal={predictedRefusal} />}
       <Card variant="soft">
         <ItemFields product={product} control={control} />
         <BuyerFields product={product} control={control} />

@@ -52,8 +52,9 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   if (order.paymentUrl !== null) {
     return <PaymentActions orderId={order.id} paymentUrl={order.paymentUrl} />;
   }
-  if (order.status === 'failed' || order.status === 'cancelled')
+  if (order.status === 'failed' || order.status === 'cancelled') {
     return <RetryActions order={order} />;
+  }
   return (
     <Button label="Go to Licences" variant="secondary" onPress={() => router.dismissTo('/')} />
   );

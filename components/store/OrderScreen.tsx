@@ -1,5 +1,6 @@
 import type { Order } from '@ptarmigan/domain/store/order';
 import { isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -9,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useOrders } from '@/hooks/useOrders';
 import { usePolledOrder } from '@/hooks/usePolledOrder';
 import { isUnauthorized } from '@/services/api/errors';
 import { getErrorMessage } from '@/services/errorMessage';
@@ -65,6 +67,20 @@ function OrderDetails({ order, isOverdue }: { order: Order; isOverdue: boolean }
       <OrderHeading {...HEADINGS[isOverdue ? 'overdue' : order.status]} />
       {isOverdue ? <OrderReceipt order={order} /> : <OrderSummary items={order.items} />}
     </>
+  );
+}
+
+// The server answers a repeat with the earlier order, which may lack some of the cart's items.
+function RemainingCartBanner(): ReactNode {
+  const itemCount = useOrders((state) => state.cartItems.length);
+  if (itemCount === 0) return null;
+  return (
+    <Banner
+      kind="warning"
+      title={`${formatCount(itemCount, 'item')} still in your cart`}
+      message="Not part of this order."
+      action={{ label: 'Checkout', onPress: () => router.navigate('/store/checkout') }}
+    />
   );
 }
 
@@ -128,6 +144,9 @@ export function OrderScreen(): ReactNode {
           message={getErrorMessage(error)}
           action={{ label: 'Retry', onPress: retry.runAction }}
         />
+      )}
+      {order && order.status !== 'failed' && order.status !== 'cancelled' && (
+        <RemainingCartBanner />
       )}
       {order ? (
         <OrderDetails order={order} isOverdue={isOverdue} />

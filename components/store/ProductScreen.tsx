@@ -50,7 +50,7 @@ function ProductSummary({ product }: { product: Product }): ReactNode {
 
 function ProductDetails({ products }: { products: Product[] }): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
-  const checkProduct = useEligibilityPreview(products);
+  const preview = useEligibilityPreview(products);
   const product = products.find(({ id }) => id === params.id);
   if (!product) {
     return (
@@ -65,7 +65,7 @@ function ProductDetails({ products }: { products: Product[] }): ReactNode {
     );
   }
 
-  const refusal = checkProduct(product);
+  const refusal = preview.predictRefusal(product);
   // A short term can still be bought for other dates.
   const isHeld = refusal?.credentialId !== undefined && product.term.type !== 'days';
   return (
@@ -74,7 +74,7 @@ function ProductDetails({ products }: { products: Product[] }): ReactNode {
       {isHeld ? (
         <RefusalNotice kind="info" refusal={refusal} />
       ) : (
-        <DetailsForm key={product.id} product={product} predictedRefusal={refusal} />
+        <DetailsForm key={product.id} product={product} preview={preview} />
       )}
     </>
   );

@@ -53,7 +53,7 @@ function ProductGroup({ title, matchingEntries, otherEntries }: StoreGroup): Rea
 
 function Catalogue({ products }: { products: Product[] }): ReactNode {
   const params = useLocalSearchParams<{ group?: string }>();
-  const groups = groupProducts(products, useEligibilityPreview(products));
+  const groups = groupProducts(products, useEligibilityPreview(products).predictRefusal);
   const selectedTitle = groups.find(({ title }) => title === params.group)?.title ?? ALL_GROUPS;
   if (groups.length === 0) {
     return (

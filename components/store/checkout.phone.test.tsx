@@ -87,6 +87,12 @@ test('an open order is polled at once and then every 3 s', async () => {
   expect(sendRequest).toHaveBeenCalledTimes(4);
 });
 
+test('an order tells of the items that are still in the cart', async () => {
+  await renderScreen(<OrderScreen />);
+
+  expect(screen.getByText('1 item still in your cart')).toBeOnTheScreen();
+});
+
 test('polling stops when the order closes', async () => {
   const { sendRequest } = await renderScreen(<OrderScreen />);
   sendRequest.mockResolvedValue({ ...ORDER, status: 'failed', paymentUrl: null });

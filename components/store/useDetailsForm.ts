@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { createCartItem, mergeDeclarations, type Refusal } from '@ptarmigan/domain/store/order';
 import type { Product } from '@ptarmigan/domain/store/product';
 import {
@@ -8,7 +9,6 @@ import {
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-import { useToday } from '@/hooks/useClock';
 import { useOrders } from '@/hooks/useOrders';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
@@ -30,12 +30,11 @@ function createFieldsError(refusals: Refusal[]): ApiError {
 }
 
 /** Checks eligibility on the server, then goes to Checkout, or for a lone free item orders it. */
-export function useDetailsForm(product: Product): DetailsForm {
+export function useDetailsForm(product: Product, defaultStartDate: CalendarDate): DetailsForm {
   const orders = useOrders((state) => state);
   const { cartItems, declaration: lastDeclaration } = orders;
   const cartDeclaration = cartItems.length > 0 ? lastDeclaration : null;
   const residency = useSession((session) => session.user?.residency);
-  const today = useToday();
   const navigation = useNavigation();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const skipsCheckout = product.price === 0 && cartItems.length === 0;
@@ -71,7 +70,7 @@ export function useDetailsForm(product: Product): DetailsForm {
       residency: residency ?? undefined,
       residencyYears: String(lastDeclaration?.residencyYears ?? ''),
       permanentId: '',
-      startDate: today,
+      startDate: defaultStartDate,
       quantity: '1',
       // Each order is signed afresh.
       signature: cartDeclaration?.signature ?? '',

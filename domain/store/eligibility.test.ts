@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { buildCartItem } from '@/test/support/storeFixtures';
 
 import { checkCart, checkItem, type EligibilityContext } from './eligibility';
-import { convertItemToHolding, type Holding } from './holdings';
+import { convertItemToHolding, suggestStartDate, type Holding } from './holdings';
 import type { CartItem } from './order';
 import { groupProducts } from './storeGroups';
 
@@ -88,10 +88,10 @@ test.for(['nonresident', 'alien'] as const)(
 
 describe('age', () => {
   test.for([
-    ['resident', '2009-07-11', 'not_needed', FISHING],
-    ['resident', '2009-07-10', 'eligible', FISHING],
-    ['nonresident', '2011-07-11', 'not_needed', FISHING],
-    ['nonresident', '2011-07-10', 'eligible', FISHING],
+    ['resident', '2010-01-01', 'not_needed', FISHING],
+    ['resident', '2009-12-31', 'eligible', FISHING],
+    ['nonresident', '2011-07-17', 'not_needed', createWeekLicence(TODAY)],
+    ['nonresident', '2011-07-16', 'eligible', createWeekLicence(TODAY)],
     ['nonresident', '2015-01-01', 'eligible', HUNTING],
     ['resident', '1967-07-10', 'not_needed', STAMP],
     ['resident', '2017-07-11', 'wrong_age', MOOSE],
@@ -203,6 +203,22 @@ describe('what the buyer holds', () => {
   test('a ticket of the last regulatory year does not count', () => {
     const lastTicket = createHolding(MOOSE, { validFrom: '2027-01-05', validTo: '2027-06-30' });
     expect(getResult(MOOSE, { holdings: [createHolding(HUNTING), lastTicket] })).toBe('eligible');
+  });
+});
+
+describe('the suggested start date', () => {
+  test.for([
+    ['of a stamp is that of its licence', STAMP, '2027-08-01'],
+    ['of a licence is that of the one held', createWeekLicence(null), '2027-08-01'],
+    ['of another product is today', HUNTING, TODAY],
+  ] as const)('%s', ([, product, expected]) => {
+    const holdings = [createHolding(createWeekLicence('2027-08-01'))];
+    expect(suggestStartDate(product, holdings, TODAY)).toBe(expected);
+  });
+
+  test('is today if the licence has begun', () => {
+    const holdings = [createHolding(FISHING, { validFrom: '2027-01-01' })];
+    expect(suggestStartDate(STAMP, holdings, TODAY)).toBe(TODAY);
   });
 });
 

@@ -56,12 +56,15 @@ function checkAge({ minAge, maxAge }: Product, age: number): Refusal | null {
   return null;
 }
 
+// Someone whose exemption ends during `period` may be without a signal on that birthday.
 function checkExemption(
   { privileges }: Product,
-  residency: Residency,
-  age: number,
+  { validFrom, validTo }: ValidityPeriod,
+  { residency, dob }: EligibilityContext,
 ): Refusal | null {
-  const exemptions = privileges.map((privilege) => findAgeExemption(privilege, residency, age));
+  const exemptions = [validFrom, validTo ?? validFrom].flatMap((date) =>
+    privileges.map((privilege) => findAgeExemption(privilege, residency, calculateAge(dob, date))),
+  );
   const [message] = exemptions;
   return message && !exemptions.includes(null) ? { code: 'not_needed', message } : null;
 }
@@ -82,8 +85,9 @@ function checkRequiredLicence(
   holdings: Holding[],
   { residency, age }: { residency: Residency; age: number },
 ): Refusal | null {
-  if (requiredPrivilege === null || findAgeExemption(requiredPrivilege, residency, age))
+  if (requiredPrivilege === null || findAgeExemption(requiredPrivilege, residency, age)) {
     return null;
+  }
   // A licence in another order does not count, because that order may never be paid.
   const hasLicence = holdings.some(
     (holding) =>
@@ -117,7 +121,7 @@ export function checkItem(
   ];
   return (
     checkAge(item, age) ??
-    checkExemption(item, residency, age) ??
+    checkExemption(item, period, context) ??
     checkRevocation(item, context.holdings) ??
     checkOpenOrders(item, holdings) ??
     checkLimit(item, period, holdings) ??

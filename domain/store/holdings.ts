@@ -149,3 +149,20 @@ export function checkOpenOrders(item: Product, holdings: Holding[]): Refusal | n
   const ordered = holdings.find(({ productId, orderId }) => productId === item.id && orderId);
   return ordered ? createDuplicateRefusal(item, ordered) : null;
 }
+
+/** The start of the buyer's next `product`, or of the licence that it needs. Otherwise `today`. */
+export function suggestStartDate(
+  { id, requiredPrivilege }: Product,
+  holdings: Holding[],
+  today: CalendarDate,
+): CalendarDate {
+  const [startDate = today] = holdings
+    .filter(({ isRevoked, validTo }) => !isRevoked && (validTo === null || validTo >= today))
+    .filter(
+      ({ productId, privileges }) =>
+        productId === id || (requiredPrivilege !== null && privileges.includes(requiredPrivilege)),
+    )
+    .map(({ validFrom }) => validFrom)
+    .sort();
+  return startDate > today ? startDate : today;
+}

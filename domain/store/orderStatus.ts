@@ -17,6 +17,16 @@ export function isOrderOpen({ status }: { status: OrderStatus }): boolean {
   return OPEN_ORDER_STATUSES.includes(status);
 }
 
+/** True once `order` is closed and `credentials` include all that it issued. */
+export function isOrderFinished(
+  order: { status: OrderStatus; credentialIds: string[] },
+  credentials: readonly { id: string }[],
+): boolean {
+  const isHeld = (credentialId: string): boolean =>
+    credentials.some(({ id }) => id === credentialId);
+  return !isOrderOpen(order) && order.credentialIds.every(isHeld);
+}
+
 export function isTransitionAllowed(
   order: { status: OrderStatus; total: number },
   nextStatus: OrderStatus,

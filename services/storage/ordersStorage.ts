@@ -1,4 +1,4 @@
-import { cartItemSchema, declarationSchema } from '@ptarmigan/domain/store/order';
+import { cartItemSchema, declarationSchema, orderSchema } from '@ptarmigan/domain/store/order';
 import { z } from 'zod';
 
 import { getAccountKey } from './accountKeys';
@@ -10,7 +10,8 @@ const storedOrdersSchema = z.object({
   declaration: declarationSchema.nullable(),
   /** The id of an order that was sent but not answered. The server may or may not have it. */
   unconfirmedOrderId: z.string().nullable(),
-  openOrderIds: z.array(z.string()),
+  /** As last answered, so that a payment can be shown offline until its credentials arrive. */
+  unfinishedOrders: z.array(orderSchema),
 });
 export type StoredOrders = z.infer<typeof storedOrdersSchema>;
 
@@ -18,7 +19,7 @@ export const NO_STORED_ORDERS: StoredOrders = {
   cartItems: [],
   declaration: null,
   unconfirmedOrderId: null,
-  openOrderIds: [],
+  unfinishedOrders: [],
 };
 
 // One record, so that items move from the cart to an order in a single write.

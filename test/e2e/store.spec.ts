@@ -9,7 +9,14 @@ import { SENIOR_CARD } from '@/dev/seed/seedAccounts';
 import { blockCredentialInserts, submitCard } from '@/test/support/orderActions';
 
 import { expectAccessible } from './support/accessibility';
-import { getButton, getSeedAccount, getText, signIn, submitSignIn } from './support/appActions';
+import {
+  coldStartOffline,
+  getButton,
+  getSeedAccount,
+  getText,
+  signIn,
+  submitSignIn,
+} from './support/appActions';
 import { expect, test } from './support/fixtures';
 
 const FISHING_LICENCE = 'Resident sport fishing licence';
@@ -189,6 +196,36 @@ test('a paid order that is not issued in 10 minutes reads as pending', async ({
   await unblockInserts();
   await page.goto('/');
   await expect(getButton(page, SHOW_FISHING_LICENCE)).toBeVisible();
+});
+
+test('a payment whose licence has not been issued can be shown offline', async ({
+  page,
+  backend,
+}) => {
+  await blockCredentialInserts(backend, 'RES-FISH');
+  await addFishingLicenceToCart(page);
+  await payByCard(page);
+  await expect(getText(page, 'Payment received')).toBeVisible();
+
+  await coldStartOffline(page);
+  await getButton(page, 'View order').click();
+
+  await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible();
+});
+
+test('a short stamp starts with the licence in the cart', async ({ page }) => {
+  const startDate = addDays(getAlaskaDate(new Date()), 30);
+  await signIn(page, 'nonresident');
+  await openProduct(page, 'Nonresident 7-day sport fishing licence');
+  await page.getByLabel('Start date').fill(startDate);
+  await page.getByLabel('Signature').fill('Theo Castellano');
+  await getButton(page, 'Add to cart').click();
+  await getButton(page, 'Add another item').click();
+
+  await getButton(page, /^Nonresident 7-day king salmon stamp/).click();
+
+  await expect(page.getByLabel('Start date')).toHaveValue(startDate);
+  await expect(getButton(page, 'Choose a licence')).toHaveCount(0);
 });
 
 test('an expired session asks for a sign-in and keeps the cart', async ({ page, backend }) => {
