@@ -34,6 +34,8 @@ test.each([
   ['Sept. 1-5\r\nOct. 1-5', '2026-09-01/2026-09-05 2026-10-01/2026-10-05'],
   ['Sept. 1-30; winter season may be announced', '2026-09-01/2026-09-30'],
   ['Sept. 1-30; Dec. 1-31 (may be announced)', '2026-09-01/2026-09-30'],
+  ['Sept. 1-30\nDec. 1-31\n(Season to be announced)', '2026-09-01/2026-09-30'],
+  ['Sept. 1-30; a season may be announced between Dec. 1 and Jan. 31', '2026-09-01/2026-09-30'],
 ])('%j has the periods %s', (text, expectedPeriods) => {
   expect(formatPeriods(text)).toBe(expectedPeriods);
 });
@@ -46,6 +48,7 @@ test.each([
   ['Up to 14 days, chosen by snow conditions', 'toBeAnnounced'],
   ['Opened by emergency order', 'toBeAnnounced'],
   ['Dec. 1 - Jan. 31 (season to be announced)', 'toBeAnnounced'],
+  ['Dec. 1 - Jan. 31\r\n(To be announced)', 'toBeAnnounced'],
   ['Dec. 1 - Jan. 31 (up to a 14-day season may be announced)', 'toBeAnnounced'],
   ['A 14-day season may be announced between Dec. 1 and Jan. 31', 'toBeAnnounced'],
 ])('%j is %s and has no dates', (text, seasonKind) => {
@@ -90,6 +93,9 @@ test.each([
   ['No closed season except in May', 'is not a month and a day'],
   ['No open season; Sept. 1-30', 'is not a month and a day'],
   ['Dec. 1-31; may be announced', 'open days or the window'],
+  ['Dec. 1-31; opened only by emergency order', 'open days or the window'],
+  ['Dec. 1 - Jan. 31; up to 14 days', 'open days or the window'],
+  ['Winter season may be announced; Dec. 1-31', 'open days or the window'],
   ['Sept. 1-30, quota to be announced', 'open days or the window'],
   ['Sept. 1-30 and winter season may be announced', 'open days or the window'],
   [';', 'has no dates'],

@@ -24,7 +24,9 @@ const CLOSED = /^(no open season|no season|closed|season closed)$/;
 const ALWAYS_OPEN = /^(no closed season|(open )?(all year|year[- ]round))$/;
 const ANNOUNCEMENT =
   /\b(announced|tba|tbd|to be determined)\b|^(opened |opens? )?(only )?by emergency order|^up to (an? )?\d+[- ]days?\b/;
-const BARE_ANNOUNCEMENT = /^((season |dates )?(to|may) be announced|tba|tbd)$/;
+const ADDITIONAL_SEASON = /^(an? )?(winter|spring|summer|fall|additional|another|second|later) /;
+const DATE_RANGE =
+  /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d+(-| (and|to|thru|through) )/;
 const WINDOW_ANNOUNCEMENT =
   /(\d,? | \()((season |dates )?(to|may) be announced|tba|tbd)\b| \(up to /;
 
@@ -39,6 +41,7 @@ function normalizeSeasonText(text: string): string {
     .replace(/(\d)(st|nd|rd|th)\b/g, '$1')
     .replace(/([a-z])(\d)/g, '$1 $2')
     .replace(/[.\s]*[-\u2010-\u2015\u2212]\s*/g, '-')
+    .replace(/\s+\(/g, ' (')
     .replace(/\n/g, ';')
     .replace(/[.\s]+/g, ' ')
     .replace(/, ?(\d{4})/g, ' $1')
@@ -116,20 +119,19 @@ function startsWithDate(clause: string): boolean {
   return /^\d+\//.test(clause) || (monthName !== undefined && findMonth(monthName) !== undefined);
 }
 
+function isDatedClause(clause: string): boolean {
+  return !ANNOUNCEMENT.test(clause);
+}
+
 /**
- * Dates in an announcement are the window in which it may come, and are not open days. Throws for
- * wording such as "Dec. 1-31; may be announced" or "Dec. 1-31, quota to be announced", whose dates
- * could be either.
+ * Dates in an announcement are the window in which it may come, and are not open days. In wording
+ * such as "Dec. 1-31; may be announced" or "Dec. 1-31, quota to be announced", they could be either.
  */
-function assertUnambiguousAnnouncement(clause: string, hasDatedClauses: boolean): void {
-  const isAmbiguous = startsWithDate(clause)
-    ? !WINDOW_ANNOUNCEMENT.test(clause)
-    : hasDatedClauses && BARE_ANNOUNCEMENT.test(clause);
-  if (!isAmbiguous) return;
-  throw new SeasonTextError(
-    'its dates could be open days or the window for an announcement; write ' +
-      '"Sept. 1-30; winter season may be announced" or "Dec. 1-31 (may be announced)"',
-  );
+function isAmbiguousAnnouncement(clause: string, index: number, clauses: string[]): boolean {
+  if (isDatedClause(clause)) return false;
+  if (startsWithDate(clause)) return !WINDOW_ANNOUNCEMENT.test(clause);
+  if (!clauses.some(isDatedClause) || DATE_RANGE.test(clause)) return false;
+  return !ADDITIONAL_SEASON.test(clause) || clauses.slice(index).some(isDatedClause);
 }
 
 function createUndatedSeason(seasonKind: Season['seasonKind']): Season {
@@ -143,9 +145,12 @@ export function parseSeason(text: string, regulatoryYear: number): Season {
   if (clauses.every((clause) => CLOSED.test(clause))) return createUndatedSeason('closed');
   if (clauses.every((clause) => ALWAYS_OPEN.test(clause))) return createUndatedSeason('alwaysOpen');
 
-  const datedClauses = clauses.filter((clause) => !ANNOUNCEMENT.test(clause));
-  for (const clause of clauses.filter((candidate) => ANNOUNCEMENT.test(candidate))) {
-    assertUnambiguousAnnouncement(clause, datedClauses.length > 0);
+  const datedClauses = clauses.filter(isDatedClause);
+  if (clauses.some(isAmbiguousAnnouncement)) {
+    throw new SeasonTextError(
+      'its dates could be open days or the window for an announcement; write ' +
+        '"Sept. 1-30; winter season may be announced" or "Dec. 1-31 (may be announced)"',
+    );
   }
   if (datedClauses.length === 0) return createUndatedSeason('toBeAnnounced');
 
