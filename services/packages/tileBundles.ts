@@ -93,11 +93,9 @@ async function verifyBundle(
   const marker = await readMarker(files, getMarkerPath(version, bundle.sha256));
   if (!marker) return false;
   const tilePaths = marker.tileNames.map((name) => `${getTileDirectory(version)}/${name}`);
-  const tiles: Uint8Array[] = [];
-  for (const path of tilePaths) {
-    if ((await files.getFileSize(path)) === null) return false;
-    tiles.push(await files.readBytes(path));
-  }
+  const sizes = await Promise.all(tilePaths.map((path) => files.getFileSize(path)));
+  if (sizes.includes(null)) return false;
+  const tiles = await Promise.all(tilePaths.map((path) => files.readBytes(path)));
   return (await computeSha256(concatenateBytes(tiles))) === marker.tilesSha256;
 }
 
