@@ -1,10 +1,9 @@
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { clampCamera, type MapCamera, type ViewportSize } from '@ptarmigan/domain/map/camera';
 import { frameTarget, PLACE_ZOOM, type MapTarget } from '@ptarmigan/domain/map/mapTarget';
-import { Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LoadingState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { spacing } from '@/constants/theme';
 import type { MapViewProps } from '@/device/mapView';
@@ -66,21 +65,19 @@ function MeasuredMap({
   return (
     <>
       <View style={StyleSheet.absoluteFill}>
-        <Suspense fallback={<LoadingState message="Loading the map" />}>
-          <MapView
-            key={viewKey}
-            {...features}
-            size={size}
-            tileLayers={tileLayers}
-            position={position}
-            marker={marker}
-            camera={camera}
-            maxZoom={maxZoom}
-            isAnimated={isAnimated}
-            onCameraChange={moveCamera}
-            onPress={(coordinate) => onPress(coordinate, camera)}
-          />
-        </Suspense>
+        <MapView
+          key={viewKey}
+          {...features}
+          size={size}
+          tileLayers={tileLayers}
+          position={position}
+          marker={marker}
+          camera={camera}
+          maxZoom={maxZoom}
+          isAnimated={isAnimated}
+          onCameraChange={moveCamera}
+          onPress={(coordinate) => onPress(coordinate, camera)}
+        />
       </View>
       <View style={styles.scale}>
         <ScaleBar camera={camera} />
@@ -118,8 +115,9 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
       style={styles.canvas}
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen can measure zero.
-        if (layout.width > 0 && layout.height > 0)
+        if (layout.width > 0 && layout.height > 0) {
           setSize({ width: layout.width, height: layout.height });
+        }
       }}
     >
       {size && <MeasuredMap {...props} size={size} />}

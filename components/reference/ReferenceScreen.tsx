@@ -4,12 +4,12 @@ import {
   sectionCategorySchema,
 } from '@ptarmigan/domain/regulations/regulation';
 import { useLocalSearchParams } from 'expo-router';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { StatewideGate } from '@/components/downloads/StatewideGate';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
 import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
 
@@ -27,13 +27,11 @@ export function ReferenceScreen(): ReactNode {
     <StackScreen title={SECTION_CATEGORY_LABELS[category]} scrollable={!hasSections}>
       <StatewideGate>
         {hasSections ? (
-          <Suspense fallback={<LoadingState message="Loading the rules" />}>
-            <SectionBrowser
-              key={category}
-              category={category}
-              initialRegionId={region?.packageId ?? null}
-            />
-          </Suspense>
+          <SectionBrowser
+            key={category}
+            category={category}
+            initialRegionId={region?.packageId ?? null}
+          />
         ) : (
           <>
             <RegulationNotices />

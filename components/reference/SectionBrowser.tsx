@@ -6,8 +6,8 @@ import {
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parseMarkdown } from '@/components/markdown/parseMarkdown';
 import { parseSearchTerms } from '@/components/markdown/searchTerms';
-import { useMarkdownParser } from '@/components/markdown/useMarkdownParser';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
 import { Button } from '@/components/ui/Button';
 import { FilterChip } from '@/components/ui/Chip';
@@ -28,7 +28,6 @@ interface SectionBrowserProps {
 }
 
 export function SectionBrowser({ category, initialRegionId }: SectionBrowserProps): ReactNode {
-  const parseMarkdown = useMarkdownParser();
   const gutter = useGutter();
   const { areas, sections } = useStatewidePackage();
   const [query, setQuery] = useState('');
@@ -40,7 +39,7 @@ export function SectionBrowser({ category, initialRegionId }: SectionBrowserProp
       sections
         .filter((section) => section.category === category)
         .map((section) => indexSection(section, parseMarkdown(section.bodyMd))),
-    [sections, category, parseMarkdown],
+    [sections, category],
   );
   const hasRegionalText = indexedSections.some(({ section }) => section.regionId !== null);
   // Statewide text applies in every region.
