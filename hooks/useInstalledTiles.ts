@@ -10,7 +10,6 @@ import { usePackages } from './usePackages';
 
 export interface InstalledTiles {
   packageId: string;
-  version: number;
   /** A FileStore path. A tile is at `${directory}/${z}/${x}/${y}.png`. */
   directory: string;
   tileSet: Omit<TileSet, 'bundles'>;
@@ -24,8 +23,8 @@ function selectDownloadedRegions({ installed }: PackagesData): InstalledPackage[
 
 function getInstalledTiles(installed: InstalledPackage | undefined): InstalledTiles[] {
   if (!installed?.tileSet) return [];
-  const { id, version, tileSet } = installed;
-  return [{ packageId: id, version, directory: getTileDirectory(installed), tileSet }];
+  const { id, tileSet } = installed;
+  return [{ packageId: id, directory: getTileDirectory(installed), tileSet }];
 }
 
 /** The tile directories on this phone, with the statewide one first. */

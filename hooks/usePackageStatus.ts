@@ -13,9 +13,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useCurrentMinute } from './useClock';
 import { usePackages } from './usePackages';
 
-type PointerFields = Pick<InstalledPackage, 'version' | 'publishedAt' | 'source' | 'isDownloaded'>;
-
-export interface PackageStatus extends PointerFields {
+export interface PackageStatus extends Pick<InstalledPackage, 'publishedAt' | 'source'> {
   /** When the server last confirmed that this version is current. */
   confirmedAt: string;
   outdatedReason: OutdatedReason | null;
@@ -56,12 +54,9 @@ export function usePackageStatus(packageId: string): PackageStatus | null {
   const now = useCurrentMinute();
 
   if (!installed) return null;
-  const { version, publishedAt, source, isDownloaded } = installed;
   return {
-    version,
-    publishedAt,
-    source,
-    isDownloaded,
+    publishedAt: installed.publishedAt,
+    source: installed.source,
     confirmedAt: getConfirmedAt(installed, versions),
     outdatedReason: getOutdatedReason(installed, { versions, isServerUnreachable }, now),
     isUpdating: isUpdating || update.isRunning,

@@ -1,7 +1,4 @@
-import {
-  isBehindServer,
-  type InstalledPackage,
-} from '@ptarmigan/domain/downloads/installedPackage';
+import type { InstalledPackage } from '@ptarmigan/domain/downloads/installedPackage';
 import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
 import type { PackageContent } from '@ptarmigan/domain/downloads/storedPackage';
 import { STATEWIDE_PACKAGE_ID, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
@@ -20,6 +17,7 @@ import {
   getContentChanges,
   INITIAL_PACKAGES_DATA,
   isKeptOffline,
+  isPackageBehind,
   replaceEntry,
   type PackagesData,
 } from './packages/packagesData';
@@ -55,10 +53,8 @@ export interface PackagesState extends PackagesData, StoreLifecycle {
 
 export type PackagesStore = StoreApi<PackagesState>;
 
-function needsUpdate({ installed, damage, versions }: PackagesData, packageId: string): boolean {
-  const pointer = installed[packageId];
-  const isBehind = pointer && isBehindServer(pointer, findPublishedVersion(versions, packageId));
-  return isBehind === true || packageId in damage;
+function needsUpdate(data: PackagesData, packageId: string): boolean {
+  return isPackageBehind(data, packageId) || packageId in data.damage;
 }
 
 export function createPackagesStore(dependencies: StoreDependencies): PackagesStore {

@@ -47,8 +47,9 @@ function PickerContent({
   function markCoordinate(pressedCoordinate: Coordinate, { zoom }: MapCamera): void {
     if (!isWithinPanLimits(pressedCoordinate)) return;
     setCoordinate(pressedCoordinate);
-    if (zoom < MIN_PICKING_ZOOM)
+    if (zoom < MIN_PICKING_ZOOM) {
       setTarget({ kind: 'place', name: null, coordinate: pressedCoordinate });
+    }
   }
 
   return (

@@ -1,3 +1,5 @@
+import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
+import { isWithinPanLimits, MIN_ZOOM } from '@ptarmigan/domain/map/camera';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -5,8 +7,6 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, type ColorName } from '@/constants/theme';
 import { useFixRequest, useLocationAccess } from '@/hooks/useLocation';
-import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
-import { isWithinPanLimits, MIN_ZOOM } from '@ptarmigan/domain/map/camera';
 
 import { MapPanel } from './MapPanel';
 

@@ -8,7 +8,6 @@ export interface RegionRules {
   entries: RegEntry[];
   places: Place[];
   entriesByAreaId: Map<string, RegEntry[]>;
-  entriesById: Map<string, RegEntry>;
 }
 
 export interface PackageContent {
@@ -18,14 +17,12 @@ export interface PackageContent {
 
 function indexRules({ id, version, entries, places }: PackageFile): RegionRules {
   const entriesByAreaId = new Map<string, RegEntry[]>();
-  const entriesById = new Map<string, RegEntry>();
   for (const entry of entries) {
     const areaEntries = entriesByAreaId.get(entry.areaId) ?? [];
     areaEntries.push(entry);
     entriesByAreaId.set(entry.areaId, areaEntries);
-    entriesById.set(entry.id, entry);
   }
-  return { packageId: id, version, entries, places, entriesByAreaId, entriesById };
+  return { packageId: id, version, entries, places, entriesByAreaId };
 }
 
 /**

@@ -1,22 +1,19 @@
-import { isBehindServer } from '@ptarmigan/domain/downloads/installedPackage';
-import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
 import type { PackageReadiness } from '@ptarmigan/domain/downloads/readiness';
 import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 
 import { isDownloadActive } from '@/services/packages/downloadQueue';
 
-import type { PackagesData } from './packagesData';
+import { isPackageBehind, type PackagesData } from './packagesData';
 import { selectPackageName, selectRegionIds } from './packageSummary';
 
 function getPackageReadiness(data: PackagesData, id: string): PackageReadiness {
   const installed = data.installed[id];
-  const published = findPublishedVersion(data.versions, id);
   const downloadState = isDownloadActive(data.downloads[id]) ? 'active' : 'stopped';
   return {
     id,
     name: selectPackageName(data, id),
     isDownloaded: installed?.isDownloaded ?? false,
-    isBehind: installed !== undefined && isBehindServer(installed, published),
+    isBehind: isPackageBehind(data, id),
     isChecking: installed !== undefined && !(id in data.verifications),
     fault: data.verifications[id] === 'unreadable' ? 'unreadable' : (data.damage[id] ?? null),
     download: id in data.downloads ? downloadState : null,

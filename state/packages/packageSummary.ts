@@ -1,7 +1,6 @@
 import {
   getDownloadBytes,
   getInstalledBytes,
-  isBehindServer,
   type InstalledPackage,
 } from '@ptarmigan/domain/downloads/installedPackage';
 import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
@@ -9,7 +8,7 @@ import { STATEWIDE_PACKAGE_ID, type PackageVersion } from '@ptarmigan/domain/pac
 
 import type { Download } from '@/services/packages/downloadQueue';
 
-import type { PackagesData } from './packagesData';
+import { isPackageBehind, type PackagesData } from './packagesData';
 
 export type SummaryStatus =
   Download['status'] | 'none' | 'rulesOnly' | 'ready' | 'stale' | 'damaged';
@@ -35,8 +34,7 @@ function selectStatus(data: PackagesData, packageId: string): SummaryStatus {
   if (packageId in data.damage) return 'damaged';
   if (!installed) return 'none';
   if (!installed.isDownloaded) return 'rulesOnly';
-  const published = findPublishedVersion(data.versions, packageId);
-  return isBehindServer(installed, published) ? 'stale' : 'ready';
+  return isPackageBehind(data, packageId) ? 'stale' : 'ready';
 }
 
 export function selectPackageName(data: PackagesData, packageId: string): string {

@@ -1,5 +1,9 @@
-import type { InstalledPackage, PackageDamage } from '@ptarmigan/domain/downloads/installedPackage';
-import type { VersionCheck } from '@ptarmigan/domain/downloads/outdated';
+import {
+  isBehindServer,
+  type InstalledPackage,
+  type PackageDamage,
+} from '@ptarmigan/domain/downloads/installedPackage';
+import { findPublishedVersion, type VersionCheck } from '@ptarmigan/domain/downloads/outdated';
 import type { PackageContent, RegionRules } from '@ptarmigan/domain/downloads/storedPackage';
 import { STATEWIDE_PACKAGE_ID, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
 
@@ -79,4 +83,12 @@ export function getContentChanges(
 /** Whether the user downloaded the package. A corrupt pointer is assumed to be a download's. */
 export function isKeptOffline({ installed, damage }: PackagesData, packageId: string): boolean {
   return installed[packageId]?.isDownloaded ?? packageId in damage;
+}
+
+/** Whether the phone holds a version of the package other than the one that the server lists. */
+export function isPackageBehind({ installed, versions }: PackagesData, packageId: string): boolean {
+  const pointer = installed[packageId];
+  return (
+    pointer !== undefined && isBehindServer(pointer, findPublishedVersion(versions, packageId))
+  );
 }

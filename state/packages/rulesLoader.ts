@@ -1,5 +1,3 @@
-import { isBehindServer } from '@ptarmigan/domain/downloads/installedPackage';
-import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
 import type { PackageFile } from '@ptarmigan/domain/packages/packageFile';
 
 import { NetworkError } from '@/services/api/errors';
@@ -12,6 +10,7 @@ import type { Services } from '@/services/services';
 import {
   getContentChanges,
   isKeptOffline,
+  isPackageBehind,
   replaceEntry,
   type PackagesDataStore,
   type RulesFailure,
@@ -118,9 +117,9 @@ export function createRulesLoader(
     fetchRulesIfStale: async (packageId) => {
       const data = getState();
       if (isKeptOffline(data, packageId)) return;
-      const installed = data.installed[packageId];
-      const published = findPublishedVersion(data.versions, packageId);
-      if (!installed || isBehindServer(installed, published)) await fetchRules(packageId);
+      if (!(packageId in data.installed) || isPackageBehind(data, packageId)) {
+        await fetchRules(packageId);
+      }
     },
   };
 }
