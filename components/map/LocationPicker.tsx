@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StatewideGate } from '@/components/downloads/StatewideGate';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +16,7 @@ import { useApp } from '@/hooks/useApp';
 
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
+import { NoMapNotice } from './NoMapNotice';
 
 const TITLE = 'Pick on the map';
 const COORDINATE_DECIMAL_COUNT = 4;
@@ -84,11 +84,7 @@ function PickerContent({
           </Column>
         </StatewideGate>
       ) : (
-        <EmptyState
-          icon="map-outline"
-          title="No map in this version"
-          message="Use GPS for the location, or describe the place in the notes."
-        />
+        <NoMapNotice message="Use GPS for the location, or describe the place in the notes." />
       )}
     </View>
   );

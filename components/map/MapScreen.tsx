@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,12 +7,15 @@ import { LocationOffBanner } from '@/components/location/LocationOffBanner';
 import { NearMeButton } from '@/components/location/NearMeButton';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
 import { SearchLauncher } from '@/components/search/SearchLauncher';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
 import { TabScreen } from '@/components/ui/Screen';
 import { colors, spacing } from '@/constants/theme';
+import type { MapViewProps } from '@/device/mapView';
 import { useApp } from '@/hooks/useApp';
+import { useMapTarget } from '@/hooks/useMapTarget';
 
+import { MapMessage } from './MapMessage';
+import { NoMapNotice } from './NoMapNotice';
 import { RegulationsMap } from './RegulationsMap';
 
 function NoMapScreen(): ReactNode {
@@ -21,12 +24,26 @@ function NoMapScreen(): ReactNode {
       <LocationOffBanner />
       <SearchLauncher />
       <RegulationNotices />
-      <EmptyState
-        icon="map-outline"
-        title="No map in this version"
-        message="Search for a place or unit, or use Near me, to open its regulations. Both work offline."
-      />
+      <NoMapNotice message="Search for a place or unit, or use Near me, to open its regulations. Both work offline." />
     </TabScreen>
+  );
+}
+
+/** The map, at the place or area that search or a link last named. */
+function SearchResultMap({ MapView }: { MapView: ComponentType<MapViewProps> }): ReactNode {
+  const { target, isNotFound, clearTarget } = useMapTarget();
+  return (
+    <RegulationsMap MapView={MapView} target={target}>
+      {isNotFound && <MapMessage text="That place is not on this map." onDismiss={clearTarget} />}
+      {target && (
+        <MapMessage
+          text={target.name ?? 'Marked spot'}
+          icon="map-marker-outline"
+          tone="amber"
+          onDismiss={clearTarget}
+        />
+      )}
+    </RegulationsMap>
   );
 }
 
@@ -48,7 +65,7 @@ export function MapScreen(): ReactNode {
         </Row>
       </Column>
       <StatewideGate>
-        <RegulationsMap MapView={MapView} />
+        <SearchResultMap MapView={MapView} />
       </StatewideGate>
     </View>
   );

@@ -1,3 +1,4 @@
+import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
 import type { ComponentType, ReactNode } from 'react';
 
 import { openArea } from '@/components/regulations/regulationNavigation';
@@ -6,35 +7,21 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import type { MapViewProps } from '@/device/mapView';
 import { useAreaPress } from '@/hooks/useAreaPress';
-import { useMapTarget } from '@/hooks/useMapTarget';
 
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
 import { MapMessage } from './MapMessage';
 
+interface RegulationsMapProps {
+  MapView: ComponentType<MapViewProps>;
+  target: MapTarget | null;
+  /** A MapMessage. The answer to a press outside every unit takes its place. */
+  children?: ReactNode;
+}
+
 /** The map on which a press opens an area's regulations. */
-export function RegulationsMap({ MapView }: { MapView: ComponentType<MapViewProps> }): ReactNode {
-  const { target, isNotFound, clearTarget } = useMapTarget();
+export function RegulationsMap({ MapView, target, children }: RegulationsMapProps): ReactNode {
   const { unresolvedAreas, resolvePress, resetPress } = useAreaPress(openArea);
-
-  function renderMessage(): ReactNode {
-    if (unresolvedAreas?.length === 0) {
-      return <MapMessage text="No hunting unit there." onDismiss={resetPress} />;
-    }
-    if (isNotFound)
-      return <MapMessage text="That place is not on this map." onDismiss={clearTarget} />;
-    return (
-      target && (
-        <MapMessage
-          text={target.name ?? 'Marked spot'}
-          icon="map-marker-outline"
-          tone="amber"
-          onDismiss={clearTarget}
-        />
-      )
-    );
-  }
-
   return (
     <>
       <MapCanvas
@@ -43,7 +30,11 @@ export function RegulationsMap({ MapView }: { MapView: ComponentType<MapViewProp
         marker={target?.kind === 'place' ? target.coordinate : null}
         onPress={resolvePress}
       >
-        {renderMessage()}
+        {unresolvedAreas?.length === 0 ? (
+          <MapMessage text="No hunting unit there." onDismiss={resetPress} />
+        ) : (
+          children
+        )}
       </MapCanvas>
       <MapFooter />
       {unresolvedAreas !== null && unresolvedAreas.length > 1 && (

@@ -5,8 +5,8 @@ export function openArea(areaId: string): void {
 }
 
 export function openAreaOnMap(areaId: string): void {
-  // `navigate` would push a second tab navigator, with a second map, above this screen.
-  router.dismissTo(`/map?area=${areaId}`);
+  // Native maps are large, so this one replaces any earlier one in the history.
+  router.push(`/area-map/${areaId}`, { dangerouslySingular: (routeName) => routeName });
 }
 
 export function openMethodsAndMeans(regionId: string): void {

@@ -13,6 +13,7 @@ import {
   startStalledDownload,
 } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
+import { getMapLabel } from './support/mapActions';
 
 const REGION = 'Southeast';
 
@@ -169,5 +170,6 @@ test('"View on map" opens the map at a downloaded region', async ({ page }) => {
 
   await getButton(page, `View on map: ${REGION}`).click();
 
-  await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+  await expect(getText(page, `Map of ${REGION}`)).toBeVisible();
+  await expect(getMapLabel(page, '1C')).toBeInViewport();
 });

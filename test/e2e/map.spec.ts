@@ -13,6 +13,7 @@ import {
   getMapLabel,
   getPlacePath,
   measureTileOverlap,
+  setPosition,
   tapCoordinate,
 } from './support/mapActions';
 
@@ -28,11 +29,6 @@ test.use({ deviceScaleFactor: 2 });
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
-}
-
-async function allowLocation(page: Page, latitude: number, longitude: number) {
-  await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude, longitude, accuracy: 20 });
 }
 
 test('acceptance check 6: with location denied, a banner explains it and search works', async ({
@@ -133,21 +129,46 @@ test('only the subunits of a downloaded region are tinted', async ({ page, backe
   await expect(getMap(page).locator(`[fill="${AREA_STYLES.plain.fillColor}"]`)).toHaveCount(4);
 });
 
-test('a link to an area frames it again after the user has moved the map', async ({ page }) => {
+test('a search for an area frames it again after the user has moved the map', async ({ page }) => {
   await page.goto('/map?area=20E');
   await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
   await getButton(page, 'Zoom out').click();
   await getButton(page, 'Zoom out').click();
   await expect(getMapLabel(page, 'Chicken')).toBeHidden();
 
-  await getMapLabel(page, '20E').click();
-  await getButton(page, 'Show Unit 20E on the map').click();
+  await getButton(page, 'Search places, units, hunts').click();
+  await page.getByRole('textbox').fill('20e');
+  await getButton(page, /^Unit 20E/).click();
 
   await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
 });
 
+test('Back from a subunit’s map returns to the subunit', async ({ page }) => {
+  await page.goto('/area/20E');
+  await getButton(page, 'Show Unit 20E on the map').click();
+  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /RC867/).first()).toBeVisible();
+});
+
+test('going from map to subunit to map keeps one map in the history', async ({ page }) => {
+  await page.goto('/area/20E');
+  await getButton(page, 'Show Unit 20E on the map').click();
+  await getMapLabel(page, 'Tok').click();
+
+  await getButton(page, 'Show Unit 12 on the map').click();
+
+  await expect(getHeading(page, 'Map of Unit 12')).toBeVisible();
+  await expect(getMapLabel(page, '12')).toBeInViewport();
+  await expect(page.getByRole('application', { includeHidden: true })).toHaveCount(1);
+  await getButton(page, 'Back').click();
+  await expect(getHeading(page, 'Unit 12')).toBeVisible();
+});
+
 test('"Show my position" zooms to the position', async ({ page }) => {
-  await allowLocation(page, 63.3, -142.9);
+  await setPosition(page, { lat: 63.3, lon: -142.9 });
   await page.goto('/map');
 
   await getButton(page, 'Show my position').click();
@@ -157,7 +178,7 @@ test('"Show my position" zooms to the position', async ({ page }) => {
 });
 
 test('"Show my position" in Seattle says that the map does not cover it', async ({ page }) => {
-  await allowLocation(page, 47.6, -122.3);
+  await setPosition(page, { lat: 47.6, lon: -122.3 });
   await page.goto('/map');
 
   await getButton(page, 'Show my position').click();

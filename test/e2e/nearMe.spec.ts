@@ -8,14 +8,10 @@ import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
 import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
+import { setPosition } from './support/mapActions';
 
 const ATTU = { lat: 52.88, lon: 173 };
 const SEATTLE = { lat: 47.6, lon: -122.3 };
-
-async function setPosition(page: Page, { lat, lon }: Coordinate, accuracy = 10) {
-  await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
-}
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });

@@ -26,6 +26,11 @@ export function getMapLabel(page: Page, text: string) {
   return getMap(page).getByText(text, { exact: true });
 }
 
+export async function setPosition(page: Page, { lat, lon }: Coordinate, accuracy = 10) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+}
+
 export function getPlacePath({ lat, lon }: Coordinate) {
   return `/map?lat=${lat}&lon=${lon}`;
 }
