@@ -11,7 +11,7 @@ import { useStatewidePackage } from '@/hooks/useStatewidePackage';
 import { AREA_STYLES } from './areaStyles';
 
 // Larger text would leave little room for the map.
-const MAX_TEXT_SCALE = 1.3;
+export const MAX_TEXT_SCALE = 1.3;
 
 /** The boundaries' source, the legend and the credits. */
 export function MapFooter(): ReactNode {

@@ -11,6 +11,7 @@ import { useAreaPress } from '@/hooks/useAreaPress';
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
 import { MapMessage } from './MapMessage';
+import { MapOutdatedNotice } from './MapOutdatedNotice';
 
 interface RegulationsMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -36,6 +37,7 @@ export function RegulationsMap({ MapView, target, children }: RegulationsMapProp
           children
         )}
       </MapCanvas>
+      <MapOutdatedNotice />
       <MapFooter />
       {unresolvedAreas !== null && unresolvedAreas.length > 1 && (
         <Dialog

@@ -1,7 +1,5 @@
 import { formatAlaskaDateTime, getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
-import { formatAge } from '@ptarmigan/domain/dates/formatAge';
-import type { OutdatedReason } from '@ptarmigan/domain/downloads/outdated';
 import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { usePackageStatus } from '@/hooks/usePackageStatus';
 
+import { describeOutdatedStatus } from './outdatedText';
 import { SourceLabel } from './SourceLabel';
 
 interface RegulationNoticesProps {
@@ -19,17 +18,6 @@ interface RegulationNoticesProps {
   packageId?: string;
   /** Adds the time of day to "Last updated", which then needs a line of its own. */
   includeTime?: boolean;
-}
-
-function describeOutdatedReason(reason: OutdatedReason, confirmedAge: string): string {
-  switch (reason) {
-    case 'behind':
-      return 'A newer version has been published.';
-    case 'unconfirmed':
-      return `Last checked for changes ${confirmedAge}.`;
-    case 'unreachable':
-      return `Cannot connect. Last checked ${confirmedAge}.`;
-  }
 }
 
 /** Where a package's rules come from, how old they are, and why they may be outdated. */
@@ -43,7 +31,8 @@ export function RegulationNotices({
   const now = useCurrentMinute();
   if (status === null) return null;
 
-  const { source, publishedAt, confirmedAt, outdatedReason, errorMessage } = status;
+  const { source, publishedAt } = status;
+  const outdatedMessage = describeOutdatedStatus(status, now);
   const publicationTime = new Date(publishedAt);
   const lastUpdated = includeTime
     ? formatAlaskaDateTime(publicationTime)
@@ -56,16 +45,11 @@ export function RegulationNotices({
           Last updated {lastUpdated}
         </Text>
       </Row>
-      {outdatedReason !== null && (
+      {outdatedMessage !== null && (
         <Banner
           kind="warning"
           title="May be outdated"
-          message={[
-            describeOutdatedReason(outdatedReason, formatAge(confirmedAt, now)),
-            errorMessage,
-          ]
-            .join(' ')
-            .trim()}
+          message={outdatedMessage}
           action={{
             label: status.isUpdating ? 'Updating' : 'Update',
             onPress: status.updatePackage,

@@ -240,11 +240,27 @@ test.describe('"May be outdated" is shown', () => {
     await expect(getText(page, 'May be outdated')).toBeHidden();
   });
 
-  test('when the last check is more than 7 days old', async ({ page, backend }) => {
-    await advanceDays(page, backend, 10.5);
-    await coldStartOffline(page, '/area/20E');
+  for (const path of ['/area/20E', '/map']) {
+    test(`at ${path} when the last check is more than 7 days old`, async ({ page, backend }) => {
+      await advanceDays(page, backend, 10.5);
+      await coldStartOffline(page, path);
 
-    await expect(getText(page, 'May be outdated')).toBeVisible();
-    await expect(getText(page, 'Last checked for changes 10 days ago.')).toBeVisible();
+      await expect(getText(page, 'May be outdated')).toBeVisible();
+      await expect(getText(page, 'Last checked for changes 10 days ago.')).toBeVisible();
+    });
+  }
+
+  test('on the map while a downloaded region is behind, until Update', async ({
+    page,
+    backend,
+  }) => {
+    await importHunts(backend, [{ bag_limit: 'Two caribou' }]);
+    await backend.runAdmin('publish');
+    await page.goto('/map');
+    await expect(getText(page, 'A newer version has been published.')).toBeVisible();
+
+    await getButton(page, 'Update').click();
+
+    await expect(getText(page, 'May be outdated')).toBeHidden();
   });
 });
