@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { openSearchResults } from '@/components/search/searchNavigation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
@@ -21,14 +22,23 @@ import { EmergencyOrderCard } from './EmergencyOrderCard';
 import { openArea } from './regulationNavigation';
 import { RegulationNotices } from './RegulationNotices';
 
-function OrderAreaLinks({ order }: { order: EmergencyOrder }): ReactNode {
+/** Links to the order's areas. Without areas, search lists the subunits that have its hunt codes. */
+function OrderLinks({ order }: { order: EmergencyOrder }): ReactNode {
   const { areas } = useStatewidePackage();
   const namedAreas = order.areas.flatMap((label) => findAreaByLabel(areas, label) ?? []);
-  if (namedAreas.length === 0) return null;
+  const huntCodes = namedAreas.length > 0 ? [] : order.huntCodes;
   return (
     <Row wrap style={styles.links}>
       {namedAreas.map(({ id, name }) => (
         <Button key={id} label={name} variant="secondary" onPress={() => openArea(id)} />
+      ))}
+      {huntCodes.map((code) => (
+        <Button
+          key={code}
+          label={`Hunt ${code}`}
+          variant="secondary"
+          onPress={() => openSearchResults(code)}
+        />
       ))}
     </Row>
   );
@@ -56,7 +66,7 @@ export function EmergencyOrdersScreen(): ReactNode {
         )}
         {orders.map((order) => (
           <EmergencyOrderCard key={order.number} order={order}>
-            <OrderAreaLinks order={order} />
+            <OrderLinks order={order} />
           </EmergencyOrderCard>
         ))}
         <Button

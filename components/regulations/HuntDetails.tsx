@@ -1,6 +1,7 @@
 import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
+import { formatAge } from '@ptarmigan/domain/dates/formatAge';
 import { getRegulatoryYear } from '@ptarmigan/domain/dates/regulatoryYear';
-import type { Hunt, HuntStatus } from '@ptarmigan/domain/regulations/huntStatus';
+import type { Hunt } from '@ptarmigan/domain/regulations/huntStatus';
 import type { RegArea, RegEntry } from '@ptarmigan/domain/regulations/regulation';
 import type { ReactNode } from 'react';
 
@@ -13,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
 
 import { EmergencyOrderCard } from './EmergencyOrderCard';
 import { HuntStatusNotices } from './HuntStatusNotices';
@@ -26,8 +28,9 @@ import {
 import { openArea, openAreaOnMap, openMethodsAndMeans } from './regulationNavigation';
 import { RegulationNotices } from './RegulationNotices';
 
-function HuntStatusCard({ status }: { status: HuntStatus }): ReactNode {
+function HuntStatusCard({ hunt: { entry, status } }: { hunt: Hunt }): ReactNode {
   const now = useCurrentMinute();
+  const { confirmedAt } = useEmergencyOrders();
   const { label, tone, icon } = getHuntStatusChip(status);
   return (
     <Card edgeTone={tone}>
@@ -37,12 +40,14 @@ function HuntStatusCard({ status }: { status: HuntStatus }): ReactNode {
           <Text variant="title" color={tone}>
             {label}
           </Text>
-          <Text variant="caption" color="supporting">
-            As of {formatAlaskaDateTime(now)}
-          </Text>
+          <Text variant="detailStrong">{HUNT_RESIDENCY_LABELS[entry.residency]}</Text>
         </Column>
       </Row>
       <Text variant="detail">{explainHuntStatus(status)}</Text>
+      <Text variant="caption" color="supporting">
+        Status at {formatAlaskaDateTime(now)}.
+        {confirmedAt !== null && ` Emergency orders last checked ${formatAge(confirmedAt, now)}.`}
+      </Text>
     </Card>
   );
 }
@@ -65,7 +70,7 @@ function listHuntFields(entry: RegEntry, area: RegArea): { label: string; value:
 }
 
 export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): ReactNode {
-  const { entry, status, effects } = hunt;
+  const { entry, effects } = hunt;
   return (
     <>
       <RegulationNotices packageId={area.packageId} includeTime />
@@ -73,7 +78,7 @@ export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): Reac
       {effects.map(({ order }) => (
         <EmergencyOrderCard key={order.number} order={order} />
       ))}
-      <HuntStatusCard status={status} />
+      <HuntStatusCard hunt={hunt} />
       <ListCard>
         {listHuntFields(entry, area).map((field) => (
           <DetailRow key={field.label} {...field} />

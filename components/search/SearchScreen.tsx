@@ -11,15 +11,20 @@ import { SEARCH_LABEL } from './SearchLauncher';
 import { SearchResults } from './SearchResults';
 
 export function SearchScreen(): ReactNode {
-  const params = useLocalSearchParams<{ for?: string }>();
-  const [text, setText] = useState('');
+  const params = useLocalSearchParams<{ for?: string; query?: string | string[] }>();
+  const [text, setText] = useState(String(params.query ?? ''));
   // The field shows each keystroke at once, and the list follows.
   const query = useDeferredValue(text.trim());
 
   return (
     <StackScreen title="Search" scrollable={false}>
       <View style={{ paddingHorizontal: useGutter(), paddingBottom: spacing.xs }}>
-        <SearchField label={SEARCH_LABEL} value={text} onChangeText={setText} autoFocus />
+        <SearchField
+          label={SEARCH_LABEL}
+          value={text}
+          onChangeText={setText}
+          autoFocus={params.query === undefined}
+        />
       </View>
       <StatewideGate>
         <SearchResults query={query} target={params.for === 'map' ? 'map' : 'regulations'} />

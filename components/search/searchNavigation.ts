@@ -9,6 +9,10 @@ export function openSearch(target: SearchTarget = 'regulations'): void {
   router.navigate(target === 'map' ? '/search?for=map' : '/search');
 }
 
+export function openSearchResults(query: string): void {
+  router.navigate({ pathname: '/search', params: { query } });
+}
+
 export function returnToMapAtArea(areaId: string): void {
   router.dismissTo({ pathname: '/map', params: { area: areaId } });
 }

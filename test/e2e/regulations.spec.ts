@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MILLISECONDS_PER_DAY } from '@ptarmigan/domain/dates/calendarDate';
+import { packages } from '@ptarmigan/server/packages/tables';
 import { emergencyOrders } from '@ptarmigan/server/regulations/tables';
 
 import { FIXTURE_HUNTS, importHunts, publishFixture } from '@/test/support/regulationFixtures';
@@ -128,6 +129,22 @@ test('missing data is never shown as a hunt', async ({ page }) => {
   }
 });
 
+test('with nothing published, every regulation screen says so', async ({ page, backend }) => {
+  await backend.db.delete(packages);
+  const paths = [
+    '/regulations',
+    '/area/20E',
+    '/map',
+    '/search',
+    '/reference/definitions',
+    '/downloads',
+  ];
+  for (const path of paths) {
+    await page.goto(path);
+    await expect(getText(page, 'Nothing published yet')).toBeVisible();
+  }
+});
+
 test('filters narrow the hunts by residency, species and status', async ({ page }) => {
   const getFilter = (name: string) => page.getByRole('checkbox', { name, exact: true });
   await page.goto('/area/20E');
@@ -175,6 +192,29 @@ test('a cached closure takes effect at its minute while offline', async ({ page,
   await page.clock.setFixedTime(`${YEAR}-12-12T23:59:00-09:00`);
 
   await expect(getHunt(page, 'Caribou, RC867, Residents, Closed')).toBeVisible();
+});
+
+test('an order that names only a hunt code leads to that hunt', async ({ page, backend }) => {
+  await importClosure(backend, `${YEAR}-12-09`);
+  await page.goto('/emergency-orders');
+
+  await getButton(page, 'Hunt RC867').click();
+  await getButton(page, 'RC867 · Caribou, Unit 20E · Residents').click();
+
+  await expect(getText(page, /^An emergency order closes this hunt/)).toBeVisible();
+});
+
+test('a hunt’s status says how old the emergency orders behind it are', async ({
+  page,
+  backend,
+}) => {
+  await downloadRegion(page);
+  await advanceDays(page, backend, 3.5);
+  await coldStartOffline(page, '/area/20E');
+
+  await getHunt(page, 'Caribou, RC867, Residents, Open').click();
+
+  await expect(getText(page, /Emergency orders last checked 3 days ago\.$/)).toBeVisible();
 });
 
 test('next year’s rules are offered without hiding this year’s', async ({ page, backend }) => {
