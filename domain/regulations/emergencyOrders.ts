@@ -38,10 +38,19 @@ export function doesOrderNameArea(order: EmergencyOrder, areaId: string): boolea
   return order.areas.some((name) => name === areaId || name === getUnitNumber(areaId));
 }
 
-/** "Goat" overlaps "mountain goat", so that a closure is not missed for its wording. */
+/** The words of a species name without plural endings. A grizzly is a brown bear. */
+function listSpeciesStems(name: string): string[] {
+  return foldText(name)
+    .replace(/grizzl(y|ies)/, 'brown')
+    .replace('wolves', 'wolf')
+    .split(' ')
+    .map((word) => word.replace(/e?s?$/, ''));
+}
+
+/** "Goats" overlaps "mountain goat", so that a closure is not missed for its wording. */
 function doSpeciesOverlap(first: string, second: string): boolean {
-  const firstWords = foldText(first).split(' ');
-  const secondWords = foldText(second).split(' ');
+  const firstWords = listSpeciesStems(first);
+  const secondWords = listSpeciesStems(second);
   return (
     firstWords.every((word) => secondWords.includes(word)) ||
     secondWords.every((word) => firstWords.includes(word))
@@ -51,12 +60,15 @@ function doSpeciesOverlap(first: string, second: string): boolean {
 function doesOrderMatchEntry(order: EmergencyOrder, entry: RegEntry): boolean {
   const { areas, huntCodes, species } = order;
   const { huntCode } = entry;
-  return (
-    (areas.length === 0 || doesOrderNameArea(order, entry.areaId)) &&
-    (species.length === 0 || species.some((name) => doSpeciesOverlap(name, entry.species))) &&
-    (huntCodes.length === 0 ||
-      (huntCode !== null && huntCodes.some((code) => doHuntCodesOverlap(code, huntCode))))
-  );
+  if (areas.length > 0 && !doesOrderNameArea(order, entry.areaId)) return false;
+  if (huntCodes.length > 0) {
+    if (huntCode === null || !huntCodes.some((code) => doHuntCodesOverlap(code, huntCode))) {
+      return false;
+    }
+    // A numbered code belongs to one species, so a misspelled `species` must not keep it open.
+    if (order.action === 'closure' && /\d/.test(huntCode)) return true;
+  }
+  return species.length === 0 || species.some((name) => doSpeciesOverlap(name, entry.species));
 }
 
 function doesOrderReachYear(order: EmergencyOrder, entry: RegEntry): boolean {

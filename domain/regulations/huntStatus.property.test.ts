@@ -87,7 +87,10 @@ function listActionsInForce(entry: RegEntry, { orders, now }: Scenario) {
   return orders
     .filter(({ startsAt, endsAt }) => startsAt <= timestamp && (!endsAt || timestamp < endsAt))
     .filter(({ areas }) => areas.join() !== '20D')
-    .filter(({ species }) => species.length === 0 || species.includes(entry.species))
+    .filter(({ action, huntCodes, species }) => {
+      const isClosureByCode = action === 'closure' && huntCodes.length > 0;
+      return isClosureByCode || species.length === 0 || species.includes(entry.species);
+    })
     .filter(({ huntCodes }) => huntCodes.length === 0 || huntCodes.includes(entry.huntCode ?? ''))
     .map(({ action }) => action);
 }

@@ -69,10 +69,28 @@ describe('a closure', () => {
     );
   });
 
-  test('of "goat" closes a mountain goat hunt', () => {
-    const closure = createEmergencyOrder({ species: ['goat'] });
-    const entry = createEntry({ species: 'mountain goat' });
-    expect(getStatus(entry, IN_SEASON, closure).kind).toBe('closed');
+  test.each([
+    ['goat', 'mountain goat', 'closed'],
+    ['black bears', 'black bear', 'closed'],
+    ['wolves', 'wolf', 'closed'],
+    ['dall’s sheep', 'dall sheep', 'closed'],
+    ['grizzly bear', 'brown bear', 'closed'],
+    ['grizzly bear', 'black bear', 'open'],
+    ['wolves', 'wolverine', 'open'],
+  ])('of "%s" leaves a %s hunt %s', (orderSpecies, species, expectedKind) => {
+    const closure = createEmergencyOrder({ huntCodes: [], areas: ['20'], species: [orderSpecies] });
+    expect(getStatus(createEntry({ species }), IN_SEASON, closure).kind).toBe(expectedKind);
+  });
+
+  test('of a numbered hunt closes it although the species is misspelled', () => {
+    const closure = createEmergencyOrder({ species: ['carribou'] });
+    expect(getStatus(createEntry(), IN_SEASON, closure).kind).toBe('closed');
+  });
+
+  test('of a code that several species share closes only its own species', () => {
+    const closure = createEmergencyOrder({ huntCodes: ['HT'], species: ['moose'] });
+    const entries = ['moose', 'caribou'].map((species) => createEntry({ species, huntCode: 'HT' }));
+    expect(getStatusKinds(entries, IN_SEASON, closure)).toEqual(['closed', 'open']);
   });
 
   test('that is still to come is attached to a hunt that stays open', () => {
