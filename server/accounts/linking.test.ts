@@ -104,6 +104,19 @@ test.for(['ADA SORENSEN', 'Sorensen, Ada', 'Ada M. Sörensen'])(
   },
 );
 
+test('a name that differs only in spaces must link to the record', async ({ backend }) => {
+  await createCustomer(backend, { name: 'MaryAnn McDonald' });
+  const body = { name: 'Mary Ann Mc Donald', dob: DOB, residency: 'resident' };
+  const response = await sendAsNewAccount(backend, '/auth/customer', body);
+  expect(response.json().error.code).toBe('customer_exists');
+});
+
+test.for(['X', '李 明'])('a record named %s does not match others', async (name, { backend }) => {
+  await createCustomer(backend, { name });
+  const body = { name: 'Eva Sorensen', dob: DOB, residency: 'resident' };
+  expect((await sendAsNewAccount(backend, '/auth/customer', body)).statusCode).toBe(200);
+});
+
 test('a twin can start a record', async ({ backend }) => {
   await createCustomer(backend);
   const body = { name: 'Eva Sorensen', dob: DOB, residency: 'resident' };

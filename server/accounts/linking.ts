@@ -92,12 +92,19 @@ export async function linkExistingCustomer(
   return user;
 }
 
-/** Matches "Ann M. Lee" with "LEE, Ann": the longer name has every word of the shorter one. */
+function listWordsWithoutInitials(name: string): string[] {
+  return foldText(name)
+    .split(' ')
+    .filter((word) => !/^[a-z]$/.test(word));
+}
+
+/** Matches "Mc Donald" with "McDonald", and "Ann M. Lee" with "LEE, Ann Marie". */
 function isSameName(left: string, right: string): boolean {
-  const leftWords = foldText(left).split(' ');
-  const rightWords = foldText(right).split(' ');
+  if (foldText(left).replaceAll(' ', '') === foldText(right).replaceAll(' ', '')) return true;
+  const leftWords = listWordsWithoutInitials(left);
+  const rightWords = listWordsWithoutInitials(right);
   const hasAllWords = (words: string[], otherWords: string[]): boolean =>
-    otherWords.every((word) => word.length === 1 || words.includes(word));
+    otherWords.length > 0 && otherWords.every((word) => words.includes(word));
   return hasAllWords(leftWords, rightWords) || hasAllWords(rightWords, leftWords);
 }
 
