@@ -13,7 +13,7 @@ import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { confirmEmailCode, sendEmailCode } from './emailCodes';
 import { linkExistingCustomer, linkNewCustomer } from './linking';
-import { createAuthenticator, deleteSession, SESSION_SECURITY } from './sessions';
+import { createAuthenticator, deleteSession, extendSession, SESSION_SECURITY } from './sessions';
 import { signIn } from './signIn';
 import { loadUser } from './users';
 
@@ -21,7 +21,7 @@ import { loadUser } from './users';
 const MAIL_RATE_LIMIT = { max: 300, timeWindow: '1 hour' };
 
 export function registerAccountRoutes(server: ApiServer, dependencies: ServerDependencies): void {
-  const { db } = dependencies;
+  const { db, clock } = dependencies;
   const authenticateRequest = createAuthenticator(dependencies);
   const userRouteSchema = { security: SESSION_SECURITY, response: { 200: userResponseSchema } };
 
@@ -84,9 +84,10 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
 
   server.get(
     '/auth/user',
-    { schema: { ...userRouteSchema, summary: 'Get the signed-in user' } },
+    { schema: { ...userRouteSchema, summary: 'Get the signed-in user and extend the session' } },
     async (request) => {
       const { accountId } = await authenticateRequest(request);
+      await extendSession(db, request, clock.getTime());
       return { user: await loadUser(db, accountId) };
     },
   );

@@ -39,6 +39,18 @@ export async function createSession(
   return token;
 }
 
+/** Restarts the lifetime of the session of `request`, which must have been authenticated. */
+export async function extendSession(
+  db: QueryExecutor,
+  request: FastifyRequest,
+  now: Date,
+): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ expiresAt: addDays(now, SESSION_LIFETIME_DAYS) })
+    .where(eq(sessions.tokenHash, getTokenHash(request)));
+}
+
 export async function deleteSession(db: QueryExecutor, request: FastifyRequest): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, getTokenHash(request)));
 }

@@ -75,6 +75,21 @@ test('a token expires after 30 days', async ({ backend }) => {
   expect((await backend.sendRequest('GET', '/credentials', { token })).statusCode).toBe(401);
 });
 
+test('GET /auth/user extends the session', async ({ backend }) => {
+  const { token } = await createAccount(backend);
+  backend.clock.advanceTime(29 * DAY_MS);
+  await backend.sendRequest('GET', '/auth/user', { token });
+  backend.clock.advanceTime(29 * DAY_MS);
+  expect((await backend.sendRequest('GET', '/credentials', { token })).statusCode).toBe(200);
+});
+
+test('GET /auth/user does not revive an expired session', async ({ backend }) => {
+  const { token } = await createAccount(backend);
+  backend.clock.advanceTime(31 * DAY_MS);
+  await backend.sendRequest('GET', '/auth/user', { token });
+  expect((await backend.sendRequest('GET', '/credentials', { token })).statusCode).toBe(401);
+});
+
 test('signing out revokes the token', async ({ backend }) => {
   const { token } = await createAccount(backend);
   await backend.sendRequest('POST', '/auth/logout', { token });
