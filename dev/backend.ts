@@ -48,7 +48,7 @@ export async function buildBackend(options: BackendOptions): Promise<Backend> {
   await toolsServer.register(formbody);
   toolsServer.get('/', (_request, reply) => reply.redirect('/inbox'));
   const inbox = registerInbox(toolsServer);
-  const processor = registerFakeProcessor(toolsServer, { toolsUrl, apiUrl, clock });
+  const processor = registerFakeProcessor(toolsServer, { toolsUrl, clock });
 
   const dependencies: ServerDependencies = {
     db: await connectDatabase(databaseUrl),

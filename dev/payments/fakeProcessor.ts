@@ -52,7 +52,7 @@ const PAGE = `
 /** The other end of the protocol in docs/payments.md, in memory, with a page at `/payments`. */
 export function registerFakeProcessor(
   toolsServer: FastifyInstance,
-  { toolsUrl, clock }: { toolsUrl: string; apiUrl: string; clock: Clock },
+  { toolsUrl, clock }: { toolsUrl: string; clock: Clock },
 ): FakeProcessor {
   const paymentsByOrderId = new Map<string, FakePayment>();
 
