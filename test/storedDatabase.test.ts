@@ -1,0 +1,164 @@
+import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { credentialsResponseSchema } from '@ptarmigan/domain/credentials/credential';
+import {
+  closeDatabase,
+  connectDatabase,
+  type Database,
+} from '@ptarmigan/server/database/connection';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { unzipSync } from 'fflate';
+import { afterAll, test as baseTest, beforeAll, expect } from 'vitest';
+
+import { dropDatabase } from '@/dev/databases';
+import journal from '@/server/migrations/meta/_journal.json' with { type: 'json' };
+
+import { assertSuccess, fetchPackage, fetchVersions } from './support/regulationFixtures';
+import { getVerdictLabel, loadCredential } from './support/signedCodes';
+import { startTestBackend, type TestBackend } from './support/testBackend';
+import { createTestDatabase } from './support/testDatabase';
+
+const DUMP_PATH = path.join(import.meta.dirname, 'fixtures/database-v1.sql');
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../server/migrations');
+const DAY_AFTER_DUMP = '2027-01-09T20:00:00Z';
+const SESSION_TOKEN = 'CY5susMLj2AvIvacsfkc-HmW-nwFKVYhku8TRbbfr8Y';
+const PAID_ORDER_ID = '0b8f6f0e-5f0c-4c53-9d6e-2f1f4f6f7a10';
+const TILE_URL = '/tiles/10/108/272.png';
+
+let firstReleaseUrl: string;
+
+async function applyFirstMigration(db: Database) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'ptarmigan-migrations-'));
+  await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
+  const firstJournal = { ...journal, entries: journal.entries.slice(0, 1) };
+  await writeFile(path.join(directory, 'meta/_journal.json'), JSON.stringify(firstJournal));
+  await migrate(db, { migrationsFolder: directory });
+  await rm(directory, { recursive: true });
+}
+
+beforeAll(async () => {
+  firstReleaseUrl = await createTestDatabase();
+  const db = await connectDatabase(firstReleaseUrl);
+  await applyFirstMigration(db);
+  await db.$client.query(await readFile(DUMP_PATH, 'utf8'));
+  await closeDatabase(db);
+});
+
+afterAll(() => dropDatabase(firstReleaseUrl));
+
+/** Each test gets a copy of the first release's database, migrated to the latest schema. */
+const test = baseTest.extend<{ backend: TestBackend }>({
+  backend: async ({}, use) => {
+    const backend = await startTestBackend({ templateUrl: firstReleaseUrl });
+    backend.clock.setTime(DAY_AFTER_DUMP);
+    await use(backend);
+    await backend.closeBackend();
+  },
+});
+
+async function fetchJson(backend: TestBackend, url: string) {
+  return (await backend.sendRequest('GET', url, { token: SESSION_TOKEN })).json();
+}
+
+test('a stored session identifies its user and customer', async ({ backend }) => {
+  expect((await fetchJson(backend, '/auth/user')).user).toMatchObject({
+    customerNumber: '0048213',
+    name: 'Ines Okafor',
+    dob: '1985-04-23',
+  });
+});
+
+test('a stored password hash accepts its password', async ({ backend }) => {
+  const body = { email: 'ines@example.test', password: 'correct horse battery' };
+
+  expect((await backend.sendRequest('POST', '/auth/login', { body })).statusCode).toBe(200);
+});
+
+test('stored credentials verify under the stored key', async ({ backend }) => {
+  const { credentials } = credentialsResponseSchema.parse(await fetchJson(backend, '/credentials'));
+
+  const verdictsByCode: Record<string, string> = {};
+  for (const { code, signedPayload } of credentials) {
+    verdictsByCode[code] = await getVerdictLabel(backend, signedPayload);
+  }
+
+  expect(verdictsByCode).toEqual({ 'RES-HUNT': 'Valid', 'RES-CREW': 'Valid', 'HT-MOOSE': 'Used' });
+});
+
+test('the stored private key signs new codes', async ({ backend }) => {
+  await assertSuccess(
+    backend.importText(
+      'credentials',
+      'customer_number,number,product_code,valid_from,valid_to,issue_date\n' +
+        '0007386,555,RES-HUNT,2027-01-01,2027-12-31,2027-01-01',
+    ),
+  );
+
+  const { signedPayload } = await loadCredential(backend, '555');
+  expect(await getVerdictLabel(backend, signedPayload)).toBe('Valid');
+});
+
+test('a stored withdrawn serial stays on the revocation list', async ({ backend }) => {
+  expect((await fetchJson(backend, '/revocations')).withdrawn).toHaveLength(1);
+});
+
+test('stored products are on sale', async ({ backend }) => {
+  expect((await fetchJson(backend, '/products')).products).toContainEqual(
+    expect.objectContaining({ id: 'RES-HUNT', price: 4500 }),
+  );
+});
+
+test('a stored order keeps its items and declaration', async ({ backend }) => {
+  expect(await fetchJson(backend, `/orders/${PAID_ORDER_ID}`)).toMatchObject({
+    status: 'fulfilled',
+    total: 6000,
+    items: [{ id: 'RES-CREW' }],
+    declaration: { residencyYears: 10, signature: 'Ines Okafor' },
+  });
+});
+
+test('a stored harvest keeps its confirmation number', async ({ backend }) => {
+  expect((await fetchJson(backend, '/harvests')).harvests).toMatchObject([
+    { serverId: '9ZS8-DMKP-SJWS', species: 'moose', date: '2027-01-08', areaId: '20E' },
+  ]);
+});
+
+test('a stored package parses as the current format', async ({ backend }) => {
+  expect(await fetchPackage(backend, '3')).toMatchObject({
+    version: 1,
+    entries: [{ areaId: '20E', huntCode: 'RC867' }],
+    places: [{ name: 'Chicken', areaId: '20E' }],
+  });
+});
+
+test('a stored tile is served alone and in its bundle', async ({ backend }) => {
+  const [{ sha256 }] = (await fetchPackage(backend, '3')).tiles!.bundles;
+
+  const bundle = await backend.sendRequest('GET', `/packages/bundles/${sha256}`);
+  const tile = await backend.sendRequest('GET', TILE_URL);
+
+  expect(Object.values(unzipSync(bundle.rawPayload))).toEqual([new Uint8Array(tile.rawPayload)]);
+});
+
+test('stored regulations can be published again', async ({ backend }) => {
+  await backend.runAdmin('publish', '--source', 'Second edition');
+
+  expect(await fetchPackage(backend, '3')).toMatchObject({
+    version: 2,
+    entries: [{ huntCode: 'RC867', seasonStart: '2026-10-27', seasonEnd: '2027-03-31' }],
+  });
+});
+
+test('a stored emergency order is in force', async ({ backend }) => {
+  expect((await fetchVersions(backend)).emergencyOrders).toMatchObject([
+    { number: '03-07-26', action: 'closure', huntCodes: ['RC867'] },
+  ]);
+});
+
+test('the stored species guide is served', async ({ backend }) => {
+  expect((await fetchJson(backend, '/species')).species).toMatchObject([
+    { id: 'coho-salmon', commonName: 'Coho salmon' },
+  ]);
+});
