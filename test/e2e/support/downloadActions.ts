@@ -37,7 +37,7 @@ export async function startStalledDownload(page: Page, name: string) {
 /** Deletes one of a package's files, as a cleaner app or a disk fault would. */
 export async function deletePackageFile(page: Page, packageId: string, extension: string) {
   const deletedName = await page.evaluate(
-    async ([packageId, extension]) => {
+    async ({ packageId, extension }) => {
       const root = await navigator.storage.getDirectory();
       const packages = await root.getDirectoryHandle('packages');
       const directories = [await packages.getDirectoryHandle(packageId)];
@@ -50,7 +50,7 @@ export async function deletePackageFile(page: Page, packageId: string, extension
         }
       }
     },
-    [packageId, extension],
+    { packageId, extension },
   );
   expect(deletedName).toBeDefined();
 }
