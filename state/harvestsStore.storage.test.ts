@@ -23,7 +23,7 @@ function restartWithRecord(app: HarvestApp, id: string, text: string) {
 }
 
 function restartWithHistoryFile(app: HarvestApp, text: string) {
-  const [path] = app.phone.files.contents.keys();
+  const path = [...app.phone.files.contents.keys()].find((name) => name.includes('/history/'))!;
   app.phone.files.contents.set(path, Buffer.from(text));
   return app.restartApp();
 }

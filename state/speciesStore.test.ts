@@ -1,6 +1,7 @@
 import { expect, vi } from 'vitest';
 
 import type { Services } from '@/services/services';
+import storedGuide from '@/test/fixtures/species-guide-v1.json' with { type: 'json' };
 import { test as backendTest } from '@/test/support/backendTest';
 import { createPicture, importSpecies } from '@/test/support/speciesFixtures';
 import type { TestBackend } from '@/test/support/testBackend';
@@ -176,4 +177,13 @@ test('D7: images load offline after the documents directory moves', async ({ bac
   expect([...guide!.imageUris.values()]).toEqual([
     `memory:///moved/${listPaths(phone, '.png')[0]}`,
   ]);
+});
+
+test('a version 1 guide opens offline', async ({ backend }) => {
+  const phone = createTestPhone(backend.apiUrl);
+  const { pointer, guide } = storedGuide;
+  phone.storage.items.set('species/pointer', JSON.stringify(pointer));
+  await phone.files.writeFile(`species/${guide.version}.json`, JSON.stringify(guide));
+
+  expect(await loadGuideOffline(backend, phone)).toMatchObject(guide);
 });
