@@ -3,6 +3,7 @@ import type { Order } from '@ptarmigan/domain/store/order';
 import { formatPrice } from '@ptarmigan/domain/store/price';
 import type { ReactNode } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { LoadingState } from '@/components/ui/EmptyState';
@@ -16,7 +17,7 @@ export function OrderReceipt({ order }: { order: Order }): ReactNode {
   const signedAt = formatAlaskaDateTime(new Date(order.createdAt));
   return (
     <ListCard variant="soft">
-      <DetailRow label="Total" value={formatPrice(order.total)} />
+      {order.status === 'fulfilled' && <DetailRow label="Total" value={formatPrice(order.total)} />}
       <DetailRow label="Signed by" value={`${order.declaration.signature}\n${signedAt}`} />
       <DetailRow label="Order number" value={order.id} />
     </ListCard>
@@ -24,7 +25,7 @@ export function OrderReceipt({ order }: { order: Order }): ReactNode {
 }
 
 export function OrderConfirmation({ order }: { order: Order }): ReactNode {
-  const { credentials, isSyncing, syncFailure } = useWallet((wallet) => wallet);
+  const { credentials, isSyncing, syncFailure, syncWithServer } = useWallet((wallet) => wallet);
   const issuedCredentials = credentials.filter(({ id }) => order.credentialIds.includes(id));
   const isOnPhone = issuedCredentials.length > 0 && syncFailure !== 'notSaved';
 
@@ -42,6 +43,14 @@ export function OrderConfirmation({ order }: { order: Order }): ReactNode {
       />
       {!isOnPhone && isSyncing && <LoadingState message="Saving to your wallet" />}
       {!isOnPhone && !isSyncing && <WalletNotices />}
+      {!isOnPhone && !isSyncing && syncFailure === 'unreachable' && (
+        <Banner
+          kind="warning"
+          title="Not on this phone yet"
+          message="Your wallet could not be updated."
+          action={{ label: 'Retry', onPress: syncWithServer }}
+        />
+      )}
       {issuedCredentials.map((credential) => (
         <CredentialCard key={credential.id} credential={credential} />
       ))}

@@ -65,7 +65,8 @@ function OrderDetails({ order, isOverdue }: { order: Order; isOverdue: boolean }
   return (
     <>
       <OrderHeading {...HEADINGS[isOverdue ? 'overdue' : order.status]} />
-      {isOverdue ? <OrderReceipt order={order} /> : <OrderSummary items={order.items} />}
+      <OrderSummary items={order.items} />
+      {order.status === 'paid' && <OrderReceipt order={order} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '@/hooks/useAccount';
 import { AppContext, type AppContextValue } from '@/hooks/useApp';
+import { NetworkError } from '@/services/api/errors';
 import { writeSession } from '@/services/storage/sessionStorage';
 import { createAppStores } from '@/state/createAppStores';
 import { buildCartItem } from '@/test/support/storeFixtures';
@@ -102,4 +103,23 @@ test('polling stops when the order closes', async () => {
 
   expect(screen.getByText('Payment declined')).toBeOnTheScreen();
   expect(sendRequest).toHaveBeenCalledTimes(2);
+});
+
+test('Retry fetches a licence that was issued but did not reach the phone', async () => {
+  const { sendRequest } = await renderScreen(<OrderScreen />);
+  sendRequest
+    .mockResolvedValueOnce({
+      ...ORDER,
+      status: 'fulfilled',
+      paymentUrl: null,
+      credentialIds: ['1'],
+    })
+    .mockRejectedValue(new NetworkError('unreachable'));
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  sendRequest.mockClear();
+
+  const button = screen.getByText('Retry');
+  await act(async () => fireEvent.press(button));
+
+  expect(sendRequest).toHaveBeenCalledWith(expect.objectContaining({ path: '/credentials' }));
 });

@@ -211,6 +211,8 @@ test('a payment whose licence has not been issued can be shown offline', async (
   await getButton(page, 'View order').click();
 
   await expect(page.getByRole('heading', { name: 'Payment received' })).toBeVisible();
+  await expect(getText(page, FISHING_LICENCE)).toBeVisible();
+  await expect(getText(page, 'Order number')).toBeVisible();
 });
 
 test('a short stamp starts with the licence in the cart', async ({ page }) => {
