@@ -107,6 +107,20 @@ test('a region that cannot be read falls back to its outlines', async () => {
   expect(await lookUpArea(FIX_IN_20D)).toMatchObject({ status: 'found', area: { id: '20D' } });
 });
 
+test('a subunit that is newer than the downloaded region is offered beside the old one', async () => {
+  const { lookUpArea, readBoundaries } = createLookup();
+  readBoundaries.mockResolvedValue([createLeaf('3', '20A', [createSquareRing(-145, 63)])]);
+  expect(await lookUpArea(FIX_IN_20D)).toMatchObject({
+    candidates: createCandidates('20A', '20D'),
+  });
+});
+
+test('a subunit that has moved into a downloaded region is found from its outline', async () => {
+  const { lookUpArea, readBoundaries } = createLookup();
+  readBoundaries.mockResolvedValue(AREAS.filter(({ id }) => id === '20E'));
+  expect(await lookUpArea(FIX_IN_20D)).toMatchObject({ status: 'found', area: { id: '20D' } });
+});
+
 test('a fix just off the coast offers the unit that its circle touches', async () => {
   const result = await createLookup().lookUpArea(createFix(62, -20, 50));
   expect(result).toMatchObject({ status: 'uncertain', candidates: createCandidates('13C') });

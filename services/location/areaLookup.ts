@@ -26,7 +26,6 @@ export interface AreaLookup {
 }
 
 interface LoadedRegion {
-  regionId: string;
   sha256: string;
   areas: LeafArea[];
 }
@@ -38,7 +37,7 @@ export function createAreaLookup(source: BoundarySource): AreaLookup {
     const sha256 = source.getRegionSha256(regionId);
     if (sha256 === undefined) return null;
     const areas = cache.get(sha256)?.areas ?? (await source.readBoundaries(regionId));
-    return areas && { regionId, sha256, areas };
+    return areas && { sha256, areas };
   }
 
   async function lookUpArea(fix: LocationFix): Promise<AreaLookupResult> {
@@ -54,11 +53,11 @@ export function createAreaLookup(source: BoundarySource): AreaLookup {
     // A release during the read must not be undone.
     if (cache === initialCache) cache = new Map(regions.map((region) => [region.sha256, region]));
 
+    // The outlines update by themselves, so they can have an area that a downloaded region lacks.
+    const loadedAreaIds = new Set(regions.flatMap(({ areas }) => areas.map(({ id }) => id)));
     return resolveArea(fix, [
       ...regions.flatMap(({ areas }) => findAreaCandidates(fix, { areas, outlineErrorMeters: 0 })),
-      ...outlineCandidates.filter(
-        ({ area }) => !regions.some(({ regionId }) => regionId === area.packageId),
-      ),
+      ...outlineCandidates.filter(({ area }) => !loadedAreaIds.has(area.id)),
     ]);
   }
 
