@@ -35,7 +35,14 @@ interface SearchResultsProps {
   target: SearchTarget;
 }
 
-function NoResults({ query, isLoading }: { query: string; isLoading: boolean }): ReactNode {
+interface NoResultsProps {
+  query: string;
+  isLoading: boolean;
+  /** Whether some regions were not searched. */
+  isLimited: boolean;
+}
+
+function NoResults({ query, isLoading, isLimited }: NoResultsProps): ReactNode {
   if (query === '') {
     return (
       <EmptyState
@@ -50,8 +57,12 @@ function NoResults({ query, isLoading }: { query: string; isLoading: boolean }):
     <EmptyState
       icon="magnify"
       tone="supporting"
-      title="No matches"
-      message="Check the spelling, or try a larger place nearby."
+      title={isLimited ? 'No matches on this phone' : 'No matches'}
+      message={
+        isLimited
+          ? 'It may be in one of the regions above. Towns and units can always be found.'
+          : 'Check the spelling, or try a larger place nearby.'
+      }
     />
   );
 }
@@ -130,7 +141,7 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
-        ListEmptyComponent={<NoResults query={query} isLoading={isLoading} />}
+        ListEmptyComponent={<NoResults query={query} isLoading={isLoading} isLimited={isLimited} />}
         ListFooterComponent={footer}
         contentContainerStyle={{ paddingHorizontal: gutter }}
       />

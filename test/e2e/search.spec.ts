@@ -47,6 +47,7 @@ test('search names the regions that it lacks, and adds them on reconnect', async
   await page.context().setOffline(true);
   await getSearchField(page).fill('RG231');
   await expect(getText(page, 'Regions 1, 2, 4, 5 not on this phone')).toBeVisible();
+  await expect(getText(page, 'No matches on this phone')).toBeVisible();
   await page.context().setOffline(false);
   await expect(getButton(page, /^RG231 · /).first()).toBeVisible();
 });
