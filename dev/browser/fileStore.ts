@@ -13,17 +13,21 @@ async function openDirectory(path: string, create = false): Promise<FileSystemDi
   return directory;
 }
 
-async function openFile(path: string, create = false): Promise<FileSystemFileHandle> {
-  const { directoryPath, name } = splitPath(path);
-  return (await openDirectory(directoryPath, create)).getFileHandle(name, { create });
-}
+// Walking down to each tile takes six lookups. A handle only names a path, so it cannot go stale.
+const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
 
 async function readFile(path: string): Promise<File> {
-  return (await openFile(path)).getFile();
+  const { directoryPath, name } = splitPath(path);
+  const directory = directoriesByPath.get(directoryPath) ?? (await openDirectory(directoryPath));
+  directoriesByPath.set(directoryPath, directory);
+  return (await directory.getFileHandle(name)).getFile();
 }
 
 async function writeStream(path: string, stream: ReadableStream<Uint8Array>): Promise<void> {
-  await stream.pipeTo(await (await openFile(path, true)).createWritable());
+  const { directoryPath, name } = splitPath(path);
+  const directory = await openDirectory(directoryPath, true);
+  const file = await directory.getFileHandle(name, { create: true });
+  await stream.pipeTo(await file.createWritable());
 }
 
 function ignoreMissing(error: unknown): null {
