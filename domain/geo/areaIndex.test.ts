@@ -3,21 +3,13 @@ import { pointToLineDistance } from '@turf/point-to-line-distance';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { createRectangleRing } from '@/test/support/mapFixtures';
+
 import { createAreaIndex } from './areaIndex';
 import type { MultiPolygon, Polygon, Ring } from './geometry';
 
 function createArea(id: string, ...polygons: Polygon[]) {
   return { id, geometry: { type: 'MultiPolygon', coordinates: polygons } as MultiPolygon };
-}
-
-function createRectangle(west: number, south: number, east: number, north: number): Ring {
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
 }
 
 /** A jagged ring around 62° N, 150° W, long enough for a tree of several levels. */
@@ -42,8 +34,8 @@ const nearbyCoordinate = fc.tuple(offset, offset).map(([x, y]) => ({ lon: -150 +
 
 const UNIT_10 = createArea(
   '10',
-  [createRectangle(179, 51, 180, 52)],
-  [createRectangle(-180, 51, -179, 52)],
+  [createRectangleRing(179, 51, 180, 52)],
+  [createRectangleRing(-180, 51, -179, 52)],
 );
 
 test('findArea agrees with a plain Turf test of the whole geometry', () => {
@@ -95,9 +87,9 @@ test("the boundary distance is within 0.5% and 10 m of Turf's great-circle dista
 
 test('findNearbyBoundaries lists only the areas within the radius, nearest first', () => {
   const index = createAreaIndex([
-    createArea('far', [createRectangle(-150, 62.1, -149, 63)]),
-    createArea('second', [createRectangle(-150, 62.02, -149, 62.1)]),
-    createArea('first', [createRectangle(-150, 61, -149, 61.99)]),
+    createArea('far', [createRectangleRing(-150, 62.1, -149, 63)]),
+    createArea('second', [createRectangleRing(-150, 62.02, -149, 62.1)]),
+    createArea('first', [createRectangleRing(-150, 61, -149, 61.99)]),
   ]);
   const boundaries = index.findNearbyBoundaries({ lat: 62, lon: -149.5 }, 5000);
   expect(boundaries.map(({ area }) => area.id)).toEqual(['first', 'second']);
@@ -108,7 +100,7 @@ test.each([179.5, 180, -180, -179.5])('an area cut at 180° contains longitude %
 });
 
 test('distance is measured across 180°', () => {
-  const index = createAreaIndex([createArea('10', [createRectangle(-179.99, 51, -179, 52)])]);
+  const index = createAreaIndex([createArea('10', [createRectangleRing(-179.99, 51, -179, 52)])]);
   const [nearest] = index.findNearbyBoundaries({ lat: 51.5, lon: 179.99 }, 5000);
   expect(nearest?.distanceMeters).toBeCloseTo(1384, 0);
 });
@@ -119,6 +111,6 @@ test('the cut along 180° is not a boundary', () => {
 });
 
 test('an area on the opposite meridian is not nearby', () => {
-  const index = createAreaIndex([createArea('13A', [createRectangle(-151, 60, -149, 61)])]);
+  const index = createAreaIndex([createArea('13A', [createRectangleRing(-151, 60, -149, 61)])]);
   expect(index.findNearbyBoundaries({ lat: 60, lon: 30 }, 100_000)).toEqual([]);
 });

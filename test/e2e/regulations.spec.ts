@@ -34,7 +34,7 @@ function getHunts(page: Page) {
   return getButton(page, /^(Caribou|Moose), /);
 }
 
-async function downloadRegion(page: Page) {
+async function downloadFromRegionPage(page: Page) {
   await page.goto('/area/region-3');
   await getButton(page, /^Download for offline/).click();
   await expect(getButton(page, /^Downloaded/)).toBeVisible();
@@ -74,7 +74,7 @@ test('acceptance check 12: Fishing shows "Coming later", even offline on a new i
 });
 
 test('acceptance check 7: RC867 in 20E is read offline after a cold start', async ({ page }) => {
-  await downloadRegion(page);
+  await downloadFromRegionPage(page);
   await coldStartOffline(page);
 
   await openTab(page, 'Regulations');
@@ -107,7 +107,7 @@ test('a region that is not on the phone says so, and loads after reconnecting', 
   page,
   context,
 }) => {
-  await downloadRegion(page);
+  await downloadFromRegionPage(page);
   await coldStartOffline(page, '/area/14C');
   await expect(getText(page, 'Not downloaded')).toBeVisible();
 
@@ -163,7 +163,7 @@ test('D10: a new closure appears above its hunt without a package download', asy
   page,
   backend,
 }) => {
-  await downloadRegion(page);
+  await downloadFromRegionPage(page);
   await advanceDays(page, backend, 1);
   await importClosure(backend, `${YEAR}-12-11`);
   const packagePaths = new Set<string>();
@@ -182,7 +182,7 @@ test('D10: a new closure appears above its hunt without a package download', asy
 
 test('a cached closure takes effect at its minute while offline', async ({ page, backend }) => {
   await importClosure(backend, `${YEAR}-12-12 11:59 PM`);
-  await downloadRegion(page);
+  await downloadFromRegionPage(page);
   await page.clock.setFixedTime(`${YEAR}-12-12T23:58:59-09:00`);
   await coldStartOffline(page, '/area/20E');
   await expect(getHunt(page, 'Caribou, RC867, Residents, Open,')).toContainText(
@@ -208,7 +208,7 @@ test('a hunt’s status says how old the emergency orders behind it are', async 
   page,
   backend,
 }) => {
-  await downloadRegion(page);
+  await downloadFromRegionPage(page);
   await advanceDays(page, backend, 3.5);
   await coldStartOffline(page, '/area/20E');
 
@@ -252,7 +252,7 @@ test('an official publication names its source instead of the sample warning', a
 });
 
 test.describe('"May be outdated" is shown', () => {
-  test.beforeEach(({ page }) => downloadRegion(page));
+  test.beforeEach(({ page }) => downloadFromRegionPage(page));
 
   test('while the package is behind the server, until Update fetches it', async ({
     page,

@@ -1,4 +1,4 @@
-import type { Polygon } from '@ptarmigan/domain/geo/geometry';
+import type { Polygon, Ring } from '@ptarmigan/domain/geo/geometry';
 import { wrapLongitude } from '@ptarmigan/domain/geo/planarRuler';
 import { MIN_ZOOM, PAN_LIMITS } from '@ptarmigan/domain/map/camera';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
@@ -6,22 +6,28 @@ import fc from 'fast-check';
 
 export const VIEWPORT = { width: 390, height: 660 };
 
+export function createRectangleRing(
+  west: number,
+  south: number,
+  east: number,
+  north: number,
+): Ring {
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+}
+
 export function createBoxPolygon(
   west: number,
   south: number,
   width: number,
   height: number,
 ): Polygon {
-  const [east, north] = [west + width, south + height];
-  return [
-    [
-      [west, south],
-      [east, south],
-      [east, north],
-      [west, north],
-      [west, south],
-    ],
-  ];
+  return [createRectangleRing(west, south, west + width, south + height)];
 }
 
 export function createLeafArea(id: string, polygons: Polygon[], parentId = 'region-3'): LeafArea {

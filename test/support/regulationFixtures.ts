@@ -18,6 +18,7 @@ import sharp from 'sharp';
 
 import type { CommandResult } from '@/dev/adminCommand';
 
+import { createRectangleRing } from './mapFixtures';
 import type { TestBackend } from './testBackend';
 
 interface TileOptions {
@@ -44,14 +45,7 @@ const DEFAULT_HUNT = {
 type FixtureHunt = Partial<typeof DEFAULT_HUNT>;
 
 export function createSquareRing(west: number, south: number, sizeDegrees = 1): Ring {
-  const [east, north] = [west + sizeDegrees, south + sizeDegrees];
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
+  return createRectangleRing(west, south, west + sizeDegrees, south + sizeDegrees);
 }
 
 export function createAreaFeature(region: string | number, label: string, ...rings: number[][][]) {
