@@ -171,6 +171,9 @@ test('an update of the region replaces its cached boundaries', async () => {
   const { lookUpArea, readBoundaries, hashes } = createLookup();
   await lookUpArea(FIX_IN_20D);
   hashes.set('3', 'new-hash');
-  readBoundaries.mockResolvedValue([createLeaf('3', '20G', [createSquareRing(-145, 63)])]);
-  expect(await lookUpArea(FIX_IN_20D)).toMatchObject({ area: { id: '20G' } });
+  readBoundaries.mockResolvedValue([
+    createLeaf('3', '20D', [createSquareRing(-146, 63)]),
+    createLeaf('3', '20E', [createSquareRing(-145, 63)]),
+  ]);
+  expect(await lookUpArea(FIX_IN_20D)).toMatchObject({ area: { id: '20E' } });
 });

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { METERS_PER_DEGREE_LATITUDE } from '@ptarmigan/domain/geo/planarRuler';
 
 import { CHICKEN, publishFixture, TOK } from '@/test/support/regulationFixtures';
