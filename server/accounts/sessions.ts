@@ -68,15 +68,15 @@ export const principalSubquery = new QueryBuilder()
   )
   .as('principal');
 
-/** Executes a query on `principalSubquery` for the request's token. Throws a 401 if it has no rows. */
+/** Returns the row of a query on `principalSubquery` for the request's token, or throws a 401. */
 export async function executeAuthenticated<Row>(
   query: { execute: (placeholders: Record<string, unknown>) => Promise<Row[]> },
   request: FastifyRequest,
   now: Date,
-): Promise<[Row, ...Row[]]> {
-  const [firstRow, ...otherRows] = await query.execute({ tokenHash: getTokenHash(request), now });
-  if (!firstRow) throw new HttpError(401, 'sign_in_required', 'Sign in again to continue.');
-  return [firstRow, ...otherRows];
+): Promise<Row> {
+  const [row] = await query.execute({ tokenHash: getTokenHash(request), now });
+  if (!row) throw new HttpError(401, 'sign_in_required', 'Sign in again to continue.');
+  return row;
 }
 
 /** Returns a function that resolves a request's bearer token to its account, or throws a 401. */
@@ -85,10 +85,7 @@ export function createAuthenticator({
   clock,
 }: ServerDependencies): (request: FastifyRequest) => Promise<Principal> {
   const principalQuery = db.select().from(principalSubquery).prepare('select_principal');
-  return async (request) => {
-    const [principal] = await executeAuthenticated(principalQuery, request, clock.getTime());
-    return principal;
-  };
+  return (request) => executeAuthenticated(principalQuery, request, clock.getTime());
 }
 
 export function requireCustomerId({ customerId }: Principal): string {

@@ -7,7 +7,7 @@ import { getCredentialStatus } from '@ptarmigan/domain/credentials/status';
 import { publicKeySetSchema } from '@ptarmigan/domain/credentials/verificationData';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { getYear, type CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { executeAuthenticated, principalSubquery, SESSION_SECURITY } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
@@ -15,8 +15,19 @@ import type { ApiServer } from '../http/apiServer';
 import { listPublicKeys } from './signingKeys';
 import { credentials, type CredentialRow } from './tables';
 
+type WalletRow = Omit<CredentialRow, 'customerId' | 'normalizedNumber' | 'serial'>;
+
+// The driver and Drizzle decode one JSON value much faster than a cell for each field.
+const WALLET_ROWS_JSON = sql<WalletRow[]>`(
+  select coalesce(json_agg(wallet), '[]') from (
+    select id, number, kind, type, status, product_code as "productCode",
+      species_codes as "speciesCodes", valid_from as "validFrom", valid_to as "validTo",
+      issue_date as "issueDate", signed_payload as "signedPayload"
+    from ${credentials} where customer_id = principal.customer_id
+  ) as wallet)`;
+
 function serializeCredential(
-  row: CredentialRow,
+  row: WalletRow,
   userId: string,
   today: CalendarDate,
   fetchedAt: string,
@@ -47,11 +58,14 @@ export function registerCredentialRoutes(
   { db, clock, agencyName }: ServerDependencies,
 ): void {
   // This is the busiest route, so one query both authenticates and reads.
-  const credentialsQuery = db
-    .select()
+  const walletQuery = db
+    .select({
+      accountId: principalSubquery.accountId,
+      customerId: principalSubquery.customerId,
+      rows: WALLET_ROWS_JSON,
+    })
     .from(principalSubquery)
-    .leftJoin(credentials, eq(credentials.customerId, principalSubquery.customerId))
-    .prepare('select_customer_credentials');
+    .prepare('select_wallet');
 
   server.get(
     '/credentials',
@@ -64,9 +78,7 @@ export function registerCredentialRoutes(
     },
     async (request): Promise<CredentialsResponse> => {
       const now = clock.getTime();
-      const joinedRows = await executeAuthenticated(credentialsQuery, request, now);
-      const { accountId, customerId } = joinedRows[0].principal;
-      const rows = joinedRows.flatMap((row) => row.credentials ?? []);
+      const { accountId, customerId, rows } = await executeAuthenticated(walletQuery, request, now);
       const today = getAlaskaDate(now);
       const serverTime = now.toISOString();
       return {
