@@ -24,6 +24,6 @@ export interface Device {
   brightness: ScreenBrightness;
   /** Fills the frame that the kit's DateField draws around it. */
   DateInput: ComponentType<DateInputProps>;
-  /** Null in a build that cannot draw a map. It may be lazy, so render it inside Suspense. */
+  /** Null in a build that cannot draw a map. */
   MapView: ComponentType<MapViewProps> | null;
 }

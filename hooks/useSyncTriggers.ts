@@ -9,7 +9,7 @@ const CLOCK_UPDATE_INTERVAL_MS = 1000;
 // Lets the first screen be drawn before the other stores are created and loaded.
 const LAUNCH_SYNC_DELAY_MS = 100;
 
-/** Keeps the clock current, and synchronizes at launch, on foreground and on reconnect. */
+/** Keeps the clock current, and synchronizes at launch, on foreground and when the network changes. */
 export function useSyncTriggers(): void {
   const { stores } = useApp();
 
@@ -21,11 +21,10 @@ export function useSyncTriggers(): void {
       updateClock();
       void stores.syncStores();
     });
-    // Android also reports each change of signal strength, which is not a reconnect.
+    // Android also reports each change of signal strength, with the same state.
     let previousState: NetworkState = {};
     const networkSubscription = addNetworkStateListener((networkState) => {
-      if (networkState.isConnected && !shallow(networkState, previousState))
-        void stores.syncStores();
+      if (!shallow(networkState, previousState)) void stores.syncStores();
       previousState = networkState;
     });
     const launchTimer = setTimeout(stores.syncStores, LAUNCH_SYNC_DELAY_MS);

@@ -4,7 +4,7 @@ import { AREA_STYLES } from '@/components/map/areaStyles';
 import { publishFixture } from '@/test/support/regulationFixtures';
 
 import { expectAccessible } from './support/accessibility';
-import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { coldStartOffline, getButton, getHeading, getText, openTab } from './support/appActions';
 import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 import {
@@ -26,10 +26,6 @@ const ALEUTIAN_ISLANDS = [
 ];
 
 test.use({ deviceScaleFactor: 2 });
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 test('acceptance check 6: with location denied, a banner explains it and search works', async ({
   page,

@@ -4,17 +4,13 @@ import { METERS_PER_DEGREE_LATITUDE } from '@ptarmigan/domain/geo/planarRuler';
 import { CHICKEN, publishFixture, TOK } from '@/test/support/regulationFixtures';
 
 import { expectAccessible } from './support/accessibility';
-import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { coldStartOffline, getButton, getHeading, getText, openTab } from './support/appActions';
 import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 import { setPosition } from './support/mapActions';
 
 const ATTU = { lat: 52.88, lon: 173 };
 const SEATTLE = { lat: 47.6, lon: -122.3 };
-
-function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 test('acceptance check 5: Near me opens the regulations of the subunit', async ({ page }) => {
   await setPosition(page, CHICKEN);

@@ -187,3 +187,12 @@ test('unreadable storage at launch is reported, and Try again opens the wallet',
   await getButton(page, 'Try again').click();
   await expect(getText(page, 'Valid today')).toBeVisible();
 });
+
+test('losing the signal while the app is open shows "May be outdated"', async ({
+  page,
+  context,
+}) => {
+  await signIn(page, 'resident');
+  await context.setOffline(true);
+  await expect(getText(page, 'May be outdated')).toBeVisible();
+});

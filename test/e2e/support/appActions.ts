@@ -10,6 +10,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
 /** Screens beneath the current one stay in the document, so hidden matches are left out. */
 export function getText(page: Page, text: string | RegExp) {
   const notHidden = page.locator(':not([aria-hidden=true] *)');
