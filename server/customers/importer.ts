@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   emailSchema,
   identifierSchema,
@@ -12,6 +10,7 @@ import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 
 import { reissueCredentials } from '../credentials/issuing';
 import { matchAny, upsertRows } from '../database/bulk';
+import { generateRowId } from '../database/rowId';
 import type { CsvRow } from '../imports/csvRow';
 import { createDuplicateCheck } from '../imports/duplicateCheck';
 import type { Importer } from '../imports/importer';
@@ -61,7 +60,7 @@ function parsePermanentCard(row: CsvRow): PermanentCard {
 function parseCustomer(row: CsvRow, stored: Customer | undefined, today: CalendarDate): Customer {
   const number = row.parseCell('customer_number', identifierSchema);
   const customer: Customer = {
-    ...(stored ?? { id: randomUUID(), email: null, ...NO_PERMANENT_CARD }),
+    ...(stored ?? { id: generateRowId(), email: null, ...NO_PERMANENT_CARD }),
     number,
     normalizedNumber: normalizeIdentifier(number),
     name: row.parseCell('name', personNameSchema),
