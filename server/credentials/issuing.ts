@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { encodeSignedCode, type Signer } from '@ptarmigan/domain/credentials/signedCode';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
@@ -7,7 +7,6 @@ import { eq } from 'drizzle-orm';
 import { customers, type Customer } from '../customers/tables';
 import { matchAny, upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
-import { generateRowId } from '../database/rowId';
 import { credentials, withdrawnSerials, type CredentialRow } from './tables';
 
 export type Holder = Pick<Customer, 'id' | 'name' | 'dob' | 'residency'>;
@@ -43,7 +42,7 @@ export function buildCredential(
   signer: Signer,
 ): Promise<CredentialRow> {
   const identity = {
-    id: generateRowId(),
+    id: randomUUID(),
     customerId: holder.id,
     normalizedNumber: normalizeIdentifier(details.number),
   };

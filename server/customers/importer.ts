@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   emailSchema,
   identifierSchema,
@@ -10,7 +12,6 @@ import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 
 import { reissueCredentials } from '../credentials/issuing';
 import { matchAny, upsertRows } from '../database/bulk';
-import { generateRowId } from '../database/rowId';
 import type { CsvRow } from '../imports/csvRow';
 import { createDuplicateCheck } from '../imports/duplicateCheck';
 import type { Importer } from '../imports/importer';
@@ -60,7 +61,7 @@ function parsePermanentCard(row: CsvRow): PermanentCard {
 function parseCustomer(row: CsvRow, stored: Customer | undefined, today: CalendarDate): Customer {
   const number = row.parseCell('customer_number', identifierSchema);
   const customer: Customer = {
-    ...(stored ?? { id: generateRowId(), email: null, ...NO_PERMANENT_CARD }),
+    ...(stored ?? { id: randomUUID(), email: null, ...NO_PERMANENT_CARD }),
     number,
     normalizedNumber: normalizeIdentifier(number),
     name: row.parseCell('name', personNameSchema),
