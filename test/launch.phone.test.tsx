@@ -43,13 +43,6 @@ function countCredentialRequests() {
 
 async function showCredential() {
   fireEvent.press(await screen.findByLabelText(/^Show Permanent senior licence/));
-  // Jest has no layout engine, and the code is drawn once its space has been measured.
-  for (const view of screen.root.findAll(({ props }) => Boolean(props.onLayout))) {
-    fireEvent(view, 'layout', {
-      persist: () => {},
-      nativeEvent: { layout: { width: 390, height: 600 } },
-    });
-  }
 }
 
 beforeEach(() => void jest.mocked(QRCode).mockImplementation(() => null));

@@ -19,11 +19,10 @@ const MAX_LARGE_NAME_LENGTH = 18;
 
 export function CredentialBody({ credential }: { credential: WalletCredential }): ReactNode {
   const isClockWrong = useClock((clock) => clock.isPhoneClockBehind || clock.isPhoneClockAhead);
-  const [viewportHeight, setViewportHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [headingHeight, setHeadingHeight] = useState(0);
   // The code shrinks before it would need scrolling, whatever the name's length or the text size.
   const codeSize = Math.max(MIN_CODE_SIZE, Math.min(MAX_CODE_SIZE, viewportHeight - headingHeight));
-  const isMeasured = viewportHeight > 0 && headingHeight > 0;
 
   return (
     <ScrollView
@@ -64,14 +63,12 @@ export function CredentialBody({ credential }: { credential: WalletCredential })
         aria-label="Code for an officer to scan"
         style={[styles.code, { width: codeSize, height: codeSize }]}
       >
-        {isMeasured && (
-          <QRCode
-            value={credential.signedPayload}
-            ecl="M"
-            size={codeSize}
-            quietZone={codeSize * QUIET_ZONE_RATIO}
-          />
-        )}
+        <QRCode
+          value={credential.signedPayload}
+          ecl="M"
+          size={codeSize}
+          quietZone={codeSize * QUIET_ZONE_RATIO}
+        />
       </View>
       <CredentialDetails credential={credential} />
     </ScrollView>

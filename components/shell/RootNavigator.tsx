@@ -6,6 +6,7 @@ import { ErrorBoundary } from '@/components/ui/ErrorScreen';
 import { ToastHost } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
 import { AccountContext } from '@/hooks/useAccount';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useSession } from '@/hooks/useSession';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
@@ -23,6 +24,7 @@ const NAVIGATION_THEME: Theme = {
 
 export function RootNavigator(): ReactNode {
   const account = useSession((session) => session.account);
+  const isAfterFirstFrame = useAfterFirstFrame();
   useSyncTriggers();
 
   return (
@@ -37,7 +39,7 @@ export function RootNavigator(): ReactNode {
             options={{ gestureEnabled: false, animation: 'none' }}
           />
         </Stack>
-        <ToastHost />
+        {isAfterFirstFrame && <ToastHost />}
       </ThemeProvider>
     </AccountContext>
   );

@@ -1,5 +1,5 @@
 import { groupCredentials } from '@ptarmigan/domain/credentials/walletGroups';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -7,6 +7,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing, touchTargets } from '@/constants/theme';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useToday } from '@/hooks/useClock';
 import type { WalletCredential } from '@/services/storage/walletStorage';
 
@@ -55,7 +56,7 @@ function ExpiredGroup({ credentials }: CredentialsProps): ReactNode {
 export function CredentialList({ credentials }: CredentialsProps): ReactNode {
   const { valid, upcoming, inactive, expired } = groupCredentials(credentials, useToday());
   // The first screenful draws at once, however large the wallet is; the rest follows.
-  const isComplete = useDeferredValue(true, false);
+  const isComplete = useAfterFirstFrame();
 
   return (
     <>

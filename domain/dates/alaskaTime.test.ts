@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { formatAlaskaDateTime, formatAlaskaTime, getAlaskaDate } from './alaskaTime';
@@ -26,4 +27,19 @@ test.each([
 test('formatAlaskaTime can include seconds', () => {
   const instant = new Date('2027-01-08T18:30:07Z');
   expect(formatAlaskaTime(instant, { includeSeconds: true })).toBe('9:30:07 AM AKST');
+});
+
+test('getAlaskaDate agrees with Intl at any instant', () => {
+  const formatter = new Intl.DateTimeFormat('sv-SE', { timeZone: 'America/Anchorage' });
+  const instantArbitrary = fc.date({
+    min: new Date('2000-01-01'),
+    max: new Date('2100-01-01'),
+    noInvalidDate: true,
+  });
+  fc.assert(
+    fc.property(instantArbitrary, (instant) => {
+      expect(getAlaskaDate(instant)).toBe(formatter.format(instant));
+    }),
+    { numRuns: 2000 },
+  );
 });

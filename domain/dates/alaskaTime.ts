@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { createCalendarDate, formatDate, type CalendarDate } from './calendarDate';
 
 interface AlaskaTime {
@@ -7,19 +9,21 @@ interface AlaskaTime {
   zone: 'AKST' | 'AKDT';
 }
 
+const STANDARD_OFFSET_HOURS = 9;
 const DAYLIGHT_OFFSET_HOURS = 8;
 
-const alaskaFormatter = new Intl.DateTimeFormat('en-US', {
-  timeZone: 'America/Anchorage',
-  year: 'numeric',
-  month: 'numeric',
-  day: 'numeric',
-  hour: 'numeric',
-  hour12: false,
-});
+let alaskaFormatter: Intl.DateTimeFormat | undefined;
 
 // Only the digits are read, because punctuation and zone names differ between Intl implementations.
 function convertToAlaskaTime(instant: Date): AlaskaTime {
+  alaskaFormatter ??= new Intl.DateTimeFormat('en-US', {
+    timeZone: 'America/Anchorage',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    hour12: false,
+  });
   const formatted = alaskaFormatter.format(instant);
   const [month, day, year, hour] = (formatted.match(/\d+/g) ?? []).map(Number);
   if (month === undefined || day === undefined || year === undefined || hour === undefined) {
@@ -34,8 +38,15 @@ function convertToAlaskaTime(instant: Date): AlaskaTime {
   };
 }
 
+function getDateAtOffset(instant: Date, offsetHours: number): CalendarDate {
+  return new Date(instant.getTime() - offsetHours * millisecondsInHour).toISOString().slice(0, 10);
+}
+
 /** The calendar date in America/Anchorage at `instant`, whatever the local time zone is. */
 export function getAlaskaDate(instant: Date): CalendarDate {
+  // Intl is slow to start, and is needed only in the hour when the two offsets give different dates.
+  const standardDate = getDateAtOffset(instant, STANDARD_OFFSET_HOURS);
+  if (standardDate === getDateAtOffset(instant, DAYLIGHT_OFFSET_HOURS)) return standardDate;
   return convertToAlaskaTime(instant).date;
 }
 
