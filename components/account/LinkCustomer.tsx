@@ -1,18 +1,16 @@
 import { linkRequestSchema, newCustomerRequestSchema } from '@ptarmigan/domain/accounts/requests';
 import { useState, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import type { TextFieldProps } from '@/components/ui/TextField';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
 
-import { RESIDENCY_HINT, RESIDENCY_OPTIONS } from './residencyOptions';
+import { ResidencyField } from './ResidencyField';
 
 // A birth date is quicker to type than to scroll to in a calendar.
 const BIRTH_DATE_FIELD: TextFieldProps = {
@@ -77,20 +75,7 @@ function NewCustomerForm(): ReactNode {
         autoCorrect={false}
       />
       <FormTextField control={control} name="dob" {...BIRTH_DATE_FIELD} />
-      <Controller
-        control={control}
-        name="residency"
-        render={({ field, fieldState }) => (
-          <ChoiceField
-            label="Residency"
-            hint={RESIDENCY_HINT}
-            options={RESIDENCY_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <ResidencyField control={control} name="residency" />
       <ErrorBanner message={errorMessage} />
       <Button label="Start record" variant="prominent" busy={isSubmitting} onPress={submitForm} />
     </Card>

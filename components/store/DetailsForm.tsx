@@ -4,7 +4,7 @@ import { formatTerm } from '@ptarmigan/domain/store/term';
 import type { ReactNode } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 
-import { RESIDENCY_HINT, RESIDENCY_OPTIONS } from '@/components/account/residencyOptions';
+import { ResidencyField } from '@/components/account/ResidencyField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField, type Option } from '@/components/ui/ChoiceField';
@@ -83,20 +83,7 @@ function ItemFields({ product, control }: FieldsProps): ReactNode {
 function BuyerFields({ product, control }: FieldsProps): ReactNode {
   return (
     <>
-      <Controller
-        control={control}
-        name="residency"
-        render={({ field, fieldState }) => (
-          <ChoiceField
-            label="Residency"
-            hint={RESIDENCY_HINT}
-            options={RESIDENCY_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <ResidencyField control={control} name="residency" />
       {Boolean(product.requiresResidencyYears) && (
         <FormTextField
           control={control}

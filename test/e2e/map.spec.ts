@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { AREA_STYLES } from '@/components/map/areaStyles';
 import { publishFixture } from '@/test/support/regulationFixtures';
 

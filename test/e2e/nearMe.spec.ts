@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { METERS_PER_DEGREE_LATITUDE } from '@ptarmigan/domain/geo/planarRuler';
 
 import { CHICKEN, publishFixture, TOK } from '@/test/support/regulationFixtures';
