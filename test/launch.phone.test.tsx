@@ -18,6 +18,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
 }));
+jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-qrcode-svg', () => jest.fn(() => null));
 
 /** Mounts the real routes with the phone's device, a stored wallet and no network. */

@@ -8,5 +8,8 @@ export const phoneDevice: Device = {
   files: phoneFileStore,
   brightness: createPhoneBrightness(),
   DateInput: PhoneDateInput,
-  MapView: getPhoneMapView(),
+  // A getter, so that react-native-maps is evaluated when a screen needs it and not at launch.
+  get MapView() {
+    return getPhoneMapView();
+  },
 };
