@@ -33,6 +33,7 @@ async function createRouteParameters(backend: TestBackend) {
 
   const parameters: Record<string, string> = {
     '/area/[id]': '20E',
+    '/area-map/[id]': '20E',
     '/credential/[id]': credential.id,
     '/harvests/[id]': harvest.id,
     '/hunt/[id]': entries[0].id,

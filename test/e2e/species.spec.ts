@@ -90,7 +90,8 @@ test('W10: a first launch behind a Wi-Fi sign-in page can be retried', async ({
   backend,
 }) => {
   backend.faults.setFault({ kind: 'htmlPage' });
-  await page.goto('/species');
+  // The launch's own synchronization must have failed too, or it could fetch the guide first.
+  await page.goto('/species', { waitUntil: 'networkidle' });
   await expect(getText(page, /it may need a sign-in/)).toBeVisible();
 
   backend.faults.setFault({ kind: 'none' });
