@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 
 const NO_VALUE = '';
 const MAX_LABEL_LINES = 2;
+const ANDROID_PROPS = { numberOfLines: MAX_LABEL_LINES, dropdownIconColor: colors.faint };
 
 interface PlatformPickerProps {
   label: string;
@@ -67,8 +68,7 @@ function ListPicker({ label, options, selectedOption, onSelect }: PlatformPicker
       prompt={label}
       selectedValue={selectedOption.value}
       onValueChange={onSelect}
-      numberOfLines={MAX_LABEL_LINES}
-      dropdownIconColor={colors.faint}
+      {...(Platform.OS === 'android' && ANDROID_PROPS)}
       style={[styles.item, styles.list, selectedOption.value === NO_VALUE && styles.placeholder]}
     >
       {options.map((option) => (
