@@ -21,7 +21,7 @@ export interface AccountStoreDependencies extends StoreDependencies {
 export interface StoreLifecycle {
   /** Called once, before `syncWithServer`. Makes no request. */
   loadFromStorage: () => Promise<void>;
-  /** Called at launch, foreground and reconnect, and for account stores at sign-in and link. */
+  /** Called at launch, foreground and network change; for account stores also at sign-in and link. */
   syncWithServer: () => Promise<void>;
 }
 
