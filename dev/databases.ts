@@ -75,5 +75,13 @@ export function createDatabaseIfMissing(databaseUrl: string, templateUrl?: strin
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const name = sql.identifier(getDatabaseName(databaseUrl));
-  return runOnServer((db) => db.execute(sql`drop database if exists ${name} with (force)`));
+  return runOnServer(async (db) => {
+    try {
+      await db.execute(sql`drop database if exists ${name} with (force)`);
+    } catch (error) {
+      // An ordinary role may not force out an autovacuum worker, but a plain DROP stops it.
+      if (getSqlState(error) !== SQL_STATES.insufficientPrivilege) throw error;
+      await db.execute(sql`drop database if exists ${name}`);
+    }
+  });
 }
