@@ -28,15 +28,16 @@ export const catalogueImporter: Importer = {
   description: 'products and their fees (CSV); adds or updates',
   importFiles: async ({ transaction, filePaths }) => {
     const summary = createSummary();
-    const assertUnique = createDuplicateCheck('code');
+    const assertUnique = await createDuplicateCheck(transaction, 'code', parseProductCode);
     const storedRows = await transaction.select().from(products);
     const storedByCode = new Map(storedRows.map((stored) => [stored.code, stored]));
 
+    const rows = await readCsvRows(filePaths, LAYOUT);
+    await assertUnique(rows);
+
     const changedProducts: ProductRow[] = [];
-    for (const row of await readCsvRows(filePaths, LAYOUT)) {
-      const code = parseProductCode(row);
-      assertUnique(row, code);
-      const stored = storedByCode.get(code);
+    for (const row of rows) {
+      const stored = storedByCode.get(parseProductCode(row));
       const product = parseProduct(row, stored, storedRows.length + summary.added);
       if (countChange(summary, stored, product)) changedProducts.push(product);
     }

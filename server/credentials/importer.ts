@@ -44,6 +44,10 @@ function getIdentifier(row: CsvRow, column: string): string {
   return normalizeIdentifier(row.getOptionalText(column) ?? '');
 }
 
+function getRowKey(row: CsvRow): string {
+  return getIdentifier(row, 'number');
+}
+
 async function loadHolders(transaction: Transaction, rows: CsvRow[]): Promise<Map<string, Holder>> {
   const { normalizedNumber, id, name, dob, residency } = customers;
   const keys = rows.map((row) => getIdentifier(row, 'customer_number'));
@@ -58,7 +62,6 @@ async function loadStoredFields(
   transaction: Transaction,
   rows: CsvRow[],
 ): Promise<Map<string, ImportedFields>> {
-  const keys = rows.map((row) => getIdentifier(row, 'number'));
   const storedRows = await transaction
     .select({
       key: credentials.normalizedNumber,
@@ -73,7 +76,7 @@ async function loadStoredFields(
       issueDate: credentials.issueDate,
     })
     .from(credentials)
-    .where(matchAny(credentials.normalizedNumber, keys));
+    .where(matchAny(credentials.normalizedNumber, rows.map(getRowKey)));
   return new Map(storedRows.map(({ key, ...fields }) => [key, fields]));
 }
 
@@ -163,7 +166,7 @@ export const credentialsImporter: Importer = {
   description: 'licences, tags and permits issued elsewhere (CSV); adds or updates',
   importFiles: async ({ transaction, filePaths, getSigner, reportProgress }) => {
     const summary = createSummary();
-    const assertUnique = createDuplicateCheck('number');
+    const assertUnique = await createDuplicateCheck(transaction, 'number', getRowKey);
     const productRows = await transaction.select().from(products);
     const productsByCode = new Map(productRows.map((product) => [product.code, product]));
     let drawingPermitCount = 0;
@@ -172,6 +175,7 @@ export const credentialsImporter: Importer = {
       const holdersByKey = await loadHolders(transaction, rows);
       const storedByKey = await loadStoredFields(transaction, rows);
 
+      const importedRows: CsvRow[] = [];
       const changes: CredentialChange[] = [];
       for (const row of rows) {
         const product = findProduct(row, productsByCode);
@@ -179,13 +183,13 @@ export const credentialsImporter: Importer = {
           drawingPermitCount += 1;
           continue;
         }
-        const key = getIdentifier(row, 'number');
-        assertUnique(row, key);
+        importedRows.push(row);
         const holder = getHolder(row, holdersByKey);
-        const stored = storedByKey.get(key);
+        const stored = storedByKey.get(getRowKey(row));
         const fields = parseFields(row, product, holder, stored);
         if (countChange(summary, stored, fields)) changes.push({ fields, holder });
       }
+      await assertUnique(importedRows);
       if (changes.length > 0) await saveChanges(transaction, await getSigner(), changes);
     }
 

@@ -1,8 +1,9 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { encodeSignedCode, type Signer } from '@ptarmigan/domain/credentials/signedCode';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 import { eq } from 'drizzle-orm';
+import { v7 as generateOrderedUuid } from 'uuid';
 
 import { customers, type Customer } from '../customers/tables';
 import { matchAny, upsertRows } from '../database/bulk';
@@ -42,7 +43,8 @@ export function buildCredential(
   signer: Signer,
 ): Promise<CredentialRow> {
   const identity = {
-    id: randomUUID(),
+    // Random ids would make a large import write to every page of the primary key's index.
+    id: generateOrderedUuid(),
     customerId: holder.id,
     normalizedNumber: normalizeIdentifier(details.number),
   };

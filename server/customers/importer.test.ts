@@ -45,6 +45,19 @@ test('a bad row after several batches rolls all of them back', async ({ backend 
   expect(await backend.db.$count(customers)).toBe(0);
 });
 
+test('a number that repeats a row of an earlier batch is refused', async ({ backend }) => {
+  const rows = Array.from({ length: 5000 }, (_, index) => `C${index},Ann Lee,1980-01-01,resident`);
+  const { stderr } = await backend.importText('customers', [HEADER, ADA, ...rows, ADA].join('\n'));
+  expect(stderr).toContain('row 5003, column customer_number: "007" repeats row 2.');
+});
+
+test('a number that repeats a row of another file is refused', async ({ backend }) => {
+  const firstPath = await backend.writeTemporaryFile('first.csv', `${HEADER}\n${ADA}`);
+  const secondPath = await backend.writeTemporaryFile('second.csv', `${HEADER}\n${ADA}`);
+  const { stderr } = await backend.runAdmin('import', 'customers', firstPath, secondPath);
+  expect(stderr).toContain(`"007" repeats row 2 of ${firstPath}.`);
+});
+
 test.for([
   [
     `${HEADER}\n${ADA}\n0-07,Bo Lee,1980-01-01,alien`,

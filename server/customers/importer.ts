@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   emailSchema,
   identifierSchema,
@@ -9,6 +7,7 @@ import type { Residency } from '@ptarmigan/domain/accounts/user';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
+import { v7 as generateOrderedUuid } from 'uuid';
 
 import { reissueCredentials } from '../credentials/issuing';
 import { matchAny, upsertRows } from '../database/bulk';
@@ -61,7 +60,7 @@ function parsePermanentCard(row: CsvRow): PermanentCard {
 function parseCustomer(row: CsvRow, stored: Customer | undefined, today: CalendarDate): Customer {
   const number = row.parseCell('customer_number', identifierSchema);
   const customer: Customer = {
-    ...(stored ?? { id: randomUUID(), email: null, ...NO_PERMANENT_CARD }),
+    ...(stored ?? { id: generateOrderedUuid(), email: null, ...NO_PERMANENT_CARD }),
     number,
     normalizedNumber: normalizeIdentifier(number),
     name: row.parseCell('name', personNameSchema),
@@ -89,7 +88,7 @@ export const customersImporter: Importer = {
   importFiles: async ({ transaction, filePaths, now, getSigner, reportProgress }) => {
     const summary = createSummary();
     const today = getAlaskaDate(now);
-    const assertUnique = createDuplicateCheck('customer_number');
+    const assertUnique = await createDuplicateCheck(transaction, 'customer_number', getRowKey);
 
     for await (const rows of readCsvBatches(filePaths, LAYOUT, reportProgress)) {
       const storedRows = await transaction
@@ -101,12 +100,12 @@ export const customersImporter: Importer = {
       const changedCustomers: Customer[] = [];
       const reissueIds: string[] = [];
       for (const row of rows) {
-        assertUnique(row, getRowKey(row));
         const stored = storedByKey.get(getRowKey(row));
         const customer = parseCustomer(row, stored, today);
         if (countChange(summary, stored, customer)) changedCustomers.push(customer);
         if (stored && !hasSameSignedFields(stored, customer)) reissueIds.push(customer.id);
       }
+      await assertUnique(rows);
       await upsertRows(transaction, customers, customers.id, changedCustomers);
       if (reissueIds.length > 0) {
         await reissueCredentials(transaction, await getSigner(), reissueIds);

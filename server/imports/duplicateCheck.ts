@@ -1,16 +1,56 @@
+import { sql } from 'drizzle-orm';
+
+import type { Transaction } from '../database/connection';
 import type { CsvFile, CsvRow } from './csvRow';
 
-/** Returns a function that throws when it is given the same `key` a second time. */
-export function createDuplicateCheck(column: string): (row: CsvRow, key: string) => void {
-  const rowNumbersByFile = new Map<CsvFile, Map<string, number>>();
-  return (row, key) => {
-    for (const [file, rowNumbersByKey] of rowNumbersByFile) {
-      const firstRowNumber = rowNumbersByKey.get(key);
-      if (firstRowNumber === undefined) continue;
-      const location = `row ${firstRowNumber}${file === row.file ? '' : ` of ${file.path}`}`;
-      throw row.createError(column, `"${row.getText(column)}" repeats ${location}`);
+type KeyLocation = { key: string; fileIndex: number; rowNumber: number };
+
+/**
+ * Returns a function that throws for a row whose key an earlier row of the import had. The keys are
+ * in a temporary table, because a file can have more rows than a Map can hold.
+ */
+export async function createDuplicateCheck(
+  transaction: Transaction,
+  column: string,
+  getKey: (row: CsvRow) => string,
+): Promise<(rows: CsvRow[]) => Promise<void>> {
+  await transaction.execute(sql`
+    create temporary table import_keys (
+      key text collate "C" primary key, file_index integer, row_number integer
+    ) on commit drop`);
+  const files: CsvFile[] = [];
+
+  async function insertNewKeys(rows: CsvRow[]): Promise<number | null> {
+    const { rowCount } = await transaction.execute(sql`
+      insert into import_keys
+      select * from unnest(
+        ${sql.param(rows.map(getKey))}::text[],
+        ${sql.param(rows.map((row) => files.indexOf(row.file)))}::integer[],
+        ${sql.param(rows.map((row) => row.rowNumber))}::integer[]
+      )
+      on conflict do nothing`);
+    return rowCount;
+  }
+
+  async function loadFirstLocations(rows: CsvRow[]): Promise<Map<string, KeyLocation>> {
+    const result = await transaction.execute<KeyLocation>(sql`
+      select key, file_index as "fileIndex", row_number as "rowNumber"
+      from import_keys where key = any(${sql.param(rows.map(getKey))})`);
+    return new Map(result.rows.map((location) => [location.key, location]));
+  }
+
+  return async (rows) => {
+    for (const { file } of rows) if (!files.includes(file)) files.push(file);
+    if ((await insertNewKeys(rows)) === rows.length) return;
+
+    const firstLocations = await loadFirstLocations(rows);
+    for (const row of rows) {
+      const first = firstLocations.get(getKey(row));
+      const firstFile = first && files[first.fileIndex];
+      if (!firstFile || (firstFile === row.file && first.rowNumber === row.rowNumber)) continue;
+      const fileSuffix = firstFile === row.file ? '' : ` of ${firstFile.path}`;
+      const cause = `"${row.getText(column)}" repeats row ${first.rowNumber}${fileSuffix}`;
+      throw row.createError(column, cause);
     }
-    const rowNumbersByKey = rowNumbersByFile.get(row.file) ?? new Map<string, number>();
-    rowNumbersByFile.set(row.file, rowNumbersByKey.set(key, row.rowNumber));
   };
 }
