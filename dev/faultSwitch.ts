@@ -1,9 +1,10 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { numberTextSchema } from '@ptarmigan/domain/schemas';
 import type { ApiServer } from '@ptarmigan/server/http/apiServer';
 import { HttpError } from '@ptarmigan/server/http/httpError';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { sendPage } from './renderPage';
 
@@ -17,17 +18,17 @@ const FAULT_DESCRIPTIONS = {
   htmlPage: 'Answer 200 with HTML, like a Wi-Fi sign-in page',
 };
 
-const faultSchema = z.object({
-  kind: z.enum(Object.keys(FAULT_DESCRIPTIONS) as (keyof typeof FAULT_DESCRIPTIONS)[]),
+const faultSchema = v.object({
+  kind: v.picklist(Object.keys(FAULT_DESCRIPTIONS) as (keyof typeof FAULT_DESCRIPTIONS)[]),
   /** The fault applies to URLs that start with this. */
-  pathPrefix: z.string().default('/'),
-  delayMs: z.coerce.number().default(20_000),
+  pathPrefix: v.optional(v.string(), '/'),
+  delayMs: v.optional(v.union([v.number(), numberTextSchema]), 20_000),
 });
-type Fault = z.output<typeof faultSchema>;
+type Fault = v.InferOutput<typeof faultSchema>;
 
 export interface FaultSwitch {
   /** Applies to requests that arrive from now on. */
-  setFault: (fault: z.input<typeof faultSchema>) => void;
+  setFault: (fault: v.InferInput<typeof faultSchema>) => void;
 }
 
 const RETRY_AFTER = { retryAfterSeconds: 30 };
@@ -47,7 +48,7 @@ export function registerFaultSwitch(
   apiServer: ApiServer,
   toolsServer: FastifyInstance,
 ): FaultSwitch {
-  let currentFault = faultSchema.parse({ kind: 'none' });
+  let currentFault = v.parse(faultSchema, { kind: 'none' });
   const faultsByRequest = new WeakMap<FastifyRequest, Fault>();
 
   apiServer.addHook('onRequest', async (request, reply) => {
@@ -85,13 +86,13 @@ export function registerFaultSwitch(
     return sendPage(reply, 'Faults', PAGE, { ...currentFault, options });
   });
   toolsServer.post('/faults', (request, reply) => {
-    currentFault = faultSchema.parse(request.body);
+    currentFault = v.parse(faultSchema, request.body);
     return reply.redirect('/faults', 303);
   });
 
   return {
     setFault: (fault) => {
-      currentFault = faultSchema.parse(fault);
+      currentFault = v.parse(faultSchema, fault);
     },
   };
 }

@@ -1,18 +1,18 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** The body of every non-2xx API response. `message` and `fields` are written for the user. */
-export const errorResponseSchema = z.object({
-  error: z.object({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
+export const errorResponseSchema = v.object({
+  error: v.object({
+    code: v.string(),
+    message: v.string(),
+    fields: v.optional(v.record(v.string(), v.string())),
   }),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export type ErrorResponse = v.InferOutput<typeof errorResponseSchema>;
 
 /** The body of a successful response that carries no data. A captive portal cannot match it. */
-export const acknowledgementSchema = z.object({ ok: z.literal(true) });
-export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
+export const acknowledgementSchema = v.object({ ok: v.literal(true) });
+export type Acknowledgement = v.InferOutput<typeof acknowledgementSchema>;
 
 /** An instant in UTC, such as `2027-01-08T18:30:00.000Z`. */
-export const timestampSchema = z.iso.datetime();
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.endsWith('Z'));

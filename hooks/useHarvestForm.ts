@@ -11,6 +11,7 @@ import {
   type HarvestErrors,
 } from '@ptarmigan/domain/harvests/validateHarvest';
 import { useRef, useState } from 'react';
+import * as v from 'valibot';
 
 import { getErrorMessage } from '@/services/errorMessage';
 import type { LocalHarvest } from '@/services/harvests/harvestStorage';
@@ -50,7 +51,7 @@ export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
   const context = useHarvestContext(id);
   const [fields, setFields] = useState(() =>
     storedHarvest
-      ? harvestFieldsSchema.parse(storedHarvest)
+      ? v.parse(harvestFieldsSchema, storedHarvest)
       : createDefaultFields(context, selectLatestHarvest(harvests.getState())),
   );
   const [corruptFields, setCorruptFields] = useState(storedHarvest?.corruptFields ?? []);

@@ -6,7 +6,7 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { ApiError } from '@/services/api/errors';
 
@@ -14,7 +14,7 @@ import { useAsyncAction } from './useAsyncAction';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
   /** The domain schema that the server validates the same request with. */
-  schema: z.ZodType<Output, Input>;
+  schema: v.GenericSchema<Input, Output>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   onSubmit: (values: Output) => Promise<void>;
 }

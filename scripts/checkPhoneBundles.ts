@@ -1,13 +1,13 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { z } from 'zod';
+import * as v from 'valibot';
 
 // Fails if an export made with --source-maps bundles code that must not ship in the app.
 const FORBIDDEN_SOURCE = /^\/(dev|test|scripts|server|node_modules\/(leaflet|react-native-web))\//;
 const ENTRY_SOURCE = '/start.tsx';
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = v.object({ sources: v.array(v.string()) });
 
 const [exportDirectory] = process.argv.slice(2);
 if (!exportDirectory) throw new Error('Usage: checkPhoneBundles.ts EXPORT_DIRECTORY');
@@ -18,7 +18,7 @@ for (const platform of ['ios', 'android']) {
   for (const fileName of await readdir(bundleDirectory)) {
     if (!fileName.endsWith('.map')) continue;
     const text = await readFile(path.join(bundleDirectory, fileName), 'utf8');
-    sources.push(...sourceMapSchema.parse(JSON.parse(text)).sources);
+    sources.push(...v.parse(sourceMapSchema, JSON.parse(text)).sources);
   }
 
   if (!sources.includes(ENTRY_SOURCE)) {

@@ -1,6 +1,7 @@
 import { errorResponseSchema } from '@ptarmigan/domain/api';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect } from 'vitest';
 
 import { test } from '@/test/support/backendTest';
@@ -58,7 +59,7 @@ test.for([
     const url = buildUrl(SAMPLE_UUID);
     const response = await postJson(backend, url, token, body);
     expect(String(response.statusCode), url).toMatch(/^4/);
-    expect(errorResponseSchema.safeParse(response.json()).success, url).toBe(true);
+    expect(v.is(errorResponseSchema, response.json()), url).toBe(true);
   }
 });
 

@@ -1,11 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './accounts/routes';
 import { registerCatalogueRoutes } from './catalogue/routes';
@@ -19,7 +14,12 @@ import { handleError } from './http/errorHandler';
 import { HttpError } from './http/httpError';
 import { enforceInputLimits, MAX_BODY_BYTES } from './http/inputLimits';
 import { RequestLogController } from './http/requestLog';
-import { compileSerializer } from './http/responseSerializer';
+import {
+  compileSerializer,
+  compileValidator,
+  convertRouteToOpenApi,
+  type ValibotTypeProvider,
+} from './http/routeSchemas';
 import { registerOrderRoutes } from './orders/routes';
 import { registerPackageRoutes } from './packages/routes';
 import { registerPaymentRoutes } from './payments/routes';
@@ -50,9 +50,9 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
     frameworkErrors: handleError,
     // The database closes after the server, so a request during shutdown can still be served.
     return503OnClosing: false,
-  }).withTypeProvider<ZodTypeProvider>();
+  }).withTypeProvider<ValibotTypeProvider>();
 
-  server.setValidatorCompiler(validatorCompiler);
+  server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
@@ -73,7 +73,7 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
       info: { title: 'Ptarmigan API', version: '1.0.0' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
-    transform: jsonSchemaTransform,
+    transform: convertRouteToOpenApi,
   });
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
 

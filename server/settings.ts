@@ -1,55 +1,74 @@
-import { z } from 'zod';
+import { isIP, isIPv4 } from 'node:net';
+
+import { numberTextSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import { OperatorError } from './operatorError';
 
 export type Environment = Record<string, string | undefined>;
 
-export const httpUrlSetting = z
-  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
-  .transform((url) => url.replace(/\/+$/, ''));
-
-export const secretSetting = z.string().min(32, 'must have at least 32 characters');
-
-export const databaseSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-});
-
-export const signingSettingsSchema = z.object({ SIGNING_SECRET: secretSetting });
-
-const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
-
-function isAddressList(text: string): boolean {
-  return text.split(',').every((address) => addressSchema.safeParse(address.trim()).success);
+function createUrlSchema(schemePattern: RegExp, message: string): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.trim(), v.url(message), v.regex(schemePattern, message));
 }
 
-export const serverSettingsSchema = z.object({
-  ...databaseSettingsSchema.shape,
-  ...signingSettingsSchema.shape,
-  AGENCY_NAME: z.string().max(80),
+export const httpUrlSetting = v.pipe(
+  createUrlSchema(/^https?:\/\//i, 'must be an http:// or https:// URL'),
+  v.transform((url) => url.replace(/\/+$/, '')),
+);
+
+export const secretSetting = v.pipe(
+  v.string(),
+  v.minLength(32, 'must have at least 32 characters'),
+);
+
+export const databaseSettingsSchema = v.object({
+  DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')),
+});
+
+export const signingSettingsSchema = v.object({ SIGNING_SECRET: secretSetting });
+
+function isAddressOrRange(text: string): boolean {
+  const [, address = '', prefixLength = '0'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  return isIP(address) !== 0 && Number(prefixLength) <= (isIPv4(address) ? 32 : 128);
+}
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every((address) => isAddressOrRange(address.trim()));
+}
+
+export const serverSettingsSchema = v.object({
+  ...databaseSettingsSchema.entries,
+  ...signingSettingsSchema.entries,
+  AGENCY_NAME: v.pipe(v.string(), v.maxLength(80)),
   PUBLIC_URL: httpUrlSetting,
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
-  APP_URL: z.string().endsWith('/', 'must end with "/"').default('ptarmigan://'),
-  HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-  TRUSTED_PROXIES: z
-    .string()
-    .refine(isAddressList, 'must be IP addresses or CIDR ranges, separated by commas')
-    .optional(),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().optional(),
+  SMTP_URL: createUrlSchema(/^smtps?:\/\//i, 'must be an smtp:// or smtps:// URL'),
+  MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an e-mail address')),
+  APP_URL: v.optional(v.pipe(v.string(), v.endsWith('/', 'must end with "/"')), 'ptarmigan://'),
+  HOST: v.optional(v.string(), '0.0.0.0'),
+  PORT: v.optional(
+    v.pipe(numberTextSchema, v.safeInteger(), v.minValue(0), v.maxValue(65_535)),
+    '4000',
+  ),
+  TRUSTED_PROXIES: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(isAddressList, 'must be IP addresses or CIDR ranges, separated by commas'),
+    ),
+  ),
+  REQUESTS_PER_MINUTE: v.optional(v.pipe(numberTextSchema, v.safeInteger(), v.minValue(1))),
 });
 
 /** Reads the settings in `schema`. Throws an OperatorError that names every bad setting. */
-export function readSettings<Schema extends z.ZodType>(
+export function readSettings<Schema extends v.GenericSchema>(
   schema: Schema,
   environment: Environment,
-): z.output<Schema> {
+): v.InferOutput<Schema> {
   const values = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(values);
-  if (result.success) return result.data;
+  const result = v.safeParse(schema, values, { abortPipeEarly: true });
+  if (result.success) return result.output;
 
-  const lines = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
+  const lines = result.issues.map(({ path, message }) => {
+    const name = String(path?.[0].key);
     return name in values
       ? `Setting ${name} is invalid: ${message}.`
       : `Setting ${name} is missing.`;

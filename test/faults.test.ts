@@ -10,6 +10,7 @@ import { credentials } from '@ptarmigan/server/credentials/tables';
 import { harvests } from '@ptarmigan/server/harvests/tables';
 import { orders } from '@ptarmigan/server/orders/tables';
 import { eq } from 'drizzle-orm';
+import * as v from 'valibot';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { CATALOGUE_PATH } from '@/dev/seed/seedCatalogue';
@@ -33,7 +34,7 @@ const acknowledgedOrders: Order[] = [];
 const acknowledgedHarvests: SubmittedHarvest[] = [];
 
 async function requestOrder({ token }: Account, path: string, body?: object) {
-  return orderSchema.parse(JSON.parse(await cluster.sendRequest(path, token, body)));
+  return v.parse(orderSchema, JSON.parse(await cluster.sendRequest(path, token, body)));
 }
 
 async function payOrder(account: Account, { id, paymentUrl }: Order) {
@@ -54,7 +55,7 @@ async function buyProduct(account: Account, productId: string) {
 
 async function reportHarvest({ token }: Account, fields: HarvestFields) {
   const body = await cluster.sendRequest('/harvests', token, { ...fields, id: randomUUID() });
-  acknowledgedHarvests.push(submittedHarvestSchema.parse(JSON.parse(body)));
+  acknowledgedHarvests.push(v.parse(submittedHarvestSchema, JSON.parse(body)));
 }
 
 async function runAccountWorkload(account: Account) {

@@ -1,4 +1,5 @@
 import { productsResponseSchema } from '@ptarmigan/domain/store/product';
+import * as v from 'valibot';
 import { expect } from 'vitest';
 
 import { test } from './support/storeTest';
@@ -7,8 +8,8 @@ test.for(['nonresident', 'alien'] as const)(
   'a tag for the residency "%s" covers exactly the species whose tags cost no more',
   async (residency, { backend }) => {
     const response = await backend.sendRequest('GET', '/products');
-    const tags = productsResponseSchema
-      .parse(response.json())
+    const tags = v
+      .parse(productsResponseSchema, response.json())
       .products.filter(
         ({ kind, residencies }) => kind === 'lockingTag' && residencies.includes(residency),
       );

@@ -10,6 +10,7 @@ import {
 } from '@ptarmigan/server/database/connection';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { unzipSync } from 'fflate';
+import * as v from 'valibot';
 import { afterAll, test as baseTest, beforeAll, expect } from 'vitest';
 
 import { dropDatabase } from '@/dev/databases';
@@ -77,7 +78,10 @@ test('a stored password hash accepts its password', async ({ backend }) => {
 });
 
 test('stored credentials verify under the stored key', async ({ backend }) => {
-  const { credentials } = credentialsResponseSchema.parse(await fetchJson(backend, '/credentials'));
+  const { credentials } = v.parse(
+    credentialsResponseSchema,
+    await fetchJson(backend, '/credentials'),
+  );
 
   const verdictsByCode: Record<string, string> = {};
   for (const { code, signedPayload } of credentials) {

@@ -3,6 +3,7 @@ import {
   SECTION_CATEGORY_LABELS,
   sectionCategorySchema,
 } from '@ptarmigan/domain/regulations/regulation';
+import { parseOrNull } from '@ptarmigan/domain/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -18,8 +19,8 @@ import { SectionBrowser } from './SectionBrowser';
 export function ReferenceScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ category: string; region?: string }>();
   const statewide = useOptionalStatewidePackage();
-  const category = sectionCategorySchema.safeParse(parameters.category).data;
-  if (category === undefined) return <NotFoundScreen />;
+  const category = parseOrNull(sectionCategorySchema, parameters.category);
+  if (category === null) return <NotFoundScreen />;
 
   const hasSections = statewide?.sections.some((section) => section.category === category) ?? false;
   const region = findRegion(statewide?.areas ?? [], parameters.region ?? '');

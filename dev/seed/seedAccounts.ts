@@ -3,22 +3,22 @@ import { hashSecret } from '@ptarmigan/server/accounts/secrets';
 import { accounts } from '@ptarmigan/server/accounts/tables';
 import { customers } from '@ptarmigan/server/customers/tables';
 import { stringify } from 'csv-stringify/sync';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import accountsFile from './accounts.json' with { type: 'json' };
 import type { SeedContext } from './seedContext';
 
-const seedAccountSchema = z.object({
-  role: z.enum(['resident', 'unlinked', 'empty', 'senior', 'nonresident']),
-  email: z.string(),
-  password: z.string(),
-  dob: z.string(),
-  number: z.string(),
+const seedAccountSchema = v.object({
+  role: v.picklist(['resident', 'unlinked', 'empty', 'senior', 'nonresident']),
+  email: v.string(),
+  password: v.string(),
+  dob: v.string(),
+  number: v.string(),
 });
-type SeedAccount = z.infer<typeof seedAccountSchema>;
+type SeedAccount = v.InferOutput<typeof seedAccountSchema>;
 export type SeedRole = SeedAccount['role'];
 
-export const SEED_ACCOUNTS = z.array(seedAccountSchema).parse(accountsFile);
+export const SEED_ACCOUNTS = v.parse(v.array(seedAccountSchema), accountsFile);
 
 export const SENIOR_CARD = { id: 'P-204871', issueDate: '2014-03-06' };
 

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { zipSync } from 'fflate';
+import * as v from 'valibot';
 
 import { getTileDirectory } from '@/services/packages/paths';
 import type { Services } from '@/services/services';
@@ -141,7 +142,7 @@ function createPhoneServices(): Services {
   return {
     ...createTestPhone('').services,
     files,
-    api: { sendRequest: async ({ responseSchema }) => responseSchema.parse(versions) },
+    api: { sendRequest: async ({ responseSchema }) => v.parse(responseSchema, versions) },
   };
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parseDateText } from '../dates/parseDateText';
 import { foldText, normalizeIdentifier } from '../text/normalize';
@@ -12,83 +12,91 @@ const MAX_IDENTIFIER_LENGTH = 40;
 
 const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
 
-export const emailSchema = z
-  .string(EMAIL_MESSAGE)
-  .trim()
-  .toLowerCase()
-  .max(254, EMAIL_MESSAGE)
-  .pipe(z.email(EMAIL_MESSAGE));
+export const emailSchema = v.pipe(
+  v.string(EMAIL_MESSAGE),
+  v.trim(),
+  v.toLowerCase(),
+  v.maxLength(254, EMAIL_MESSAGE),
+  // `v.email` refuses an apostrophe, and `v.rfcEmail` alone accepts stray dots and `name@host`.
+  v.rfcEmail(EMAIL_MESSAGE),
+  v.regex(/^[^.]+(\.[^.]+)*@.+\.[a-z]{2,}$/, EMAIL_MESSAGE),
+);
 
-const passwordSchema = z
-  .string('Enter your password.')
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+const passwordSchema = v.pipe(
+  v.string('Enter your password.'),
+  v.maxCodePoints(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
+);
 
 // Control, zero-width and direction characters could disguise the text that an officer reads.
-const noHiddenCharacters = z.regex(
+const noHiddenCharacters = v.regex<string, string>(
   /^[^\u0000-\u001f\u007f\u00ad\u200b\u202a-\u202e\u2060\u2066-\u2069]*$/,
   'Remove the hidden characters.',
 );
 
-export const personNameSchema = z
-  .string('Enter your full name.')
-  .overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim())
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`)
-  .refine((name) => foldText(name) !== '', 'Enter your full name.')
-  .check(noHiddenCharacters);
+export const personNameSchema = v.pipe(
+  v.string('Enter your full name.'),
+  v.transform((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim()),
+  v.maxCodePoints(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  v.check((name) => foldText(name) !== '', 'Enter your full name.'),
+  noHiddenCharacters,
+);
 
 /** A licence, customer or permanent ID number, as printed. */
-export const identifierSchema = z
-  .string('Enter the number.')
-  .trim()
-  .max(MAX_IDENTIFIER_LENGTH, `Use at most ${MAX_IDENTIFIER_LENGTH} characters.`)
-  .refine((identifier) => normalizeIdentifier(identifier) !== '', 'Enter the number.')
-  .refine(
+export const identifierSchema = v.pipe(
+  v.string('Enter the number.'),
+  v.trim(),
+  v.maxCodePoints(MAX_IDENTIFIER_LENGTH, `Use at most ${MAX_IDENTIFIER_LENGTH} characters.`),
+  v.check((identifier) => normalizeIdentifier(identifier) !== '', 'Enter the number.'),
+  v.check(
     (identifier) => !/^\d([.,]\d+)?E\+\d+$/i.test(identifier),
     'A spreadsheet has rounded this number. Use all of its digits, formatted as text.',
-  )
-  .check(noHiddenCharacters);
+  ),
+  noHiddenCharacters,
+);
 
 const BIRTH_DATE_MESSAGE = 'Enter your date of birth as month, day and year, such as 04/23/1985.';
 
-const birthDateSchema = z
-  .string(BIRTH_DATE_MESSAGE)
-  .max(40, BIRTH_DATE_MESSAGE)
-  .transform((text) => parseDateText(text, 'monthFirst'))
-  .pipe(z.string(BIRTH_DATE_MESSAGE));
+const birthDateSchema = v.pipe(
+  v.string(BIRTH_DATE_MESSAGE),
+  v.maxLength(40, BIRTH_DATE_MESSAGE),
+  v.transform((text) => parseDateText(text, 'monthFirst')),
+  v.string(BIRTH_DATE_MESSAGE),
+);
 
-export const signInRequestSchema = z.object({
+export const signInRequestSchema = v.object({
   email: emailSchema,
-  password: passwordSchema.min(1, 'Enter your password.'),
+  password: v.pipe(passwordSchema, v.minLength(1, 'Enter your password.')),
 });
-export type SignInRequest = z.infer<typeof signInRequestSchema>;
+export type SignInRequest = v.InferOutput<typeof signInRequestSchema>;
 
 /** Both flows mail a code to `/auth/<purpose>`, then take it at `/auth/<purpose>/confirm`. */
 export const EMAIL_CODE_PURPOSES = ['register', 'reset'] as const;
 export type EmailCodePurpose = (typeof EMAIL_CODE_PURPOSES)[number];
 
-export const emailCodeRequestSchema = z.object({ email: emailSchema });
+export const emailCodeRequestSchema = v.object({ email: emailSchema });
 
 const CODE_MESSAGE = `Enter the ${EMAIL_CODE_LENGTH}-digit code from the email.`;
 
-export const confirmEmailCodeRequestSchema = z.object({
+export const confirmEmailCodeRequestSchema = v.object({
   email: emailSchema,
-  code: z
-    .string(CODE_MESSAGE)
-    .overwrite(normalizeIdentifier)
-    .length(EMAIL_CODE_LENGTH, CODE_MESSAGE),
-  password: passwordSchema.min(
-    MIN_PASSWORD_LENGTH,
-    `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
+  code: v.pipe(
+    v.string(CODE_MESSAGE),
+    v.transform(normalizeIdentifier),
+    v.length(EMAIL_CODE_LENGTH, CODE_MESSAGE),
+  ),
+  password: v.pipe(
+    passwordSchema,
+    v.minCodePoints(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
   ),
 });
-export type ConfirmEmailCodeRequest = z.infer<typeof confirmEmailCodeRequestSchema>;
+export type ConfirmEmailCodeRequest = v.InferOutput<typeof confirmEmailCodeRequestSchema>;
 
-export const linkRequestSchema = z.object({ dob: birthDateSchema, number: identifierSchema });
-export type LinkRequest = z.infer<typeof linkRequestSchema>;
+export const linkRequestSchema = v.object({ dob: birthDateSchema, number: identifierSchema });
+export type LinkRequest = v.InferOutput<typeof linkRequestSchema>;
 
-export const newCustomerRequestSchema = z.object({
+export const newCustomerRequestSchema = v.object({
   name: personNameSchema,
   dob: birthDateSchema,
   residency: residencySchema,
 });
-export type NewCustomerRequest = z.infer<typeof newCustomerRequestSchema>;
+export type NewCustomerRequest = v.InferOutput<typeof newCustomerRequestSchema>;

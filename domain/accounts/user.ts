@@ -1,12 +1,13 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { uuidSchema } from '../schemas';
 
 /** Signed codes store an index into this list: append to it, and never reorder it. */
 export const RESIDENCIES = ['resident', 'nonresident', 'alien'] as const;
-export const residencySchema = z.enum(RESIDENCIES, 'Choose your residency.');
-export type Residency = z.infer<typeof residencySchema>;
+export const residencySchema = v.picklist(RESIDENCIES, 'Choose your residency.');
+export type Residency = v.InferOutput<typeof residencySchema>;
 
 export const RESIDENCY_LABELS: Record<Residency, string> = {
   resident: 'Resident',
@@ -15,19 +16,22 @@ export const RESIDENCY_LABELS: Record<Residency, string> = {
 };
 
 /** Every field after `authSubject` (the e-mail address) is null until a customer is linked. */
-export const userSchema = z.object({
-  id: z.uuid(),
-  authSubject: z.string(),
-  customerId: z.string().nullable(),
-  customerNumber: z.string().nullable(),
-  name: z.string().nullable(),
-  dob: calendarDateSchema.nullable(),
-  residency: residencySchema.nullable(),
-  linkedAt: timestampSchema.nullable(),
+export const userSchema = v.object({
+  id: uuidSchema,
+  authSubject: v.string(),
+  customerId: v.nullable(v.string()),
+  customerNumber: v.nullable(v.string()),
+  name: v.nullable(v.string()),
+  dob: v.nullable(calendarDateSchema),
+  residency: v.nullable(residencySchema),
+  linkedAt: v.nullable(timestampSchema),
 });
-export type User = z.infer<typeof userSchema>;
+export type User = v.InferOutput<typeof userSchema>;
 
-export const userResponseSchema = z.object({ user: userSchema });
+export const userResponseSchema = v.object({ user: userSchema });
 
-export const sessionResponseSchema = z.object({ token: z.string().min(1), user: userSchema });
-export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+export const sessionResponseSchema = v.object({
+  token: v.pipe(v.string(), v.minLength(1)),
+  user: userSchema,
+});
+export type SessionResponse = v.InferOutput<typeof sessionResponseSchema>;

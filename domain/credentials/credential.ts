@@ -1,7 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { integerSchema } from '../schemas';
 
 /** Signed codes store an index into this list: append to it, and never reorder it. */
 export const CREDENTIAL_KINDS = [
@@ -15,39 +16,39 @@ export const CREDENTIAL_KINDS = [
   'harvestTicket',
   'puPermit',
 ] as const;
-export const credentialKindSchema = z.enum(CREDENTIAL_KINDS);
-export type CredentialKind = z.infer<typeof credentialKindSchema>;
+export const credentialKindSchema = v.picklist(CREDENTIAL_KINDS);
+export type CredentialKind = v.InferOutput<typeof credentialKindSchema>;
 
-export const credentialSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
+export const credentialSchema = v.object({
+  id: v.string(),
+  userId: v.string(),
   kind: credentialKindSchema,
   /** The product code. */
-  code: z.string(),
+  code: v.string(),
   /** The product name at the time of issue, which screens call the type. */
-  type: z.string(),
-  year: z.int(),
-  number: z.string(),
+  type: v.string(),
+  year: integerSchema,
+  number: v.string(),
   validFrom: calendarDateSchema,
-  validTo: calendarDateSchema.nullable(),
+  validTo: v.nullable(calendarDateSchema),
   issueDate: calendarDateSchema,
-  permanent: z.boolean(),
+  permanent: v.boolean(),
   /** The status when the server answered. Use `getCredentialStatus` for the status today. */
-  status: z.enum(['active', 'expired', 'revoked', 'used']),
+  status: v.picklist(['active', 'expired', 'revoked', 'used']),
   /** A locking tag's own species, or else the only entry of `speciesCodes`, or else null. */
-  speciesCode: z.string().nullable(),
-  speciesCodes: z.array(z.string()),
-  signedPayload: z.string(),
+  speciesCode: v.nullable(v.string()),
+  speciesCodes: v.array(v.string()),
+  signedPayload: v.string(),
   fetchedAt: timestampSchema,
 });
-export type Credential = z.infer<typeof credentialSchema>;
+export type Credential = v.InferOutput<typeof credentialSchema>;
 
-export const credentialsResponseSchema = z.object({
-  userId: z.string(),
+export const credentialsResponseSchema = v.object({
+  userId: v.string(),
   /** Null if the account is not linked, in which case `credentials` is empty. */
-  customerId: z.string().nullable(),
-  issuer: z.string(),
+  customerId: v.nullable(v.string()),
+  issuer: v.string(),
   serverTime: timestampSchema,
-  credentials: z.array(credentialSchema),
+  credentials: v.array(credentialSchema),
 });
-export type CredentialsResponse = z.infer<typeof credentialsResponseSchema>;
+export type CredentialsResponse = v.InferOutput<typeof credentialsResponseSchema>;

@@ -1,10 +1,11 @@
 import { decode as decodeBase45, encode as encodeBase45 } from '@digitalbazaar/base45';
 import { base64urlnopad, hex } from '@scure/base';
 import { decode as decodeCbor, encode as encodeCbor, Tagged } from 'cborg';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { RESIDENCIES, residencySchema, type Residency } from '../accounts/user';
 import { calendarDateSchema, type CalendarDate } from '../dates/calendarDate';
+import { integerSchema } from '../schemas';
 import { CREDENTIAL_KINDS, credentialKindSchema, type CredentialKind } from './credential';
 
 // docs/credential-format.md specifies this format.
@@ -46,35 +47,50 @@ export interface DecodedCode {
   signature: Uint8Array;
 }
 
-const bytesSchema = z.instanceof(Uint8Array);
+const bytesSchema = v.instance(Uint8Array);
 
-const packedDateSchema = z
-  .int()
-  .transform((packedDate) => String(packedDate).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'))
-  .pipe(calendarDateSchema);
+const packedDateSchema = v.pipe(
+  integerSchema,
+  v.transform((packedDate) => String(packedDate).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')),
+  calendarDateSchema,
+);
 
-const payloadSchema = z.tuple([
-  bytesSchema.transform((serial) => hex.encode(serial)),
-  z.string(),
+const payloadSchema = v.strictTuple([
+  v.pipe(
+    bytesSchema,
+    v.transform((serial) => hex.encode(serial)),
+  ),
+  v.string(),
   packedDateSchema,
-  z.string(),
-  z.preprocess((index: number) => CREDENTIAL_KINDS[index], credentialKindSchema),
-  z.string(),
-  z.preprocess((index: number) => RESIDENCIES[index], residencySchema),
+  v.string(),
+  v.pipe(
+    v.number(),
+    v.transform((index) => CREDENTIAL_KINDS[index]),
+    credentialKindSchema,
+  ),
+  v.string(),
+  v.pipe(
+    v.number(),
+    v.transform((index) => RESIDENCIES[index]),
+    residencySchema,
+  ),
   packedDateSchema,
-  packedDateSchema.nullable(),
+  v.nullable(packedDateSchema),
   packedDateSchema,
 ]);
 
-const headerSchema = z.map(z.int(), z.unknown());
+const headerSchema = v.map(integerSchema, v.unknown());
 
-const envelopeSchema = z.object({
-  tag: z.literal(COSE_SIGN1_TAG),
-  value: z.tuple([
+const envelopeSchema = v.object({
+  tag: v.literal(COSE_SIGN1_TAG),
+  value: v.strictTuple([
     bytesSchema,
     headerSchema,
     bytesSchema,
-    bytesSchema.refine((signature) => signature.length === SIGNATURE_BYTE_COUNT),
+    v.pipe(
+      bytesSchema,
+      v.check((signature) => signature.length === SIGNATURE_BYTE_COUNT),
+    ),
   ]),
 });
 
@@ -108,8 +124,10 @@ function decodeStrictCbor(bytes: Uint8Array): unknown {
 }
 
 function decodePayload(payload: Uint8Array): SignedFields {
-  const [serial, name, dob, number, kind, type, residency, validFrom, validTo, issueDate] =
-    payloadSchema.parse(decodeStrictCbor(payload));
+  const [serial, name, dob, number, kind, type, residency, validFrom, validTo, issueDate] = v.parse(
+    payloadSchema,
+    decodeStrictCbor(payload),
+  );
   return { serial, name, dob, number, kind, type, residency, validFrom, validTo, issueDate };
 }
 
@@ -141,12 +159,12 @@ export function decodeSignedCode(code: string): DecodedCode | null {
   if (code.length > MAX_CODE_LENGTH || !CODE_PATTERN.test(code)) return null;
   try {
     const envelope = decodeStrictCbor(decodeBase45(code.slice(CODE_PREFIX.length)));
-    const [protectedHeader, , payload, signature] = envelopeSchema.parse(envelope).value;
-    const header = headerSchema.parse(decodeStrictCbor(protectedHeader));
+    const [protectedHeader, , payload, signature] = v.parse(envelopeSchema, envelope).value;
+    const header = v.parse(headerSchema, decodeStrictCbor(protectedHeader));
     if (header.get(ALGORITHM_LABEL) !== EDDSA_ALGORITHM) return null;
     return {
       fields: decodePayload(payload),
-      keyId: base64urlnopad.encode(bytesSchema.parse(header.get(KEY_ID_LABEL))),
+      keyId: base64urlnopad.encode(v.parse(bytesSchema, header.get(KEY_ID_LABEL))),
       signedMessage: buildSignedMessage(protectedHeader, payload),
       signature,
     };

@@ -1,4 +1,5 @@
 import { decode as decodeBase45, encode as encodeBase45 } from '@digitalbazaar/base45';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import storedCode from '@/test/fixtures/signed-code-v1.json';
@@ -35,7 +36,7 @@ function checkCode(text: string, overrides: Overrides = {}) {
 }
 
 test('a code stored by release 1.0 verifies with its stored keys', () => {
-  const keySet = publicKeySetSchema.parse(storedCode.keySet);
+  const keySet = v.parse(publicKeySetSchema, storedCode.keySet);
   expect(checkCode(storedCode.code, { keySet })).toMatchObject({
     verdict: 'active',
     fields: storedCode.fields,
@@ -106,6 +107,6 @@ test.each([
   ['wrapped lines', storedCode.code.replace(/.{72}/g, '$&\r\n')],
   ['no-break spaces', storedCode.code.replaceAll(' ', '\u00a0')],
 ])('a code pasted with %s verifies', (_description, text) => {
-  const keySet = publicKeySetSchema.parse(storedCode.keySet);
+  const keySet = v.parse(publicKeySetSchema, storedCode.keySet);
   expect(checkCode(text, { keySet }).verdict).toBe('active');
 });

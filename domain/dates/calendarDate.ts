@@ -1,18 +1,28 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** A `YYYY-MM-DD` string. Calendar dates compare correctly with `<` and `>`. */
 export type CalendarDate = string;
 
-export const calendarDateSchema = z.iso
-  .date({ error: 'Enter a real date.', abort: true })
-  .refine((date) => date >= '1900-01-01', 'Enter a date in 1900 or later.');
+const DATE_MESSAGE = 'Enter a real date.';
+
+// `v.isoDate` accepts 31 days in every month. Date moves an excess day into the next month.
+function isDayInMonth(date: CalendarDate): boolean {
+  return new Date(date).getUTCDate() === Number(date.slice(8));
+}
+
+export const calendarDateSchema = v.pipe(
+  v.string(DATE_MESSAGE),
+  v.isoDate(DATE_MESSAGE),
+  v.check(isDayInMonth, DATE_MESSAGE),
+  v.check((date) => date >= '1900-01-01', 'Enter a date in 1900 or later.'),
+);
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 export function isCalendarDate(value: unknown): value is CalendarDate {
-  return calendarDateSchema.safeParse(value).success;
+  return v.is(calendarDateSchema, value);
 }
 
 /** `month` is 1 to 12. The result is not validated: check it with `isCalendarDate`. */

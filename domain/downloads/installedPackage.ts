@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import {
@@ -9,15 +9,16 @@ import {
 } from '../packages/packageFile';
 
 /** The stored pointer: `sha256` names the package file, and `tileSetSha256` the tile directory. */
-export const installedPackageSchema = packageVersionSchema.extend({
-  source: packageFileSchema.shape.source,
+export const installedPackageSchema = v.object({
+  ...packageVersionSchema.entries,
+  source: packageFileSchema.entries.source,
   installedAt: timestampSchema,
   /** False if only the package file was fetched, to be read, without its tiles. */
-  isDownloaded: z.boolean(),
+  isDownloaded: v.boolean(),
   /** Null unless tiles are installed. */
-  tileSet: tileSetSchema.omit({ bundles: true }).nullable(),
+  tileSet: v.nullable(v.omit(tileSetSchema, ['bundles'])),
 });
-export type InstalledPackage = z.infer<typeof installedPackageSchema>;
+export type InstalledPackage = v.InferOutput<typeof installedPackageSchema>;
 
 /** The part of an installed package that is missing or differs from its hash. */
 export type PackageDamage = 'rules' | 'tiles';

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { containsDate } from '../store/term';
 import { compareText } from '../text/compareText';
 import {
@@ -118,6 +120,6 @@ export function createDefaultFields(
   const type = latestHarvest?.type ?? HARVEST_TYPES.find(hasCredential) ?? 'hunt';
   const { methods } = HARVEST_TYPE_DEFINITIONS[type];
   const method = methods.find((name) => name === latestHarvest?.method) ?? methods[0];
-  const fields = harvestFieldsSchema.parse({ type, date, count: 1, method });
+  const fields = v.parse(harvestFieldsSchema, { type, date, count: 1, method });
   return { ...fields, credentialId: suggestCredentialId(fields, context) };
 }

@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import type { CredentialKind } from '../credentials/credential';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { finiteNumberSchema, integerSchema, uuidSchema } from '../schemas';
 
 export const HARVEST_TYPES = ['hunt', 'sport_fish', 'pu_fish'] as const;
 export type HarvestType = (typeof HARVEST_TYPES)[number];
@@ -11,60 +12,62 @@ export const SEXES = ['m', 'f', 'unknown'] as const;
 export type Sex = (typeof SEXES)[number];
 
 /** What the user enters. An unfinished draft fits this shape; `validateHarvest` has the rules. */
-export const harvestFieldsSchema = z.object({
-  type: z.enum(HARVEST_TYPES),
-  credentialId: z.string().nullable().default(null),
+export const harvestFieldsSchema = v.object({
+  type: v.picklist(HARVEST_TYPES),
+  credentialId: v.nullish(v.string(), null),
   /** The locking tag, if the species needs one besides `credentialId`. */
-  lockingTagId: z.string().nullable().default(null),
+  lockingTagId: v.nullish(v.string(), null),
   /** A species code, or the empty string. */
-  species: z.string().default(''),
-  date: calendarDateSchema.nullable().default(null),
-  count: z.number().nullable().default(null),
-  sex: z.enum(SEXES).nullable().default(null),
-  lat: z.number().nullable().default(null),
-  lon: z.number().nullable().default(null),
-  areaId: z.string().nullable().default(null),
-  method: z.string().default(''),
-  notes: z.string().default(''),
+  species: v.optional(v.string(), ''),
+  date: v.nullish(calendarDateSchema, null),
+  count: v.nullish(finiteNumberSchema, null),
+  sex: v.nullish(v.picklist(SEXES), null),
+  lat: v.nullish(finiteNumberSchema, null),
+  lon: v.nullish(finiteNumberSchema, null),
+  areaId: v.nullish(v.string(), null),
+  method: v.optional(v.string(), ''),
+  notes: v.optional(v.string(), ''),
 });
-export type HarvestFields = z.infer<typeof harvestFieldsSchema>;
+export type HarvestFields = v.InferOutput<typeof harvestFieldsSchema>;
 export type HarvestFieldName = keyof HarvestFields;
 export type HarvestLocation = Pick<HarvestFields, 'lat' | 'lon' | 'areaId'>;
 
-export const HARVEST_FIELD_NAMES = harvestFieldsSchema.keyof().options;
+export const HARVEST_FIELD_NAMES = v.keyof(harvestFieldsSchema).options;
 
-export const harvestSchema = harvestFieldsSchema.extend({
-  id: z.string(),
-  userId: z.string(),
-  state: z.enum(['draft', 'pending', 'submitted', 'rejected']),
+export const harvestSchema = v.object({
+  ...harvestFieldsSchema.entries,
+  id: v.string(),
+  userId: v.string(),
+  state: v.picklist(['draft', 'pending', 'submitted', 'rejected']),
   /** The confirmation number. */
-  serverId: z.string().nullable(),
+  serverId: v.nullable(v.string()),
   /** The server's reason for a rejection. */
-  error: z.string().nullable(),
+  error: v.nullable(v.string()),
   updatedAt: timestampSchema,
 });
-export type Harvest = z.infer<typeof harvestSchema>;
+export type Harvest = v.InferOutput<typeof harvestSchema>;
 export type HarvestState = Harvest['state'];
 
 /** `id` is generated on the phone, and is the idempotency key. */
-export const harvestRequestSchema = harvestFieldsSchema.extend({ id: z.uuid() });
-export type HarvestRequest = z.infer<typeof harvestRequestSchema>;
+export const harvestRequestSchema = v.object({ ...harvestFieldsSchema.entries, id: uuidSchema });
+export type HarvestRequest = v.InferOutput<typeof harvestRequestSchema>;
 
-export const submittedHarvestSchema = harvestSchema.extend({
-  state: z.literal('submitted'),
-  serverId: z.string(),
+export const submittedHarvestSchema = v.object({
+  ...harvestSchema.entries,
+  state: v.literal('submitted'),
+  serverId: v.string(),
 });
-export type SubmittedHarvest = z.infer<typeof submittedHarvestSchema>;
+export type SubmittedHarvest = v.InferOutput<typeof submittedHarvestSchema>;
 
-export const harvestPageSchema = z.object({
-  userId: z.string(),
+export const harvestPageSchema = v.object({
+  userId: v.string(),
   /** In order of acceptance. */
-  harvests: z.array(submittedHarvestSchema),
+  harvests: v.array(submittedHarvestSchema),
   /** The `after` parameter that fetches the harvests accepted after these. */
-  cursor: z.int(),
-  hasMore: z.boolean(),
+  cursor: integerSchema,
+  hasMore: v.boolean(),
 });
-export type HarvestPage = z.infer<typeof harvestPageSchema>;
+export type HarvestPage = v.InferOutput<typeof harvestPageSchema>;
 
 export function isTicketOrPermit({ kind }: { kind: CredentialKind }): boolean {
   return kind === 'harvestTicket' || kind === 'permit';

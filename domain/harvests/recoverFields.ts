@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { parseOrNull } from '../schemas';
 import {
   HARVEST_FIELD_NAMES,
   HARVEST_TYPES,
@@ -17,11 +18,11 @@ interface RecoveredFields {
 
 /** Keeps every usable field of a corrupt record. Returns null if `data` is not an object. */
 export function recoverFields(data: unknown): RecoveredFields | null {
-  const values = z.record(z.string(), z.unknown()).safeParse(data).data;
-  if (!values) return null;
+  const values = parseOrNull(v.record(v.string(), v.unknown()), data);
+  if (!values || Array.isArray(data)) return null;
 
   const isUsable = (name: HarvestFieldName): boolean =>
-    harvestFieldsSchema.shape[name].safeParse(values[name]).success;
+    v.is(harvestFieldsSchema.entries[name], values[name]);
   const usableValues = Object.fromEntries(
     HARVEST_FIELD_NAMES.filter(isUsable).map((name) => [name, values[name]]),
   );
@@ -30,7 +31,7 @@ export function recoverFields(data: unknown): RecoveredFields | null {
     HARVEST_TYPE_DEFINITIONS[type].speciesCodes.has(species),
   );
   return {
-    fields: harvestFieldsSchema.parse({ type: inferredType ?? 'hunt', ...usableValues }),
+    fields: v.parse(harvestFieldsSchema, { type: inferredType ?? 'hunt', ...usableValues }),
     corruptFields: HARVEST_FIELD_NAMES.filter((name) => !isUsable(name)),
   };
 }

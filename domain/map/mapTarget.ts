@@ -1,8 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Coordinate, Position } from '../geo/geometry';
 import { findArea, getChildAreas } from '../regulations/areaTree';
 import { isLeafArea, type LeafArea, type RegArea } from '../regulations/regulation';
+import { numberTextSchema, parseOrNull } from '../schemas';
 import { framePositions, isWithinPanLimits, type MapCamera, type ViewportSize } from './camera';
 
 /** The zoom at which a single place or position is shown. */
@@ -19,11 +20,10 @@ export type MapTarget =
   | { kind: 'areas'; name: string; areas: LeafArea[] }
   | { kind: 'place'; name: string | null; coordinate: Coordinate };
 
-const degreesSchema = z.string().trim().min(1).pipe(z.coerce.number());
-const placeParamsSchema = z.object({
-  lat: degreesSchema,
-  lon: degreesSchema.pipe(z.number().min(-180).max(180)),
-  name: z.string().optional(),
+const placeParamsSchema = v.object({
+  lat: numberTextSchema,
+  lon: v.pipe(numberTextSchema, v.minValue(-180), v.maxValue(180)),
+  name: v.optional(v.string()),
 });
 
 function listLeafAreas(areas: RegArea[], root: RegArea): LeafArea[] {
@@ -39,7 +39,7 @@ export function parseMapTarget(
   const area = typeof params.area === 'string' ? findArea(areas, params.area) : undefined;
   if (area) return { kind: 'areas', name: area.name, areas: listLeafAreas(areas, area) };
 
-  const place = placeParamsSchema.safeParse(params).data;
+  const place = parseOrNull(placeParamsSchema, params);
   if (!place || !isWithinPanLimits(place)) return null;
   return {
     kind: 'place',

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 
 import regionPackage from '@/test/fixtures/package-region-v1.json' with { type: 'json' };
@@ -9,10 +10,10 @@ import { packageFileSchema } from './packageFile';
 test.each([regionPackage, statewidePackage])(
   'package $id of format 1 parses without loss',
   (file) => {
-    expect(packageFileSchema.parse(file)).toEqual(file);
+    expect(v.parse(packageFileSchema, file)).toEqual(file);
   },
 );
 
 test('a package of another format is refused', () => {
-  expect(packageFileSchema.safeParse({ ...regionPackage, format: 2 }).success).toBe(false);
+  expect(v.is(packageFileSchema, { ...regionPackage, format: 2 })).toBe(false);
 });

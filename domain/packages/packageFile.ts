@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import {
@@ -8,85 +8,86 @@ import {
   placeSchema,
   sectionSchema,
 } from '../regulations/regulation';
+import { finiteNumberSchema, integerSchema } from '../schemas';
 
 export const STATEWIDE_PACKAGE_ID = 'statewide';
 export const PACKAGE_FORMAT = 1;
 
-export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+export const sha256Schema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
 /** A region's number, or "statewide". It is safe as a file name. */
-export const packageIdSchema = z.string().regex(/^(statewide|[1-9]\d?)$/);
+export const packageIdSchema = v.pipe(v.string(), v.regex(/^(statewide|[1-9]\d?)$/));
 
 /** A stored zip of `z/x/y.png` entries, served at `GET /packages/bundles/:sha256`. */
-const tileBundleSchema = z.object({
+const tileBundleSchema = v.object({
   sha256: sha256Schema,
-  sizeBytes: z.int(),
-  tileCount: z.int(),
+  sizeBytes: integerSchema,
+  tileCount: integerSchema,
 });
-export type TileBundle = z.infer<typeof tileBundleSchema>;
+export type TileBundle = v.InferOutput<typeof tileBundleSchema>;
 
-export const tileSetSchema = z.object({
+export const tileSetSchema = v.object({
   /** The width and height of a tile in pixels. */
-  tileSize: z.int(),
-  minZoom: z.int(),
-  maxZoom: z.int(),
+  tileSize: integerSchema,
+  minZoom: integerSchema,
+  maxZoom: integerSchema,
   /** The highest zoom that `GET /tiles/:z/:x/:y.png` serves. */
-  serverMaxZoom: z.int(),
-  attribution: z.string(),
-  bundles: z.array(tileBundleSchema),
+  serverMaxZoom: integerSchema,
+  attribution: v.string(),
+  bundles: v.array(tileBundleSchema),
 });
-export type TileSet = z.infer<typeof tileSetSchema>;
+export type TileSet = v.InferOutput<typeof tileSetSchema>;
 
 /**
  * The body of `GET /regions/:id/package`. A region's package holds its areas with full boundaries,
  * its entries and its places. The statewide package holds the whole tree with simplified outlines,
  * the communities, the places that lie in no area, and the sections.
  */
-export const packageFileSchema = z.object({
-  format: z.literal(PACKAGE_FORMAT),
+export const packageFileSchema = v.object({
+  format: v.literal(PACKAGE_FORMAT),
   id: packageIdSchema,
-  version: z.int(),
+  version: integerSchema,
   publishedAt: timestampSchema,
-  source: z.object({ official: z.boolean(), text: z.string().nullable() }),
+  source: v.object({ official: v.boolean(), text: v.nullable(v.string()) }),
   /** The farthest that a geometry in `areas` lies from the full boundary; 0 in a region. */
-  outlineErrorMeters: z.number(),
-  areas: z.array(areaSchema),
-  entries: z.array(entrySchema),
-  places: z.array(placeSchema),
-  sections: z.array(sectionSchema),
+  outlineErrorMeters: finiteNumberSchema,
+  areas: v.array(areaSchema),
+  entries: v.array(entrySchema),
+  places: v.array(placeSchema),
+  sections: v.array(sectionSchema),
   /** Null if no tiles were ever published. */
-  tiles: tileSetSchema.nullable(),
+  tiles: v.nullable(tileSetSchema),
 });
-export type PackageFile = z.infer<typeof packageFileSchema>;
+export type PackageFile = v.InferOutput<typeof packageFileSchema>;
 
 /** The body of `GET /sections/:category`: that category's part of the statewide package. */
-export const sectionsResponseSchema = packageFileSchema.pick({
-  version: true,
-  publishedAt: true,
-  source: true,
-  sections: true,
-});
-export type SectionsResponse = z.infer<typeof sectionsResponseSchema>;
+export const sectionsResponseSchema = v.pick(packageFileSchema, [
+  'version',
+  'publishedAt',
+  'source',
+  'sections',
+]);
+export type SectionsResponse = v.InferOutput<typeof sectionsResponseSchema>;
 
-export const packageVersionSchema = z.object({
+export const packageVersionSchema = v.object({
   id: packageIdSchema,
   /** The region's name, or "Statewide". */
-  name: z.string(),
-  version: z.int(),
+  name: v.string(),
+  version: integerSchema,
   publishedAt: timestampSchema,
   /** The size and hash of the package file. */
-  sizeBytes: z.int(),
+  sizeBytes: integerSchema,
   sha256: sha256Schema,
   /** The total size of the package's tile bundles. */
-  tileBytes: z.int(),
+  tileBytes: integerSchema,
   /** The hash of the bundle list: equal hashes mean equal tiles. */
   tileSetSha256: sha256Schema,
 });
-export type PackageVersion = z.infer<typeof packageVersionSchema>;
+export type PackageVersion = v.InferOutput<typeof packageVersionSchema>;
 
 /** The body of `GET /packages/versions`. `packages` is empty until the first `publish`. */
-export const packageVersionsResponseSchema = z.object({
+export const packageVersionsResponseSchema = v.object({
   serverTime: timestampSchema,
-  packages: z.array(packageVersionSchema),
-  emergencyOrders: z.array(emergencyOrderSchema),
+  packages: v.array(packageVersionSchema),
+  emergencyOrders: v.array(emergencyOrderSchema),
 });
-export type PackageVersionsResponse = z.infer<typeof packageVersionsResponseSchema>;
+export type PackageVersionsResponse = v.InferOutput<typeof packageVersionsResponseSchema>;

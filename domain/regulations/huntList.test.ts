@@ -45,7 +45,7 @@ describe('filterHunts', () => {
     ['nonresident', ['nonresident', 'both', 'notStated']],
     ['alien', ['nonresident', 'both', 'notStated']],
   ] as const)('residency %s matches %j', (residency, expected) => {
-    const entries = entrySchema.shape.residency.options.map((option) =>
+    const entries = entrySchema.entries.residency.options.map((option) =>
       createEntry({ residency: option }),
     );
     expect(filterEntries(entries, { residency }).map((entry) => entry.residency)).toEqual(expected);

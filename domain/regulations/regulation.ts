@@ -1,14 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import { calendarDateSchema } from '../dates/calendarDate';
 import type { MultiPolygon } from '../geo/geometry';
+import { finiteNumberSchema } from '../schemas';
 
 // Coordinates are validated on import and covered by the package's hash. Validating each one
 // again would take seconds on a phone.
-const multiPolygonSchema = z.object({
-  type: z.literal('MultiPolygon'),
-  coordinates: z.custom<MultiPolygon['coordinates']>(Array.isArray),
+const multiPolygonSchema = v.object({
+  type: v.literal('MultiPolygon'),
+  coordinates: v.custom<MultiPolygon['coordinates']>(Array.isArray),
 });
 
 /**
@@ -16,19 +17,19 @@ const multiPolygonSchema = z.object({
  * its label as its id ("20E", "12") and has a geometry. A region ("region-2") and a unit with
  * subunits ("region-2-unit-14") have none; a unit that spans two regions has a node in each.
  */
-export const areaSchema = z.object({
-  id: z.string(),
-  level: z.enum(['region', 'unit', 'subunit']),
-  parentId: z.string().nullable(),
+export const areaSchema = v.object({
+  id: v.string(),
+  level: v.picklist(['region', 'unit', 'subunit']),
+  parentId: v.nullable(v.string()),
   /** Examples: "Southcentral", "Unit 14", "Unit 14C". */
-  name: z.string(),
+  name: v.string(),
   /** The written boundary, which governs over `geometry`. */
-  description: z.string().nullable(),
-  geometry: multiPolygonSchema.nullable(),
+  description: v.nullable(v.string()),
+  geometry: v.nullable(multiPolygonSchema),
   /** The id of the region, "1" to "5", whose package holds this area. */
-  packageId: z.string(),
+  packageId: v.string(),
 });
-export type RegArea = z.infer<typeof areaSchema>;
+export type RegArea = v.InferOutput<typeof areaSchema>;
 export type LeafArea = RegArea & { geometry: MultiPolygon };
 
 export function isLeafArea(area: RegArea): area is LeafArea {
@@ -36,52 +37,52 @@ export function isLeafArea(area: RegArea): area is LeafArea {
 }
 
 /** One hunt in one leaf area for one regulatory year. */
-export const entrySchema = z.object({
-  id: z.string(),
-  areaId: z.string(),
+export const entrySchema = v.object({
+  id: v.string(),
+  areaId: v.string(),
   /** The part of the area that the hunt covers, as published. */
-  areaDescription: z.string().nullable(),
+  areaDescription: v.nullable(v.string()),
   /** As published, in lower case. */
-  species: z.string(),
+  species: v.string(),
   /** One code, or a range such as "RG331-RG352". */
-  huntCode: z.string().nullable(),
-  permitKind: z.string().nullable(),
-  residency: z.enum(['resident', 'nonresident', 'both', 'notStated']),
-  bagLimit: z.string(),
-  seasonKind: z.enum(['dated', 'alwaysOpen', 'closed', 'toBeAnnounced']),
+  huntCode: v.nullable(v.string()),
+  permitKind: v.nullable(v.string()),
+  residency: v.picklist(['resident', 'nonresident', 'both', 'notStated']),
+  bagLimit: v.string(),
+  seasonKind: v.picklist(['dated', 'alwaysOpen', 'closed', 'toBeAnnounced']),
   /** In date order, with both days included. Empty unless `seasonKind` is "dated". */
-  periods: z.array(z.object({ start: calendarDateSchema, end: calendarDateSchema })),
+  periods: v.array(v.object({ start: calendarDateSchema, end: calendarDateSchema })),
   /** The outer span of `periods`. */
-  seasonStart: calendarDateSchema.nullable(),
-  seasonEnd: calendarDateSchema.nullable(),
+  seasonStart: v.nullable(calendarDateSchema),
+  seasonEnd: v.nullable(calendarDateSchema),
   /** The season's wording, as published. */
-  seasonText: z.string(),
-  textMd: z.string(),
+  seasonText: v.string(),
+  textMd: v.string(),
   /** The first and last day of the regulatory year. */
   effectiveFrom: calendarDateSchema,
   effectiveTo: calendarDateSchema,
 });
-export type RegEntry = z.infer<typeof entrySchema>;
+export type RegEntry = v.InferOutput<typeof entrySchema>;
 
-export const placeSchema = z.object({
-  name: z.string(),
-  altNames: z.array(z.string()),
+export const placeSchema = v.object({
+  name: v.string(),
+  altNames: v.array(v.string()),
   /** In lower case: "community", "stream", "lake" and so on. */
-  kind: z.string(),
-  lat: z.number(),
-  lon: z.number(),
+  kind: v.string(),
+  lat: finiteNumberSchema,
+  lon: finiteNumberSchema,
   /** The leaf area that contains the place, if any. */
-  areaId: z.string().nullable(),
+  areaId: v.nullable(v.string()),
 });
-export type Place = z.infer<typeof placeSchema>;
+export type Place = v.InferOutput<typeof placeSchema>;
 
-export const sectionCategorySchema = z.enum([
+export const sectionCategorySchema = v.picklist([
   'definitions',
   'methodsMeans',
   'prohibited',
   'personalUse',
 ]);
-export type SectionCategory = z.infer<typeof sectionCategorySchema>;
+export type SectionCategory = v.InferOutput<typeof sectionCategorySchema>;
 
 export const SECTION_CATEGORY_LABELS: Record<SectionCategory, string> = {
   definitions: 'Definitions',
@@ -90,28 +91,28 @@ export const SECTION_CATEGORY_LABELS: Record<SectionCategory, string> = {
   personalUse: 'Personal use',
 };
 
-export const sectionSchema = z.object({
-  id: z.string(),
+export const sectionSchema = v.object({
+  id: v.string(),
   category: sectionCategorySchema,
-  title: z.string(),
-  bodyMd: z.string(),
-  citation: z.string().nullable(),
+  title: v.string(),
+  bodyMd: v.string(),
+  citation: v.nullable(v.string()),
   /** Null for statewide text. */
-  regionId: z.string().nullable(),
+  regionId: v.nullable(v.string()),
 });
-export type RegSection = z.infer<typeof sectionSchema>;
+export type RegSection = v.InferOutput<typeof sectionSchema>;
 
 /** Touches the hunts that match every list that is not empty. */
-export const emergencyOrderSchema = z.object({
-  number: z.string(),
-  action: z.enum(['opening', 'closure']),
+export const emergencyOrderSchema = v.object({
+  number: v.string(),
+  action: v.picklist(['opening', 'closure']),
   /** Leaf area ids ("20E"), or unit numbers ("20") for a whole unit. */
-  areas: z.array(z.string()),
-  huntCodes: z.array(z.string()),
-  species: z.array(z.string()),
+  areas: v.array(v.string()),
+  huntCodes: v.array(v.string()),
+  species: v.array(v.string()),
   startsAt: timestampSchema,
   /** Null means until further notice. */
-  endsAt: timestampSchema.nullable(),
-  text: z.string(),
+  endsAt: v.nullable(timestampSchema),
+  text: v.string(),
 });
-export type EmergencyOrder = z.infer<typeof emergencyOrderSchema>;
+export type EmergencyOrder = v.InferOutput<typeof emergencyOrderSchema>;

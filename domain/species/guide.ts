@@ -1,50 +1,55 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { sha256Schema } from '../packages/packageFile';
+import { integerSchema } from '../schemas';
 
-export const speciesIdSchema = z
-  .string()
-  .regex(/^[a-z0-9-]{1,60}$/, 'Use at most 60 letters, digits and hyphens.');
+export const speciesIdSchema = v.pipe(
+  v.string(),
+  v.regex(/^[a-z0-9-]{1,60}$/, 'Use at most 60 letters, digits and hyphens.'),
+);
 
 export const IMAGE_FORMATS = ['png', 'jpg'] as const;
 
-const speciesImageSchema = z.object({
+const speciesImageSchema = v.object({
   sha256: sha256Schema,
-  sizeBytes: z.int().positive(),
-  format: z.enum(IMAGE_FORMATS),
+  sizeBytes: v.pipe(integerSchema, v.minValue(1)),
+  format: v.picklist(IMAGE_FORMATS),
   /** In pixels, after any EXIF rotation. */
-  width: z.int().positive(),
-  height: z.int().positive(),
-  caption: z.string().nullable(),
-  credit: z.string().nullable(),
+  width: v.pipe(integerSchema, v.minValue(1)),
+  height: v.pipe(integerSchema, v.minValue(1)),
+  caption: v.nullable(v.string()),
+  credit: v.nullable(v.string()),
 });
-export type SpeciesImage = z.infer<typeof speciesImageSchema>;
+export type SpeciesImage = v.InferOutput<typeof speciesImageSchema>;
 
-const speciesSchema = z.object({
+const speciesSchema = v.object({
   id: speciesIdSchema,
-  commonName: z.string(),
-  otherNames: z.array(z.string()),
-  scientificName: z.string(),
+  commonName: v.string(),
+  otherNames: v.array(v.string()),
+  scientificName: v.string(),
   /** The Taxonomic Serial Number in ITIS. */
-  tsn: z.int().nullable(),
+  tsn: v.nullable(integerSchema),
   /** The heading under which the guide lists the species. */
-  group: z.string(),
-  description: z.string(),
+  group: v.string(),
+  description: v.string(),
   /** One identifying mark on each line. */
-  idMarks: z.string(),
+  idMarks: v.string(),
   /** `difference` describes the other species. */
-  lookAlikes: z.array(z.object({ id: speciesIdSchema, difference: z.string() })),
-  images: z.array(speciesImageSchema),
+  lookAlikes: v.array(v.object({ id: speciesIdSchema, difference: v.string() })),
+  images: v.array(speciesImageSchema),
   /** One for each of `images`, relative to the API's address. */
-  imageUrls: z.array(z.string()),
+  imageUrls: v.array(v.string()),
 });
-export type Species = z.infer<typeof speciesSchema>;
+export type Species = v.InferOutput<typeof speciesSchema>;
 
 /** `version` is a hash that changes with any text or image. */
-export const guideVersionSchema = z.object({ version: sha256Schema });
+export const guideVersionSchema = v.object({ version: sha256Schema });
 
-export const guideSchema = guideVersionSchema.extend({ species: z.array(speciesSchema) });
-export type Guide = z.infer<typeof guideSchema>;
+export const guideSchema = v.object({
+  ...guideVersionSchema.entries,
+  species: v.array(speciesSchema),
+});
+export type Guide = v.InferOutput<typeof guideSchema>;
 
 export function getImageUrlPath({ sha256 }: SpeciesImage): string {
   return `/species/images/${sha256}`;

@@ -1,19 +1,20 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { residencySchema } from '../accounts/user';
 import { timestampSchema } from '../api';
 import { calendarDateSchema, type CalendarDate } from '../dates/calendarDate';
+import { finiteNumberSchema, integerSchema } from '../schemas';
 import { ORDER_STATUSES } from './orderStatus';
 import { productSchema, type Product } from './product';
 
 /** What the buyer stated and signed. requests.ts validates it as input. */
-export const declarationSchema = z.object({
+export const declarationSchema = v.object({
   residency: residencySchema,
-  residencyYears: z.number().nullish(),
-  permanentId: z.string().nullish(),
-  signature: z.string(),
+  residencyYears: v.nullish(finiteNumberSchema),
+  permanentId: v.nullish(v.string()),
+  signature: v.string(),
 });
-export type Declaration = z.infer<typeof declarationSchema>;
+export type Declaration = v.InferOutput<typeof declarationSchema>;
 
 /** One declaration covers a whole cart, so it keeps the answers that earlier items needed. */
 export function mergeDeclarations(earlier: Declaration | null, later: Declaration): Declaration {
@@ -25,47 +26,50 @@ export function mergeDeclarations(earlier: Declaration | null, later: Declaratio
 }
 
 /** `startDate` is null unless the buyer chooses when the term starts. */
-export const cartItemSchema = productSchema.extend({ startDate: calendarDateSchema.nullable() });
-export type CartItem = z.infer<typeof cartItemSchema>;
+export const cartItemSchema = v.object({
+  ...productSchema.entries,
+  startDate: v.nullable(calendarDateSchema),
+});
+export type CartItem = v.InferOutput<typeof cartItemSchema>;
 
 export function createCartItem(product: Product, startDate: CalendarDate | null): CartItem {
   return { ...product, startDate: product.term.type === 'days' ? startDate : null };
 }
 
-export const orderSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
+export const orderSchema = v.object({
+  id: v.string(),
+  userId: v.string(),
   /** The products as they were when the order was placed. */
-  items: z.array(cartItemSchema),
-  total: z.int().describe('In cents.'),
-  status: z.enum(ORDER_STATUSES),
-  paymentRef: z.string().nullable(),
+  items: v.array(cartItemSchema),
+  total: v.pipe(integerSchema, v.description('In cents.')),
+  status: v.picklist(ORDER_STATUSES),
+  paymentRef: v.nullable(v.string()),
   /** The hosted payment page, while the order awaits payment. */
-  paymentUrl: z.string().nullable(),
+  paymentUrl: v.nullable(v.string()),
   /** Signed at `createdAt`. */
   declaration: declarationSchema,
-  credentialIds: z.array(z.string()),
+  credentialIds: v.array(v.string()),
   createdAt: timestampSchema,
-  paidAt: timestampSchema.nullable(),
+  paidAt: v.nullable(timestampSchema),
 });
-export type Order = z.infer<typeof orderSchema>;
+export type Order = v.InferOutput<typeof orderSchema>;
 
 /** Why something cannot be ordered. */
-const refusalSchema = z.object({
-  code: z.string(),
-  message: z.string(),
+const refusalSchema = v.object({
+  code: v.string(),
+  message: v.string(),
   /** Absent if the refusal concerns the whole order. */
-  itemIndex: z.int().optional(),
+  itemIndex: v.optional(integerSchema),
   /** The form field that the buyer can correct. */
-  field: z.string().optional(),
+  field: v.optional(v.string()),
   /** The credential or open order that the item would duplicate. */
-  credentialId: z.string().optional(),
-  orderId: z.string().optional(),
+  credentialId: v.optional(v.string()),
+  orderId: v.optional(v.string()),
 });
-export type Refusal = z.infer<typeof refusalSchema>;
+export type Refusal = v.InferOutput<typeof refusalSchema>;
 
-export const eligibilityResponseSchema = z.object({
-  eligible: z.boolean(),
-  total: z.int().describe('In cents.'),
-  refusals: z.array(refusalSchema),
+export const eligibilityResponseSchema = v.object({
+  eligible: v.boolean(),
+  total: v.pipe(integerSchema, v.description('In cents.')),
+  refusals: v.array(refusalSchema),
 });

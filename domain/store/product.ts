@@ -1,11 +1,12 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { residencySchema } from '../accounts/user';
 import { credentialKindSchema, type CredentialKind } from '../credentials/credential';
+import { integerSchema } from '../schemas';
 import { termSchema } from './term';
 
 /** What a licence or stamp lets its holder do. */
-const privilegeSchema = z.enum([
+const privilegeSchema = v.picklist([
   'bigGame',
   'smallGame',
   'trapping',
@@ -13,7 +14,7 @@ const privilegeSchema = z.enum([
   'kingSalmon',
   'crew',
 ]);
-export type Privilege = z.infer<typeof privilegeSchema>;
+export type Privilege = v.InferOutput<typeof privilegeSchema>;
 
 /** The privileges of a product whose catalogue row lists none. */
 export const DEFAULT_PRIVILEGES: Partial<Record<CredentialKind, Privilege[]>> = {
@@ -23,34 +24,34 @@ export const DEFAULT_PRIVILEGES: Partial<Record<CredentialKind, Privilege[]>> = 
   crewmember: ['crew'],
 };
 
-export const productSchema = z.object({
+export const productSchema = v.object({
   /** The product code. */
-  id: z.string(),
+  id: v.string(),
   kind: credentialKindSchema,
-  name: z.string(),
-  price: z.int().describe('In cents.'),
-  currency: z.literal('USD'),
+  name: v.string(),
+  price: v.pipe(integerSchema, v.description('In cents.')),
+  currency: v.literal('USD'),
   /** The calendar or regulatory year that a purchase today belongs to. */
-  year: z.int(),
-  requiresResidencyYears: z.int().nullable(),
-  zeroCostEligible: z.boolean(),
+  year: integerSchema,
+  requiresResidencyYears: v.nullable(integerSchema),
+  zeroCostEligible: v.boolean(),
   term: termSchema,
   /** A locking tag lists its own species first. */
-  speciesCodes: z.array(z.string()),
+  speciesCodes: v.array(v.string()),
   /** Who may buy it. */
-  residencies: z.array(residencySchema),
-  minAge: z.int().nullable(),
-  maxAge: z.int().nullable(),
+  residencies: v.array(residencySchema),
+  minAge: v.nullable(integerSchema),
+  maxAge: v.nullable(integerSchema),
   /** The permanent card that the buyer's customer record must have. */
-  permanentType: z.enum(['senior', 'veteran']).nullable(),
-  privileges: z.array(privilegeSchema),
-  requiredPrivilege: privilegeSchema.nullable(),
+  permanentType: v.nullable(v.picklist(['senior', 'veteran'])),
+  privileges: v.array(privilegeSchema),
+  requiredPrivilege: v.nullable(privilegeSchema),
   /** The most in a year, or the most unused locking tags. Null if only `privileges` limit it. */
-  limit: z.int().nullable(),
-  notes: z.string().nullable(),
+  limit: v.nullable(integerSchema),
+  notes: v.nullable(v.string()),
   /** The citation and date of the fee. */
-  source: z.string().nullable(),
+  source: v.nullable(v.string()),
 });
-export type Product = z.infer<typeof productSchema>;
+export type Product = v.InferOutput<typeof productSchema>;
 
-export const productsResponseSchema = z.object({ products: z.array(productSchema) });
+export const productsResponseSchema = v.object({ products: v.array(productSchema) });

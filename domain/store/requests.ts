@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { identifierSchema, personNameSchema } from '../accounts/requests';
 import { residencySchema } from '../accounts/user';
@@ -9,48 +9,61 @@ const MAX_ITEM_COUNT = 30;
 const MAX_PRODUCT_ID_LENGTH = 40;
 const YEARS_MESSAGE = 'Enter a whole number of years, such as 12.';
 
-const residencyYearsSchema = z.int(YEARS_MESSAGE).min(0, YEARS_MESSAGE).max(130, YEARS_MESSAGE);
+const residencyYearsSchema = v.pipe(
+  v.number(YEARS_MESSAGE),
+  v.safeInteger(YEARS_MESSAGE),
+  v.minValue(0, YEARS_MESSAGE),
+  v.maxValue(130, YEARS_MESSAGE),
+);
 
-const requestItemSchema = z.object({
-  productId: z.string().max(MAX_PRODUCT_ID_LENGTH),
-  startDate: calendarDateSchema.nullish(),
+const requestItemSchema = v.object({
+  productId: v.pipe(v.string(), v.maxLength(MAX_PRODUCT_ID_LENGTH)),
+  startDate: v.nullish(calendarDateSchema),
 });
 
-export const orderRequestSchema = z.object({
-  id: z.uuid('The order id must be a UUID.'),
-  items: z
-    .array(requestItemSchema)
-    .min(1, 'Your cart is empty.')
-    .max(MAX_ITEM_COUNT, `An order can hold at most ${MAX_ITEM_COUNT} items.`),
+export const orderRequestSchema = v.object({
+  id: v.pipe(v.string(), v.uuid('The order id must be a UUID.')),
+  items: v.pipe(
+    v.array(requestItemSchema),
+    v.minLength(1, 'Your cart is empty.'),
+    v.maxLength(MAX_ITEM_COUNT, `An order can hold at most ${MAX_ITEM_COUNT} items.`),
+  ),
   residency: residencySchema,
-  residencyYears: residencyYearsSchema.nullish(),
-  permanentId: identifierSchema.nullish(),
+  residencyYears: v.nullish(residencyYearsSchema),
+  permanentId: v.nullish(identifierSchema),
   signature: personNameSchema,
 });
-export type OrderRequest = z.infer<typeof orderRequestSchema>;
+export type OrderRequest = v.InferOutput<typeof orderRequestSchema>;
 
-export const eligibilityRequestSchema = orderRequestSchema
-  .omit({ id: true })
-  .partial({ signature: true });
-export type EligibilityRequest = z.infer<typeof eligibilityRequestSchema>;
+export const eligibilityRequestSchema = v.partial(v.omit(orderRequestSchema, ['id']), [
+  'signature',
+]);
+export type EligibilityRequest = v.InferOutput<typeof eligibilityRequestSchema>;
 
-const typedYearsSchema = z
-  .string()
-  .trim()
-  .regex(/^\d+$/, YEARS_MESSAGE)
-  .transform(Number)
-  .pipe(residencyYearsSchema);
-const hiddenFieldSchema = z.string().transform(() => null);
+const typedYearsSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.regex(/^\d+$/, YEARS_MESSAGE),
+  v.transform(Number),
+  residencyYearsSchema,
+);
+const hiddenFieldSchema = v.pipe(
+  v.string(),
+  v.transform(() => null),
+);
 
-const commonFormSchema = orderRequestSchema
-  .pick({ residency: true, signature: true })
-  .extend({ startDate: calendarDateSchema, quantity: z.string().transform(Number) });
+const commonFormSchema = v.object({
+  residency: residencySchema,
+  signature: personNameSchema,
+  startDate: calendarDateSchema,
+  quantity: v.pipe(v.string(), v.transform(Number)),
+});
 
-export type DetailsFormInput = z.input<typeof commonFormSchema> & {
+export type DetailsFormInput = v.InferInput<typeof commonFormSchema> & {
   residencyYears: string;
   permanentId: string;
 };
-export type DetailsFormOutput = z.output<typeof commonFormSchema> & {
+export type DetailsFormOutput = v.InferOutput<typeof commonFormSchema> & {
   residencyYears: number | null;
   permanentId: string | null;
 };
@@ -58,8 +71,9 @@ export type DetailsFormOutput = z.output<typeof commonFormSchema> & {
 /** The request's rules, for typed text. A field that `product` does not need parses as null. */
 export function createDetailsFormSchema(
   product: Product,
-): z.ZodType<DetailsFormOutput, DetailsFormInput> {
-  return commonFormSchema.extend({
+): v.GenericSchema<DetailsFormInput, DetailsFormOutput> {
+  return v.object({
+    ...commonFormSchema.entries,
     residencyYears: product.requiresResidencyYears ? typedYearsSchema : hiddenFieldSchema,
     permanentId: product.permanentType ? identifierSchema : hiddenFieldSchema,
   });

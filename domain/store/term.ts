@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   addDays,
@@ -9,15 +9,19 @@ import {
   type CalendarDate,
 } from '../dates/calendarDate';
 import { getRegulatoryYear, getRegulatoryYearEnd } from '../dates/regulatoryYear';
+import { integerSchema } from '../schemas';
 import { formatCount } from '../text/formatCount';
 
 export const MAX_TERM_DAYS = 14;
 
-export const termSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['calendarYear', 'regulatoryYear', 'trappingYear', 'permanent']) }),
-  z.object({ type: z.literal('days'), dayCount: z.int().min(1).max(MAX_TERM_DAYS) }),
+export const termSchema = v.variant('type', [
+  v.object({ type: v.picklist(['calendarYear', 'regulatoryYear', 'trappingYear', 'permanent']) }),
+  v.object({
+    type: v.literal('days'),
+    dayCount: v.pipe(integerSchema, v.minValue(1), v.maxValue(MAX_TERM_DAYS)),
+  }),
 ]);
-export type Term = z.infer<typeof termSchema>;
+export type Term = v.InferOutput<typeof termSchema>;
 
 /** Both dates count in full. `validTo` is null if the period has no end. */
 export interface ValidityPeriod {

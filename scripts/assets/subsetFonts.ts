@@ -1,8 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
+import { integerSchema } from '@ptarmigan/domain/schemas';
 import subsetFont from 'subset-font';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { fontFamilies } from '../../constants/theme';
 import { ICON_NAMES } from './iconNames';
@@ -54,9 +55,10 @@ export async function subsetIconFont(): Promise<void> {
   const directory = '@expo/vector-icons/build/vendor/react-native-vector-icons';
   const glyphMapPath = resolveModule(`${directory}/glyphmaps/MaterialCommunityIcons.json`);
   // Parsing keeps the listed names, and fails on one that the font does not have.
-  const glyphMap = z
-    .object(Object.fromEntries(ICON_NAMES.map((name) => [name, z.int()])))
-    .parse(JSON.parse(await readFile(glyphMapPath, 'utf8')));
+  const glyphMap = v.parse(
+    v.object(Object.fromEntries(ICON_NAMES.map((name) => [name, integerSchema]))),
+    JSON.parse(await readFile(glyphMapPath, 'utf8')),
+  );
 
   const characters = String.fromCodePoint(...Object.values(glyphMap));
   await writeSubset(

@@ -1,4 +1,5 @@
 import { emailSchema } from '@ptarmigan/domain/accounts/requests';
+import { parseOrNull } from '@ptarmigan/domain/schemas';
 import type { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
@@ -35,7 +36,7 @@ export function addAccountCommands(program: Command, context: AdminContext): voi
     .description('detach an account from its customer record and withdraw the codes it held')
     .argument('<email>', "the account's e-mail address")
     .action(async (emailText: string) => {
-      const email = emailSchema.safeParse(emailText).data;
+      const email = parseOrNull(emailSchema, emailText);
       if (!email) throw new OperatorError(`"${emailText}" is not an e-mail address.`);
       await unlinkAccount(await context.getDatabase(), email, context.getSigningSecret());
       context.printLine(`Unlinked ${email}. The codes on its phones no longer verify.`);

@@ -1,5 +1,6 @@
 import { SPECIES_GROUPS } from '@ptarmigan/domain/species/speciesTable';
 import { productsResponseSchema } from '@ptarmigan/domain/store/product';
+import * as v from 'valibot';
 import { expect } from 'vitest';
 
 import { CATALOGUE_PATH } from '@/dev/seed/seedCatalogue';
@@ -11,7 +12,7 @@ const FISHING_ROW = 'FISH,Fishing licence,fishing,20,calendar year,sport-fish,re
 
 async function fetchProducts(backend: TestBackend) {
   const response = await backend.sendRequest('GET', '/products');
-  const { products } = productsResponseSchema.parse(response.json());
+  const { products } = v.parse(productsResponseSchema, response.json());
   return Object.fromEntries(products.map((product) => [product.id, product]));
 }
 

@@ -4,7 +4,7 @@ import { resolveSpeciesCodes } from '@ptarmigan/domain/species/speciesTable';
 import { parsePrice } from '@ptarmigan/domain/store/price';
 import { DEFAULT_PRIVILEGES, type Privilege } from '@ptarmigan/domain/store/product';
 import { MAX_TERM_DAYS, type Term } from '@ptarmigan/domain/store/term';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CsvRow } from '../imports/csvRow';
 import type { ProductRow } from './tables';
@@ -13,28 +13,32 @@ import type { ProductRow } from './tables';
 const MAX_NAME_BYTES = 60;
 const LIST_SEPARATOR = /[;,/|+]/;
 
-const codeSchema = z
-  .string()
-  .toUpperCase()
-  .regex(/^[A-Z0-9_-]{1,40}$/, 'Use at most 40 letters, digits, hyphens and underscores.');
+const codeSchema = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.regex(/^[A-Z0-9_-]{1,40}$/, 'Use at most 40 letters, digits, hyphens and underscores.'),
+);
 
-const nameSchema = z
-  .string()
-  .overwrite((name) => name.normalize('NFC').replace(/\s+/g, ' '))
-  .refine(
+const nameSchema = v.pipe(
+  v.string(),
+  v.transform((name) => name.normalize('NFC').replace(/\s+/g, ' ')),
+  v.check(
     (name) => Buffer.byteLength(name) <= MAX_NAME_BYTES,
     `Use at most ${MAX_NAME_BYTES} bytes of UTF-8, so that the QR code stays small.`,
-  );
+  ),
+);
 
-const priceSchema = z
-  .string()
-  .transform(parsePrice)
-  .pipe(z.number('Write dollars with at most two decimals, such as 1000 or 0.50.'));
+const priceSchema = v.pipe(
+  v.string(),
+  v.transform(parsePrice),
+  v.number('Write dollars with at most two decimals, such as 1000 or 0.50.'),
+);
 
-const countSchema = z
-  .string()
-  .regex(/^\d{1,3}([.,]0{1,2})?$/, 'Write a whole number below 1000.')
-  .transform((text) => parseInt(text, 10));
+const countSchema = v.pipe(
+  v.string(),
+  v.regex(/^\d{1,3}([.,]0{1,2})?$/, 'Write a whole number below 1000.'),
+  v.transform((text) => parseInt(text, 10)),
+);
 
 const KIND_SPELLINGS: Record<string, CredentialKind> = {
   ...Object.fromEntries(CREDENTIAL_KINDS.map((kind) => [kind, kind])),

@@ -3,8 +3,8 @@ import assert from 'node:assert';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { isSingleUse, type HarvestRequest } from '@ptarmigan/domain/harvests/harvest';
 import { validateHarvest } from '@ptarmigan/domain/harvests/validateHarvest';
+import { parseOrNull, uuidSchema } from '@ptarmigan/domain/schemas';
 import { and, eq, inArray } from 'drizzle-orm';
-import { z } from 'zod';
 
 import { requireCustomerId, type Principal } from '../accounts/sessions';
 import { credentials, type CredentialRow } from '../credentials/tables';
@@ -22,7 +22,7 @@ function lockCredentials(
   request: HarvestRequest,
 ): Promise<CredentialRow[]> {
   const ids = [request.credentialId, request.lockingTagId].flatMap(
-    (id) => z.uuid().safeParse(id).data ?? [],
+    (id) => parseOrNull(uuidSchema, id) ?? [],
   );
   return transaction
     .select()

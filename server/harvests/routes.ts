@@ -5,8 +5,9 @@ import {
   type HarvestPage,
   type SubmittedHarvest,
 } from '@ptarmigan/domain/harvests/harvest';
+import { numberTextSchema } from '@ptarmigan/domain/schemas';
 import { and, eq, gt } from 'drizzle-orm';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
@@ -16,7 +17,9 @@ import { harvests, type HarvestRow } from './tables';
 
 const PAGE_SIZE = 200;
 
-const pageQuerySchema = z.object({ after: z.coerce.number().int().min(0).default(0) });
+const pageQuerySchema = v.object({
+  after: v.optional(v.pipe(numberTextSchema, v.safeInteger(), v.minValue(0)), '0'),
+});
 
 // The response schema removes the columns that the API does not expose.
 function serializeHarvest(row: HarvestRow): SubmittedHarvest {

@@ -1,20 +1,10 @@
 import type { ErrorResponse } from '@ptarmigan/domain/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 import { unwrapQueryError } from '../database/errors';
 import { HttpError } from './httpError';
 
-const MAX_REPORTED_FIELDS = 20;
-
 function convertToHttpError(error: FastifyError): HttpError {
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const fields: Record<string, string> = {};
-    for (const issue of error.validation.slice(0, MAX_REPORTED_FIELDS)) {
-      fields[issue.instancePath.slice(1) || 'body'] ??= issue.message ?? 'Invalid value.';
-    }
-    return new HttpError(400, 'invalid_request', Object.values(fields).join(' '), { fields });
-  }
   if (error.statusCode !== undefined && error.statusCode >= 400 && error.statusCode < 500) {
     return new HttpError(error.statusCode, 'invalid_request', error.message);
   }

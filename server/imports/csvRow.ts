@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { parseDateText, type DateOrder } from '@ptarmigan/domain/dates/parseDateText';
 import type { LRUCache } from 'lru-cache';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { OperatorError } from '../operatorError';
 import { normalizeKey } from './inputFile';
@@ -54,11 +54,11 @@ export class CsvRow {
     return text;
   }
 
-  parseCell<Value>(column: string, schema: z.ZodType<Value>): Value {
+  parseCell<Value>(column: string, schema: v.GenericSchema<unknown, Value>): Value {
     const text = this.getText(column);
-    const result = schema.safeParse(text);
-    if (result.success) return result.data;
-    throw this.createError(column, `"${text}" is invalid. ${result.error.issues[0]?.message}`);
+    const result = v.safeParse(schema, text);
+    if (result.success) return result.output;
+    throw this.createError(column, `"${text}" is invalid. ${result.issues[0].message}`);
   }
 
   /** Looks the cell up in `valuesBySpelling`, ignoring case, spaces and punctuation. */

@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { OperatorError } from '../operatorError';
 import { assertReadableFile, normalizeKey } from './inputFile';
+
+type ObjectSchema = v.ObjectSchema<v.ObjectEntries, undefined>;
 
 const MAX_FILE_MEGABYTES = 500;
 
@@ -21,27 +23,27 @@ export async function readJsonFile(filePath: string): Promise<unknown> {
  * Parses one JSON object, matching its property names to the schema's whatever their case.
  * `location` starts the error message, for example `sections.json, item 3`.
  */
-export function parseJsonObject<Schema extends z.ZodObject>(
+export function parseJsonObject<Schema extends ObjectSchema>(
   value: unknown,
   schema: Schema,
   location: string,
-): z.output<Schema> {
+): v.InferOutput<Schema> {
   if (typeof value !== 'object' || value === null) {
     throw new OperatorError(`${location}: expected an object.`);
   }
   const valuesByKey = new Map<string, unknown>(
     Object.entries(value).map(([name, propertyValue]) => [normalizeKey(name), propertyValue]),
   );
-  const properties = Object.keys(schema.shape).map((name) => [
+  const properties = Object.keys(schema.entries).map((name) => [
     name,
     valuesByKey.get(normalizeKey(name)),
   ]);
 
-  const result = schema.safeParse(Object.fromEntries(properties));
-  if (result.success) return result.data;
-  const causes = result.error.issues
+  const result = v.safeParse(schema, Object.fromEntries(properties));
+  if (result.success) return result.output;
+  const causes = result.issues
     .slice(0, 5)
-    .map(({ path, message }) => `${location}, property ${path.join('.')}: ${message}`);
+    .map((issue) => `${location}, property ${v.getDotPath(issue)}: ${issue.message}`);
   throw new OperatorError(causes.join('\n'));
 }
 
@@ -53,11 +55,11 @@ export interface JsonItem<Value> {
 }
 
 /** Reads files that each hold an array of objects. */
-export async function readJsonItems<Schema extends z.ZodObject>(
+export async function readJsonItems<Schema extends ObjectSchema>(
   filePaths: string[],
   schema: Schema,
-): Promise<JsonItem<z.output<Schema>>[]> {
-  const items: JsonItem<z.output<Schema>>[] = [];
+): Promise<JsonItem<v.InferOutput<Schema>>[]> {
+  const items: JsonItem<v.InferOutput<Schema>>[] = [];
   for (const filePath of filePaths) {
     const document = await readJsonFile(filePath);
     if (!Array.isArray(document)) throw new OperatorError(`${filePath}: expected a JSON array.`);

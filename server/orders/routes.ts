@@ -1,8 +1,9 @@
+import { uuidSchema } from '@ptarmigan/domain/schemas';
 import { eligibilityResponseSchema, orderSchema, type Order } from '@ptarmigan/domain/store/order';
 import { eligibilityRequestSchema, orderRequestSchema } from '@ptarmigan/domain/store/requests';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createAuthenticator, requireCustomerId, SESSION_SECURITY } from '../accounts/sessions';
 import { unwrapQueryError } from '../database/errors';
@@ -17,7 +18,7 @@ import { orders, type OrderRow } from './tables';
 
 const ORDER_ROUTE_SCHEMA = {
   security: SESSION_SECURITY,
-  params: z.object({ id: z.string() }),
+  params: v.object({ id: v.string() }),
   response: { 200: orderSchema },
 };
 
@@ -44,7 +45,7 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
   async function loadOwnOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
     const { accountId } = await authenticateRequest(request);
     const isOwnOrder = and(eq(orders.id, orderId), eq(orders.accountId, accountId));
-    const isUuid = z.uuid().safeParse(orderId).success;
+    const isUuid = v.is(uuidSchema, orderId);
     const [order] = isUuid ? await db.select().from(orders).where(isOwnOrder) : [];
     if (!order) throw new HttpError(404, 'unknown_order', 'Your account has no such order.');
     return order;

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { formatTilePath, type TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import { imageSize } from 'image-size';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Transaction } from '../database/connection';
 import { parseJsonObject, readJsonFile } from '../imports/readJson';
@@ -30,7 +30,7 @@ const TILE_PATH = /^(\d+)\/(\d+)\/(\d+)\.(png|jpe?g)$/i;
 const CONTENT_TYPES: Record<string, string> = { png: 'image/png', jpg: 'image/jpeg' };
 const BATCH_TILE_COUNT = 200;
 
-const metadataSchema = z.object({ attribution: optionalTextSchema });
+const metadataSchema = v.object({ attribution: optionalTextSchema });
 
 async function listTileFiles(directory: string): Promise<TileFile[]> {
   const relativePaths = await readdir(directory, { recursive: true }).catch((error: Error) => {

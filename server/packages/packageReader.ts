@@ -8,6 +8,7 @@ import {
 import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import * as v from 'valibot';
 
 import type { Database } from '../database/connection';
 import { emergencyOrders } from '../regulations/tables';
@@ -104,7 +105,10 @@ export function createPackageReader(db: Database): PackageReader {
     findSections: async () => {
       const file = await findPackageFile(STATEWIDE_PACKAGE_ID);
       if (file && !sectionsByFile.has(file)) {
-        sectionsByFile.set(file, sectionsResponseSchema.parse(JSON.parse(file.content.toString())));
+        sectionsByFile.set(
+          file,
+          v.parse(sectionsResponseSchema, JSON.parse(file.content.toString())),
+        );
       }
       return file && sectionsByFile.get(file);
     },

@@ -7,7 +7,8 @@ import {
   type SectionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
 import { sectionCategorySchema } from '@ptarmigan/domain/regulations/regulation';
-import { z } from 'zod';
+import { numberTextSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
@@ -34,11 +35,12 @@ const TRANSPARENT_TILE = createPublishedFile(
   'image/png',
 );
 
-const tileIndexSchema = z.coerce
-  .number()
-  .int()
-  .min(0)
-  .max(2 ** MAX_TILE_ZOOM - 1);
+const tileIndexSchema = v.pipe(
+  numberTextSchema,
+  v.safeInteger(),
+  v.minValue(0),
+  v.maxValue(2 ** MAX_TILE_ZOOM - 1),
+);
 
 function createNotPublishedError(): HttpError {
   return new HttpError(404, 'package_not_found', 'These regulations have not been published.');
@@ -72,8 +74,8 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
     {
       schema: {
         summary: 'Download a package file',
-        params: z.object({ id: packageIdSchema }),
-        querystring: z.object({ sha256: sha256Schema.optional() }),
+        params: v.object({ id: packageIdSchema }),
+        querystring: v.object({ sha256: v.optional(sha256Schema) }),
       },
     },
     async ({ params, query }, reply) => {
@@ -90,7 +92,7 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
 
   server.get(
     '/packages/bundles/:sha256',
-    { schema: { summary: 'Download a tile bundle', params: z.object({ sha256: sha256Schema }) } },
+    { schema: { summary: 'Download a tile bundle', params: v.object({ sha256: sha256Schema }) } },
     async ({ params }, reply) => {
       const file = await reader.findFile(params.sha256);
       if (file?.contentType !== BUNDLE_CONTENT_TYPE) {
@@ -105,7 +107,7 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
     {
       schema: {
         summary: 'Get a base map tile, or a transparent image where there is none',
-        params: z.object({ z: tileIndexSchema, x: tileIndexSchema, y: tileIndexSchema }),
+        params: v.object({ z: tileIndexSchema, x: tileIndexSchema, y: tileIndexSchema }),
       },
     },
     async ({ params }, reply) =>
@@ -117,7 +119,7 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
     {
       schema: {
         summary: 'List the general regulatory text of one category',
-        params: z.object({ category: sectionCategorySchema }),
+        params: v.object({ category: sectionCategorySchema }),
         response: { 200: sectionsResponseSchema },
       },
     },

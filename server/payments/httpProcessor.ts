@@ -1,5 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
+import * as v from 'valibot';
+
 import {
   paymentSchema,
   ProcessorError,
@@ -32,7 +34,7 @@ export function createHttpProcessor(baseUrl: string, secret: string): PaymentPro
       });
       const text = await response.text();
       if (!response.ok) throw new Error(`HTTP status ${response.status}`);
-      return paymentSchema.parse(JSON.parse(text));
+      return v.parse(paymentSchema, JSON.parse(text));
     } catch (cause) {
       const message = `Processor request ${method} ${path} failed. ${String(cause)}`;
       throw new ProcessorError(message, { cause });
@@ -49,7 +51,7 @@ export function createHttpProcessor(baseUrl: string, secret: string): PaymentPro
       const received = Buffer.from(String(headers[SIGNATURE_HEADER]));
       if (received.length !== expected.length || !timingSafeEqual(received, expected)) return null;
       try {
-        return paymentSchema.parse(JSON.parse(body.toString()));
+        return v.parse(paymentSchema, JSON.parse(body.toString()));
       } catch {
         return null;
       }

@@ -1,21 +1,22 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
-import { z } from 'zod';
+import { integerSchema, uuidSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
-export const paymentSchema = z.object({
+export const paymentSchema = v.object({
   /** The processor's own identifier. */
-  reference: z.string().min(1).max(200),
-  orderId: z.uuid(),
+  reference: v.pipe(v.string(), v.minLength(1), v.maxLength(200)),
+  orderId: uuidSchema,
   /** In cents. */
-  amount: z.int(),
-  currency: z.string(),
-  status: z.enum(['pending', 'paid', 'declined', 'cancelled', 'refunded']),
+  amount: integerSchema,
+  currency: v.string(),
+  status: v.picklist(['pending', 'paid', 'declined', 'cancelled', 'refunded']),
   /** Where the payment page posts the card. */
-  formUrl: z.url({ protocol: /^https?$/ }),
+  formUrl: v.pipe(v.string(), v.url(), v.regex(/^https?:\/\//i)),
   /** A sentence for the payment page, such as which cards are accepted. */
-  instructions: z.string().optional(),
+  instructions: v.optional(v.string()),
 });
-export type Payment = z.infer<typeof paymentSchema>;
+export type Payment = v.InferOutput<typeof paymentSchema>;
 
 export interface PaymentRequest extends Pick<Payment, 'orderId' | 'amount' | 'currency'> {
   returnUrl: string;

@@ -1,6 +1,6 @@
 import { acknowledgementSchema, type Acknowledgement } from '@ptarmigan/domain/api';
 import { and, eq } from 'drizzle-orm';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { accounts } from '../accounts/tables';
 import type { Database } from '../database/connection';
@@ -27,7 +27,7 @@ async function isBuyerLinked(db: Database, order: OrderRow): Promise<boolean> {
 function registerPageRoute(server: ApiServer, dependencies: ServerDependencies): void {
   server.get(
     '/pay/:token',
-    { schema: { summary: 'The hosted payment page', params: z.object({ token: z.string() }) } },
+    { schema: { summary: 'The hosted payment page', params: v.object({ token: v.string() }) } },
     async (request, reply) => {
       const [storedOrder] = await dependencies.db
         .select()

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { httpUrlSetting, readSettings, secretSetting, type Environment } from '../settings';
 import { createHttpProcessor } from './httpProcessor';
 import type { PaymentProcessor } from './paymentProcessor';
 
-const paymentSettingsSchema = z.object({
+const paymentSettingsSchema = v.object({
   PAYMENT_URL: httpUrlSetting,
   PAYMENT_SECRET: secretSetting,
 });

@@ -1,5 +1,6 @@
 import type { MultiPolygon, Polygon } from '@ptarmigan/domain/geo/geometry';
-import { z } from 'zod';
+import { parseOrNull } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import type { Importer } from '../imports/importer';
 import { parseJsonObject, readJsonFile } from '../imports/readJson';
@@ -18,9 +19,9 @@ interface ImportedArea extends AreaLabel {
   location: string;
 }
 
-const collectionSchema = z.object({ features: z.array(z.unknown()).min(1) });
-const featureSchema = z.object({ properties: z.unknown(), geometry: z.unknown() });
-const propertiesSchema = z.object({
+const collectionSchema = v.object({ features: v.pipe(v.array(v.unknown()), v.minLength(1)) });
+const featureSchema = v.object({ properties: v.unknown(), geometry: v.unknown() });
+const propertiesSchema = v.object({
   Region: regionIdSchema,
   SubLabel: areaLabelSchema,
   Description: optionalTextSchema,
@@ -72,7 +73,7 @@ async function readAreas(
 ): Promise<RowContent<typeof areas>[]> {
   const areasById = new Map<string, ImportedArea>();
   for (const filePath of filePaths) {
-    const features = collectionSchema.safeParse(await readJsonFile(filePath)).data?.features;
+    const features = parseOrNull(collectionSchema, await readJsonFile(filePath))?.features;
     if (!features) {
       throw new OperatorError(`${filePath}: expected a GeoJSON FeatureCollection with features.`);
     }

@@ -1,7 +1,7 @@
 import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
 import { doHuntCodesOverlap } from '@ptarmigan/domain/regulations/huntCodes';
 import { emergencyOrderSchema } from '@ptarmigan/domain/regulations/regulation';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
@@ -21,21 +21,27 @@ import { parseOrderTime } from './parseOrderTime';
 import { emergencyOrders, hunts, type EmergencyOrderRow } from './tables';
 
 /** Accepts an array, one value, or nothing. */
-function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return z.preprocess((value) => [value ?? []].flat(), z.array(itemSchema));
+function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.unknown(),
+    v.transform((value) => [value ?? []].flat()),
+    v.array(itemSchema),
+  );
 }
 
-const orderItemSchema = z.object({
+const orderItemSchema = v.object({
   number: textSchema,
-  action: textSchema.transform(normalizeTerm).pipe(emergencyOrderSchema.shape.action),
-  areas: createListSchema(areaLabelSchema.transform(formatAreaLabel)),
-  huntCodes: createListSchema(textSchema.transform(normalizeHuntCode)),
-  species: createListSchema(textSchema.transform(normalizeTerm)),
+  action: v.pipe(textSchema, v.transform(normalizeTerm), emergencyOrderSchema.entries.action),
+  areas: createListSchema(v.pipe(areaLabelSchema, v.transform(formatAreaLabel))),
+  huntCodes: createListSchema(v.pipe(textSchema, v.transform(normalizeHuntCode))),
+  species: createListSchema(v.pipe(textSchema, v.transform(normalizeTerm))),
   startsAt: textSchema,
   endsAt: optionalTextSchema,
   text: textSchema,
 });
-type OrderItem = JsonItem<z.output<typeof orderItemSchema>>;
+type OrderItem = JsonItem<v.InferOutput<typeof orderItemSchema>>;
 
 function parseOrder({ value, location }: OrderItem, knownLabels: Set<string>): EmergencyOrderRow {
   if (value.areas.length === 0 && value.huntCodes.length === 0) {

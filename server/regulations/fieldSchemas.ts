@@ -1,30 +1,38 @@
-import { z } from 'zod';
+import { finiteNumberSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import { parseAreaLabel } from './areaLabel';
 import { parseRegion } from './regions';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in JSON.
-const trimmedTextSchema = z
-  .union([z.string(), z.number().transform(String)], { error: 'Expected text.' })
-  .transform((text) => text.trim())
-  .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'The text has an invalid character.');
+const trimmedTextSchema = v.pipe(
+  v.union([v.string(), v.pipe(finiteNumberSchema, v.transform(String))], 'Expected text.'),
+  v.trim(),
+  v.check((text) => !/[\0\p{Surrogate}]/u.test(text), 'The text has an invalid character.'),
+);
 
-export const textSchema = trimmedTextSchema.refine((text) => text !== '', 'The text is empty.');
+export const textSchema = v.pipe(trimmedTextSchema, v.nonEmpty('The text is empty.'));
 
 /** Blank, null and missing all become null. */
-export const optionalTextSchema = trimmedTextSchema.nullish().transform((text) => text || null);
+export const optionalTextSchema = v.pipe(
+  v.nullish(trimmedTextSchema, null),
+  v.transform((text) => text || null),
+);
 
 /** A schema for text that `parseText` converts, or rejects by returning no value. */
 export function createParsedTextSchema<Value>(
   parseText: (text: string) => Value | null | undefined,
   expectedForm: string,
-): z.ZodType<Value, string | number> {
-  return textSchema.transform((text, context) => {
-    const value = parseText(text);
-    if (value !== null && value !== undefined) return value;
-    context.addIssue(`"${text}" is not ${expectedForm}.`);
-    return z.NEVER;
-  });
+): v.GenericSchema<string | number, Value> {
+  return v.pipe(
+    textSchema,
+    v.rawTransform(({ dataset: { value: text }, addIssue, NEVER }) => {
+      const value = parseText(text);
+      if (value !== null && value !== undefined) return value;
+      addIssue({ message: `"${text}" is not ${expectedForm}.` });
+      return NEVER;
+    }),
+  );
 }
 
 export const regionIdSchema = createParsedTextSchema(

@@ -1,15 +1,16 @@
 import { computeBoundingBox } from '@ptarmigan/domain/geo/boundingBox';
 import type { Polygon, Position, Ring } from '@ptarmigan/domain/geo/geometry';
+import { parseOrNull } from '@ptarmigan/domain/schemas';
 import { bboxClip } from '@turf/bbox-clip';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { OperatorError } from '../operatorError';
 
-// Positions are checked by parsePosition, so that Zod does not copy each of them.
-const polygonSchema = z.array(z.array(z.unknown())).min(1);
-const geometrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema) }),
+// Positions are checked by parsePosition, so that the schema does not copy each of them.
+const polygonSchema = v.pipe(v.array(v.array(v.unknown())), v.minLength(1));
+const geometrySchema = v.variant('type', [
+  v.object({ type: v.literal('Polygon'), coordinates: polygonSchema }),
+  v.object({ type: v.literal('MultiPolygon'), coordinates: v.array(polygonSchema) }),
 ]);
 
 /** Five decimals are about one meter, and a third of the size of an export's fifteen. */
@@ -82,7 +83,7 @@ function roundPolygon(polygon: Polygon): Polygon[] {
  * `location` starts the error message.
  */
 export function parseGeometry(value: unknown, location: string): Polygon[] {
-  const geometry = geometrySchema.safeParse(value).data;
+  const geometry = parseOrNull(geometrySchema, value);
   if (!geometry) {
     throw new OperatorError(`${location}: the geometry is not a Polygon or a MultiPolygon.`);
   }

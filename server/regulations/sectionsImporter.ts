@@ -3,7 +3,7 @@ import {
   sectionCategorySchema,
   type SectionCategory,
 } from '@ptarmigan/domain/regulations/regulation';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Importer } from '../imports/importer';
 import { normalizeKey } from '../imports/inputFile';
@@ -25,7 +25,7 @@ function findCategory(text: string): SectionCategory | undefined {
   );
 }
 
-const sectionItemSchema = z.object({
+const sectionItemSchema = v.object({
   category: createParsedTextSchema(
     findCategory,
     `one of: ${sectionCategorySchema.options.join(', ')}`,
@@ -33,7 +33,11 @@ const sectionItemSchema = z.object({
   title: textSchema,
   bodyMd: textSchema,
   citation: optionalTextSchema,
-  region: z.preprocess((value) => (value === '' ? null : value), regionIdSchema.nullish()),
+  region: v.pipe(
+    v.unknown(),
+    v.transform((value) => (value === '' ? null : value)),
+    v.nullish(regionIdSchema),
+  ),
 });
 
 export const sectionsImporter: Importer = {

@@ -8,7 +8,7 @@ import {
 import { isSpeciesCode } from '@ptarmigan/domain/species/speciesTable';
 import { formatBytes } from '@ptarmigan/domain/text/formatBytes';
 import { notInArray } from 'drizzle-orm';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
@@ -25,36 +25,40 @@ import { species, speciesImages, type SpeciesRow } from './tables';
 const MAX_TOTAL_IMAGE_BYTES = 25e6;
 const DEFAULT_GROUP = 'Other species';
 
-const idSchema = textSchema.transform((id) => id.toLowerCase()).pipe(speciesIdSchema);
+const idSchema = v.pipe(textSchema, v.toLowerCase(), speciesIdSchema);
 
-const tsnSchema = optionalTextSchema
-  .refine((text) => text === null || /^\d{1,9}$/.test(text), 'Use at most 9 digits, or null.')
-  .transform((text) => (text === null ? null : Number(text)));
+const tsnSchema = v.pipe(
+  optionalTextSchema,
+  v.check((text) => text === null || /^\d{1,9}$/.test(text), 'Use at most 9 digits, or null.'),
+  v.transform((text) => (text === null ? null : Number(text))),
+);
 
-const marksSchema = z.preprocess(
-  (marks) => (typeof marks === 'string' ? marks.trim().split(/\s*\n\s*/) : marks),
-  z.array(textSchema).min(1, 'List at least one mark.'),
+const marksSchema = v.pipe(
+  v.unknown(),
+  v.transform((marks) => (typeof marks === 'string' ? marks.trim().split(/\s*\n\s*/) : marks)),
+  v.array(textSchema),
+  v.minLength(1, 'List at least one mark.'),
 );
 
 // `parseJsonObject` parses the elements of `images` and `lookAlikes`, to ignore the case of names.
-const itemSchema = z.object({
+const itemSchema = v.object({
   id: idSchema,
-  listed: z.boolean().nullish(),
+  listed: v.nullish(v.boolean()),
   commonName: textSchema,
-  otherNames: z.array(textSchema).nullish(),
+  otherNames: v.nullish(v.array(textSchema)),
   scientificName: textSchema,
   tsn: tsnSchema,
   group: optionalTextSchema,
   description: textSchema,
   idMarks: marksSchema,
-  lookAlikes: z.array(z.unknown()).nullish(),
-  images: z.array(z.unknown()).min(1, 'List at least one image.'),
+  lookAlikes: v.nullish(v.array(v.unknown())),
+  images: v.pipe(v.array(v.unknown()), v.minLength(1, 'List at least one image.')),
 });
-type SpeciesItem = JsonItem<z.output<typeof itemSchema>>;
+type SpeciesItem = JsonItem<v.InferOutput<typeof itemSchema>>;
 
-const lookAlikeSchema = z.object({ id: idSchema, difference: textSchema });
+const lookAlikeSchema = v.object({ id: idSchema, difference: textSchema });
 
-const imageEntrySchema = z.object({
+const imageEntrySchema = v.object({
   file: textSchema,
   caption: optionalTextSchema,
   credit: optionalTextSchema,

@@ -1,7 +1,7 @@
 import { sha256Schema } from '@ptarmigan/domain/packages/packageFile';
 import { guideSchema, guideVersionSchema } from '@ptarmigan/domain/species/guide';
 import { eq } from 'drizzle-orm';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
@@ -31,7 +31,7 @@ export function registerSpeciesRoutes(server: ApiServer, { db }: ServerDependenc
 
   server.get(
     '/species/images/:sha256',
-    { schema: { summary: 'Download a species image', params: z.object({ sha256: sha256Schema }) } },
+    { schema: { summary: 'Download a species image', params: v.object({ sha256: sha256Schema }) } },
     async ({ params }, reply) => {
       const [image] = await db
         .select()

@@ -1,6 +1,6 @@
 import { acknowledgementSchema } from '@ptarmigan/domain/api';
+import * as v from 'valibot';
 import { expect, onTestFinished, vi } from 'vitest';
-import { z } from 'zod';
 
 import { test } from '@/test/support/backendTest';
 
@@ -17,7 +17,7 @@ test('a reply that fits its schema is returned', async ({ backend }) => {
 });
 
 test('a reply that does not fit its schema is a network failure', async ({ backend }) => {
-  const request = { ...HEALTH_REQUEST, responseSchema: z.array(z.string()) };
+  const request = { ...HEALTH_REQUEST, responseSchema: v.array(v.string()) };
   await expect(createApiClient(backend.apiUrl).sendRequest(request)).rejects.toMatchObject({
     reason: 'invalidResponse',
   });

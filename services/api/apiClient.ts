@@ -1,5 +1,6 @@
 import { errorResponseSchema } from '@ptarmigan/domain/api';
-import type { z } from 'zod';
+import { parseOrNull } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import { parseJson } from '../parseJson';
 import { ApiError, NetworkError } from './errors';
@@ -11,7 +12,7 @@ interface ApiRequest<Result> {
   path: string;
   body?: unknown;
   /** A successful response that does not match is a NetworkError. */
-  responseSchema: z.ZodType<Result>;
+  responseSchema: v.GenericSchema<unknown, Result>;
   token?: string;
   signal?: AbortSignal;
 }
@@ -52,7 +53,7 @@ async function fetchText(
 
 // A proxy or a Wi-Fi portal can answer with any status, so only our own error shape is trusted.
 function createResponseError(response: Response, body: unknown): Error {
-  const error = errorResponseSchema.safeParse(body).data?.error;
+  const error = parseOrNull(errorResponseSchema, body)?.error;
   if (!error) return new NetworkError('invalidResponse');
   const retryAfterSeconds = Number(response.headers.get('retry-after')) || null;
   return new ApiError(response.status, error.code, error.message, error.fields, retryAfterSeconds);
@@ -67,9 +68,9 @@ export function createApiClient(apiUrl: string): ApiClient {
 
       const body = parseJson(text);
       if (!response.ok) throw createResponseError(response, body);
-      const result = request.responseSchema.safeParse(body);
+      const result = v.safeParse(request.responseSchema, body);
       if (!result.success) throw new NetworkError('invalidResponse');
-      return result.data;
+      return result.output;
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   type Harvest,
   type HarvestPage,
 } from '@ptarmigan/domain/harvests/harvest';
+import * as v from 'valibot';
 
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, NetworkError } from '../api/errors';
@@ -27,7 +28,7 @@ export async function postHarvest(api: ApiClient, harvest: Harvest): Promise<Har
     const submitted = await api.sendRequest({
       method: 'POST',
       path: '/harvests',
-      body: { id: harvest.id, ...harvestFieldsSchema.parse(harvest) },
+      body: { id: harvest.id, ...v.parse(harvestFieldsSchema, harvest) },
       responseSchema: submittedHarvestSchema,
     });
     if (submitted.id !== harvest.id || submitted.userId !== harvest.userId) {

@@ -1,5 +1,6 @@
 import { submittedHarvestSchema } from '@ptarmigan/domain/harvests/harvest';
-import { z } from 'zod';
+import { integerSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import type { FileStore } from '@/device/fileStore';
 
@@ -7,14 +8,14 @@ import type { ApiClient } from '../api/apiClient';
 import { parseRecord, serializeRecord, type RecordFormat } from '../storage/recordStore';
 import { fetchHarvestPage } from './harvestApi';
 
-const historySchema = z.object({
+const historySchema = v.object({
   /** In order of acceptance. */
-  harvests: z.array(submittedHarvestSchema),
-  cursor: z.int(),
+  harvests: v.array(submittedHarvestSchema),
+  cursor: integerSchema,
   /** False until the server's last page has been stored. */
-  isComplete: z.boolean(),
+  isComplete: v.boolean(),
 });
-export type HarvestHistory = z.infer<typeof historySchema>;
+export type HarvestHistory = v.InferOutput<typeof historySchema>;
 
 const HISTORY_FORMAT: RecordFormat<HarvestHistory> = { version: 1, schema: historySchema };
 

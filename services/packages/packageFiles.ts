@@ -1,5 +1,6 @@
 import { parseStoredPackage, type PackageContent } from '@ptarmigan/domain/downloads/storedPackage';
 import { packageFileSchema, type PackageVersion } from '@ptarmigan/domain/packages/packageFile';
+import * as v from 'valibot';
 
 import type { DownloadOptions } from '@/device/fileStore';
 
@@ -41,7 +42,7 @@ export function downloadPackageFile(
   return downloadVerifiedFile(services, remoteFile, options, async ({ path }) => {
     const content = parsePackageText(await services.files.readText(path), target);
     await yieldToEventLoop();
-    if (!content || !packageFileSchema.safeParse(content.file).success) {
+    if (!content || !v.is(packageFileSchema, content.file)) {
       throw new PackageError('unsupported');
     }
     await services.files.moveFile(path, getPackageFilePath(target));

@@ -4,6 +4,7 @@ import {
 } from '@ptarmigan/domain/downloads/installedPackage';
 import type { PackageContent } from '@ptarmigan/domain/downloads/storedPackage';
 import type { PackageVersion, TileBundle } from '@ptarmigan/domain/packages/packageFile';
+import * as v from 'valibot';
 
 import type { DownloadOptions } from '@/device/fileStore';
 
@@ -103,7 +104,7 @@ export function createPackageInstaller(options: InstallerOptions): PackageInstal
     { isDownloaded }: { isDownloaded: boolean },
   ): Promise<void> {
     // Parsing drops the bundle list from the tile set.
-    const pointer = installedPackageSchema.parse({
+    const pointer = v.parse(installedPackageSchema, {
       ...target,
       source: content.file.source,
       installedAt: getTime().toISOString(),

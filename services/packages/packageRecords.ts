@@ -8,7 +8,7 @@ import {
   type PackageVersion,
   type PackageVersionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { RecordFormat, RecordStore, StoredRecord } from '../storage/recordStore';
 
@@ -39,7 +39,7 @@ const POINTER_FORMAT: RecordFormat<InstalledPackage> = {
 };
 const DOWNLOAD_FORMAT: RecordFormat<DownloadRecord> = {
   version: 1,
-  schema: z.object({ target: packageVersionSchema, isPaused: z.boolean() }),
+  schema: v.object({ target: packageVersionSchema, isPaused: v.boolean() }),
 };
 
 function getFoundValues<Value>(storedRecords: StoredRecord<Value>[]): Value[] {

@@ -3,8 +3,9 @@ import {
   type PackageVersion,
   type TileBundle,
 } from '@ptarmigan/domain/packages/packageFile';
+import { integerSchema, parseOrNull } from '@ptarmigan/domain/schemas';
 import { strFromU8, unzipSync } from 'fflate';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { DownloadOptions, FileStore } from '@/device/fileStore';
 
@@ -18,12 +19,12 @@ import { downloadVerifiedFile } from './verifiedDownload';
 const TILE_NAME_PATTERN = /^\d+\/\d+\/\d+\.png$/;
 
 /** Written after a bundle's last tile. `tilesSha256` covers the tiles in `tileNames` order. */
-const markerSchema = z.object({
-  bundleBytes: z.int(),
-  tileNames: z.array(z.string().regex(TILE_NAME_PATTERN)),
+const markerSchema = v.object({
+  bundleBytes: integerSchema,
+  tileNames: v.array(v.pipe(v.string(), v.regex(TILE_NAME_PATTERN))),
   tilesSha256: sha256Schema,
 });
-type Marker = z.infer<typeof markerSchema>;
+type Marker = v.InferOutput<typeof markerSchema>;
 
 function getMarkerPath(version: PackageVersion, bundleSha256: string): string {
   return `${getMarkerDirectory(version)}/${bundleSha256}`;
@@ -34,7 +35,7 @@ async function readMarker(files: FileStore, path: string): Promise<Marker | null
   if ((await files.getFileSize(path)) === null) return null;
   // Read as bytes, because iOS reports damaged text as a failed read.
   const text = strFromU8(await files.readBytes(path));
-  return markerSchema.safeParse(parseJson(text)).data ?? null;
+  return parseOrNull(markerSchema, parseJson(text));
 }
 
 function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {

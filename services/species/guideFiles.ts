@@ -1,3 +1,4 @@
+import { integerSchema, parseOrNull } from '@ptarmigan/domain/schemas';
 import {
   getImageUrlPath,
   guideSchema,
@@ -6,7 +7,7 @@ import {
   type Guide,
   type SpeciesImage,
 } from '@ptarmigan/domain/species/guide';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { FileStore } from '@/device/fileStore';
 
@@ -24,7 +25,10 @@ const GUIDE_DIRECTORY = 'species';
 
 /** The pointer names the installed version. It is written only after all of that version's files. */
 const POINTER_KEY = 'species/pointer';
-const POINTER_FORMAT = { version: 1, schema: guideVersionSchema.extend({ fileCount: z.int() }) };
+const POINTER_FORMAT = {
+  version: 1,
+  schema: v.object({ ...guideVersionSchema.entries, fileCount: integerSchema }),
+};
 
 function getTextPath(version: string): string {
   return `${GUIDE_DIRECTORY}/${version}.json`;
@@ -38,7 +42,7 @@ function getImagePath({ sha256, format }: SpeciesImage): string {
 async function readGuideText(files: FileStore, version: string): Promise<Guide | null> {
   const path = getTextPath(version);
   if ((await files.getFileSize(path)) === null) return null;
-  return guideSchema.safeParse(parseJson(await files.readText(path))).data ?? null;
+  return parseOrNull(guideSchema, parseJson(await files.readText(path)));
 }
 
 async function hasImageFile(files: FileStore, image: SpeciesImage): Promise<boolean> {

@@ -1,19 +1,19 @@
 import { cartItemSchema, declarationSchema, orderSchema } from '@ptarmigan/domain/store/order';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getAccountKey } from './accountKeys';
 import type { RecordFormat, RecordStore } from './recordStore';
 
-const storedOrdersSchema = z.object({
-  cartItems: z.array(cartItemSchema),
+const storedOrdersSchema = v.object({
+  cartItems: v.array(cartItemSchema),
   /** What the buyer last stated and signed. */
-  declaration: declarationSchema.nullable(),
+  declaration: v.nullable(declarationSchema),
   /** The id of an order that was sent but not answered. The server may or may not have it. */
-  unconfirmedOrderId: z.string().nullable(),
+  unconfirmedOrderId: v.nullable(v.string()),
   /** As last answered, so that a payment can be shown offline until its credentials arrive. */
-  unfinishedOrders: z.array(orderSchema),
+  unfinishedOrders: v.array(orderSchema),
 });
-export type StoredOrders = z.infer<typeof storedOrdersSchema>;
+export type StoredOrders = v.InferOutput<typeof storedOrdersSchema>;
 
 export const NO_STORED_ORDERS: StoredOrders = {
   cartItems: [],

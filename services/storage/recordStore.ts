@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { finiteNumberSchema, parseOrNull } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import { parseJson } from '../parseJson';
 
@@ -13,7 +14,7 @@ export interface KeyValueStorage {
 /** A record is stored as `{ version, data }`. A change that old data fails needs a new version. */
 export interface RecordFormat<Value> {
   version: number;
-  schema: z.ZodType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
 }
 
 export type StoredRecord<Value> =
@@ -47,7 +48,7 @@ export interface RecordStore {
   deleteRecords: (keys: string[]) => Promise<void>;
 }
 
-const envelopeSchema = z.object({ version: z.number(), data: z.unknown() });
+const envelopeSchema = v.object({ version: finiteNumberSchema, data: v.unknown() });
 
 export function serializeRecord<Value>(format: RecordFormat<Value>, value: Value): string {
   return JSON.stringify({ version: format.version, data: value });
@@ -59,10 +60,10 @@ export function parseRecord<Value>(
   text: string | null,
 ): StoredRecord<Value> {
   if (text === null) return { key, status: 'missing' };
-  const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-  const result = format.schema.safeParse(envelope?.data);
+  const envelope = parseOrNull(envelopeSchema, parseJson(text));
+  const result = v.safeParse(format.schema, envelope?.data);
   return result.success && envelope?.version === format.version
-    ? { key, status: 'found', value: result.data }
+    ? { key, status: 'found', value: result.output }
     : { key, status: 'corrupt', data: envelope?.data };
 }
 

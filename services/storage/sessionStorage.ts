@@ -1,5 +1,5 @@
 import { userSchema, type User } from '@ptarmigan/domain/accounts/user';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Services } from '../services';
 import { ACCOUNT_KEY_PREFIX, getAccountKey } from './accountKeys';
@@ -16,7 +16,7 @@ export interface Session {
 
 const SESSION_FORMAT: RecordFormat<Session> = {
   version: 1,
-  schema: z.object({ user: userSchema.nullable(), token: z.string().nullable() }),
+  schema: v.object({ user: v.nullable(userSchema), token: v.nullable(v.string()) }),
 };
 
 const LOST_SESSION: Session = { user: null, token: null };

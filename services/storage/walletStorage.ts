@@ -5,7 +5,8 @@ import {
   type CredentialsResponse,
 } from '@ptarmigan/domain/credentials/credential';
 import { decodeSignedCode, type SignedFields } from '@ptarmigan/domain/credentials/signedCode';
-import { z } from 'zod';
+import { integerSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import { getAccountKey } from './accountKeys';
 import type { RecordFormat, RecordStore } from './recordStore';
@@ -13,13 +14,13 @@ import type { RecordFormat, RecordStore } from './recordStore';
 /** A credential whose signed fields come from its code, so screen and code cannot disagree. */
 export type WalletCredential = Credential & SignedFields;
 
-const lastSyncSchema = z.object({
-  customerId: z.string().nullable(),
-  issuer: z.string(),
+const lastSyncSchema = v.object({
+  customerId: v.nullable(v.string()),
+  issuer: v.string(),
   serverTime: timestampSchema,
-  credentialCount: z.int(),
+  credentialCount: integerSchema,
 });
-type LastSync = z.infer<typeof lastSyncSchema>;
+type LastSync = v.InferOutput<typeof lastSyncSchema>;
 
 export interface Wallet {
   credentials: WalletCredential[];

@@ -4,6 +4,7 @@ import { orderSchema, type Order } from '@ptarmigan/domain/store/order';
 import type { OrderRequest } from '@ptarmigan/domain/store/requests';
 import type { Customer } from '@ptarmigan/server/customers/tables';
 import { sql } from 'drizzle-orm';
+import * as v from 'valibot';
 
 import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 
@@ -31,12 +32,12 @@ export function postOrder(backend: TestBackend, { token }: Pick<Buyer, 'token'>,
 export async function placeOrder(backend: TestBackend, buyer: Buyer, ...productIds: string[]) {
   const response = await postOrder(backend, buyer, buildOrderRequest(buyer, ...productIds));
   if (response.statusCode !== 200) throw new Error(`POST /orders failed: ${response.body}`);
-  return orderSchema.parse(response.json());
+  return v.parse(orderSchema, response.json());
 }
 
 export async function fetchOrder(backend: TestBackend, { token }: Buyer, orderId: string) {
   const response = await backend.sendRequest('GET', `/orders/${orderId}`, { token });
-  return orderSchema.parse(response.json());
+  return v.parse(orderSchema, response.json());
 }
 
 export function fetchPaymentPage(backend: TestBackend, order: Order) {

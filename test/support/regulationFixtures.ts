@@ -15,6 +15,7 @@ import {
 } from '@ptarmigan/domain/packages/packageFile';
 import { stringify } from 'csv-stringify/sync';
 import sharp from 'sharp';
+import * as v from 'valibot';
 
 import type { CommandResult } from '@/dev/adminCommand';
 
@@ -168,10 +169,10 @@ export async function publishFixture(
 
 export async function fetchPackage(backend: TestBackend, packageId: string) {
   const response = await backend.sendRequest('GET', `/regions/${packageId}/package`);
-  return packageFileSchema.parse(response.json());
+  return v.parse(packageFileSchema, response.json());
 }
 
 export async function fetchVersions(backend: TestBackend) {
   const response = await backend.sendRequest('GET', '/packages/versions');
-  return packageVersionsResponseSchema.parse(response.json());
+  return v.parse(packageVersionsResponseSchema, response.json());
 }

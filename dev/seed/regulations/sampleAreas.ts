@@ -4,24 +4,25 @@ import { fileURLToPath } from 'node:url';
 
 import { computeBoundingBox, type BoundingBox } from '@ptarmigan/domain/geo/boundingBox';
 import type { MultiPolygon, Polygon, Position } from '@ptarmigan/domain/geo/geometry';
+import { numberTextSchema } from '@ptarmigan/domain/schemas';
 import { shiftLongitude } from '@ptarmigan/server/regulations/parseGeometry';
 import { parse } from 'csv-parse/sync';
 import { Delaunay } from 'd3-delaunay';
 import polygonClipping from 'polygon-clipping';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 export const SAMPLE_PLACES_PATH = fileURLToPath(new URL('places.csv', import.meta.url));
 
 /** `area` is model-labelled. `import places` ignores it; the outlines are generated from it. */
-const samplePlaceSchema = z.object({
-  area: z.string(),
-  name: z.string(),
-  lat: z.coerce.number(),
-  lon: z.coerce.number(),
+const samplePlaceSchema = v.object({
+  area: v.string(),
+  name: v.string(),
+  lat: numberTextSchema,
+  lon: numberTextSchema,
 });
-type SamplePlace = z.infer<typeof samplePlaceSchema>;
+type SamplePlace = v.InferOutput<typeof samplePlaceSchema>;
 
 const LABELS_BY_REGION = {
   1: ['1', '2', '3', '4', '5'],
@@ -42,7 +43,7 @@ const DISC_VERTEX_COUNT = 10;
 
 export function readSamplePlaces(): SamplePlace[] {
   const rows = parse(readFileSync(SAMPLE_PLACES_PATH), { columns: true });
-  return z.array(samplePlaceSchema).parse(rows);
+  return v.parse(v.array(samplePlaceSchema), rows);
 }
 
 function getPosition({ lon, lat }: SamplePlace): Position {

@@ -80,7 +80,7 @@ test('every subunit has an open hunt on every day of the year', () => {
 
 test('the hunts show every kind of season', () => {
   const kinds = regions.flatMap(({ entries }) => entries.map(({ seasonKind }) => seasonKind));
-  expect(new Set(kinds)).toEqual(new Set(entrySchema.shape.seasonKind.options));
+  expect(new Set(kinds)).toEqual(new Set(entrySchema.entries.seasonKind.options));
 });
 
 test('every category has a section', () => {

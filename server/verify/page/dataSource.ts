@@ -2,6 +2,7 @@ import {
   verificationDataSchema,
   type VerificationData,
 } from '@ptarmigan/domain/credentials/verificationData';
+import * as v from 'valibot';
 
 // Cache Storage, because a season's revocation list can exceed the localStorage quota.
 const CACHE_NAME = 'verify-data';
@@ -21,7 +22,7 @@ export async function downloadData(): Promise<VerificationData | null> {
       fetchJson('/.well-known/jwks.json'),
       fetchJson('/revocations'),
     ]);
-    return verificationDataSchema.parse({ keySet, revocations });
+    return v.parse(verificationDataSchema, { keySet, revocations });
   } catch {
     return null;
   }
@@ -31,7 +32,7 @@ export async function downloadData(): Promise<VerificationData | null> {
 export async function readStoredData(): Promise<VerificationData | null> {
   try {
     const response = await caches.match(CACHE_KEY, { cacheName: CACHE_NAME });
-    return verificationDataSchema.parse(await response?.json());
+    return v.parse(verificationDataSchema, await response?.json());
   } catch {
     return null;
   }

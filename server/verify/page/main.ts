@@ -1,6 +1,3 @@
-// Must come first, because Zod reads its configuration as each schema is defined.
-import './configureZod';
-
 import { scanCamera } from './camera';
 import { elements, setText } from './elements';
 import { preloadQrReader, scanPhoto } from './qrReader';

@@ -1,4 +1,0 @@
-import { z } from 'zod';
-
-// Zod otherwise compiles each schema with eval, which the Content Security Policy forbids.
-z.config({ jitless: true });
