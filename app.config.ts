@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const BACKGROUND_COLOR = '#07111F';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.ptarmigan';
 
-const FONT_PATHS = ['Icons', 'Inter-Regular', 'Inter-SemiBold', 'Inter-Bold'].map(
+const FONT_PATHS = ['MaterialDesignIcons', 'Inter-Regular', 'Inter-SemiBold', 'Inter-Bold'].map(
   (family) => `./assets/fonts/${family}.ttf`,
 );
 
@@ -39,8 +39,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    // Otherwise Android copies the fonts to its cache at launch, which fails on a full phone.
-    ['expo-font', { android: { fonts: FONT_PATHS } }],
+    // Loading fonts at launch would delay the wallet, and fails on a full Android phone.
+    ['expo-font', { fonts: FONT_PATHS }],
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',

@@ -12,7 +12,8 @@ import { createAppStores } from './state/createAppStores';
 /** Mounts the routes with `device`. */
 export function start(device: Device): void {
   const services = createServices(device, getApiUrl());
-  const contextValue: AppContextValue = { device, services, stores: createAppStores(services) };
+  const stores = createAppStores(services);
+  const contextValue: AppContextValue = { device, services, stores };
   const routes = require.context('./app');
 
   function Root(): ReactNode {
@@ -24,5 +25,7 @@ export function start(device: Device): void {
   }
 
   void preventAutoHideAsync();
+  // Storage opens while the router mounts. StartupGate shows a failure.
+  stores.loadStartupState().catch(() => {});
   registerRootComponent(Root);
 }

@@ -1,10 +1,11 @@
-// Metro resolves an asset import to a value that <Image> and expo-font accept.
+// Metro resolves an image import to a value that <Image> accepts.
 declare module '*.png' {
   const asset: number;
   export default asset;
 }
 
+// Only the browser build imports fonts.
 declare module '*.ttf' {
-  const asset: number;
-  export default asset;
+  const url: string;
+  export default url;
 }

@@ -48,11 +48,12 @@ export const radii = { tag: 4, panel: 8, field: 12, menu: 16, sheet: 24, capsule
 /** Minimum touch target sizes in points. */
 export const touchTargets = { regular: 44, gloved: 48 } as const;
 
+// Each is a font's file name, which Android goes by, and its PostScript name, which iOS goes by.
 export const fontFamilies = {
   regular: 'Inter-Regular',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
-  icons: 'Icons',
+  icons: 'MaterialDesignIcons',
 } as const;
 
 const { regular, semibold, bold } = fontFamilies;

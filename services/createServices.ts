@@ -14,7 +14,7 @@ export function createServices(device: Device, apiUrl: string): Services {
     api: createApiClient(apiUrl),
     records: createRecordStore(AsyncStorage),
     files: device.files,
-    generateUuid: randomUUID,
+    generateUuid: () => randomUUID(),
     computeSha256: async (bytes) =>
       hex.encode(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))),
   };

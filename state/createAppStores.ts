@@ -13,7 +13,7 @@ export interface AppStores {
   packages: PackagesStore;
   species: SpeciesStore;
   location: LocationStore;
-  /** Reads what the first screen needs. Rejects if storage cannot be read. */
+  /** Reads what the first screen needs, once. If storage fails, rejects and can be called again. */
   loadStartupState: () => Promise<void>;
   /** Loads the remaining stores the first time, then synchronizes every store. */
   syncStores: () => Promise<void>;
@@ -39,6 +39,18 @@ export function createAppStores(services: Services): AppStores {
     await Promise.all(lifecycles.map(({ syncWithServer }) => syncWithServer()));
   }
 
+  let startupLoad: Promise<void> | undefined;
+
+  async function readStartupState(): Promise<void> {
+    try {
+      await clock.getState().loadFromStorage();
+      await session.getState().loadFromStorage();
+    } catch (error) {
+      startupLoad = undefined;
+      throw error;
+    }
+  }
+
   return {
     clock,
     session,
@@ -51,10 +63,7 @@ export function createAppStores(services: Services): AppStores {
     get location() {
       return getLocation();
     },
-    loadStartupState: async () => {
-      await clock.getState().loadFromStorage();
-      await session.getState().loadFromStorage();
-    },
+    loadStartupState: () => (startupLoad ??= readStartupState()),
     syncStores: async () => {
       await Promise.all([session.getState().syncWithServer(), syncPublicStores()]);
     },

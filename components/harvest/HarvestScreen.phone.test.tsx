@@ -26,7 +26,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/datetimepicker', () => () => null);
-jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const DRAFT = buildHarvest({ id: 'harvest-1', userId: 'account-1', notes: 'By the river' });
 const DRAFT_KEY = 'account/account-1/harvest/harvest-1';

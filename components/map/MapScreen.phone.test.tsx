@@ -11,7 +11,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 test('a build without a map shows a notice, search and Near me in its place', async () => {
   const { services } = createTestPhone('');

@@ -26,7 +26,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const ORDER: Order = {
   id: 'order-1',

@@ -7,12 +7,10 @@ import { AppContext, type AppContextValue } from '@/hooks/useApp';
 import { createAppStores } from '@/state/createAppStores';
 import { createTestPhone } from '@/test/support/testPhone';
 
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `ptarmigan://${path}`,
 }));
-jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/hooks/useSyncTriggers', () => ({ useSyncTriggers: () => {} }));
 
 const ROUTE_MODULES: Record<string, object> = {

@@ -1,12 +1,11 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import glyphMap from '@/assets/fonts/Icons.json';
-import iconFont from '@/assets/fonts/Icons.ttf';
+import codePoints from '@/assets/fonts/MaterialDesignIcons.json';
 import { colors, fontFamilies, type ColorName } from '@/constants/theme';
 
 /** To add an icon, list it in scripts/assets/iconNames.ts. */
-export type IconName = keyof typeof glyphMap;
+export type IconName = keyof typeof codePoints;
 
 interface IconProps {
   name: IconName;
@@ -14,9 +13,19 @@ interface IconProps {
   color?: ColorName;
 }
 
-const Glyph = createIconSet(glyphMap, fontFamilies.icons, iconFont);
-
 /** A decorative glyph. The text or control beside it carries the meaning for screen readers. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
-  return <Glyph name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(codePoints[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: fontFamilies.icons, userSelect: 'none' },
+});

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TabScreen } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useSession } from '@/hooks/useSession';
@@ -27,6 +28,7 @@ export function WalletScreen(): ReactNode {
   );
   const needsSignIn = useSession(selectNeedsSignIn);
   const now = useCurrentMinute();
+  const isAfterFirstFrame = useAfterFirstFrame();
 
   return (
     <TabScreen
@@ -50,7 +52,7 @@ export function WalletScreen(): ReactNode {
       }
     >
       <WalletNotices />
-      <OpenOrderBanner />
+      {isAfterFirstFrame && <OpenOrderBanner />}
       {credentials.length > 0 ? <CredentialList credentials={credentials} /> : <EmptyWallet />}
       <Banner
         kind="info"

@@ -18,6 +18,13 @@ const ALGORITHM_LABEL = 1;
 const KEY_ID_LABEL = 4;
 const EDDSA_ALGORITHM = -8;
 const SIGNATURE_BYTE_COUNT = 64;
+const STRICT_CBOR_OPTIONS = {
+  strict: true,
+  useMaps: true,
+  allowIndefinite: false,
+  rejectDuplicateMapKeys: true,
+  tags: Tagged.preserve(COSE_SIGN1_TAG),
+};
 
 export interface SignedFields {
   /** Random bytes in lower-case hexadecimal. */
@@ -42,8 +49,8 @@ export interface Signer {
 export interface DecodedCode {
   fields: SignedFields;
   keyId: string;
-  /** The bytes that `signature` covers. */
-  signedMessage: Uint8Array;
+  /** Builds the bytes that `signature` covers, which only a verifier needs. */
+  getSignedMessage: () => Uint8Array;
   signature: Uint8Array;
 }
 
@@ -114,13 +121,7 @@ function encodePayload(fields: SignedFields): Uint8Array {
 }
 
 function decodeStrictCbor(bytes: Uint8Array): unknown {
-  return decodeCbor(bytes, {
-    strict: true,
-    useMaps: true,
-    allowIndefinite: false,
-    rejectDuplicateMapKeys: true,
-    tags: Tagged.preserve(COSE_SIGN1_TAG),
-  });
+  return decodeCbor(bytes, STRICT_CBOR_OPTIONS);
 }
 
 function decodePayload(payload: Uint8Array): SignedFields {
@@ -165,7 +166,7 @@ export function decodeSignedCode(code: string): DecodedCode | null {
     return {
       fields: decodePayload(payload),
       keyId: base64urlnopad.encode(v.parse(bytesSchema, header.get(KEY_ID_LABEL))),
-      signedMessage: buildSignedMessage(protectedHeader, payload),
+      getSignedMessage: () => buildSignedMessage(protectedHeader, payload),
       signature,
     };
   } catch {

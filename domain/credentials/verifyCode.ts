@@ -61,7 +61,7 @@ export function verifyCode(text: string, options: VerificationOptions): Verifica
     return { verdict: isDataCurrent ? 'unknownKey' : 'cannotCheck', fields: null, checkedAt };
   }
   const publicKey = base64urlnopad.decode(key.x);
-  if (!ed25519.verify(code.signature, code.signedMessage, publicKey, { zip215: false })) {
+  if (!ed25519.verify(code.signature, code.getSignedMessage(), publicKey, { zip215: false })) {
     return { verdict: 'badSignature', fields: null, checkedAt };
   }
 
