@@ -40,8 +40,8 @@ export function findChromium(): string {
   throw new OperatorError('Chromium was not found. Install it, or set CHROMIUM_PATH.');
 }
 
-/** Launches a headless Chromium that can reach only this machine, with each origin on its port. */
-export function launchChromium(portsByOrigin: Record<string, number>): Promise<Browser> {
+/** With these arguments, Chromium reaches only this machine, and finds each origin on its port. */
+export function buildChromiumArguments(portsByOrigin: Record<string, number>): string[] {
   const resolverRules = [
     ...Object.entries(portsByOrigin).map(
       ([origin, port]) => `MAP ${new URL(origin).host} 127.0.0.1:${port}`,
@@ -50,13 +50,17 @@ export function launchChromium(portsByOrigin: Record<string, number>): Promise<B
     'EXCLUDE 127.0.0.1',
     'EXCLUDE localhost',
   ];
+  return [
+    `--host-resolver-rules=${resolverRules.join(', ')}`,
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    '--disable-quic',
+  ];
+}
+
+export function launchChromium(portsByOrigin: Record<string, number>): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [
-      `--host-resolver-rules=${resolverRules.join(', ')}`,
-      `--disable-features=${DISABLED_FEATURES.join(',')}`,
-      '--disable-quic',
-    ],
+    args: buildChromiumArguments(portsByOrigin),
   });
 }
 

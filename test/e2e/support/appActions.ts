@@ -24,10 +24,14 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function submitSignIn(page: Page, account: { email: string; password: string }) {
+export async function fillSignIn(page: Page, account: { email: string; password: string }) {
   const emailField = page.getByRole('textbox', { name: 'Email' });
   if (await emailField.isEditable()) await emailField.fill(account.email);
   await page.getByLabel('Password', { exact: true }).fill(account.password);
+}
+
+export async function submitSignIn(page: Page, account: { email: string; password: string }) {
+  await fillSignIn(page, account);
   await getButton(page, 'Sign in').click();
 }
 
