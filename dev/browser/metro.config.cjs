@@ -1,8 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const phoneConfig = require('../../metro.config.cjs');
-
 const config = getDefaultConfig(__dirname);
-config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
+
+// Requires are inlined as on the phone. Babel converts the imports, so that lazyImports applies.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: true },
+});
 
 module.exports = config;
