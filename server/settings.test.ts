@@ -30,8 +30,18 @@ test('an invalid setting is named without its value', () => {
   ).toThrow(/^Setting SIGNING_SECRET is invalid: must have at least 32 characters\.$/);
 });
 
-test('TRUSTED_PROXIES must list addresses', () => {
-  expect(() =>
-    readSettings(serverSettingsSchema, { ...ENVIRONMENT, TRUSTED_PROXIES: 'true' }),
-  ).toThrow('Setting TRUSTED_PROXIES is invalid');
+test('TRUSTED_PROXIES takes addresses and ranges', () => {
+  const TRUSTED_PROXIES = '127.0.0.1, 10.0.0.0/8,::1,fd00::/64';
+  expect(readSettings(serverSettingsSchema, { ...ENVIRONMENT, TRUSTED_PROXIES })).toMatchObject({
+    TRUSTED_PROXIES,
+  });
 });
+
+test.each(['true', '10.0.0.0/33', '10.0.0.0/', '127.0.0.1,'])(
+  'TRUSTED_PROXIES=%s is refused',
+  (value) => {
+    expect(() =>
+      readSettings(serverSettingsSchema, { ...ENVIRONMENT, TRUSTED_PROXIES: value }),
+    ).toThrow('Setting TRUSTED_PROXIES is invalid');
+  },
+);

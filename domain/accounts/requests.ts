@@ -17,9 +17,9 @@ export const emailSchema = v.pipe(
   v.trim(),
   v.toLowerCase(),
   v.maxLength(254, EMAIL_MESSAGE),
-  // `v.email` refuses an apostrophe, and `v.rfcEmail` alone accepts stray dots and `name@host`.
+  // `v.email` refuses an apostrophe, and `v.rfcEmail` alone accepts `a..b`, `a%b` and `@host`.
   v.rfcEmail(EMAIL_MESSAGE),
-  v.regex(/^[^.]+(\.[^.]+)*@.+\.[a-z]{2,}$/, EMAIL_MESSAGE),
+  v.regex(/^[\w'+-]+(\.[\w'+-]+)*@.+\.[a-z]{2,}$/, EMAIL_MESSAGE),
 );
 
 const passwordSchema = v.pipe(

@@ -19,24 +19,18 @@ export interface ValibotTypeProvider extends FastifyTypeProvider {
 const MAX_REPORTED_FIELDS = 20;
 const REQUEST_PARTS = ['body', 'params', 'querystring'] as const;
 
-// Valibot's default messages quote the value, which can be a password or a whole request body.
-function getDefaultMessage({ input, expected, type }: v.GenericIssue): string {
-  return input === undefined ? 'A value is missing.' : `Expected ${expected ?? type}.`;
-}
-
 function createValidationError(issues: v.GenericIssue[]): HttpError {
   const fields: Record<string, string> = {};
   for (const issue of issues.slice(0, MAX_REPORTED_FIELDS)) {
     fields[issue.path?.map(({ key }) => key).join('/') ?? 'body'] ??= issue.message;
   }
-  const message = [...new Set(Object.values(fields))].join(' ');
-  return new HttpError(400, 'invalid_request', message, { fields });
+  return new HttpError(400, 'invalid_request', Object.values(fields).join(' '), { fields });
 }
 
 export const compileValidator: FastifySchemaCompiler<v.GenericSchema> =
   ({ schema }) =>
   (input: unknown) => {
-    const result = v.safeParse(schema, input, { abortPipeEarly: true, message: getDefaultMessage });
+    const result = v.safeParse(schema, input, { abortPipeEarly: true });
     return result.success
       ? { value: result.output }
       : { error: createValidationError(result.issues) };
@@ -53,7 +47,7 @@ export const compileSerializer: FastifySerializerCompiler<v.GenericSchema> =
   };
 
 function convertSchema(schema: unknown, typeMode: 'input' | 'output'): JsonSchema {
-  // Custom checks have no equivalent in JSON Schema, and are left out.
+  // Checks that the converter cannot express in JSON Schema are left out.
   const config = { target: 'draft-2020-12', typeMode, errorMode: 'ignore' } as const;
   return toJsonSchema(schema as v.GenericSchema, config);
 }
