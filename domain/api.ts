@@ -15,4 +15,4 @@ export const acknowledgementSchema = v.object({ ok: v.literal(true) });
 export type Acknowledgement = v.InferOutput<typeof acknowledgementSchema>;
 
 /** An instant in UTC, such as `2027-01-08T18:30:00.000Z`. */
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.endsWith('Z'));
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.+Z$/));

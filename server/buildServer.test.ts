@@ -47,6 +47,18 @@ test('OpenAPI lists the routes that the app calls', async ({ backend }) => {
   );
 });
 
+test('OpenAPI states the limits of a password', async ({ backend }) => {
+  const operations = await listOperations(backend, 'post');
+  const { bodySchema } = operations.find(({ buildUrl }) => buildUrl('') === '/auth/reset/confirm')!;
+  expect(bodySchema.properties.password).toEqual({ type: 'string', minLength: 10, maxLength: 200 });
+});
+
+test('an order of thousands of bad items is refused at the first', async ({ backend }) => {
+  const body = { residency: 'resident', items: Array(30_000).fill(1) };
+  const response = await backend.sendRequest('POST', '/eligibility', { body });
+  expect(Object.keys(response.json().error.fields)).toEqual(['items/0']);
+});
+
 test.for([
   ['malformed', '{"id": '],
   ['oversized', JSON.stringify({ notes: 'x'.repeat(1_000_000) })],

@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-
+import { openSync } from 'fontkit';
 import { expect, test } from 'vitest';
 
 import appConfig from '@/app.config';
@@ -12,7 +11,6 @@ test('phone builds embed every font of the theme', () => {
   expect(appConfig.plugins).toContainEqual(['expo-font', { fonts }]);
 });
 
-test.each(FAMILIES)('the font file %s holds that name, which iOS looks it up by', (family) => {
-  const utf16BigEndianName = Buffer.from(family, 'utf16le').swap16();
-  expect(readFileSync(`assets/fonts/${family}.ttf`).includes(utf16BigEndianName)).toBe(true);
+test.each(FAMILIES)('the font file %s has that PostScript name, which iOS uses', (family) => {
+  expect(openSync(`assets/fonts/${family}.ttf`).postscriptName).toBe(family);
 });

@@ -24,7 +24,8 @@ const requestItemSchema = v.object({
 export const orderRequestSchema = v.object({
   id: v.pipe(v.string(), v.uuid('The order id must be a UUID.')),
   items: v.pipe(
-    v.array(requestItemSchema),
+    // Otherwise a list of thousands would get an issue for each item before its length is checked.
+    v.config(v.array(requestItemSchema), { abortEarly: true }),
     v.minLength(1, 'Your cart is empty.'),
     v.maxLength(MAX_ITEM_COUNT, `An order can hold at most ${MAX_ITEM_COUNT} items.`),
   ),

@@ -18,6 +18,12 @@ test('a refused request names each bad field by its path', () => {
   });
 });
 
+test('a refusal quotes only the start of a long value', () => {
+  expect(validateRequest({ items: 'x'.repeat(60_000) })).toMatchObject({
+    error: { message: expect.stringMatching(/^.{1,201}$/) },
+  });
+});
+
 test('a number that overflows to Infinity is refused', () => {
   expect(validateRequest(JSON.parse('{"items":[{"count":1e999}]}'))).toHaveProperty('error');
 });

@@ -1,5 +1,5 @@
 import type { SwaggerTransform } from '@fastify/swagger';
-import { toJsonSchema, type JsonSchema } from '@valibot/to-json-schema';
+import { toJsonSchema, type JsonSchema, type OverrideActionContext } from '@valibot/to-json-schema';
 import type {
   FastifySchema,
   FastifySchemaCompiler,
@@ -8,6 +8,7 @@ import type {
 } from 'fastify';
 import * as v from 'valibot';
 
+import { formatIssue, parseResponse } from '../schemaErrors';
 import { HttpError } from './httpError';
 
 /** Types each route's request and reply from its Valibot schemas. */
@@ -24,13 +25,14 @@ function createValidationError(issues: v.GenericIssue[]): HttpError {
   for (const issue of issues.slice(0, MAX_REPORTED_FIELDS)) {
     fields[issue.path?.map(({ key }) => key).join('/') ?? 'body'] ??= issue.message;
   }
-  return new HttpError(400, 'invalid_request', Object.values(fields).join(' '), { fields });
+  const message = [...new Set(Object.values(fields))].join(' ');
+  return new HttpError(400, 'invalid_request', message, { fields });
 }
 
 export const compileValidator: FastifySchemaCompiler<v.GenericSchema> =
   ({ schema }) =>
   (input: unknown) => {
-    const result = v.safeParse(schema, input, { abortPipeEarly: true });
+    const result = v.safeParse(schema, input, { abortPipeEarly: true, message: formatIssue });
     return result.success
       ? { value: result.output }
       : { error: createValidationError(result.issues) };
@@ -39,26 +41,36 @@ export const compileValidator: FastifySchemaCompiler<v.GenericSchema> =
 /** Checks a response against its schema, and drops undeclared properties. */
 export const compileSerializer: FastifySerializerCompiler<v.GenericSchema> =
   ({ schema }) =>
-  (body: unknown) => {
-    const result = v.safeParse(schema, body, { abortEarly: true });
-    if (result.success) return JSON.stringify(result.output);
-    // This error is logged, so it names the property and not its value.
-    throw new Error(`The response does not fit its schema at ${v.getDotPath(result.issues[0])}.`);
-  };
+  (body: unknown) =>
+    JSON.stringify(parseResponse(schema, body));
 
-function convertSchema(schema: unknown, typeMode: 'input' | 'output'): JsonSchema {
-  // Checks that the converter cannot express in JSON Schema are left out.
-  const config = { target: 'draft-2020-12', typeMode, errorMode: 'ignore' } as const;
-  return toJsonSchema(schema as v.GenericSchema, config);
+// JSON Schema counts lengths in code points, but the converter does not know these actions.
+function convertCodePointLimit({
+  valibotAction,
+  jsonSchema,
+}: OverrideActionContext): JsonSchema | undefined {
+  const { type, requirement } = valibotAction as { type: string; requirement?: number };
+  if (type === 'min_code_points') return { ...jsonSchema, minLength: requirement };
+  if (type === 'max_code_points') return { ...jsonSchema, maxLength: requirement };
+  return undefined;
+}
+
+function convertSchema(schema: unknown): JsonSchema {
+  return toJsonSchema(schema as v.GenericSchema, {
+    target: 'draft-2020-12',
+    // Custom checks and transformations have no equivalent, and are left out.
+    errorMode: 'ignore',
+    overrideAction: convertCodePointLimit,
+  });
 }
 
 export const convertRouteToOpenApi: SwaggerTransform = ({ schema, url }) => {
   const jsonSchemas: FastifySchema = { ...schema };
-  for (const part of REQUEST_PARTS) jsonSchemas[part] &&= convertSchema(jsonSchemas[part], 'input');
+  for (const part of REQUEST_PARTS) jsonSchemas[part] &&= convertSchema(jsonSchemas[part]);
   jsonSchemas.response &&= Object.fromEntries(
     Object.entries(jsonSchemas.response).map(([statusCode, responseSchema]) => [
       statusCode,
-      convertSchema(responseSchema, 'output'),
+      convertSchema(responseSchema),
     ]),
   );
   return { schema: jsonSchemas, url };

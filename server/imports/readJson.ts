@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import * as v from 'valibot';
 
 import { OperatorError } from '../operatorError';
+import { formatIssue } from '../schemaErrors';
 import { assertReadableFile, normalizeKey } from './inputFile';
 
 type ObjectSchema = v.ObjectSchema<v.ObjectEntries, undefined>;
@@ -39,7 +40,7 @@ export function parseJsonObject<Schema extends ObjectSchema>(
     valuesByKey.get(normalizeKey(name)),
   ]);
 
-  const result = v.safeParse(schema, Object.fromEntries(properties));
+  const result = v.safeParse(schema, Object.fromEntries(properties), { message: formatIssue });
   if (result.success) return result.output;
   const causes = result.issues
     .slice(0, 5)

@@ -1,7 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-import * as v from 'valibot';
-
+import { parseResponse } from '../schemaErrors';
 import {
   paymentSchema,
   ProcessorError,
@@ -34,7 +33,7 @@ export function createHttpProcessor(baseUrl: string, secret: string): PaymentPro
       });
       const text = await response.text();
       if (!response.ok) throw new Error(`HTTP status ${response.status}`);
-      return v.parse(paymentSchema, JSON.parse(text));
+      return parseResponse(paymentSchema, JSON.parse(text));
     } catch (cause) {
       const message = `Processor request ${method} ${path} failed. ${String(cause)}`;
       throw new ProcessorError(message, { cause });
@@ -51,7 +50,7 @@ export function createHttpProcessor(baseUrl: string, secret: string): PaymentPro
       const received = Buffer.from(String(headers[SIGNATURE_HEADER]));
       if (received.length !== expected.length || !timingSafeEqual(received, expected)) return null;
       try {
-        return v.parse(paymentSchema, JSON.parse(body.toString()));
+        return parseResponse(paymentSchema, JSON.parse(body.toString()));
       } catch {
         return null;
       }
