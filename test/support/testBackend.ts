@@ -13,9 +13,17 @@ import { dropDatabase } from '@/dev/databases';
 
 import { createTestDatabase } from './testDatabase';
 
-/** Picks from below the ephemeral range, where an outgoing connection cannot take the port first. */
+// These ranges end below the ephemeral ports, which an outgoing connection could take first.
+const FIRST_PORT = 11_000;
+const PORTS_PER_WORKER = 320;
+const MAX_WORKER_COUNT = 64;
+
+/** Each test worker has its own range, so two cannot pick one port before either listens on it. */
 export function findFreePort() {
-  return getPort({ port: Array.from({ length: 20 }, () => randomInt(11_000, 32_000)) });
+  const workerIndex = Number(process.env.VITEST_POOL_ID ?? process.env.TEST_PARALLEL_INDEX ?? 0);
+  const firstPort = FIRST_PORT + (workerIndex % MAX_WORKER_COUNT) * PORTS_PER_WORKER;
+  const candidates = Array.from({ length: 20 }, () => firstPort + randomInt(PORTS_PER_WORKER));
+  return getPort({ port: candidates, reserve: true });
 }
 
 /** Runs at normal speed from the time last set. */
