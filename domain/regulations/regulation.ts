@@ -7,7 +7,7 @@ import { finiteNumberSchema } from '../schemas';
 
 // Coordinates are validated on import and covered by the package's hash. Validating each one
 // again would take seconds on a phone.
-const multiPolygonSchema = v.object({
+export const multiPolygonSchema = v.object({
   type: v.literal('MultiPolygon'),
   coordinates: v.custom<MultiPolygon['coordinates']>(Array.isArray),
 });
