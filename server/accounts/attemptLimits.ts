@@ -11,6 +11,9 @@ const ATTEMPT_LIMITS = {
   codeCheckByEmail: { maxAttempts: 10, windowMinutes: 60 },
   linkByAccount: { maxAttempts: 5, windowMinutes: 60 },
   linkByNumber: { maxAttempts: 10, windowMinutes: 24 * 60 },
+  // Harvest reports and validations together. Eight people back from ten days send fewer.
+  reportsByAccount: { maxAttempts: 1000, windowMinutes: 24 * 60 },
+  ordersByAccount: { maxAttempts: 100, windowMinutes: 24 * 60 },
 };
 
 type LimitName = keyof typeof ATTEMPT_LIMITS;

@@ -139,7 +139,13 @@ export async function linkNewCustomer(
     const number = generateReferenceNumber();
     await transaction
       .insert(customers)
-      .values({ ...request, id, number, normalizedNumber: normalizeIdentifier(number) });
+      .values({
+        ...request,
+        id,
+        status: 'started',
+        number,
+        normalizedNumber: normalizeIdentifier(number),
+      });
     await saveLink(transaction, accountId, id, now);
     return loadUser(transaction, accountId);
   });

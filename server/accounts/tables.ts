@@ -8,11 +8,35 @@ export const accounts = pgTable('accounts', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   passwordHash: text().notNull(),
+  /** The account's own record, of which it is the holder. */
   customerId: uuid()
     .unique('accounts_customer_unique')
     .references(() => customers.id),
   linkedAt: timestamptz(),
 });
+
+/**
+ * The records that an account carries besides its own. A row stays after access ends, and a former
+ * holder gets one too, so that their late reports can be told from a stranger's.
+ */
+export const carriers = pgTable(
+  'carriers',
+  {
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id),
+    customerId: uuid()
+      .notNull()
+      .references(() => customers.id),
+    /** `barred` is a removal by an operator, which only an operator can undo. */
+    status: text({ enum: ['active', 'removed', 'barred'] }).notNull(),
+    updatedAt: timestamptz().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.customerId] }),
+    index('carriers_customer_index').on(table.customerId),
+  ],
+);
 
 export const sessions = pgTable(
   'sessions',

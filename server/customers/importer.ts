@@ -66,6 +66,7 @@ function parseCustomer(row: CsvRow, stored: Customer | undefined, today: Calenda
     name: row.parseCell('name', personNameSchema),
     dob: row.getDate('dob'),
     residency: row.getChoice('residency', RESIDENCY_SPELLINGS),
+    status: 'imported',
   };
   if (customer.dob > today) throw row.createError('dob', `${customer.dob} is in the future`);
   if (row.hasColumn('email')) {

@@ -14,6 +14,10 @@ export const customers = pgTable(
     permanentId: text(),
     permanentType: text({ enum: ['senior', 'veteran'] }),
     permanentIssueDate: date(),
+    /** A record that was `started` in the app can be corrected or `dropped` while it is empty. */
+    status: text({ enum: ['imported', 'started', 'dropped'] })
+      .notNull()
+      .default('imported'),
   },
   (table) => [index('customers_dob_index').on(table.dob)],
 );

@@ -5,7 +5,8 @@ import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { createAuthenticator, requireCustomerId, SESSION_SECURITY } from '../accounts/sessions';
+import { requireCarriedCustomer } from '../accounts/access';
+import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
 import { unwrapQueryError } from '../database/errors';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
@@ -77,7 +78,7 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
       },
     },
     async (request) => {
-      const customerId = requireCustomerId(await authenticateRequest(request));
+      const customerId = await requireCarriedCustomer(db, await authenticateRequest(request));
       const { total, refusals } = await db.transaction((transaction) =>
         assessOrder(dependencies, transaction, customerId, request.body),
       );
@@ -97,7 +98,7 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
     },
     async (request) => {
       const principal = await authenticateRequest(request);
-      const buyer = { accountId: principal.accountId, customerId: requireCustomerId(principal) };
+      const buyer = { ...principal, customerId: await requireCarriedCustomer(db, principal) };
       return serializeOrder(await placeOrder(dependencies, buyer, request.body), publicUrl);
     },
   );

@@ -1,9 +1,8 @@
 import { acknowledgementSchema, type Acknowledgement } from '@ptarmigan/domain/api';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import * as v from 'valibot';
 
-import { accounts } from '../accounts/tables';
-import type { Database } from '../database/connection';
+import { isCarrying } from '../accounts/access';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { HttpError } from '../http/httpError';
@@ -17,12 +16,6 @@ import {
 import { orders, type OrderRow } from '../orders/tables';
 import { sendPaymentPage } from './paymentPage';
 import { ProcessorError } from './paymentProcessor';
-
-/** After `unlink`, the buyer would pay for credentials that another account receives. */
-async function isBuyerLinked(db: Database, order: OrderRow): Promise<boolean> {
-  const isLinked = and(eq(accounts.id, order.accountId), eq(accounts.customerId, order.customerId));
-  return (await db.$count(accounts, isLinked)) > 0;
-}
 
 function registerPageRoute(server: ApiServer, dependencies: ServerDependencies): void {
   server.get(
@@ -39,7 +32,8 @@ function registerPageRoute(server: ApiServer, dependencies: ServerDependencies):
       }
 
       try {
-        if (!(await isBuyerLinked(dependencies.db, storedOrder))) {
+        // A buyer who has lost the record would pay for credentials that only others receive.
+        if (!(await isCarrying(dependencies.db, storedOrder.accountId, storedOrder.customerId))) {
           return sendPaymentPage(reply, dependencies, await cancelOrder(dependencies, storedOrder));
         }
         const payment = await createPayment(dependencies, storedOrder);

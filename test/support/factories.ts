@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { addDays } from '@ptarmigan/domain/dates/calendarDate';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
+import { saveCarrier } from '@ptarmigan/server/accounts/access';
 import { hashSecret } from '@ptarmigan/server/accounts/secrets';
 import { createSession } from '@ptarmigan/server/accounts/sessions';
-import { accounts } from '@ptarmigan/server/accounts/tables';
+import { accounts, carriers } from '@ptarmigan/server/accounts/tables';
 import {
   issueCredential,
   type CredentialDetails,
@@ -54,6 +55,27 @@ export function createUnlinkedAccount(backend: TestBackend) {
 export async function createAccount(backend: TestBackend, overrides: Partial<Customer> = {}) {
   const customer = await createCustomer(backend, overrides);
   return { ...(await insertAccount(backend, customer.id)), customer };
+}
+
+/** Creates a customer, by default a child, whom the account carries besides its own. */
+export async function createCarriedCustomer(
+  backend: TestBackend,
+  accountId: string,
+  overrides: Partial<Customer> = {},
+) {
+  const child = { name: 'Finn Sorensen', dob: '2015-03-09' };
+  const customer = await createCustomer(backend, { ...child, ...overrides });
+  await setCarrierStatus(backend, accountId, customer.id, 'active');
+  return customer;
+}
+
+export function setCarrierStatus(
+  { db, clock }: TestBackend,
+  accountId: string,
+  customerId: string,
+  status: (typeof carriers.$inferSelect)['status'],
+) {
+  return saveCarrier(db, { accountId, customerId, status, updatedAt: clock.getTime() });
 }
 
 /** Issues a signed credential. By default it is a fishing licence that is valid today. */
