@@ -57,6 +57,7 @@ export async function buildBackend(options: BackendOptions): Promise<Backend> {
     clock,
     signingSecret: DEV_SIGNING_SECRET,
     agencyName: 'Sample Wildlife Agency',
+    agencyContact: '(907) 555-0142, licences@example.test',
     publicUrl: apiUrl,
     appUrl,
   };

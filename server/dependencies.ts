@@ -16,6 +16,8 @@ export interface ServerDependencies {
   clock: Clock;
   signingSecret: string;
   agencyName: string;
+  /** Free text with a phone number, an e-mail address or a web address. */
+  agencyContact: string;
   /** The address at which phones reach this server, without a trailing slash. */
   publicUrl: string;
   /** The prefix of links that open the app, with a trailing slash. */

@@ -35,6 +35,7 @@ await runMain(async () => {
     clock: systemClock,
     signingSecret: settings.SIGNING_SECRET,
     agencyName: settings.AGENCY_NAME,
+    agencyContact: settings.AGENCY_CONTACT ?? settings.MAIL_FROM,
     publicUrl: settings.PUBLIC_URL,
     appUrl: settings.APP_URL,
   };

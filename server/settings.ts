@@ -40,6 +40,7 @@ export const serverSettingsSchema = v.object({
   ...databaseSettingsSchema.entries,
   ...signingSettingsSchema.entries,
   AGENCY_NAME: v.pipe(v.string(), v.maxLength(80)),
+  AGENCY_CONTACT: v.optional(v.pipe(v.string(), v.maxLength(200))),
   PUBLIC_URL: httpUrlSetting,
   SMTP_URL: createUrlSchema(/^smtps?:\/\//i, 'must be an smtp:// or smtps:// URL'),
   MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must contain an e-mail address')),
