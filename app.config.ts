@@ -39,6 +39,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Built with the iOS 27 SDK, an app without the scene lifecycle stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withDataExtractionRules.cjs',
     // Loading fonts at launch would delay the wallet, and fails on a full Android phone.
     ['expo-font', { fonts: FONT_PATHS }],
     ['expo-router', { sitemap: false }],
@@ -53,7 +56,8 @@ const config: ExpoConfig = {
           'Ptarmigan uses your location to show the rules where you stand and to mark a harvest.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // App Store Connect requires this because expo-location links CoreMotion. It is never shown.
+        motionUsagePermission: 'Ptarmigan’s location library can read motion. The app never does.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY }],
