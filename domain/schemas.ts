@@ -21,3 +21,23 @@ export function parseOrNull<Value>(
   const result = v.safeParse(schema, input, { abortEarly: true });
   return result.success ? result.output : null;
 }
+
+export interface ParsedItems<Item, Input = unknown> {
+  items: Item[];
+  /** The inputs that fail the schema, unchanged. A newer version of the app may read them. */
+  unknownItems: Input[];
+}
+
+/** Parses each of `inputs` by itself, so that an item from a newer server blocks no other. */
+export function parseItems<Item, Input>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+  inputs: readonly Input[],
+): ParsedItems<Item, Input> {
+  const parsed: ParsedItems<Item, Input> = { items: [], unknownItems: [] };
+  for (const input of inputs) {
+    const item = parseOrNull(itemSchema, input);
+    if (item === null) parsed.unknownItems.push(input);
+    else parsed.items.push(item);
+  }
+  return parsed;
+}

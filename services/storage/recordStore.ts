@@ -11,10 +11,15 @@ export interface KeyValueStorage {
   multiRemove: (keys: string[]) => Promise<void>;
 }
 
-/** A record is stored as `{ version, data }`. A change that old data fails needs a new version. */
+/**
+ * A record is stored as `{ version, data }`. A change of `schema` that stored data fails needs a new
+ * `version` and a migration.
+ */
 export interface RecordFormat<Value> {
   version: number;
   schema: v.GenericSchema<unknown, Value>;
+  /** `migrations[n]` parses data of version n into data of version n + 1, at each read. */
+  migrations?: Record<number, v.GenericSchema<unknown, unknown>>;
 }
 
 export type StoredRecord<Value> =
@@ -49,6 +54,15 @@ export interface RecordStore {
 }
 
 const envelopeSchema = v.object({ version: finiteNumberSchema, data: v.unknown() });
+type Envelope = v.InferOutput<typeof envelopeSchema>;
+
+/** Stops at the first version that has no migration, or whose data fails it. */
+function migrateEnvelope(format: RecordFormat<unknown>, envelope: Envelope): Envelope {
+  const migration = format.migrations?.[envelope.version];
+  const result = migration && v.safeParse(migration, envelope.data);
+  if (!result?.success) return envelope;
+  return migrateEnvelope(format, { version: envelope.version + 1, data: result.output });
+}
 
 export function serializeRecord<Value>(format: RecordFormat<Value>, value: Value): string {
   return JSON.stringify({ version: format.version, data: value });
@@ -61,10 +75,12 @@ export function parseRecord<Value>(
 ): StoredRecord<Value> {
   if (text === null) return { key, status: 'missing' };
   const envelope = parseOrNull(envelopeSchema, parseJson(text));
-  const result = v.safeParse(format.schema, envelope?.data);
-  return result.success && envelope?.version === format.version
+  if (!envelope) return { key, status: 'corrupt', data: undefined };
+  const { version, data } = migrateEnvelope(format, envelope);
+  const result = v.safeParse(format.schema, data);
+  return result.success && version === format.version
     ? { key, status: 'found', value: result.output }
-    : { key, status: 'corrupt', data: envelope?.data };
+    : { key, status: 'corrupt', data };
 }
 
 function throwReadError(cause: unknown): never {
