@@ -45,6 +45,7 @@ export async function savePackage(
     id: content.id,
     name,
     version: packageFile.version,
+    format: PACKAGE_FORMAT,
     publishedAt: now,
     sha256: file.sha256,
     sizeBytes: file.content.length,

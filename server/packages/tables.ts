@@ -1,4 +1,4 @@
-import { bigint, boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { bigint, boolean, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { bytea, timestamptz } from '../database/columns';
 
@@ -18,6 +18,7 @@ export const packages = pgTable('packages', {
   id: text().primaryKey(),
   name: text().notNull(),
   version: integer().notNull(),
+  format: integer().notNull().default(1),
   publishedAt: timestamptz().notNull(),
   sha256: text().notNull(),
   sizeBytes: integer().notNull(),
@@ -50,4 +51,6 @@ export const tileSource = pgTable('tile_source', {
   minZoom: integer().notNull(),
   maxZoom: integer().notNull(),
   attribution: text().notNull(),
+  /** Null until `publish` has packed the tiles. */
+  bundles: jsonb(),
 });

@@ -1,0 +1,2 @@
+ALTER TABLE "packages" ADD COLUMN "format" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "tile_source" ADD COLUMN "bundles" jsonb;
