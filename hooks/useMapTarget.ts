@@ -2,7 +2,8 @@ import { parseMapTarget, type MapTarget } from '@ptarmigan/domain/map/mapTarget'
 import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useStatewidePackage } from './useStatewidePackage';
+import { useOutlines } from './useDocuments';
+import { useRules } from './useRules';
 
 const EMPTY_PARAMS = { area: undefined, lat: undefined, lon: undefined, name: undefined };
 const EMPTY_PARAMS_KEY = JSON.stringify(EMPTY_PARAMS);
@@ -17,7 +18,8 @@ const NO_TARGET: LinkedTarget = { target: null, isNotFound: false };
 
 /** The area or place of the last link to the map. It stays until `clearTarget` or another link. */
 export function useMapTarget(): LinkedTarget & { clearTarget: () => void } {
-  const { areas } = useStatewidePackage();
+  const { areas } = useRules();
+  const outlines = useOutlines().value;
   const { area, lat, lon, name } = useLocalSearchParams();
   const navigation = useNavigation<{ setParams: (params: typeof EMPTY_PARAMS) => void }>();
   const [linkedTarget, setLinkedTarget] = useState(NO_TARGET);
@@ -27,7 +29,7 @@ export function useMapTarget(): LinkedTarget & { clearTarget: () => void } {
   if (paramsKey !== parsedParamsKey) {
     setParsedParamsKey(paramsKey);
     if (paramsKey !== EMPTY_PARAMS_KEY) {
-      const target = parseMapTarget({ area, lat, lon, name }, areas);
+      const target = parseMapTarget({ area, lat, lon, name }, areas, outlines.areas);
       setLinkedTarget({ target, isNotFound: target === null });
     }
   }

@@ -1,7 +1,5 @@
 import type { RegionRules } from '@ptarmigan/domain/downloads/storedPackage';
-import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { isDownloadActive } from '@/services/packages/downloadQueue';
 import type { PackagesData, RulesFailure } from '@/state/packages/packagesData';
@@ -48,29 +46,4 @@ export function useRegionRules(regionId: string): RegionRulesResult {
   if (rules) return { status: 'ready', rules };
   if (!failure || retry.isRunning) return { status: 'loading' };
   return { status: 'failed', ...failure, retry: retry.runAction };
-}
-
-function selectHeldRegionIds({ installed }: PackagesData): string[] {
-  return Object.keys(installed).filter((packageId) => packageId !== STATEWIDE_PACKAGE_ID);
-}
-
-function selectHeldRules(data: PackagesData): RegionRules[] {
-  return selectHeldRegionIds(data).flatMap((regionId) => data.rules[regionId] ?? []);
-}
-
-function selectIsLoadingHeldRules(data: PackagesData): boolean {
-  const isSettled = (regionId: string): boolean =>
-    regionId in data.rules || regionId in data.rulesFailures || data.damage[regionId] === 'rules';
-  return data.loadStatus === 'loading' || !selectHeldRegionIds(data).every(isSettled);
-}
-
-/** The rules of every region on this phone. Makes no request. */
-export function useHeldRegionRules(): { regions: RegionRules[]; isLoading: boolean } {
-  const regions = usePackages(useShallow(selectHeldRules));
-  const isLoading = usePackages(selectIsLoadingHeldRules);
-  const loadHeldRules = usePackages((packages) => packages.loadHeldRules);
-  useEffect(() => {
-    if (isLoading) void loadHeldRules();
-  }, [isLoading, loadHeldRules]);
-  return { regions, isLoading };
 }

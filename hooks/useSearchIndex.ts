@@ -7,29 +7,24 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { loadPlaceIndex } from '@/services/search/placeIndexCache';
 
-import { useHeldRegionRules } from './useRegionRules';
-import { useStatewidePackage } from './useStatewidePackage';
+import { usePlaces } from './useDocuments';
+import { useRules } from './useRules';
 
-/** An index over the packages on the phone. It is usable at once, and grows until `isComplete`. */
+/** An index over the whole state. Units and hunts are found at once, and places once `isComplete`. */
 export function useSearchIndex(): { index: SearchIndex; isComplete: boolean } {
-  const statewide = useStatewidePackage();
-  const { regions, isLoading } = useHeldRegionRules();
-  const [placeIndexes, setPlaceIndexes] = useState(new Map<Place[], PlaceIndex>());
+  const { areas, entries } = useRules();
+  const { status, value: places } = usePlaces();
+  const [built, setBuilt] = useState<{ places: Place[]; placeIndex: PlaceIndex } | null>(null);
 
   useEffect(() => {
-    for (const { places } of [statewide, ...regions]) {
-      void loadPlaceIndex(places).then((placeIndex) =>
-        setPlaceIndexes((previous) => new Map(previous).set(places, placeIndex)),
-      );
-    }
-  }, [statewide, regions]);
+    void loadPlaceIndex(places).then((placeIndex) => setBuilt({ places, placeIndex }));
+  }, [places]);
 
-  const units = useMemo(() => buildUnitIndex(statewide.areas), [statewide]);
-  const hunts = useMemo(() => regions.map(({ entries }) => buildHuntIndex(entries)), [regions]);
-  const index = useMemo(() => {
-    const places = [statewide, ...regions].flatMap((held) => placeIndexes.get(held.places) ?? []);
-    return { units, hunts, places };
-  }, [units, hunts, statewide, regions, placeIndexes]);
-
-  return { index, isComplete: !isLoading && index.places.length === regions.length + 1 };
+  const units = useMemo(() => buildUnitIndex(areas), [areas]);
+  const hunts = useMemo(() => [buildHuntIndex(entries)], [entries]);
+  const index = useMemo(
+    () => ({ units, hunts, places: built ? [built.placeIndex] : [] }),
+    [units, hunts, built],
+  );
+  return { index, isComplete: status !== 'loading' && built?.places === places };
 }

@@ -1,8 +1,12 @@
 import type { InstalledPackage } from '@ptarmigan/domain/downloads/installedPackage';
 import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
 import type { PackageContent } from '@ptarmigan/domain/downloads/storedPackage';
-import { STATEWIDE_PACKAGE_ID, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
-import { isLeafArea, type LeafArea } from '@ptarmigan/domain/regulations/regulation';
+import {
+  listLeafAreas,
+  STATEWIDE_PACKAGE_ID,
+  type PackageFile,
+} from '@ptarmigan/domain/packages/packageFile';
+import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '@/services/concurrency';
@@ -169,7 +173,8 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       },
       readBoundaries: async (regionId) => {
         await loadFromStorage();
-        return (await loader.readInstalledFile(regionId))?.areas.filter(isLeafArea) ?? null;
+        const file = await loader.readInstalledFile(regionId);
+        return file && listLeafAreas(file.areas);
       },
       startDownload,
       pauseDownload: (packageId) => runCommand(packageId, () => queue.pauseDownload(packageId)),

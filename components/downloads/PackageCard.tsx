@@ -17,7 +17,7 @@ import { colors, getTint, spacing, touchTargets } from '@/constants/theme';
 import { useApp } from '@/hooks/useApp';
 import { usePackages } from '@/hooks/usePackages';
 import { usePackageSummary } from '@/hooks/usePackageSummary';
-import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOptionalRules } from '@/hooks/useRules';
 import type { PackageSummary, SummaryStatus } from '@/state/packages/packageSummary';
 
 import { DeletePackageButton } from './DeletePackageButton';
@@ -42,7 +42,7 @@ function formatVersion({ installed, published }: PackageSummary): string {
 }
 
 function RegionUnits({ packageId }: { packageId: string }): ReactNode {
-  const areas = useOptionalStatewidePackage()?.areas ?? [];
+  const areas = useOptionalRules()?.areas ?? [];
   const region = findRegion(areas, packageId);
   if (!region) return null;
   return <Text variant="caption">Units {listRegionUnits(areas, region).join(', ')}</Text>;

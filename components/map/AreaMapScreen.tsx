@@ -2,11 +2,12 @@ import { parseMapTarget } from '@ptarmigan/domain/map/mapTarget';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { RegulationNotFound } from '@/components/regulations/RegulationNotFound';
 import { StackScreen } from '@/components/ui/Screen';
 import { useApp } from '@/hooks/useApp';
-import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOutlines } from '@/hooks/useDocuments';
+import { useOptionalRules } from '@/hooks/useRules';
 
 import { NoMapNotice } from './NoMapNotice';
 import { RegulationsMap } from './RegulationsMap';
@@ -15,8 +16,12 @@ import { RegulationsMap } from './RegulationsMap';
 export function AreaMapScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { MapView } = useApp().device;
-  const areas = useOptionalStatewidePackage()?.areas;
-  const target = useMemo(() => parseMapTarget({ area: id }, areas ?? []), [id, areas]);
+  const areas = useOptionalRules()?.areas;
+  const outlines = useOutlines().value;
+  const target = useMemo(
+    () => parseMapTarget({ area: id }, areas ?? [], outlines.areas),
+    [id, areas, outlines],
+  );
 
   function renderContent(): ReactNode {
     if (!target) return <RegulationNotFound title="Area not found" />;
@@ -26,7 +31,7 @@ export function AreaMapScreen(): ReactNode {
 
   return (
     <StackScreen title={target ? `Map of ${target.name}` : 'Map'} scrollable={false}>
-      <StatewideGate>{renderContent()}</StatewideGate>
+      <RulesGate document="outlines">{renderContent()}</RulesGate>
     </StackScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
@@ -66,7 +66,7 @@ function PickerContent({
         </View>
       </Row>
       {MapView ? (
-        <StatewideGate>
+        <RulesGate document="outlines">
           <MapCanvas
             MapView={MapView}
             target={target}
@@ -82,7 +82,7 @@ function PickerContent({
               onPress={() => coordinate && onPick(coordinate)}
             />
           </Column>
-        </StatewideGate>
+        </RulesGate>
       ) : (
         <NoMapNotice message="Use GPS for the location, or describe the place in the notes." />
       )}

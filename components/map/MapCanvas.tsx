@@ -9,8 +9,7 @@ import { spacing } from '@/constants/theme';
 import type { MapViewProps } from '@/device/mapView';
 import { useWatchedFix } from '@/hooks/useLocation';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
-import { useTileLayers } from '@/hooks/useTileLayers';
+import { useTileLayers, useTileSet } from '@/hooks/useTileLayers';
 
 import { LocateControl, ZoomControl } from './MapControls';
 import { MapMessage } from './MapMessage';
@@ -40,7 +39,7 @@ function MeasuredMap({
   onPress,
   children,
 }: MapCanvasProps & { size: ViewportSize }): ReactNode {
-  const { tiles } = useStatewidePackage();
+  const tiles = useTileSet();
   const maxZoom = Math.max(tiles?.serverMaxZoom ?? 0, PLACE_ZOOM) + OVERZOOM_LEVELS;
   const [camera, setCamera] = useState(() => clampCamera(frameTarget(target, size), maxZoom));
   const [framedTarget, setFramedTarget] = useState(target);
@@ -107,7 +106,7 @@ function MeasuredMap({
   );
 }
 
-/** The map with its boundaries, position and controls. Render it below a StatewideGate. */
+/** The map with its boundaries, position and controls. Render it below a RulesGate. */
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const [size, setSize] = useState<ViewportSize | null>(null);
   return (

@@ -6,7 +6,9 @@ import { SourceLabel } from '@/components/regulations/SourceLabel';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOutlines } from '@/hooks/useDocuments';
+import { useRules } from '@/hooks/useRules';
+import { useTileSet } from '@/hooks/useTileLayers';
 
 import { AREA_STYLES } from './areaStyles';
 
@@ -15,7 +17,9 @@ export const MAX_TEXT_SCALE = 1.3;
 
 /** The boundaries' source, the legend and the credits. */
 export function MapFooter(): ReactNode {
-  const { source, tiles, outlineErrorMeters } = useStatewidePackage();
+  const { source } = useRules();
+  const tiles = useTileSet();
+  const { outlineErrorMeters } = useOutlines().value;
   return (
     <Column gap="xs" style={styles.footer}>
       <Row wrap style={styles.row}>

@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { LocationOffBanner } from '@/components/location/LocationOffBanner';
 import { NearMeButton } from '@/components/location/NearMeButton';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
@@ -64,9 +64,9 @@ export function MapScreen(): ReactNode {
           <NearMeButton searchTarget="map" />
         </Row>
       </Column>
-      <StatewideGate>
+      <RulesGate document="outlines">
         <SearchResultMap MapView={MapView} />
-      </StatewideGate>
+      </RulesGate>
     </View>
   );
 }

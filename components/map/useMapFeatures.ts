@@ -6,8 +6,8 @@ import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 import { useMemo } from 'react';
 
 import type { MapViewProps } from '@/device/mapView';
-import { useDownloadedRegionIds } from '@/hooks/useInstalledTiles';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOutlines, usePlaces } from '@/hooks/useDocuments';
+import { useDownloadedLeafIds } from '@/hooks/useDownloads';
 
 import { AREA_STYLES } from './areaStyles';
 
@@ -17,8 +17,9 @@ export function useMapFeatures(
   size: ViewportSize,
   selectedAreas: LeafArea[],
 ): Pick<MapViewProps, 'polygons' | 'labels'> {
-  const { areas, places } = useStatewidePackage();
-  const downloadedRegionIds = useDownloadedRegionIds();
+  const { areas } = useOutlines().value;
+  const places = usePlaces().value;
+  const downloadedLeafIds = useDownloadedLeafIds();
   const allShapes = useMemo(() => buildAreaShapes(areas), [areas]);
   const communityLabels = useMemo(() => listCommunityLabels(places), [places]);
   const areaIndex = getAreaIndex(areas);
@@ -35,9 +36,7 @@ export function useMapFeatures(
   const boundaries = shapes.map(({ id, rings, area }) => ({
     id,
     rings,
-    style: downloadedRegionIds.includes(area.packageId)
-      ? AREA_STYLES.downloaded
-      : AREA_STYLES.plain,
+    style: downloadedLeafIds.includes(area.id) ? AREA_STYLES.downloaded : AREA_STYLES.plain,
   }));
   // Separate polygons that are added last, so that no neighbour's boundary covers them.
   const selectionOutlines = shapes

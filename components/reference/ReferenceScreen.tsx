@@ -7,26 +7,28 @@ import { parseOrNull } from '@ptarmigan/domain/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
-import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useSections } from '@/hooks/useDocuments';
+import { useOptionalRules } from '@/hooks/useRules';
 
 import { SectionBrowser } from './SectionBrowser';
 
 export function ReferenceScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ category: string; region?: string }>();
-  const statewide = useOptionalStatewidePackage();
+  const rules = useOptionalRules();
+  const sections = useSections().value;
   const category = parseOrNull(sectionCategorySchema, parameters.category);
   if (category === null) return <NotFoundScreen />;
 
-  const hasSections = statewide?.sections.some((section) => section.category === category) ?? false;
-  const region = findRegion(statewide?.areas ?? [], parameters.region ?? '');
+  const hasSections = sections.some((section) => section.category === category);
+  const region = findRegion(rules?.areas ?? [], parameters.region ?? '');
   return (
     <StackScreen title={SECTION_CATEGORY_LABELS[category]} scrollable={!hasSections}>
-      <StatewideGate>
+      <RulesGate document="sections">
         {hasSections ? (
           <SectionBrowser
             key={category}
@@ -44,7 +46,7 @@ export function ReferenceScreen(): ReactNode {
             />
           </>
         )}
-      </StatewideGate>
+      </RulesGate>
     </StackScreen>
   );
 }

@@ -17,7 +17,8 @@ import { Column } from '@/components/ui/Layout';
 import { useGutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useSections } from '@/hooks/useDocuments';
+import { useRules } from '@/hooks/useRules';
 
 import { SectionResultList } from './SectionResultList';
 import { indexSection, searchSections } from './sectionSearch';
@@ -29,7 +30,8 @@ interface SectionBrowserProps {
 
 export function SectionBrowser({ category, initialRegionId }: SectionBrowserProps): ReactNode {
   const gutter = useGutter();
-  const { areas, sections } = useStatewidePackage();
+  const { areas } = useRules();
+  const sections = useSections().value;
   const [query, setQuery] = useState('');
   const [regionId, setRegionId] = useState(initialRegionId);
   const terms = parseSearchTerms(useDeferredValue(query));

@@ -1,11 +1,10 @@
 import { findArea } from '@ptarmigan/domain/regulations/areaTree';
-import { isLeafArea } from '@ptarmigan/domain/regulations/regulation';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { StackScreen } from '@/components/ui/Screen';
-import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOptionalRules } from '@/hooks/useRules';
 
 import { LeafAreaScreen } from './LeafAreaScreen';
 import { RegionScreen } from './RegionScreen';
@@ -14,19 +13,19 @@ import { UnitScreen } from './UnitScreen';
 
 export function AreaScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const areas = useOptionalStatewidePackage()?.areas ?? [];
+  const areas = useOptionalRules()?.areas ?? [];
   const area = findArea(areas, id);
 
   if (area === undefined) {
     return (
       <StackScreen title="Regulations">
-        <StatewideGate>
+        <RulesGate>
           <RegulationNotFound title="Area not found" />
-        </StatewideGate>
+        </RulesGate>
       </StackScreen>
     );
   }
   if (area.level === 'region') return <RegionScreen region={area} areas={areas} />;
-  if (isLeafArea(area)) return <LeafAreaScreen key={area.id} area={area} />;
+  if (area.isLeaf) return <LeafAreaScreen key={area.id} area={area} />;
   return <UnitScreen unit={area} areas={areas} />;
 }

@@ -4,7 +4,7 @@ import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { openSearchResults } from '@/components/search/searchNavigation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,7 +16,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
 import { useUnexpiredOrders } from '@/hooks/useHunts';
 import { usePackages } from '@/hooks/usePackages';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useRules } from '@/hooks/useRules';
 
 import { EmergencyOrderCard } from './EmergencyOrderCard';
 import { openArea } from './regulationNavigation';
@@ -24,7 +24,7 @@ import { RegulationNotices } from './RegulationNotices';
 
 /** Links to the order's areas. Without areas, search lists the subunits that have its hunt codes. */
 function OrderLinks({ order }: { order: EmergencyOrder }): ReactNode {
-  const { areas } = useStatewidePackage();
+  const { areas } = useRules();
   const namedAreas = order.areas.flatMap((label) => findAreaByLabel(areas, label) ?? []);
   const huntCodes = namedAreas.length > 0 ? [] : order.huntCodes;
   return (
@@ -55,7 +55,7 @@ export function EmergencyOrdersScreen(): ReactNode {
 
   return (
     <StackScreen title="Emergency orders">
-      <StatewideGate>
+      <RulesGate>
         <RegulationNotices />
         {orders.length === 0 ? (
           <EmptyState icon="bullhorn-outline" title="No orders on this phone" message={checkNote} />
@@ -76,7 +76,7 @@ export function EmergencyOrdersScreen(): ReactNode {
           busy={check.isRunning}
           onPress={check.runAction}
         />
-      </StatewideGate>
+      </RulesGate>
     </StackScreen>
   );
 }

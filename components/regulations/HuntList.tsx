@@ -14,7 +14,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { RegionDownloadControl } from '@/components/downloads/RegionDownloadControl';
+import { DownloadControl } from '@/components/downloads/DownloadControl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -121,7 +121,7 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
         </Text>
       )}
       <AreaBoundary area={area} />
-      <RegionDownloadControl regionId={area.packageId} />
+      <DownloadControl area={area} />
     </Column>
   );
 

@@ -4,26 +4,22 @@ import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { StackScreen } from '@/components/ui/Screen';
 import { useHunts } from '@/hooks/useHunts';
-import { useRegionRules } from '@/hooks/useRegionRules';
-import { useOptionalStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOptionalRules, useRules } from '@/hooks/useRules';
 
 import { HuntDetails } from './HuntDetails';
 import { capitalizeText } from './huntText';
 import { RegulationNotFound } from './RegulationNotFound';
-import { RulesUnavailable } from './RulesUnavailable';
 
 function AreaHuntScreen({ area, entryId }: { area: RegArea; entryId: string }): ReactNode {
-  const result = useRegionRules(area.packageId);
-  const entries = result.status === 'ready' ? result.rules.entriesByAreaId.get(area.id) : undefined;
+  const entries = useRules().entriesByAreaId.get(area.id);
   const hunt = useHunts(entries ?? []).find(({ entry }) => entry.id === entryId);
 
   return (
     <StackScreen title={hunt ? `${capitalizeText(hunt.entry.species)} in ${area.name}` : 'Hunt'}>
-      {result.status !== 'ready' && <RulesUnavailable area={area} result={result} />}
-      {result.status === 'ready' && !hunt && <RegulationNotFound title="Hunt not found" />}
+      {!hunt && <RegulationNotFound title="Hunt not found" />}
       {hunt && <HuntDetails hunt={hunt} area={area} />}
     </StackScreen>
   );
@@ -31,13 +27,13 @@ function AreaHuntScreen({ area, entryId }: { area: RegArea; entryId: string }): 
 
 export function HuntScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const area = findArea(useOptionalStatewidePackage()?.areas ?? [], getEntryAreaId(id));
+  const area = findArea(useOptionalRules()?.areas ?? [], getEntryAreaId(id));
   if (area) return <AreaHuntScreen area={area} entryId={id} />;
   return (
     <StackScreen title="Hunt">
-      <StatewideGate>
+      <RulesGate>
         <RegulationNotFound title="Hunt not found" />
-      </StatewideGate>
+      </RulesGate>
     </StackScreen>
   );
 }

@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/Screen';
-import { useRegionRules } from '@/hooks/useRegionRules';
+import { useRules } from '@/hooks/useRules';
 
 import { HuntList } from './HuntList';
 import { openAreaOnMap } from './regulationNavigation';
-import { RulesUnavailable } from './RulesUnavailable';
 
 /** A subunit, or a unit without subunits. */
 export function LeafAreaScreen({ area }: { area: RegArea }): ReactNode {
-  const result = useRegionRules(area.packageId);
+  const { entriesByAreaId } = useRules();
   return (
     <StackScreen
       title={area.name}
-      scrollable={result.status !== 'ready'}
+      scrollable={false}
       headerAction={
         <IconButton
           icon="map-outline"
@@ -25,11 +24,7 @@ export function LeafAreaScreen({ area }: { area: RegArea }): ReactNode {
         />
       }
     >
-      {result.status === 'ready' ? (
-        <HuntList area={area} entries={result.rules.entriesByAreaId.get(area.id) ?? []} />
-      ) : (
-        <RulesUnavailable area={area} result={result} />
-      )}
+      <HuntList area={area} entries={entriesByAreaId.get(area.id) ?? []} />
     </StackScreen>
   );
 }

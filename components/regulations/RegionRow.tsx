@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { STATUS_CHIPS } from '@/components/downloads/statusChips';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePackageSummary } from '@/hooks/usePackageSummary';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useRules } from '@/hooks/useRules';
 
 import { openArea } from './regulationNavigation';
 
 export function RegionRow({ region }: { region: RegArea }): ReactNode {
   const { label, icon, tone } = STATUS_CHIPS[usePackageSummary(region.packageId).status];
-  const units = listRegionUnits(useStatewidePackage().areas, region);
+  const units = listRegionUnits(useRules().areas, region);
   return (
     <ListRow
       icon={icon}

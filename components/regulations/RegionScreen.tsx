@@ -2,7 +2,7 @@ import { getChildAreas } from '@ptarmigan/domain/regulations/areaTree';
 import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import type { ReactNode } from 'react';
 
-import { RegionDownloadControl } from '@/components/downloads/RegionDownloadControl';
+import { DownloadControl } from '@/components/downloads/DownloadControl';
 import { ListCard } from '@/components/ui/Card';
 import { StackScreen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -15,7 +15,7 @@ export function RegionScreen({ region, areas }: { region: RegArea; areas: RegAre
   return (
     <StackScreen title={region.name}>
       <RegulationNotices packageId={region.packageId} />
-      <RegionDownloadControl regionId={region.packageId} />
+      <DownloadControl area={region} />
       <SectionLabel title={`Units in Region ${region.packageId}`} count={units.length} />
       <ListCard>
         {units.map((unit) => (

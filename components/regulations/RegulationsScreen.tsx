@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { LocationOffBanner } from '@/components/location/LocationOffBanner';
 import { NearMeButton } from '@/components/location/NearMeButton';
 import { ReferenceLinks } from '@/components/reference/ReferenceLinks';
@@ -13,14 +13,14 @@ import { ListCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { TabScreen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useRules } from '@/hooks/useRules';
 
 import { EmergencyOrderSummary } from './EmergencyOrderSummary';
 import { RegionRow } from './RegionRow';
 import { RegulationNotices } from './RegulationNotices';
 
 function RegionList(): ReactNode {
-  const regions = getChildAreas(useStatewidePackage().areas, null);
+  const regions = getChildAreas(useRules().areas, null);
   return (
     <ListCard>
       {regions.map((region) => (
@@ -52,12 +52,12 @@ export function RegulationsScreen(): ReactNode {
         />
       </Row>
 
-      <StatewideGate>
+      <RulesGate>
         <SectionLabel title="Hunting" />
         <RegulationNotices />
         <RegionList />
         <EmergencyOrderSummary />
-      </StatewideGate>
+      </RulesGate>
 
       <SectionLabel title="General rules" />
       <ReferenceLinks />

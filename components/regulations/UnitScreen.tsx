@@ -6,6 +6,7 @@ import {
 import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import { Fragment, type ReactNode } from 'react';
 
+import { DownloadControl } from '@/components/downloads/DownloadControl';
 import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/Card';
 import { StackScreen } from '@/components/ui/Screen';
@@ -20,14 +21,17 @@ export function UnitScreen({ unit, areas }: { unit: RegArea; areas: RegArea[] })
   return (
     <StackScreen title={unit.name}>
       <RegulationNotices packageId={unit.packageId} />
-      {[unit, ...otherParts].map(({ id, packageId }) => (
-        <Fragment key={id}>
-          <SectionLabel title={`Region ${packageId} · ${findRegion(areas, packageId)?.name}`} />
+      {[unit, ...otherParts].map((part) => (
+        <Fragment key={part.id}>
+          <SectionLabel
+            title={`Region ${part.packageId} · ${findRegion(areas, part.packageId)?.name}`}
+          />
           <ListCard>
-            {getChildAreas(areas, id).map((subunit) => (
+            {getChildAreas(areas, part.id).map((subunit) => (
               <AreaRow key={subunit.id} area={subunit} />
             ))}
           </ListCard>
+          <DownloadControl area={part} />
         </Fragment>
       ))}
       {otherParts.length > 0 && (

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useOutlines } from '@/hooks/useDocuments';
 
 import { returnToMapAtPlace } from './searchNavigation';
 
@@ -23,9 +23,9 @@ interface NearestUnitsDialogProps {
 }
 
 export function NearestUnitsDialog({ place, onDismiss }: NearestUnitsDialogProps): ReactNode {
-  const statewide = useStatewidePackage();
+  const outlines = useOutlines().value;
   const circle = { lat: place.lat, lon: place.lon, accuracyMeters: SEARCH_RADIUS_METERS };
-  const candidates = findAreaCandidates(circle, statewide).slice(0, MAX_UNIT_COUNT);
+  const candidates = findAreaCandidates(circle, outlines).slice(0, MAX_UNIT_COUNT);
   const hasCandidates = candidates.length > 0;
 
   return (
@@ -41,7 +41,7 @@ export function NearestUnitsDialog({ place, onDismiss }: NearestUnitsDialogProps
             <ListRow
               key={area.id}
               title={area.name}
-              detail={`Within ${formatDistance(distanceMeters + statewide.outlineErrorMeters)}`}
+              detail={`Within ${formatDistance(distanceMeters + outlines.outlineErrorMeters)}`}
               onPress={() => {
                 onDismiss();
                 openArea(area.id);

@@ -21,11 +21,10 @@ import { useGutter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
-import { useSearchCoverage } from '@/hooks/useSearchCoverage';
+import { usePlaces } from '@/hooks/useDocuments';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
-import { useStatewidePackage } from '@/hooks/useStatewidePackage';
+import { useRules } from '@/hooks/useRules';
 
-import { CoverageBanner, CoverageSummary } from './CoverageBanner';
 import { NearestUnitsDialog } from './NearestUnitsDialog';
 import { describeResult, getResultKey } from './resultRows';
 import { returnToMapAtArea, returnToMapAtPlace, type SearchTarget } from './searchNavigation';
@@ -38,7 +37,7 @@ interface SearchResultsProps {
 interface NoResultsProps {
   query: string;
   isLoading: boolean;
-  /** Whether some regions were not searched. */
+  /** Whether place names are not on this phone yet. */
   isLimited: boolean;
 }
 
@@ -60,7 +59,7 @@ function NoResults({ query, isLoading, isLimited }: NoResultsProps): ReactNode {
       title={isLimited ? 'No matches on this phone' : 'No matches'}
       message={
         isLimited
-          ? 'It may be in one of the regions above. Towns and units can always be found.'
+          ? 'Place names have not arrived yet. They load when you have a signal.'
           : 'Check the spelling, or try a larger place nearby.'
       }
     />
@@ -82,11 +81,10 @@ function ResultSummary({ results, isTruncated }: SearchOutcome): ReactNode {
 export function SearchResults({ query, target }: SearchResultsProps): ReactNode {
   const gutter = useGutter();
   const today = useToday();
-  const { areas, source } = useStatewidePackage();
+  const { areas, source } = useRules();
   const { index, isComplete } = useSearchIndex();
-  const coverage = useSearchCoverage(query !== '');
-  const isLoading = !isComplete || coverage.isFetching;
-  const isLimited = query !== '' && !coverage.isFetching && coverage.missingRegionIds.length > 0;
+  const isLoading = !isComplete;
+  const isLimited = usePlaces().status === 'missing';
   const [placeOutsideUnits, setPlaceOutsideUnits] = useState<Place | null>(null);
   const outcome = useMemo(() => runSearch(index, query, today), [index, query, today]);
   const { results } = outcome;
@@ -105,20 +103,16 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
     else setPlaceOutsideUnits(result.place);
   }
 
-  // With the keyboard open, a banner above the results would hide them.
   const header = (
     <Column gap="sm" style={styles.header}>
       <SourceLabel source={source} />
-      {isLimited && hasResults && <CoverageSummary coverage={coverage} />}
-      {isLimited && !hasResults && <CoverageBanner coverage={coverage} />}
     </Column>
   );
 
   const footer = (
     <Column style={styles.footer}>
-      {hasResults && isLoading && <LoadingState message="Searching more regions" />}
+      {hasResults && isLoading && <LoadingState message="Searching place names" />}
       {hasResults && !isLoading && <ResultSummary {...outcome} />}
-      {hasResults && isLimited && <CoverageBanner coverage={coverage} />}
     </Column>
   );
 

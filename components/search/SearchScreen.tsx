@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StatewideGate } from '@/components/downloads/StatewideGate';
+import { RulesGate } from '@/components/downloads/RulesGate';
 import { StackScreen, useGutter } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
@@ -26,9 +26,9 @@ export function SearchScreen(): ReactNode {
           autoFocus={params.query === undefined}
         />
       </View>
-      <StatewideGate>
+      <RulesGate>
         <SearchResults query={query} target={params.for === 'map' ? 'map' : 'regulations'} />
-      </StatewideGate>
+      </RulesGate>
     </StackScreen>
   );
 }

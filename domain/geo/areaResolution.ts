@@ -1,4 +1,4 @@
-import { isLeafArea, type LeafArea, type RegArea } from '../regulations/regulation';
+import type { LeafArea, RegArea } from '../regulations/regulation';
 import { createAreaIndex, type AreaIndex } from './areaIndex';
 import type { LocationFix } from './geometry';
 
@@ -28,18 +28,18 @@ export interface UncertainResolution {
 export type AreaResolution =
   { status: 'found'; area: AreaSummary } | UncertainResolution | { status: 'outside' };
 
-/** The part of a package file that holds boundaries. */
+/** Outlines, or exact boundaries with an error of 0. */
 interface BoundarySet {
-  areas: RegArea[];
+  areas: LeafArea[];
   outlineErrorMeters: number;
 }
 
 // An index lives only as long as the package that it was built from.
-const indexCache = new WeakMap<RegArea[], AreaIndex<LeafArea>>();
+const indexCache = new WeakMap<LeafArea[], AreaIndex<LeafArea>>();
 
-/** The index over the leaves of `areas`, built on first use. */
-export function getAreaIndex(areas: RegArea[]): AreaIndex<LeafArea> {
-  const index = indexCache.get(areas) ?? createAreaIndex(areas.filter(isLeafArea));
+/** The index over `areas`, built on first use. */
+export function getAreaIndex(areas: LeafArea[]): AreaIndex<LeafArea> {
+  const index = indexCache.get(areas) ?? createAreaIndex(areas);
   indexCache.set(areas, index);
   return index;
 }

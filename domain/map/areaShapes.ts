@@ -2,7 +2,7 @@ import polylabel from 'polylabel';
 
 import { computeBoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Polygon } from '../geo/geometry';
-import { isLeafArea, type LeafArea, type RegArea } from '../regulations/regulation';
+import type { LeafArea } from '../regulations/regulation';
 import {
   projectToPoints,
   unprojectFromPoints,
@@ -56,11 +56,8 @@ function listShapes(area: LeafArea): AreaShape[] {
 }
 
 /** The polygons of every leaf area, largest first. */
-export function buildAreaShapes(areas: RegArea[]): AreaShape[] {
-  return areas
-    .filter(isLeafArea)
-    .flatMap(listShapes)
-    .sort((left, right) => right.size - left.size);
+export function buildAreaShapes(areas: LeafArea[]): AreaShape[] {
+  return areas.flatMap(listShapes).sort((left, right) => right.size - left.size);
 }
 
 /** The shapes whose bounding boxes intersect the viewport. */

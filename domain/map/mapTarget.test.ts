@@ -7,7 +7,8 @@ import { parseMapTarget } from './mapTarget';
 
 const UNIT_12 = createLeafArea('12', [createBoxPolygon(-144, 62, 3, 1)]);
 const UNIT_20E = createLeafArea('20E', [createBoxPolygon(-144, 63, 3, 2)], 'region-3-unit-20');
-const BRANCH = { description: null, geometry: null, packageId: '3' };
+const OUTLINES = [UNIT_20E, UNIT_12];
+const BRANCH = { description: null, isLeaf: false, packageId: '3' };
 const AREAS: RegArea[] = [
   { ...BRANCH, id: 'region-3', level: 'region', parentId: null, name: 'Interior' },
   { ...BRANCH, id: 'region-3-unit-20', level: 'unit', parentId: 'region-3', name: 'Unit 20' },
@@ -16,7 +17,7 @@ const AREAS: RegArea[] = [
 ];
 
 test('a subunit’s id targets that subunit, in either case', () => {
-  expect(parseMapTarget({ area: '20e' }, AREAS)).toEqual({
+  expect(parseMapTarget({ area: '20e' }, AREAS, OUTLINES)).toEqual({
     kind: 'areas',
     name: 'Unit 20E',
     areas: [UNIT_20E],
@@ -24,11 +25,13 @@ test('a subunit’s id targets that subunit, in either case', () => {
 });
 
 test('a region’s id targets every leaf area below it', () => {
-  expect(parseMapTarget({ area: 'region-3' }, AREAS)).toMatchObject({ areas: [UNIT_20E, UNIT_12] });
+  expect(parseMapTarget({ area: 'region-3' }, AREAS, OUTLINES)).toMatchObject({
+    areas: [UNIT_20E, UNIT_12],
+  });
 });
 
 test('a coordinate west of 180° targets a place', () => {
-  expect(parseMapTarget({ lat: '52.9', lon: '173.2', name: 'Attu' }, AREAS)).toEqual({
+  expect(parseMapTarget({ lat: '52.9', lon: '173.2', name: 'Attu' }, AREAS, OUTLINES)).toEqual({
     kind: 'place',
     name: 'Attu',
     coordinate: { lat: 52.9, lon: 173.2 },
@@ -43,5 +46,5 @@ test.each([
   { lat: '61', lon: '210' },
   { lat: '47.6', lon: '-122.3' },
 ])('%o targets nothing', (params) => {
-  expect(parseMapTarget(params, AREAS)).toBeNull();
+  expect(parseMapTarget(params, AREAS, OUTLINES)).toBeNull();
 });

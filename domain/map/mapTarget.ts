@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import type { Coordinate, Position } from '../geo/geometry';
-import { findArea, getChildAreas } from '../regulations/areaTree';
-import { isLeafArea, type LeafArea, type RegArea } from '../regulations/regulation';
+import { findArea, listLeafIds } from '../regulations/areaTree';
+import type { LeafArea, RegArea } from '../regulations/regulation';
 import { numberTextSchema, parseOrNull } from '../schemas';
 import { framePositions, isWithinPanLimits, type MapCamera, type ViewportSize } from './camera';
 
@@ -26,18 +26,21 @@ const placeParamsSchema = v.object({
   name: v.optional(v.string()),
 });
 
-function listLeafAreas(areas: RegArea[], root: RegArea): LeafArea[] {
-  if (isLeafArea(root)) return [root];
-  return getChildAreas(areas, root.id).flatMap((child) => listLeafAreas(areas, child));
-}
-
 /** Reads `area`, or `lat`, `lon` and `name`. Null if they name nothing that the map covers. */
 export function parseMapTarget(
   params: Record<string, unknown>,
   areas: RegArea[],
+  outlines: LeafArea[],
 ): MapTarget | null {
   const area = typeof params.area === 'string' ? findArea(areas, params.area) : undefined;
-  if (area) return { kind: 'areas', name: area.name, areas: listLeafAreas(areas, area) };
+  if (area) {
+    const leafIds = listLeafIds(areas, area);
+    return {
+      kind: 'areas',
+      name: area.name,
+      areas: outlines.filter(({ id }) => leafIds.includes(id)),
+    };
+  }
 
   const place = parseOrNull(placeParamsSchema, params);
   if (!place || !isWithinPanLimits(place)) return null;

@@ -5,8 +5,10 @@ import {
   areaSchema,
   emergencyOrderSchema,
   entrySchema,
+  multiPolygonSchema,
   placeSchema,
   sectionSchema,
+  type LeafArea,
 } from '../regulations/regulation';
 import { finiteNumberSchema, integerSchema } from '../schemas';
 
@@ -37,6 +39,18 @@ export const tileSetSchema = v.object({
 });
 export type TileSet = v.InferOutput<typeof tileSetSchema>;
 
+const packageAreaSchema = v.object({
+  ...v.omit(areaSchema, ['isLeaf']).entries,
+  geometry: v.nullable(multiPolygonSchema),
+});
+export type PackageArea = v.InferOutput<typeof packageAreaSchema>;
+
+export function listLeafAreas(areas: PackageArea[]): LeafArea[] {
+  return areas.flatMap(({ geometry, ...area }) =>
+    geometry ? [{ ...area, geometry, isLeaf: true }] : [],
+  );
+}
+
 /**
  * The body of `GET /regions/:id/package`. A region's package holds its areas with full boundaries,
  * its entries and its places. The statewide package holds the whole tree with simplified outlines,
@@ -50,7 +64,7 @@ export const packageFileSchema = v.object({
   source: v.object({ official: v.boolean(), text: v.nullable(v.string()) }),
   /** The farthest that a geometry in `areas` lies from the full boundary; 0 in a region. */
   outlineErrorMeters: finiteNumberSchema,
-  areas: v.array(areaSchema),
+  areas: v.array(packageAreaSchema),
   entries: v.array(entrySchema),
   places: v.array(placeSchema),
   sections: v.array(sectionSchema),

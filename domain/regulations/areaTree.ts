@@ -1,4 +1,4 @@
-import { isLeafArea, type RegArea } from './regulation';
+import type { RegArea } from './regulation';
 
 /** The unit number in a leaf area's id: "20" for "20E", and "12" for "12". */
 export function getUnitNumber(leafAreaId: string): string {
@@ -7,6 +7,12 @@ export function getUnitNumber(leafAreaId: string): string {
 
 export function getChildAreas(areas: RegArea[], parentId: string | null): RegArea[] {
   return areas.filter((area) => area.parentId === parentId);
+}
+
+/** The ids of the leaves at or below `root`. */
+export function listLeafIds(areas: RegArea[], root: RegArea): string[] {
+  if (root.isLeaf) return [root.id];
+  return getChildAreas(areas, root.id).flatMap((child) => listLeafIds(areas, child));
 }
 
 /** Ignores case, since `id` may come from a typed link. */
@@ -33,7 +39,7 @@ export function getOtherUnitParts(areas: RegArea[], unit: RegArea): RegArea[] {
 /** Example: `["6", "7", "8", "14C", "15"]`. A unit that spans regions is listed by subunit. */
 export function listRegionUnits(areas: RegArea[], region: RegArea): string[] {
   return getChildAreas(areas, region.id).flatMap((unit) => {
-    if (isLeafArea(unit)) return [unit.id];
+    if (unit.isLeaf) return [unit.id];
     const subunitIds = getChildAreas(areas, unit.id).map(({ id }) => id);
     const spansRegions = getOtherUnitParts(areas, unit).length > 0;
     return spansRegions ? subunitIds : [...new Set(subunitIds.map(getUnitNumber))];

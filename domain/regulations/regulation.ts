@@ -14,8 +14,8 @@ export const multiPolygonSchema = v.object({
 
 /**
  * A node of the Region > Unit > Subunit tree. A leaf (a subunit, or a unit without subunits) has
- * its label as its id ("20E", "12") and has a geometry. A region ("region-2") and a unit with
- * subunits ("region-2-unit-14") have none; a unit that spans two regions has a node in each.
+ * its label as its id ("20E", "12"). The other nodes are regions ("region-2") and units with
+ * subunits ("region-2-unit-14"); a unit that spans two regions has a node in each.
  */
 export const areaSchema = v.object({
   id: v.string(),
@@ -23,18 +23,14 @@ export const areaSchema = v.object({
   parentId: v.nullable(v.string()),
   /** Examples: "Southcentral", "Unit 14", "Unit 14C". */
   name: v.string(),
-  /** The written boundary, which governs over `geometry`. */
+  /** The written boundary, which governs over any geometry. */
   description: v.nullable(v.string()),
-  geometry: v.nullable(multiPolygonSchema),
+  isLeaf: v.boolean(),
   /** The id of the region, "1" to "5", whose package holds this area. */
   packageId: v.string(),
 });
 export type RegArea = v.InferOutput<typeof areaSchema>;
 export type LeafArea = RegArea & { geometry: MultiPolygon };
-
-export function isLeafArea(area: RegArea): area is LeafArea {
-  return area.geometry !== null;
-}
 
 /** One hunt in one leaf area for one regulatory year. */
 export const entrySchema = v.object({

@@ -1,5 +1,5 @@
 import type { MultiPolygon } from '@ptarmigan/domain/geo/geometry';
-import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
+import type { PackageArea } from '@ptarmigan/domain/packages/packageFile';
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
@@ -7,7 +7,10 @@ import type { Region } from '../regulations/regions';
 import { areas } from '../regulations/tables';
 
 /** The region, then each unit followed by its subunits. Empty if the region has no areas. */
-export async function loadAreaTree(transaction: Transaction, region: Region): Promise<RegArea[]> {
+export async function loadAreaTree(
+  transaction: Transaction,
+  region: Region,
+): Promise<PackageArea[]> {
   const rows = await transaction
     .select()
     .from(areas)
@@ -17,7 +20,7 @@ export async function loadAreaTree(transaction: Transaction, region: Region): Pr
 
   const branchFields = { description: null, geometry: null, packageId: region.id };
   const rootId = `region-${region.id}`;
-  const tree: RegArea[] = [
+  const tree: PackageArea[] = [
     { id: rootId, level: 'region', parentId: null, name: region.name, ...branchFields },
   ];
   for (const { id, unit, subunit, description, geometryJson } of rows) {

@@ -1,10 +1,13 @@
 import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
-import { STATEWIDE_PACKAGE_ID, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
 import {
-  isLeafArea,
+  listLeafAreas,
+  STATEWIDE_PACKAGE_ID,
+  type PackageArea,
+  type PackageFile,
+} from '@ptarmigan/domain/packages/packageFile';
+import {
   type LeafArea,
   type Place,
-  type RegArea,
   type RegSection,
 } from '@ptarmigan/domain/regulations/regulation';
 import { notInArray } from 'drizzle-orm';
@@ -56,7 +59,7 @@ function assignPlaces(allPlaces: Place[], leaves: LeafArea[]): void {
   for (const place of allPlaces) place.areaId ??= findArea(place)?.id ?? null;
 }
 
-function simplifyArea(area: RegArea): RegArea {
+function simplifyArea(area: PackageArea): PackageArea {
   return { ...area, geometry: area.geometry && simplifyOutline(area.geometry) };
 }
 
@@ -68,13 +71,13 @@ async function* buildDrafts(
   const allEntries = await loadEntries(transaction, now);
   const allPlaces = await loadUnassignedPlaces(transaction);
   const tileSetBuilder = await createTileSetBuilder(transaction, reportProgress);
-  const simplifiedAreas: RegArea[] = [];
+  const simplifiedAreas: PackageArea[] = [];
 
   for (const region of REGIONS) {
     reportProgress(`Region ${region.id} of ${REGIONS.length}`);
     const areas = await loadAreaTree(transaction, region);
     if (areas.length === 0) continue;
-    const leaves = areas.filter(isLeafArea);
+    const leaves = listLeafAreas(areas);
     const leafIds = new Set<string | null>(leaves.map(({ id }) => id));
     assignPlaces(allPlaces, leaves);
     simplifiedAreas.push(...areas.map(simplifyArea));

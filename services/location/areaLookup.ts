@@ -1,17 +1,17 @@
+import type { Outlines } from '@ptarmigan/domain/downloads/rules';
 import {
   findAreaCandidates,
   resolveArea,
   type AreaResolution,
 } from '@ptarmigan/domain/geo/areaResolution';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
-import type { PackageFile } from '@ptarmigan/domain/packages/packageFile';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 
 /** "unavailable" means that the statewide package is not on the phone. */
 type AreaLookupResult = AreaResolution | { status: 'unavailable' };
 
 interface BoundarySource {
-  loadStatewide: () => Promise<Pick<PackageFile, 'areas' | 'outlineErrorMeters'> | null>;
+  loadStatewide: () => Promise<Outlines | null>;
   /** Null if the region is not held or cannot be read. */
   readBoundaries: (regionId: string) => Promise<LeafArea[] | null>;
   /** The hash of the held package, which changes when the region is updated or deleted. */

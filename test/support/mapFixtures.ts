@@ -37,6 +37,7 @@ export function createLeafArea(id: string, polygons: Polygon[], parentId = 'regi
     parentId,
     name: `Unit ${id}`,
     description: null,
+    isLeaf: true,
     geometry: { type: 'MultiPolygon', coordinates: polygons },
     packageId: '3',
   };

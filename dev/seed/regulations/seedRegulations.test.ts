@@ -1,9 +1,8 @@
 import { addDays } from '@ptarmigan/domain/dates/calendarDate';
 import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
-import type { PackageFile } from '@ptarmigan/domain/packages/packageFile';
+import { listLeafAreas, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
 import {
   entrySchema,
-  isLeafArea,
   sectionCategorySchema,
   type RegEntry,
 } from '@ptarmigan/domain/regulations/regulation';
@@ -55,12 +54,12 @@ test('at least 300 places are published, each in the subunit that labels it', ()
 });
 
 test('the simplified outlines also hold each place in its subunit', () => {
-  const { findArea } = createAreaIndex(statewide.areas.filter(isLeafArea));
+  const { findArea } = createAreaIndex(listLeafAreas(statewide.areas));
   expect(samplePlaces.filter((place) => findArea(place)?.id !== place.area)).toEqual([]);
 });
 
 test('all 73 subunits and undivided units have an outline', () => {
-  expect(statewide.areas.filter(isLeafArea)).toHaveLength(73);
+  expect(listLeafAreas(statewide.areas)).toHaveLength(73);
 });
 
 test('Unit 10 lies on both sides of 180°', () => {
@@ -71,7 +70,7 @@ test('Unit 10 lies on both sides of 180°', () => {
 test('every subunit has an open hunt on every day of the year', () => {
   const entries = regions.flatMap((region) => region.entries);
   const dates = Array.from({ length: 366 }, (_, offset) => addDays(TODAY, offset));
-  const areasWithClosedDay = statewide.areas.filter(isLeafArea).filter(({ id }) => {
+  const areasWithClosedDay = listLeafAreas(statewide.areas).filter(({ id }) => {
     const areaEntries = entries.filter(({ areaId }) => areaId === id);
     return dates.some((date) => !areaEntries.some((entry) => isOpenOn(entry, date)));
   });

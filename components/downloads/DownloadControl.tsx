@@ -1,3 +1,4 @@
+import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import { formatBytes } from '@ptarmigan/domain/text/formatBytes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -65,8 +66,8 @@ function StartDownloadRow({ summary }: { summary: PackageSummary }): ReactNode {
 }
 
 /** "Download for offline" with its size, then the download's progress, then its result. */
-export function RegionDownloadControl({ regionId }: { regionId: string }): ReactNode {
-  const summary = usePackageSummary(regionId);
+export function DownloadControl({ area }: { area: RegArea }): ReactNode {
+  const summary = usePackageSummary(area.packageId);
 
   if (summary.status === 'ready') {
     return (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
+import { useDocument } from '@/hooks/useDocuments';
 import { useRegionRules } from '@/hooks/useRegionRules';
 import type { RulesFailure } from '@/state/packages/packagesData';
 
@@ -40,11 +41,17 @@ const FAILURE_APPEARANCES: Record<RulesFailure['reason'], FailureAppearance> = {
   },
 };
 
-/** Renders `children` once the statewide package is available to `useStatewidePackage`. */
-export function StatewideGate({ children }: { children: ReactNode }): ReactNode {
+interface RulesGateProps {
+  /** A document that `children` cannot do without. */
+  document?: 'outlines' | 'sections';
+  children: ReactNode;
+}
+
+/** Renders `children` once the rules are available to `useRules`, and `document` is held. */
+export function RulesGate({ document = 'sections', children }: RulesGateProps): ReactNode {
   const result = useRegionRules(STATEWIDE_PACKAGE_ID);
-  if (result.status === 'ready') return children;
-  if (result.status === 'loading') return <LoadingState message="Loading regulations" />;
+  if (useDocument(document).status === 'current') return children;
+  if (result.status !== 'failed') return <LoadingState message="Loading regulations" />;
 
   const { icon, title, message, actionLabel } = FAILURE_APPEARANCES[result.reason];
   return (
