@@ -38,6 +38,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_SETTINGS',
     ],
   },
+  // The map libraries need no plugin. MapLibre's would break the Podfile, since iOS excludes it.
   plugins: [
     // Built with the iOS 27 SDK, an app without the scene lifecycle stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -60,7 +61,6 @@ const config: ExpoConfig = {
         motionUsagePermission: 'Ptarmigan’s location library can read motion. The app never does.',
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY }],
     '@react-native-community/datetimepicker',
   ],
 };

@@ -28,6 +28,18 @@ export const colors = {
   auroraTeal: '#3FEBC5',
   auroraBlue: '#7DBEFF',
   auroraViolet: '#C5A8FF',
+  // Marks on the light base map.
+  mapGround: '#ECEEDB',
+  mapHalo: 'rgba(255, 255, 255, 0.72)',
+  mapBoundary: '#4A1D78',
+  mapApproximate: 'rgba(74, 29, 120, 0.35)',
+  mapDownloaded: '#00695C',
+  mapWater: '#14568C',
+  mapLandform: '#4A3520',
+  mapClosed: '#B91C1C',
+  mapRestricted: '#8A4B00',
+  mapInfo: '#1F6B2E',
+  mapPosition: '#1565E0',
 } as const;
 
 export type ColorName = keyof typeof colors;
