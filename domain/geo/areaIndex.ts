@@ -19,19 +19,27 @@ export interface AreaIndex<Area> {
 }
 
 /** The outer ring, then any holes. */
-type IndexedPolygon = RingTree[];
+export type IndexedPolygon = RingTree[];
 
-interface IndexedArea<Area> {
-  area: Area;
+interface IndexedGeometry {
   box: BoundingBox;
   polygons: IndexedPolygon[];
   rings: RingTree[];
 }
 
-function indexArea<Area extends { geometry: MultiPolygon }>(area: Area): IndexedArea<Area> {
-  const polygons = area.geometry.coordinates.map((polygon) => polygon.map(buildRingTree));
+const indexedGeometries = new WeakMap<MultiPolygon, IndexedGeometry>();
+
+function indexGeometry({ coordinates }: MultiPolygon): IndexedGeometry {
+  const polygons = coordinates.map((polygon) => polygon.map(buildRingTree));
   const rings = polygons.flat();
-  return { area, polygons, rings, box: mergeBoundingBoxes(rings.map(({ root }) => root.box)) };
+  return { polygons, rings, box: mergeBoundingBoxes(rings.map(({ root }) => root.box)) };
+}
+
+/** The ring trees of `geometry`, built on first use. Lookups and the map share them. */
+export function getIndexedGeometry(geometry: MultiPolygon): IndexedGeometry {
+  const indexedGeometry = indexedGeometries.get(geometry) ?? indexGeometry(geometry);
+  indexedGeometries.set(geometry, indexedGeometry);
+  return indexedGeometry;
 }
 
 function isInPolygon(coordinate: Coordinate, polygon: IndexedPolygon): boolean {
@@ -59,7 +67,7 @@ function measureNearestRing(rings: RingTree[], ruler: PlanarRuler, maxMeters: nu
 export function createAreaIndex<Area extends { geometry: MultiPolygon }>(
   areas: readonly Area[],
 ): AreaIndex<Area> {
-  const indexedAreas = areas.map(indexArea);
+  const indexedAreas = areas.map((area) => ({ area, ...getIndexedGeometry(area.geometry) }));
 
   return {
     findArea: (coordinate) =>

@@ -29,7 +29,7 @@ export type AreaResolution =
   { status: 'found'; area: AreaSummary } | UncertainResolution | { status: 'outside' };
 
 /** Outlines, or exact boundaries with an error of 0. */
-interface BoundarySet {
+export interface BoundarySet {
   areas: LeafArea[];
   outlineErrorMeters: number;
 }
@@ -80,4 +80,23 @@ export function resolveArea(
     return { status: 'uncertain', reason: 'nearBoundary', accuracyMeters, candidates };
   }
   return { status: 'found', area: nearest.area };
+}
+
+/** Resolves `fix` by `exactAreas`, and by the outlines of the areas that are not among them. */
+export function resolveFix(
+  fix: LocationFix,
+  outlines: BoundarySet,
+  exactAreas: LeafArea[],
+): AreaResolution {
+  const exactCandidates = findAreaCandidates(fix, { areas: exactAreas, outlineErrorMeters: 0 });
+  const isWhollyInside =
+    exactCandidates.length > 0 &&
+    getAreaIndex(exactAreas).findNearbyBoundaries(fix, fix.accuracyMeters).length === 0;
+  // Areas do not overlap, so a neighbour's outline cannot contradict an exact boundary.
+  if (isWhollyInside) return resolveArea(fix, exactCandidates);
+
+  const outlineCandidates = findAreaCandidates(fix, outlines).filter(({ area }) =>
+    exactAreas.every(({ id }) => id !== area.id),
+  );
+  return resolveArea(fix, [...exactCandidates, ...outlineCandidates]);
 }

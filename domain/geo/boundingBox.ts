@@ -46,3 +46,12 @@ export function mergeBoundingBoxes(boxes: readonly BoundingBox[]): BoundingBox {
 export function isInBoundingBox({ lat, lon }: Coordinate, box: BoundingBox): boolean {
   return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
 }
+
+export function doBoxesIntersect(left: BoundingBox, right: BoundingBox): boolean {
+  return (
+    left.west <= right.east &&
+    left.east >= right.west &&
+    left.south <= right.north &&
+    left.north >= right.south
+  );
+}

@@ -4,13 +4,13 @@ import {
   mergeBoundingBoxes,
   type BoundingBox,
 } from './boundingBox';
-import type { Coordinate, Ring } from './geometry';
+import type { Coordinate, Position, Ring } from './geometry';
 import type { PlanarRuler } from './planarRuler';
 
 const MAX_LEAF_SEGMENT_COUNT = 128;
 
 /** The vertices from `firstIndex` to `lastIndex`, both included. A leaf has no children. */
-interface RingNode {
+export interface RingNode {
   firstIndex: number;
   lastIndex: number;
   box: BoundingBox;
@@ -61,14 +61,18 @@ export function reduceRingAround({ ring, root }: RingTree, coordinate: Coordinat
   return reducedRing;
 }
 
+/** A segment along 180° is where a polygon was cut in two, not a boundary. */
+export function isAntimeridianCut(start: Position, end: Position): boolean {
+  return start[0] === end[0] && Math.abs(start[0]) === 180;
+}
+
 function measureLeafDistance(ring: Ring, leaf: RingNode, ruler: PlanarRuler): number {
   let nearestMeters = Infinity;
   for (let index = leaf.firstIndex; index < leaf.lastIndex; index++) {
     const start = ring[index];
     const end = ring[index + 1];
     if (!start || !end) break;
-    // A segment along 180° is where a polygon was cut in two, not a boundary.
-    if (start[0] === end[0] && Math.abs(start[0]) === 180) continue;
+    if (isAntimeridianCut(start, end)) continue;
     nearestMeters = Math.min(nearestMeters, ruler.measureToSegment(start, end));
   }
   return nearestMeters;
