@@ -6,7 +6,7 @@ export default defineConfig({
   test: {
     include: ['**/*.test.ts'],
     exclude: ['**/node_modules/**', '.cache/**', '**/*.phone.test.ts'],
-    globalSetup: ['test/support/checkDatabase.ts'],
+    globalSetup: ['test/support/createTemplateDatabase.ts'],
     setupFiles: ['test/support/configurePropertyTests.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -42,7 +42,9 @@ function createTestClock() {
 
 /** Starts the real server on a throwaway database, with the fakes from dev/. */
 export async function startTestBackend(options: { templateUrl?: string; apiPort?: number } = {}) {
-  const databaseUrl = await createTestDatabase(options.templateUrl);
+  const databaseUrl = await createTestDatabase(
+    options.templateUrl ?? process.env.TEST_TEMPLATE_URL,
+  );
   const directory = await mkdtemp(path.join(tmpdir(), 'ptarmigan-test-'));
   const clock = createTestClock();
   const backend = await buildBackend({
