@@ -2,9 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Requires are inlined as on the phone. Babel converts the imports, so that lazyImports applies.
+// Requires are inlined as on the phone.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
 // The address is compiled into modules, and Metro's cache key does not include the environment.
