@@ -1,4 +1,4 @@
-import { consumesCredential } from '@ptarmigan/domain/harvests/harvest';
+import { addCredentialUse } from '@ptarmigan/domain/harvests/credentialUse';
 import type { HarvestContext } from '@ptarmigan/domain/harvests/validateHarvest';
 
 import { useToday } from './useClock';
@@ -9,20 +9,15 @@ import { useWallet } from './useWallet';
 /** What the harvest `harvestId` is validated against. */
 export function useHarvestContext(harvestId: string): HarvestContext {
   const today = useToday();
-  const residency = useSession((session) => session.user?.residency);
+  const user = useSession((session) => session.user);
   const credentials = useWallet((wallet) => wallet.credentials);
-  const otherPendingHarvests = useHarvests((harvests) => harvests.localHarvests).filter(
-    ({ id, state }) => id !== harvestId && state === 'pending',
-  );
+  const harvests = useHarvests((state) => state.localHarvests).filter(({ id }) => id !== harvestId);
 
   return {
     today,
+    customerId: user?.customerId ?? null,
     // The user is null while the stored session is corrupt.
-    residency: residency ?? credentials[0]?.residency ?? 'resident',
-    credentials: credentials.map((credential) =>
-      otherPendingHarvests.some((harvest) => consumesCredential(harvest, credential))
-        ? { ...credential, status: 'used' }
-        : credential,
-    ),
+    residency: user?.residency ?? credentials[0]?.residency ?? 'resident',
+    credentials: credentials.map((item) => addCredentialUse(item, { harvests, validations: [] })),
   };
 }

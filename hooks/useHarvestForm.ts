@@ -1,7 +1,10 @@
-import { applyFieldChange, createDefaultFields } from '@ptarmigan/domain/harvests/formDefaults';
+import {
+  applyFieldChange,
+  createFormValues,
+  restoreFormValues,
+} from '@ptarmigan/domain/harvests/formDefaults';
 import {
   HARVEST_FIELD_NAMES,
-  harvestFieldsSchema,
   type HarvestFieldName,
   type HarvestFields,
 } from '@ptarmigan/domain/harvests/harvest';
@@ -11,7 +14,6 @@ import {
   type HarvestErrors,
 } from '@ptarmigan/domain/harvests/validateHarvest';
 import { useRef, useState } from 'react';
-import * as v from 'valibot';
 
 import { getErrorMessage } from '@/services/errorMessage';
 import type { LocalHarvest } from '@/services/harvests/harvestStorage';
@@ -49,17 +51,18 @@ export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
   const { generateUuid } = useApp().services;
   const [id] = useState(() => storedHarvest?.id ?? generateUuid());
   const context = useHarvestContext(id);
-  const [fields, setFields] = useState(() =>
+  const [values, setValues] = useState(() =>
     storedHarvest
-      ? v.parse(harvestFieldsSchema, storedHarvest)
-      : createDefaultFields(context, selectLatestHarvest(harvests.getState())),
+      ? restoreFormValues(storedHarvest)
+      : createFormValues(context, selectLatestHarvest(harvests.getState())?.type),
   );
+  const { fields } = values;
   const [corruptFields, setCorruptFields] = useState(storedHarvest?.corruptFields ?? []);
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   const [storageError, setStorageError] = useState<string | null>(null);
   const [outcome, setOutcome] = useState<HarvestFormOutcome | null>(null);
   // A GPS fix can arrive many renders after it was requested, or after the form has closed.
-  const latestFieldsRef = useRef(fields);
+  const latestValuesRef = useRef(values);
   const isClosingRef = useRef(false);
 
   const validationErrors = validateHarvest(fields, context);
@@ -74,10 +77,10 @@ export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
 
   function changeFields(change: Partial<HarvestFields>): void {
     if (isClosingRef.current) return;
-    latestFieldsRef.current = applyFieldChange(latestFieldsRef.current, change, context);
-    setFields(latestFieldsRef.current);
+    latestValuesRef.current = applyFieldChange(latestValuesRef.current, change, context);
+    setValues(latestValuesRef.current);
     setCorruptFields((names) => names.filter((name) => !(name in change)));
-    void trackWrite(harvests.getState().saveDraft(id, latestFieldsRef.current));
+    void trackWrite(harvests.getState().saveDraft(id, latestValuesRef.current.fields));
   }
 
   async function closeForm(
@@ -86,7 +89,7 @@ export function useHarvestForm(storedHarvest?: LocalHarvest): HarvestFormState {
   ): Promise<void> {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    if (await trackWrite(writeHarvest(id, latestFieldsRef.current))) setOutcome(nextOutcome);
+    if (await trackWrite(writeHarvest(id, latestValuesRef.current.fields))) setOutcome(nextOutcome);
     else isClosingRef.current = false;
   }
 

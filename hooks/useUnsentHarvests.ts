@@ -1,13 +1,9 @@
-import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { formatHarvestDate, formatHarvestTitle } from '@ptarmigan/domain/harvests/formatHarvest';
-import { consumesCredential } from '@ptarmigan/domain/harvests/harvest';
 import { createStore, useStore } from 'zustand';
 
 import type { LocalHarvests } from '@/services/harvests/harvestStorage';
 
 import { useOptionalAccount } from './useAccount';
-import { useHarvests } from './useHarvests';
-import { useWallet } from './useWallet';
 
 const SIGNED_OUT_STORE = createStore<LocalHarvests>(() => ({
   localHarvests: [],
@@ -28,18 +24,4 @@ export function useUnsentHarvests(): { id: string; label: string }[] {
       })),
     ...unreadableIds.map((id) => ({ id, label: 'Unreadable record' })),
   ];
-}
-
-/** The date of the pending harvest that consumes this ticket or tag, or null. */
-export function usePendingHarvestDate(credentialId: string): CalendarDate | null {
-  const credential = useWallet(({ credentials }) =>
-    credentials.find(({ id }) => id === credentialId),
-  );
-  return useHarvests(({ localHarvests }) => {
-    if (!credential) return null;
-    const pendingHarvest = localHarvests.find(
-      (harvest) => harvest.state === 'pending' && consumesCredential(harvest, credential),
-    );
-    return pendingHarvest?.date ?? null;
-  });
 }

@@ -24,7 +24,7 @@ test('an accepted harvest moves from AsyncStorage to the history', async ({ back
   expect([...app.phone.storage.items.keys()].join()).not.toContain(id);
 });
 
-test('H2: a retry after a lost response is answered as submitted', async ({ backend }) => {
+test('a retry after a lost response is answered as submitted', async ({ backend }) => {
   const { app, mooseFields } = await signInHunter(backend);
   backend.faults.setFault({ kind: 'droppedReply' });
   const id = await app.submitAndSync(mooseFields);
@@ -39,7 +39,7 @@ test('H2: a retry after a lost response is answered as submitted', async ({ back
   expect(app.findHarvest(id)).toMatchObject(expected);
 });
 
-test('H4: a harvest that failed five attempts is sent at the next launch', async ({ backend }) => {
+test('a harvest that failed five attempts is sent at the next launch', async ({ backend }) => {
   const { app, mooseFields } = await signInHunter(backend);
   const id = randomUUID();
   const fetchSpy = vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
@@ -59,7 +59,7 @@ test('H4: a harvest that failed five attempts is sent at the next launch', async
 });
 
 test.for(['rateLimited', 'serverError'] as const)(
-  'H5: the fault %s leaves the harvest pending',
+  'the fault %s leaves the harvest pending',
   async (kind, { backend }) => {
     const { app, mooseFields } = await signInHunter(backend);
     backend.faults.setFault({ kind });
@@ -70,7 +70,7 @@ test.for(['rateLimited', 'serverError'] as const)(
   },
 );
 
-test('W10: a Wi-Fi sign-in page changes neither queue nor history', async ({ backend }) => {
+test('a Wi-Fi sign-in page changes neither queue nor history', async ({ backend }) => {
   const { app, mooseFields } = await signInHunter(backend);
   const sentId = await app.submitAndSync(buildFields());
   backend.faults.setFault({ kind: 'htmlPage' });
@@ -101,7 +101,7 @@ async function queueHarvestAndSignOut(backend: TestBackend) {
   return { app, account, id };
 }
 
-test('H6: a second account neither sees nor sends the first one’s harvest', async ({ backend }) => {
+test('a second account neither sees nor sends the first one’s harvest', async ({ backend }) => {
   const { app } = await queueHarvestAndSignOut(backend);
 
   await app.session.signIn(await createAccount(backend));
@@ -111,7 +111,7 @@ test('H6: a second account neither sees nor sends the first one’s harvest', as
   expect(await backend.db.$count(harvests)).toBe(0);
 });
 
-test('H6: the harvest is sent when its own account returns', async ({ backend }) => {
+test('the harvest is sent when its own account returns', async ({ backend }) => {
   const { app, account, id } = await queueHarvestAndSignOut(backend);
   await app.session.signIn(await createAccount(backend));
   await app.session.signOut();
@@ -122,9 +122,7 @@ test('H6: the harvest is sent when its own account returns', async ({ backend })
   expect(await backend.db.select().from(harvests)).toMatchObject([{ id, accountId: account.id }]);
 });
 
-test('H7: of two phones on one ticket, one is rejected and keeps its record', async ({
-  backend,
-}) => {
+test('of two phones on one ticket, one is rejected and keeps its record', async ({ backend }) => {
   const { app, account, ticket, mooseFields } = await signInHunter(backend);
   const apps = [app, await HarvestApp.signIn(backend, account)];
 
@@ -132,7 +130,7 @@ test('H7: of two phones on one ticket, one is rejected and keeps its record', as
     apps.map(async (phoneApp) => phoneApp.findHarvest(await phoneApp.submitAndSync(mooseFields))),
   );
 
-  const error = `Moose harvest ticket ${ticket.number} is already used for another harvest.`;
+  const error = `Moose harvest ticket ${ticket.number} is already used for another report.`;
   expect(records).toContainEqual(expect.objectContaining({ state: 'submitted' }));
   expect(records).toContainEqual(expect.objectContaining({ state: 'rejected', error }));
 });
@@ -177,14 +175,14 @@ test('a ticket reads used after acceptance, though the wallet cannot refresh', a
   backend,
 }) => {
   const app = await submitWithoutWalletRefresh(backend);
-  expect(app.wallet.credentials).toMatchObject([{ status: 'used' }]);
+  expect(app.credentials).toMatchObject([{ status: 'used' }]);
 });
 
 test('a ticket that the stored wallet has as active reads used after a restart', async ({
   backend,
 }) => {
   const app = await submitWithoutWalletRefresh(backend);
-  expect((await app.restartApp()).wallet.credentials).toMatchObject([{ status: 'used' }]);
+  expect((await app.restartApp()).credentials).toMatchObject([{ status: 'used' }]);
 });
 
 test('a wallet from before the acceptance does not make the ticket active', async ({ backend }) => {
@@ -192,5 +190,5 @@ test('a wallet from before the acceptance does not make the ticket active', asyn
 
   await app.wallet.loadFromStorage();
 
-  expect(app.wallet.credentials).toMatchObject([{ status: 'used' }]);
+  expect(app.credentials).toMatchObject([{ status: 'used' }]);
 });

@@ -1,5 +1,4 @@
 import {
-  consumesCredential,
   type Harvest,
   type HarvestFields,
   type HarvestState,
@@ -12,7 +11,6 @@ import { postHarvest } from '@/services/harvests/harvestApi';
 import { createHistoryCache, type HarvestHistory } from '@/services/harvests/harvestHistory';
 import { createHarvestQueue, type QueueStatus } from '@/services/harvests/harvestQueue';
 import { createHarvestStorage, type LocalHarvests } from '@/services/harvests/harvestStorage';
-import type { WalletCredential } from '@/services/storage/walletStorage';
 
 import type { AccountStoreDependencies, AccountStoreLifecycle } from './lifecycle';
 import type { WalletStore } from './walletStore';
@@ -32,19 +30,6 @@ export interface HarvestsState extends LocalHarvests, QueueStatus, AccountStoreL
 
 export type HarvestsStore = StoreApi<HarvestsState>;
 
-/** Corrects a wallet that was fetched before the server accepted one of `harvests`. */
-function markConsumedCredentials(wallet: WalletStore, harvests: Harvest[]): void {
-  const submittedHarvests = harvests.filter(({ state }) => state === 'submitted');
-  const isStale = (credential: WalletCredential): boolean =>
-    credential.status === 'active' &&
-    submittedHarvests.some((harvest) => consumesCredential(harvest, credential));
-  const { credentials } = wallet.getState();
-  if (!credentials.some(isStale)) return;
-  wallet.setState({
-    credentials: credentials.map((item) => (isStale(item) ? { ...item, status: 'used' } : item)),
-  });
-}
-
 export function createHarvestsStore(
   { accountId, api, clock, services, signal }: AccountStoreDependencies,
   wallet: WalletStore,
@@ -59,7 +44,6 @@ export function createHarvestsStore(
       accountId,
       onChange: (history) => set({ history }),
     });
-    wallet.subscribe(() => markConsumedCredentials(wallet, get().localHarvests));
 
     function getHarvestState(id: string): HarvestState {
       return get().localHarvests.find((harvest) => harvest.id === id)?.state ?? 'draft';
@@ -67,7 +51,6 @@ export function createHarvestsStore(
 
     async function writeHarvest(harvest: Harvest): Promise<void> {
       await storage.writeHarvest(harvest);
-      markConsumedCredentials(wallet, [harvest]);
       const otherHarvests = get().localHarvests.filter(({ id }) => id !== harvest.id);
       set({ localHarvests: [...otherHarvests, harvest] });
     }
@@ -85,7 +68,7 @@ export function createHarvestsStore(
         if (!canTransition(getHarvestState(id), state)) return;
         const updatedAt = clock.getState().getTime().toISOString();
         const metadata = { id, userId: accountId, state, serverId: null, error: null, updatedAt };
-        await writeHarvest({ ...fields, ...metadata });
+        await writeHarvest({ ...fields, ...metadata, disposition: 'accepted' });
       });
     }
 
@@ -131,7 +114,6 @@ export function createHarvestsStore(
       return enqueueStorageTask(async () => {
         try {
           set({ ...(await storage.readHarvests()), loadStatus: 'loaded' });
-          markConsumedCredentials(wallet, get().localHarvests);
         } catch {
           set({ loadStatus: 'failed' });
         }

@@ -123,6 +123,15 @@ test('a stored order keeps its items and declaration', async ({ backend }) => {
   });
 });
 
+test('a stored used ticket has the date of its report', async ({ backend }) => {
+  expect((await fetchJson(backend, '/credentials')).credentials).toContainEqual(
+    expect.objectContaining({
+      code: 'HT-MOOSE',
+      acceptedReport: expect.objectContaining({ outcome: 'harvested', date: '2027-01-08' }),
+    }),
+  );
+});
+
 test('a stored harvest keeps its confirmation number', async ({ backend }) => {
   expect((await fetchJson(backend, '/harvests')).harvests).toMatchObject([
     { serverId: '9ZS8-DMKP-SJWS', species: 'moose', date: '2027-01-08', areaId: '20E' },

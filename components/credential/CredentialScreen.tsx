@@ -10,14 +10,14 @@ import { colors } from '@/constants/theme';
 import { useDoubleBackGuard } from '@/hooks/useDoubleBackGuard';
 import { usePresentationMode } from '@/hooks/usePresentationMode';
 import { useWallet } from '@/hooks/useWallet';
-import type { WalletCredential } from '@/services/storage/walletStorage';
+import { useCredentials, type HeldCredential } from '@/hooks/useCredentials';
 
 import { CredentialBody } from './CredentialBody';
 import { CredentialSwitcher } from './CredentialSwitcher';
 import { LiveClock } from './LiveClock';
 import { StatusHeader } from './StatusHeader';
 
-function CredentialDisplay({ credential }: { credential: WalletCredential }): ReactNode {
+function CredentialDisplay({ credential }: { credential: HeldCredential }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   usePresentationMode();
   useDoubleBackGuard();
@@ -36,7 +36,7 @@ function CredentialDisplay({ credential }: { credential: WalletCredential }): Re
 
 export function CredentialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const credential = useWallet((wallet) => wallet.credentials.find((item) => item.id === id));
+  const credential = useCredentials().find((item) => item.id === id);
   const isLoading = useWallet((wallet) => wallet.loadStatus === 'loading' || wallet.isSyncing);
   if (credential) return <CredentialDisplay credential={credential} />;
 

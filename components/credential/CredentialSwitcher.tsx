@@ -9,11 +9,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { KIND_APPEARANCES } from '@/components/wallet/kindAppearance';
 import { colors, radii, spacing, touchTargets } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
-import { useWallet } from '@/hooks/useWallet';
-import type { WalletCredential } from '@/services/storage/walletStorage';
+import { useCredentials, type HeldCredential } from '@/hooks/useCredentials';
 
 interface SwitchButtonProps {
-  credential: WalletCredential;
+  credential: HeldCredential;
   label: string;
   selected: boolean;
 }
@@ -24,7 +23,7 @@ const VISIBLE_BUTTON_COUNT = 3;
 const NUMBER_SUFFIX_LENGTH = 4;
 
 /** The type, with the end of the number if another credential has the same type. */
-function getLabel({ id, type, number }: WalletCredential, credentials: WalletCredential[]): string {
+function getLabel({ id, type, number }: HeldCredential, credentials: HeldCredential[]): string {
   const isTypeRepeated = credentials.some((other) => other.type === type && other.id !== id);
   return isTypeRepeated ? `${type} …${number.slice(-NUMBER_SUFFIX_LENGTH)}` : type;
 }
@@ -53,7 +52,7 @@ function SwitchButton({ credential, label, selected }: SwitchButtonProps): React
 
 /** The holder's valid credentials, in an order that does not change as they are switched. */
 export function CredentialSwitcher({ currentId }: { currentId: string }): ReactNode {
-  const credentials = useWallet((wallet) => wallet.credentials);
+  const credentials = useCredentials();
   const { valid } = groupCredentials(credentials, useToday());
   if (valid.every(({ id }) => id === currentId)) return null;
 

@@ -16,8 +16,7 @@ import { navigateBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, touchTargets, type ColorName } from '@/constants/theme';
 import { useClock, useToday } from '@/hooks/useClock';
-import { usePendingHarvestDate } from '@/hooks/useUnsentHarvests';
-import type { WalletCredential } from '@/services/storage/walletStorage';
+import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { HolographicBand } from './HolographicBand';
 
@@ -45,12 +44,13 @@ const APPEARANCES: Record<DisplayStatus, Appearance> = {
   revoked: { icon: 'cancel', background: 'lightRed', foreground: 'lightPage' },
 };
 
-export function StatusHeader({ credential }: { credential: WalletCredential }): ReactNode {
+export function StatusHeader({ credential }: { credential: HeldCredential }): ReactNode {
   const { top } = useSafeAreaInsets();
   const today = useToday();
   const isPhoneClockBehind = useClock((clock) => clock.isPhoneClockBehind);
   const credentialStatus = getCredentialStatus(credential, today);
-  const harvestDate = usePendingHarvestDate(credential.id);
+  const harvestDate =
+    credential.report?.isSent === false ? (credential.validation?.date ?? null) : null;
   const status =
     credentialStatus === 'active' && harvestDate !== null ? 'harvestRecorded' : credentialStatus;
   const { icon, background, foreground } = APPEARANCES[status];

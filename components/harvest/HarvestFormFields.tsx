@@ -1,12 +1,9 @@
+import type { HarvestCredential } from '@ptarmigan/domain/harvests/credentialUse';
 import { listSelectableCredentials } from '@ptarmigan/domain/harvests/formDefaults';
 import { SEX_LABELS } from '@ptarmigan/domain/harvests/formatHarvest';
 import { HARVEST_TYPES, isSingleUse, SEXES } from '@ptarmigan/domain/harvests/harvest';
 import { HARVEST_TYPE_DEFINITIONS } from '@ptarmigan/domain/harvests/harvestTypes';
-import {
-  findCredential,
-  getRequirements,
-  type HarvestCredential,
-} from '@ptarmigan/domain/harvests/validateHarvest';
+import { findCredential, getRequirements } from '@ptarmigan/domain/harvests/validateHarvest';
 import { getSpeciesName } from '@ptarmigan/domain/species/speciesTable';
 import { compareText } from '@ptarmigan/domain/text/compareText';
 import { useState, type ReactNode } from 'react';

@@ -21,14 +21,18 @@ export const TYPE_ICONS: Record<HarvestType, IconName> = {
 };
 
 export const FIELD_LABELS: Record<HarvestFieldName, string> = {
+  customerId: 'Whose harvest',
   type: 'Type',
+  outcome: 'Outcome',
   credentialId: 'Licence, ticket or permit',
   lockingTagId: 'Locking tag',
   species: 'Species',
   date: 'Date',
   lat: 'Location',
   lon: 'Location',
+  accuracyMeters: 'Location',
   areaId: 'Location',
+  water: 'Water',
   count: 'Count',
   sex: 'Sex',
   method: 'Method',

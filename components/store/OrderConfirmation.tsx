@@ -9,6 +9,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { CredentialCard } from '@/components/wallet/CredentialCard';
 import { WalletNotices } from '@/components/wallet/WalletNotices';
+import { useCredentials } from '@/hooks/useCredentials';
 import { useWallet } from '@/hooks/useWallet';
 
 import { OrderHeading } from './OrderHeading';
@@ -25,7 +26,8 @@ export function OrderReceipt({ order }: { order: Order }): ReactNode {
 }
 
 export function OrderConfirmation({ order }: { order: Order }): ReactNode {
-  const { credentials, isSyncing, syncFailure, syncWithServer } = useWallet((wallet) => wallet);
+  const credentials = useCredentials();
+  const { isSyncing, syncFailure, syncWithServer } = useWallet((wallet) => wallet);
   const issuedCredentials = credentials.filter(({ id }) => order.credentialIds.includes(id));
   const isOnPhone = issuedCredentials.length > 0 && syncFailure !== 'notSaved';
 

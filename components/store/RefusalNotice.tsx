@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { CredentialCard } from '@/components/wallet/CredentialCard';
-import { useWallet } from '@/hooks/useWallet';
+import { useCredentials } from '@/hooks/useCredentials';
 
 type BannerProps = ComponentProps<typeof Banner>;
 
@@ -26,9 +26,7 @@ export function RefusalNotice({
   refusal,
   kind,
 }: { refusal: Refusal } & Pick<BannerProps, 'kind'>): ReactNode {
-  const credential = useWallet(({ credentials }) =>
-    credentials.find(({ id }) => id === refusal.credentialId),
-  );
+  const credential = useCredentials().find(({ id }) => id === refusal.credentialId);
   return (
     <>
       <Banner kind={kind} message={refusal.message} action={getAction(refusal)} />

@@ -18,8 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, getTint, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
-import { usePendingHarvestDate } from '@/hooks/useUnsentHarvests';
-import type { WalletCredential } from '@/services/storage/walletStorage';
+import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { KIND_APPEARANCES, LOCKING_TAG_NOTE } from './kindAppearance';
 
@@ -30,7 +29,7 @@ const HARVEST_RECORDED_CHIP: StatusChipProps = {
 };
 
 function getStatusChip(
-  credential: WalletCredential,
+  credential: HeldCredential,
   today: CalendarDate,
   hasPendingHarvest: boolean,
 ): StatusChipProps {
@@ -59,9 +58,10 @@ function getStatusChip(
 }
 
 /** The whole card opens the display, so a gloved thumb cannot miss Show. */
-export function CredentialCard({ credential }: { credential: WalletCredential }): ReactNode {
+export function CredentialCard({ credential }: { credential: HeldCredential }): ReactNode {
   const today = useToday();
-  const pendingHarvestDate = usePendingHarvestDate(credential.id);
+  const pendingHarvestDate =
+    credential.report?.isSent === false ? (credential.validation?.date ?? null) : null;
   const isValid = getCredentialStatus(credential, today) === 'active';
   const { icon, tone: kindTone } = KIND_APPEARANCES[credential.kind];
   const tone = isValid ? kindTone : 'supporting';

@@ -9,12 +9,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing, touchTargets } from '@/constants/theme';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useToday } from '@/hooks/useClock';
-import type { WalletCredential } from '@/services/storage/walletStorage';
+import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { CredentialCard } from './CredentialCard';
 
 interface CredentialsProps {
-  credentials: WalletCredential[];
+  credentials: HeldCredential[];
 }
 
 const FIRST_SCREEN_CARD_COUNT = 6;

@@ -12,6 +12,7 @@ import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useSession } from '@/hooks/useSession';
+import { useCredentials } from '@/hooks/useCredentials';
 import { useWallet } from '@/hooks/useWallet';
 import { selectNeedsSignIn } from '@/state/sessionStore';
 
@@ -20,7 +21,7 @@ import { EmptyWallet } from './EmptyWallet';
 import { ConnectionNotice, WalletNotices } from './WalletNotices';
 
 export function WalletScreen(): ReactNode {
-  const credentials = useWallet((wallet) => wallet.credentials);
+  const credentials = useCredentials();
   const checkedAt = useWallet((wallet) => wallet.lastSync?.serverTime);
   const refresh = useAsyncAction(useWallet((wallet) => wallet.syncWithServer));
   const isOutdated = useWallet(

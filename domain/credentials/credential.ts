@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { reportDueSchema } from '../harvests/reportDue';
+import { OUTCOMES } from '../harvests/reportTerms';
 import { integerSchema } from '../schemas';
 
 /** Signed codes store an index into this list: append to it, and never reorder it. */
@@ -18,6 +20,13 @@ export const CREDENTIAL_KINDS = [
 ] as const;
 export const credentialKindSchema = v.picklist(CREDENTIAL_KINDS);
 export type CredentialKind = v.InferOutput<typeof credentialKindSchema>;
+
+const acceptedReportSchema = v.object({
+  outcome: v.picklist(OUTCOMES),
+  date: calendarDateSchema,
+  receivedAt: timestampSchema,
+});
+export type AcceptedReport = v.InferOutput<typeof acceptedReportSchema>;
 
 export const credentialSchema = v.object({
   id: v.string(),
@@ -38,6 +47,15 @@ export const credentialSchema = v.object({
   /** A locking tag's own species, or else the only entry of `speciesCodes`, or else null. */
   speciesCode: v.nullable(v.string()),
   speciesCodes: v.array(v.string()),
+  /** The holder must carry the paper, and validates that instead. */
+  isPaper: v.optional(v.boolean(), false),
+  reportDue: v.nullish(reportDueSchema, null),
+  /** These two are what has reached the server. `addCredentialUse` adds what the phone holds. */
+  validations: v.optional(
+    v.array(v.object({ id: v.string(), date: calendarDateSchema, validatedAt: timestampSchema })),
+    () => [],
+  ),
+  acceptedReport: v.nullish(acceptedReportSchema, null),
   signedPayload: v.string(),
   fetchedAt: timestampSchema,
 });

@@ -1,11 +1,19 @@
 import { expect, test } from 'vitest';
 
-import { buildCredential, buildFields } from '@/test/support/harvestFixtures';
+import { buildCredential, buildValidation } from '@/test/support/harvestFixtures';
 
 import { SPECIES_GROUPS } from '../species/speciesTable';
-import { applyFieldChange, createDefaultFields, listSelectableCredentials } from './formDefaults';
+import {
+  applyFieldChange,
+  createCredentialFormValues,
+  createFormValues,
+  createNoHarvestFields,
+  listOmittedPermits,
+  listSelectableCredentials,
+  restoreFormValues,
+} from './formDefaults';
 import type { HarvestFields } from './harvest';
-import type { HarvestContext } from './validateHarvest';
+import { validateHarvest, type HarvestContext } from './validateHarvest';
 
 const TODAY = '2026-09-10';
 const HUNTING = buildCredential('hunting', 'hunting', [...SPECIES_GROUPS['big-game'], 'grouse']);
@@ -15,20 +23,22 @@ const TAG = buildCredential('tag', 'lockingTag', ['moose', 'wolf']);
 const BEAR_TAG = buildCredential('bear tag', 'lockingTag', ['brown-bear']);
 const RESIDENT: HarvestContext = {
   today: TODAY,
+  customerId: null,
   residency: 'resident',
   credentials: [HUNTING, FISHING, TICKET],
 };
 const NONRESIDENT: HarvestContext = {
   today: TODAY,
+  customerId: null,
   residency: 'nonresident',
   credentials: [HUNTING, TICKET, TAG],
 };
 
 function fillForm(context: HarvestContext, ...changes: Partial<HarvestFields>[]) {
-  return changes.reduce<HarvestFields>(
-    (fields, change) => applyFieldChange(fields, change, context),
-    createDefaultFields(context),
-  );
+  return changes.reduce(
+    (values, change) => applyFieldChange(values, change, context),
+    createFormValues(context),
+  ).fields;
 }
 
 test('a new form is one animal today, and uses up no ticket', () => {
@@ -40,9 +50,77 @@ test('an angler’s new form is for a sport fish on the licence', () => {
   expect(fields).toMatchObject({ type: 'sport_fish', credentialId: 'fishing' });
 });
 
-test('a new form continues with the latest type and method', () => {
-  const fields = createDefaultFields(RESIDENT, buildFields({ method: 'Trolling' }));
-  expect(fields).toMatchObject({ type: 'sport_fish', method: 'Trolling', species: '' });
+test('a new form continues with the latest type', () => {
+  expect(createFormValues(RESIDENT, 'sport_fish').fields.credentialId).toBe('fishing');
+});
+
+test('no method is filled in', () => {
+  expect(fillForm(RESIDENT, { species: 'duck' }).method).toBe('');
+});
+
+test('a ticket that the user chose stays when the species changes, and is marked', () => {
+  const credentials = ['caribou', 'deer'].map((code) =>
+    buildCredential(code, 'harvestTicket', [code]),
+  );
+  const context = { ...RESIDENT, credentials };
+
+  const fields = fillForm(context, { credentialId: 'caribou' }, { species: 'deer' });
+
+  expect(fields).toMatchObject({ credentialId: 'caribou', species: 'deer' });
+  expect(validateHarvest(fields, context)).toHaveProperty('species');
+});
+
+test('a species that the user chose stays when the ticket changes', () => {
+  expect(fillForm(RESIDENT, { species: 'deer' }, { credentialId: 'ticket' }).species).toBe('deer');
+});
+
+test('a reopened draft keeps its ticket when the species changes', () => {
+  const values = restoreFormValues(fillForm(RESIDENT, { species: 'moose' }));
+  expect(applyFieldChange(values, { species: 'grouse' }, RESIDENT).fields.credentialId).toBe(
+    'ticket',
+  );
+});
+
+test.each(['moose', 'brown-bear', 'goat'])(
+  'a %s permit is offered, and not filled in',
+  (species) => {
+    const permit = buildCredential('permit', 'permit', [species]);
+    const context = { ...RESIDENT, credentials: [HUNTING, permit] };
+
+    const fields = fillForm(context, { species, areaId: '20B' });
+
+    expect(fields.credentialId).not.toBe('permit');
+    expect(listOmittedPermits(fields, context)).toEqual([permit]);
+  },
+);
+
+test('the user chooses between a ticket and a permit', () => {
+  const credentials = [TICKET, buildCredential('permit', 'permit', ['moose'])];
+  expect(fillForm({ ...RESIDENT, credentials }, { species: 'moose' }).credentialId).toBeNull();
+});
+
+test('a ticket that was validated for another animal is not suggested', () => {
+  const validations = [buildValidation({ date: TODAY })];
+  const credentials = [
+    buildCredential('D1', 'harvestTicket', ['deer'], { validations }),
+    buildCredential('D2', 'harvestTicket', ['deer']),
+  ];
+  expect(fillForm({ ...RESIDENT, credentials }, { species: 'deer' }).credentialId).toBe('D2');
+});
+
+test('the form for a validated ticket has its species and the date of the kill', () => {
+  const validations = [buildValidation({ date: '2026-09-04' })];
+  const ticket = buildCredential('ticket', 'harvestTicket', ['moose'], { validations });
+
+  const { fields } = createCredentialFormValues(ticket, { ...RESIDENT, credentials: [ticket] });
+
+  expect(fields).toMatchObject({ credentialId: 'ticket', species: 'moose', date: '2026-09-04' });
+});
+
+test('"Did not go" is valid after the ticket’s last day', () => {
+  const context = { ...RESIDENT, today: '2027-01-10' };
+  const fields = createNoHarvestFields(TICKET, 'did_not_go', context);
+  expect(validateHarvest(fields, context)).toEqual({});
 });
 
 test('choosing a ticket fills in its species', () => {
@@ -93,17 +171,16 @@ test('a tag that the user removed stays unused when the date changes', () => {
   expect(fillForm(context, ...changes).lockingTagId).toBeNull();
 });
 
-test('a species without tickets gets its registration permit if it is held', () => {
-  const credentials = [HUNTING, buildCredential('RG365', 'permit', ['goat'])];
-  expect(fillForm({ ...RESIDENT, credentials }, { species: 'goat' }).credentialId).toBe('RG365');
-});
-
 test('changing the type resets only the fields that depend on it', () => {
-  const fields = fillForm(RESIDENT, { species: 'moose', notes: 'Rain' }, { type: 'sport_fish' });
+  const fields = fillForm(
+    RESIDENT,
+    { species: 'moose', method: 'Bow', notes: 'Rain' },
+    { type: 'sport_fish' },
+  );
   expect(fields).toMatchObject({
     species: '',
     credentialId: 'fishing',
-    method: 'Rod and reel',
+    method: '',
     notes: 'Rain',
   });
 });

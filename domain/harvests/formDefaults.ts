@@ -2,124 +2,181 @@ import * as v from 'valibot';
 
 import { containsDate } from '../store/term';
 import { compareText } from '../text/compareText';
+import { takesReport, type HarvestCredential } from './credentialUse';
 import {
   HARVEST_TYPES,
   harvestFieldsSchema,
   isSingleUse,
   isTicketOrPermit,
+  listFieldNames,
+  namesCredential,
+  type HarvestFieldName,
   type HarvestFields,
   type HarvestType,
 } from './harvest';
-import { HARVEST_TYPE_DEFINITIONS } from './harvestTypes';
-import {
-  findCredential,
-  getRequirements,
-  type HarvestContext,
-  type HarvestCredential,
-} from './validateHarvest';
+import { coversHarvestType, HARVEST_TYPE_DEFINITIONS } from './harvestTypes';
+import type { NoHarvestOutcome } from './reportTerms';
+import { findCredential, getRequirements, type HarvestContext } from './validateHarvest';
 
-/** The unused credentials for `type` that are valid today or on `date`, tickets first. */
+/** The credentials for `type` that take a report and are valid today or on `date`, tickets first. */
 export function listSelectableCredentials(
   { type, date }: Pick<HarvestFields, 'type' | 'date'>,
   { credentials, today }: HarvestContext,
 ): HarvestCredential[] {
-  const { credentialKinds, speciesCodes } = HARVEST_TYPE_DEFINITIONS[type];
   const selectable = credentials
-    .filter(({ status }) => status !== 'used' && status !== 'revoked')
-    .filter((credential) => credential.speciesCodes.some((code) => speciesCodes.has(code)))
+    .filter((credential) => takesReport(credential) && coversHarvestType(credential, type))
     .filter((credential) => [today, date ?? today].some((day) => containsDate(credential, day)))
     // Deer tickets must be used in numerical order.
     .sort((left, right) => compareText(left.number, right.number));
+  const { credentialKinds } = HARVEST_TYPE_DEFINITIONS[type];
   return credentialKinds.flatMap((kind) => selectable.filter((item) => item.kind === kind));
 }
 
+/** The credentials that fit the species and the date, with those not yet validated first. */
 function listMatchingCredentials(
   fields: HarvestFields,
   context: HarvestContext,
 ): HarvestCredential[] {
-  return listSelectableCredentials(fields, context)
+  const date = fields.date ?? context.today;
+  const matches = listSelectableCredentials(fields, context)
     .filter(({ speciesCodes }) => fields.species === '' || speciesCodes.includes(fields.species))
-    .filter((credential) => containsDate(credential, fields.date ?? context.today));
+    .filter((credential) => containsDate(credential, date));
+  return [
+    ...matches.filter(({ validation }) => validation === null),
+    ...matches.filter(({ validation }) => validation?.date === date),
+  ];
 }
 
-// A permit names one hunt or fishery, so it is suggested only if there is no alternative.
-function suggestCredentialId(fields: HarvestFields, context: HarvestContext): string | null {
-  const { ticketOrPermit } = getRequirements(fields, context);
-  const matches = listMatchingCredentials(fields, context);
-  const usesTicketOrPermit =
-    ticketOrPermit === 'required' ||
-    (ticketOrPermit === 'optional' && matches.some(isTicketOrPermit));
-  const candidates = usesTicketOrPermit ? matches.filter(isTicketOrPermit) : matches;
-  if (candidates.some(({ id }) => id === fields.credentialId)) return fields.credentialId;
+/**
+ * The hunt permits that fit the animal and are not on the report. A permit is for one hunt, which
+ * only its holder can tell, so the form offers it and never fills it in.
+ */
+export function listOmittedPermits(
+  fields: HarvestFields,
+  context: HarvestContext,
+): HarvestCredential[] {
+  if (fields.species === '') return [];
+  const permits = listMatchingCredentials(fields, context).filter(({ kind }) => kind === 'permit');
+  return permits.some(({ id }) => namesCredential(fields, id)) ? [] : permits;
+}
 
-  const [first, ...alternatives] = candidates.filter(
-    (credential) => usesTicketOrPermit || !isSingleUse(credential),
-  );
-  const isPermit = first?.kind === 'permit' || first?.kind === 'puPermit';
-  return !first || (isPermit && alternatives.length > 0) ? fields.credentialId : first.id;
+function suggestCredentialId(fields: HarvestFields, context: HarvestContext): string | null {
+  const matches = listMatchingCredentials(fields, context);
+  if (getRequirements(fields, context).ticketOrPermit === 'required') {
+    const hasPermit = matches.some(({ kind }) => kind === 'permit');
+    return hasPermit ? null : (matches.find(isTicketOrPermit)?.id ?? null);
+  }
+  const [first, ...alternatives] = matches.filter((credential) => !isSingleUse(credential));
+  // Each personal use permit is for another fishery.
+  return first?.kind === 'puPermit' && alternatives.length > 0 ? null : (first?.id ?? null);
 }
 
 // A tag's own species is its first. It also covers cheaper ones, but only the user chooses that.
 function suggestLockingTagId(fields: HarvestFields, context: HarvestContext): string | null {
   if (getRequirements(fields, context).lockingTag === 'none') return null;
-  const tags = listMatchingCredentials(fields, context).filter(({ kind }) => kind === 'lockingTag');
-  const tag =
-    tags.find(({ id }) => id === fields.lockingTagId) ??
-    tags.find(({ speciesCodes }) => speciesCodes[0] === fields.species);
+  const tag = listMatchingCredentials(fields, context).find(
+    ({ kind, speciesCodes }) => kind === 'lockingTag' && speciesCodes[0] === fields.species,
+  );
   return tag?.id ?? null;
 }
 
-/** Applies `change`, then fills in the fields that follow from it. */
-export function applyFieldChange(
-  previous: HarvestFields,
-  change: Partial<HarvestFields>,
-  context: HarvestContext,
-): HarvestFields {
-  const fields = { ...previous, ...change };
-  if (fields.type !== previous.type) {
-    const { speciesCodes, methods } = HARVEST_TYPE_DEFINITIONS[fields.type];
-    if (!speciesCodes.has(fields.species)) fields.species = '';
-    fields.credentialId = null;
-    fields.method = methods[0];
-  }
-  const credential = findCredential(context, change.credentialId ?? null);
-  if (credential && isSingleUse(credential) && !credential.speciesCodes.includes(fields.species)) {
-    fields.species = credential.speciesCodes[0] ?? '';
-  }
-  const isNewAnimal = fields.type !== previous.type || fields.species !== previous.species;
-  if (isNewAnimal) fields.lockingTagId = null;
-
-  // Any other change of date must not undo a choice, such as leaving an optional tag unused.
-  const crossesValidityPeriod = context.credentials.some(
-    (item) =>
-      containsDate(item, fields.date ?? context.today) !==
-      containsDate(item, previous.date ?? context.today),
-  );
-  if ('credentialId' in change) {
-    // If the hunt also has a ticket or permit, the tag moves to its own field.
-    if (credential?.kind === 'lockingTag') {
-      fields.lockingTagId = credential.id;
-      fields.credentialId = suggestCredentialId(fields, context);
-    }
-    fields.lockingTagId = suggestLockingTagId(fields, context);
-  } else if (isNewAnimal || crossesValidityPeriod) {
-    fields.credentialId = suggestCredentialId(fields, context);
-    fields.lockingTagId = suggestLockingTagId(fields, context);
-  }
-  return fields;
+export interface FormValues {
+  fields: HarvestFields;
+  /** The fields that the user has set. A suggestion never replaces one of them. */
+  chosenFields: HarvestFieldName[];
 }
 
-/** A new form continues with the type and method of `latestHarvest`, or suits the wallet. */
-export function createDefaultFields(
+/** Applies `change`, then suggests the credentials that the user has not chosen. */
+export function applyFieldChange(
+  previous: FormValues,
+  change: Partial<HarvestFields>,
   context: HarvestContext,
-  latestHarvest?: HarvestFields,
-): HarvestFields {
-  const date = context.today;
+): FormValues {
+  const fields = { ...previous.fields, ...change };
+  const chosenFields = new Set([...previous.chosenFields, ...listFieldNames(change)]);
+
+  if (fields.type !== previous.fields.type) {
+    if (!HARVEST_TYPE_DEFINITIONS[fields.type].speciesCodes.has(fields.species))
+      fields.species = '';
+    if (fields.type === 'hunt') fields.water = '';
+    fields.method = '';
+  }
+  // Another type or person has another list of credentials to choose from.
+  if (fields.type !== previous.fields.type || fields.customerId !== previous.fields.customerId) {
+    chosenFields.delete('credentialId');
+    chosenFields.delete('lockingTagId');
+  }
+
+  const credential = findCredential(context, change.credentialId ?? null);
+  if (credential && isSingleUse(credential)) {
+    const fitsSpecies = credential.speciesCodes.includes(fields.species);
+    if (!fitsSpecies && (fields.species === '' || !chosenFields.has('species'))) {
+      fields.species = credential.speciesCodes[0] ?? '';
+    }
+    if (credential.validation && !chosenFields.has('date'))
+      fields.date = credential.validation.date;
+  }
+  // If the hunt also needs a ticket or permit, the tag moves to its own field.
+  const needsTicket = getRequirements(fields, context).ticketOrPermit === 'required';
+  if (
+    credential?.kind === 'lockingTag' &&
+    (needsTicket || listOmittedPermits(fields, context).length > 0)
+  ) {
+    fields.lockingTagId = credential.id;
+    chosenFields.add('lockingTagId').delete('credentialId');
+  }
+
+  if (!chosenFields.has('credentialId')) fields.credentialId = suggestCredentialId(fields, context);
+  if (!chosenFields.has('lockingTagId')) fields.lockingTagId = suggestLockingTagId(fields, context);
+  return { fields, chosenFields: [...chosenFields] };
+}
+
+/** The user has seen a stored draft, so whatever it holds counts as chosen. */
+export function restoreFormValues(storedFields: HarvestFields): FormValues {
+  const fields = v.parse(harvestFieldsSchema, storedFields);
+  const chosenFields = listFieldNames(fields).filter((name) => fields[name] !== null);
+  // A draft that has its species and no tag had an optional tag removed, or has none to choose.
+  if (fields.species !== '') chosenFields.push('lockingTagId');
+  return { fields, chosenFields };
+}
+
+/** A new form has `preferredType`, or else the first type for which the person has a credential. */
+export function createFormValues(context: HarvestContext, preferredType?: HarvestType): FormValues {
+  const { customerId, today: date } = context;
   const hasCredential = (type: HarvestType): boolean =>
     listSelectableCredentials({ type, date }, context).length > 0;
-  const type = latestHarvest?.type ?? HARVEST_TYPES.find(hasCredential) ?? 'hunt';
-  const { methods } = HARVEST_TYPE_DEFINITIONS[type];
-  const method = methods.find((name) => name === latestHarvest?.method) ?? methods[0];
-  const fields = v.parse(harvestFieldsSchema, { type, date, count: 1, method });
-  return { ...fields, credentialId: suggestCredentialId(fields, context) };
+  const type = preferredType ?? HARVEST_TYPES.find(hasCredential) ?? 'hunt';
+  const fields = v.parse(harvestFieldsSchema, { customerId, type, date, count: 1 });
+  return applyFieldChange({ fields, chosenFields: [] }, {}, context);
+}
+
+/** The type of the report that a credential's card starts. A combination licence records fish. */
+export function getReportType({ kind }: Pick<HarvestCredential, 'kind'>): HarvestType {
+  if (kind === 'puPermit') return 'pu_fish';
+  return isSingleUse({ kind }) ? 'hunt' : 'sport_fish';
+}
+
+/** A new form on which the user has chosen `credential`. */
+export function createCredentialFormValues(
+  credential: HarvestCredential,
+  context: HarvestContext,
+): FormValues {
+  const values = createFormValues(context, getReportType(credential));
+  return applyFieldChange(values, { credentialId: credential.id }, context);
+}
+
+/** A report that nothing was taken with `credential`, dated today or on its last day. */
+export function createNoHarvestFields(
+  credential: HarvestCredential,
+  outcome: NoHarvestOutcome,
+  { customerId, today }: Pick<HarvestContext, 'customerId' | 'today'>,
+): HarvestFields {
+  return v.parse(harvestFieldsSchema, {
+    customerId,
+    outcome,
+    type: getReportType(credential),
+    credentialId: credential.id,
+    date: containsDate(credential, today) ? today : credential.validTo,
+    count: 0,
+  });
 }

@@ -1,4 +1,4 @@
-import type { CredentialKind } from '../credentials/credential';
+import type { Credential, CredentialKind } from '../credentials/credential';
 import { SPECIES_GROUPS } from '../species/speciesTable';
 import type { HarvestType } from './harvest';
 
@@ -6,8 +6,8 @@ interface HarvestTypeDefinition {
   label: string;
   speciesCodes: ReadonlySet<string>;
   credentialKinds: CredentialKind[];
-  /** The methods that the form offers. The first is the default. */
-  methods: [string, ...string[]];
+  /** The methods that the form offers. */
+  methods: string[];
 }
 
 export const HARVEST_TYPE_DEFINITIONS: Record<HarvestType, HarvestTypeDefinition> = {
@@ -43,3 +43,14 @@ export const HARVEST_TYPE_DEFINITIONS: Record<HarvestType, HarvestTypeDefinition
     methods: ['Dip net', 'Set gillnet', 'Other'],
   },
 };
+
+export function coversHarvestType(
+  credential: Pick<Credential, 'kind' | 'speciesCodes'>,
+  type: HarvestType,
+): boolean {
+  const { credentialKinds, speciesCodes } = HARVEST_TYPE_DEFINITIONS[type];
+  return (
+    credentialKinds.includes(credential.kind) &&
+    credential.speciesCodes.some((code) => speciesCodes.has(code))
+  );
+}

@@ -1,12 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { buildCredential, buildFields } from '@/test/support/harvestFixtures';
+import {
+  buildCredential,
+  buildFields,
+  buildNoHarvestFields,
+  buildValidation,
+} from '@/test/support/harvestFixtures';
 
 import { addDays } from '../dates/calendarDate';
 import { SPECIES_GROUPS } from '../species/speciesTable';
 import type { HarvestFields } from './harvest';
-import { validateHarvest, type HarvestContext } from './validateHarvest';
+import { checkValidation, validateHarvest, type HarvestContext } from './validateHarvest';
 
 const TODAY = '2026-09-10';
 const FISHING_LICENCE = buildCredential('fishing', 'fishing', SPECIES_GROUPS['sport-fish']);
@@ -26,6 +31,7 @@ const MOOSE = { type: 'hunt', species: 'moose', credentialId: 'moose ticket' } a
 function listInvalidFields(fields: Partial<HarvestFields>, context: Partial<HarvestContext> = {}) {
   const errors = validateHarvest(buildFields({ date: TODAY, ...fields }), {
     today: TODAY,
+    customerId: null,
     residency: 'resident',
     credentials: CREDENTIALS,
     ...context,
@@ -71,6 +77,24 @@ describe('a resident', () => {
     ['a latitude is at most 90', { lat: 91, lon: -150 }, ['lat']],
     ['Attu is a valid location', { lat: 52.9, lon: 172.9, areaId: '10' }, []],
     ['an area id is a unit or subunit label', { areaId: 'region-3' }, ['lat']],
+    [
+      'there is no unit 99Z',
+      { type: 'hunt', species: 'black-bear', areaId: '99Z' },
+      ['credentialId', 'lat'],
+    ],
+    ['Seattle is outside Alaska', { lat: 47.6, lon: -122.3 }, ['lat']],
+    ['Whitehorse is outside Alaska', { lat: 60.72, lon: -135.05 }, ['lat']],
+    ['Hyder is a valid location', { lat: 55.92, lon: -130.02 }, []],
+    ['the open Gulf of Alaska is a valid location', { lat: 58.5, lon: -146 }, []],
+    [
+      'brown bears are reported one at a time',
+      { type: 'hunt', species: 'brown-bear', count: 99 },
+      ['count'],
+    ],
+    ['trapped wolves can be counted', { type: 'hunt', species: 'wolf', count: 3 }, []],
+    ['a date in 1927 is refused', { date: '1927-09-10' }, ['date']],
+    ['a date last year is valid', { date: '2025-01-01' }, []],
+    ['the water’s name has a length limit', { water: 'x'.repeat(81) }, ['water']],
     ['notes have a length limit', { notes: 'x'.repeat(1001) }, ['notes']],
   ])('%s', (_name, fields, invalidFields) => {
     expect(listInvalidFields(fields)).toEqual(invalidFields);
@@ -107,6 +131,67 @@ test.each([
 test.each(['used', 'revoked'] as const)('a %s ticket is refused', (status) => {
   const credentials = [{ ...MOOSE_TICKET, status }];
   expect(listInvalidFields(MOOSE, { credentials })).toEqual(['credentialId']);
+});
+
+test('a subunit that the agency does not have is refused', () => {
+  expect(listInvalidFields({ areaId: '25Z' }, { areaIds: ['25A'] })).toEqual(['lat']);
+});
+
+test.each([
+  [TODAY, []],
+  [addDays(TODAY, -1), ['date']],
+])('a kill today on a ticket validated on %s has the invalid fields %j', (date, expected) => {
+  const validations = [buildValidation({ date })];
+  const credentials = [
+    buildCredential('moose ticket', 'harvestTicket', ['moose'], { validations }),
+  ];
+  expect(listInvalidFields(MOOSE, { credentials })).toEqual(expected);
+});
+
+describe('a report of no harvest', () => {
+  test.each<Case>([
+    ['is valid on a ticket', { credentialId: 'moose ticket' }, []],
+    ['is valid on a hunt permit', { credentialId: 'moose permit' }, []],
+    ['is valid on a personal use permit', { type: 'pu_fish', credentialId: 'dip net' }, []],
+    ['needs a credential', {}, ['credentialId']],
+    ['is refused on a licence', { credentialId: 'hunting' }, ['credentialId']],
+    ['is refused on a locking tag', { credentialId: 'moose tag' }, ['credentialId']],
+    ['is refused on a stamp', { credentialId: 'stamp' }, ['credentialId']],
+    [
+      'cannot use up a tag',
+      { credentialId: 'moose ticket', lockingTagId: 'moose tag' },
+      ['lockingTagId'],
+    ],
+    ['counts no animal', { credentialId: 'moose ticket', count: 1 }, ['count']],
+  ])('%s', (_name, fields, invalidFields) => {
+    expect(listInvalidFields(buildNoHarvestFields({ date: TODAY, ...fields }))).toEqual(
+      invalidFields,
+    );
+  });
+
+  test('is refused on a validated ticket', () => {
+    const validations = [buildValidation({ date: TODAY })];
+    const credentials = [buildCredential('ticket', 'harvestTicket', ['moose'], { validations })];
+    const fields = buildNoHarvestFields({ date: TODAY, credentialId: 'ticket' });
+    expect(listInvalidFields(fields, { credentials })).toEqual(['credentialId']);
+  });
+});
+
+test.each([
+  ['a licence', FISHING_LICENCE, {}, /not a ticket/],
+  ['a stamp', buildCredential('stamp', 'permit', []), {}, /not a ticket/],
+  ['a paper ticket', { ...MOOSE_TICKET, isPaper: true }, {}, /on paper/],
+  ['a revoked ticket', { ...MOOSE_TICKET, status: 'revoked' as const }, {}, /revoked/],
+  ['tomorrow’s kill', MOOSE_TICKET, { date: '2026-09-11' }, /future/],
+  ['a kill before the ticket starts', MOOSE_TICKET, { date: '2025-12-31' }, /valid from/],
+  ['a kill that follows it', MOOSE_TICKET, { validatedAt: '2026-09-09T20:00:00.000Z' }, /follow/],
+])('the validation of %s is refused', (_name, credential, overrides, expected) => {
+  const request = buildValidation({
+    date: TODAY,
+    validatedAt: '2026-09-11T20:00:00.000Z',
+    ...overrides,
+  });
+  expect(checkValidation(request, credential, TODAY)).toMatch(expected);
 });
 
 test('an expired ticket still covers a date on which it was valid', () => {
@@ -148,9 +233,9 @@ test('every bad field is marked at once', () => {
     credentialId: 'other',
     species: '',
     lockingTagId: 'other',
+    count: 0,
     date: addDays(TODAY, 1),
     lat: 200,
-    count: 0,
     method: 'x'.repeat(41),
     notes: 'x'.repeat(1001),
   });

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { residencySchema } from '../accounts/user';
 import { credentialKindSchema, type CredentialKind } from '../credentials/credential';
+import { reportDueRuleSchema } from '../harvests/reportDue';
 import { integerSchema } from '../schemas';
 import { termSchema } from './term';
 
@@ -48,6 +49,7 @@ export const productSchema = v.object({
   requiredPrivilege: v.nullable(privilegeSchema),
   /** The most in a year, or the most unused locking tags. Null if only `privileges` limit it. */
   limit: v.nullable(integerSchema),
+  reportDue: v.nullish(reportDueRuleSchema),
   notes: v.nullable(v.string()),
   /** The citation and date of the fee. */
   source: v.nullable(v.string()),

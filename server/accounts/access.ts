@@ -12,7 +12,7 @@ interface CustomerAccess {
   isRemoved: boolean;
 }
 
-function createNotCarriedError(): HttpError {
+export function createNotCarriedError(): HttpError {
   return new HttpError(403, 'not_carried', 'This person is not on your account.');
 }
 

@@ -93,3 +93,29 @@ test.for([
   expect(stderr).toContain(cause);
   expect(await fetchProducts(backend)).toEqual({});
 });
+
+function importReportDue(backend: TestBackend, text: string) {
+  const row = `HT,Moose ticket,harvestTicket,0,regulatory year,moose,any,${text}`;
+  return backend.importText('catalogue', `${HEADER},report_due\n${row}`);
+}
+
+test('report_due is read as people and spreadsheets write it', async ({ backend }) => {
+  const expectedByText = {
+    '15 days': { type: 'daysAfterKill', dayCount: 15 },
+    '3': { type: 'daysAfterKill', dayCount: 3 },
+    'August 15th': { type: 'annual', month: 8, day: 15 },
+    '15-Oct': { type: 'annual', month: 10, day: 15 },
+    '10/25/2027': { type: 'date', date: '2027-10-25' },
+  };
+
+  for (const [text, expected] of Object.entries(expectedByText)) {
+    await importReportDue(backend, text);
+    expect((await fetchProducts(backend)).HT.reportDue, text).toEqual(expected);
+  }
+});
+
+test('an ambiguous or impossible report_due is refused', async ({ backend }) => {
+  for (const text of ['8/9', 'Feb 30', 'soon']) {
+    expect((await importReportDue(backend, text)).stderr, text).toContain('column report_due');
+  }
+});

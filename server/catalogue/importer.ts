@@ -16,10 +16,12 @@ const LAYOUT: CsvLayout = {
     'privileges',
     'requires',
     'limit',
+    'report_due',
     'on_sale',
     'notes',
     'source',
   ],
+  dateColumns: ['report_due'],
   aliases: { product_code: 'code', species_allowed: 'species', who_may_buy: 'residency' },
 };
 

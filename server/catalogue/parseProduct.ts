@@ -1,5 +1,6 @@
 import { RESIDENCIES, type Residency } from '@ptarmigan/domain/accounts/user';
 import { CREDENTIAL_KINDS, type CredentialKind } from '@ptarmigan/domain/credentials/credential';
+import { requiresReport } from '@ptarmigan/domain/harvests/credentialUse';
 import { resolveSpeciesCodes } from '@ptarmigan/domain/species/speciesTable';
 import { parsePrice } from '@ptarmigan/domain/store/price';
 import { DEFAULT_PRIVILEGES, type Privilege } from '@ptarmigan/domain/store/product';
@@ -7,6 +8,7 @@ import { MAX_TERM_DAYS, type Term } from '@ptarmigan/domain/store/term';
 import * as v from 'valibot';
 
 import type { CsvRow } from '../imports/csvRow';
+import { parseReportDue } from './parseReportDue';
 import type { ProductRow } from './tables';
 
 // The name is part of the signed code, and a longer one would need a denser QR code.
@@ -119,6 +121,12 @@ function assertConsistent(row: CsvRow, product: ProductRow): void {
   if (kind === 'combo' && product.privileges.length === 0) {
     throw row.createError('privileges', 'a combo needs a list such as "hunting; fishing"');
   }
+  if (product.reportDue !== null && !requiresReport(product)) {
+    throw row.createError('report_due', 'only a harvest ticket or a permit has a report');
+  }
+  if (kind === 'puPermit' && product.reportDue?.type === 'daysAfterKill') {
+    throw row.createError('report_due', 'a personal use permit needs a date, such as "Aug 15"');
+  }
   const needsSpecies = kind === 'lockingTag' || kind === 'harvestTicket' || kind === 'puPermit';
   if (needsSpecies && product.speciesCodes.length === 0) {
     throw row.createError('species', `a ${kind} needs at least one species`);
@@ -153,9 +161,7 @@ export function parseProduct(
   const privileges = listedPrivileges ?? DEFAULT_PRIVILEGES[kind] ?? [];
   const defaultLimit = privileges.length === 0 ? 1 : null;
   const isOnSale =
-    parseOptional('on_sale', stored?.isOnSale, (column) =>
-      row.getChoice(column, { yes: true, no: false, true: true, false: false }),
-    ) ?? true;
+    parseOptional('on_sale', stored?.isOnSale, (column) => row.getBoolean(column)) ?? true;
 
   const product: ProductRow = {
     code: parseProductCode(row),
@@ -187,6 +193,9 @@ export function parseProduct(
       }),
     ),
     limit: parseOptional('limit', stored?.limit, parseCount) ?? defaultLimit,
+    reportDue: parseOptional('report_due', stored?.reportDue, (column) =>
+      parseReportDue(row, column),
+    ),
     isOnSale,
     notes: parseOptional('notes', stored?.notes, parseText),
     source: parseOptional('source', stored?.source, parseText),

@@ -1,5 +1,6 @@
 import { RESIDENCIES } from '@ptarmigan/domain/accounts/user';
 import { CREDENTIAL_KINDS } from '@ptarmigan/domain/credentials/credential';
+import type { ReportDueRule } from '@ptarmigan/domain/harvests/reportDue';
 import type { Privilege } from '@ptarmigan/domain/store/product';
 import type { Term } from '@ptarmigan/domain/store/term';
 import { boolean, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
@@ -23,6 +24,7 @@ export const products = pgTable('products', {
   privileges: text().array().$type<Privilege[]>().notNull(),
   requiredPrivilege: text().$type<Privilege>(),
   limit: integer(),
+  reportDue: jsonb().$type<ReportDueRule>(),
   isOnSale: boolean().notNull(),
   notes: text(),
   source: text(),

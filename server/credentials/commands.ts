@@ -2,9 +2,10 @@ import { describeSignedFields } from '@ptarmigan/domain/credentials/describeFiel
 import { VERDICT_TEXTS } from '@ptarmigan/domain/credentials/verdictText';
 import { verifyCode } from '@ptarmigan/domain/credentials/verifyCode';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
-import { CommanderError, InvalidArgumentError, type Command } from 'commander';
+import { CommanderError, type Command } from 'commander';
 
 import type { AdminContext } from '../admin/context';
+import { createReasonOption } from '../admin/reasonOption';
 import { deleteOlderKeys, rotateSigningKey, signAllCredentials } from './keyRotation';
 import { listRevocations, revokeCredential } from './revocations';
 import { listPublicKeys } from './signingKeys';
@@ -12,11 +13,6 @@ import { listPublicKeys } from './signingKeys';
 interface RotateOptions {
   retire?: boolean;
   newSecret?: boolean;
-}
-
-function parseReason(reason: string): string {
-  if (reason.trim() === '') throw new InvalidArgumentError('The reason must not be blank.');
-  return reason;
 }
 
 async function runRevoke(context: AdminContext, numberText: string): Promise<void> {
@@ -73,7 +69,7 @@ export function addCredentialCommands(program: Command, context: AdminContext): 
     .command('revoke')
     .description('revoke a credential permanently; no import restores it')
     .argument('<number>', "the credential's number")
-    .requiredOption('--reason <text>', 'why it is revoked, kept in the audit log', parseReason)
+    .addOption(createReasonOption())
     .action((number: string) => runRevoke(context, number));
 
   program

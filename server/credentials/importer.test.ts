@@ -186,3 +186,40 @@ test('a dry run reports a change and withdraws nothing', async ({ backend }) => 
   expect(stdout).toContain('1 changed');
   expect(await getVerdictLabel(backend, signedPayload)).toBe('Valid');
 });
+
+function importPaperFlag(backend: TestBackend, paper: string) {
+  const row = { ...LICENCE_ROW, paper };
+  return backend.importText(
+    'credentials',
+    `${Object.keys(row).join()}\n${Object.values(row).join()}`,
+  );
+}
+
+test('marking a credential as paper keeps its code', async ({ backend }) => {
+  const { number, signedPayload } = await importLicence(backend);
+
+  await importPaperFlag(backend, 'Yes');
+
+  expect(await loadCredential(backend, number)).toMatchObject({ isPaper: true, signedPayload });
+  expect(await getVerdictLabel(backend, signedPayload)).toBe('Valid');
+});
+
+test('a file without the paper column keeps the flag', async ({ backend }) => {
+  await importPaperFlag(backend, 'yes');
+  expect(await importLicence(backend)).toMatchObject({ isPaper: true });
+});
+
+test('a credential gets its product’s report deadline', async ({ backend }) => {
+  const { reportDue } = await importLicence(backend, { product_code: 'PU-COOK-INLET' });
+  expect(reportDue).toEqual({ type: 'date', date: '2027-08-15' });
+});
+
+test('a corrected ticket stays validated', async ({ backend }) => {
+  const validations = [{ id: 'a', date: '2027-06-01', validatedAt: '2027-06-01T20:00:00.000Z' }];
+  await importLicence(backend, { product_code: 'HT-MOOSE' });
+  await backend.db.update(credentials).set({ validations });
+
+  const ticket = await importLicence(backend, { product_code: 'HT-MOOSE', valid_to: '2027-11-30' });
+
+  expect(ticket).toMatchObject({ validTo: '2027-11-30', validations });
+});

@@ -1,5 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { identifierSchema } from '@ptarmigan/domain/accounts/requests';
 import type { Signer } from '@ptarmigan/domain/credentials/signedCode';
+import { resolveReportDue } from '@ptarmigan/domain/harvests/reportDue';
 import type { ValidityPeriod } from '@ptarmigan/domain/store/term';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
@@ -14,7 +17,7 @@ import type { Importer } from '../imports/importer';
 import { readCsvBatches, type CsvLayout } from '../imports/readCsv';
 import { countChange, createSummary } from '../imports/summary';
 import { buildCredential, withdrawSerials, type CredentialDetails, type Holder } from './issuing';
-import { credentials } from './tables';
+import { credentials, type CredentialRow } from './tables';
 
 const LAYOUT: CsvLayout = {
   requiredColumns: [
@@ -25,6 +28,7 @@ const LAYOUT: CsvLayout = {
     'valid_to',
     'issue_date',
   ],
+  optionalColumns: ['paper'],
   dateColumns: ['valid_from', 'valid_to', 'issue_date'],
   aliases: { licence_number: 'number', license_number: 'number' },
 };
@@ -38,6 +42,8 @@ type ImportedFields = CredentialDetails & { customerId: string };
 interface CredentialChange {
   fields: ImportedFields;
   holder: Holder;
+  /** Only fields outside the signed code have changed, so the code on phones stays valid. */
+  keepsCode: boolean;
 }
 
 function getIdentifier(row: CsvRow, column: string): string {
@@ -71,6 +77,8 @@ async function loadStoredFields(
       kind: credentials.kind,
       type: credentials.type,
       speciesCodes: credentials.speciesCodes,
+      reportDue: credentials.reportDue,
+      isPaper: credentials.isPaper,
       validFrom: credentials.validFrom,
       validTo: credentials.validTo,
       issueDate: credentials.issueDate,
@@ -115,6 +123,17 @@ function parseValidityPeriod(row: CsvRow, product: ProductRow): ValidityPeriod {
   return { validFrom, validTo };
 }
 
+/** A file without the column keeps the stored value. */
+function parseIsPaper(row: CsvRow, stored: ImportedFields | undefined): boolean {
+  if (!row.hasColumn('paper')) return stored?.isPaper ?? false;
+  return !row.isBlank('paper') && row.getBoolean('paper');
+}
+
+function hasSameSignedFields(stored: ImportedFields | undefined, fields: ImportedFields): boolean {
+  const { isPaper, reportDue } = fields;
+  return isDeepStrictEqual({ ...stored, isPaper, reportDue }, fields);
+}
+
 function parseFields(
   row: CsvRow,
   product: ProductRow,
@@ -124,6 +143,9 @@ function parseFields(
   // A credential keeps the product details that it was issued with.
   const { kind, type, speciesCodes } =
     stored?.productCode === product.code ? stored : { ...product, type: product.name };
+  const period = parseValidityPeriod(row, product);
+  const isSameIssue = stored?.productCode === product.code && stored.validFrom === period.validFrom;
+  const storedReportDue = isSameIssue ? stored.reportDue : null;
   return {
     customerId: holder.id,
     number: row.parseCell('number', identifierSchema),
@@ -131,7 +153,9 @@ function parseFields(
     kind,
     type,
     speciesCodes,
-    ...parseValidityPeriod(row, product),
+    reportDue: storedReportDue ?? resolveReportDue(product.reportDue, period.validFrom),
+    isPaper: parseIsPaper(row, stored),
+    ...period,
     issueDate: row.getDate('issue_date'),
   };
 }
@@ -152,12 +176,20 @@ async function saveChanges(
     .from(credentials)
     .where(matchAny(credentials.normalizedNumber, keys))
     .for('update');
-  const keptColumnsByKey = new Map(
-    replacedRows.map(({ normalizedNumber, id, status }) => [normalizedNumber, { id, status }]),
-  );
+  const replacedByKey = new Map(replacedRows.map((row) => [row.normalizedNumber, row]));
 
-  const rows = signedRows.map((row) => ({ ...row, ...keptColumnsByKey.get(row.normalizedNumber) }));
-  await withdrawSerials(transaction, replacedRows);
+  const withdrawnRows: CredentialRow[] = [];
+  const rows = signedRows.map((row, index): CredentialRow => {
+    const replaced = replacedByKey.get(row.normalizedNumber);
+    if (!replaced) return row;
+    if (changes[index]?.keepsCode) {
+      return { ...replaced, isPaper: row.isPaper, reportDue: row.reportDue };
+    }
+    withdrawnRows.push(replaced);
+    const { id, status, validations, acceptedReport } = replaced;
+    return { ...row, id, status, validations, acceptedReport };
+  });
+  await withdrawSerials(transaction, withdrawnRows);
   await upsertRows(transaction, credentials, credentials.id, rows);
 }
 
@@ -187,7 +219,9 @@ export const credentialsImporter: Importer = {
         const holder = getHolder(row, holdersByKey);
         const stored = storedByKey.get(getRowKey(row));
         const fields = parseFields(row, product, holder, stored);
-        if (countChange(summary, stored, fields)) changes.push({ fields, holder });
+        if (countChange(summary, stored, fields)) {
+          changes.push({ fields, holder, keepsCode: hasSameSignedFields(stored, fields) });
+        }
       }
       await assertUnique(importedRows);
       if (changes.length > 0) await saveChanges(transaction, await getSigner(), changes);

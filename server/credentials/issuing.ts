@@ -8,7 +8,7 @@ import { v7 as generateOrderedUuid } from 'uuid';
 import { customers, type Customer } from '../customers/tables';
 import { matchAny, upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
-import { credentials, withdrawnSerials, type CredentialRow } from './tables';
+import { credentials, UNUSED_CREDENTIAL, withdrawnSerials, type CredentialRow } from './tables';
 
 export type Holder = Pick<Customer, 'id' | 'name' | 'dob' | 'residency'>;
 
@@ -19,6 +19,8 @@ export type CredentialDetails = Pick<
   | 'kind'
   | 'type'
   | 'speciesCodes'
+  | 'reportDue'
+  | 'isPaper'
   | 'validFrom'
   | 'validTo'
   | 'issueDate'
@@ -48,7 +50,7 @@ export function buildCredential(
     customerId: holder.id,
     normalizedNumber: normalizeIdentifier(details.number),
   };
-  return signCredential({ ...details, ...identity, status: 'active' }, holder, signer);
+  return signCredential({ ...details, ...identity, ...UNUSED_CREDENTIAL }, holder, signer);
 }
 
 export async function issueCredential(

@@ -22,7 +22,8 @@ const WALLET_ROWS_JSON = sql<WalletRow[]>`(
   select coalesce(json_agg(wallet), '[]') from (
     select id, number, kind, type, status, product_code as "productCode",
       species_codes as "speciesCodes", valid_from as "validFrom", valid_to as "validTo",
-      issue_date as "issueDate", signed_payload as "signedPayload"
+      issue_date as "issueDate", signed_payload as "signedPayload", is_paper as "isPaper",
+      report_due as "reportDue", validations, accepted_report as "acceptedReport"
     from ${credentials} where customer_id = principal.customer_id
   ) as wallet)`;
 
@@ -48,6 +49,10 @@ function serializeCredential(
     status: getCredentialStatus(row, today) === 'expired' ? 'expired' : row.status,
     speciesCode: hasOwnSpecies ? (row.speciesCodes[0] ?? null) : null,
     speciesCodes: row.speciesCodes,
+    isPaper: row.isPaper,
+    reportDue: row.reportDue,
+    validations: row.validations,
+    acceptedReport: row.acceptedReport,
     signedPayload: row.signedPayload,
     fetchedAt,
   };

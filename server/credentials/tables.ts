@@ -1,6 +1,11 @@
-import { CREDENTIAL_KINDS } from '@ptarmigan/domain/credentials/credential';
+import {
+  CREDENTIAL_KINDS,
+  type AcceptedReport,
+  type Credential,
+} from '@ptarmigan/domain/credentials/credential';
+import type { ReportDue } from '@ptarmigan/domain/harvests/reportDue';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { customers } from '../customers/tables';
 
@@ -18,11 +23,16 @@ export const credentials = pgTable(
     kind: text({ enum: CREDENTIAL_KINDS }).notNull(),
     type: text().notNull(),
     speciesCodes: text().array().notNull(),
+    reportDue: jsonb().$type<ReportDue>(),
+    isPaper: boolean().notNull().default(false),
     validFrom: date().notNull(),
     validTo: date(),
     issueDate: date().notNull(),
     // "expired" is derived from validTo and never stored.
     status: text({ enum: ['active', 'revoked', 'used'] }).notNull(),
+    // Copied from the accepted validations and report, so that a wallet is read without a join.
+    validations: jsonb().$type<Credential['validations']>().notNull().default([]),
+    acceptedReport: jsonb().$type<AcceptedReport>(),
     serial: text().notNull(),
     signedPayload: text().notNull(),
   },
@@ -35,6 +45,13 @@ export const credentials = pgTable(
 );
 
 export type CredentialRow = typeof credentials.$inferSelect;
+
+/** The columns that change after issue without changing the signed code, as they start. */
+export const UNUSED_CREDENTIAL: Pick<CredentialRow, 'status' | 'validations' | 'acceptedReport'> = {
+  status: 'active',
+  validations: [],
+  acceptedReport: null,
+};
 
 export const withdrawnSerials = pgTable(
   'withdrawn_serials',

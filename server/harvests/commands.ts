@@ -1,36 +1,38 @@
-import { open } from 'node:fs/promises';
-import { finished } from 'node:stream/promises';
-
 import type { Command } from 'commander';
 
 import type { AdminContext } from '../admin/context';
-import type { Database } from '../database/connection';
-import { OperatorError } from '../operatorError';
-import { exportHarvests } from './exportHarvests';
+import { addExportCommand } from '../admin/exportCommand';
+import { createReasonOption } from '../admin/reasonOption';
+import { createHarvestExport, createValidationExport } from './exports';
+import { voidReport, voidValidations } from './voiding';
 
-async function exportToFile(db: Database, filePath: string): Promise<void> {
-  const file = await open(filePath, 'w').catch((error: NodeJS.ErrnoException) => {
-    throw new OperatorError(`Cannot write to --out "${filePath}": ${error.code}.`);
-  });
-  const fileStream = file.createWriteStream();
-  try {
-    await exportHarvests(db, fileStream);
-  } finally {
-    await finished(fileStream.end());
-  }
-}
+const ALL_DESCRIPTION = 'include those that are voided or kept for review';
 
 export function addHarvestCommands(program: Command, context: AdminContext): void {
-  program
-    .command('export')
-    .description('export data as CSV')
-    .command('harvests')
-    .description('export every accepted harvest as CSV')
-    .option('--out <file>', 'write to this file instead of standard output')
-    .action(async ({ out }: { out?: string }) => {
-      const db = await context.getDatabase();
-      if (out === undefined) return exportHarvests(db, context.output);
-      await exportToFile(db, out);
-      context.printLine(`Wrote ${out}.`);
+  addExportCommand(program, context, 'harvests', createHarvestExport)
+    .description('export every accepted report as CSV')
+    .option('--all', ALL_DESCRIPTION);
+  addExportCommand(program, context, 'validations', createValidationExport)
+    .description('export every accepted validation as CSV')
+    .option('--all', ALL_DESCRIPTION);
+
+  const voidCommand = program.command('void').description('undo a mistaken report or validation');
+  voidCommand
+    .command('report')
+    .description('void a report, and free its ticket and tag')
+    .argument('<number>', "the report's confirmation number")
+    .addOption(createReasonOption())
+    .action(async (number: string) => {
+      const freedNames = await voidReport(await context.getDatabase(), number);
+      context.printLine(`Voided report ${number}.`);
+      for (const name of freedNames) context.printLine(`Freed ${name}.`);
+    });
+  voidCommand
+    .command('validation')
+    .description('void every validation of a ticket, tag or permit that has no report')
+    .argument('<number>', "the credential's number")
+    .addOption(createReasonOption())
+    .action(async (number: string) => {
+      context.printLine(`Freed ${await voidValidations(await context.getDatabase(), number)}.`);
     });
 }

@@ -5,19 +5,27 @@ import {
   type HarvestPage,
   type SubmittedHarvest,
 } from '@ptarmigan/domain/harvests/harvest';
-import { numberTextSchema } from '@ptarmigan/domain/schemas';
-import { and, eq, gt } from 'drizzle-orm';
+import {
+  validationRequestSchema,
+  validationResponseSchema,
+  type ValidationResponse,
+} from '@ptarmigan/domain/harvests/validation';
+import { numberTextSchema, uuidSchema } from '@ptarmigan/domain/schemas';
+import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
+import { requireCarriedCustomer } from '../accounts/access';
+import { recordAttempt } from '../accounts/attemptLimits';
+import { createAuthenticator, SESSION_SECURITY, type Principal } from '../accounts/sessions';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { acceptHarvest } from './acceptHarvest';
-import { harvests, type HarvestRow } from './tables';
-
-const PAGE_SIZE = 200;
+import { acceptValidation } from './acceptValidation';
+import { loadHistoryPage } from './history';
+import type { HarvestRow } from './tables';
 
 const pageQuerySchema = v.object({
+  customerId: v.optional(uuidSchema),
   after: v.optional(v.pipe(numberTextSchema, v.safeInteger(), v.minValue(0)), '0'),
 });
 
@@ -37,19 +45,25 @@ export function registerHarvestRoutes(server: ApiServer, dependencies: ServerDep
   const { db, clock } = dependencies;
   const authenticateRequest = createAuthenticator(dependencies);
 
+  async function authenticateSender(request: FastifyRequest): Promise<Principal> {
+    const principal = await authenticateRequest(request);
+    await recordAttempt(dependencies, 'reportsByAccount', principal.accountId);
+    return principal;
+  }
+
   server.post(
     '/harvests',
     {
       schema: {
         summary: 'Report a harvest',
-        description: 'A repeated id returns the first acceptance. A broken rule answers 422.',
+        description: 'A repeated id returns the stored report. A broken rule answers 422.',
         security: SESSION_SECURITY,
         body: harvestRequestSchema,
         response: { 200: submittedHarvestSchema },
       },
     },
     async (request): Promise<SubmittedHarvest> => {
-      const principal = await authenticateRequest(request);
+      const principal = await authenticateSender(request);
       return serializeHarvest(await acceptHarvest(db, principal, request.body, clock.getTime()));
     },
   );
@@ -58,28 +72,36 @@ export function registerHarvestRoutes(server: ApiServer, dependencies: ServerDep
     '/harvests',
     {
       schema: {
-        summary: "List the account's harvests that were accepted after a cursor",
+        summary: "List a customer's harvests that were accepted after a cursor",
         security: SESSION_SECURITY,
         querystring: pageQuerySchema,
         response: { 200: harvestPageSchema },
       },
     },
     async (request): Promise<HarvestPage> => {
-      const { accountId } = await authenticateRequest(request);
-      const { after } = request.query;
-      const rows = await db
-        .select()
-        .from(harvests)
-        .where(and(eq(harvests.accountId, accountId), gt(harvests.sequence, after)))
-        .orderBy(harvests.sequence)
-        .limit(PAGE_SIZE + 1);
-      const pageRows = rows.slice(0, PAGE_SIZE);
-      return {
-        userId: accountId,
-        harvests: pageRows.map(serializeHarvest),
-        cursor: pageRows.at(-1)?.sequence ?? after,
-        hasMore: rows.length > PAGE_SIZE,
-      };
+      const principal = await authenticateRequest(request);
+      const customerId = await requireCarriedCustomer(db, principal, request.query.customerId);
+      const { rows, ...page } = await loadHistoryPage(db, customerId, request.query.after);
+      const harvests = rows.map(serializeHarvest);
+      return { ...page, userId: principal.accountId, customerId, harvests };
+    },
+  );
+
+  server.post(
+    '/validations',
+    {
+      schema: {
+        summary: 'Validate a harvest ticket, locking tag or hunt permit',
+        description: 'A repeated id returns the stored validation. A broken rule answers 422.',
+        security: SESSION_SECURITY,
+        body: validationRequestSchema,
+        response: { 200: validationResponseSchema },
+      },
+    },
+    async (request): Promise<ValidationResponse> => {
+      const principal = await authenticateSender(request);
+      const row = await acceptValidation(db, principal, request.body, clock.getTime());
+      return { ...row, validatedAt: row.validatedAt.toISOString() };
     },
   );
 }

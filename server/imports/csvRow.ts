@@ -6,6 +6,17 @@ import * as v from 'valibot';
 import { OperatorError } from '../operatorError';
 import { normalizeKey } from './inputFile';
 
+const BOOLEAN_SPELLINGS = {
+  yes: true,
+  no: false,
+  y: true,
+  n: false,
+  true: true,
+  false: false,
+  1: true,
+  0: false,
+};
+
 export interface CsvFile {
   path: string;
   columnIndexes: Map<string, number>;
@@ -70,6 +81,10 @@ export class CsvRow {
     }
     const choices = Object.keys(valuesBySpelling).join(', ');
     throw this.createError(column, `"${text}" is not one of: ${choices}`);
+  }
+
+  getBoolean(column: string): boolean {
+    return this.getChoice(column, BOOLEAN_SPELLINGS);
   }
 
   /** A number with a decimal point or comma and no thousands separator. */

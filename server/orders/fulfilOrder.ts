@@ -1,5 +1,6 @@
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
+import { resolveReportDue } from '@ptarmigan/domain/harvests/reportDue';
 import type { CartItem } from '@ptarmigan/domain/store/order';
 import { getValidityPeriod } from '@ptarmigan/domain/store/term';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
@@ -21,6 +22,8 @@ async function buildCredentialDetails(
   { permanentId, permanentIssueDate }: Customer,
   today: CalendarDate,
 ): Promise<CredentialDetails> {
+  // Dates are set at issue, so a payment that lands after midnight buys no day that has passed.
+  const period = getValidityPeriod(item.term, today, item.startDate);
   const details: CredentialDetails = {
     number: generateReferenceNumber(),
     productCode: item.id,
@@ -28,8 +31,9 @@ async function buildCredentialDetails(
     type: item.name,
     speciesCodes: item.speciesCodes,
     issueDate: today,
-    // Dates are set at issue, so a payment that lands after midnight buys no day that has passed.
-    ...getValidityPeriod(item.term, today, item.startDate),
+    reportDue: resolveReportDue(item.reportDue, period.validFrom),
+    isPaper: false,
+    ...period,
   };
   if (item.permanentType === null || permanentId === null || permanentIssueDate === null) {
     return details;

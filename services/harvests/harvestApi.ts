@@ -31,7 +31,7 @@ export async function postHarvest(api: ApiClient, harvest: Harvest): Promise<Har
       body: { id: harvest.id, ...v.parse(harvestFieldsSchema, harvest) },
       responseSchema: submittedHarvestSchema,
     });
-    if (submitted.id !== harvest.id || submitted.userId !== harvest.userId) {
+    if (submitted.id !== harvest.id) {
       throw new NetworkError('invalidResponse');
     }
     return submitted;

@@ -84,6 +84,7 @@ export function createHarvestStorage(
       id,
       userId: accountId,
       state: 'draft',
+      disposition: 'accepted',
       serverId: null,
       error: null,
       updatedAt: new Date(0).toISOString(),

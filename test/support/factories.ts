@@ -97,6 +97,8 @@ export function createCredential(
         kind: 'fishing',
         type: 'Resident sport fishing licence',
         speciesCodes: [],
+        reportDue: null,
+        isPaper: false,
         validFrom,
         validTo: addDays(today, 200),
         issueDate: validFrom,

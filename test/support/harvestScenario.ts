@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addCredentialUse } from '@ptarmigan/domain/harvests/credentialUse';
 import type { HarvestFields } from '@ptarmigan/domain/harvests/harvest';
 import type { Customer } from '@ptarmigan/server/customers/tables';
 import { harvests } from '@ptarmigan/server/harvests/tables';
@@ -24,7 +25,8 @@ export async function createHunter(backend: TestBackend, overrides: Partial<Cust
     type: 'Moose harvest ticket',
     speciesCodes: ['moose'],
   });
-  return { account, ticket, mooseFields: buildMooseFields({ credentialId: ticket.id }) };
+  const mooseFields = buildMooseFields({ customerId: ticket.customerId, credentialId: ticket.id });
+  return { account, ticket, mooseFields };
 }
 
 export async function insertHarvests(backend: TestBackend, account: Account, rowCount: number) {
@@ -65,6 +67,12 @@ export class HarvestApp {
 
   get wallet() {
     return this.stores.getAccount().wallet.getState();
+  }
+
+  /** The wallet as screens show it. */
+  get credentials() {
+    const records = { harvests: this.harvests.localHarvests, validations: [] };
+    return this.wallet.credentials.map((credential) => addCredentialUse(credential, records));
   }
 
   findHarvest(id: string) {

@@ -6,12 +6,15 @@ import { expect } from 'vitest';
 
 import { test } from '@/test/support/backendTest';
 import { createAccount } from '@/test/support/factories';
-import { buildFields } from '@/test/support/harvestFixtures';
+import { buildFields, buildNoHarvestFields, buildValidation } from '@/test/support/harvestFixtures';
 import { createHunter, insertHarvests } from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
 
-async function exportRows(backend: TestBackend): Promise<Record<string, string>[]> {
-  const { stdout } = await backend.runAdmin('export', 'harvests');
+async function exportRows(
+  backend: TestBackend,
+  name = 'harvests',
+): Promise<Record<string, string>[]> {
+  const { stdout } = await backend.runAdmin('export', name);
   return parse(stdout, { bom: true, columns: true, record_delimiter: ['\n', '\r'] });
 }
 
@@ -48,7 +51,32 @@ test('a row holds the harvest with its customer and credential numbers', async (
       latitude: '64.07',
       longitude: '-141.93',
       notes: '',
+      outcome: 'harvested',
+      water: '',
+      accuracy_meters: '',
+      disposition: 'accepted',
+      sent_by: account.email,
     },
+  ]);
+});
+
+test('a report of no harvest is exported with its outcome', async ({ backend }) => {
+  const { account, ticket } = await createHunter(backend);
+  const body = { ...buildNoHarvestFields({ credentialId: ticket.id }), id: randomUUID() };
+  await backend.sendRequest('POST', '/harvests', { token: account.token, body });
+
+  expect(await exportRows(backend)).toMatchObject([
+    { credential_number: ticket.number, outcome: 'did_not_go', count: '0' },
+  ]);
+});
+
+test('a validation is exported with its credential’s number', async ({ backend }) => {
+  const { account, ticket } = await createHunter(backend);
+  const body = buildValidation({ credentialId: ticket.id });
+  await backend.sendRequest('POST', '/validations', { token: account.token, body });
+
+  expect(await exportRows(backend, 'validations')).toMatchObject([
+    { credential_number: ticket.number, date: body.date, validated_at: body.validatedAt },
   ]);
 });
 
@@ -72,7 +100,7 @@ test('an export longer than one batch holds each harvest once', async ({ backend
 
 test('an empty export has its header', async ({ backend }) => {
   const { stdout } = await backend.runAdmin('export', 'harvests');
-  expect(stdout).toMatch(/confirmation_number,.*,notes\n$/);
+  expect(stdout).toMatch(/confirmation_number,.*,sent_by\n$/);
 });
 
 test('--out writes the same CSV to a file', async ({ backend }) => {
