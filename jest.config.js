@@ -11,8 +11,10 @@ const TRANSFORMED_PACKAGES = [
   '@digitalbazaar',
   'cborg',
   'marked',
+  'p-limit',
   'polylabel',
   'tinyqueue',
+  'yocto-queue',
 ];
 
 export default {

@@ -8,11 +8,12 @@ import type { Device } from './device/device';
 import { AppContext, type AppContextValue } from './hooks/useApp';
 import { createServices } from './services/createServices';
 import { createAppStores } from './state/createAppStores';
+import { createLocationStore } from './state/locationStore';
 
 /** Mounts the routes with `device`. */
 export function start(device: Device): void {
   const services = createServices(device, getApiUrl());
-  const stores = createAppStores(services);
+  const stores = createAppStores(services, () => createLocationStore());
   const contextValue: AppContextValue = { device, services, stores };
   const routes = require.context('./app');
 

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
+import { SERVER_TIME_HEADER } from '@ptarmigan/domain/api';
 import { buildServer } from '@ptarmigan/server/buildServer';
 import { closeDatabase, connectDatabase } from '@ptarmigan/server/database/connection';
 import type { Clock, ServerDependencies } from '@ptarmigan/server/dependencies';
@@ -65,7 +66,7 @@ export async function buildBackend(options: BackendOptions): Promise<Backend> {
   // Only the browser build is cross-origin; a phone needs no CORS.
   await apiServer.register(cors, {
     origin: new URL(appUrl).origin,
-    exposedHeaders: ['retry-after'],
+    exposedHeaders: ['retry-after', SERVER_TIME_HEADER],
   });
   const faults = registerFaultSwitch(apiServer, toolsServer);
 

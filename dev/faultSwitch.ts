@@ -14,6 +14,7 @@ const FAULT_DESCRIPTIONS = {
   unauthorized: 'Answer 401',
   rateLimited: 'Answer 429 with Retry-After',
   serverError: 'Answer 503 with Retry-After',
+  badGateway: 'Answer 502 with HTML, like a proxy whose server is down',
   droppedReply: 'Handle the request, then drop the connection',
   htmlPage: 'Answer 200 with HTML, like a Wi-Fi sign-in page',
 };
@@ -66,6 +67,8 @@ export function registerFaultSwitch(
           'The server is busy. Try again soon.',
           RETRY_AFTER,
         );
+      case 'badGateway':
+        return reply.status(502).type('text/html').send('<!doctype html><h1>Bad Gateway</h1>');
       case 'htmlPage':
         return reply.type('text/html').send('<!doctype html><h1>Sign in to the lodge Wi-Fi</h1>');
     }

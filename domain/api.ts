@@ -16,3 +16,6 @@ export type Acknowledgement = v.InferOutput<typeof acknowledgementSchema>;
 
 /** An instant in UTC, such as `2027-01-08T18:30:00.000Z`. */
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.+Z$/));
+
+/** The response header that carries the server's time, in the format of `timestampSchema`. */
+export const SERVER_TIME_HEADER = 'server-time';

@@ -33,7 +33,8 @@ async function readWalletReadiness(
   account: ActiveAccount,
 ): Promise<WalletReadiness> {
   const { credentials, damagedCount, lastSync } = await readWallet(records, account.id);
-  const isSaved = lastSync !== null && account.wallet.getState().syncFailure !== 'notSaved';
+  const isSaved =
+    lastSync !== null && account.wallet.getState().syncFailure?.reason !== 'storageWrite';
   return { credentials, damagedCount, isSaved };
 }
 

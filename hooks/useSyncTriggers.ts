@@ -5,17 +5,20 @@ import { shallow } from 'zustand/shallow';
 
 import { useApp } from './useApp';
 
-const CLOCK_UPDATE_INTERVAL_MS = 1000;
+const TICK_INTERVAL_MS = 1000;
 // Lets the first screen be drawn before the other stores are created and loaded.
 const LAUNCH_SYNC_DELAY_MS = 100;
 
-/** Keeps the clock current, and synchronizes at launch, on foreground and when the network changes. */
+/** Drives the clock and the scheduler: launch, foreground, network changes and passing time. */
 export function useSyncTriggers(): void {
   const { stores } = useApp();
 
   useEffect(() => {
     const { updateClock } = stores.clock.getState();
-    const clockTimer = setInterval(updateClock, CLOCK_UPDATE_INTERVAL_MS);
+    const tickTimer = setInterval(() => {
+      updateClock();
+      void stores.scheduler.runDueTasks();
+    }, TICK_INTERVAL_MS);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
       updateClock();
@@ -30,7 +33,7 @@ export function useSyncTriggers(): void {
     const launchTimer = setTimeout(stores.syncStores, LAUNCH_SYNC_DELAY_MS);
 
     return () => {
-      clearInterval(clockTimer);
+      clearInterval(tickTimer);
       clearTimeout(launchTimer);
       appStateSubscription.remove();
       networkSubscription.remove();

@@ -1,3 +1,7 @@
+import { hash } from 'node:crypto';
+
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
@@ -9,7 +13,7 @@ import type { ServerDependencies } from './dependencies';
 import { registerHarvestRoutes } from './harvests/routes';
 import { registerHealthRoutes } from './health/routes';
 import type { ApiServer } from './http/apiServer';
-import { setDefaultHeaders } from './http/defaultHeaders';
+import { createDefaultHeadersHook } from './http/defaultHeaders';
 import { handleError } from './http/errorHandler';
 import { HttpError } from './http/httpError';
 import { enforceInputLimits, MAX_BODY_BYTES } from './http/inputLimits';
@@ -58,9 +62,12 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   server.setNotFoundHandler(() => {
     throw new HttpError(404, 'unknown_route', 'There is nothing at this address.');
   });
-  server.addHook('onRequest', setDefaultHeaders);
   server.addHook('preValidation', enforceInputLimits);
+  server.addHook('onSend', createDefaultHeadersHook(dependencies.clock));
 
+  // The app computes If-None-Match from its copy of a body, so this format is part of the API.
+  await server.register(etag, { weak: true, hashFn: (body) => hash('sha256', body) });
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(rateLimit, {
     max: requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
@@ -86,6 +93,6 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   registerPackageRoutes(server, dependencies);
   registerHarvestRoutes(server, dependencies);
   registerSpeciesRoutes(server, dependencies);
-  await registerVerifyRoutes(server, dependencies);
+  registerVerifyRoutes(server, dependencies);
   return server;
 }

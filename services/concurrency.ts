@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 /** Lets rendering and input run before the caller continues. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
@@ -5,12 +7,7 @@ export function yieldToEventLoop(): Promise<void> {
 
 /** Returns a function that runs the tasks given to it one at a time, in order. */
 export function createTaskQueue(): <Result>(task: () => Promise<Result>) => Promise<Result> {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  };
+  return pLimit(1);
 }
 
 /**

@@ -8,14 +8,17 @@ import { createApiClient } from './api/apiClient';
 import type { Services } from './services';
 import { createRecordStore } from './storage/recordStore';
 
-export function createServices(device: Device, apiUrl: string): Services {
+async function computeSha256(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  return hex.encode(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
+}
+
+export function createServices({ files }: Device, apiUrl: string): Services {
   return {
     apiUrl,
-    api: createApiClient(apiUrl),
+    api: createApiClient({ apiUrl, files, computeSha256 }),
     records: createRecordStore(AsyncStorage),
-    files: device.files,
+    files,
     generateUuid: () => randomUUID(),
-    computeSha256: async (bytes) =>
-      hex.encode(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))),
+    computeSha256,
   };
 }

@@ -1,13 +1,13 @@
 import type { FileStore } from '@/device/fileStore';
 
-import type { ApiClient } from './api/apiClient';
+import type { PublicApiClient } from './api/apiClient';
 import type { RecordStore } from './storage/recordStore';
 
 /** The I/O that stores and other services are built on. */
 export interface Services {
   apiUrl: string;
   /** Sends no token. Account stores receive a client that does. */
-  api: ApiClient;
+  api: PublicApiClient;
   records: RecordStore;
   files: FileStore;
   generateUuid: () => string;

@@ -18,6 +18,8 @@ export interface ActiveAccount extends AccountStoreLifecycle {
   wallet: WalletStore;
   harvests: HarvestsStore;
   orders: OrdersStore;
+  /** Also loads the stores that the first screen does not need. */
+  loadAllStores: () => Promise<unknown>;
 }
 
 export interface TokenSource {
@@ -26,17 +28,22 @@ export interface TokenSource {
 }
 
 function createAccountApi(api: ApiClient, tokens: TokenSource, signal: AbortSignal): ApiClient {
+  async function sendWithToken<Result>(send: (token: string) => Promise<Result>): Promise<Result> {
+    const token = tokens.getToken();
+    if (token === null) throw new ApiError(401, 'sign_in_required', 'Sign in again to continue.');
+    try {
+      return await send(token);
+    } catch (error) {
+      if (isUnauthorized(error)) tokens.onTokenRejected(token);
+      throw error;
+    }
+  }
+
   return {
-    sendRequest: async (request) => {
-      const token = tokens.getToken();
-      if (token === null) throw new ApiError(401, 'sign_in_required', 'Sign in again to continue.');
-      try {
-        return await api.sendRequest({ ...request, token, signal });
-      } catch (error) {
-        if (isUnauthorized(error)) tokens.onTokenRejected(token);
-        throw error;
-      }
-    },
+    sendRequest: (request) =>
+      sendWithToken((token) => api.sendRequest({ ...request, token, signal })),
+    fetchSnapshot: (request) =>
+      sendWithToken((token) => api.fetchSnapshot({ ...request, token, signal })),
   };
 }
 
@@ -74,6 +81,7 @@ export function createActiveAccount(
       return getOrders();
     },
     loadFromStorage,
+    loadAllStores,
     syncWithServer: async () => {
       const lifecycles = await loadAllStores();
       await Promise.all(lifecycles.map(({ syncWithServer }) => syncWithServer()));

@@ -1,14 +1,17 @@
+import { coalesceCalls } from '@/services/concurrency';
 import type { Services } from '@/services/services';
+import { createSyncScheduler, type SyncScheduler } from '@/services/syncScheduler';
 
 import { createClockStore, type ClockStore } from './clockStore';
 import { createOnDemand } from './createOnDemand';
-import { createLocationStore, type LocationStore } from './locationStore';
+import type { LocationStore } from './locationStore';
 import { createPackagesStore, type PackagesStore } from './packagesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSpeciesStore, type SpeciesStore } from './speciesStore';
 
 export interface AppStores {
   clock: ClockStore;
+  scheduler: SyncScheduler;
   session: SessionStore;
   packages: PackagesStore;
   species: SpeciesStore;
@@ -19,40 +22,43 @@ export interface AppStores {
   syncStores: () => Promise<void>;
 }
 
-export function createAppStores(services: Services): AppStores {
+/** The location store calls native modules itself, so it is handed in like `services`. */
+export function createAppStores(
+  services: Services,
+  createLocationStore: () => LocationStore,
+): AppStores {
   const clock = createClockStore(services.records);
-  const dependencies = { services, clock };
+  services.api.setServerTimeListener(clock.getState().recordServerTime);
+  const scheduler = createSyncScheduler();
+  const dependencies = { services, clock, scheduler };
   const session = createSessionStore(dependencies);
   // The wallet needs none of these, so their modules are not evaluated before it is drawn.
   const getPackages = createOnDemand(() => createPackagesStore(dependencies));
   const getSpecies = createOnDemand(() => createSpeciesStore(dependencies));
-  const getLocation = createOnDemand(() => createLocationStore());
+  const getLocation = createOnDemand(createLocationStore);
 
   const loadPublicStores = createOnDemand(async () => {
     const lifecycles = [getPackages().getState(), getSpecies().getState()];
     await Promise.all(lifecycles.map(({ loadFromStorage }) => loadFromStorage()));
-    return lifecycles;
+    for (const { syncWithServer } of lifecycles) {
+      scheduler.addTask(async () => {
+        void syncWithServer();
+        return 'skipped';
+      });
+    }
   });
 
-  async function syncPublicStores(): Promise<void> {
-    const lifecycles = await loadPublicStores();
-    await Promise.all(lifecycles.map(({ syncWithServer }) => syncWithServer()));
-  }
-
-  let startupLoad: Promise<void> | undefined;
-
-  async function readStartupState(): Promise<void> {
-    try {
-      await clock.getState().loadFromStorage();
-      await session.getState().loadFromStorage();
-    } catch (error) {
-      startupLoad = undefined;
-      throw error;
-    }
-  }
+  let isStartupStateLoaded = false;
+  const loadStartupState = coalesceCalls(async () => {
+    if (isStartupStateLoaded) return;
+    await clock.getState().loadFromStorage();
+    await session.getState().loadFromStorage();
+    isStartupStateLoaded = true;
+  });
 
   return {
     clock,
+    scheduler,
     session,
     get packages() {
       return getPackages();
@@ -63,9 +69,10 @@ export function createAppStores(services: Services): AppStores {
     get location() {
       return getLocation();
     },
-    loadStartupState: () => (startupLoad ??= readStartupState()),
+    loadStartupState,
     syncStores: async () => {
-      await Promise.all([session.getState().syncWithServer(), syncPublicStores()]);
+      await Promise.all([session.getState().account?.loadAllStores(), loadPublicStores()]);
+      await scheduler.runAllTasks();
     },
   };
 }

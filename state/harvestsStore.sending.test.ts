@@ -46,7 +46,8 @@ test('a harvest that failed five attempts is sent at the next launch', async ({ 
   onTestFinished(() => fetchSpy.mockRestore());
   vi.useFakeTimers();
   await app.harvests.submitHarvest(id, mooseFields);
-  await vi.runAllTimersAsync();
+  setInterval(app.stores.scheduler.runDueTasks, 1000);
+  await vi.advanceTimersByTimeAsync(10 * 60_000);
   vi.useRealTimers();
   expect(fetchSpy.mock.calls.filter(([, init]) => init?.method === 'POST')).toHaveLength(5);
   fetchSpy.mockRestore();

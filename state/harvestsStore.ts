@@ -6,21 +6,25 @@ import {
 import { canTransition, isEditable } from '@ptarmigan/domain/harvests/transitions';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { coalesceCalls, createTaskQueue } from '@/services/concurrency';
+import { createTaskQueue } from '@/services/concurrency';
+import type { Failure } from '@/services/failure';
 import { postHarvest } from '@/services/harvests/harvestApi';
 import { createHistoryCache, type HarvestHistory } from '@/services/harvests/harvestHistory';
-import { createHarvestQueue, type QueueStatus } from '@/services/harvests/harvestQueue';
+import { listPendingHarvests, sendRecords } from '@/services/harvests/harvestQueue';
 import { createHarvestStorage, type LocalHarvests } from '@/services/harvests/harvestStorage';
 
 import type { AccountStoreDependencies, AccountStoreLifecycle } from './lifecycle';
 import type { WalletStore } from './walletStore';
 
 /** State changes only after storage has. An action whose write fails rejects with the error. */
-export interface HarvestsState extends LocalHarvests, QueueStatus, AccountStoreLifecycle {
+export interface HarvestsState extends LocalHarvests, AccountStoreLifecycle {
   loadStatus: 'loading' | 'loaded' | 'failed';
   /** Null until it is needed, so that a long history does not slow the launch. */
   history: HarvestHistory | null;
   isUpdatingHistory: boolean;
+  isSending: boolean;
+  /** Why the last attempt left a harvest pending, or null. */
+  sendFailure: Failure | null;
   loadHistory: () => Promise<void>;
   /** These three do nothing to a harvest that is pending or submitted. */
   saveDraft: (id: string, fields: HarvestFields) => Promise<void>;
@@ -31,7 +35,7 @@ export interface HarvestsState extends LocalHarvests, QueueStatus, AccountStoreL
 export type HarvestsStore = StoreApi<HarvestsState>;
 
 export function createHarvestsStore(
-  { accountId, api, clock, services, signal }: AccountStoreDependencies,
+  { accountId, api, clock, scheduler, services, signal }: AccountStoreDependencies,
   wallet: WalletStore,
 ): HarvestsStore {
   const storage = createHarvestStorage(services, accountId);
@@ -84,31 +88,37 @@ export function createHarvestsStore(
       for (const { id } of harvests) await enqueueStorageTask(() => removeHarvest(id));
     }
 
-    const updateHistory = coalesceCalls(async () => {
+    // After a failure, the next run resumes from the stored cursor.
+    const updateHistory = scheduler.addTask(async () => {
       set({ isUpdatingHistory: true });
       try {
         const hasSubmitted = get().localHarvests.some(({ state }) => state === 'submitted');
         if (hasSubmitted) await historyCache.loadHistory();
         await historyCache.updateHistory();
         await removeHarvestsInHistory();
-      } catch {
-        // The next synchronization resumes from the stored cursor.
+        return 'succeeded';
+      } finally {
+        set({ isUpdatingHistory: false });
       }
-      set({ isUpdatingHistory: false });
-    });
+    }, signal);
 
-    const queue = createHarvestQueue({
-      listHarvests: () => get().localHarvests,
-      sendHarvest: async (pendingHarvest) => {
-        const harvest = await postHarvest(api, pendingHarvest);
-        await enqueueStorageTask(() => writeHarvest(harvest));
-        // The form passed this harvest, so a rejection suggests that the wallet is outdated.
-        if (harvest.state === 'rejected') void wallet.getState().syncWithServer();
-      },
-      onStatusChange: set,
-      onAttemptEnd: updateHistory,
-      signal,
-    });
+    async function sendHarvest(pendingHarvest: Harvest): Promise<void> {
+      const harvest = await postHarvest(api, pendingHarvest);
+      await enqueueStorageTask(() => writeHarvest(harvest));
+      // The form passed this harvest, so a rejection suggests that the wallet is outdated.
+      if (harvest.state === 'rejected') void wallet.getState().syncWithServer();
+    }
+
+    const sendPendingHarvests = scheduler.addTask(async () => {
+      if (get().loadStatus === 'failed') await loadFromStorage();
+      const pendingHarvests = listPendingHarvests(get().localHarvests);
+      if (pendingHarvests.length === 0) return 'skipped';
+      set({ isSending: true, sendFailure: null });
+      const sendFailure = await sendRecords(pendingHarvests, sendHarvest);
+      set({ isSending: false, sendFailure });
+      if (!sendFailure) void updateHistory();
+      return sendFailure ?? 'succeeded';
+    }, signal);
 
     function loadFromStorage(): Promise<void> {
       return enqueueStorageTask(async () => {
@@ -121,8 +131,8 @@ export function createHarvestsStore(
     }
 
     async function syncWithServer(): Promise<void> {
-      if (get().loadStatus === 'failed') await loadFromStorage();
-      await queue.startRound();
+      await sendPendingHarvests();
+      await updateHistory();
     }
 
     return {
@@ -142,7 +152,7 @@ export function createHarvestsStore(
       saveDraft: (id, fields) => saveFields(id, fields, 'draft'),
       submitHarvest: async (id, fields) => {
         await saveFields(id, fields, 'pending');
-        void queue.startRound();
+        void sendPendingHarvests();
       },
       deleteHarvest: (id) =>
         enqueueStorageTask(async () => {

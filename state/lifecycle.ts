@@ -1,11 +1,13 @@
 import type { ApiClient } from '@/services/api/apiClient';
 import type { Services } from '@/services/services';
+import type { SyncScheduler } from '@/services/syncScheduler';
 
 import type { ClockStore } from './clockStore';
 
 export interface StoreDependencies {
   services: Services;
   clock: ClockStore;
+  scheduler: SyncScheduler;
 }
 
 /** Account stores are created at sign-in and discarded at sign-out, so accounts never share one. */
@@ -21,7 +23,7 @@ export interface AccountStoreDependencies extends StoreDependencies {
 export interface StoreLifecycle {
   /** Called once, before `syncWithServer`. Makes no request. */
   loadFromStorage: () => Promise<void>;
-  /** Called at launch, foreground and network change; for account stores also at sign-in and link. */
+  /** Runs the tasks that the store has added to the scheduler, without waiting for their turn. */
   syncWithServer: () => Promise<void>;
 }
 

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
+import { parseItems } from '@ptarmigan/domain/schemas';
 import {
   createCartItem,
   eligibilityResponseSchema,
@@ -10,7 +11,11 @@ import {
   type Refusal,
 } from '@ptarmigan/domain/store/order';
 import { isOrderFinished } from '@ptarmigan/domain/store/orderStatus';
-import { productsResponseSchema, type Product } from '@ptarmigan/domain/store/product';
+import {
+  productSchema,
+  rawProductsResponseSchema,
+  type Product,
+} from '@ptarmigan/domain/store/product';
 import type { EligibilityRequest } from '@ptarmigan/domain/store/requests';
 import { getValidityPeriod } from '@ptarmigan/domain/store/term';
 import { compareText } from '@ptarmigan/domain/text/compareText';
@@ -18,6 +23,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiError } from '@/services/api/errors';
 import { createTaskQueue } from '@/services/concurrency';
+import { classifyFailure } from '@/services/failure';
 import {
   deleteOrders,
   NO_STORED_ORDERS,
@@ -34,6 +40,8 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
   loadStatus: 'loading' | 'loaded' | 'failed';
   /** Null until fetched. Not stored, because nothing can be bought offline. */
   products: Product[] | null;
+  /** How many more products are on sale that only a newer version of the app can read. */
+  unknownProductCount: number;
   /** `unfinishedOrders`, and every order that the server has returned since launch. */
   ordersById: ReadonlyMap<string, Order>;
   /** Also updates the cart's copies of the products. */
@@ -87,7 +95,7 @@ function getStoredChanges(
 }
 
 export function createOrdersStore(
-  { services, accountId, api, clock }: AccountStoreDependencies,
+  { services, accountId, api, clock, scheduler, signal }: AccountStoreDependencies,
   wallet: WalletStore,
 ): OrdersStore {
   const enqueueStorageTask = createTaskQueue();
@@ -164,22 +172,28 @@ export function createOrdersStore(
       ...NO_STORED_ORDERS,
       loadStatus: 'loading',
       products: null,
+      unknownProductCount: 0,
       ordersById: new Map(),
       loadFromStorage: () => updateStored(() => ({})).catch(() => set({ loadStatus: 'failed' })),
-      syncWithServer: async () => {
+      // An order that cannot be refreshed stays listed, and its screen shows the failure.
+      syncWithServer: scheduler.addTask(async () => {
         const orderIds = [get().unconfirmedOrderId, ...get().unfinishedOrders.map(({ id }) => id)];
-        // An order that cannot be refreshed stays listed, and its screen shows the failure.
-        await Promise.allSettled(orderIds.filter((id) => id !== null).map(get().refreshOrder));
-      },
+        const requests = orderIds.filter((id) => id !== null).map(get().refreshOrder);
+        if (requests.length === 0) return 'skipped';
+        const results = await Promise.allSettled(requests);
+        const rejection = results.find((result) => result.status === 'rejected');
+        return rejection ? classifyFailure(rejection.reason) : 'succeeded';
+      }, signal),
       eraseFromStorage: () =>
         enqueueRequest(() => enqueueStorageTask(() => deleteOrders(services.records, accountId))),
       fetchProducts: async () => {
-        const { products } = await services.api.sendRequest({
+        const response = await services.api.sendRequest({
           method: 'GET',
           path: '/products',
-          responseSchema: productsResponseSchema,
+          responseSchema: rawProductsResponseSchema,
         });
-        set({ products });
+        const { items: products, unknownItems } = parseItems(productSchema, response.products);
+        set({ products, unknownProductCount: unknownItems.length });
         await updateStored(({ cartItems }) => ({
           cartItems: cartItems.map((item) =>
             createCartItem(products.find(({ id }) => id === item.id) ?? item, item.startDate),

@@ -86,6 +86,13 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       });
     }
 
+    // If the user cannot be refreshed, the stored one stays; the wallet reports the failure.
+    const syncUser = dependencies.scheduler.addTask(async () => {
+      if (!get().account) return 'skipped';
+      await updateUser('GET', '/auth/user');
+      return 'succeeded';
+    });
+
     async function attachCustomer(path: string, body: unknown): Promise<void> {
       await updateUser('POST', path, body);
       void get().account?.syncWithServer();
@@ -110,11 +117,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
         if (stored) await activateAccount(stored.accountId, stored.session);
       },
       syncWithServer: async () => {
-        // If the user cannot be refreshed, the stored one stays; the wallet reports the failure.
-        await Promise.allSettled([
-          get().account?.syncWithServer(),
-          updateUser('GET', '/auth/user'),
-        ]);
+        await Promise.all([get().account?.syncWithServer(), syncUser()]);
       },
       signIn: (request) => startSession('/auth/login', request),
       requestEmailCode: async (purpose, email) => {

@@ -1,4 +1,5 @@
 import { credentials as credentialsTable } from '@ptarmigan/server/credentials/tables';
+import { eq } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
 
 import walletBackupV1 from '@/test/fixtures/wallet-backup-v1.json';
@@ -19,9 +20,15 @@ async function signInWithTwoCredentials(backend: TestBackend) {
   return { account, phone, app, wallet: app.getAccount().wallet, relaunchWallet, firstKey };
 }
 
-test.for(['unauthorized', 'serverError', 'droppedReply', 'htmlPage'] as const)(
-  'W10: the %s fault changes neither the wallet, its last check nor storage',
-  async (kind, { backend }) => {
+test.for([
+  ['unauthorized', 'unauthorized'],
+  ['serverError', 'serverError'],
+  ['badGateway', 'serverError'],
+  ['droppedReply', 'unreachable'],
+  ['htmlPage', 'captivePortal'],
+] as const)(
+  'the %s fault changes neither the wallet, its last check nor storage',
+  async ([kind, reason], { backend }) => {
     const { phone, app, wallet } = await signInWithTwoCredentials(backend);
     const { credentials, lastSync } = wallet.getState();
     const storedItems = new Map(phone.storage.items);
@@ -32,13 +39,13 @@ test.for(['unauthorized', 'serverError', 'droppedReply', 'htmlPage'] as const)(
     expect(wallet.getState()).toMatchObject({
       credentials,
       lastSync,
-      syncFailure: expect.any(String),
+      syncFailure: { reason },
     });
     expect(phone.storage.items).toEqual(storedItems);
   },
 );
 
-test('W13: a corrupt credential leaves the others visible', async ({ backend }) => {
+test('a corrupt credential leaves the others visible', async ({ backend }) => {
   const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
   phone.storage.items.set(firstKey, '{"version":1,"da');
   expect((await relaunchWallet()).getState()).toMatchObject({
@@ -47,7 +54,7 @@ test('W13: a corrupt credential leaves the others visible', async ({ backend }) 
   });
 });
 
-test('W13: the next sync repairs a corrupt credential', async ({ backend }) => {
+test('the next sync repairs a corrupt credential', async ({ backend }) => {
   const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
   phone.storage.items.set(firstKey, '{"version":1,"da');
   await (await relaunchWallet()).getState().syncWithServer();
@@ -81,7 +88,7 @@ test('a wallet that cannot be saved is shown and reported', async ({ backend }) 
   await wallet.getState().syncWithServer();
 
   expect(wallet.getState().credentials).toHaveLength(3);
-  expect(wallet.getState().syncFailure).toBe('notSaved');
+  expect(wallet.getState().syncFailure?.reason).toBe('storageWrite');
 });
 
 test('credentials that the server no longer lists leave the phone', async ({ backend }) => {
@@ -116,11 +123,35 @@ test('an unsaved wallet is saved by a retry without a connection', async ({ back
   expect((await relaunchWallet()).getState().credentials).toHaveLength(3);
 });
 
-test('a reply whose codes do not decode replaces nothing', async ({ backend }) => {
-  const { wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
-  await backend.db.update(credentialsTable).set({ signedPayload: 'PT9:UNKNOWN' });
+/** Revokes FIRST, and gives SECOND a code that only a newer app could read. */
+async function revokeBesideUnknownCode({ db }: TestBackend) {
+  const { number } = credentialsTable;
+  await db.update(credentialsTable).set({ status: 'revoked' }).where(eq(number, 'FIRST'));
+  await db.update(credentialsTable).set({ signedPayload: 'PT9:NEW' }).where(eq(number, 'SECOND'));
+}
+
+test('a credential from a newer server does not hide a revocation', async ({ backend }) => {
+  const { wallet } = await signInWithTwoCredentials(backend);
+  await revokeBesideUnknownCode(backend);
   await wallet.getState().syncWithServer();
-  expect((await relaunchWallet()).getState().credentials).toHaveLength(2);
+  expect(wallet.getState().credentials).toMatchObject([{ number: 'FIRST', status: 'revoked' }]);
+});
+
+test('a credential of an unknown status is stored whole, and not shown', async ({ backend }) => {
+  const { account, wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  const body = (await backend.sendRequest('GET', '/credentials', account)).json();
+  const newerFields = { status: 'suspended', suspendedUntil: '2028-01-01' };
+  Object.assign(body.credentials[0], newerFields);
+  const headers = { 'server-time': new Date().toISOString() };
+  vi.spyOn(globalThis, 'fetch').mockResolvedValueOnce(Response.json(body, { headers }));
+
+  await wallet.getState().syncWithServer();
+
+  expect((await relaunchWallet()).getState()).toMatchObject({
+    credentials: [{ id: body.credentials[1].id }],
+    unknownCredentials: [newerFields],
+    damagedCount: 0,
+  });
 });
 
 test('the wallet survives the loss of AsyncStorage', async ({ backend }) => {

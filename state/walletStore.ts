@@ -1,12 +1,16 @@
 import {
-  credentialsResponseSchema,
-  type CredentialsResponse,
+  rawCredentialsResponseSchema,
+  type WalletSnapshot,
 } from '@ptarmigan/domain/credentials/credential';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isUnauthorized } from '@/services/api/errors';
-import { coalesceCalls } from '@/services/concurrency';
-import { deleteWalletBackup, writeWalletBackup } from '@/services/storage/walletBackup';
+import { NetworkError } from '@/services/api/errors';
+import { classifyFailure, type Failure } from '@/services/failure';
+import {
+  deleteWalletFiles,
+  WALLET_CACHE_PATH,
+  writeWalletBackup,
+} from '@/services/storage/walletBackup';
 import {
   convertToWallet,
   deleteWallet,
@@ -17,21 +21,19 @@ import {
 
 import type { AccountStoreDependencies, AccountStoreLifecycle } from './lifecycle';
 
-type SyncFailure = 'unreachable' | 'unauthorized' | 'notSaved';
-
 export interface WalletState extends Wallet, AccountStoreLifecycle {
   loadStatus: 'loading' | 'loaded' | 'failed';
   isSyncing: boolean;
   /** Why the last synchronization failed, or null. */
-  syncFailure: SyncFailure | null;
+  syncFailure: Failure | null;
 }
 
 export type WalletStore = StoreApi<WalletState>;
 
 export function createWalletStore(dependencies: AccountStoreDependencies): WalletStore {
-  const { accountId, api, clock } = dependencies;
+  const { accountId, api, scheduler, signal } = dependencies;
   const { records, files } = dependencies.services;
-  let unsavedResponse: CredentialsResponse | null = null;
+  let unsavedSnapshot: WalletSnapshot | null = null;
 
   return createStore<WalletState>((set, get) => {
     async function loadFromStorage(): Promise<void> {
@@ -42,47 +44,38 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
       }
     }
 
-    async function fetchWallet(): Promise<SyncFailure | null> {
-      try {
-        const response = await api.sendRequest({
-          method: 'GET',
-          path: '/credentials',
-          responseSchema: credentialsResponseSchema,
-        });
-        const wallet = convertToWallet(response);
-        if (response.userId !== accountId || wallet.damagedCount > 0) return 'unreachable';
-        set({ ...wallet, loadStatus: 'loaded' });
-        unsavedResponse = response;
-        await clock.getState().recordServerTime(response.serverTime);
-        return null;
-      } catch (error) {
-        return isUnauthorized(error) ? 'unauthorized' : 'unreachable';
-      }
+    async function fetchWallet(): Promise<void> {
+      const { body, serverTime } = await api.fetchSnapshot({
+        path: '/credentials',
+        responseSchema: rawCredentialsResponseSchema,
+        cachePath: WALLET_CACHE_PATH,
+      });
+      if (body.userId !== accountId) throw new NetworkError('invalidResponse');
+      unsavedSnapshot = { ...body, serverTime };
+      set({ ...convertToWallet(unsavedSnapshot), loadStatus: 'loaded' });
     }
 
     // This also runs after a failed request, so an earlier response can still be saved offline.
-    async function saveWallet(): Promise<SyncFailure | null> {
-      if (!unsavedResponse) return null;
-      try {
-        await writeWallet(records, unsavedResponse);
-      } catch {
-        return 'notSaved';
-      }
-      await writeWalletBackup(files, unsavedResponse);
-      unsavedResponse = null;
-      return null;
+    async function saveWallet(): Promise<void> {
+      if (!unsavedSnapshot) return;
+      await writeWallet(records, unsavedSnapshot);
+      await writeWalletBackup(files, unsavedSnapshot);
+      unsavedSnapshot = null;
     }
 
-    const syncWithServer = coalesceCalls(async () => {
+    const syncWithServer = scheduler.addTask(async () => {
       set({ isSyncing: true });
       if (get().loadStatus === 'failed') await loadFromStorage();
-      const fetchFailure = await fetchWallet();
-      const saveFailure = await saveWallet();
-      set({ isSyncing: false, syncFailure: saveFailure ?? fetchFailure });
-    });
+      const fetchFailure = await fetchWallet().then(() => null, classifyFailure);
+      const saveFailure = await saveWallet().then(() => null, classifyFailure);
+      const syncFailure = saveFailure ?? fetchFailure;
+      set({ isSyncing: false, syncFailure });
+      return syncFailure ?? 'succeeded';
+    }, signal);
 
     return {
       credentials: [],
+      unknownCredentials: [],
       damagedCount: 0,
       lastSync: null,
       loadStatus: 'loading',
@@ -93,7 +86,7 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
       eraseFromStorage: async () => {
         // Requests are cancelled by now, so this only waits for a write that is in progress.
         await syncWithServer();
-        await deleteWalletBackup(files);
+        await deleteWalletFiles(files);
         await deleteWallet(records, accountId);
       },
     };

@@ -5,7 +5,6 @@ import QRCode from 'react-native-qrcode-svg';
 import { useGutter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useClock } from '@/hooks/useClock';
 import type { WalletCredential } from '@/services/storage/walletStorage';
 
 import { CredentialDetails } from './CredentialDetails';
@@ -18,7 +17,6 @@ const QUIET_ZONE_RATIO = 4 / 45;
 const MAX_LARGE_NAME_LENGTH = 18;
 
 export function CredentialBody({ credential }: { credential: WalletCredential }): ReactNode {
-  const isClockWrong = useClock((clock) => clock.isPhoneClockBehind || clock.isPhoneClockAhead);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [headingHeight, setHeadingHeight] = useState(0);
   // The code shrinks before it would need scrolling, whatever the name's length or the text size.
@@ -34,17 +32,6 @@ export function CredentialBody({ credential }: { credential: WalletCredential })
         style={styles.heading}
         onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}
       >
-        {isClockWrong && (
-          <Text
-            role="alert"
-            variant="detailStrong"
-            color="lightRed"
-            centered
-            maxFontSizeMultiplier={1.3}
-          >
-            This phone’s clock is wrong. Check the dates below.
-          </Text>
-        )}
         <Text
           variant={credential.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'figure'}
           color="lightText"

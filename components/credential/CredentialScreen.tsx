@@ -9,9 +9,11 @@ import { StackScreen } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
 import { useDoubleBackGuard } from '@/hooks/useDoubleBackGuard';
 import { usePresentationMode } from '@/hooks/usePresentationMode';
+import { useSyncOnFocus } from '@/hooks/useSyncOnFocus';
 import { useWallet } from '@/hooks/useWallet';
 import { useCredentials, type HeldCredential } from '@/hooks/useCredentials';
 
+import { ClockWarning } from './ClockWarning';
 import { CredentialBody } from './CredentialBody';
 import { CredentialSwitcher } from './CredentialSwitcher';
 import { LiveClock } from './LiveClock';
@@ -25,6 +27,7 @@ function CredentialDisplay({ credential }: { credential: HeldCredential }): Reac
   return (
     <View style={styles.screen}>
       <StatusHeader credential={credential} />
+      <ClockWarning />
       <CredentialBody key={credential.id} credential={credential} />
       <View style={[styles.footer, { paddingBottom: bottom }]}>
         <LiveClock />
@@ -38,6 +41,7 @@ export function CredentialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const credential = useCredentials().find((item) => item.id === id);
   const isLoading = useWallet((wallet) => wallet.loadStatus === 'loading' || wallet.isSyncing);
+  useSyncOnFocus();
   if (credential) return <CredentialDisplay credential={credential} />;
 
   return (

@@ -5,16 +5,18 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useClock } from '@/hooks/useClock';
 
 const TICK_MS = 1000;
 
 /** Holds its own state, so a tick renders nothing else. It is not a live region. */
 export function LiveClock(): ReactNode {
-  const [now, setNow] = useState(() => new Date());
+  const getTime = useClock((clock) => clock.getTime);
+  const [now, setNow] = useState(getTime);
   useEffect(() => {
-    const timer = setTimeout(() => setNow(new Date()), TICK_MS - (Date.now() % TICK_MS));
+    const timer = setTimeout(() => setNow(getTime()), TICK_MS - (getTime().getTime() % TICK_MS));
     return () => clearTimeout(timer);
-  }, [now]);
+  }, [now, getTime]);
 
   return (
     <Text

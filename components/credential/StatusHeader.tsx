@@ -1,7 +1,8 @@
 import {
+  CHECK_DATE_LABEL,
   CREDENTIAL_STATUS_LABELS,
-  getCredentialStatus,
-  type CredentialStatus,
+  getDisplayedStatus,
+  type DisplayedStatus,
 } from '@ptarmigan/domain/credentials/status';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { StatusBar } from 'expo-status-bar';
@@ -15,12 +16,12 @@ import { Row } from '@/components/ui/Layout';
 import { navigateBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, touchTargets, type ColorName } from '@/constants/theme';
-import { useClock, useToday } from '@/hooks/useClock';
+import { useClock } from '@/hooks/useClock';
 import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { HolographicBand } from './HolographicBand';
 
-type DisplayStatus = CredentialStatus | 'harvestRecorded';
+type HeaderStatus = DisplayedStatus | 'harvestRecorded';
 
 interface Appearance {
   icon: IconName;
@@ -28,16 +29,21 @@ interface Appearance {
   foreground: 'lightText' | 'lightPage';
 }
 
-const LABELS = { ...CREDENTIAL_STATUS_LABELS, harvestRecorded: 'Harvest recorded' };
+const LABELS = {
+  ...CREDENTIAL_STATUS_LABELS,
+  checkDate: CHECK_DATE_LABEL,
+  harvestRecorded: 'Harvest recorded',
+};
 const MAX_LARGE_LABEL_LENGTH = 8;
 
-const APPEARANCES: Record<DisplayStatus, Appearance> = {
+const APPEARANCES: Record<HeaderStatus, Appearance> = {
   active: { icon: 'check-decagram', background: 'auroraBlue', foreground: 'lightText' },
   notYetValid: {
     icon: 'calendar-clock-outline',
     background: 'lightAmber',
     foreground: 'lightText',
   },
+  checkDate: { icon: 'alert-outline', background: 'lightAmber', foreground: 'lightText' },
   harvestRecorded: { icon: 'clock-outline', background: 'lightAmber', foreground: 'lightText' },
   used: { icon: 'check-all', background: 'lightSupporting', foreground: 'lightPage' },
   expired: { icon: 'calendar-remove-outline', background: 'lightRed', foreground: 'lightPage' },
@@ -46,9 +52,7 @@ const APPEARANCES: Record<DisplayStatus, Appearance> = {
 
 export function StatusHeader({ credential }: { credential: HeldCredential }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const today = useToday();
-  const isPhoneClockBehind = useClock((clock) => clock.isPhoneClockBehind);
-  const credentialStatus = getCredentialStatus(credential, today);
+  const credentialStatus = useClock((clock) => getDisplayedStatus(credential, clock));
   const harvestDate =
     credential.report?.isSent === false ? (credential.validation?.date ?? null) : null;
   const status =
@@ -56,10 +60,6 @@ export function StatusHeader({ credential }: { credential: HeldCredential }): Re
   const { icon, background, foreground } = APPEARANCES[status];
   const label = LABELS[status];
   const isLongLabel = label.length > MAX_LARGE_LABEL_LENGTH;
-  const notes = [
-    harvestDate !== null && `${formatDate(harvestDate)}, report not sent yet`,
-    isPhoneClockBehind && `As of ${formatDate(today)}`,
-  ].filter((note) => note !== false);
 
   return (
     <View style={[styles.header, { paddingTop: top, backgroundColor: colors[background] }]}>
@@ -81,17 +81,11 @@ export function StatusHeader({ credential }: { credential: HeldCredential }): Re
             {label}
           </Text>
         </Row>
-        {notes.map((note) => (
-          <Text
-            key={note}
-            variant="detailStrong"
-            color={foreground}
-            centered
-            maxFontSizeMultiplier={1.3}
-          >
-            {note}
+        {harvestDate !== null && (
+          <Text variant="detailStrong" color={foreground} centered maxFontSizeMultiplier={1.3}>
+            {formatDate(harvestDate)}, report not sent yet
           </Text>
-        ))}
+        )}
       </View>
       <IconButton
         icon="close"
@@ -116,5 +110,6 @@ const styles = StyleSheet.create({
   },
   centeredStatus: { paddingLeft: touchTargets.regular },
   labelRow: { maxWidth: '100%' },
-  label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 1 },
+  // With a fixed line height, iOS shrinks text that adjusts to fit down to 4 points.
+  label: { flexShrink: 1, lineHeight: undefined, textTransform: 'uppercase', letterSpacing: 1 },
 });

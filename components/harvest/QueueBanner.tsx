@@ -5,13 +5,15 @@ import { SignInBanner } from '@/components/account/SignInBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useHarvests } from '@/hooks/useHarvests';
 import { useSession } from '@/hooks/useSession';
+import type { Failure } from '@/services/failure';
 import { selectNeedsSignIn } from '@/state/sessionStore';
 
-const FAILURE_MESSAGES = {
-  unreachable: 'No connection. Sending resumes when the app is open with a signal.',
-  serverError: 'The server cannot take reports right now. The app will try again.',
-  notSaved: 'The server’s answer could not be stored. Free some space on this phone.',
-};
+const OFFLINE_MESSAGE = 'No connection. Sending resumes when the app is open with a signal.';
+
+function getStatusMessage(failure: Failure | null): string {
+  if (!failure) return 'Contacting the server.';
+  return failure.reason === 'unreachable' ? OFFLINE_MESSAGE : failure.message;
+}
 
 /** Says what the pending harvests are waiting for. */
 export function QueueBanner(): ReactNode {
@@ -31,7 +33,7 @@ export function QueueBanner(): ReactNode {
     <Banner
       kind="warning"
       title={`${formatCount(pendingCount, 'report')} waiting to be sent`}
-      message={sendFailure ? FAILURE_MESSAGES[sendFailure] : 'Contacting the server.'}
+      message={getStatusMessage(sendFailure)}
       action={{ label: isSending ? 'Sending' : 'Send now', onPress: syncWithServer }}
     />
   );

@@ -13,7 +13,7 @@ import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
 /** Warns of anything that makes the status of the hunts of `regulatoryYear` unreliable today. */
 export function HuntStatusNotices({ regulatoryYear }: { regulatoryYear: number }): ReactNode {
   const today = useToday();
-  const isPhoneClockBehind = useClock((clock) => clock.isPhoneClockBehind);
+  const isPhoneClockWrong = useClock((clock) => clock.isPhoneClockWrong);
   const areOrdersKnown = useEmergencyOrders().confirmedAt !== null;
   const currentYear = getRegulatoryYear(today);
   return (
@@ -39,11 +39,11 @@ export function HuntStatusNotices({ regulatoryYear }: { regulatoryYear: number }
           message="A hunt shown as open may have been closed. Connect to check."
         />
       )}
-      {isPhoneClockBehind && (
+      {isPhoneClockWrong && (
         <Banner
           kind="warning"
-          title="This phone’s clock is wrong"
-          message={`Seasons are shown as of the last check, on ${formatDate(today)}. Set the clock to automatic.`}
+          title="This phone’s clock may be wrong"
+          message={`Seasons are shown for ${formatDate(today)}. Set the clock to automatic.`}
         />
       )}
     </>

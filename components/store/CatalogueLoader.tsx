@@ -1,4 +1,5 @@
 import type { Product } from '@ptarmigan/domain/store/product';
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
@@ -14,6 +15,7 @@ interface CatalogueLoaderProps {
 /** Fetches the products on mount, and shows the loading and failure states in their place. */
 export function CatalogueLoader({ renderProducts }: CatalogueLoaderProps): ReactNode {
   const products = useOrders((state) => state.products);
+  const unknownProductCount = useOrders((state) => state.unknownProductCount);
   const { runAction, errorMessage } = useAsyncAction(useOrders((state) => state.fetchProducts));
   const fetchProducts = useEffectEvent(runAction);
   useEffect(() => fetchProducts(), []);
@@ -25,8 +27,14 @@ export function CatalogueLoader({ renderProducts }: CatalogueLoaderProps): React
           <Banner
             kind="warning"
             title="May be outdated"
-            message="You need a connection to buy."
+            message={errorMessage}
             action={{ label: 'Retry', onPress: runAction }}
+          />
+        )}
+        {unknownProductCount > 0 && (
+          <Banner
+            kind="info"
+            message={`Update the app to see ${formatCount(unknownProductCount, 'more product')}.`}
           />
         )}
         {renderProducts(products)}

@@ -29,7 +29,8 @@ export function OrderConfirmation({ order }: { order: Order }): ReactNode {
   const credentials = useCredentials();
   const { isSyncing, syncFailure, syncWithServer } = useWallet((wallet) => wallet);
   const issuedCredentials = credentials.filter(({ id }) => order.credentialIds.includes(id));
-  const isOnPhone = issuedCredentials.length > 0 && syncFailure !== 'notSaved';
+  const isUnsaved = syncFailure?.reason === 'storageWrite';
+  const isOnPhone = issuedCredentials.length > 0 && !isUnsaved;
 
   return (
     <>
@@ -45,11 +46,11 @@ export function OrderConfirmation({ order }: { order: Order }): ReactNode {
       />
       {!isOnPhone && isSyncing && <LoadingState message="Saving to your wallet" />}
       {!isOnPhone && !isSyncing && <WalletNotices />}
-      {!isOnPhone && !isSyncing && syncFailure === 'unreachable' && (
+      {!isOnPhone && !isSyncing && syncFailure && !isUnsaved && (
         <Banner
           kind="warning"
           title="Not on this phone yet"
-          message="Your wallet could not be updated."
+          message={syncFailure.message}
           action={{ label: 'Retry', onPress: syncWithServer }}
         />
       )}

@@ -1,4 +1,8 @@
-import { getCredentialStatus } from '@ptarmigan/domain/credentials/status';
+import {
+  CHECK_DATE_LABEL,
+  getDisplayedStatus,
+  type DisplayedStatus,
+} from '@ptarmigan/domain/credentials/status';
 import { formatValidYears, isExpiringSoon } from '@ptarmigan/domain/credentials/walletGroups';
 import {
   formatDate,
@@ -17,7 +21,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, getTint, spacing } from '@/constants/theme';
-import { useToday } from '@/hooks/useClock';
+import { useClock, useToday } from '@/hooks/useClock';
 import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { KIND_APPEARANCES, LOCKING_TAG_NOTE } from './kindAppearance';
@@ -30,11 +34,14 @@ const HARVEST_RECORDED_CHIP: StatusChipProps = {
 
 function getStatusChip(
   credential: HeldCredential,
+  status: DisplayedStatus,
   today: CalendarDate,
   hasPendingHarvest: boolean,
 ): StatusChipProps {
   const { validFrom, validTo } = credential;
-  switch (getCredentialStatus(credential, today)) {
+  switch (status) {
+    case 'checkDate':
+      return { label: CHECK_DATE_LABEL, tone: 'amber', icon: 'alert-outline' };
     case 'revoked':
       return { label: 'Revoked', tone: 'red', icon: 'cancel' };
     case 'used':
@@ -62,11 +69,12 @@ export function CredentialCard({ credential }: { credential: HeldCredential }): 
   const today = useToday();
   const pendingHarvestDate =
     credential.report?.isSent === false ? (credential.validation?.date ?? null) : null;
-  const isValid = getCredentialStatus(credential, today) === 'active';
+  const status = useClock((clock) => getDisplayedStatus(credential, clock));
+  const isValid = status === 'active';
   const { icon, tone: kindTone } = KIND_APPEARANCES[credential.kind];
   const tone = isValid ? kindTone : 'supporting';
   const showColor = isValid ? 'teal' : 'supporting';
-  const chip = getStatusChip(credential, today, pendingHarvestDate !== null);
+  const chip = getStatusChip(credential, status, today, pendingHarvestDate !== null);
   const years = formatValidYears(credential);
 
   const notes = [

@@ -21,6 +21,7 @@ export function EmptyWallet(): ReactNode {
       </EmptyState>
     );
   }
+  if (wallet.unknownCredentials.length > 0) return null;
   if (wallet.lastSync?.customerId && wallet.damagedCount === 0) {
     return (
       <EmptyState
@@ -40,7 +41,7 @@ export function EmptyWallet(): ReactNode {
       icon="cloud-off-outline"
       tone="amber"
       title="Your licences are not on this phone yet"
-      message="They need a connection once. After that they work without one."
+      message={`They need a connection once. ${wallet.syncFailure?.message ?? 'After that they work without one.'}`}
     >
       <Button label="Try again" onPress={wallet.syncWithServer} />
     </EmptyState>

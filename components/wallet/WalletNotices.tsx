@@ -1,9 +1,10 @@
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import type { ReactNode } from 'react';
 
 import { SignInBanner } from '@/components/account/SignInBanner';
 import { Banner } from '@/components/ui/Banner';
-import { useClock } from '@/hooks/useClock';
+import { useClock, useToday } from '@/hooks/useClock';
 import { useSession } from '@/hooks/useSession';
 import { useWallet } from '@/hooks/useWallet';
 import { selectNeedsSignIn } from '@/state/sessionStore';
@@ -17,18 +18,26 @@ function useRetryAction(): { label: string; onPress: () => void } {
 /** Faults of the phone itself, shown above the credentials. */
 export function WalletNotices(): ReactNode {
   const damagedCount = useWallet((wallet) => wallet.damagedCount);
-  const isUnsaved = useWallet((wallet) => wallet.syncFailure === 'notSaved');
-  const isClockBehind = useClock((clock) => clock.isPhoneClockBehind);
-  const isClockAhead = useClock((clock) => clock.isPhoneClockAhead);
+  const unknownCount = useWallet((wallet) => wallet.unknownCredentials.length);
+  const isUnsaved = useWallet((wallet) => wallet.syncFailure?.reason === 'storageWrite');
+  const isPhoneClockWrong = useClock((clock) => clock.isPhoneClockWrong);
+  const today = useToday();
   const retryAction = useRetryAction();
 
   return (
     <>
-      {(isClockBehind || isClockAhead) && (
+      {isPhoneClockWrong && (
         <Banner
           kind="warning"
-          title="This phone’s clock is wrong"
-          message={`It is ${isClockBehind ? 'behind' : 'ahead'}, so a status may be wrong too. Set the date and time to automatic.`}
+          title="This phone’s clock may be wrong"
+          message={`Licences are shown for ${formatDate(today)}. Set the date and time to automatic.`}
+        />
+      )}
+      {unknownCount > 0 && (
+        <Banner
+          kind="warning"
+          title={`Update the app to show ${formatCount(unknownCount, 'licence')}`}
+          message="This version cannot read everything that the agency sent. Nothing has been lost."
         />
       )}
       {damagedCount > 0 && (

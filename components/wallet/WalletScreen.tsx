@@ -8,11 +8,13 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { TabScreen } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useSession } from '@/hooks/useSession';
 import { useCredentials } from '@/hooks/useCredentials';
+import { useSyncOnFocus } from '@/hooks/useSyncOnFocus';
 import { useWallet } from '@/hooks/useWallet';
 import { selectNeedsSignIn } from '@/state/sessionStore';
 
@@ -23,13 +25,15 @@ import { ConnectionNotice, WalletNotices } from './WalletNotices';
 export function WalletScreen(): ReactNode {
   const credentials = useCredentials();
   const checkedAt = useWallet((wallet) => wallet.lastSync?.serverTime);
-  const refresh = useAsyncAction(useWallet((wallet) => wallet.syncWithServer));
+  const refresh = useAsyncAction(useAccount().syncWithServer);
   const isOutdated = useWallet(
-    (wallet) => wallet.syncFailure === 'unreachable' && wallet.lastSync !== null,
+    ({ syncFailure, lastSync }) =>
+      syncFailure !== null && syncFailure.reason !== 'storageWrite' && lastSync !== null,
   );
   const needsSignIn = useSession(selectNeedsSignIn);
   const now = useCurrentMinute();
   const isAfterFirstFrame = useAfterFirstFrame();
+  useSyncOnFocus();
 
   return (
     <TabScreen

@@ -57,6 +57,7 @@ export const credentialSchema = v.object({
   ),
   acceptedReport: v.nullish(acceptedReportSchema, null),
   signedPayload: v.string(),
+  /** Set by the phone, from the response's time header. */
   fetchedAt: timestampSchema,
 });
 export type Credential = v.InferOutput<typeof credentialSchema>;
@@ -66,7 +67,22 @@ export const credentialsResponseSchema = v.object({
   /** Null if the account is not linked, in which case `credentials` is empty. */
   customerId: v.nullable(v.string()),
   issuer: v.string(),
-  serverTime: timestampSchema,
-  credentials: v.array(credentialSchema),
+  credentials: v.array(v.omit(credentialSchema, ['fetchedAt'])),
 });
 export type CredentialsResponse = v.InferOutput<typeof credentialsResponseSchema>;
+
+/** A credential as it arrived, which this version of the app may be unable to read. */
+export const rawCredentialSchema = v.looseObject({ id: v.string() });
+export type RawCredential = v.InferOutput<typeof rawCredentialSchema>;
+
+/** The response as the phone reads it: each credential is parsed later, by itself. */
+export const rawCredentialsResponseSchema = v.object({
+  ...credentialsResponseSchema.entries,
+  credentials: v.array(rawCredentialSchema),
+});
+
+export const walletSnapshotSchema = v.object({
+  ...rawCredentialsResponseSchema.entries,
+  serverTime: timestampSchema,
+});
+export type WalletSnapshot = v.InferOutput<typeof walletSnapshotSchema>;

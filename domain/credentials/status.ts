@@ -14,6 +14,19 @@ export function getCredentialStatus(
   return 'active';
 }
 
+export type DisplayedStatus = CredentialStatus | 'checkDate';
+
+export const CHECK_DATE_LABEL = 'Check the date';
+
+/** `checkDate` if the phone has seen `latestDate`, on which the status would not be today's. */
+export function getDisplayedStatus(
+  credential: Pick<Credential, 'validFrom' | 'validTo' | 'status'>,
+  { today, latestDate }: { today: CalendarDate; latestDate: CalendarDate },
+): DisplayedStatus {
+  const status = getCredentialStatus(credential, today);
+  return status === getCredentialStatus(credential, latestDate) ? status : 'checkDate';
+}
+
 /** The words that an officer reads, on the holder's screen and on the verification page. */
 export const CREDENTIAL_STATUS_LABELS: Record<CredentialStatus, string> = {
   active: 'Valid',

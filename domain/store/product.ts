@@ -57,3 +57,6 @@ export const productSchema = v.object({
 export type Product = v.InferOutput<typeof productSchema>;
 
 export const productsResponseSchema = v.object({ products: v.array(productSchema) });
+
+/** The response as the phone reads it: each product is parsed later, by itself. */
+export const rawProductsResponseSchema = v.object({ products: v.array(v.unknown()) });

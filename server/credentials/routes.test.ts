@@ -37,7 +37,6 @@ test('GET /credentials returns every field of a credential', async ({ backend })
       acceptedReport: null,
       status: 'active',
       speciesCode: 'moose',
-      fetchedAt: expect.stringContaining('2027-07-10T'),
     },
   ]);
 });

@@ -1,6 +1,5 @@
 import {
   credentialsResponseSchema,
-  type Credential,
   type CredentialsResponse,
 } from '@ptarmigan/domain/credentials/credential';
 import { getCredentialStatus } from '@ptarmigan/domain/credentials/status';
@@ -31,8 +30,7 @@ function serializeCredential(
   row: WalletRow,
   userId: string,
   today: CalendarDate,
-  fetchedAt: string,
-): Credential {
+): CredentialsResponse['credentials'][number] {
   const hasOwnSpecies = row.kind === 'lockingTag' || row.speciesCodes.length === 1;
   return {
     id: row.id,
@@ -54,7 +52,6 @@ function serializeCredential(
     validations: row.validations,
     acceptedReport: row.acceptedReport,
     signedPayload: row.signedPayload,
-    fetchedAt,
   };
 }
 
@@ -85,13 +82,11 @@ export function registerCredentialRoutes(
       const now = clock.getTime();
       const { accountId, customerId, rows } = await executeAuthenticated(walletQuery, request, now);
       const today = getAlaskaDate(now);
-      const serverTime = now.toISOString();
       return {
         userId: accountId,
         customerId,
         issuer: agencyName,
-        serverTime,
-        credentials: rows.map((row) => serializeCredential(row, accountId, today, serverTime)),
+        credentials: rows.map((row) => serializeCredential(row, accountId, today)),
       };
     },
   );

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import { revocationListSchema } from '@ptarmigan/domain/credentials/verificationData';
 
 import type { ServerDependencies } from '../dependencies';
@@ -25,10 +24,7 @@ const PAGE_HEADERS = {
   'cache-control': 'no-cache, no-transform',
 };
 
-export async function registerVerifyRoutes(
-  server: ApiServer,
-  dependencies: ServerDependencies,
-): Promise<void> {
+export function registerVerifyRoutes(server: ApiServer, dependencies: ServerDependencies): void {
   const loadRevocationsFile = createRevocationsLoader(dependencies);
   server.get(
     '/revocations',
@@ -41,18 +37,13 @@ export async function registerVerifyRoutes(
     async (_request, reply) => sendFile(reply, await loadRevocationsFile(), 'no-store'),
   );
 
-  // A child context limits compression to these routes.
-  await server.register(async (context: ApiServer) => {
-    await context.register(compress, { encodings: ['gzip'] });
-
-    for (const { url, contentType, loadBody } of PAGE_ASSETS) {
-      context.get(url, { schema: { hide: true } }, async (_request, reply) => {
-        const body = await loadBody();
-        return reply.headers(PAGE_HEADERS).type(contentType).send(body);
-      });
-    }
-    context.get('/verify/', { schema: { hide: true } }, (_request, reply) =>
-      reply.redirect('/verify'),
-    );
-  });
+  for (const { url, contentType, loadBody } of PAGE_ASSETS) {
+    server.get(url, { schema: { hide: true } }, async (_request, reply) => {
+      const body = await loadBody();
+      return reply.headers(PAGE_HEADERS).type(contentType).send(body);
+    });
+  }
+  server.get('/verify/', { schema: { hide: true } }, (_request, reply) =>
+    reply.redirect('/verify'),
+  );
 }

@@ -1,76 +1,133 @@
-import { errorResponseSchema } from '@ptarmigan/domain/api';
-import { parseOrNull } from '@ptarmigan/domain/schemas';
-import * as v from 'valibot';
+import type * as v from 'valibot';
 
-import { parseJson } from '../parseJson';
-import { ApiError, NetworkError } from './errors';
+import type { FileStore } from '@/device/fileStore';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+import { NetworkError } from './errors';
+import { assertSuccess, getServerTime, parseBody, readBytes } from './responses';
+import { REQUEST_TIMEOUT_MS, runWithTimeout } from './timeout';
 
-interface ApiRequest<Result> {
-  method: 'GET' | 'POST';
+interface JsonRequest<Body> {
   path: string;
-  body?: unknown;
   /** A successful response that does not match is a NetworkError. */
-  responseSchema: v.GenericSchema<unknown, Result>;
+  responseSchema: v.GenericSchema<unknown, Body>;
   token?: string;
   signal?: AbortSignal;
 }
 
-export interface ApiClient {
-  /** Rejects with an ApiError or a NetworkError, and nothing else. */
-  sendRequest: <Result>(request: ApiRequest<Result>) => Promise<Result>;
+interface ApiRequest<Body> extends JsonRequest<Body> {
+  method: 'GET' | 'POST';
+  body?: unknown;
 }
 
-async function fetchText(
-  apiUrl: string,
-  { method, path, body, token, signal }: ApiRequest<unknown>,
-): Promise<{ response: Response; text: string }> {
-  const headers: Record<string, string> = { accept: 'application/json' };
-  if (body !== undefined) headers['content-type'] = 'application/json';
-  if (token !== undefined) headers.authorization = `Bearer ${token}`;
+interface SnapshotRequest<Body> extends JsonRequest<Body> {
+  /** The file that keeps the last body. The caller deletes it at sign-out if it is personal. */
+  cachePath: string;
+}
 
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  signal?.addEventListener('abort', abortRequest);
-  try {
+export interface Snapshot<Body> {
+  body: Body;
+  /** When the server confirmed `body`. */
+  serverTime: string;
+}
+
+interface BytesRequest {
+  path: string;
+  /** The exact size after decompression. */
+  sizeBytes: number;
+  signal?: AbortSignal;
+  onProgress?: (receivedBytes: number) => void;
+}
+
+/** Requests time out after 15 s, and reject with an ApiError or a NetworkError. */
+export interface ApiClient {
+  sendRequest: <Body>(request: ApiRequest<Body>) => Promise<Body>;
+  /** A conditional GET: a body that has not changed is not transferred again. */
+  fetchSnapshot: <Body>(request: SnapshotRequest<Body>) => Promise<Snapshot<Body>>;
+}
+
+export interface PublicApiClient extends ApiClient {
+  /** Times out after 15 s without a byte, however long the whole transfer takes. */
+  fetchBytes: (request: BytesRequest) => Promise<Uint8Array<ArrayBuffer>>;
+  /** `listener` receives the time in each JSON response, including errors. */
+  setServerTimeListener: (listener: (serverTime: string) => void) => void;
+}
+
+interface ApiClientOptions {
+  apiUrl: string;
+  files: FileStore;
+  computeSha256: (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
+}
+
+const NOT_MODIFIED = 304;
+
+export function createApiClient(options: ApiClientOptions): PublicApiClient {
+  const { apiUrl, files, computeSha256 } = options;
+  let onServerTime: ((serverTime: string) => void) | undefined;
+
+  async function fetchResponse(
+    { method, path, body, token, signal }: ApiRequest<unknown>,
+    etag?: string,
+  ): Promise<Response> {
+    const headers: Record<string, string> = { accept: 'application/json' };
+    if (body !== undefined) headers['content-type'] = 'application/json';
+    if (token !== undefined) headers.authorization = `Bearer ${token}`;
+    if (etag !== undefined) headers['if-none-match'] = etag;
+
+    const startTimeMs = Date.now();
     const response = await fetch(apiUrl + path, {
       method,
       headers,
       body: body === undefined ? undefined : JSON.stringify(body),
-      signal: controller.signal,
+      signal,
     });
-    return { response, text: await response.text() };
-  } catch {
-    if (signal?.aborted) throw new NetworkError('cancelled');
-    throw new NetworkError(controller.signal.aborted ? 'timeout' : 'unreachable');
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
+    // A suspended app receives its response when it resumes, which can be days after it was sent.
+    const isRecent = Date.now() - startTimeMs <= REQUEST_TIMEOUT_MS;
+    const serverTime = getServerTime(response);
+    if (isRecent && serverTime !== null) onServerTime?.(serverTime);
+    return response;
   }
-}
 
-// A proxy or a Wi-Fi portal can answer with any status, so only our own error shape is trusted.
-function createResponseError(response: Response, body: unknown): Error {
-  const error = parseOrNull(errorResponseSchema, body)?.error;
-  if (!error) return new NetworkError('invalidResponse');
-  const retryAfterSeconds = Number(response.headers.get('retry-after')) || null;
-  return new ApiError(response.status, error.code, error.message, error.fields, retryAfterSeconds);
-}
+  // The server's ETag is the body's SHA-256, so it never confirms a damaged or edited cache file.
+  async function computeEtag(text: string): Promise<string> {
+    return `W/"${await computeSha256(new TextEncoder().encode(text))}"`;
+  }
 
-export function createApiClient(apiUrl: string): ApiClient {
   return {
-    sendRequest: async (request) => {
-      if (request.signal?.aborted) throw new NetworkError('cancelled');
-      const { response, text } = await fetchText(apiUrl, request);
-      if (request.signal?.aborted) throw new NetworkError('cancelled');
+    sendRequest: (request) =>
+      runWithTimeout(request.signal, async (signal) => {
+        const response = await fetchResponse({ ...request, signal });
+        await assertSuccess(response);
+        return parseBody(response, await response.text(), request.responseSchema);
+      }),
+    fetchSnapshot: ({ cachePath, ...request }) =>
+      runWithTimeout(request.signal, async (signal) => {
+        const cachedText = await files.readText(cachePath).catch(() => '');
+        const etag = cachedText ? await computeEtag(cachedText) : undefined;
+        const response = await fetchResponse({ ...request, method: 'GET', signal }, etag);
+        const isModified = response.status !== NOT_MODIFIED;
+        if (isModified) await assertSuccess(response);
 
-      const body = parseJson(text);
-      if (!response.ok) throw createResponseError(response, body);
-      const result = v.safeParse(request.responseSchema, body);
-      if (!result.success) throw new NetworkError('invalidResponse');
-      return result.output;
+        const text = isModified ? await response.text() : cachedText;
+        const body = parseBody(response, text, request.responseSchema);
+        const serverTime = getServerTime(response);
+        if (serverTime === null) throw new NetworkError('invalidResponse');
+        // If the write fails, the next request transfers the body again.
+        if (isModified) await files.writeFile(cachePath, text).catch(() => {});
+        return { body, serverTime };
+      }),
+    fetchBytes: ({ path, sizeBytes, signal: callerSignal, onProgress }) =>
+      runWithTimeout(callerSignal, async (signal, restartTimer) => {
+        // A native cache must not answer a retry with its copy of a damaged response.
+        const headers = { 'cache-control': 'no-cache, no-store' };
+        const response = await fetch(apiUrl + path, { headers, signal });
+        await assertSuccess(response);
+        return readBytes(response, sizeBytes, (receivedBytes) => {
+          restartTimer();
+          onProgress?.(receivedBytes);
+        });
+      }),
+    setServerTimeListener: (listener) => {
+      onServerTime = listener;
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { DownloadOptions, FileStore } from '@/device/fileStore';
 
-import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 import { NetworkError } from '../api/errors';
+import { REQUEST_TIMEOUT_MS } from '../api/timeout';
 import type { Services } from '../services';
 import { PackageError } from './errors';
 

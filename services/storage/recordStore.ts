@@ -1,6 +1,7 @@
 import { finiteNumberSchema, parseOrNull } from '@ptarmigan/domain/schemas';
 import * as v from 'valibot';
 
+import { FailureError } from '../failure';
 import { parseJson } from '../parseJson';
 
 /** The part of AsyncStorage that the app uses. */
@@ -28,15 +29,10 @@ export type StoredRecord<Value> =
   /** `data` is what could be parsed, for callers that can salvage part of it. */
   | { key: string; status: 'corrupt'; data: unknown };
 
-const STORAGE_ERROR_MESSAGES = {
-  read: 'This phone’s storage could not be read. Try again.',
-  write: 'Could not save on this phone. Free some space and try again.',
-};
-
 /** The storage itself failed, which says nothing about what it holds. */
-export class StorageError extends Error {
-  constructor(operation: keyof typeof STORAGE_ERROR_MESSAGES, cause: unknown) {
-    super(STORAGE_ERROR_MESSAGES[operation], { cause });
+export class StorageError extends FailureError {
+  constructor(operation: 'read' | 'write', cause: unknown) {
+    super(operation === 'read' ? 'storageRead' : 'storageWrite', { cause });
   }
 }
 

@@ -1,11 +1,13 @@
 import { timestampSchema } from '@ptarmigan/domain/api';
 import {
   credentialSchema,
+  rawCredentialSchema,
   type Credential,
-  type CredentialsResponse,
+  type RawCredential,
+  type WalletSnapshot,
 } from '@ptarmigan/domain/credentials/credential';
 import { decodeSignedCode, type SignedFields } from '@ptarmigan/domain/credentials/signedCode';
-import { integerSchema } from '@ptarmigan/domain/schemas';
+import { integerSchema, parseItems } from '@ptarmigan/domain/schemas';
 import * as v from 'valibot';
 
 import { getAccountKey } from './accountKeys';
@@ -13,6 +15,16 @@ import type { RecordFormat, RecordStore } from './recordStore';
 
 /** A credential whose signed fields come from its code, so screen and code cannot disagree. */
 export type WalletCredential = Credential & SignedFields;
+
+const walletCredentialSchema = v.pipe(
+  credentialSchema,
+  v.rawTransform(({ dataset: { value }, addIssue, NEVER }): WalletCredential => {
+    const code = decodeSignedCode(value.signedPayload);
+    if (code) return { ...value, ...code.fields };
+    addIssue({ message: 'signedPayload is not a signed code of a known format.' });
+    return NEVER;
+  }),
+);
 
 const lastSyncSchema = v.object({
   customerId: v.nullable(v.string()),
@@ -24,13 +36,15 @@ type LastSync = v.InferOutput<typeof lastSyncSchema>;
 
 export interface Wallet {
   credentials: WalletCredential[];
-  /** How many more credentials the wallet should hold than it can show. */
+  /** From a newer server. They stay in storage, where an updated app can read them. */
+  unknownCredentials: RawCredential[];
+  /** How many credentials are corrupt or missing in storage. */
   damagedCount: number;
   /** Null if the wallet has never been fetched on this phone. */
   lastSync: LastSync | null;
 }
 
-const CREDENTIAL_FORMAT: RecordFormat<Credential> = { version: 1, schema: credentialSchema };
+const CREDENTIAL_FORMAT: RecordFormat<RawCredential> = { version: 1, schema: rawCredentialSchema };
 const LAST_SYNC_FORMAT: RecordFormat<LastSync> = { version: 1, schema: lastSyncSchema };
 
 function getCredentialPrefix(accountId: string): string {
@@ -42,33 +56,30 @@ function getLastSyncKey(accountId: string): string {
 }
 
 function buildWallet(
-  credentials: Credential[],
+  credentials: RawCredential[],
   recordCount: number,
   lastSync: LastSync | null,
 ): Wallet {
-  const decodedCredentials = credentials.flatMap((credential) => {
-    const code = decodeSignedCode(credential.signedPayload);
-    return code ? [{ ...credential, ...code.fields }] : [];
-  });
+  const { items, unknownItems } = parseItems(walletCredentialSchema, credentials);
   const expectedCount = Math.max(recordCount, lastSync?.credentialCount ?? 0);
   return {
-    credentials: decodedCredentials,
-    damagedCount: expectedCount - decodedCredentials.length,
+    credentials: items,
+    unknownCredentials: unknownItems,
+    damagedCount: expectedCount - credentials.length,
     lastSync,
   };
 }
 
-function getLastSync({
-  customerId,
-  issuer,
-  serverTime,
-  credentials,
-}: CredentialsResponse): LastSync {
+function getLastSync({ customerId, issuer, serverTime, credentials }: WalletSnapshot): LastSync {
   return { customerId, issuer, serverTime, credentialCount: credentials.length };
 }
 
-export function convertToWallet(response: CredentialsResponse): Wallet {
-  return buildWallet(response.credentials, response.credentials.length, getLastSync(response));
+function listCredentials({ credentials, serverTime }: WalletSnapshot): RawCredential[] {
+  return credentials.map((credential) => ({ ...credential, fetchedAt: serverTime }));
+}
+
+export function convertToWallet(snapshot: WalletSnapshot): Wallet {
+  return buildWallet(listCredentials(snapshot), snapshot.credentials.length, getLastSync(snapshot));
 }
 
 export async function readWallet(records: RecordStore, accountId: string): Promise<Wallet> {
@@ -85,21 +96,18 @@ export async function readWallet(records: RecordStore, accountId: string): Promi
 }
 
 /** Writes the sync time last, so an interrupted write never claims to be current. */
-export async function writeWallet(
-  records: RecordStore,
-  response: CredentialsResponse,
-): Promise<void> {
-  const prefix = getCredentialPrefix(response.userId);
+export async function writeWallet(records: RecordStore, snapshot: WalletSnapshot): Promise<void> {
+  const prefix = getCredentialPrefix(snapshot.userId);
   const credentialsByKey = new Map(
-    response.credentials.map((credential) => [prefix + credential.id, credential]),
+    listCredentials(snapshot).map((credential) => [prefix + credential.id, credential]),
   );
   await records.writeRecords([...credentialsByKey], CREDENTIAL_FORMAT);
   const storedKeys = await records.listKeys(prefix);
   await records.deleteRecords(storedKeys.filter((key) => !credentialsByKey.has(key)));
   await records.writeRecord(
-    getLastSyncKey(response.userId),
+    getLastSyncKey(snapshot.userId),
     LAST_SYNC_FORMAT,
-    getLastSync(response),
+    getLastSync(snapshot),
   );
 }
 

@@ -110,7 +110,7 @@ test('H5: a busy server leaves the harvest Pending, and Send now sends it', asyn
   await fillMooseForm(page);
   backend.faults.setFault({ kind: 'serverError' });
   await getButton(page, 'Submit').click();
-  await expect(getText(page, /^The server cannot take reports/)).toBeVisible();
+  await expect(getText(page, /^The server is busy/)).toBeVisible();
   backend.faults.setFault({ kind: 'none' });
 
   await getButton(page, 'Send now').click();

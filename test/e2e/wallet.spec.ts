@@ -161,13 +161,13 @@ test('W6: setting the clock back does not revive a licence', async ({ page, back
   await getButton(page, 'Expired (1)').click();
   await getButton(page, /^Show /).click();
   await expect(page.getByRole('heading')).toHaveText('Expired');
-  await expect(page.getByRole('alert')).toContainText('This phone’s clock is wrong');
+  await expect(page.getByRole('alert')).toContainText('This phone’s clock may be wrong');
 });
 
 test('a clock that is ahead of the server gets a warning', async ({ page }) => {
   await page.clock.install({ time: Date.now() + 365 * DAY_MS });
   await signIn(page, 'resident');
-  await expect(getText(page, 'This phone’s clock is wrong')).toBeVisible();
+  await expect(getText(page, 'This phone’s clock may be wrong')).toBeVisible();
 });
 
 test('unreadable storage at launch is reported, and Try again opens the wallet', async ({

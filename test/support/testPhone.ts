@@ -3,8 +3,7 @@ import { hash, randomUUID } from 'node:crypto';
 import { createApiClient } from '@/services/api/apiClient';
 import type { Services } from '@/services/services';
 import { createRecordStore } from '@/services/storage/recordStore';
-import { createClockStore } from '@/state/clockStore';
-import { createSessionStore } from '@/state/sessionStore';
+import { createAppStores } from '@/state/createAppStores';
 
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage } from './memoryStorage';
@@ -13,23 +12,25 @@ import { createMemoryStorage } from './memoryStorage';
 export function createTestPhone(apiUrl: string) {
   const storage = createMemoryStorage();
   const files = createMemoryFileStore();
+  const computeSha256 = async (bytes: Uint8Array) => hash('sha256', bytes);
   const services: Services = {
     apiUrl,
-    api: createApiClient(apiUrl),
+    api: createApiClient({ apiUrl, files, computeSha256 }),
     records: createRecordStore(storage),
     files,
     generateUuid: randomUUID,
-    computeSha256: async (bytes) => hash('sha256', bytes),
+    computeSha256,
   };
 
   /** A cold start: builds new stores and loads them from storage. Makes no request. */
   async function launchApp() {
-    const clock = createClockStore(services.records);
-    const session = createSessionStore({ services, clock });
-    await clock.getState().loadFromStorage();
-    await session.getState().loadFromStorage();
-    await session.getState().account?.loadFromStorage();
-    return { services, clock, session, getAccount: () => session.getState().account! };
+    const stores = createAppStores(services, () => {
+      throw new Error('The location store needs native modules. Use a *.phone.test file.');
+    });
+    await stores.loadStartupState();
+    const { clock, scheduler, session } = stores;
+    const getAccount = () => session.getState().account!;
+    return { stores, services, clock, scheduler, session, getAccount };
   }
 
   /** Launches, signs in, and waits for the first synchronization. */
