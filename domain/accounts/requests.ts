@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import { parseDateText } from '../dates/parseDateText';
 import { foldText, normalizeIdentifier } from '../text/normalize';
+import type { AccessRole } from './person';
 import { residencySchema } from './user';
 
-export const EMAIL_CODE_LENGTH = 8;
+const EMAIL_CODE_LENGTH = 12;
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 200;
 const MAX_NAME_LENGTH = 120;
@@ -34,10 +35,10 @@ const noHiddenCharacters = v.regex<string, string>(
 );
 
 export const personNameSchema = v.pipe(
-  v.string('Enter your full name.'),
+  v.string('Enter the full name.'),
   v.transform((name) => name.normalize('NFC').replace(/\s+/g, ' ').trim()),
   v.maxCodePoints(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
-  v.check((name) => foldText(name) !== '', 'Enter your full name.'),
+  v.check((name) => foldText(name) !== '', 'Enter the full name.'),
   noHiddenCharacters,
 );
 
@@ -54,7 +55,7 @@ export const identifierSchema = v.pipe(
   noHiddenCharacters,
 );
 
-const BIRTH_DATE_MESSAGE = 'Enter your date of birth as month, day and year, such as 04/23/1985.';
+const BIRTH_DATE_MESSAGE = 'Enter the date of birth as month, day and year, such as 04/23/1985.';
 
 const birthDateSchema = v.pipe(
   v.string(BIRTH_DATE_MESSAGE),
@@ -66,8 +67,15 @@ const birthDateSchema = v.pipe(
 export const signInRequestSchema = v.object({
   email: emailSchema,
   password: v.pipe(passwordSchema, v.minLength(1, 'Enter your password.')),
+  /** From this phone's last sign-in. */
+  phoneKey: v.optional(v.pipe(v.string(), v.maxLength(100))),
 });
 export type SignInRequest = v.InferOutput<typeof signInRequestSchema>;
+
+/** A phone that signs out offline keeps only its token's digest, which can do nothing else. */
+export const signOutRequestSchema = v.object({
+  tokenSha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
+});
 
 /** Both flows mail a code to `/auth/<purpose>`, then take it at `/auth/<purpose>/confirm`. */
 export const EMAIL_CODE_PURPOSES = ['register', 'reset'] as const;
@@ -75,15 +83,17 @@ export type EmailCodePurpose = (typeof EMAIL_CODE_PURPOSES)[number];
 
 export const emailCodeRequestSchema = v.object({ email: emailSchema });
 
-const CODE_MESSAGE = `Enter the ${EMAIL_CODE_LENGTH}-digit code from the email.`;
+const CODE_MESSAGE = `Enter the ${EMAIL_CODE_LENGTH} letters and digits of the code in the email.`;
+
+const emailCodeSchema = v.pipe(
+  v.string(CODE_MESSAGE),
+  v.transform(normalizeIdentifier),
+  v.length(EMAIL_CODE_LENGTH, CODE_MESSAGE),
+);
 
 export const confirmEmailCodeRequestSchema = v.object({
   email: emailSchema,
-  code: v.pipe(
-    v.string(CODE_MESSAGE),
-    v.transform(normalizeIdentifier),
-    v.length(EMAIL_CODE_LENGTH, CODE_MESSAGE),
-  ),
+  code: emailCodeSchema,
   password: v.pipe(
     passwordSchema,
     v.minCodePoints(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
@@ -91,12 +101,25 @@ export const confirmEmailCodeRequestSchema = v.object({
 });
 export type ConfirmEmailCodeRequest = v.InferOutput<typeof confirmEmailCodeRequestSchema>;
 
-export const linkRequestSchema = v.object({ dob: birthDateSchema, number: identifierSchema });
+/** The routes that give an account each role, on an existing record or a new one. */
+export const LINK_PATHS: Record<AccessRole, { existing: string; new: string }> = {
+  holder: { existing: '/auth/link', new: '/auth/customer' },
+  carrier: { existing: '/people', new: '/people/new' },
+};
+
+export const linkRequestSchema = v.object({
+  dob: birthDateSchema,
+  number: identifierSchema,
+  /** Mailed by an earlier request that was refused with `code_required`. */
+  code: v.optional(emailCodeSchema),
+});
 export type LinkRequest = v.InferOutput<typeof linkRequestSchema>;
 
 export const newCustomerRequestSchema = v.object({
   name: personNameSchema,
   dob: birthDateSchema,
   residency: residencySchema,
+  /** Answers `similar_customer`: the record with this surname and birth date is someone else's. */
+  isDifferentPerson: v.optional(v.boolean()),
 });
 export type NewCustomerRequest = v.InferOutput<typeof newCustomerRequestSchema>;

@@ -6,7 +6,7 @@ import { uuidSchema } from '../schemas';
 
 /** Signed codes store an index into this list: append to it, and never reorder it. */
 export const RESIDENCIES = ['resident', 'nonresident', 'alien'] as const;
-export const residencySchema = v.picklist(RESIDENCIES, 'Choose your residency.');
+export const residencySchema = v.picklist(RESIDENCIES, 'Choose the residency.');
 export type Residency = v.InferOutput<typeof residencySchema>;
 
 export const RESIDENCY_LABELS: Record<Residency, string> = {
@@ -33,5 +33,7 @@ export const userResponseSchema = v.object({ user: userSchema });
 export const sessionResponseSchema = v.object({
   token: v.pipe(v.string(), v.minLength(1)),
   user: userSchema,
+  /** Sent with later sign-ins, it exempts this phone from the limits that strangers can reach. */
+  phoneKey: v.string(),
 });
 export type SessionResponse = v.InferOutput<typeof sessionResponseSchema>;

@@ -62,13 +62,3 @@ export async function requireCarriedCustomer(
   if (isRemoved) throw createNotCarriedError();
   return customerId;
 }
-
-export async function saveCarrier(
-  db: QueryExecutor,
-  carrier: typeof carriers.$inferInsert,
-): Promise<void> {
-  await db
-    .insert(carriers)
-    .values(carrier)
-    .onConflictDoUpdate({ target: [carriers.accountId, carriers.customerId], set: carrier });
-}

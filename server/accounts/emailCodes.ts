@@ -1,114 +1,101 @@
-import { randomInt } from 'node:crypto';
-
-import {
-  EMAIL_CODE_LENGTH,
-  type ConfirmEmailCodeRequest,
-  type EmailCodePurpose,
-} from '@ptarmigan/domain/accounts/requests';
-import type { SessionResponse } from '@ptarmigan/domain/accounts/user';
+import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 import { addMinutes } from 'date-fns';
 import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Transaction } from '../database/connection';
+import { acquireLock } from '../database/locks';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { clearAttempts, recordAttempt } from './attemptLimits';
-import { composeCodeMail, WRONG_FLOW_MAILS } from './messages';
-import { hashSecret, verifySecret } from './secrets';
-import { createSession } from './sessions';
-import { accounts, emailCodes, sessions } from './tables';
-import { loadUser } from './users';
+import { generateReferenceNumber } from '../referenceNumber';
+import { CODE_LIFETIME_MINUTES, type MailContent } from './messages';
+import { computeMac } from './secrets';
+import { emailCodes } from './tables';
 
-const CODE_LIFETIME_MINUTES = 15;
+export type EmailCode = typeof emailCodes.$inferSelect;
 
-function createWrongCodeError(): HttpError {
-  const message = 'That code is wrong or has expired. Check it, or send a new one.';
+interface CodeRequest extends Pick<EmailCode, 'email' | 'purpose'> {
+  composeMail: (code: string) => MailContent;
+}
+
+// Bounds the mail that one client address can cause, whichever recipients it names.
+export const MAIL_RATE_LIMIT = { max: 300, timeWindow: '1 hour' };
+
+// This limits mail without locking anyone out: while it refuses, the mailbox holds a working code.
+const MAX_CURRENT_CODES = 5;
+
+export function createCodeError(
+  message = 'That code is wrong or has expired. Check it, or send a new one.',
+): HttpError {
   return new HttpError(422, 'wrong_code', message, { fields: { code: message } });
 }
 
-/** Does the same work, and sends one mail, whether or not `email` has an account. */
-export async function sendEmailCode(
-  dependencies: ServerDependencies,
-  purpose: EmailCodePurpose,
-  email: string,
+function hashCode(signingSecret: string, purpose: string, code: string): string {
+  return computeMac(signingSecret, 'email-code', purpose, normalizeIdentifier(code));
+}
+
+/** Mails a new code. Earlier codes keep working, and a mail that fails leaves no trace. */
+export async function sendCode(
+  { db, clock, mailer, signingSecret }: ServerDependencies,
+  { email, purpose, composeMail }: CodeRequest,
   logger: FastifyBaseLogger,
 ): Promise<void> {
-  const { db, clock, mailer } = dependencies;
-  await recordAttempt(dependencies, 'codeRequestByEmail', email);
+  const now = clock.getTime();
+  const code = generateReferenceNumber();
+  const codeHash = hashCode(signingSecret, purpose, code);
+  await db.transaction(async (transaction) => {
+    await acquireLock(transaction, `email-codes:${email}`);
+    const currentCount = await transaction.$count(
+      emailCodes,
+      and(
+        eq(emailCodes.email, email),
+        eq(emailCodes.purpose, purpose),
+        gt(emailCodes.expiresAt, now),
+      ),
+    );
+    if (currentCount >= MAX_CURRENT_CODES) {
+      const message = `We have already sent ${MAX_CURRENT_CODES} emails for this. Use the code in the newest one.`;
+      throw new HttpError(429, 'code_required', message);
+    }
+    const expiresAt = addMinutes(now, CODE_LIFETIME_MINUTES);
+    await transaction.insert(emailCodes).values({ codeHash, email, purpose, expiresAt });
+  });
 
-  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
-  const values = {
-    codeHash: await hashSecret(code),
-    expiresAt: addMinutes(clock.getTime(), CODE_LIFETIME_MINUTES),
-  };
-  await db
-    .insert(emailCodes)
-    .values({ email, purpose, ...values })
-    .onConflictDoUpdate({ target: [emailCodes.email, emailCodes.purpose], set: values });
-
-  const hasAccount = (await db.$count(accounts, eq(accounts.email, email))) > 0;
-  const applicablePurpose: EmailCodePurpose = hasAccount ? 'reset' : 'register';
-  const content =
-    purpose === applicablePurpose
-      ? composeCodeMail(purpose, code, CODE_LIFETIME_MINUTES)
-      : WRONG_FLOW_MAILS[purpose];
   try {
-    await mailer.sendMail({ to: email, ...content });
+    await mailer.sendMail({ to: email, ...composeMail(code) });
   } catch (error) {
     logger.error({ cause: String(error) }, 'Sending an e-mail code failed');
+    await db.delete(emailCodes).where(eq(emailCodes.codeHash, codeHash));
     throw new HttpError(503, 'mail_failed', 'The email could not be sent. Try again soon.');
   }
 }
 
-/** Creates the account or replaces its password. Returns the account id, or null if neither fits. */
-async function savePassword(
-  transaction: Transaction,
-  purpose: EmailCodePurpose,
-  email: string,
-  passwordHash: string,
-): Promise<string | null> {
-  const query =
-    purpose === 'register'
-      ? transaction.insert(accounts).values({ email, passwordHash }).onConflictDoNothing()
-      : transaction.update(accounts).set({ passwordHash }).where(eq(accounts.email, email));
-  const [account] = await query.returning();
-  return account?.id ?? null;
+/**
+ * Finds an unexpired code, used or not. Guesses are not counted, because a stranger could use up a
+ * count; the code's 57 bits protect it instead.
+ */
+export async function findCode(
+  { db, clock, signingSecret }: ServerDependencies,
+  purpose: string,
+  code: string,
+): Promise<EmailCode | undefined> {
+  const codeHash = hashCode(signingSecret, purpose, code);
+  const [storedCode] = await db
+    .select()
+    .from(emailCodes)
+    .where(and(eq(emailCodes.codeHash, codeHash), gt(emailCodes.expiresAt, clock.getTime())));
+  return storedCode;
 }
 
-/** The password arrives with the code, so nobody can preset one for an address they do not own. */
-export async function confirmEmailCode(
-  dependencies: ServerDependencies,
-  purpose: EmailCodePurpose,
-  { email, code, password }: ConfirmEmailCodeRequest,
-): Promise<SessionResponse> {
-  const { db, clock } = dependencies;
-  const now = clock.getTime();
-  await recordAttempt(dependencies, 'codeCheckByEmail', email);
-
-  const isCurrentCode = and(
-    eq(emailCodes.email, email),
-    eq(emailCodes.purpose, purpose),
-    gt(emailCodes.expiresAt, now),
-  );
-  const [stored] = await db.select().from(emailCodes).where(isCurrentCode);
-  const isCorrect = await verifySecret(stored?.codeHash, code);
-  if (!stored || !isCorrect) throw createWrongCodeError();
-
-  const passwordHash = await hashSecret(password);
-  const response = await db.transaction(async (transaction) => {
-    const consumedCodes = await transaction
-      .delete(emailCodes)
-      .where(and(isCurrentCode, eq(emailCodes.codeHash, stored.codeHash)))
-      .returning();
-    if (consumedCodes.length === 0) throw createWrongCodeError();
-
-    const accountId = await savePassword(transaction, purpose, email, passwordHash);
-    if (accountId === null) throw createWrongCodeError();
-    await transaction.delete(sessions).where(eq(sessions.accountId, accountId));
-    const token = await createSession(transaction, accountId, now);
-    return { token, user: await loadUser(transaction, accountId) };
-  });
-  await clearAttempts(dependencies, 'signInByEmail', email);
-  return response;
+/** Marks the code as used. Returns false if it already was. */
+export async function consumeCode(
+  transaction: Transaction,
+  { codeHash }: EmailCode,
+): Promise<boolean> {
+  const consumedCodes = await transaction
+    .update(emailCodes)
+    .set({ isUsed: true })
+    .where(and(eq(emailCodes.codeHash, codeHash), eq(emailCodes.isUsed, false)))
+    .returning();
+  return consumedCodes.length > 0;
 }

@@ -1,152 +1,172 @@
-import type { LinkRequest, NewCustomerRequest } from '@ptarmigan/domain/accounts/requests';
-import type { User } from '@ptarmigan/domain/accounts/user';
-import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
-import { foldText, normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
-import { and, eq, isNull } from 'drizzle-orm';
-import type { FastifyBaseLogger } from 'fastify';
+import type { LinkRequest } from '@ptarmigan/domain/accounts/requests';
+import { and, eq } from 'drizzle-orm';
 
-import { credentials } from '../credentials/tables';
-import { customers, type Customer } from '../customers/tables';
-import type { QueryExecutor } from '../database/connection';
-import { getSqlState, SQL_STATES } from '../database/errors';
-import { acquireLock } from '../database/locks';
+import type { Customer } from '../customers/tables';
+import type { QueryExecutor, Transaction } from '../database/connection';
+import { unwrapQueryError } from '../database/errors';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { generateReferenceNumber } from '../referenceNumber';
-import { recordAttempt } from './attemptLimits';
-import { composeLinkNotice } from './messages';
-import { accounts } from './tables';
-import { loadUser } from './users';
+import { isCarrying } from './access';
+import { limitWrongGuesses, type AttemptCounter } from './attemptLimits';
+import { findHolder, grantAccess, lockCustomer, revokeAccess } from './carriers';
+import { getConsentPurpose, listApprovers, sendConsentCodes, type Applicant } from './consent';
+import { consumeCode, createCodeError, findCode, type EmailCode } from './emailCodes';
+import { findCustomer, getNumberKey } from './findCustomer';
+import { composeAccessNotice } from './messages';
+import { carriers } from './tables';
 
-function createMismatchError(agencyName: string): HttpError {
-  return new HttpError(
-    422,
-    'link_mismatch',
-    'We could not link a record with that date of birth and number. ' +
-      `Check both, or contact ${agencyName}.`,
-  );
+/** The record that a request names, and the mailed code that came with it. */
+interface Claim {
+  customer: Customer;
+  code?: EmailCode;
 }
 
-/** Finds the one customer born on `dob` with this customer, permanent ID or credential number. */
-async function findCustomer(
-  db: QueryExecutor,
-  { dob, number }: LinkRequest,
-): Promise<Customer | undefined> {
-  const normalizedNumber = normalizeIdentifier(number);
-  const [credential] = await db
-    .select({ customerId: credentials.customerId })
-    .from(credentials)
-    .where(eq(credentials.normalizedNumber, normalizedNumber));
-  const candidates = await db.select().from(customers).where(eq(customers.dob, dob));
-  const matches = candidates.filter(
-    (customer) =>
-      customer.id === credential?.customerId ||
-      customer.normalizedNumber === normalizedNumber ||
-      normalizeIdentifier(customer.permanentId ?? '') === normalizedNumber,
-  );
-  return matches.length === 1 ? matches[0] : undefined;
+type ClaimOutcome =
+  | { status: 'needsConsent'; approvers: string[] }
+  | { status: 'granted'; formerHolderEmail?: string };
+
+/** A wrong birth date and a wrong code get one reply, so this needs no limit on guesses. */
+async function identifyByCode(
+  dependencies: ServerDependencies,
+  applicant: Applicant,
+  customer: Customer | undefined,
+  codeText: string,
+): Promise<Claim> {
+  const code = await findCode(dependencies, getConsentPurpose(applicant, customer?.id), codeText);
+  if (!customer || !code) throw createCodeError();
+  return { customer, code };
 }
 
-async function saveLink(
+async function sendRecoveryCodes(
+  dependencies: ServerDependencies,
+  applicant: Applicant,
+  customer: Customer,
+): Promise<void> {
+  const { db, clock } = dependencies;
+  const approvers = await listApprovers(db, customer, applicant.role, clock.getTime());
+  if (approvers.length === 0 && customer.email !== null) approvers.push(customer.email);
+  await sendConsentCodes(dependencies, applicant, customer, approvers);
+}
+
+/**
+ * Applies the limits on guessing one number's birth date. Past them, the reply no longer says
+ * whether the date was right: only the record's mailbox learns that, with a code.
+ */
+async function identifyByBirthDate(
+  dependencies: ServerDependencies,
+  applicant: Applicant,
+  customer: Customer | undefined,
+  numberKey: string,
+): Promise<Claim> {
+  const { agencyName } = dependencies;
+  if (customer?.email === applicant.accountEmail) return { customer };
+  const counters: AttemptCounter[] = [
+    ['linkByNumberAndAccount', `${numberKey} ${applicant.accountId}`],
+    ['linkByNumber', numberKey],
+  ];
+  try {
+    return await limitWrongGuesses(dependencies, counters, async () => {
+      if (customer) return { customer };
+      const message = `We could not find one record with that date of birth and number. Check both, try another number, or contact ${agencyName}.`;
+      throw new HttpError(422, 'link_mismatch', message);
+    });
+  } catch (error) {
+    if (!(error instanceof HttpError && error.statusCode === 429)) throw error;
+    if (customer) {
+      // Not awaited, or the time that mail takes would confirm the birth date.
+      sendRecoveryCodes(dependencies, applicant, customer).catch((cause: unknown) =>
+        applicant.logger.error({ cause: String(unwrapQueryError(cause)) }, 'Link code not sent'),
+      );
+    }
+    const message =
+      'Too many wrong dates of birth have been tried with this number. If yours is right and the ' +
+      'record has an email address, we are sending a code there. Otherwise use another licence ' +
+      `number of the same person, or contact ${agencyName}.`;
+    throw new HttpError(429, 'code_required', message, error.details);
+  }
+}
+
+async function isBarred(
   db: QueryExecutor,
   accountId: string,
   customerId: string,
-  now: Date,
-): Promise<void> {
-  const updatedAccounts = await db
-    .update(accounts)
-    .set({ customerId, linkedAt: now })
-    .where(and(eq(accounts.id, accountId), isNull(accounts.customerId)))
-    .returning({ id: accounts.id });
-  if (updatedAccounts.length === 0) {
-    throw new HttpError(409, 'already_linked', 'This account is already linked to a record.');
-  }
+): Promise<boolean> {
+  const isCarrierRow = and(eq(carriers.accountId, accountId), eq(carriers.customerId, customerId));
+  return (await db.$count(carriers, and(isCarrierRow, eq(carriers.status, 'barred')))) > 0;
 }
 
+async function settleClaim(
+  { clock, agencyName }: ServerDependencies,
+  transaction: Transaction,
+  { accountId, role }: Applicant,
+  { customer: { id: customerId }, code }: Claim,
+): Promise<ClaimOutcome> {
+  const updatedAt = clock.getTime();
+  const customer = await lockCustomer(transaction, customerId);
+  if (await isBarred(transaction, accountId, customerId)) {
+    const message = `${agencyName} took this record off your account. Contact them to get it back.`;
+    throw new HttpError(403, 'link_barred', message);
+  }
+
+  const approvers = await listApprovers(transaction, customer, role, updatedAt);
+  if (code) {
+    // The code's recipient may have lost the record since it was mailed.
+    const isApproved = approvers.length === 0 || approvers.includes(code.email);
+    if (!isApproved || !(await consumeCode(transaction, code))) throw createCodeError();
+  } else if (approvers.length > 0) {
+    return { status: 'needsConsent', approvers };
+  }
+
+  const formerHolder = role === 'holder' ? await findHolder(transaction, customerId) : undefined;
+  if (formerHolder) {
+    const change = { accountId: formerHolder.id, customerId, updatedAt };
+    await revokeAccess(transaction, change, 'removed');
+  }
+  await grantAccess(transaction, { accountId, customerId, updatedAt }, role);
+  return { status: 'granted', formerHolderEmail: formerHolder?.email };
+}
+
+function maskEmail(email: string): string {
+  return email.replace(/(?<=.)[^@]*/, '•••');
+}
+
+/**
+ * Gives the applicant its role on an existing record. If someone must agree first, mails them a
+ * code and throws `code_required`; the same request with that code then succeeds.
+ */
 export async function linkExistingCustomer(
   dependencies: ServerDependencies,
-  accountId: string,
+  applicant: Applicant,
   request: LinkRequest,
-  logger: FastifyBaseLogger,
-): Promise<User> {
-  const { db, clock, mailer, agencyName } = dependencies;
-  await recordAttempt(dependencies, 'linkByAccount', accountId);
-  await recordAttempt(dependencies, 'linkByNumber', normalizeIdentifier(request.number));
+): Promise<void> {
+  const { db, mailer } = dependencies;
+  const { accountId, role, logger } = applicant;
+  const match = await findCustomer(db, request);
+  // A retry after a lost reply.
+  if (role === 'carrier' && match && (await isCarrying(db, accountId, match.id))) return;
 
-  const customer = await findCustomer(db, request);
-  if (!customer) throw createMismatchError(agencyName);
-  try {
-    await saveLink(db, accountId, customer.id, clock.getTime());
-  } catch (error) {
-    const isLinkedElsewhere = getSqlState(error) === SQL_STATES.uniqueViolation;
-    throw isLinkedElsewhere ? createMismatchError(agencyName) : error;
+  const claim = await (request.code
+    ? identifyByCode(dependencies, applicant, match, request.code)
+    : limitWrongGuesses(dependencies, [['linkByAccount', accountId]], () =>
+        identifyByBirthDate(dependencies, applicant, match, getNumberKey(request.number)),
+      ));
+  const { customer, code } = claim;
+
+  const outcome = await db.transaction((transaction) =>
+    settleClaim(dependencies, transaction, applicant, claim),
+  );
+  if (outcome.status === 'needsConsent') {
+    const recipients = await sendConsentCodes(dependencies, applicant, customer, outcome.approvers);
+    const message = `This record needs permission. We emailed a code to ${recipients.map(maskEmail).join(' and another to ')}.`;
+    throw new HttpError(403, 'code_required', message);
   }
 
-  const user = await loadUser(db, accountId);
-  if (customer.email !== null) {
+  const notice = composeAccessNotice(dependencies, { ...applicant, customerName: customer.name });
+  for (const to of new Set([customer.email, outcome.formerHolderEmail])) {
+    if (!to || to === code?.email) continue;
     // An outdated address on the record must not keep its holder from their licences.
     await mailer
-      .sendMail({ to: customer.email, ...composeLinkNotice(agencyName, user.authSubject) })
+      .sendMail({ to, ...notice })
       .catch((error) => logger.error({ accountId, cause: String(error) }, 'Link notice failed'));
   }
-  return user;
-}
-
-function listWordsWithoutInitials(name: string): string[] {
-  return foldText(name)
-    .split(' ')
-    .filter((word) => !/^[a-z]$/.test(word));
-}
-
-/** Matches "Mc Donald" with "McDonald", and "Ann M. Lee" with "LEE, Ann Marie". */
-function isSameName(left: string, right: string): boolean {
-  if (foldText(left).replaceAll(' ', '') === foldText(right).replaceAll(' ', '')) return true;
-  const leftWords = listWordsWithoutInitials(left);
-  const rightWords = listWordsWithoutInitials(right);
-  const hasAllWords = (words: string[], otherWords: string[]): boolean =>
-    otherWords.length > 0 && otherWords.every((word) => words.includes(word));
-  return hasAllWords(leftWords, rightWords) || hasAllWords(rightWords, leftWords);
-}
-
-export async function linkNewCustomer(
-  dependencies: ServerDependencies,
-  accountId: string,
-  request: NewCustomerRequest,
-): Promise<User> {
-  const { db, clock } = dependencies;
-  const now = clock.getTime();
-  if (request.dob > getAlaskaDate(now)) {
-    const message = 'Your date of birth cannot be in the future.';
-    throw new HttpError(422, 'invalid_birth_date', message, { fields: { dob: message } });
-  }
-  await recordAttempt(dependencies, 'linkByAccount', accountId);
-
-  return db.transaction(async (transaction) => {
-    await acquireLock(transaction, `new-customer:${request.dob}`);
-    const candidates = await transaction
-      .select({ name: customers.name })
-      .from(customers)
-      .where(eq(customers.dob, request.dob));
-    if (candidates.some(({ name }) => isSameName(name, request.name))) {
-      throw new HttpError(
-        409,
-        'customer_exists',
-        'A record with this name and date of birth exists. Link it with a licence or customer number.',
-      );
-    }
-
-    const id = crypto.randomUUID();
-    const number = generateReferenceNumber();
-    await transaction
-      .insert(customers)
-      .values({
-        ...request,
-        id,
-        status: 'started',
-        number,
-        normalizedNumber: normalizeIdentifier(number),
-      });
-    await saveLink(transaction, accountId, id, now);
-    return loadUser(transaction, accountId);
-  });
 }

@@ -1,27 +1,26 @@
+import { agencySchema } from '@ptarmigan/domain/accounts/agency';
 import {
   confirmEmailCodeRequestSchema,
   EMAIL_CODE_PURPOSES,
   emailCodeRequestSchema,
-  linkRequestSchema,
-  newCustomerRequestSchema,
   signInRequestSchema,
+  signOutRequestSchema,
 } from '@ptarmigan/domain/accounts/requests';
 import { sessionResponseSchema, userResponseSchema } from '@ptarmigan/domain/accounts/user';
 import { acknowledgementSchema, type Acknowledgement } from '@ptarmigan/domain/api';
+import * as v from 'valibot';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
-import { confirmEmailCode, sendEmailCode } from './emailCodes';
-import { linkExistingCustomer, linkNewCustomer } from './linking';
+import { MAIL_RATE_LIMIT } from './emailCodes';
+import { confirmPasswordCode, sendPasswordCode } from './passwords';
+import { registerPeopleRoutes } from './peopleRoutes';
 import { createAuthenticator, deleteSession, extendSession, SESSION_SECURITY } from './sessions';
 import { signIn } from './signIn';
 import { loadUser } from './users';
 
-// Bounds the mail that one client address can cause, whichever recipients it names.
-const MAIL_RATE_LIMIT = { max: 300, timeWindow: '1 hour' };
-
 export function registerAccountRoutes(server: ApiServer, dependencies: ServerDependencies): void {
-  const { db, clock } = dependencies;
+  const { db, clock, agencyName, agencyContact } = dependencies;
   const authenticateRequest = createAuthenticator(dependencies);
   const userRouteSchema = { security: SESSION_SECURITY, response: { 200: userResponseSchema } };
 
@@ -34,20 +33,21 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
         response: { 200: sessionResponseSchema },
       },
     },
-    (request) => signIn(dependencies, request.body),
+    (request) => signIn(dependencies, request.body, request.ip),
   );
 
   server.post(
     '/auth/logout',
     {
       schema: {
-        summary: 'End the session',
+        summary: 'End the session of the bearer token, or the one that the body names',
         security: SESSION_SECURITY,
+        body: v.nullish(signOutRequestSchema),
         response: { 200: acknowledgementSchema },
       },
     },
     async (request): Promise<Acknowledgement> => {
-      await deleteSession(db, request);
+      await deleteSession(db, request, request.body?.tokenSha256);
       return { ok: true };
     },
   );
@@ -64,7 +64,7 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
         },
       },
       async (request): Promise<Acknowledgement> => {
-        await sendEmailCode(dependencies, purpose, request.body.email, request.log);
+        await sendPasswordCode(dependencies, purpose, request.body.email, request.log);
         return { ok: true };
       },
     );
@@ -78,7 +78,7 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
           response: { 200: sessionResponseSchema },
         },
       },
-      (request) => confirmEmailCode(dependencies, purpose, request.body),
+      (request) => confirmPasswordCode(dependencies, purpose, request.body),
     );
   }
 
@@ -92,32 +92,11 @@ export function registerAccountRoutes(server: ApiServer, dependencies: ServerDep
     },
   );
 
-  // Both link routes answer a linked account with its user, so a retry after a lost reply succeeds.
-  server.post(
-    '/auth/link',
-    { schema: { ...userRouteSchema, summary: 'Link a customer record', body: linkRequestSchema } },
-    async (request) => {
-      const { accountId, customerId } = await authenticateRequest(request);
-      if (customerId !== null) return { user: await loadUser(db, accountId) };
-      return {
-        user: await linkExistingCustomer(dependencies, accountId, request.body, request.log),
-      };
-    },
+  server.get(
+    '/agency',
+    { schema: { summary: "Get the agency's name and contact", response: { 200: agencySchema } } },
+    () => ({ name: agencyName, contact: agencyContact }),
   );
 
-  server.post(
-    '/auth/customer',
-    {
-      schema: {
-        ...userRouteSchema,
-        summary: 'Create and link a customer record',
-        body: newCustomerRequestSchema,
-      },
-    },
-    async (request) => {
-      const { accountId, customerId } = await authenticateRequest(request);
-      if (customerId !== null) return { user: await loadUser(db, accountId) };
-      return { user: await linkNewCustomer(dependencies, accountId, request.body) };
-    },
-  );
+  registerPeopleRoutes(server, dependencies);
 }

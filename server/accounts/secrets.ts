@@ -1,3 +1,5 @@
+import { createHmac } from 'node:crypto';
+
 import { hash, verify } from '@node-rs/argon2';
 
 /** Hashes with the library's defaults: Argon2id, 19 MiB, two passes. */
@@ -14,4 +16,9 @@ export async function verifySecret(
   if (secretHash !== undefined) return verify(secretHash, secret.normalize('NFKC'));
   await hashSecret(secret);
   return false;
+}
+
+/** An HMAC of `parts` under `signingSecret`, which a copy of the database cannot reproduce. */
+export function computeMac(signingSecret: string, ...parts: string[]): string {
+  return createHmac('sha256', signingSecret).update(JSON.stringify(parts)).digest('base64url');
 }

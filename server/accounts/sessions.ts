@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import { addDays } from 'date-fns';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { FastifyRequest } from 'fastify';
 
@@ -18,6 +18,7 @@ export interface Principal {
 /** Marks a route in OpenAPI as needing a session token. */
 export const SESSION_SECURITY = [{ session: [] }];
 const SESSION_LIFETIME_DAYS = 30;
+const MAX_SESSIONS_PER_ACCOUNT = 20;
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -27,7 +28,10 @@ function getTokenHash(request: FastifyRequest): string {
   return hashToken(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
 }
 
-/** Returns the new session's token. Only its hash is stored. */
+/**
+ * Returns the new session's token, of which only the hash is stored. Past the account's limit, the
+ * session that was extended longest ago ends.
+ */
 export async function createSession(
   db: QueryExecutor,
   accountId: string,
@@ -35,6 +39,13 @@ export async function createSession(
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
+  const surplusSessions = db
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(eq(sessions.accountId, accountId))
+    .orderBy(desc(sessions.expiresAt))
+    .offset(MAX_SESSIONS_PER_ACCOUNT - 1);
+  await db.delete(sessions).where(inArray(sessions.tokenHash, surplusSessions));
   await db.insert(sessions).values({ tokenHash: hashToken(token), accountId, expiresAt });
   return token;
 }
@@ -51,8 +62,16 @@ export async function extendSession(
     .where(eq(sessions.tokenHash, getTokenHash(request)));
 }
 
-export async function deleteSession(db: QueryExecutor, request: FastifyRequest): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, getTokenHash(request)));
+/** Ends the session whose token has the hex digest `tokenSha256`, or else that of `request`. */
+export async function deleteSession(
+  db: QueryExecutor,
+  request: FastifyRequest,
+  tokenSha256?: string,
+): Promise<void> {
+  const tokenHash = tokenSha256
+    ? Buffer.from(tokenSha256, 'hex').toString('base64url')
+    : getTokenHash(request);
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
 /** Selects the account of a current session. Run a query on it with `executeAuthenticated`. */

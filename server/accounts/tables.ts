@@ -1,5 +1,4 @@
-import { EMAIL_CODE_PURPOSES } from '@ptarmigan/domain/accounts/requests';
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { customers } from '../customers/tables';
 import { timestamptz } from '../database/columns';
@@ -14,6 +13,8 @@ export const accounts = pgTable('accounts', {
     .references(() => customers.id),
   linkedAt: timestamptz(),
 });
+
+export type Account = typeof accounts.$inferSelect;
 
 /**
  * The records that an account carries besides its own. A row stays after access ends, and a former
@@ -56,12 +57,15 @@ export const sessions = pgTable(
 export const emailCodes = pgTable(
   'email_codes',
   {
+    codeHash: text().primaryKey(),
+    /** The address that the code was sent to, and that entering it proves. */
     email: text().notNull(),
-    purpose: text({ enum: EMAIL_CODE_PURPOSES }).notNull(),
-    codeHash: text().notNull(),
+    /** The one action that the code allows. */
+    purpose: text().notNull(),
+    isUsed: boolean().notNull().default(false),
     expiresAt: timestamptz().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.email, table.purpose] })],
+  (table) => [index('email_codes_email_index').on(table.email)],
 );
 
 export const attemptCounters = pgTable('attempt_counters', {

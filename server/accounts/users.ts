@@ -3,7 +3,12 @@ import { eq } from 'drizzle-orm';
 
 import { customers } from '../customers/tables';
 import type { QueryExecutor } from '../database/connection';
-import { accounts } from './tables';
+import { accounts, type Account } from './tables';
+
+export async function findAccount(db: QueryExecutor, email: string): Promise<Account | undefined> {
+  const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
+  return account;
+}
 
 export async function loadUser(db: QueryExecutor, accountId: string): Promise<User> {
   const [row] = await db

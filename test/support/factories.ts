@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { addDays } from '@ptarmigan/domain/dates/calendarDate';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
-import { saveCarrier } from '@ptarmigan/server/accounts/access';
+import { saveCarrier } from '@ptarmigan/server/accounts/carriers';
 import { hashSecret } from '@ptarmigan/server/accounts/secrets';
 import { createSession } from '@ptarmigan/server/accounts/sessions';
 import { accounts, carriers } from '@ptarmigan/server/accounts/tables';

@@ -1,0 +1,105 @@
+import assert from 'node:assert';
+
+import { MAX_PEOPLE, type AccessRole, type Carrier } from '@ptarmigan/domain/accounts/person';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { customers, type Customer } from '../customers/tables';
+import type { QueryExecutor, Transaction } from '../database/connection';
+import { acquireLock } from '../database/locks';
+import { HttpError } from '../http/httpError';
+import { accounts, carriers, type Account } from './tables';
+
+type CarrierRow = typeof carriers.$inferSelect;
+type AccessChange = Omit<CarrierRow, 'status'>;
+
+/** Call this before changing who has access to the record, or deciding anything from it. */
+export async function lockCustomer(
+  transaction: Transaction,
+  customerId: string,
+): Promise<Customer> {
+  const [customer] = await transaction
+    .select()
+    .from(customers)
+    .where(eq(customers.id, customerId))
+    .for('update');
+  assert(customer, `Customer ${customerId} does not exist.`);
+  return customer;
+}
+
+export async function findHolder(
+  db: QueryExecutor,
+  customerId: string,
+): Promise<Account | undefined> {
+  const [holder] = await db.select().from(accounts).where(eq(accounts.customerId, customerId));
+  return holder;
+}
+
+/** The accounts that carry the record besides its holder, the earliest first. */
+export function listCarriers(db: QueryExecutor, customerId: string): Promise<Carrier[]> {
+  return db
+    .select({ accountId: accounts.id, email: accounts.email, name: customers.name })
+    .from(carriers)
+    .innerJoin(accounts, eq(accounts.id, carriers.accountId))
+    .leftJoin(customers, eq(customers.id, accounts.customerId))
+    .where(and(eq(carriers.customerId, customerId), eq(carriers.status, 'active')))
+    .orderBy(carriers.updatedAt);
+}
+
+export async function saveCarrier(db: QueryExecutor, carrier: CarrierRow): Promise<void> {
+  await db
+    .insert(carriers)
+    .values(carrier)
+    .onConflictDoUpdate({ target: [carriers.accountId, carriers.customerId], set: carrier });
+}
+
+/** Ends an account's access to a record, as its holder or as a carrier. */
+export async function revokeAccess(
+  transaction: Transaction,
+  change: AccessChange,
+  status: 'removed' | 'barred',
+): Promise<void> {
+  await transaction
+    .update(accounts)
+    .set({ customerId: null, linkedAt: null })
+    .where(and(eq(accounts.id, change.accountId), eq(accounts.customerId, change.customerId)));
+  await saveCarrier(transaction, { ...change, status });
+}
+
+async function setHolder(
+  transaction: Transaction,
+  { accountId, customerId, updatedAt }: AccessChange,
+): Promise<void> {
+  const updatedAccounts = await transaction
+    .update(accounts)
+    .set({ customerId, linkedAt: updatedAt })
+    .where(and(eq(accounts.id, accountId), isNull(accounts.customerId)))
+    .returning({ id: accounts.id });
+  if (updatedAccounts.length === 0) {
+    throw new HttpError(409, 'already_linked', 'This account is already linked to a record.');
+  }
+  await transaction
+    .delete(carriers)
+    .where(and(eq(carriers.accountId, accountId), eq(carriers.customerId, customerId)));
+}
+
+async function addCarrier(transaction: Transaction, change: AccessChange): Promise<void> {
+  await acquireLock(transaction, `carried-records:${change.accountId}`);
+  await saveCarrier(transaction, { ...change, status: 'active' });
+  const otherPeopleCount = await transaction.$count(
+    carriers,
+    and(eq(carriers.accountId, change.accountId), eq(carriers.status, 'active')),
+  );
+  if (otherPeopleCount >= MAX_PEOPLE) {
+    const message = `An account holds at most ${MAX_PEOPLE} people. Remove someone first.`;
+    throw new HttpError(409, 'too_many_people', message);
+  }
+}
+
+/** Before granting the role `holder`, revoke the access of the record's present holder. */
+export function grantAccess(
+  transaction: Transaction,
+  change: AccessChange,
+  role: AccessRole,
+): Promise<void> {
+  return role === 'holder' ? setHolder(transaction, change) : addCarrier(transaction, change);
+}

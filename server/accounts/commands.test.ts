@@ -1,0 +1,81 @@
+import { expect } from 'vitest';
+
+import { requestRecord } from '@/test/support/accountActions';
+import {
+  createAccount,
+  createCarriedCustomer,
+  createCredential,
+  createUnlinkedAccount,
+  setCarrierStatus,
+} from '@/test/support/factories';
+import { test } from '@/test/support/sharedBackendTest';
+
+import { isCarrying } from './access';
+import { findHolder } from './carriers';
+
+test('unlink takes the credentials away from the account', async ({ backend }) => {
+  const { email, token, customer } = await createAccount(backend);
+  await createCredential(backend, customer);
+  await backend.runAdmin('unlink', email.toUpperCase());
+
+  const response = await backend.sendRequest('GET', '/credentials', { token });
+  expect(response.json()).toMatchObject({ customerId: null, credentials: [] });
+});
+
+test('unlink frees the record for another account', async ({ backend }) => {
+  const { email, customer } = await createAccount(backend);
+  await backend.runAdmin('unlink', email);
+
+  const account = await createUnlinkedAccount(backend);
+  expect((await requestRecord(backend, '/auth/link', account, customer)).statusCode).toBe(200);
+});
+
+test('an unlinked account cannot link the record again', async ({ backend }) => {
+  const account = await createAccount(backend);
+  await backend.runAdmin('unlink', account.email);
+
+  const response = await requestRecord(backend, '/auth/link', account, account.customer);
+  expect(response.json().error.code).toBe('link_barred');
+});
+
+test('unlink with a number bars a carrier from only that record', async ({ backend }) => {
+  const account = await createAccount(backend);
+  const child = await createCarriedCustomer(backend, account.id);
+  await backend.runAdmin('unlink', account.email, child.number);
+
+  const response = await requestRecord(backend, '/people', account, child);
+  expect(response.json().error.code).toBe('link_barred');
+  expect(await isCarrying(backend.db, account.id, account.customer.id)).toBe(true);
+});
+
+test('link undoes unlink', async ({ backend }) => {
+  const { id, email, customer } = await createAccount(backend);
+  await backend.runAdmin('unlink', email);
+  await backend.runAdmin('link', email, customer.number);
+  expect((await findHolder(backend.db, customer.id))?.id).toBe(id);
+});
+
+test("link --carrier needs no other carrier's consent", async ({ backend }) => {
+  const child = await createCarriedCustomer(backend, (await createAccount(backend)).id);
+  const { id, email } = await createAccount(backend);
+  await backend.runAdmin('link', email, child.number, '--carrier');
+  expect(await isCarrying(backend.db, id, child.id)).toBe(true);
+});
+
+test('link names the holder that must be unlinked first', async ({ backend }) => {
+  const holder = await createAccount(backend);
+  const { email } = await createUnlinkedAccount(backend);
+  expect(await backend.runAdmin('link', email, holder.customer.number)).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining(holder.email),
+  });
+});
+
+test('carriers lists the holder and the carriers', async ({ backend }) => {
+  const { email, customer } = await createAccount(backend);
+  const spouse = await createAccount(backend);
+  await setCarrierStatus(backend, spouse.id, customer.id, 'active');
+
+  const { stdout } = await backend.runAdmin('carriers', customer.number);
+  expect(stdout).toBe(`Holder: ${email}\nCarrier: ${spouse.email}\n`);
+});
