@@ -5,7 +5,12 @@ import { ProfileScreen } from '@/components/more/ProfileScreen';
 
 export default function ProfileRoute(): ReactNode {
   return (
-    <AccountGate screen="stack" title="Profile" signInMessage="Sign in to see your profile.">
+    <AccountGate
+      screen="stack"
+      title="Profile"
+      signInMessage="Sign in to see your profile."
+      allowsUnlinked
+    >
       <ProfileScreen />
     </AccountGate>
   );

@@ -1,16 +1,10 @@
-import { personSchema, type Person } from '@ptarmigan/domain/accounts/person';
-import { parseOrNull } from '@ptarmigan/domain/schemas';
-import { useMemo } from 'react';
+import type { Person } from '@ptarmigan/domain/accounts/person';
 
-import { useSession } from './useSession';
+import { useWallet } from './useWallet';
 
 /** Everyone whom the account carries, its own record first. */
 export function usePeople(): Person[] {
-  const user = useSession((session) => session.user);
-  return useMemo(() => {
-    const person = parseOrNull(personSchema, { ...user, isOwn: true });
-    return person ? [person] : [];
-  }, [user]);
+  return useWallet((wallet) => wallet.people);
 }
 
 /** Undefined if the account does not carry `customerId`, or no longer does. */

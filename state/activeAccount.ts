@@ -1,3 +1,5 @@
+import type { User } from '@ptarmigan/domain/accounts/user';
+
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError, isUnauthorized } from '@/services/api/errors';
 
@@ -50,13 +52,14 @@ function createAccountApi(api: ApiClient, tokens: TokenSource, signal: AbortSign
 export function createActiveAccount(
   storeDependencies: StoreDependencies,
   accountId: string,
+  storedUser: User | null,
   tokens: TokenSource,
 ): ActiveAccount {
   const controller = new AbortController();
   const { signal } = controller;
   const api = createAccountApi(storeDependencies.services.api, tokens, signal);
   const dependencies: AccountStoreDependencies = { ...storeDependencies, accountId, api, signal };
-  const wallet = createWalletStore(dependencies);
+  const wallet = createWalletStore(dependencies, storedUser);
   const harvests = createHarvestsStore(dependencies, wallet);
   const getOrders = createOnDemand(() => createOrdersStore(dependencies, wallet));
 

@@ -2,6 +2,7 @@ import { coalesceCalls } from '@/services/concurrency';
 import type { Services } from '@/services/services';
 import { createSyncScheduler, type SyncScheduler } from '@/services/syncScheduler';
 
+import { createAgencyStore, type AgencyStore } from './agencyStore';
 import { createClockStore, type ClockStore } from './clockStore';
 import { createOnDemand } from './createOnDemand';
 import type { LocationStore } from './locationStore';
@@ -13,6 +14,7 @@ export interface AppStores {
   clock: ClockStore;
   scheduler: SyncScheduler;
   session: SessionStore;
+  agency: AgencyStore;
   packages: PackagesStore;
   species: SpeciesStore;
   location: LocationStore;
@@ -33,11 +35,13 @@ export function createAppStores(
   const dependencies = { services, clock, scheduler };
   const session = createSessionStore(dependencies);
   // The wallet needs none of these, so their modules are not evaluated before it is drawn.
+  const getAgency = createOnDemand(() => createAgencyStore(dependencies));
   const getPackages = createOnDemand(() => createPackagesStore(dependencies));
   const getSpecies = createOnDemand(() => createSpeciesStore(dependencies));
   const getLocation = createOnDemand(createLocationStore);
 
   const loadPublicStores = createOnDemand(async () => {
+    await getAgency().getState().loadFromStorage();
     const lifecycles = [getPackages().getState(), getSpecies().getState()];
     await Promise.all(lifecycles.map(({ loadFromStorage }) => loadFromStorage()));
     for (const { syncWithServer } of lifecycles) {
@@ -60,6 +64,9 @@ export function createAppStores(
     clock,
     scheduler,
     session,
+    get agency() {
+      return getAgency();
+    },
     get packages() {
       return getPackages();
     },

@@ -1,8 +1,6 @@
 import type {
   ConfirmEmailCodeRequest,
   EmailCodePurpose,
-  LinkRequest,
-  NewCustomerRequest,
   SignInRequest,
 } from '@ptarmigan/domain/accounts/requests';
 import { sessionResponseSchema, userResponseSchema } from '@ptarmigan/domain/accounts/user';
@@ -10,18 +8,23 @@ import { acknowledgementSchema } from '@ptarmigan/domain/api';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTaskQueue } from '@/services/concurrency';
+import { FailureError } from '@/services/failure';
 import {
   deleteSession,
+  readPhoneKey,
   readSession,
+  writePhoneKey,
   writeSession,
   type Session,
 } from '@/services/storage/sessionStorage';
 
 import { createActiveAccount, type ActiveAccount, type TokenSource } from './activeAccount';
 import type { StoreDependencies } from './lifecycle';
+import { createPeopleActions, type PeopleActions } from './peopleActions';
+import { createSessionRevoker } from './sessionRevoker';
 
 /** Actions reject with the error to show, except `syncWithServer`, which never rejects. */
-export interface SessionState extends Session {
+export interface SessionState extends Session, PeopleActions {
   /** Null when signed out. */
   account: ActiveAccount | null;
   loadFromStorage: () => Promise<void>;
@@ -29,8 +32,6 @@ export interface SessionState extends Session {
   signIn: (request: SignInRequest) => Promise<void>;
   requestEmailCode: (purpose: EmailCodePurpose, email: string) => Promise<void>;
   confirmEmailCode: (purpose: EmailCodePurpose, request: ConfirmEmailCodeRequest) => Promise<void>;
-  linkCustomer: (request: LinkRequest) => Promise<void>;
-  createCustomer: (request: NewCustomerRequest) => Promise<void>;
   signOut: () => Promise<void>;
 }
 
@@ -40,10 +41,16 @@ export function selectNeedsSignIn({ account, token }: SessionState): boolean {
   return account !== null && token === null;
 }
 
+/** The account has no record of its own. */
+export function selectIsUnlinked({ user }: SessionState): boolean {
+  return user?.customerId === null;
+}
+
 export function createSessionStore(dependencies: StoreDependencies): SessionStore {
   const { api, records } = dependencies.services;
   // A slow GET /auth/user must not overwrite the result of a later link request.
   const enqueueUserRequest = createTaskQueue();
+  const revokeToken = createSessionRevoker(dependencies);
 
   return createStore<SessionState>((set, get) => {
     const tokens: TokenSource = {
@@ -55,18 +62,19 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
     };
 
     function activateAccount(accountId: string, session: Session): Promise<void> {
-      const account = createActiveAccount(dependencies, accountId, tokens);
+      const account = createActiveAccount(dependencies, accountId, session.user, tokens);
       set({ account, ...session });
       return account.loadFromStorage();
     }
 
     async function startSession(path: string, body: unknown): Promise<void> {
-      const session = await api.sendRequest({
+      const { phoneKey, ...session } = await api.sendRequest({
         method: 'POST',
         path,
         body,
         responseSchema: sessionResponseSchema,
       });
+      await writePhoneKey(records, phoneKey);
       const isSameAccount = get().account?.id === session.user.id;
       if (!isSameAccount) await get().signOut();
       await writeSession(records, session.user.id, session);
@@ -75,9 +83,14 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       void get().account?.syncWithServer();
     }
 
-    async function updateUser(method: 'GET' | 'POST', path: string, body?: unknown): Promise<void> {
+    function getAccount(): ActiveAccount {
       const { account } = get();
-      if (!account) return;
+      if (!account) throw new FailureError('unauthorized');
+      return account;
+    }
+
+    async function updateUser(method: 'GET' | 'POST', path: string, body?: unknown): Promise<void> {
+      const account = getAccount();
       await enqueueUserRequest(async () => {
         const request = { method, path, body, responseSchema: userResponseSchema };
         const { user } = await account.api.sendRequest(request);
@@ -93,21 +106,6 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       return 'succeeded';
     });
 
-    async function attachCustomer(path: string, body: unknown): Promise<void> {
-      await updateUser('POST', path, body);
-      void get().account?.syncWithServer();
-    }
-
-    function revokeToken(token: string): Promise<unknown> {
-      const path = '/auth/logout';
-      return api.sendRequest({
-        method: 'POST',
-        path,
-        token,
-        responseSchema: acknowledgementSchema,
-      });
-    }
-
     return {
       account: null,
       user: null,
@@ -119,7 +117,8 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       syncWithServer: async () => {
         await Promise.all([get().account?.syncWithServer(), syncUser()]);
       },
-      signIn: (request) => startSession('/auth/login', request),
+      signIn: async (request) =>
+        startSession('/auth/login', { ...request, phoneKey: await readPhoneKey(records) }),
       requestEmailCode: async (purpose, email) => {
         await api.sendRequest({
           method: 'POST',
@@ -129,8 +128,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
         });
       },
       confirmEmailCode: (purpose, request) => startSession(`/auth/${purpose}/confirm`, request),
-      linkCustomer: (request) => attachCustomer('/auth/link', request),
-      createCustomer: (request) => attachCustomer('/auth/customer', request),
+      ...createPeopleActions(getAccount, updateUser),
       signOut: async () => {
         const { account, user, token } = get();
         if (!account) return;
@@ -142,8 +140,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
           throw error;
         }
         set({ account: null, user: null, token: null });
-        // Signing out works offline. The token is then gone from the phone, and expires by itself.
-        if (token !== null) revokeToken(token).catch(() => {});
+        if (token !== null) await revokeToken(token);
       },
     };
   });

@@ -1,3 +1,4 @@
+import type { User } from '@ptarmigan/domain/accounts/user';
 import {
   rawCredentialsResponseSchema,
   type WalletSnapshot,
@@ -30,7 +31,10 @@ export interface WalletState extends Wallet, AccountStoreLifecycle {
 
 export type WalletStore = StoreApi<WalletState>;
 
-export function createWalletStore(dependencies: AccountStoreDependencies): WalletStore {
+export function createWalletStore(
+  dependencies: AccountStoreDependencies,
+  storedUser: User | null,
+): WalletStore {
   const { accountId, api, scheduler, signal } = dependencies;
   const { records, files } = dependencies.services;
   let unsavedSnapshot: WalletSnapshot | null = null;
@@ -38,7 +42,7 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
   return createStore<WalletState>((set, get) => {
     async function loadFromStorage(): Promise<void> {
       try {
-        set({ ...(await readWallet(records, accountId)), loadStatus: 'loaded' });
+        set({ ...(await readWallet(records, accountId, storedUser)), loadStatus: 'loaded' });
       } catch {
         set({ loadStatus: 'failed' });
       }
@@ -74,6 +78,7 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
     }, signal);
 
     return {
+      people: [],
       credentials: [],
       unknownCredentials: [],
       damagedCount: 0,

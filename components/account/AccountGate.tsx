@@ -7,13 +7,13 @@ import { Column } from '@/components/ui/Layout';
 import { StackScreen, TabScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useOptionalAccount } from '@/hooks/useAccount';
+import { usePeople } from '@/hooks/usePeople';
 import { useSession } from '@/hooks/useSession';
-import { useWallet } from '@/hooks/useWallet';
+import { selectIsUnlinked } from '@/state/sessionStore';
 
 import { useOpenAuthScreen } from './authNavigation';
 import { BrandHeader } from './BrandHeader';
 import { LinkCustomer } from './LinkCustomer';
-import { SignInBanner } from './SignInBanner';
 
 interface AccountGateProps {
   /** The kind and title of the screen shown instead of `children`. */
@@ -21,6 +21,8 @@ interface AccountGateProps {
   title: string;
   /** Says why this screen needs an account. */
   signInMessage: string;
+  /** Lets an account without a record pass. */
+  allowsUnlinked?: boolean;
   children: ReactNode;
 }
 
@@ -51,15 +53,14 @@ function PromptScreen({ screen, title, children }: AccountGateProps): ReactNode 
 }
 
 function LinkGate(props: AccountGateProps): ReactNode {
-  const isUserUnlinked = useSession((session) => session.user?.customerId === null);
-  // After a lost reply, the wallet can learn of the link before the session does.
-  const hasCredentials = useWallet((wallet) => wallet.credentials.length > 0);
-  if (!isUserUnlinked || hasCredentials) return props.children;
+  const isUnlinked = useSession(selectIsUnlinked);
+  // The account may still carry others, and after a lost reply the wallet learns of a link first.
+  const hasPeople = usePeople().length > 0;
+  if (props.allowsUnlinked || !isUnlinked || hasPeople) return props.children;
 
   return (
     <PromptScreen {...props}>
-      <SignInBanner message="You need to be signed in to link your record." />
-      <LinkCustomer />
+      <LinkCustomer role="holder" />
     </PromptScreen>
   );
 }

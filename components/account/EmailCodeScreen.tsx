@@ -12,16 +12,31 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSession } from '@/hooks/useSession';
+import { hasErrorCode } from '@/services/api/errors';
 
 import { useAuthFlow } from './authNavigation';
 import { BrandHeader } from './BrandHeader';
+import { CODE_FIELD } from './fieldProps';
+import { FormCard } from './FormCard';
+import { ResendCodeButton } from './ResendCodeButton';
 import { useEmailField } from './useEmailField';
 
 const WORDING = {
-  register: { title: 'Create an account', password: 'Choose a password', submit: 'Create account' },
-  reset: { title: 'Reset password', password: 'New password', submit: 'Save password' },
+  register: {
+    title: 'Create an account',
+    password: 'Choose a password',
+    submit: 'Create account',
+    confirmation: 'Account created',
+  },
+  reset: {
+    title: 'Reset password',
+    password: 'New password',
+    submit: 'Save password',
+    confirmation: 'Password saved',
+  },
 };
 
 interface StepProps {
@@ -29,19 +44,25 @@ interface StepProps {
   email: string;
 }
 
+/** `onContinue` receives the address, and what the next step can truly say about its mail. */
 function EmailStep({
   purpose,
   email,
-  onCodeSent,
-}: StepProps & { onCodeSent: (email: string) => void }): ReactNode {
+  onContinue,
+}: StepProps & { onContinue: (email: string, message: string) => void }): ReactNode {
   const requestEmailCode = useSession((session) => session.requestEmailCode);
   const { currentEmail, emailFieldProps } = useEmailField();
   const { control, submitForm, isSubmitting, errorMessage } = useSchemaForm({
     schema: emailCodeRequestSchema,
     defaultValues: { email: currentEmail ?? email },
     onSubmit: async (request) => {
-      await requestEmailCode(purpose, request.email);
-      onCodeSent(request.email);
+      try {
+        await requestEmailCode(purpose, request.email);
+        onContinue(request.email, `We sent a message to ${request.email}.`);
+      } catch (error) {
+        if (!hasErrorCode(error, 'code_required')) throw error;
+        onContinue(request.email, error.message);
+      }
     },
   });
 
@@ -64,14 +85,17 @@ function EmailStep({
         <Button
           label="I already have a code"
           variant="link"
-          onPress={control.handleSubmit((request) => onCodeSent(request.email))}
+          onPress={control.handleSubmit((request) =>
+            onContinue(request.email, `Enter the code that you received at ${request.email}.`),
+          )}
         />
       </Card>
     </>
   );
 }
 
-function CodeStep({ purpose, email, onRestart }: StepProps & { onRestart: () => void }): ReactNode {
+function CodeStep({ purpose, email, message }: StepProps & { message: string }): ReactNode {
+  const requestEmailCode = useSession((session) => session.requestEmailCode);
   const confirmEmailCode = useSession((session) => session.confirmEmailCode);
   const { finishAuthFlow } = useAuthFlow();
   const { control, submitForm, isSubmitting, errorMessage } = useSchemaForm({
@@ -79,24 +103,14 @@ function CodeStep({ purpose, email, onRestart }: StepProps & { onRestart: () => 
     defaultValues: { email, code: '', password: '' },
     onSubmit: async (request) => {
       await confirmEmailCode(purpose, request);
+      showToast(WORDING[purpose].confirmation);
       finishAuthFlow();
     },
   });
 
   return (
-    <Card variant="soft">
-      <Text variant="title" role="heading">
-        Check your email
-      </Text>
-      <Text color="supporting">We sent a message to {email}.</Text>
-      <FormTextField
-        control={control}
-        name="code"
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-      />
+    <FormCard title="Check your email" message={message}>
+      <FormTextField control={control} name="code" {...CODE_FIELD} />
       <FormTextField
         control={control}
         name="password"
@@ -116,27 +130,34 @@ function CodeStep({ purpose, email, onRestart }: StepProps & { onRestart: () => 
         busy={isSubmitting}
         onPress={submitForm}
       />
-      <Button label="Send a new code" variant="link" onPress={onRestart} />
-    </Card>
+      <ResendCodeButton sendCode={() => requestEmailCode(purpose, email)} />
+    </FormCard>
   );
 }
 
 /** Creates an account or resets a password: both prove the address with a code, then sign in. */
 export function EmailCodeScreen({ purpose }: { purpose: EmailCodePurpose }): ReactNode {
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const { typedEmail } = useAuthFlow();
+  const isSignedIn = useEmailField().currentEmail !== null;
+  const [email, setEmail] = useState(typedEmail);
+  const [codeMessage, setCodeMessage] = useState<string | null>(null);
 
-  function handleCodeSent(confirmedEmail: string): void {
+  function handleContinue(confirmedEmail: string, message: string): void {
     setEmail(confirmedEmail);
-    setIsCodeSent(true);
+    setCodeMessage(message);
   }
 
   return (
-    <StackScreen title={WORDING[purpose].title}>
-      {isCodeSent ? (
-        <CodeStep purpose={purpose} email={email} onRestart={() => setIsCodeSent(false)} />
+    <StackScreen
+      title={isSignedIn && purpose === 'reset' ? 'Change password' : WORDING[purpose].title}
+    >
+      {codeMessage === null ? (
+        <EmailStep purpose={purpose} email={email} onContinue={handleContinue} />
       ) : (
-        <EmailStep purpose={purpose} email={email} onCodeSent={handleCodeSent} />
+        <CodeStep purpose={purpose} email={email} message={codeMessage} />
+      )}
+      {codeMessage !== null && !isSignedIn && (
+        <Button label="Use another address" variant="link" onPress={() => setCodeMessage(null)} />
       )}
     </StackScreen>
   );

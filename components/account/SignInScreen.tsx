@@ -1,5 +1,6 @@
 import { signInRequestSchema } from '@ptarmigan/domain/accounts/requests';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -25,6 +26,7 @@ export function SignInScreen(): ReactNode {
       finishAuthFlow();
     },
   });
+  const email = useWatch({ control, name: 'email' });
 
   return (
     <StackScreen title="Sign in">
@@ -47,14 +49,14 @@ export function SignInScreen(): ReactNode {
         <Button
           label="Forgot password"
           variant="link"
-          onPress={() => openAuthScreen('/reset-password')}
+          onPress={() => openAuthScreen('/reset-password', email)}
         />
       </Card>
       {currentEmail === null && (
         <Button
           label="Create an account"
           variant="link"
-          onPress={() => openAuthScreen('/create-account')}
+          onPress={() => openAuthScreen('/create-account', email)}
         />
       )}
     </StackScreen>

@@ -42,7 +42,7 @@ export function SignOutButton(): ReactNode {
       <Dialog
         visible={isConfirming}
         title="Sign out?"
-        message="Your licences will be removed from this phone. To get them back you will need a connection, your email and your password."
+        message="Every licence on your account will be removed from this phone. To get them back you will need a connection, your email and your password."
         onDismiss={() => setIsConfirming(false)}
       >
         <UnsentHarvestsWarning />

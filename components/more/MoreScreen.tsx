@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AgencyContact } from '@/components/account/AgencyContact';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { ReferenceLinks } from '@/components/reference/ReferenceLinks';
 import { ListCard } from '@/components/ui/Card';
@@ -16,6 +17,15 @@ export function MoreScreen(): ReactNode {
   return (
     <TabScreen title="More">
       <ProfileCard />
+      {account && (
+        <ListCard variant="soft">
+          <ListRow
+            icon="account-multiple-outline"
+            title="Family"
+            onPress={() => router.navigate('/family')}
+          />
+        </ListCard>
+      )}
 
       <SectionLabel title="In the field" />
       <ListCard variant="soft">
@@ -39,6 +49,7 @@ export function MoreScreen(): ReactNode {
           onPress={() => router.navigate('/credits')}
         />
       </ListCard>
+      <AgencyContact />
       {account && <SignOutButton />}
     </TabScreen>
   );

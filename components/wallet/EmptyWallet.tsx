@@ -22,7 +22,7 @@ export function EmptyWallet(): ReactNode {
     );
   }
   if (wallet.unknownCredentials.length > 0) return null;
-  if (wallet.lastSync?.customerId && wallet.damagedCount === 0) {
+  if (wallet.lastSync && wallet.people.length > 0 && wallet.damagedCount === 0) {
     return (
       <EmptyState
         icon="card-account-details-outline"

@@ -64,13 +64,9 @@ export function WalletNotices(): ReactNode {
 export function ConnectionNotice(): ReactNode {
   const needsSignIn = useSession(selectNeedsSignIn);
   const retryAction = useRetryAction();
-  if (needsSignIn) return <SignInBanner message="Your licences still show." />;
-  return (
-    <Banner
-      kind="warning"
-      title="May be outdated"
-      message="Your licences still show."
-      action={retryAction}
-    />
+  const message = useWallet(({ credentials }) =>
+    credentials.length > 0 ? 'Your licences still show.' : 'We could not check for new licences.',
   );
+  if (needsSignIn) return <SignInBanner message={message} />;
+  return <Banner kind="warning" title="May be outdated" message={message} action={retryAction} />;
 }

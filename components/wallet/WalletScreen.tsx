@@ -24,11 +24,14 @@ import { ConnectionNotice, WalletNotices } from './WalletNotices';
 
 export function WalletScreen(): ReactNode {
   const credentials = useCredentials();
-  const checkedAt = useWallet((wallet) => wallet.lastSync?.serverTime);
+  // A check from before the account had a record says nothing about its licences.
+  const checkedAt = useWallet(({ people, lastSync }) =>
+    people.length > 0 ? lastSync?.serverTime : undefined,
+  );
   const refresh = useAsyncAction(useAccount().syncWithServer);
   const isOutdated = useWallet(
-    ({ syncFailure, lastSync }) =>
-      syncFailure !== null && syncFailure.reason !== 'storageWrite' && lastSync !== null,
+    ({ syncFailure }) =>
+      syncFailure !== null && syncFailure.reason !== 'storageWrite' && checkedAt !== undefined,
   );
   const needsSignIn = useSession(selectNeedsSignIn);
   const now = useCurrentMinute();

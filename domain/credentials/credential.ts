@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { personSchema } from '../accounts/person';
 import { timestampSchema } from '../api';
 import { calendarDateSchema } from '../dates/calendarDate';
 import { reportDueSchema } from '../harvests/reportDue';
@@ -31,6 +32,7 @@ export type AcceptedReport = v.InferOutput<typeof acceptedReportSchema>;
 export const credentialSchema = v.object({
   id: v.string(),
   userId: v.string(),
+  customerId: v.string(),
   kind: credentialKindSchema,
   /** The product code. */
   code: v.string(),
@@ -64,9 +66,11 @@ export type Credential = v.InferOutput<typeof credentialSchema>;
 
 export const credentialsResponseSchema = v.object({
   userId: v.string(),
-  /** Null if the account is not linked, in which case `credentials` is empty. */
+  /** The account's own record, or null if it has none. */
   customerId: v.nullable(v.string()),
   issuer: v.string(),
+  /** Everyone whom the account carries: its own record, then the others from the eldest. */
+  people: v.array(personSchema),
   credentials: v.array(v.omit(credentialSchema, ['fetchedAt'])),
 });
 export type CredentialsResponse = v.InferOutput<typeof credentialsResponseSchema>;
@@ -75,9 +79,11 @@ export type CredentialsResponse = v.InferOutput<typeof credentialsResponseSchema
 export const rawCredentialSchema = v.looseObject({ id: v.string() });
 export type RawCredential = v.InferOutput<typeof rawCredentialSchema>;
 
-/** The response as the phone reads it: each credential is parsed later, by itself. */
+/** The response as the phone reads it: each person and credential is parsed later, by itself. */
 export const rawCredentialsResponseSchema = v.object({
   ...credentialsResponseSchema.entries,
+  /** Missing in a wallet that the first release stored. */
+  people: v.optional(v.array(v.unknown())),
   credentials: v.array(rawCredentialSchema),
 });
 

@@ -1,5 +1,6 @@
 /** The Material Community icons in the app's icon font. After a change, run `npm run assets`. */
 export const ICON_NAMES = [
+  'account-multiple-outline',
   'account-outline',
   'alert-circle-outline',
   'alert-octagon-outline',

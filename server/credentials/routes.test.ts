@@ -27,6 +27,7 @@ test('GET /credentials returns every field of a credential', async ({ backend })
       ...details,
       id,
       userId,
+      customerId: customer.id,
       signedPayload,
       code: productCode,
       year: 2027,

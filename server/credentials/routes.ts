@@ -1,3 +1,4 @@
+import type { Person } from '@ptarmigan/domain/accounts/person';
 import {
   credentialsResponseSchema,
   type CredentialsResponse,
@@ -8,23 +9,35 @@ import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { getYear, type CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { sql } from 'drizzle-orm';
 
+import { selectCarriedIds } from '../accounts/access';
 import { executeAuthenticated, principalSubquery, SESSION_SECURITY } from '../accounts/sessions';
+import { customers } from '../customers/tables';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { listPublicKeys } from './signingKeys';
 import { credentials, type CredentialRow } from './tables';
 
-type WalletRow = Omit<CredentialRow, 'customerId' | 'normalizedNumber' | 'serial'>;
+type WalletRow = Omit<CredentialRow, 'normalizedNumber' | 'serial'>;
+
+const CARRIED_IDS = sql`array${selectCarriedIds(sql`principal.account_id`)}`;
 
 // The driver and Drizzle decode one JSON value much faster than a cell for each field.
 const WALLET_ROWS_JSON = sql<WalletRow[]>`(
   select coalesce(json_agg(wallet), '[]') from (
-    select id, number, kind, type, status, product_code as "productCode",
+    select id, customer_id as "customerId", number, kind, type, status, product_code as "productCode",
       species_codes as "speciesCodes", valid_from as "validFrom", valid_to as "validTo",
       issue_date as "issueDate", signed_payload as "signedPayload", is_paper as "isPaper",
       report_due as "reportDue", validations, accepted_report as "acceptedReport"
-    from ${credentials} where customer_id = principal.customer_id
+    from ${credentials} where customer_id = any(${CARRIED_IDS})
   ) as wallet)`;
+
+const PEOPLE_JSON = sql<Person[]>`(
+  select coalesce(json_agg(person order by "isOwn" desc, dob, "customerId"), '[]') from (
+    select id as "customerId", number as "customerNumber", name, dob, residency,
+      id is not distinct from principal.customer_id as "isOwn",
+      status = 'started' as "isStartedInApp"
+    from ${customers} where id = any(${CARRIED_IDS})
+  ) as person)`;
 
 function serializeCredential(
   row: WalletRow,
@@ -35,6 +48,7 @@ function serializeCredential(
   return {
     id: row.id,
     userId,
+    customerId: row.customerId,
     kind: row.kind,
     code: row.productCode,
     type: row.type,
@@ -64,6 +78,7 @@ export function registerCredentialRoutes(
     .select({
       accountId: principalSubquery.accountId,
       customerId: principalSubquery.customerId,
+      people: PEOPLE_JSON,
       rows: WALLET_ROWS_JSON,
     })
     .from(principalSubquery)
@@ -73,19 +88,24 @@ export function registerCredentialRoutes(
     '/credentials',
     {
       schema: {
-        summary: "List the account's credentials",
+        summary: 'List the people whom the account carries, and their credentials',
         security: SESSION_SECURITY,
         response: { 200: credentialsResponseSchema },
       },
     },
     async (request): Promise<CredentialsResponse> => {
       const now = clock.getTime();
-      const { accountId, customerId, rows } = await executeAuthenticated(walletQuery, request, now);
+      const { accountId, customerId, people, rows } = await executeAuthenticated(
+        walletQuery,
+        request,
+        now,
+      );
       const today = getAlaskaDate(now);
       return {
         userId: accountId,
         customerId,
         issuer: agencyName,
+        people,
         credentials: rows.map((row) => serializeCredential(row, accountId, today)),
       };
     },

@@ -19,6 +19,9 @@ const SESSION_FORMAT: RecordFormat<Session> = {
   schema: v.object({ user: v.nullable(userSchema), token: v.nullable(v.string()) }),
 };
 
+const PHONE_KEY_RECORD = 'phone-key';
+const PHONE_KEY_FORMAT: RecordFormat<string> = { version: 1, schema: v.string() };
+
 const LOST_SESSION: Session = { user: null, token: null };
 
 function getSessionKey(accountId: string): string {
@@ -57,4 +60,14 @@ export function writeSession(
 
 export function deleteSession(records: RecordStore, accountId: string): Promise<void> {
   return records.deleteRecords([getSessionKey(accountId)]);
+}
+
+/** The key outlives a sign-out. A phone that cannot read or write it signs in as an unknown one. */
+export async function readPhoneKey(records: RecordStore): Promise<string | undefined> {
+  const record = await records.readRecord(PHONE_KEY_RECORD, PHONE_KEY_FORMAT).catch(() => null);
+  return record?.status === 'found' ? record.value : undefined;
+}
+
+export function writePhoneKey(records: RecordStore, phoneKey: string): Promise<void> {
+  return records.writeRecord(PHONE_KEY_RECORD, PHONE_KEY_FORMAT, phoneKey).catch(() => {});
 }

@@ -1,7 +1,10 @@
+import { personSchema, type Person } from '@ptarmigan/domain/accounts/person';
+import type { User } from '@ptarmigan/domain/accounts/user';
 import { timestampSchema } from '@ptarmigan/domain/api';
 import {
   credentialSchema,
   rawCredentialSchema,
+  walletSnapshotSchema,
   type Credential,
   type RawCredential,
   type WalletSnapshot,
@@ -31,10 +34,13 @@ const lastSyncSchema = v.object({
   issuer: v.string(),
   serverTime: timestampSchema,
   credentialCount: integerSchema,
+  people: walletSnapshotSchema.entries.people,
 });
 type LastSync = v.InferOutput<typeof lastSyncSchema>;
 
 export interface Wallet {
+  /** The account's own record comes first. Includes the holder of each of `credentials`. */
+  people: Person[];
   credentials: WalletCredential[];
   /** From a newer server. They stay in storage, where an updated app can read them. */
   unknownCredentials: RawCredential[];
@@ -55,14 +61,45 @@ function getLastSyncKey(accountId: string): string {
   return getAccountKey(accountId, 'wallet');
 }
 
+/** Adds the holders that `listedPeople` lacks, so that a damaged list cannot hide a credential. */
+function completePeople(
+  listedPeople: Person[],
+  credentials: WalletCredential[],
+  ownCustomerId: string,
+): Person[] {
+  const people = [...listedPeople];
+  for (const { customerId, name, dob, residency } of credentials) {
+    if (people.some((person) => person.customerId === customerId)) continue;
+    const isOwn = customerId === ownCustomerId;
+    people.push({
+      customerId,
+      name,
+      dob,
+      residency,
+      isOwn,
+      customerNumber: '',
+      isStartedInApp: false,
+    });
+  }
+  return people;
+}
+
+/** The first release stored no people and no `customerId`: everything was `storedUser`'s. */
 function buildWallet(
   credentials: RawCredential[],
   recordCount: number,
   lastSync: LastSync | null,
+  storedUser?: User | null,
 ): Wallet {
-  const { items, unknownItems } = parseItems(walletCredentialSchema, credentials);
+  const ownCustomerId = lastSync?.customerId ?? storedUser?.customerId ?? '';
+  const { items, unknownItems } = parseItems(
+    walletCredentialSchema,
+    credentials.map((credential) => ({ customerId: ownCustomerId, ...credential })),
+  );
+  const rawPeople = lastSync?.people ?? [{ ...storedUser, isOwn: true }];
   const expectedCount = Math.max(recordCount, lastSync?.credentialCount ?? 0);
   return {
+    people: completePeople(parseItems(personSchema, rawPeople).items, items, ownCustomerId),
     credentials: items,
     unknownCredentials: unknownItems,
     damagedCount: expectedCount - credentials.length,
@@ -70,8 +107,9 @@ function buildWallet(
   };
 }
 
-function getLastSync({ customerId, issuer, serverTime, credentials }: WalletSnapshot): LastSync {
-  return { customerId, issuer, serverTime, credentialCount: credentials.length };
+function getLastSync(snapshot: WalletSnapshot): LastSync {
+  const { customerId, issuer, serverTime, people, credentials } = snapshot;
+  return { customerId, issuer, serverTime, people, credentialCount: credentials.length };
 }
 
 function listCredentials({ credentials, serverTime }: WalletSnapshot): RawCredential[] {
@@ -82,7 +120,11 @@ export function convertToWallet(snapshot: WalletSnapshot): Wallet {
   return buildWallet(listCredentials(snapshot), snapshot.credentials.length, getLastSync(snapshot));
 }
 
-export async function readWallet(records: RecordStore, accountId: string): Promise<Wallet> {
+export async function readWallet(
+  records: RecordStore,
+  accountId: string,
+  storedUser?: User | null,
+): Promise<Wallet> {
   const keys = await records.listKeys(getCredentialPrefix(accountId));
   const credentialRecords = await records.readRecords(keys, CREDENTIAL_FORMAT);
   const lastSyncRecord = await records
@@ -92,6 +134,7 @@ export async function readWallet(records: RecordStore, accountId: string): Promi
     credentialRecords.flatMap((record) => (record.status === 'found' ? [record.value] : [])),
     keys.length,
     lastSyncRecord?.status === 'found' ? lastSyncRecord.value : null,
+    storedUser,
   );
 }
 

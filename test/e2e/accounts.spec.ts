@@ -1,3 +1,4 @@
+import { readMailedCode } from '@/test/support/accountActions';
 import { createAccount, createCredential } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
@@ -61,7 +62,7 @@ test('a forgotten password is reset with a mailed code', async ({ page, backend 
   await expect(getText(page, 'Check your email')).toBeVisible();
   await page
     .getByLabel('Code', { exact: true })
-    .fill(backend.inbox.messages[0].text.match(/\d{8}/)![0]);
+    .fill(readMailedCode(backend, getSeedAccount('empty').email)!);
   await page.getByLabel('New password').fill('a much better password');
   await getButton(page, 'Save password').click();
 

@@ -38,6 +38,8 @@ async function createRouteParameters(backend: TestBackend) {
     '/harvests/[id]': harvest.id,
     '/hunt/[id]': entries[0].id,
     '/order/[id]': order.id,
+    '/person/[id]': account.customer.id,
+    '/person/[id]/correct': account.customer.id,
     '/reference/[category]': 'methodsMeans',
     '/species/[id]': 'sockeye-salmon',
     '/store/product/[id]': 'RES-TRAP',

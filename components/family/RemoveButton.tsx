@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+
+import { ErrorBanner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+interface RemoveButtonProps {
+  /** Who or what is removed. */
+  name: string;
+  /** What the removal will do. */
+  message: string;
+  onRemove: () => Promise<void>;
+}
+
+/** Asks before it calls `onRemove`. */
+export function RemoveButton({ name, message, onRemove }: RemoveButtonProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
+    await onRemove();
+    setIsConfirming(false);
+  });
+
+  return (
+    <>
+      <Button
+        label="Remove"
+        accessibilityLabel={`Remove ${name}`}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
+      <Dialog
+        visible={isConfirming}
+        title={`Remove ${name}?`}
+        message={message}
+        onDismiss={() => setIsConfirming(false)}
+      >
+        <ErrorBanner message={errorMessage} />
+        <Button label="Remove" variant="destructive" busy={isRunning} onPress={runAction} />
+      </Dialog>
+    </>
+  );
+}
