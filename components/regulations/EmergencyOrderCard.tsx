@@ -1,19 +1,16 @@
-import { hasOrderStarted } from '@ptarmigan/domain/regulations/emergencyOrders';
+import { hasEmergencyOrderStarted } from '@ptarmigan/domain/regulations/emergencyOrders';
 import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { getTint, radii, spacing } from '@/constants/theme';
 import { useCurrentMinute } from '@/hooks/useClock';
 
-import { describeOrderScope, describeOrderTimes, ORDER_APPEARANCES } from './orderText';
+import { describeEmergencyOrderTerms, EMERGENCY_ORDER_APPEARANCES } from './emergencyOrderText';
+import { NoticeCard } from './NoticeCard';
 
 interface EmergencyOrderCardProps {
-  order: EmergencyOrder;
+  emergencyOrder: EmergencyOrder;
   /** Links shown below the order's text. */
   children?: ReactNode;
 }
@@ -36,31 +33,26 @@ function CollapsibleText({ text }: { text: string }): ReactNode {
   );
 }
 
-export function EmergencyOrderCard({ order, children }: EmergencyOrderCardProps): ReactNode {
-  const hasStarted = hasOrderStarted(order, useCurrentMinute());
-  const { title, tone, icon } = ORDER_APPEARANCES[order.action];
-  const tint = { backgroundColor: getTint(tone, 'notice'), borderColor: getTint(tone, 'border') };
+export function EmergencyOrderCard({
+  emergencyOrder,
+  children,
+}: EmergencyOrderCardProps): ReactNode {
+  const { number, action, text, bagLimit } = emergencyOrder;
+  const hasStarted = hasEmergencyOrderStarted(emergencyOrder, useCurrentMinute());
+  const appearance = EMERGENCY_ORDER_APPEARANCES[action];
+  const state = (
+    <Text variant="chip" color={hasStarted ? appearance.tone : 'supporting'}>
+      {hasStarted ? 'In force' : 'Upcoming'}
+    </Text>
+  );
   return (
-    <Column gap="xs" style={[styles.card, tint]}>
-      <Row>
-        <Icon name={icon} size={18} color={tone} />
-        <Text variant="detailStrong" color={tone} role="heading" style={styles.title}>
-          {title}
-        </Text>
-        <Text variant="chip" color={hasStarted ? tone : 'supporting'}>
-          {hasStarted ? 'In force' : 'Upcoming'}
-        </Text>
-      </Row>
-      <CollapsibleText key={order.number} text={order.text} />
+    <NoticeCard {...appearance} trailing={state}>
+      <CollapsibleText key={number} text={text} />
+      {bagLimit !== null && <Text variant="detailStrong">Bag limit: {bagLimit}</Text>}
       <Text variant="caption" color="supporting">
-        Order {order.number} · {describeOrderScope(order)} · {describeOrderTimes(order)}
+        {describeEmergencyOrderTerms(emergencyOrder)}
       </Text>
       {children}
-    </Column>
+    </NoticeCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.md, borderRadius: radii.panel, borderWidth: 1 },
-  title: { flex: 1 },
-});

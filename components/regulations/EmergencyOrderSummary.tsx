@@ -1,5 +1,5 @@
 import { formatAge } from '@ptarmigan/domain/dates/formatAge';
-import { hasOrderStarted } from '@ptarmigan/domain/regulations/emergencyOrders';
+import { hasEmergencyOrderStarted } from '@ptarmigan/domain/regulations/emergencyOrders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useCurrentMinute } from '@/hooks/useClock';
 import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
-import { useUnexpiredOrders } from '@/hooks/useHunts';
+import { useUnexpiredEmergencyOrders } from '@/hooks/useHunts';
 
-import { describeOrderScope, ORDER_APPEARANCES } from './orderText';
+import { describeEmergencyOrderScope, EMERGENCY_ORDER_APPEARANCES } from './emergencyOrderText';
 
 const MAX_ORDER_COUNT = 3;
 
@@ -22,19 +22,21 @@ function openEmergencyOrders(): void {
 export function EmergencyOrderSummary(): ReactNode {
   const now = useCurrentMinute();
   const { confirmedAt } = useEmergencyOrders();
-  const orders = useUnexpiredOrders();
-  const ordersInForce = orders.filter((order) => hasOrderStarted(order, now));
-  const counts = `${ordersInForce.length} in force, ${orders.length - ordersInForce.length} upcoming`;
+  const emergencyOrders = useUnexpiredEmergencyOrders();
+  const ordersInForce = emergencyOrders.filter((emergencyOrder) =>
+    hasEmergencyOrderStarted(emergencyOrder, now),
+  );
+  const counts = `${ordersInForce.length} in force, ${emergencyOrders.length - ordersInForce.length} upcoming`;
 
   return (
     <>
       <SectionLabel title="Emergency orders" />
       <ListCard>
-        {ordersInForce.slice(-MAX_ORDER_COUNT).map((order) => (
+        {ordersInForce.slice(-MAX_ORDER_COUNT).map((emergencyOrder) => (
           <ListRow
-            key={order.number}
-            {...ORDER_APPEARANCES[order.action]}
-            detail={describeOrderScope(order)}
+            key={emergencyOrder.number}
+            {...EMERGENCY_ORDER_APPEARANCES[emergencyOrder.action]}
+            detail={describeEmergencyOrderScope(emergencyOrder)}
             onPress={openEmergencyOrders}
           />
         ))}

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
-import { useUnexpiredOrders } from '@/hooks/useHunts';
+import { useUnexpiredEmergencyOrders } from '@/hooks/useHunts';
 import { usePackages } from '@/hooks/usePackages';
 import { useRules } from '@/hooks/useRules';
 
@@ -23,10 +23,10 @@ import { openArea } from './regulationNavigation';
 import { RegulationNotices } from './RegulationNotices';
 
 /** Links to the order's areas. Without areas, search lists the subunits that have its hunt codes. */
-function OrderLinks({ order }: { order: EmergencyOrder }): ReactNode {
+function OrderLinks({ emergencyOrder }: { emergencyOrder: EmergencyOrder }): ReactNode {
   const { areas } = useRules();
-  const namedAreas = order.areas.flatMap((label) => findAreaByLabel(areas, label) ?? []);
-  const huntCodes = namedAreas.length > 0 ? [] : order.huntCodes;
+  const namedAreas = emergencyOrder.areas.flatMap((label) => findAreaByLabel(areas, label) ?? []);
+  const huntCodes = namedAreas.length > 0 ? [] : emergencyOrder.huntCodes;
   return (
     <Row wrap style={styles.links}>
       {namedAreas.map(({ id, name }) => (
@@ -46,7 +46,7 @@ function OrderLinks({ order }: { order: EmergencyOrder }): ReactNode {
 
 export function EmergencyOrdersScreen(): ReactNode {
   const { confirmedAt } = useEmergencyOrders();
-  const orders = useUnexpiredOrders();
+  const emergencyOrders = useUnexpiredEmergencyOrders();
   const check = useAsyncAction(usePackages((packages) => packages.checkVersions));
   const checkNote =
     confirmedAt === null
@@ -57,16 +57,16 @@ export function EmergencyOrdersScreen(): ReactNode {
     <StackScreen title="Emergency orders">
       <RulesGate>
         <RegulationNotices />
-        {orders.length === 0 ? (
+        {emergencyOrders.length === 0 ? (
           <EmptyState icon="bullhorn-outline" title="No orders on this phone" message={checkNote} />
         ) : (
           <Text variant="caption" color="supporting">
             {checkNote}
           </Text>
         )}
-        {orders.map((order) => (
-          <EmergencyOrderCard key={order.number} order={order}>
-            <OrderLinks order={order} />
+        {emergencyOrders.map((emergencyOrder) => (
+          <EmergencyOrderCard key={emergencyOrder.number} emergencyOrder={emergencyOrder}>
+            <OrderLinks emergencyOrder={emergencyOrder} />
           </EmergencyOrderCard>
         ))}
         <Button

@@ -1,72 +1,88 @@
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { Hunt } from '@ptarmigan/domain/regulations/huntStatus';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { FactChip, StatusChip } from '@/components/ui/Chip';
+import { FactChip, StatusChip, type StatusChipProps } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/constants/theme';
+import { spacing, type Tone } from '@/constants/theme';
 import { useCurrentMinute } from '@/hooks/useClock';
 
+import { describeEffect, EMERGENCY_ORDER_APPEARANCES } from './emergencyOrderText';
 import {
   capitalizeText,
+  describeHuntArea,
   getHuntStatusChip,
   HUNT_RESIDENCY_LABELS,
   listSeasonLines,
 } from './huntText';
-import { describeOrderEffect, ORDER_APPEARANCES } from './orderText';
+import { openHunt } from './regulationNavigation';
 
-export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): ReactNode {
-  const now = useCurrentMinute();
-  const chip = getHuntStatusChip(status);
-  const seasonLines = listSeasonLines(entry);
-  const residency = HUNT_RESIDENCY_LABELS[entry.residency];
+interface HuntCardProps {
+  hunt: Hunt;
+  /** The position that the hunt's status is for, which its page must also use. */
+  fix?: LocationFix;
+  /** Shown in place of today's status. */
+  chips?: StatusChipProps[];
+}
+
+function listEffectLines(hunt: Hunt, now: Date): { text: string; tone: Tone }[] {
   // "Closure ends Jan 20" beside "No open season" would suggest that the hunt opens then.
-  const shownEffects = effects.filter(
-    ({ order }) => entry.seasonKind !== 'closed' || order.action === 'opening',
+  const shownEffects = hunt.effects.filter(
+    ({ isCertain }) => hunt.entry.seasonKind !== 'closed' || !isCertain,
   );
+  return shownEffects.map((effect) => ({
+    text: describeEffect(effect, hunt, now),
+    tone: effect.isCertain
+      ? EMERGENCY_ORDER_APPEARANCES[effect.emergencyOrder.action].tone
+      : 'amber',
+  }));
+}
+
+export function HuntCard({ hunt, fix, chips = [getHuntStatusChip(hunt.status)] }: HuntCardProps): ReactNode {
+  const { entry, bagLimit } = hunt;
+  const effectLines = listEffectLines(hunt, useCurrentMinute());
+  const area = describeHuntArea(entry);
+  const seasonLines = listSeasonLines(entry);
+  const residency = HUNT_RESIDENCY_LABELS[hunt.residency];
   const facts = [entry.huntCode, entry.permitKind].filter((fact) => fact !== null);
   const spokenParts = [
     capitalizeText(entry.species),
     entry.huntCode,
     residency,
-    chip.label,
-    ...shownEffects.map((effect) => describeOrderEffect(effect, now)),
+    ...chips.map(({ label }) => label),
+    area,
+    ...effectLines.map(({ text }) => text),
     ...seasonLines,
-    entry.bagLimit,
-    entry.areaDescription,
+    bagLimit,
     entry.permitKind,
   ];
 
   return (
     <Touchable
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
-      onPress={() => router.navigate(`/hunt/${entry.id}`)}
+      onPress={() => openHunt(entry.id, fix)}
     >
-      <Card edgeTone={chip.tone} style={styles.card}>
+      <Card edgeTone={chips[0]?.tone} style={styles.card}>
         <Row gap="xs" wrap style={styles.heading}>
-          <Text variant="detailStrong">{residency}</Text>
-          <StatusChip {...chip} />
+          <Text variant="rowTitle" style={styles.area}>
+            {area}
+          </Text>
+          {chips.map((chip) => (<StatusChip key={chip.label} {...chip} />))}
         </Row>
-        <Text variant="rowTitle">{seasonLines.join('\n')}</Text>
-        {shownEffects.map((effect) => (
-          <Text
-            key={effect.order.number}
-            variant="detailStrong"
-            color={effect.isCertain ? ORDER_APPEARANCES[effect.order.action].tone : 'amber'}
-          >
-            {describeOrderEffect(effect, now)}
+        <Text variant="detailStrong">{seasonLines.join('\n')}</Text>
+        {effectLines.map(({ text, tone }) => (
+          <Text key={text} variant="detailStrong" color={tone}>
+            {text}
           </Text>
         ))}
-        {entry.bagLimit !== '' && <Text variant="detail">{entry.bagLimit}</Text>}
-        {entry.areaDescription !== null && (
-          <Text variant="detail" color="supporting">
-            {entry.areaDescription}
-          </Text>
-        )}
+        <Text variant="detail">
+          <Text variant="detailStrong">{residency}</Text>
+          {bagLimit !== '' && `: ${bagLimit}`}
+        </Text>
         {facts.length > 0 && (
           <Row gap="xs" wrap style={styles.facts}>
             {facts.map((fact) => (
@@ -81,6 +97,8 @@ export function HuntCard({ hunt: { entry, status, effects } }: { hunt: Hunt }): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
-  heading: { justifyContent: 'space-between' },
+  heading: { alignItems: 'flex-start' },
+  // The basis makes the chip wrap below the area at large text sizes.
+  area: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingTop: 2 },
   facts: { paddingTop: spacing.xs },
 });

@@ -1,64 +1,26 @@
-import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
-import { formatAge } from '@ptarmigan/domain/dates/formatAge';
-import { getRegulatoryYear } from '@ptarmigan/domain/dates/regulatoryYear';
 import type { Hunt } from '@ptarmigan/domain/regulations/huntStatus';
-import type { RegArea, RegEntry } from '@ptarmigan/domain/regulations/regulation';
+import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import type { ReactNode } from 'react';
 
 import { Markdown } from '@/components/markdown/Markdown';
 import { Card, ListCard } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import { IconTile } from '@/components/ui/IconTile';
-import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Text } from '@/components/ui/Text';
-import { useCurrentMinute } from '@/hooks/useClock';
-import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
+import { useRouteFix } from '@/hooks/useRoutePosition';
 
-import { EmergencyOrderCard } from './EmergencyOrderCard';
-import { HuntStatusNotices } from './HuntStatusNotices';
-import {
-  capitalizeText,
-  explainHuntStatus,
-  formatPeriod,
-  getHuntStatusChip,
-  HUNT_RESIDENCY_LABELS,
-} from './huntText';
+import { HuntStatusSection } from './HuntStatusSection';
+import { capitalizeText, describeHuntArea, formatPeriod, HUNT_RESIDENCY_LABELS } from './huntText';
 import { openArea, openAreaOnMap, openMethodsAndMeans } from './regulationNavigation';
 import { RegulationNotices } from './RegulationNotices';
 
-function HuntStatusCard({ hunt: { entry, status } }: { hunt: Hunt }): ReactNode {
-  const now = useCurrentMinute();
-  const { confirmedAt } = useEmergencyOrders();
-  const { label, tone, icon } = getHuntStatusChip(status);
-  return (
-    <Card edgeTone={tone}>
-      <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
-        <Column gap="xs" fill>
-          <Text variant="title" color={tone}>
-            {label}
-          </Text>
-          <Text variant="detailStrong">{HUNT_RESIDENCY_LABELS[entry.residency]}</Text>
-        </Column>
-      </Row>
-      <Text variant="detail">{explainHuntStatus(status)}</Text>
-      <Text variant="caption" color="supporting">
-        Status at {formatAlaskaDateTime(now)}.
-        {confirmedAt !== null && ` Emergency orders last checked ${formatAge(confirmedAt, now)}.`}
-      </Text>
-    </Card>
-  );
-}
-
 /** Leaves out the fields that were published blank. */
-function listHuntFields(entry: RegEntry, area: RegArea): { label: string; value: string }[] {
+function listHuntFields({ entry, bagLimit }: Hunt): { label: string; value: string }[] {
   return [
     { label: 'Season', value: entry.periods.map(formatPeriod).join('\n') },
     { label: 'Season as published', value: entry.seasonText },
-    { label: 'Bag limit', value: entry.bagLimit },
-    { label: 'Where', value: entry.areaDescription ?? area.name },
+    { label: 'Bag limit', value: bagLimit },
+    { label: 'Where', value: describeHuntArea(entry) },
     { label: 'Who', value: HUNT_RESIDENCY_LABELS[entry.residency] },
     { label: 'Hunt code', value: entry.huntCode ?? '' },
     { label: 'Permit or ticket', value: capitalizeText(entry.permitKind ?? '') },
@@ -70,17 +32,14 @@ function listHuntFields(entry: RegEntry, area: RegArea): { label: string; value:
 }
 
 export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): ReactNode {
-  const { entry, effects } = hunt;
+  const { entry } = hunt;
+  const fix = useRouteFix();
   return (
     <>
       <RegulationNotices packageId={area.packageId} includeTime />
-      <HuntStatusNotices regulatoryYear={getRegulatoryYear(entry.effectiveFrom)} />
-      {effects.map(({ order }) => (
-        <EmergencyOrderCard key={order.number} order={order} />
-      ))}
-      <HuntStatusCard hunt={hunt} />
+      <HuntStatusSection hunt={hunt} />
       <ListCard>
-        {listHuntFields(entry, area).map((field) => (
+        {listHuntFields(hunt).map((field) => (
           <DetailRow key={field.label} {...field} />
         ))}
       </ListCard>
@@ -99,7 +58,7 @@ export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): Reac
         <ListRow
           icon="format-list-bulleted"
           title={`All hunts in ${area.name}`}
-          onPress={() => openArea(area.id)}
+          onPress={() => openArea(area.id, fix)}
         />
         <ListRow
           icon="map-outline"

@@ -1,4 +1,5 @@
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import {
   buildHuntList,
   EMPTY_HUNT_FILTER,
@@ -24,8 +25,9 @@ import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
-import { useHunts, useUnexpiredOrders } from '@/hooks/useHunts';
+import { useHunts, useUnexpiredEmergencyOrders } from '@/hooks/useHunts';
 import { usePackages } from '@/hooks/usePackages';
+import { useRouteFix } from '@/hooks/useRoutePosition';
 
 import { AreaBoundary } from './AreaBoundary';
 import { EmergencyOrderCard } from './EmergencyOrderCard';
@@ -34,6 +36,8 @@ import { HuntFilters } from './HuntFilters';
 import { HuntStatusNotices } from './HuntStatusNotices';
 import { capitalizeText } from './huntText';
 import { RegulationNotices } from './RegulationNotices';
+import { SpecialAreaList } from './SpecialAreaList';
+import { SpecialAreaNotices } from './SpecialAreaNotices';
 
 interface HuntListProps {
   area: RegArea;
@@ -41,14 +45,14 @@ interface HuntListProps {
   entries: RegEntry[];
 }
 
-function HuntListRow({ item }: { item: HuntListItem }): ReactNode {
+function HuntListRow({ item, fix }: { item: HuntListItem; fix?: LocationFix }): ReactNode {
   return (
     <View style={styles.row}>
       {item.type === 'species' && (
         <SectionLabel title={capitalizeText(item.species)} count={item.huntCount} />
       )}
-      {item.type === 'order' && <EmergencyOrderCard order={item.order} />}
-      {item.type === 'hunt' && <HuntCard hunt={item.hunt} />}
+      {item.type === 'order' && <EmergencyOrderCard emergencyOrder={item.emergencyOrder} />}
+      {item.type === 'hunt' && <HuntCard hunt={item.hunt} fix={fix} />}
     </View>
   );
 }
@@ -56,11 +60,12 @@ function HuntListRow({ item }: { item: HuntListItem }): ReactNode {
 export function HuntList({ area, entries }: HuntListProps): ReactNode {
   const gutter = useGutter();
   const today = useToday();
-  const orders = useUnexpiredOrders();
-  const hunts = useHunts(entries);
+  const fix = useRouteFix();
+  const emergencyOrders = useUnexpiredEmergencyOrders();
   const refresh = useAsyncAction(usePackages((packages) => packages.checkVersions));
   const [filter, setFilter] = useState(EMPTY_HUNT_FILTER);
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
+  const hunts = useHunts(entries, filter.residency);
 
   const years = listReadableYears(entries, today);
   const year = years.find((option) => option === selectedYear) ?? years[0];
@@ -75,6 +80,7 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
   const header = (
     <Column gap="sm">
       <RegulationNotices packageId={area.packageId} />
+      <SpecialAreaNotices areaId={area.id} />
       {year !== undefined && (
         <>
           <HuntFilters
@@ -120,6 +126,7 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
           For a species that is not listed, check the regulations booklet.
         </Text>
       )}
+      <SpecialAreaList areaId={area.id} />
       <AreaBoundary area={area} />
       <DownloadControl area={area} />
     </Column>
@@ -127,8 +134,8 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
 
   return (
     <FlashList
-      data={buildHuntList(visibleHunts, findUnmatchedOrders(orders, area.id, hunts))}
-      renderItem={({ item }) => <HuntListRow item={item} />}
+      data={buildHuntList(visibleHunts, findUnmatchedOrders(emergencyOrders, area.id, hunts))}
+      renderItem={({ item }) => <HuntListRow item={item} fix={fix} />}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       // A new order is inserted above the hunts, and must not end up above the viewport.

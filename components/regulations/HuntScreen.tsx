@@ -15,7 +15,7 @@ import { RegulationNotFound } from './RegulationNotFound';
 
 function AreaHuntScreen({ area, entryId }: { area: RegArea; entryId: string }): ReactNode {
   const entries = useRules().entriesByAreaId.get(area.id);
-  const hunt = useHunts(entries ?? []).find(({ entry }) => entry.id === entryId);
+  const hunt = useHunts(entries ?? [], null).find(({ entry }) => entry.id === entryId);
 
   return (
     <StackScreen title={hunt ? `${capitalizeText(hunt.entry.species)} in ${area.name}` : 'Hunt'}>

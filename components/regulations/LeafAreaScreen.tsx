@@ -6,6 +6,7 @@ import { StackScreen } from '@/components/ui/Screen';
 import { useRules } from '@/hooks/useRules';
 
 import { HuntList } from './HuntList';
+import { PositionGate } from './PositionGate';
 import { openAreaOnMap } from './regulationNavigation';
 
 /** A subunit, or a unit without subunits. */
@@ -24,7 +25,9 @@ export function LeafAreaScreen({ area }: { area: RegArea }): ReactNode {
         />
       }
     >
-      <HuntList area={area} entries={entriesByAreaId.get(area.id) ?? []} />
+      <PositionGate>
+        <HuntList area={area} entries={entriesByAreaId.get(area.id) ?? []} />
+      </PositionGate>
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { formatDate, formatMonthDay, getYear } from '@ptarmigan/domain/dates/calendarDate';
-import type { HuntStatus } from '@ptarmigan/domain/regulations/huntStatus';
+import { formatZones } from '@ptarmigan/domain/regulations/emergencyOrders';
+import { formatHuntStatus, type HuntStatus } from '@ptarmigan/domain/regulations/huntStatus';
 import { mentionsAnnouncement } from '@ptarmigan/domain/regulations/parseSeason';
 import type { RegEntry } from '@ptarmigan/domain/regulations/regulation';
 
@@ -35,25 +36,30 @@ export function listSeasonLines(entry: RegEntry): string[] {
   return entry.periods.map(formatPeriod);
 }
 
+/** Where the hunt is: its written area and its zones, or else its whole leaf area. */
+export function describeHuntArea({ areaId, areaDescription, zones }: RegEntry): string {
+  if (zones.length === 0) return areaDescription ?? `Unit ${areaId}`;
+  const zonesText = formatZones(zones);
+  if (areaDescription === null) return zonesText;
+  const hasZones = areaDescription.toLowerCase().includes(zonesText.toLowerCase());
+  return hasZones ? areaDescription : `${zonesText}: ${areaDescription}`;
+}
+
+const STATUS_APPEARANCES: Record<HuntStatus['kind'], Required<Omit<StatusChipProps, 'label'>>> = {
+  open: { tone: 'green', icon: 'check-circle' },
+  partlyOpen: { tone: 'amber', icon: 'alert-circle-outline' },
+  partlyClosed: { tone: 'amber', icon: 'alert-octagon-outline' },
+  opensLater: { tone: 'blue', icon: 'calendar-clock-outline' },
+  toBeAnnounced: { tone: 'violet', icon: 'bullhorn-outline' },
+  closed: { tone: 'red', icon: 'close-circle' },
+  closedHere: { tone: 'red', icon: 'cancel' },
+  mayBeClosedHere: { tone: 'amber', icon: 'map-marker-question-outline' },
+  seeOrder: { tone: 'amber', icon: 'alert-outline' },
+  rulesEnded: { tone: 'supporting', icon: 'calendar-remove-outline' },
+};
+
 export function getHuntStatusChip(status: HuntStatus): Required<StatusChipProps> {
-  switch (status.kind) {
-    case 'open':
-      return { label: 'Open', tone: 'green', icon: 'check-circle' };
-    case 'opensLater':
-      return {
-        label: `Opens ${formatMonthDay(status.date)}`,
-        tone: 'blue',
-        icon: 'calendar-clock-outline',
-      };
-    case 'toBeAnnounced':
-      return { label: 'To be announced', tone: 'violet', icon: 'bullhorn-outline' };
-    case 'closed':
-      return { label: 'Closed', tone: 'red', icon: 'close-circle' };
-    case 'seeOrder':
-      return { label: 'See order', tone: 'amber', icon: 'alert-outline' };
-    case 'rulesEnded':
-      return { label: 'Rules ended', tone: 'supporting', icon: 'calendar-remove-outline' };
-  }
+  return { label: formatHuntStatus(status), ...STATUS_APPEARANCES[status.kind] };
 }
 
 const CLOSED_EXPLANATIONS = {
@@ -68,6 +74,14 @@ export function explainHuntStatus(status: HuntStatus): string {
       return status.reason === 'order'
         ? 'An emergency order has opened this hunt. Read it for its limits.'
         : 'Today is in the published season.';
+    case 'partlyOpen':
+      return 'An emergency order has opened this hunt only in part, or only for some hunters.';
+    case 'partlyClosed':
+      return 'An emergency order closes this hunt in part, or for some hunters.';
+    case 'closedHere':
+      return `This spot is in ${status.specialAreaName}, which is closed to this hunt.`;
+    case 'mayBeClosedHere':
+      return `This spot is in or near ${status.specialAreaName}, which may be closed to this hunt.`;
     case 'opensLater':
       return `Not open now. It opens on ${formatDate(status.date)}.`;
     case 'toBeAnnounced':

@@ -10,6 +10,7 @@ import {
   sectionSchema,
   type LeafArea,
 } from '../regulations/regulation';
+import { entryV1Schema, upgradeEntry } from '../regulations/version1';
 import { finiteNumberSchema, integerSchema } from '../schemas';
 
 export const STATEWIDE_PACKAGE_ID = 'statewide';
@@ -65,7 +66,7 @@ export const packageFileSchema = v.object({
   /** The farthest that a geometry in `areas` lies from the full boundary; 0 in a region. */
   outlineErrorMeters: finiteNumberSchema,
   areas: v.array(packageAreaSchema),
-  entries: v.array(entrySchema),
+  entries: v.array(v.union([entrySchema, v.pipe(entryV1Schema, v.transform(upgradeEntry))])),
   places: v.array(placeSchema),
   sections: v.array(sectionSchema),
   /** Null if no tiles were ever published. */

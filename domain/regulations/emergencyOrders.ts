@@ -1,134 +1,67 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { getAlaskaDayStart } from '../dates/alaskaDayStart';
 import { getAlaskaDate } from '../dates/alaskaTime';
-import { foldText } from '../text/normalize';
+import { addDays } from '../dates/calendarDate';
 import { getUnitNumber } from './areaTree';
-import { doHuntCodesOverlap, isHuntCodeCovered } from './huntCodes';
-import type { EmergencyOrder, RegEntry } from './regulation';
+import { STATEWIDE_AREA, type EmergencyOrder } from './regulation';
 
-/** An emergency order as it bears on one entry. */
-export interface OrderEffect {
-  order: EmergencyOrder;
-  /** False if only the order's text can tell whether it applies to the whole entry. */
-  isCertain: boolean;
+/** In an order, 12:01 AM means the start of a day, and 11:59 PM its last millisecond. */
+export function snapToDayBoundary(instant: Date): Date {
+  const date = getAlaskaDate(instant);
+  const dayStart = getAlaskaDayStart(date).getTime();
+  const nextDayStart = getAlaskaDayStart(addDays(date, 1)).getTime();
+  if (instant.getTime() === dayStart + millisecondsInMinute) return new Date(dayStart);
+  if (instant.getTime() === nextDayStart - millisecondsInMinute) return new Date(nextDayStart - 1);
+  return instant;
 }
 
-export function hasOrderStarted(order: EmergencyOrder, instant: Date): boolean {
-  return Date.parse(order.startsAt) <= instant.getTime();
+/** An order's day ends at 23:59:59.999, which is the next day to the minute. */
+export function roundUpToMinute(timestamp: string): Date {
+  return new Date(Math.ceil(Date.parse(timestamp) / millisecondsInMinute) * millisecondsInMinute);
 }
 
-function hasOrderEnded(order: EmergencyOrder, instant: Date): boolean {
-  return order.endsAt !== null && Date.parse(order.endsAt) <= instant.getTime();
+export function hasEmergencyOrderStarted({ startsAt }: EmergencyOrder, instant: Date): boolean {
+  return Date.parse(startsAt) <= instant.getTime();
+}
+
+export function hasEmergencyOrderEnded({ endsAt }: EmergencyOrder, instant: Date): boolean {
+  return endsAt !== null && Date.parse(endsAt) <= instant.getTime();
 }
 
 /** An order is in force from `startsAt`, inclusive, to `endsAt`, exclusive. */
-export function isOrderInForce(order: EmergencyOrder, instant: Date): boolean {
-  return hasOrderStarted(order, instant) && !hasOrderEnded(order, instant);
+export function isEmergencyOrderInForce(emergencyOrder: EmergencyOrder, instant: Date): boolean {
+  return (
+    hasEmergencyOrderStarted(emergencyOrder, instant) &&
+    !hasEmergencyOrderEnded(emergencyOrder, instant)
+  );
 }
 
-export function compareOrderStarts(left: EmergencyOrder, right: EmergencyOrder): number {
+export function compareEmergencyOrderStarts(left: EmergencyOrder, right: EmergencyOrder): number {
   return Date.parse(left.startsAt) - Date.parse(right.startsAt);
 }
 
 /** The orders that are in force or still to come, by start time. */
-export function getUnexpiredOrders(orders: EmergencyOrder[], now: Date): EmergencyOrder[] {
-  return orders.filter((order) => !hasOrderEnded(order, now)).sort(compareOrderStarts);
+export function getUnexpiredEmergencyOrders(
+  emergencyOrders: EmergencyOrder[],
+  now: Date,
+): EmergencyOrder[] {
+  return emergencyOrders
+    .filter((emergencyOrder) => !hasEmergencyOrderEnded(emergencyOrder, now))
+    .sort(compareEmergencyOrderStarts);
 }
 
-/** Whether `order.areas` lists the leaf area `areaId` or its unit. */
-export function doesOrderNameArea(order: EmergencyOrder, areaId: string): boolean {
-  return order.areas.some((name) => name === areaId || name === getUnitNumber(areaId));
-}
-
-/** The words of a species name without plural endings. A grizzly is a brown bear. */
-function listSpeciesStems(name: string): string[] {
-  return foldText(name)
-    .replace(/grizzl(y|ies)/, 'brown')
-    .replace('wolves', 'wolf')
-    .split(' ')
-    .map((word) => word.replace(/e?s?$/, ''));
-}
-
-/** "Goats" overlaps "mountain goat", so that a closure is not missed for its wording. */
-function doSpeciesOverlap(first: string, second: string): boolean {
-  const firstWords = listSpeciesStems(first);
-  const secondWords = listSpeciesStems(second);
+/** Whether the order names the leaf area `areaId`, its unit, the whole state, or no area at all. */
+export function doesEmergencyOrderReachArea({ areas }: EmergencyOrder, areaId: string): boolean {
   return (
-    firstWords.every((word) => secondWords.includes(word)) ||
-    secondWords.every((word) => firstWords.includes(word))
+    areas.length === 0 ||
+    areas.includes(areaId) ||
+    areas.includes(STATEWIDE_AREA) ||
+    areas.includes(getUnitNumber(areaId))
   );
 }
 
-function doesOrderMatchEntry(order: EmergencyOrder, entry: RegEntry): boolean {
-  const { areas, huntCodes, species } = order;
-  const { huntCode } = entry;
-  if (areas.length > 0 && !doesOrderNameArea(order, entry.areaId)) return false;
-  if (huntCodes.length > 0) {
-    if (huntCode === null || !huntCodes.some((code) => doHuntCodesOverlap(code, huntCode))) {
-      return false;
-    }
-    // A numbered code belongs to one species, so a misspelled `species` must not keep it open.
-    if (order.action === 'closure' && /\d/.test(huntCode)) return true;
-  }
-  return species.length === 0 || species.some((name) => doSpeciesOverlap(name, entry.species));
-}
-
-function doesOrderReachYear(order: EmergencyOrder, entry: RegEntry): boolean {
-  const firstDay = getAlaskaDate(new Date(order.startsAt));
-  if (firstDay > entry.effectiveTo) return false;
-  if (order.endsAt !== null) return getAlaskaDate(new Date(order.endsAt)) >= entry.effectiveFrom;
-  // Until further notice: a closure carries into later regulatory years, and an opening does not.
-  return order.action === 'closure' || firstDay >= entry.effectiveFrom;
-}
-
-/** Whether two entries differ in no more than residency, bag limit and notes. */
-function isSameHunt(left: RegEntry, right: RegEntry): boolean {
-  return (
-    left.species === right.species &&
-    left.huntCode === right.huntCode &&
-    left.permitKind === right.permitKind &&
-    left.areaDescription === right.areaDescription &&
-    left.seasonText === right.seasonText
-  );
-}
-
-/**
- * An order has no field for a zone or a residency, so an opening is certain only if everything that
- * it matches in the area is one hunt. It never opens an entry that has no open season.
- */
-function getOpeningEffect(
-  order: EmergencyOrder,
-  entry: RegEntry,
-  areaEntries: RegEntry[],
-): OrderEffect | null {
-  const candidates = areaEntries.filter(
-    (other) =>
-      other.effectiveFrom === entry.effectiveFrom &&
-      other.seasonKind !== 'closed' &&
-      doesOrderMatchEntry(order, other),
-  );
-  if (entry.seasonKind === 'closed') {
-    return candidates.length > 0 ? null : { order, isCertain: false };
-  }
-  const namesHunt = order.huntCodes.length > 0 || order.species.includes(entry.species);
-  const isUnambiguous = candidates.every((other) => isSameHunt(other, entry));
-  return { order, isCertain: namesHunt && isUnambiguous && coversAllCodes(order, entry) };
-}
-
-function coversAllCodes({ huntCodes }: EmergencyOrder, { huntCode }: RegEntry): boolean {
-  return huntCodes.length === 0 || (huntCode !== null && isHuntCodeCovered(huntCode, huntCodes));
-}
-
-/** The effects of `orders` on `entry`. `areaEntries` are all the entries of its leaf area. */
-export function getOrderEffects(
-  entry: RegEntry,
-  areaEntries: RegEntry[],
-  orders: EmergencyOrder[],
-): OrderEffect[] {
-  return orders
-    .filter((order) => doesOrderMatchEntry(order, entry) && doesOrderReachYear(order, entry))
-    .map((order) =>
-      order.action === 'opening'
-        ? getOpeningEffect(order, entry, areaEntries)
-        : { order, isCertain: coversAllCodes(order, entry) },
-    )
-    .filter((effect) => effect !== null);
+/** Examples: `Zone 1`, `Zones 1, 4`. */
+export function formatZones(zones: string[]): string {
+  return `${zones.length === 1 ? 'Zone' : 'Zones'} ${zones.join(', ')}`;
 }

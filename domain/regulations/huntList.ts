@@ -1,9 +1,9 @@
 import type { Residency } from '../accounts/user';
 import type { CalendarDate } from '../dates/calendarDate';
 import { getRegulatoryYear } from '../dates/regulatoryYear';
-import { doesOrderNameArea } from './emergencyOrders';
-import type { Hunt } from './huntStatus';
-import type { EmergencyOrder, RegEntry } from './regulation';
+import { doesEmergencyOrderReachArea } from './emergencyOrders';
+import { mayBeOpen, type Hunt } from './huntStatus';
+import { STATEWIDE_AREA, type EmergencyOrder, type RegEntry } from './regulation';
 
 export interface HuntFilter {
   isOpenNow: boolean;
@@ -14,7 +14,7 @@ export interface HuntFilter {
 export const EMPTY_HUNT_FILTER: HuntFilter = { isOpenNow: false, species: null, residency: null };
 
 export type HuntListItem =
-  | { type: 'order'; key: string; order: EmergencyOrder }
+  | { type: 'order'; key: string; emergencyOrder: EmergencyOrder }
   | { type: 'species'; key: string; species: string; huntCount: number }
   | { type: 'hunt'; key: string; hunt: Hunt };
 
@@ -39,11 +39,6 @@ function matchesResidency(entry: RegEntry, residency: Residency): boolean {
   return entry.residency === (residency === 'alien' ? 'nonresident' : residency);
 }
 
-/** A hunt that an order may have opened or left open counts, so that its order is read. */
-function mayBeOpen({ status }: Hunt): boolean {
-  return status.kind === 'open' || status.kind === 'seeOrder';
-}
-
 export function filterHunts(hunts: Hunt[], { isOpenNow, species, residency }: HuntFilter): Hunt[] {
   return hunts.filter(
     (hunt) =>
@@ -58,24 +53,28 @@ export function listSpecies(hunts: Hunt[]): string[] {
 }
 
 function listOrders(hunts: Hunt[]): EmergencyOrder[] {
-  return [...new Set(hunts.flatMap(({ effects }) => effects.map(({ order }) => order)))];
+  return [
+    ...new Set(hunts.flatMap(({ effects }) => effects.map(({ emergencyOrder }) => emergencyOrder))),
+  ];
 }
 
 /**
- * The orders that concern the leaf area `areaId` but touch none of its `hunts`, such as the opening
- * of a hunt that is not in the published rules.
+ * The orders that concern the leaf area `areaId` but touch none of its `hunts`, such as a closure
+ * of a species that has no published hunt there.
  */
 export function findUnmatchedOrders(
-  orders: EmergencyOrder[],
+  emergencyOrders: EmergencyOrder[],
   areaId: string,
   hunts: Hunt[],
 ): EmergencyOrder[] {
   const matchedOrders = listOrders(hunts);
-  return orders.filter((order) => {
-    if (matchedOrders.includes(order)) return false;
+  return emergencyOrders.filter((emergencyOrder) => {
+    if (matchedOrders.includes(emergencyOrder)) return false;
+    const { areas, huntCodes, species } = emergencyOrder;
     // With hunt codes, a whole unit or the whole state means only the areas that have those hunts.
-    if (order.huntCodes.length > 0) return order.areas.includes(areaId);
-    return order.areas.length === 0 || doesOrderNameArea(order, areaId);
+    if (huntCodes.length > 0) return areas.includes(areaId);
+    if (areas.includes(STATEWIDE_AREA)) return species.length === 0;
+    return doesEmergencyOrderReachArea(emergencyOrder, areaId);
   });
 }
 
@@ -123,6 +122,6 @@ export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]):
   return items;
 }
 
-function createOrderItem(order: EmergencyOrder): HuntListItem {
-  return { type: 'order', key: `order:${order.number}`, order };
+function createOrderItem(emergencyOrder: EmergencyOrder): HuntListItem {
+  return { type: 'order', key: `order:${emergencyOrder.number}`, emergencyOrder };
 }

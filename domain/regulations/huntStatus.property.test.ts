@@ -5,18 +5,28 @@ import { createEmergencyOrder, createEntry } from '@/test/support/regulationFact
 
 import { getAlaskaDate } from '../dates/alaskaTime';
 import { buildHuntList } from './huntList';
-import { evaluateHunts, type Hunt } from './huntStatus';
+import { evaluateHunts, mayBeOpen, type Hunt } from './huntStatus';
 import type { EmergencyOrder, RegEntry } from './regulation';
 
 interface Scenario {
   entries: RegEntry[];
   orders: EmergencyOrder[];
   now: Date;
+  residency: 'resident' | 'nonresident' | 'alien' | null;
+}
+
+/** One hunter at one spot. */
+interface Hunter {
+  residency: string;
+  zone: string;
+  isInPart: boolean;
 }
 
 const MINUTES_PER_DAY = 24 * 60;
 const SPECIES = ['caribou', 'moose'];
 const HUNT_CODES = ['RC860', 'RC867'];
+const ZONES = ['1', '2', '3'];
+const RESIDENCIES = ['resident', 'nonresident'] as const;
 const SEASON_TEXTS = [
   'Oct. 27 - Mar. 31',
   'Sept. 1 - Nov. 15 and Dec. 15 - Jan. 15',
@@ -43,14 +53,19 @@ const entryArbitrary = fc
     species: fc.constantFrom(...SPECIES),
     huntCode: fc.constantFrom(null, ...HUNT_CODES),
     seasonText: fc.constantFrom(...SEASON_TEXTS),
+    zones: fc.subarray(ZONES, { maxLength: 2 }),
+    residency: fc.constantFrom(...RESIDENCIES, 'both', 'notStated'),
     year: fc.constantFrom(2026, 2027),
   })
   .map(({ year, ...overrides }) => createEntry(overrides, year));
 
 const orderArbitrary = fc
   .record({
-    action: fc.constantFrom('opening', 'closure'),
-    areas: fc.subarray(['20', '20D', '20E']),
+    action: fc.constantFrom('opening', 'closure', 'notice'),
+    areas: fc.subarray(['20', '20D', '20E', 'statewide'], { maxLength: 2 }),
+    zones: fc.subarray(ZONES, { maxLength: 2 }),
+    residency: fc.constantFrom(null, ...RESIDENCIES),
+    part: fc.constantFrom(null, null, 'One basin'),
     huntCodes: fc.subarray(HUNT_CODES),
     species: fc.subarray(SPECIES),
     start: instantArbitrary,
@@ -68,21 +83,45 @@ const scenarioArbitrary = fc.record({
   entries: fc.array(entryArbitrary, { minLength: 1, maxLength: 5 }),
   orders: fc.array(orderArbitrary, { maxLength: 5 }),
   now: instantArbitrary,
+  residency: fc.constantFrom(null, ...RESIDENCIES, 'alien'),
 });
+
+function evaluateScenario({ entries, orders, now, residency }: Scenario) {
+  return evaluateHunts(entries, orders, now, { residency });
+}
 
 function assertForAllScenarios(assertHunts: (hunts: Hunt[], scenario: Scenario) => void) {
   const property = fc.property(scenarioArbitrary, (scenario) => {
-    assertHunts(evaluateHunts(scenario.entries, scenario.orders, scenario.now), scenario);
+    assertHunts(evaluateScenario(scenario), scenario);
   });
   fc.assert(property, { numRuns: 1000 });
+}
+
+function listStatuses(hunts: Hunt[]) {
+  return hunts.map(({ status }) => status);
 }
 
 function getOpenEntries(hunts: Hunt[]) {
   return hunts.filter(({ status }) => status.kind === 'open').map(({ entry }) => entry);
 }
 
-/** The actions of the orders in force that name `entry`, without the code under test. */
-function listActionsInForce(entry: RegEntry, { orders, now }: Scenario) {
+/** Everyone who would take the status of `entry` to be about them. */
+function listHunters(entry: RegEntry, { residency }: Scenario): Hunter[] {
+  const readerResidencies = residency ? [residency.replace('alien', 'nonresident')] : RESIDENCIES;
+  const isForEveryone = entry.residency === 'both' || entry.residency === 'notStated';
+  return (isForEveryone ? readerResidencies : [entry.residency]).flatMap((hunterResidency) =>
+    (entry.zones.length > 0 ? entry.zones : ZONES).flatMap((zone) =>
+      [true, false].map((isInPart) => ({ residency: hunterResidency, zone, isInPart })),
+    ),
+  );
+}
+
+/** For each hunter of `entry`, the actions of the orders in force, without the code under test. */
+function listActionsByHunter(entry: RegEntry, scenario: Scenario) {
+  return listHunters(entry, scenario).map((hunter) => listActionsInForce(entry, hunter, scenario));
+}
+
+function listActionsInForce(entry: RegEntry, hunter: Hunter, { orders, now }: Scenario) {
   const timestamp = now.toISOString();
   return orders
     .filter(({ startsAt, endsAt }) => startsAt <= timestamp && (!endsAt || timestamp < endsAt))
@@ -92,6 +131,9 @@ function listActionsInForce(entry: RegEntry, { orders, now }: Scenario) {
       return isClosureByCode || species.length === 0 || species.includes(entry.species);
     })
     .filter(({ huntCodes }) => huntCodes.length === 0 || huntCodes.includes(entry.huntCode ?? ''))
+    .filter(({ zones }) => zones.length === 0 || zones.includes(hunter.zone))
+    .filter(({ residency }) => residency === null || residency === hunter.residency)
+    .filter(({ part }) => part === null || hunter.isInPart)
     .map(({ action }) => action);
 }
 
@@ -105,10 +147,38 @@ function isInPublishedSeason(entry: RegEntry, now: Date) {
   return entry.periods.some(({ start, end }) => start <= today && today <= end);
 }
 
-test('a hunt is never open under a closure in force', () => {
+test('a hunt never reads Open to someone whom a closure in force excludes', () => {
   assertForAllScenarios((hunts, scenario) => {
-    const actions = getOpenEntries(hunts).flatMap((entry) => listActionsInForce(entry, scenario));
-    expect(actions).not.toContain('closure');
+    const actions = getOpenEntries(hunts).flatMap((entry) => listActionsByHunter(entry, scenario));
+    expect(actions.flat()).not.toContain('closure');
+  });
+});
+
+test('a hunt in season never reads Closed to someone whom no closure in force excludes', () => {
+  assertForAllScenarios((hunts, scenario) => {
+    const actionsByHunter = hunts
+      .filter((hunt) => isInPublishedSeason(hunt.entry, scenario.now) && !mayBeOpen(hunt))
+      .flatMap(({ entry }) => listActionsByHunter(entry, scenario));
+    expect(actionsByHunter.filter((actions) => !actions.includes('closure'))).toEqual([]);
+  });
+});
+
+test('a closure never opens a hunt, even in part', () => {
+  const openKinds = ['open', 'partlyOpen', 'partlyClosed'];
+  const listOpenEntries = (hunts: Hunt[]) =>
+    hunts.filter(({ status }) => openKinds.includes(status.kind)).map(({ entry }) => entry);
+  assertForAllScenarios((hunts, scenario) => {
+    const orders = scenario.orders.filter(({ action }) => action !== 'closure');
+    expect(listOpenEntries(evaluateScenario({ ...scenario, orders }))).toEqual(
+      expect.arrayContaining(listOpenEntries(hunts)),
+    );
+  });
+});
+
+test('a notice never changes a status', () => {
+  assertForAllScenarios((hunts, scenario) => {
+    const orders = scenario.orders.filter(({ action }) => action !== 'notice');
+    expect(listStatuses(evaluateScenario({ ...scenario, orders }))).toEqual(listStatuses(hunts));
   });
 });
 
@@ -124,12 +194,12 @@ test('a hunt with no open season is never open', () => {
   });
 });
 
-test('a hunt is open out of season only under an opening in force', () => {
+test('a hunt is open out of season only if an opening is in force for each of its hunters', () => {
   assertForAllScenarios((hunts, scenario) => {
-    const unexplainedEntries = getOpenEntries(hunts)
+    const actionsByHunter = getOpenEntries(hunts)
       .filter((entry) => !isInPublishedSeason(entry, scenario.now))
-      .filter((entry) => !listActionsInForce(entry, scenario).includes('opening'));
-    expect(unexplainedEntries).toEqual([]);
+      .flatMap((entry) => listActionsByHunter(entry, scenario));
+    expect(actionsByHunter.filter((actions) => !actions.includes('opening'))).toEqual([]);
   });
 });
 
@@ -137,26 +207,26 @@ test('a hunt in season is open unless a closure is in force', () => {
   assertForAllScenarios((hunts, scenario) => {
     const expectedEntries = scenario.entries
       .filter((entry) => isInPublishedSeason(entry, scenario.now))
-      .filter((entry) => !listActionsInForce(entry, scenario).includes('closure'));
+      .filter((entry) => !listActionsByHunter(entry, scenario).flat().includes('closure'));
     expect(getOpenEntries(hunts)).toEqual(expect.arrayContaining(expectedEntries));
   });
 });
 
 test('a hunt that opens later is not open on the day before that date', () => {
-  assertForAllScenarios((hunts, { entries, orders, now }) => {
+  assertForAllScenarios((hunts, scenario) => {
     for (const { entry, status } of hunts) {
       if (status.kind !== 'opensLater') continue;
       const previousEvening = new Date(`${status.date}T07:59Z`);
-      const instant = previousEvening > now ? previousEvening : now;
-      expect(getOpenEntries(evaluateHunts(entries, orders, instant))).not.toContain(entry);
+      const now = previousEvening > scenario.now ? previousEvening : scenario.now;
+      expect(getOpenEntries(evaluateScenario({ ...scenario, now }))).not.toContain(entry);
     }
   });
 });
 
 test('the sequence in which orders are listed does not change a status', () => {
-  assertForAllScenarios((hunts, { entries, orders, now }) => {
-    const reversedHunts = evaluateHunts(entries, [...orders].reverse(), now);
-    expect(reversedHunts.map(({ status }) => status)).toEqual(hunts.map(({ status }) => status));
+  assertForAllScenarios((hunts, scenario) => {
+    const orders = [...scenario.orders].reverse();
+    expect(listStatuses(evaluateScenario({ ...scenario, orders }))).toEqual(listStatuses(hunts));
   });
 });
 
@@ -165,8 +235,10 @@ test('the list has each order once, above every hunt that it touches', () => {
     const items = buildHuntList(hunts, []);
     for (const hunt of hunts) {
       const huntIndex = items.findIndex((item) => item.type === 'hunt' && item.hunt === hunt);
-      for (const { order } of hunt.effects) {
-        const orderItems = items.filter((item) => item.type === 'order' && item.order === order);
+      for (const { emergencyOrder } of hunt.effects) {
+        const orderItems = items.filter(
+          (item) => item.type === 'order' && item.emergencyOrder === emergencyOrder,
+        );
         expect(orderItems).toHaveLength(1);
         expect(items.indexOf(orderItems[0])).toBeLessThan(huntIndex);
       }

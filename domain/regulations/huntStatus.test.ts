@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { createEmergencyOrder, createEntry } from '@/test/support/regulationFactories';
+import {
+  createEmergencyOrder,
+  createEntry,
+  createSpecialArea,
+} from '@/test/support/regulationFactories';
 
 import { evaluateHunts } from './huntStatus';
 import type { EmergencyOrder, RegEntry } from './regulation';
@@ -73,6 +77,11 @@ describe('a closure', () => {
     ['goat', 'mountain goat', 'closed'],
     ['black bears', 'black bear', 'closed'],
     ['wolves', 'wolf', 'closed'],
+    ['muskoxen', 'muskox', 'closed'],
+    ['geese', 'emperor goose', 'closed'],
+    ['emperor geese', 'canada goose', 'open'],
+    ['emperor geese', 'goose', 'partlyClosed'],
+    ['black bears', 'black and brown bear', 'partlyClosed'],
     ['dall’s sheep', 'dall sheep', 'closed'],
     ['grizzly bear', 'brown bear', 'closed'],
     ['grizzly bear', 'black bear', 'open'],
@@ -93,10 +102,38 @@ describe('a closure', () => {
     expect(getStatusKinds(entries, IN_SEASON, closure)).toEqual(['closed', 'open']);
   });
 
+  test.each<[Partial<EmergencyOrder>, Partial<RegEntry>, string]>([
+    [{ part: 'East of the highway' }, {}, 'East of the highway'],
+    [{ zones: ['1', '4'] }, {}, 'Zones 1, 4'],
+    [{ zones: ['1'] }, { zones: ['1', '2'] }, 'Zone 1'],
+    [{}, { huntCode: 'RC860-RC870' }, 'RC867'],
+    [{ permitKinds: ['drawing'] }, { permitKind: 'registration or drawing' }, 'drawing hunts'],
+  ])('of %j closes a named part of %j', (scope, overrides, part) => {
+    const closure = createEmergencyOrder(scope);
+    expect(evaluateHunts([createEntry(overrides)], [closure], new Date(IN_SEASON))).toMatchObject([
+      { status: { kind: 'partlyClosed' }, effects: [{ part }] },
+    ]);
+  });
+
+  test('of a named zone ignores case', () => {
+    const closure = createEmergencyOrder({ zones: ['BLUE LAKE'] });
+    expect(getStatus(createEntry({ zones: ['Blue Lake'] }), IN_SEASON, closure).kind).toBe(
+      'closed',
+    );
+  });
+
+  test.each([
+    [BEFORE_SEASON, { kind: 'opensLater', date: '2026-10-27' }],
+    [AFTER_SEASON, { kind: 'closed', reason: 'seasonEnded' }],
+  ])('of a part changes nothing out of season, at %s', (time, expected) => {
+    const closure = createEmergencyOrder({ part: 'One basin', startsAt: BEFORE_SEASON });
+    expect(getStatus(createEntry(), time, closure)).toEqual(expected);
+  });
+
   test('that is still to come is attached to a hunt that stays open', () => {
     const order = createEmergencyOrder({ startsAt: '2026-12-20T23:59-09:00' });
     const [hunt] = evaluateHunts([createEntry()], [order], new Date(IN_SEASON));
-    expect(hunt).toMatchObject({ status: { kind: 'open' }, effects: [{ order }] });
+    expect(hunt).toMatchObject({ status: { kind: 'open' }, effects: [{ emergencyOrder: order }] });
   });
 
   test('over the first days of a season moves its opening date', () => {
@@ -166,7 +203,48 @@ describe('an opening', () => {
 
   test('of one code does not open a whole range', () => {
     const entry = createEntry({ huntCode: 'RC860-RC870' });
-    expect(getStatus(entry, AFTER_SEASON, createOpening())).toEqual({ kind: 'seeOrder' });
+    expect(getStatus(entry, AFTER_SEASON, createOpening())).toEqual({ kind: 'partlyOpen' });
+  });
+
+  test('of several hunt codes opens each of them', () => {
+    const entries = [createEntry(), createEntry({ huntCode: 'DC827', seasonText: 'Nov. 1-15' })];
+    const opening = createOpening({ huntCodes: ['RC867', 'DC827'] });
+    expect(getStatusKinds(entries, AFTER_SEASON, opening)).toEqual(['open', 'open']);
+  });
+
+  test('of several hunt codes refers to its text for one that has no open season', () => {
+    const entries = [
+      createEntry(),
+      createEntry({ huntCode: 'DC827', seasonText: 'No open season' }),
+    ];
+    const opening = createOpening({ huntCodes: ['RC867', 'DC827'] });
+    expect(getStatusKinds(entries, AFTER_SEASON, opening)).toEqual(['open', 'seeOrder']);
+  });
+
+  test('of one zone opens no other', () => {
+    const entries = [['1'], ['2'], ['1', '2'], []].map((zones) => createEntry({ zones }));
+    expect(getStatusKinds(entries, AFTER_SEASON, createOpening({ zones: ['1'] }))).toEqual([
+      'open',
+      'closed',
+      'partlyOpen',
+      'partlyOpen',
+    ]);
+  });
+
+  test('of the general season leaves the permit hunts closed', () => {
+    const entries = [createEntry({ huntCode: null, permitKind: 'harvest ticket' }), createEntry()];
+    const opening = createOpening({
+      huntCodes: [],
+      areas: ['20E'],
+      species: ['caribou'],
+      permitKinds: ['harvest ticket'],
+    });
+    expect(getStatusKinds(entries, AFTER_SEASON, opening)).toEqual(['open', 'closed']);
+  });
+
+  test('of a part does not reduce a hunt that is in season', () => {
+    const opening = createOpening({ part: 'The north bank', startsAt: BEFORE_SEASON });
+    expect(getStatus(createEntry(), IN_SEASON, opening).kind).toBe('open');
   });
 
   test('is not made ambiguous by the entry of the next year, and does not open it', () => {
@@ -186,6 +264,21 @@ describe('overlapping orders', () => {
     expect(getStatus(createEntry(), AFTER_SEASON, createOpening(), closure).kind).toBe('closed');
   });
 
+  test('a closure of a part narrows an earlier opening', () => {
+    const closure = createEmergencyOrder({ part: 'One basin', startsAt: '2027-04-08T23:59-08:00' });
+    const status = getStatus(createEntry(), AFTER_SEASON, createOpening(), closure);
+    expect(status).toEqual({ kind: 'partlyClosed' });
+  });
+
+  test('a closure for each residency closes a hunt for everyone', () => {
+    const closures = [
+      createEmergencyOrder({ residency: 'resident' }),
+      createEmergencyOrder({ residency: 'nonresident' }),
+    ];
+    const status = getStatus(createEntry({ residency: 'both' }), IN_SEASON, ...closures);
+    expect(status).toEqual({ kind: 'closed', reason: 'order' });
+  });
+
   test('an opening during an earlier closure refers to their text', () => {
     const status = getStatus(createEntry(), AFTER_SEASON, createEmergencyOrder(), createOpening());
     expect(status).toEqual({ kind: 'seeOrder' });
@@ -194,5 +287,38 @@ describe('overlapping orders', () => {
   test('an opening after a closure has ended opens the hunt', () => {
     const closure = createEmergencyOrder({ endsAt: '2027-04-05T18:00-08:00' });
     expect(getStatus(createEntry(), AFTER_SEASON, closure, createOpening()).kind).toBe('open');
+  });
+});
+
+describe('the bag limit of a notice', () => {
+  test.each<[string, Partial<EmergencyOrder>, string]>([
+    ['is in force', {}, 'Bulls only'],
+    ['is still to come', { startsAt: '2026-12-20T00:00-09:00' }, 'One caribou'],
+    ['is for a part', { part: 'One basin' }, 'One caribou'],
+    ['is for the reader’s residency', { residency: 'resident' }, 'Bulls only'],
+    ['is for another residency', { residency: 'nonresident' }, 'One caribou'],
+  ])('is shown only where it applies: one that %s', (_, overrides, expectedBagLimit) => {
+    const notice = createEmergencyOrder({ action: 'notice', bagLimit: 'Bulls only', ...overrides });
+    const entries = [createEntry({ residency: 'both' })];
+    const [hunt] = evaluateHunts(entries, [notice], new Date(IN_SEASON), { residency: 'resident' });
+    expect(hunt.bagLimit).toBe(expectedBagLimit);
+  });
+});
+
+describe('a special area', () => {
+  test.each([
+    [{}, true, IN_SEASON, 'closedHere'],
+    [{}, true, BEFORE_SEASON, 'closedHere'],
+    [{}, false, IN_SEASON, 'mayBeClosedHere'],
+    [{}, false, AFTER_SEASON, 'closed'],
+    [{ speciesCodes: ['caribou'] }, true, IN_SEASON, 'closedHere'],
+    [{ speciesCodes: ['caribou:cow'] }, true, IN_SEASON, 'mayBeClosedHere'],
+    [{ speciesCodes: ['moose'] }, true, IN_SEASON, 'open'],
+    [{ effect: 'restricted' as const }, true, IN_SEASON, 'open'],
+  ])('with %j and isInside %s, at %s, gives %s', (overrides, isInside, time, expectedKind) => {
+    const specialArea = createSpecialArea(overrides);
+    const specialAreaMatches = [{ specialArea, isInside, isNearBoundary: !isInside }];
+    const [hunt] = evaluateHunts([createEntry()], [], new Date(time), { specialAreaMatches });
+    expect(hunt.status.kind).toBe(expectedKind);
   });
 });

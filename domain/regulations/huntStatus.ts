@@ -1,120 +1,147 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
-import { getAlaskaDayStart } from '../dates/alaskaDayStart';
+import type { Residency } from '../accounts/user';
 import { getAlaskaDate } from '../dates/alaskaTime';
-import type { CalendarDate } from '../dates/calendarDate';
+import { formatMonthDay } from '../dates/calendarDate';
+import { getSpeciesCoverage } from './coverage';
 import {
-  compareOrderStarts,
-  getOrderEffects,
-  getUnexpiredOrders,
-  isOrderInForce,
-  type OrderEffect,
+  getEmergencyOrderEffects,
+  listEntryResidencies,
+  type EmergencyOrderEffect,
+} from './emergencyOrderEffects';
+import {
+  doesEmergencyOrderReachArea,
+  getUnexpiredEmergencyOrders,
+  isEmergencyOrderInForce,
 } from './emergencyOrders';
-import { mentionsAnnouncement } from './parseSeason';
 import type { EmergencyOrder, RegEntry } from './regulation';
+import { getSeasonStatus, type SeasonStatus } from './seasonStatus';
+import type { SpecialAreaMatch } from './specialArea';
 
 export type HuntStatus =
-  | { kind: 'open'; reason: 'season' | 'order' }
-  | { kind: 'opensLater'; date: CalendarDate }
-  | { kind: 'toBeAnnounced' }
-  | { kind: 'closed'; reason: 'noOpenSeason' | 'seasonEnded' | 'order' }
-  /** An order in force may change the status, and only its text can tell. */
-  | { kind: 'seeOrder' }
-  /** The entry's regulatory year is over, so it says nothing about today. */
-  | { kind: 'rulesEnded' };
+  | SeasonStatus
+  /** The position is inside a special area that is closed to the hunt. */
+  | { kind: 'closedHere'; specialAreaName: string }
+  /** The position is within GPS error of such an area, or the area closes only some of its species. */
+  | { kind: 'mayBeClosedHere'; specialAreaName: string };
 
 /** An entry as it stands at one instant. */
 export interface Hunt {
   entry: RegEntry;
   status: HuntStatus;
-  /** The orders in force or still to come that touch the entry, by start time. */
-  effects: OrderEffect[];
+  /** The orders in force or still to come that touch the entry for anyone, by start time. */
+  effects: EmergencyOrderEffect[];
+  /** Whom `status` and `bagLimit` are true for. An order can make it narrower than the entry's. */
+  residency: RegEntry['residency'];
+  /** The published bag limit, unless an order in force replaces it. */
+  bagLimit: string;
 }
 
-/** The status that the orders in force at `instant` impose, or null if they change nothing. */
-function getOrderStatus(
-  effects: OrderEffect[],
-  instant: Date,
-  isInSeason: boolean,
-): HuntStatus | null {
-  const activeEffects = effects.filter(({ order }) => isOrderInForce(order, instant));
-  const openings = activeEffects.filter(({ order }) => order.action === 'opening');
-  const closures = activeEffects.filter(({ order }) => order.action === 'closure');
-
-  // An opening that starts during a closure may replace it, or may have been cancelled by it.
-  const isClosed = closures.some(
-    (closure) =>
-      closure.isCertain &&
-      openings.every((opening) => compareOrderStarts(opening.order, closure.order) <= 0),
-  );
-  if (isClosed) return { kind: 'closed', reason: 'order' };
-  if (closures.length > 0) return isInSeason || openings.length > 0 ? { kind: 'seeOrder' } : null;
-  if (isInSeason || openings.length === 0) return null;
-  return openings.some(({ isCertain }) => isCertain)
-    ? { kind: 'open', reason: 'order' }
-    : { kind: 'seeOrder' };
+/** What is known about the reader. */
+interface Viewpoint {
+  residency?: Residency | null;
+  /** The special areas at the reader's position. */
+  specialAreaMatches?: SpecialAreaMatch[];
 }
 
-function isDateInSeason(entry: RegEntry, date: CalendarDate): boolean {
-  if (entry.seasonKind === 'alwaysOpen') return true;
-  return entry.periods.some(({ start, end }) => start <= date && date <= end);
+const STATUS_LABELS = {
+  open: 'Open',
+  partlyOpen: 'Partly open',
+  partlyClosed: 'Partly closed',
+  toBeAnnounced: 'To be announced',
+  closed: 'Closed',
+  closedHere: 'Closed here',
+  mayBeClosedHere: 'May be closed here',
+  seeOrder: 'See order',
+  rulesEnded: 'Rules ended',
+};
+
+const POSSIBLY_OPEN_KINDS: HuntStatus['kind'][] = [
+  'open',
+  'partlyOpen',
+  'partlyClosed',
+  'seeOrder',
+  'mayBeClosedHere',
+];
+
+export function formatHuntStatus(status: HuntStatus): string {
+  if (status.kind === 'opensLater') return `Opens ${formatMonthDay(status.date)}`;
+  return STATUS_LABELS[status.kind];
 }
 
-/** Returns null if the entry is out of season at `instant` and no order says otherwise. */
-function getStatusInForce(
+/** Includes a hunt that is open only in part or is in doubt, so that the reason is read. */
+export function mayBeOpen({ status }: Pick<Hunt, 'status'>): boolean {
+  return POSSIBLY_OPEN_KINDS.includes(status.kind);
+}
+
+function applyClosedAreas(
+  status: SeasonStatus,
   entry: RegEntry,
-  effects: OrderEffect[],
+  closedAreaMatches: SpecialAreaMatch[],
+): HuntStatus {
+  let doubtfulStatus: HuntStatus | undefined;
+  for (const { specialArea, isInside } of closedAreaMatches) {
+    const coverage = getSpeciesCoverage(specialArea.speciesCodes, entry.speciesCodes);
+    const specialAreaName = specialArea.name;
+    if (coverage === 'whole' && isInside) return { kind: 'closedHere', specialAreaName };
+    if (coverage !== 'none') doubtfulStatus ??= { kind: 'mayBeClosedHere', specialAreaName };
+  }
+  return doubtfulStatus && mayBeOpen({ status }) ? doubtfulStatus : status;
+}
+
+/** An entry for everyone is read for one residency only if an order tells the two apart. */
+export function narrowResidency(
+  entry: RegEntry,
+  effects: EmergencyOrderEffect[],
+  residency: Residency | null,
+): RegEntry['residency'] {
+  const isDivided = effects.some(({ emergencyOrder }) => emergencyOrder.residency !== null);
+  if (residency === null || !isDivided || listEntryResidencies(entry).length === 1) {
+    return entry.residency;
+  }
+  return residency === 'resident' ? 'resident' : 'nonresident';
+}
+
+/** That of the latest order in force on the whole entry for all of `residency`, or the published. */
+export function getBagLimit(
+  { entry, effects, residency }: Pick<Hunt, 'entry' | 'effects' | 'residency'>,
   instant: Date,
-): HuntStatus | null {
-  const date = getAlaskaDate(instant);
-  if (date < entry.effectiveFrom) return null;
-  if (date > entry.effectiveTo) return { kind: 'rulesEnded' };
-  const isInSeason = isDateInSeason(entry, date);
-  const orderStatus = getOrderStatus(effects, instant, isInSeason);
-  return orderStatus ?? (isInSeason ? { kind: 'open', reason: 'season' } : null);
-}
-
-// An order that lasts through a day ends at 23:59:59.999, which is the next day to the minute.
-function roundUpToMinute(timestamp: string): Date {
-  return new Date(Math.ceil(Date.parse(timestamp) / millisecondsInMinute) * millisecondsInMinute);
-}
-
-/** The first minute after `now` at which the entry is open. */
-function findNextOpening(entry: RegEntry, effects: OrderEffect[], now: Date): Date | undefined {
-  const seasonStarts = [entry.effectiveFrom, ...entry.periods.map(({ start }) => start)];
-  const orderBoundaries = effects
-    .flatMap(({ order }) => [order.startsAt, order.endsAt])
-    .filter((timestamp) => timestamp !== null)
-    .map(roundUpToMinute);
-  return [...seasonStarts.map(getAlaskaDayStart), ...orderBoundaries]
-    .filter((instant) => instant > now)
-    .sort((left, right) => left.getTime() - right.getTime())
-    .find((instant) => getStatusInForce(entry, effects, instant)?.kind === 'open');
-}
-
-function getHuntStatus(entry: RegEntry, effects: OrderEffect[], now: Date): HuntStatus {
-  const statusInForce = getStatusInForce(entry, effects, now);
-  if (statusInForce) return statusInForce;
-
-  const nextOpening = findNextOpening(entry, effects, now);
-  if (nextOpening) return { kind: 'opensLater', date: getAlaskaDate(nextOpening) };
-  if (mentionsAnnouncement(entry.seasonText)) return { kind: 'toBeAnnounced' };
-  if (entry.seasonKind === 'closed') return { kind: 'closed', reason: 'noOpenSeason' };
-
-  // A season that is still to come, yet never opens, has been cancelled by a closure.
-  const hasSeasonEnded = entry.seasonEnd !== null && entry.seasonEnd < getAlaskaDate(now);
-  return { kind: 'closed', reason: hasSeasonEnded ? 'seasonEnded' : 'order' };
+): string {
+  const bagLimits = effects
+    .filter(({ part, isCertain }) => isCertain && part === null)
+    .map(({ emergencyOrder }) => emergencyOrder)
+    .filter((emergencyOrder) => (emergencyOrder.residency ?? residency) === residency)
+    .filter((emergencyOrder) => isEmergencyOrderInForce(emergencyOrder, instant))
+    .flatMap(({ bagLimit }) => bagLimit ?? []);
+  return bagLimits.at(-1) ?? entry.bagLimit;
 }
 
 /** Works out each entry's status at `now`. `areaEntries` are all the entries of one leaf area. */
 export function evaluateHunts(
   areaEntries: RegEntry[],
-  orders: EmergencyOrder[],
+  emergencyOrders: EmergencyOrder[],
   now: Date,
+  { residency: readerResidency = null, specialAreaMatches = [] }: Viewpoint = {},
 ): Hunt[] {
-  const unexpiredOrders = getUnexpiredOrders(orders, now);
+  const areaId = areaEntries[0]?.areaId ?? '';
+  const areaOrders = getUnexpiredEmergencyOrders(
+    emergencyOrders.filter((emergencyOrder) => doesEmergencyOrderReachArea(emergencyOrder, areaId)),
+    now,
+  );
+  const closedAreaMatches = specialAreaMatches.filter(
+    ({ specialArea }) => specialArea.effect === 'closed',
+  );
+  const moment = { instant: now, date: getAlaskaDate(now) };
+
   return areaEntries.map((entry) => {
-    const effects = getOrderEffects(entry, areaEntries, unexpiredOrders);
-    return { entry, effects, status: getHuntStatus(entry, effects, now) };
+    const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
+    const residency = narrowResidency(entry, effects, readerResidency);
+    const residencies = listEntryResidencies({ residency });
+    const seasonStatus = getSeasonStatus({ entry, effects, residencies }, moment);
+    return {
+      entry,
+      effects,
+      residency,
+      status: applyClosedAreas(seasonStatus, entry, closedAreaMatches),
+      bagLimit: getBagLimit({ entry, effects, residency }, now),
+    };
   });
 }

@@ -38,8 +38,12 @@ export const entrySchema = v.object({
   areaId: v.string(),
   /** The part of the area that the hunt covers, as published. */
   areaDescription: v.nullable(v.string()),
+  /** The zones of the hunt that this entry is for, such as "1". Empty if it names none. */
+  zones: v.array(v.string()),
   /** As published, in lower case. */
   species: v.string(),
+  /** The result of `resolveSpeciesName(species)`. */
+  speciesCodes: v.array(v.string()),
   /** One code, or a range such as "RG331-RG352". */
   huntCode: v.nullable(v.string()),
   permitKind: v.nullable(v.string()),
@@ -98,17 +102,34 @@ export const sectionSchema = v.object({
 });
 export type RegSection = v.InferOutput<typeof sectionSchema>;
 
-/** Touches the hunts that match every list that is not empty. */
+/** In an emergency order's `areas`, stands for every area. */
+export const STATEWIDE_AREA = 'statewide';
+
+/** Touches the hunts that match `residency` and every list that is not empty. */
 export const emergencyOrderSchema = v.object({
   number: v.string(),
-  action: v.picklist(['opening', 'closure']),
-  /** Leaf area ids ("20E"), or unit numbers ("20") for a whole unit. */
+  /** A server never sends "unknown". The app gives it to an order that it cannot fully read. */
+  action: v.picklist(['opening', 'closure', 'notice', 'unknown']),
+  /** Leaf area ids ("20E"), unit numbers ("20") for a whole unit, or STATEWIDE_AREA. */
   areas: v.array(v.string()),
   huntCodes: v.array(v.string()),
+  /** As written in the order. Only `speciesCodes` is matched. */
   species: v.array(v.string()),
+  speciesCodes: v.array(v.string()),
+  permitKinds: v.array(v.string()),
+  zones: v.array(v.string()),
+  residency: v.nullable(v.picklist(['resident', 'nonresident'])),
+  /** Names the part of each hunt that the order is limited to. */
+  part: v.nullable(v.string()),
+  /** Replaces the published bag limit. */
+  bagLimit: v.nullable(v.string()),
+  /** False for a version 1 order, whose text may limit it to a zone or a residency. */
+  hasExactScope: v.boolean(),
   startsAt: timestampSchema,
-  /** Null means until further notice. */
+  /** Null means until further notice, which only a version 1 order can be. */
   endsAt: v.nullable(timestampSchema),
   text: v.string(),
 });
 export type EmergencyOrder = v.InferOutput<typeof emergencyOrderSchema>;
+/** Hunting rules treat aliens as nonresidents. */
+export type HunterResidency = NonNullable<EmergencyOrder['residency']>;

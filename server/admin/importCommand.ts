@@ -25,7 +25,7 @@ function parseKind(kind: string): Importer {
   throw new InvalidArgumentError(`Expected one of: ${kinds}.`);
 }
 
-function parseYear(text: string): number {
+export function parseYear(text: string): number {
   if (!/^20\d\d$/.test(text)) throw new InvalidArgumentError('Expected a year such as 2026.');
   return Number(text);
 }
@@ -38,13 +38,14 @@ export function addImportCommand(program: Command, context: AdminContext): void 
     .addArgument(new Argument('<kind>', 'one of the kinds below').argParser(parseKind))
     .argument('<files...>', 'the files to read')
     .option('--dry-run', 'report what would change, and change nothing')
+    .option('--confirm', 'allow an import that removes many stored records')
     .option('--year <year>', 'for hunts: the regulatory year, which starts on 1 July', parseYear)
     .addHelpText('after', `\nKinds:\n${kindLines.join('\n')}`)
     .action(
       async (
         importer: Importer,
         filePaths: string[],
-        options: { dryRun?: boolean; year?: number },
+        options: { dryRun?: boolean; confirm?: boolean; year?: number },
       ) => {
         const summary = await runImport(await context.getDatabase(), importer, {
           ...options,

@@ -5,8 +5,11 @@ import * as v from 'valibot';
 import { OperatorError } from '../operatorError';
 import { formatIssue } from '../schemaErrors';
 import { assertReadableFile, normalizeKey } from './inputFile';
+import { suggestName } from './suggestName';
 
-type ObjectSchema = v.ObjectSchema<v.ObjectEntries, undefined>;
+/** An object schema ignores unknown properties, and a strict one refuses them. */
+type ObjectSchema =
+  v.ObjectSchema<v.ObjectEntries, undefined> | v.StrictObjectSchema<v.ObjectEntries, undefined>;
 
 const MAX_FILE_MEGABYTES = 500;
 
@@ -20,6 +23,14 @@ export async function readJsonFile(filePath: string): Promise<unknown> {
   }
 }
 
+function assertKnownProperties(value: object, knownNames: string[], location: string): void {
+  const knownKeys = knownNames.map(normalizeKey);
+  const name = Object.keys(value).find((candidate) => !knownKeys.includes(normalizeKey(candidate)));
+  if (name === undefined) return;
+  const hint = suggestName(name, knownNames) || ` Expected one of: ${knownNames.join(', ')}.`;
+  throw new OperatorError(`${location}: "${name}" is not a known property.${hint}`);
+}
+
 /**
  * Parses one JSON object, matching its property names to the schema's whatever their case.
  * `location` starts the error message, for example `sections.json, item 3`.
@@ -31,6 +42,9 @@ export function parseJsonObject<Schema extends ObjectSchema>(
 ): v.InferOutput<Schema> {
   if (typeof value !== 'object' || value === null) {
     throw new OperatorError(`${location}: expected an object.`);
+  }
+  if (schema.type === 'strict_object') {
+    assertKnownProperties(value, Object.keys(schema.entries), location);
   }
   const valuesByKey = new Map<string, unknown>(
     Object.entries(value).map(([name, propertyValue]) => [normalizeKey(name), propertyValue]),

@@ -6,6 +6,7 @@ import {
 } from '@ptarmigan/domain/dates/regulatoryYear';
 import { createEntryId } from '@ptarmigan/domain/regulations/entryId';
 import type { RegEntry } from '@ptarmigan/domain/regulations/regulation';
+import { resolveSpeciesName } from '@ptarmigan/domain/species/resolveSpeciesName';
 import { gte, max } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
@@ -18,7 +19,9 @@ function createEntry(hunt: HuntRow, areaId: string): RegEntry {
     id: createEntryId(areaId, hunt.id),
     areaId,
     areaDescription: hunt.areaDescription,
+    zones: hunt.zones,
     species: hunt.species,
+    speciesCodes: resolveSpeciesName(hunt.species),
     huntCode: hunt.huntCode,
     permitKind: hunt.permitKind,
     residency: hunt.residency,

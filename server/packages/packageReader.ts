@@ -6,12 +6,12 @@ import {
   type SectionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
 import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
-import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import * as v from 'valibot';
 
 import type { Database } from '../database/connection';
-import { emergencyOrders } from '../regulations/tables';
+import { prepareEmergencyOrdersQuery } from '../regulations/emergencyOrderQueries';
 import { loadFiles, type PublishedFile } from './publishedFiles';
 import { packages, tiles } from './tables';
 
@@ -51,12 +51,6 @@ export function createPackageReader(db: Database): PackageReader {
     .where(eq(packages.isListed, true))
     .orderBy(packages.id)
     .prepare('select_package_versions');
-  const ordersQuery = db
-    .select()
-    .from(emergencyOrders)
-    .where(or(isNull(emergencyOrders.endsAt), gt(emergencyOrders.endsAt, sql.placeholder('now'))))
-    .orderBy(emergencyOrders.startsAt, emergencyOrders.number)
-    .prepare('select_emergency_orders');
   const packageHashQuery = db
     .select({ sha256: packages.sha256 })
     .from(packages)
@@ -86,12 +80,7 @@ export function createPackageReader(db: Database): PackageReader {
         publishedAt: row.publishedAt.toISOString(),
       })),
 
-    listEmergencyOrders: async (now) =>
-      (await ordersQuery.execute({ now })).map((row) => ({
-        ...row,
-        startsAt: row.startsAt.toISOString(),
-        endsAt: row.endsAt?.toISOString() ?? null,
-      })),
+    listEmergencyOrders: prepareEmergencyOrdersQuery(db),
 
     findFile: (hash) => fileCache.fetch(hash),
 

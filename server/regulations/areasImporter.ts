@@ -1,13 +1,12 @@
 import type { MultiPolygon, Polygon } from '@ptarmigan/domain/geo/geometry';
-import { parseOrNull } from '@ptarmigan/domain/schemas';
 import * as v from 'valibot';
 
 import type { Importer } from '../imports/importer';
-import { parseJsonObject, readJsonFile } from '../imports/readJson';
+import { parseJsonObject } from '../imports/readJson';
 import { OperatorError } from '../operatorError';
 import { formatAreaLabel, type AreaLabel } from './areaLabel';
 import { areaLabelSchema, optionalTextSchema, regionIdSchema } from './fieldSchemas';
-import { parseGeometry } from './parseGeometry';
+import { readFeatures, type PolygonFeature } from './readFeatures';
 import { replaceRows, type RowContent } from './replaceRows';
 import { areas } from './tables';
 
@@ -19,22 +18,20 @@ interface ImportedArea extends AreaLabel {
   location: string;
 }
 
-const collectionSchema = v.object({ features: v.pipe(v.array(v.unknown()), v.minLength(1)) });
-const featureSchema = v.object({ properties: v.unknown(), geometry: v.unknown() });
 const propertiesSchema = v.object({
   Region: regionIdSchema,
   SubLabel: areaLabelSchema,
   Description: optionalTextSchema,
 });
 
-function parseFeature(value: unknown, location: string): ImportedArea {
-  const feature = parseJsonObject(value, featureSchema, location);
-  const properties = parseJsonObject(feature.properties ?? {}, propertiesSchema, location);
+function parseFeature(feature: PolygonFeature): ImportedArea {
+  const { polygons, location } = feature;
+  const properties = parseJsonObject(feature.properties, propertiesSchema, location);
   return {
     ...properties.SubLabel,
     regionId: properties.Region,
     description: properties.Description,
-    polygons: parseGeometry(feature.geometry, location),
+    polygons,
     location,
   };
 }
@@ -72,20 +69,11 @@ async function readAreas(
   reportProgress: (message: string) => void,
 ): Promise<RowContent<typeof areas>[]> {
   const areasById = new Map<string, ImportedArea>();
-  for (const filePath of filePaths) {
-    const features = parseOrNull(collectionSchema, await readJsonFile(filePath))?.features;
-    if (!features) {
-      throw new OperatorError(`${filePath}: expected a GeoJSON FeatureCollection with features.`);
-    }
-    for (const [index, value] of features.entries()) {
-      reportProgress(`${filePath}: feature ${index + 1} of ${features.length}`);
-      const feature = parseFeature(value, `${filePath}, feature ${index + 1}`);
-      // Lets the source coordinates be garbage-collected.
-      features[index] = null;
-      const area = areasById.get(formatAreaLabel(feature));
-      if (area) mergeFeature(area, feature);
-      else areasById.set(formatAreaLabel(feature), feature);
-    }
+  for await (const geoJsonFeature of readFeatures(filePaths, reportProgress)) {
+    const feature = parseFeature(geoJsonFeature);
+    const area = areasById.get(formatAreaLabel(feature));
+    if (area) mergeFeature(area, feature);
+    else areasById.set(formatAreaLabel(feature), feature);
   }
   assertUnitsAreNotRepeated(areasById);
   return [...areasById.values()].map(createRowContent);

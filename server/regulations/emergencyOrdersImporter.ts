@@ -1,118 +1,162 @@
-import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
-import { doHuntCodesOverlap } from '@ptarmigan/domain/regulations/huntCodes';
-import { emergencyOrderSchema } from '@ptarmigan/domain/regulations/regulation';
+import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
+import { getRegulatoryYear, getRegulatoryYearEnd } from '@ptarmigan/domain/dates/regulatoryYear';
+import {
+  hasEmergencyOrderEnded,
+  roundUpToMinute,
+} from '@ptarmigan/domain/regulations/emergencyOrders';
+import { STATEWIDE_AREA } from '@ptarmigan/domain/regulations/regulation';
+import { resolveSpeciesNames } from '@ptarmigan/domain/species/resolveSpeciesName';
 import * as v from 'valibot';
 
 import { upsertRows } from '../database/bulk';
-import type { Transaction } from '../database/connection';
 import type { Importer } from '../imports/importer';
+import { normalizeKey } from '../imports/inputFile';
 import { readJsonItems, type JsonItem } from '../imports/readJson';
+import { suggestName } from '../imports/suggestName';
 import { countChange, createSummary } from '../imports/summary';
 import { OperatorError } from '../operatorError';
-import { formatAreaLabel, loadKnownLabels } from './areaLabel';
+import { loadEntries } from '../packages/entries';
+import { formatAreaLabel, loadKnownLabels, parseAreaLabel } from './areaLabel';
+import { findEmergencyOrderMismatch, type Rules } from './emergencyOrderCheck';
+import { convertEmergencyOrderRow, prepareEmergencyOrdersQuery } from './emergencyOrderQueries';
+import { reportEmergencyOrder } from './emergencyOrderReport';
 import {
-  areaLabelSchema,
+  blankAsNullSchema,
+  createListSchema,
+  createParsedTextSchema,
   normalizeHuntCode,
-  normalizeTerm,
   optionalTextSchema,
+  parseZones,
+  termSchema,
   textSchema,
 } from './fieldSchemas';
 import { parseOrderTime } from './parseOrderTime';
-import { emergencyOrders, hunts, type EmergencyOrderRow } from './tables';
+import { emergencyOrders, type EmergencyOrderRow } from './tables';
 
-/** Accepts an array, one value, or nothing. */
-function createListSchema<Item>(
-  itemSchema: v.GenericSchema<unknown, Item>,
-): v.GenericSchema<unknown, Item[]> {
-  return v.pipe(
-    v.unknown(),
-    v.transform((value) => [value ?? []].flat()),
-    v.array(itemSchema),
-  );
+// Every phone fetches the unexpired orders whenever one of them changes.
+const MAX_TEXT_LENGTH = 20_000;
+
+function parseOrderArea(text: string): string | null {
+  if (normalizeKey(text) === STATEWIDE_AREA) return STATEWIDE_AREA;
+  const label = parseAreaLabel(text);
+  return label && formatAreaLabel(label);
 }
 
-const orderItemSchema = v.object({
+const residencySchema = createParsedTextSchema(
+  (text) =>
+    (['resident', 'nonresident', 'both'] as const).find(
+      (residency) => residency === normalizeKey(text).replace(/s$/, ''),
+    ),
+  'one of: resident, nonresident, both',
+);
+
+// Strict, because an order without a misspelled property would touch more hunts than it should.
+const itemSchema = v.strictObject({
   number: textSchema,
-  action: v.pipe(textSchema, v.transform(normalizeTerm), emergencyOrderSchema.entries.action),
-  areas: createListSchema(v.pipe(areaLabelSchema, v.transform(formatAreaLabel))),
+  action: v.pipe(termSchema, v.picklist(emergencyOrders.action.enumValues)),
+  areas: createListSchema(
+    createParsedTextSchema(parseOrderArea, 'a unit or subunit such as 7 or 20E, or "statewide"'),
+  ),
   huntCodes: createListSchema(v.pipe(textSchema, v.transform(normalizeHuntCode))),
-  species: createListSchema(v.pipe(textSchema, v.transform(normalizeTerm))),
+  species: createListSchema(termSchema),
+  permitKinds: createListSchema(termSchema),
+  zones: createListSchema(textSchema),
+  residency: v.pipe(blankAsNullSchema, v.nullish(residencySchema, 'both')),
+  part: optionalTextSchema,
+  bagLimit: optionalTextSchema,
   startsAt: textSchema,
   endsAt: optionalTextSchema,
-  text: textSchema,
+  rescinded: v.nullish(v.boolean(), false),
+  text: v.pipe(textSchema, v.maxLength(MAX_TEXT_LENGTH)),
 });
-type OrderItem = JsonItem<v.InferOutput<typeof orderItemSchema>>;
+type Item = JsonItem<v.InferOutput<typeof itemSchema>>;
 
-function parseOrder({ value, location }: OrderItem, knownLabels: Set<string>): EmergencyOrderRow {
-  if (value.areas.length === 0 && value.huntCodes.length === 0) {
-    throw new OperatorError(`${location}: an order needs areas or huntCodes.`);
+/** Without `endsAt`, an order ends with the regulatory year in which it starts. */
+function parseTimes({ value, location }: Item): { startsAt: Date; endsAt: Date } {
+  const startsAt = parseOrderTime(value.startsAt, 'start', `${location}, property startsAt`);
+  const firstDay = getAlaskaDate(roundUpToMinute(startsAt.toISOString()));
+  const endText = value.endsAt ?? getRegulatoryYearEnd(getRegulatoryYear(firstDay));
+  const endLocation = `${location}, property endsAt`;
+  const endsAt = parseOrderTime(endText, 'end', endLocation);
+  if (endsAt <= startsAt) {
+    throw new OperatorError(`${endLocation}: "${endText}" is not after "${value.startsAt}".`);
   }
-  const unknownLabel = value.areas.find((label) => !knownLabels.has(label));
-  if (unknownLabel) {
+  return { startsAt, endsAt };
+}
+
+function parseEmergencyOrder(item: Item): EmergencyOrderRow {
+  const { value, location } = item;
+  if (value.areas.length === 0 && value.huntCodes.length === 0) {
     throw new OperatorError(
-      `${location}, property areas: ${unknownLabel} is not an imported area.`,
+      `${location}: an order needs areas or huntCodes. For the whole state, give "areas": ["statewide"].`,
     );
   }
-
-  const startsAt = parseOrderTime(value.startsAt, 'start', `${location}, property startsAt`);
-  const endLocation = `${location}, property endsAt`;
-  const endsAt = value.endsAt === null ? null : parseOrderTime(value.endsAt, 'end', endLocation);
-  if (endsAt !== null && endsAt <= startsAt) {
-    throw new OperatorError(`${endLocation}: "${value.endsAt}" is not after "${value.startsAt}".`);
+  if (value.areas.length > 1 && value.areas.includes(STATEWIDE_AREA)) {
+    throw new OperatorError(`${location}, property areas: give "statewide" or units, not both.`);
   }
-  return { ...value, startsAt, endsAt };
+  if (value.action === 'closure' && value.bagLimit !== null) {
+    throw new OperatorError(
+      `${location}, property bagLimit: a closure has none. To change a bag limit, use the action "notice".`,
+    );
+  }
+  return {
+    ...value,
+    ...parseTimes(item),
+    speciesCodes: resolveSpeciesNames(value.species),
+    zones: parseZones(value.zones.join()),
+    residency: value.residency === 'both' ? null : value.residency,
+  };
 }
 
-/** Lets the operator confirm how the times were read. */
-function describeOrder({ number, action, startsAt, endsAt }: EmergencyOrderRow): string {
-  const end = endsAt === null ? 'further notice' : formatAlaskaDateTime(endsAt);
-  return `${number}: ${action} from ${formatAlaskaDateTime(startsAt)} until ${end}.`;
-}
-
-/** A misspelled name would touch no hunt. It is not refused, because an order cannot wait. */
-async function listUnknownNameWarnings(
-  transaction: Transaction,
-  orders: EmergencyOrderRow[],
-): Promise<string[]> {
-  const knownHunts = await transaction
-    .selectDistinct({ huntCode: hunts.huntCode, species: hunts.species })
-    .from(hunts);
-  const isUnknownCode = (code: string): boolean =>
-    !knownHunts.some(({ huntCode }) => huntCode !== null && doHuntCodesOverlap(code, huntCode));
-  const isUnknownSpecies = (name: string): boolean =>
-    !knownHunts.some(({ species }) => species === name);
-
-  return orders.flatMap(({ number, huntCodes, species }) =>
-    [...huntCodes.filter(isUnknownCode), ...species.filter(isUnknownSpecies)].map(
-      (name) => `Warning: ${number} names "${name}", which no imported hunt has.`,
-    ),
-  );
+/** Refuses an order that would not do what its author expects. */
+function assertOrderTakesEffect(
+  row: EmergencyOrderRow,
+  location: string,
+  { rules, storedNumbers, now }: { rules: Rules; storedNumbers: string[]; now: Date },
+): void {
+  if (row.rescinded && !storedNumbers.includes(row.number)) {
+    throw new OperatorError(
+      `${location}, property number: there is no order "${row.number}" to rescind.` +
+        suggestName(row.number, storedNumbers),
+    );
+  }
+  const emergencyOrder = convertEmergencyOrderRow(row);
+  if (row.rescinded || hasEmergencyOrderEnded(emergencyOrder, now)) return;
+  const mismatch = findEmergencyOrderMismatch(emergencyOrder, rules, now);
+  if (mismatch !== null) throw new OperatorError(`${location}, ${mismatch}`);
 }
 
 export const emergencyOrdersImporter: Importer = {
   kind: 'emergency-orders',
-  description: 'openings and closures (JSON); adds or updates, with immediate effect',
-  importFiles: async ({ transaction, filePaths }) => {
+  description: 'openings, closures and notices (JSON); adds or updates, with immediate effect',
+  importFiles: async ({ transaction, filePaths, now }) => {
     const summary = createSummary();
-    const knownLabels = await loadKnownLabels(transaction);
-    const storedOrders = await transaction.select().from(emergencyOrders);
-    const storedByNumber = new Map(storedOrders.map((order) => [order.number, order]));
+    const areaLabels = await loadKnownLabels(transaction);
+    const rules = { areaLabels, entries: await loadEntries(transaction, now) };
+    const storedRows = await transaction.select().from(emergencyOrders);
+    const storedByNumber = new Map(storedRows.map((row) => [row.number, row]));
+    const storedNumbers = [...storedByNumber.keys()];
 
     const locationsByNumber = new Map<string, string>();
-    const changedOrders: EmergencyOrderRow[] = [];
-    for (const item of await readJsonItems(filePaths, orderItemSchema)) {
-      const order = parseOrder(item, knownLabels);
-      const firstLocation = locationsByNumber.get(order.number);
+    const changedRows: EmergencyOrderRow[] = [];
+    for (const item of await readJsonItems(filePaths, itemSchema)) {
+      const row = parseEmergencyOrder(item);
+      const firstLocation = locationsByNumber.get(row.number);
       if (firstLocation) {
-        const cause = `"${order.number}" repeats ${firstLocation}`;
+        const cause = `"${row.number}" repeats ${firstLocation}`;
         throw new OperatorError(`${item.location}, property number: ${cause}.`);
       }
-      locationsByNumber.set(order.number, item.location);
-      if (countChange(summary, storedByNumber.get(order.number), order)) changedOrders.push(order);
+      locationsByNumber.set(row.number, item.location);
+      if (!countChange(summary, storedByNumber.get(row.number), row)) continue;
+      assertOrderTakesEffect(row, item.location, { rules, storedNumbers, now });
+      changedRows.push(row);
     }
-    await upsertRows(transaction, emergencyOrders, emergencyOrders.number, changedOrders);
-    const warnings = await listUnknownNameWarnings(transaction, changedOrders);
-    summary.notes = [...changedOrders.map(describeOrder), ...warnings];
+    await upsertRows(transaction, emergencyOrders, emergencyOrders.number, changedRows);
+
+    const unexpiredOrders = await prepareEmergencyOrdersQuery(transaction)(now);
+    summary.notes = changedRows.flatMap((row) =>
+      reportEmergencyOrder(row, unexpiredOrders, rules.entries, now),
+    );
     return summary;
   },
 };

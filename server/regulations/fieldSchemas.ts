@@ -35,6 +35,29 @@ export function createParsedTextSchema<Value>(
   );
 }
 
+/** Accepts an array, one value, text with commas or semicolons between the values, or nothing. */
+export function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.unknown(),
+    v.transform((value) =>
+      [value ?? []]
+        .flat()
+        .flatMap((item) => (typeof item === 'string' ? item.split(/[,;]/) : item)),
+    ),
+    v.array(itemSchema),
+  );
+}
+
+/** A GIS or spreadsheet export writes an empty string where there is no value. */
+export const blankAsNullSchema = v.pipe(
+  v.unknown(),
+  v.transform((value) => (typeof value === 'string' && value.trim() === '' ? null : value)),
+);
+
+export const termSchema = v.pipe(textSchema, v.transform(normalizeTerm));
+
 export const regionIdSchema = createParsedTextSchema(
   (text) => parseRegion(text)?.id,
   'a region from 1 to 5',
@@ -57,4 +80,21 @@ export function normalizeHuntCode(text: string): string {
     .replace(/\s+/g, ' ')
     .replace(/ ?[-\u2010-\u2015] ?/g, '-')
     .replace(/\b([A-Z]{2}) (\d{3})\b/g, '$1$2');
+}
+
+function expandZoneRange(zone: string): string[] {
+  const [, first, last = first] =
+    /^(\d\d?)(?:\.0+)?(?: ?[-\u2010-\u2015] ?(\d\d?))?$/.exec(zone) ?? [];
+  const length = Number(last) - Number(first) + 1;
+  return length > 0 ? Array.from({ length }, (_, index) => String(Number(first) + index)) : [zone];
+}
+
+/** Reads "Zone 1", "1 and 4", "Zones 1-3" or "Blue Lake". "All zones" names none in particular. */
+export function parseZones(text: string): string[] {
+  const zones = text
+    .replace(/\bzones?(?![a-z])/gi, '')
+    .split(/[,;&/]|\band\b/i)
+    .map((zone) => zone.replace(/\s+/g, ' ').trim())
+    .filter((zone) => !/^(all)?$/i.test(zone));
+  return [...new Set(zones.flatMap(expandZoneRange))];
 }

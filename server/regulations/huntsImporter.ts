@@ -11,7 +11,7 @@ import type { Importer } from '../imports/importer';
 import { readCsvBatches, type CsvLayout } from '../imports/readCsv';
 import { OperatorError } from '../operatorError';
 import { formatAreaLabel, loadKnownLabels, parseAreaLabel, type AreaLabel } from './areaLabel';
-import { normalizeHuntCode, normalizeTerm } from './fieldSchemas';
+import { normalizeHuntCode, normalizeTerm, parseZones } from './fieldSchemas';
 import { createKey, replaceRows, type RowContent } from './replaceRows';
 import { hunts } from './tables';
 
@@ -19,8 +19,8 @@ type Hunt = RowContent<typeof hunts>;
 
 const LAYOUT: CsvLayout = {
   requiredColumns: ['unit', 'subunit', 'species', 'residency', 'bag_limit', 'season_text'],
-  optionalColumns: ['area_description', 'hunt_code', 'permit_kind', 'notes', 'source'],
-  aliases: { season: 'season_text' },
+  optionalColumns: ['area_description', 'zone', 'hunt_code', 'permit_kind', 'notes', 'source'],
+  aliases: { season: 'season_text', zones: 'zone' },
 };
 
 const RESIDENCY_SPELLINGS: Record<string, RegEntry['residency']> = {
@@ -59,22 +59,28 @@ function parseHuntSeason(row: CsvRow, regulatoryYear: number): Season {
   }
 }
 
+/** Removes the apostrophe with which `export hunts` keeps a spreadsheet from running a cell. */
+function getFreeText(row: CsvRow, column: string): string | null {
+  return row.getOptionalText(column)?.replace(/^'(?=[-=+@])/, '') ?? null;
+}
+
 function parseHunt(row: CsvRow, regulatoryYear: number, knownLabels: Set<string>): Hunt {
   const huntCode = row.getOptionalText('hunt_code');
   const permitKind = row.getOptionalText('permit_kind');
   const source = row.getOptionalText('source');
-  const paragraphs = [row.getOptionalText('notes'), source && `Source: ${source}`];
+  const paragraphs = [getFreeText(row, 'notes'), source && `Source: ${source}`];
   return {
     regulatoryYear,
     ...parseHuntArea(row, knownLabels),
-    areaDescription: row.getOptionalText('area_description'),
+    areaDescription: getFreeText(row, 'area_description'),
+    zones: parseZones(row.getOptionalText('zone') ?? ''),
     species: normalizeTerm(row.getText('species')),
     huntCode: huntCode && normalizeHuntCode(huntCode),
     permitKind: permitKind && normalizeTerm(permitKind),
     residency: row.isBlank('residency')
       ? 'notStated'
       : row.getChoice('residency', RESIDENCY_SPELLINGS),
-    bagLimit: row.getOptionalText('bag_limit') ?? '',
+    bagLimit: getFreeText(row, 'bag_limit') ?? '',
     seasonText: row.getText('season_text'),
     season: parseHuntSeason(row, regulatoryYear),
     textMd: paragraphs.filter((paragraph) => paragraph !== null).join('\n\n'),
@@ -84,7 +90,15 @@ function parseHunt(row: CsvRow, regulatoryYear: number, knownLabels: Set<string>
 /** Leaves out the season, bag limit and notes, so that a link to the hunt survives their change. */
 function getHuntKey(hunt: Hunt): string {
   const { regulatoryYear, unit, subunit, species, residency, huntCode, areaDescription } = hunt;
-  const key = createKey(unit, subunit, species, residency, huntCode, areaDescription);
+  const key = createKey(
+    unit,
+    subunit,
+    species,
+    residency,
+    huntCode,
+    areaDescription,
+    ...hunt.zones,
+  );
   return `${regulatoryYear}-${key}`;
 }
 

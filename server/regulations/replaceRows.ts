@@ -4,9 +4,10 @@ import { upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
 import { createSummary, type ImportSummary } from '../imports/summary';
 import { computeSha256 } from './sha256';
-import type { areas, hunts, places, sections } from './tables';
+import type { areas, hunts, places, sections, specialAreas } from './tables';
 
-type ReplaceableTable = typeof areas | typeof places | typeof hunts | typeof sections;
+type ReplaceableTable =
+  typeof areas | typeof places | typeof hunts | typeof sections | typeof specialAreas;
 
 /** A row without the columns that `replaceRows` fills in. */
 export type RowContent<Table extends ReplaceableTable> = Omit<

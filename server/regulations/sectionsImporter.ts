@@ -10,6 +10,7 @@ import { normalizeKey } from '../imports/inputFile';
 import { readJsonItems } from '../imports/readJson';
 import { OperatorError } from '../operatorError';
 import {
+  blankAsNullSchema,
   createParsedTextSchema,
   optionalTextSchema,
   regionIdSchema,
@@ -33,11 +34,7 @@ const sectionItemSchema = v.object({
   title: textSchema,
   bodyMd: textSchema,
   citation: optionalTextSchema,
-  region: v.pipe(
-    v.unknown(),
-    v.transform((value) => (value === '' ? null : value)),
-    v.nullish(regionIdSchema),
-  ),
+  region: v.pipe(blankAsNullSchema, v.nullish(regionIdSchema)),
 });
 
 export const sectionsImporter: Importer = {

@@ -1,10 +1,11 @@
 import type { Season } from '@ptarmigan/domain/regulations/parseSeason';
 import type {
-  EmergencyOrder,
+  HunterResidency,
   RegEntry,
   SectionCategory,
 } from '@ptarmigan/domain/regulations/regulation';
-import { doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
+import { boolean, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../database/columns';
 
@@ -44,6 +45,7 @@ export const hunts = pgTable('hunts', {
   /** Null for the whole unit. */
   subunit: text(),
   areaDescription: text(),
+  zones: text().array().notNull().default([]),
   species: text().notNull(),
   huntCode: text(),
   permitKind: text(),
@@ -64,12 +66,30 @@ export const sections = pgTable('sections', {
   regionId: text(),
 });
 
+export const specialAreas = pgTable('special_areas', {
+  ...replaceableColumns,
+  name: text().notNull(),
+  effect: text().$type<SpecialArea['effect']>().notNull(),
+  textMd: text().notNull(),
+  speciesCodes: text().array().notNull(),
+  /** A MultiPolygon, stored as in `areas`. */
+  geometryJson: text().notNull(),
+});
+
 export const emergencyOrders = pgTable('emergency_orders', {
   number: text().primaryKey(),
-  action: text().$type<EmergencyOrder['action']>().notNull(),
+  action: text({ enum: ['opening', 'closure', 'notice'] }).notNull(),
   areas: text().array().notNull(),
   huntCodes: text().array().notNull(),
   species: text().array().notNull(),
+  /** Null in a row that version 1 stored, which is upgraded when it is read. */
+  speciesCodes: text().array(),
+  permitKinds: text().array().notNull().default([]),
+  zones: text().array().notNull().default([]),
+  residency: text().$type<HunterResidency>(),
+  part: text(),
+  bagLimit: text(),
+  rescinded: boolean().notNull().default(false),
   startsAt: timestamptz().notNull(),
   endsAt: timestamptz(),
   text: text().notNull(),

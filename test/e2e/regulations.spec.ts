@@ -176,15 +176,15 @@ test('D10: a new closure appears above its hunt without a package download', asy
 });
 
 test('a cached closure takes effect at its minute while offline', async ({ page, backend }) => {
-  await importClosure(backend, `${YEAR}-12-12 11:59 PM`);
+  await importClosure(backend, `${YEAR}-12-12 6:00 PM`);
   await downloadFromRegionPage(page);
-  await page.clock.setFixedTime(`${YEAR}-12-12T23:58:59-09:00`);
+  await page.clock.setFixedTime(`${YEAR}-12-12T17:59:59-09:00`);
   await coldStartOffline(page, '/area/20E');
   await expect(getHunt(page, 'Caribou, RC867, Residents, Open,')).toContainText(
-    `Closure 03-07 starts Dec 12, ${YEAR}, 11:59 PM AKST`,
+    `Closure 03-07 starts Dec 12, ${YEAR}, 6:00 PM AKST`,
   );
 
-  await page.clock.setFixedTime(`${YEAR}-12-12T23:59:00-09:00`);
+  await page.clock.setFixedTime(`${YEAR}-12-12T18:00:00-09:00`);
 
   await expect(getHunt(page, 'Caribou, RC867, Residents, Closed')).toBeVisible();
 });

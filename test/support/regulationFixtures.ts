@@ -34,6 +34,7 @@ const DEFAULT_HUNT = {
   unit: '20',
   subunit: 'E',
   area_description: '',
+  zone: '',
   species: 'caribou',
   residency: 'resident',
   hunt_code: 'RC867',
@@ -133,7 +134,28 @@ export async function writeTileDirectory(backend: TestBackend, options: TileOpti
 }
 
 export function importAreas(backend: TestBackend, features: object[] = FIXTURE_AREAS) {
-  return backend.importText('areas', JSON.stringify({ type: 'FeatureCollection', features }));
+  return backend.importText(
+    'areas',
+    JSON.stringify({ type: 'FeatureCollection', features }),
+    '--confirm',
+  );
+}
+
+/** By default, a park in 20E around 64.5° N, 142.5° W, closed to all hunting. */
+export function createSpecialAreaFeature(
+  properties: object = {},
+  ring = createSquareRing(-142.9, 64, 0.9),
+) {
+  return {
+    type: 'Feature',
+    properties: { name: 'Eagle Park', effect: 'closed', text: 'No hunting.', ...properties },
+    geometry: { type: 'Polygon', coordinates: [ring] },
+  };
+}
+
+export function importSpecialAreas(backend: TestBackend, features: object[]) {
+  const collection = JSON.stringify({ type: 'FeatureCollection', features });
+  return backend.importText('special-areas', collection, '--confirm');
 }
 
 /** `year` is by default the regulatory year on the backend's clock. */
@@ -141,7 +163,7 @@ export function importHunts(backend: TestBackend, hunts: FixtureHunt[], year?: n
   const regulatoryYear = year ?? getRegulatoryYear(getAlaskaDate(backend.clock.getTime()));
   const rows = hunts.map((hunt) => ({ ...DEFAULT_HUNT, ...hunt }));
   const csv = stringify(rows, { header: true });
-  return backend.importText('hunts', csv, '--year', String(regulatoryYear));
+  return backend.importText('hunts', csv, '--year', String(regulatoryYear), '--confirm');
 }
 
 export async function assertSuccess(command: Promise<CommandResult>) {
@@ -160,9 +182,11 @@ export async function publishFixture(
   const { areas, hunts = FIXTURE_HUNTS, tiles } = options;
   const placesCsv = stringify([ANCHORAGE, TOK, CHICKEN], { header: true });
   await assertSuccess(importAreas(backend, areas));
-  await assertSuccess(backend.importText('places', placesCsv));
+  await assertSuccess(backend.importText('places', placesCsv, '--confirm'));
   await assertSuccess(importHunts(backend, hunts));
-  await assertSuccess(backend.importText('sections', JSON.stringify(FIXTURE_SECTIONS)));
+  await assertSuccess(
+    backend.importText('sections', JSON.stringify(FIXTURE_SECTIONS), '--confirm'),
+  );
   const flags = tiles === null ? [] : ['--tiles', await writeTileDirectory(backend, tiles)];
   await assertSuccess(backend.runAdmin('publish', ...flags));
 }

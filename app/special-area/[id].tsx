@@ -1,0 +1,1 @@
+export { SpecialAreaScreen as default } from '@/components/regulations/SpecialAreaScreen';

@@ -1,0 +1,148 @@
+import { getAlaskaDayStart } from '../dates/alaskaDayStart';
+import { getAlaskaDate } from '../dates/alaskaTime';
+import type { CalendarDate } from '../dates/calendarDate';
+import type { EmergencyOrderEffect } from './emergencyOrderEffects';
+import {
+  compareEmergencyOrderStarts,
+  isEmergencyOrderInForce,
+  roundUpToMinute,
+} from './emergencyOrders';
+import { mentionsAnnouncement } from './parseSeason';
+import type { EmergencyOrder, HunterResidency, RegEntry } from './regulation';
+
+/** What the published season and the emergency orders say, wherever the hunter stands. */
+export type SeasonStatus =
+  | { kind: 'open'; reason: 'season' | 'order' }
+  /** Out of season, but an order opens a part, or opens it to some hunters. */
+  | { kind: 'partlyOpen' }
+  /** Otherwise open, but an order closes a part, or closes it to some hunters. */
+  | { kind: 'partlyClosed' }
+  | { kind: 'opensLater'; date: CalendarDate }
+  | { kind: 'toBeAnnounced' }
+  | { kind: 'closed'; reason: 'noOpenSeason' | 'seasonEnded' | 'order' }
+  /** An order may change the status, and only its text can tell. */
+  | { kind: 'seeOrder' }
+  /** The entry's regulatory year is over, so it says nothing about today. */
+  | { kind: 'rulesEnded' };
+
+export interface StatusQuery {
+  entry: RegEntry;
+  effects: EmergencyOrderEffect[];
+  /** The hunters that the status must be true for. */
+  residencies: HunterResidency[];
+}
+
+/** `date` is Alaska's at `instant`. It is passed along because it is slow to derive at midnight. */
+export interface Moment {
+  instant: Date;
+  date: CalendarDate;
+}
+
+function isOpenInAnyPart(status: SeasonStatus | null): boolean {
+  return status !== null && ['open', 'partlyOpen', 'partlyClosed'].includes(status.kind);
+}
+
+function filterByAction(
+  effects: EmergencyOrderEffect[],
+  action: EmergencyOrder['action'],
+): EmergencyOrderEffect[] {
+  return effects.filter(({ emergencyOrder }) => emergencyOrder.action === action);
+}
+
+function applyOpenings(openings: EmergencyOrderEffect[], isInSeason: boolean): SeasonStatus | null {
+  if (isInSeason) return { kind: 'open', reason: 'season' };
+  if (openings.length === 0) return null;
+  const certainOpenings = openings.filter(({ isCertain }) => isCertain);
+  if (certainOpenings.length === 0) return { kind: 'seeOrder' };
+  return certainOpenings.some(({ part }) => part === null)
+    ? { kind: 'open', reason: 'order' }
+    : { kind: 'partlyOpen' };
+}
+
+/** `effects` are those in force for one residency. Null means out of season, and not opened. */
+function applyEffects(effects: EmergencyOrderEffect[], isInSeason: boolean): SeasonStatus | null {
+  if (filterByAction(effects, 'unknown').length > 0) return { kind: 'seeOrder' };
+  const openings = filterByAction(effects, 'opening');
+  const closures = filterByAction(effects, 'closure');
+  const statusWithoutClosures = applyOpenings(openings, isInSeason);
+  if (closures.length === 0) return statusWithoutClosures;
+
+  // An opening that starts during a closure may replace it, or may have been cancelled by it.
+  const finalClosures = closures.filter((closure) =>
+    openings.every(
+      (opening) => compareEmergencyOrderStarts(opening.emergencyOrder, closure.emergencyOrder) <= 0,
+    ),
+  );
+  if (finalClosures.some(({ part }) => part === null)) return { kind: 'closed', reason: 'order' };
+  if (statusWithoutClosures === null) return null;
+  return statusWithoutClosures.kind === 'open' && finalClosures.length === closures.length
+    ? { kind: 'partlyClosed' }
+    : { kind: 'seeOrder' };
+}
+
+function isDateInSeason(entry: RegEntry, date: CalendarDate): boolean {
+  if (entry.seasonKind === 'alwaysOpen') return true;
+  return entry.periods.some(({ start, end }) => start <= date && date <= end);
+}
+
+/** Returns null if the entry is out of season and no order says otherwise. */
+export function getStatusInForce(
+  { entry, effects, residencies }: StatusQuery,
+  { instant, date }: Moment,
+): SeasonStatus | null {
+  if (date < entry.effectiveFrom) return null;
+  if (date > entry.effectiveTo) return { kind: 'rulesEnded' };
+  const isInSeason = isDateInSeason(entry, date);
+  const effectsInForce = effects.filter(({ emergencyOrder }) =>
+    isEmergencyOrderInForce(emergencyOrder, instant),
+  );
+  if (effectsInForce.length === 0) return applyOpenings([], isInSeason);
+
+  const statuses = residencies.map((residency) =>
+    applyEffects(
+      effectsInForce.filter(
+        ({ emergencyOrder }) => (emergencyOrder.residency ?? residency) === residency,
+      ),
+      isInSeason,
+    ),
+  );
+  const [firstStatus = null] = statuses;
+  if (statuses.every((status) => status?.kind === firstStatus?.kind)) return firstStatus;
+  if (statuses.some((status) => status?.kind === 'seeOrder')) return { kind: 'seeOrder' };
+  if (!statuses.some(isOpenInAnyPart)) return null;
+  return { kind: isInSeason ? 'partlyClosed' : 'partlyOpen' };
+}
+
+/** The minutes after `now` at which the entry may open, in order. */
+function listUpcomingChanges({ entry, effects }: StatusQuery, now: Moment): Moment[] {
+  const seasonStarts = [entry.effectiveFrom, ...entry.periods.map(({ start }) => start)]
+    .filter((date) => date > now.date)
+    .map((date) => ({ date, instant: getAlaskaDayStart(date) }));
+  if (effects.length === 0) return seasonStarts;
+  const orderBoundaries = effects
+    .flatMap(({ emergencyOrder }) => [emergencyOrder.startsAt, emergencyOrder.endsAt])
+    .filter((timestamp) => timestamp !== null)
+    .map(roundUpToMinute)
+    .filter((instant) => instant > now.instant)
+    .map((instant) => ({ instant, date: getAlaskaDate(instant) }));
+  return [...seasonStarts, ...orderBoundaries].sort(
+    (left, right) => left.instant.getTime() - right.instant.getTime(),
+  );
+}
+
+export function getSeasonStatus(query: StatusQuery, now: Moment): SeasonStatus {
+  const statusInForce = getStatusInForce(query, now);
+  if (statusInForce) return statusInForce;
+
+  const changes = listUpcomingChanges(query, now);
+  const nextOpening = changes.find((moment) => isOpenInAnyPart(getStatusInForce(query, moment)));
+  if (nextOpening) return { kind: 'opensLater', date: nextOpening.date };
+
+  const { seasonText, seasonKind, seasonEnd } = query.entry;
+  if (mentionsAnnouncement(seasonText)) return { kind: 'toBeAnnounced' };
+  if (seasonKind === 'closed') return { kind: 'closed', reason: 'noOpenSeason' };
+  if (seasonEnd !== null && seasonEnd < now.date) return { kind: 'closed', reason: 'seasonEnded' };
+  // A season that is still to come, yet never opens, is in doubt or has been cancelled.
+  const isInDoubt = changes.some((moment) => getStatusInForce(query, moment)?.kind === 'seeOrder');
+  return isInDoubt ? { kind: 'seeOrder' } : { kind: 'closed', reason: 'order' };
+}
