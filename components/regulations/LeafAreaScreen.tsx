@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/Screen';
 import { useRules } from '@/hooks/useRules';
+import { useSyncOnFocus } from '@/hooks/useSyncOnFocus';
 
 import { HuntList } from './HuntList';
 import { PositionGate } from './PositionGate';
@@ -12,6 +13,7 @@ import { openAreaOnMap } from './regulationNavigation';
 /** A subunit, or a unit without subunits. */
 export function LeafAreaScreen({ area }: { area: RegArea }): ReactNode {
   const { entriesByAreaId } = useRules();
+  useSyncOnFocus();
   return (
     <StackScreen
       title={area.name}

@@ -13,6 +13,7 @@ import { addHarvestCommands } from '../harvests/commands';
 import { OperatorError } from '../operatorError';
 import { addPublishCommand } from '../packages/commands';
 import { createProgressReporter } from '../progress';
+import { addHuntCommands } from '../regulations/commands';
 import {
   databaseSettingsSchema,
   readSettings,
@@ -96,6 +97,7 @@ export async function runAdmin(commandLine: string[], options: AdminOptions): Pr
   addCredentialCommands(program, context);
   addAccountCommands(program, context);
   addHarvestCommands(program, context);
+  addHuntCommands(program, context);
 
   try {
     await program.parseAsync(commandLine, { from: 'user' });

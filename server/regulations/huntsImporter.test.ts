@@ -104,6 +104,47 @@ test('an unreadable season leaves the stored hunts unchanged', async ({ backend 
   expect(await loadHunts(backend)).toEqual(storedHunts);
 });
 
+const FIVE_HUNTS = ['moose', 'elk', 'wolf', 'lynx', 'deer'].map((species) => ({ species }));
+const ONE_HUNT_CSV = 'unit,subunit,species,residency,bag_limit,season_text\n12,,elk,both,One,Sept. 1';
+
+test('an import that would remove most hunts stops, and changes nothing', async ({ backend }) => {
+  await importAreas(backend);
+  await importHunts(backend, FIVE_HUNTS, 2026);
+  const { stderr } = await backend.importText('hunts', ONE_HUNT_CSV, '--year', '2026');
+  expect(stderr).toMatch(/would remove 5 of 5 stored records.*--confirm/);
+  expect(await loadHunts(backend)).toHaveLength(5);
+});
+
+test('a dry run counts a large removal, and says that it needs --confirm', async ({ backend }) => {
+  await importAreas(backend);
+  await importHunts(backend, FIVE_HUNTS, 2026);
+  const { stdout } = await backend.importText('hunts', ONE_HUNT_CSV, '--year', '2026', '--dry-run');
+  expect(stdout).toMatch(/5 removed.*--confirm/s);
+});
+
+test('exported hunts import again unchanged', async ({ backend }) => {
+  await importAreas(backend);
+  const importedHunts = [
+    { zone: 'Zones 1-3', notes: '- Report in 3 days,\n- by "phone".', bag_limit: '=One' },
+    { unit: '12', subunit: '', residency: '', hunt_code: '', area_description: 'Łutsël K’e' },
+  ];
+  await importHunts(backend, importedHunts, 2026);
+  const csv = (await backend.runAdmin('export', 'hunts', '--year', '2026')).stdout;
+  const { stdout } = await backend.importText('hunts', csv, '--year', '2026');
+  expect(stdout).toContain('0 added, 0 changed, 0 removed, 2 unchanged');
+});
+
+test.for([
+  [[], [2026, 2062]],
+  [['--confirm'], [2026]],
+] as const)('clearing a year with $0 leaves $1', async ([flags, expectedYears], { backend }) => {
+  await importAreas(backend);
+  await importHunts(backend, [{}], 2026);
+  await importHunts(backend, [{}], 2062);
+  await backend.runAdmin('clear', 'hunts', '--year', '2062', ...flags);
+  expect((await loadHunts(backend)).map((hunt) => hunt.regulatoryYear)).toEqual(expectedYears);
+});
+
 test.for([
   [{ season_text: 'After breakup' }, 'column season_text: "After breakup" cannot be read'],
   [{ season_text: '' }, 'column season_text: the cell is empty'],
