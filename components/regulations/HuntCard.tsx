@@ -42,7 +42,11 @@ function listEffectLines(hunt: Hunt, now: Date): { text: string; tone: Tone }[] 
   }));
 }
 
-export function HuntCard({ hunt, fix, chips = [getHuntStatusChip(hunt.status)] }: HuntCardProps): ReactNode {
+export function HuntCard({
+  hunt,
+  fix,
+  chips = [getHuntStatusChip(hunt.status)],
+}: HuntCardProps): ReactNode {
   const { entry, bagLimit } = hunt;
   const effectLines = listEffectLines(hunt, useCurrentMinute());
   const area = describeHuntArea(entry);
@@ -71,7 +75,9 @@ export function HuntCard({ hunt, fix, chips = [getHuntStatusChip(hunt.status)] }
           <Text variant="rowTitle" style={styles.area}>
             {area}
           </Text>
-          {chips.map((chip) => (<StatusChip key={chip.label} {...chip} />))}
+          {chips.map((chip) => (
+            <StatusChip key={chip.label} {...chip} />
+          ))}
         </Row>
         <Text variant="detailStrong">{seasonLines.join('\n')}</Text>
         {effectLines.map(({ text, tone }) => (

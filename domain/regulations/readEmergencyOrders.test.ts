@@ -33,7 +33,10 @@ describe('a version 1 order', () => {
 
   test('closes the species that it names, and no other', () => {
     const entries = ['wolf', 'wolverine'].map((species) => createEntry({ species }));
-    expect(getStatusKinds({ ...closure, species: ['wolves'] }, entries)).toEqual(['closed', 'open']);
+    expect(getStatusKinds({ ...closure, species: ['wolves'] }, entries)).toEqual([
+      'closed',
+      'open',
+    ]);
   });
 
   test('without an end still closes the next regulatory year', () => {
@@ -72,7 +75,9 @@ describe('an order from a newer server', () => {
   test('is kept, whatever it holds, beside the others', () => {
     fc.assert(
       fc.property(fc.jsonValue(), (input) => {
-        const actions = readEmergencyOrders([input, createEmergencyOrder()]).map(({ action }) => action);
+        const actions = readEmergencyOrders([input, createEmergencyOrder()]).map(
+          ({ action }) => action,
+        );
         expect(actions).toEqual(['closure', 'unknown']);
       }),
     );

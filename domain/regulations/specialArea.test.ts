@@ -19,7 +19,12 @@ const parkWithInholding = createAreaOf([
 test.each([
   ['well inside', 64.2, 100, [{ isInside: true, isNearBoundary: false }]],
   ['inside, within its error of the line', 64.001, 200, [{ isInside: true, isNearBoundary: true }]],
-  ['outside, within its error of the line', 63.999, 200, [{ isInside: false, isNearBoundary: true }]],
+  [
+    'outside, within its error of the line',
+    63.999,
+    200,
+    [{ isInside: false, isNearBoundary: true }],
+  ],
   ['outside by more than its error', 63.999, 100, []],
   ['in an inholding', 64.5, 100, []],
 ])('a fix %s is matched accordingly', (_, lat, accuracyMeters, expectedMatches) => {
@@ -30,8 +35,16 @@ test.each([
 test('overlapping areas all match, the most restrictive first', () => {
   const effects = ['info', 'closed', 'restricted'] as const;
   const specialAreas = effects.map((effect) => createSpecialArea({ effect }));
-  const matches = findSpecialAreaMatches(specialAreas, { lat: 64.5, lon: -142.5, accuracyMeters: 0 });
-  expect(matches.map(({ specialArea }) => specialArea.effect)).toEqual(['closed', 'restricted', 'info']);
+  const matches = findSpecialAreaMatches(specialAreas, {
+    lat: 64.5,
+    lon: -142.5,
+    accuracyMeters: 0,
+  });
+  expect(matches.map(({ specialArea }) => specialArea.effect)).toEqual([
+    'closed',
+    'restricted',
+    'info',
+  ]);
 });
 
 test('the error of a fix reaches across 180°', () => {

@@ -29,9 +29,16 @@ const CELL_GETTERS: Record<string, (hunt: HuntRow) => string | number | null> = 
 
 async function loadHuntsOfYear(transaction: Transaction, year: number): Promise<HuntRow[]> {
   const { regulatoryYear, sortIndex } = hunts;
-  const rows = await transaction.select().from(hunts).where(eq(regulatoryYear, year)).orderBy(sortIndex);
+  const rows = await transaction
+    .select()
+    .from(hunts)
+    .where(eq(regulatoryYear, year))
+    .orderBy(sortIndex);
   if (rows.length > 0) return rows;
-  const years = await transaction.selectDistinct({ regulatoryYear }).from(hunts).orderBy(regulatoryYear);
+  const years = await transaction
+    .selectDistinct({ regulatoryYear })
+    .from(hunts)
+    .orderBy(regulatoryYear);
   const yearsText = years.map((row) => row.regulatoryYear).join(', ') || 'none';
   throw new OperatorError(`There are no hunts of --year ${year}. Imported years: ${yearsText}.`);
 }
@@ -54,7 +61,9 @@ function clearHunts(db: Database, year: number, isConfirmed: boolean): Promise<n
     const huntCount = (await loadHuntsOfYear(transaction, year)).length;
     if (!isConfirmed) {
       const huntsText = formatCount(huntCount, 'hunt');
-      throw new OperatorError(`This would remove ${huntsText} of ${year}. Give --confirm to do so.`);
+      throw new OperatorError(
+        `This would remove ${huntsText} of ${year}. Give --confirm to do so.`,
+      );
     }
     await transaction.delete(hunts).where(eq(hunts.regulatoryYear, year));
     return huntCount;

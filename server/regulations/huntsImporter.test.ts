@@ -105,7 +105,8 @@ test('an unreadable season leaves the stored hunts unchanged', async ({ backend 
 });
 
 const FIVE_HUNTS = ['moose', 'elk', 'wolf', 'lynx', 'deer'].map((species) => ({ species }));
-const ONE_HUNT_CSV = 'unit,subunit,species,residency,bag_limit,season_text\n12,,elk,both,One,Sept. 1';
+const ONE_HUNT_CSV =
+  'unit,subunit,species,residency,bag_limit,season_text\n12,,elk,both,One,Sept. 1';
 
 test('an import that would remove most hunts stops, and changes nothing', async ({ backend }) => {
   await importAreas(backend);

@@ -39,12 +39,17 @@ test.each([
 });
 
 test.each([
-  [['Dall sheep', 'wolves'], ['sheep', 'wolf']],
+  [
+    ['Dall sheep', 'wolves'],
+    ['sheep', 'wolf'],
+  ],
   ['Moose; caribou', ['moose', 'caribou']],
   [' ', []],
   [null, []],
 ])('species %j are resolved to %j', async (species, speciesCodes) => {
-  expect(await importAndLoad(createSpecialAreaFeature({ species }))).toMatchObject([{ speciesCodes }]);
+  expect(await importAndLoad(createSpecialAreaFeature({ species }))).toMatchObject([
+    { speciesCodes },
+  ]);
 });
 
 test('features with equal properties become one area', async () => {
@@ -56,7 +61,9 @@ test('features with equal properties become one area', async () => {
 
 test('an area keeps its id when its text changes', async () => {
   const [{ id }] = await importAndLoad(createSpecialAreaFeature());
-  expect(await importAndLoad(createSpecialAreaFeature({ text: 'Closed.' }))).toMatchObject([{ id }]);
+  expect(await importAndLoad(createSpecialAreaFeature({ text: 'Closed.' }))).toMatchObject([
+    { id },
+  ]);
 });
 
 test('the summary says what each area does, and where', async () => {
@@ -82,14 +89,20 @@ test('an area whose longitudes have lost their sign is refused', async () => {
 });
 
 test('more vertices than a phone should parse are refused', async () => {
-  const ring: Ring = Array.from({ length: 200_001 }, (_, index) => [-143 + index / 1e5, 64 + (index % 2)]);
+  const ring: Ring = Array.from({ length: 200_001 }, (_, index) => [
+    -143 + index / 1e5,
+    64 + (index % 2),
+  ]);
   const { stderr } = await importSpecialAreas(backend, [createSpecialAreaFeature({}, ring)]);
   expect(stderr).toContain('more than 200000 vertices');
 });
 
-test.each(['areas', 'special-areas'])('a shapefile of %s is refused, with the way to convert it', async (kind) => {
-  const filePath = await backend.writeTemporaryFile('units.shp', Buffer.from([0, 0, 0x27, 0x0a]));
-  expect((await backend.runAdmin('import', kind, filePath)).stderr).toMatch(
-    /is a shapefile.*ogr2ogr -f GeoJSON -t_srs EPSG:4326 \S*units\.geojson \S*units\.shp/,
-  );
-});
+test.each(['areas', 'special-areas'])(
+  'a shapefile of %s is refused, with the way to convert it',
+  async (kind) => {
+    const filePath = await backend.writeTemporaryFile('units.shp', Buffer.from([0, 0, 0x27, 0x0a]));
+    expect((await backend.runAdmin('import', kind, filePath)).stderr).toMatch(
+      /is a shapefile.*ogr2ogr -f GeoJSON -t_srs EPSG:4326 \S*units\.geojson \S*units\.shp/,
+    );
+  },
+);
