@@ -13,6 +13,7 @@ const GAME_GROUPS = ['big-game', 'small-game', 'fur-animals', 'furbearers'] as c
 const ALIASES: Record<string, string[]> = {
   bear: ['black-bear', 'brown-bear'],
   'black-tailed deer': ['deer'],
+  caribous: ['caribou'],
   fox: ['arctic-fox', 'red-fox'],
   'gray wolf': ['wolf'],
   grizzly: ['brown-bear'],

@@ -69,15 +69,16 @@ const SELECTORS: Selector[] = [
   { property: 'zones', isNameIn: isZoneIn, listNames: ({ zones }) => zones },
 ];
 
-function selectByOtherProperties(
+/** The entries that the order would match without `ignoredSelectors`. */
+function selectEntries(
   emergencyOrder: EmergencyOrder,
-  property: Selector['property'],
+  ignoredSelectors: Selector[],
   entries: RegEntry[],
 ): RegEntry[] {
-  const widenedOrder = {
-    ...emergencyOrder,
-    [property === 'species' ? 'speciesCodes' : property]: [],
-  };
+  const widenedOrder = { ...emergencyOrder };
+  for (const { property } of ignoredSelectors) {
+    widenedOrder[property === 'species' ? 'speciesCodes' : property] = [];
+  }
   return entries.filter((entry) => doesEmergencyOrderMatch(widenedOrder, entry));
 }
 
@@ -97,18 +98,21 @@ export function findEmergencyOrderMismatch(
 
   const today = getAlaskaDate(now);
   const currentEntries = entries.filter(({ effectiveTo }) => effectiveTo >= today);
-  const mismatches = SELECTORS.flatMap(({ property, isNameIn, listNames }) => {
-    if (emergencyOrder[property].length === 0) return [];
-    const candidates = selectByOtherProperties(emergencyOrder, property, currentEntries);
+  const selectors = SELECTORS.filter(({ property }) => emergencyOrder[property].length > 0);
+  // One wrong name leaves every property without a match, so they are first applied one by one.
+  const checks = [
+    ...selectors.map((selector, index) => ({ selector, ignoredSelectors: selectors.slice(index) })),
+    ...selectors.map((selector) => ({ selector, ignoredSelectors: [selector] })),
+  ];
+  for (const { selector, ignoredSelectors } of checks) {
+    const { property, isNameIn, listNames } = selector;
+    const candidates = selectEntries(emergencyOrder, ignoredSelectors, currentEntries);
     const name = emergencyOrder[property].find((candidate) => !isNameIn(candidate, candidates));
-    if (name === undefined) return [];
+    if (name === undefined) continue;
     const cause = `"${name}" matches no hunt that fits the order's dates and other properties`;
-    const suggestion = suggestName(name, candidates.flatMap(listNames));
-    return { message: `property ${property}: ${cause}.${suggestion}`, candidates };
-  });
-  // One wrong name leaves the other properties without candidates, so those are not the cause.
-  const mismatch = mismatches.find(({ candidates }) => candidates.length > 0) ?? mismatches[0];
-  return mismatch?.message ?? null;
+    return `property ${property}: ${cause}.${suggestName(name, candidates.flatMap(listNames))}`;
+  }
+  return null;
 }
 
 /** Stops a publication of `entries` under which an unexpired order would miss its hunts. */
