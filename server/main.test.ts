@@ -31,6 +31,14 @@ test('a SIGNING_SECRET that does not decrypt the key stops the server', async ({
   );
 });
 
+test("AGENCY_CONTACT defaults to the mail's sender", async ({ backend, onTestFinished }) => {
+  const server = await startServerProcess(backend, { MAIL_FROM: 'desk@example.test' });
+  onTestFinished(async () => void (await server.stopProcess('SIGKILL')));
+
+  const response = await fetch(`${server.url}/agency`);
+  expect(await response.json()).toMatchObject({ contact: 'desk@example.test' });
+});
+
 test('SIGTERM finishes a request in flight and exits with code 0', async ({
   backend,
   onTestFinished,

@@ -9,6 +9,8 @@ import { createAccount, createCredential } from '@/test/support/factories';
 import type { TestBackend } from '@/test/support/testBackend';
 import { createTestPhone } from '@/test/support/testPhone';
 
+const V1_CUSTOMER_ID = walletBackupV1.data.customerId;
+
 async function signInWithTwoCredentials(backend: TestBackend) {
   const account = await createAccount(backend);
   const first = await createCredential(backend, account.customer, { number: 'FIRST' });
@@ -44,6 +46,18 @@ test.for([
     expect(phone.storage.items).toEqual(storedItems);
   },
 );
+
+test("another account's wallet in a reply is refused", async ({ backend }) => {
+  const { wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  const headers = { authorization: `Bearer ${(await createAccount(backend)).token}` };
+  const otherResponse = await fetch(`${backend.apiUrl}/credentials`, { headers });
+  vi.spyOn(globalThis, 'fetch').mockResolvedValueOnce(otherResponse);
+  await wallet.getState().syncWithServer();
+
+  expect(wallet.getState().syncFailure?.reason).toBe('invalidResponse');
+  expect(wallet.getState().credentials).toHaveLength(2);
+  expect((await relaunchWallet()).getState().credentials).toHaveLength(2);
+});
 
 test('a corrupt credential leaves the others visible', async ({ backend }) => {
   const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
@@ -105,7 +119,10 @@ test('the session and wallet records of format version 1 open whole', async () =
 
   expect(session.getState()).toMatchObject({ token: 'fixture-token', user: { dob: '1985-04-23' } });
   expect(getAccount().wallet.getState()).toMatchObject({
-    credentials: [{ name: 'Paul Iñuŋŋuaq', number: 'P-204871', validTo: null }],
+    people: [{ customerId: V1_CUSTOMER_ID, customerNumber: '3VFS-T36T-7WCG', isOwn: true }],
+    credentials: [
+      { customerId: V1_CUSTOMER_ID, name: 'Paul Iñuŋŋuaq', number: 'P-204871', validTo: null },
+    ],
     lastSync: { issuer: 'Sample Wildlife Agency' },
     damagedCount: 0,
   });
@@ -170,5 +187,9 @@ test('the wallet backup of format version 1 opens whole', async () => {
   const phone = createTestPhone('');
   await phone.files.writeFile('wallet/backup.json', JSON.stringify(walletBackupV1));
   const { wallet } = (await phone.launchApp()).getAccount();
-  expect(wallet.getState().credentials).toMatchObject([{ name: 'Paul Iñuŋŋuaq' }]);
+  const holder = { customerId: V1_CUSTOMER_ID, name: 'Paul Iñuŋŋuaq' };
+  expect(wallet.getState()).toMatchObject({
+    people: [{ ...holder, isOwn: true }],
+    credentials: [holder],
+  });
 });

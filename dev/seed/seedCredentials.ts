@@ -14,7 +14,7 @@ import { credentials } from '@ptarmigan/server/credentials/tables';
 import { stringify } from 'csv-stringify/sync';
 import { eq } from 'drizzle-orm';
 
-import { SEED_ACCOUNTS, type SeedRole } from './seedAccounts';
+import { SEED_ACCOUNTS, SEED_CHILD, type SeedRole } from './seedAccounts';
 import type { SeedContext } from './seedContext';
 
 type SeedCredential = [number: string, productCode: string, period: ValidityPeriod];
@@ -30,7 +30,7 @@ function getRegulatoryYearPeriod(year: number): ValidityPeriod {
   return { validFrom: getRegulatoryYearStart(year), validTo: getRegulatoryYearEnd(year) };
 }
 
-function buildWallets(today: CalendarDate): Record<SeedRole, SeedCredential[]> {
+function buildWallets(today: CalendarDate): Record<SeedRole | 'child', SeedCredential[]> {
   const year = getYear(today);
   const thisYear = getCalendarYearPeriod(year);
   const thisSeason = getRegulatoryYearPeriod(getRegulatoryYear(today));
@@ -51,6 +51,19 @@ function buildWallets(today: CalendarDate): Record<SeedRole, SeedCredential[]> {
       ['23390571', 'RES-HUNT-TRAP-FISH', getCalendarYearPeriod(year - 1)],
       ['60277140', 'HT-SHEEP', getRegulatoryYearPeriod(getRegulatoryYear(today) - 1)],
     ],
+    parent: [
+      ['24471805', 'RES-HUNT-FISH', thisYear],
+      ['60452210', 'HT-MOOSE', thisSeason],
+      ['70058316', 'PU-COOK-INLET', thisYear],
+    ],
+    spouse: [
+      ['24471806', 'RES-FISH', thisYear],
+      ['50190277', 'RES-KING', thisYear],
+    ],
+    child: [
+      ['60452211', 'HT-MOOSE', thisSeason],
+      ['60452212', 'HT-CARIBOU', thisSeason],
+    ],
     unlinked: [
       ['24462093', 'RES-HUNT-FISH', thisYear],
       ['60431558', 'HT-CARIBOU', thisSeason],
@@ -69,9 +82,10 @@ function buildWallets(today: CalendarDate): Record<SeedRole, SeedCredential[]> {
 export async function seedCredentials(context: SeedContext): Promise<void> {
   const { db, today } = context;
   const wallets = buildWallets(today);
-  const rows = SEED_ACCOUNTS.flatMap((account) =>
-    wallets[account.role].map(([number, productCode, { validFrom, validTo }]) => ({
-      customer_number: account.number,
+  const holders = [...SEED_ACCOUNTS, { ...SEED_CHILD, role: 'child' as const }];
+  const rows = holders.flatMap((holder) =>
+    wallets[holder.role].map(([number, productCode, { validFrom, validTo }]) => ({
+      customer_number: holder.number,
       number,
       product_code: productCode,
       valid_from: validFrom,

@@ -13,6 +13,8 @@ test.for([
   'import',
   'publish',
   'revoke',
+  'carriers',
+  'link',
   'unlink',
   'keys rotate',
   'verify',

@@ -34,7 +34,13 @@ async function findRepeatedOrder(
   const [sameIdOrder] = await transaction
     .select()
     .from(orders)
-    .where(and(eq(orders.id, request.id), eq(orders.accountId, accountId)));
+    .where(
+      and(
+        eq(orders.id, request.id),
+        eq(orders.accountId, accountId),
+        eq(orders.customerId, customerId),
+      ),
+    );
   if (sameIdOrder) return sameIdOrder;
 
   const productIds = request.items.map(({ productId }) => productId);

@@ -1,11 +1,11 @@
 import { uuidSchema } from '@ptarmigan/domain/schemas';
 import { eligibilityResponseSchema, orderSchema, type Order } from '@ptarmigan/domain/store/order';
 import { eligibilityRequestSchema, orderRequestSchema } from '@ptarmigan/domain/store/requests';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { requireCarriedCustomer } from '../accounts/access';
+import { requireCarriedCustomer, selectCarriedIds } from '../accounts/access';
 import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
 import { unwrapQueryError } from '../database/errors';
 import type { ServerDependencies } from '../dependencies';
@@ -45,7 +45,8 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
 
   async function loadOwnOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
     const { accountId } = await authenticateRequest(request);
-    const isOwnOrder = and(eq(orders.id, orderId), eq(orders.accountId, accountId));
+    const isCarried = inArray(orders.customerId, selectCarriedIds(accountId));
+    const isOwnOrder = and(eq(orders.id, orderId), eq(orders.accountId, accountId), isCarried);
     const isUuid = v.is(uuidSchema, orderId);
     const [order] = isUuid ? await db.select().from(orders).where(isOwnOrder) : [];
     if (!order) throw new HttpError(404, 'unknown_order', 'Your account has no such order.');

@@ -12,9 +12,7 @@ import {
 } from './support/appActions';
 import { expect, test } from './support/fixtures';
 
-test('acceptance check 1: signing in and linking shows the linked credentials', async ({
-  page,
-}) => {
+test('signing in and linking shows the linked credentials', async ({ page }) => {
   const account = getSeedAccount('unlinked');
   await page.goto('/');
   await getButton(page, 'Sign in').click();
@@ -26,23 +24,32 @@ test('acceptance check 1: signing in and linking shows the linked credentials', 
   await expect(getButton(page, /^Show /).first()).toBeVisible();
 });
 
-test('acceptance check 1: an account without credentials is offered the Store', async ({
-  page,
-}) => {
+test('an account without credentials is offered the Store', async ({ page }) => {
   await signIn(page, 'empty');
   await expect(getText(page, 'No licences yet')).toBeVisible();
   await getButton(page, 'Go to Store').click();
   await expect(page).toHaveURL('/store');
 });
 
-test('linking resumes after the app is closed there', async ({ page }) => {
+test('linking resumes after a restart, and a wallet that then fails gets one message', async ({
+  page,
+  backend,
+}) => {
+  const account = getSeedAccount('unlinked');
   await page.goto('/sign-in');
-  await submitSignIn(page, getSeedAccount('unlinked'));
+  await submitSignIn(page, account);
   await expect(getText(page, 'Link your record')).toBeVisible();
 
-  await page.reload();
+  await page.reload({ waitUntil: 'networkidle' });
   await expect(getText(page, 'Link your record')).toBeVisible();
   await expectAccessible(page);
+
+  backend.faults.setFault({ kind: 'serverError', pathPrefix: '/credentials' });
+  await page.getByLabel('Date of birth').fill(account.dob);
+  await page.getByLabel('Licence or customer number').fill(account.number);
+  await getButton(page, 'Link record').click();
+  await expect(getText(page, 'Your licences are not on this phone yet')).toBeVisible();
+  await expect(getText(page, /^Last checked|still show|No licences yet/)).toHaveCount(0);
 });
 
 test('a wrong password is explained and the form keeps its text', async ({ page }) => {
@@ -54,19 +61,42 @@ test('a wrong password is explained and the form keeps its text', async ({ page 
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(email);
 });
 
-test('a forgotten password is reset with a mailed code', async ({ page, backend }) => {
+test('a forgotten password is reset with a mailed code, although a reply is lost', async ({
+  page,
+  backend,
+}) => {
+  const { email } = getSeedAccount('empty');
   await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await getButton(page, 'Forgot password').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(getSeedAccount('empty').email);
-  await getButton(page, 'Send code').click();
-  await expect(getText(page, 'Check your email')).toBeVisible();
-  await page
-    .getByLabel('Code', { exact: true })
-    .fill(readMailedCode(backend, getSeedAccount('empty').email)!);
+  await getButton(page, 'I already have a code').click();
+  await expect(getText(page, `Enter the code that you received at ${email}.`)).toBeVisible();
+
+  await getButton(page, 'Send a new code').click();
+  await expect(getText(page, 'Email sent')).toBeVisible();
+  await page.getByLabel('Code', { exact: true }).fill(readMailedCode(backend, email)!);
   await page.getByLabel('New password').fill('a much better password');
+  backend.faults.setFault({ kind: 'droppedReply', pathPrefix: '/auth/reset/confirm' });
+  await getButton(page, 'Save password').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+
+  backend.faults.setFault({ kind: 'none' });
+  await getButton(page, 'Save password').click();
+  await expect(getText(page, 'No licences yet')).toBeVisible();
+});
+
+test('an unlinked account changes its password, and is told so', async ({ page, backend }) => {
+  const account = getSeedAccount('unlinked');
+  await page.goto('/sign-in?next=/profile');
+  await submitSignIn(page, account);
+  await getButton(page, 'Change password').click();
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('New password').fill('a much better password');
+  await page.getByLabel('Code', { exact: true }).fill(readMailedCode(backend, account.email)!);
   await getButton(page, 'Save password').click();
 
-  await expect(getText(page, 'No licences yet')).toBeVisible();
+  await expect(getText(page, 'Password saved')).toBeVisible();
+  await expect(page).toHaveURL('/profile');
 });
 
 test('signing out asks first, then leaves no credential on the phone', async ({
