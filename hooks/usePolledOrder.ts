@@ -3,6 +3,7 @@ import { isFulfilmentOverdue, isOrderOpen } from '@ptarmigan/domain/store/orderS
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { coalesceCalls } from '@/services/concurrency';
 import { isUnknownOrder } from '@/state/ordersStore';
 
 import { useClock } from './useClock';
@@ -28,6 +29,12 @@ export function usePolledOrder(orderId: string): PolledOrder {
     ({ timeMs }) => order !== undefined && isFulfilmentOverdue(order, timeMs),
   );
   const [error, setError] = useState<unknown>(null);
+  // The scheduler also refreshes the order, and any newer copy ends the failure.
+  const [previousOrder, setPreviousOrder] = useState(order);
+  if (order !== previousOrder) {
+    setPreviousOrder(order);
+    if (order) setError(null);
+  }
   const isPolling = (!order || isOrderOpen(order)) && !isOverdue && !isUnknownOrder(error);
 
   const pollOrder = useCallback(
@@ -38,13 +45,8 @@ export function usePolledOrder(orderId: string): PolledOrder {
   useFocusEffect(
     useCallback(() => {
       if (!isPolling) return;
-      let currentPoll: Promise<void> | null = null;
-      const startPoll = (): void => {
-        currentPoll ??= pollOrder().then(() => {
-          currentPoll = null;
-        });
-      };
-      startPoll();
+      const startPoll = coalesceCalls(pollOrder);
+      void startPoll();
       const timer = setInterval(startPoll, POLL_INTERVAL_MS);
       return () => clearInterval(timer);
     }, [isPolling, pollOrder]),

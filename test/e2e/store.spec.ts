@@ -180,7 +180,7 @@ test('S1: picking a licence again after paying and killing the app shows it', as
   expect(backend.processor.paymentsByOrderId.size).toBe(1);
 });
 
-test('a paid order that is not issued in 10 minutes reads as pending', async ({
+test('a paid order that is not issued in 10 minutes reads as pending until it is', async ({
   page,
   backend,
 }) => {
@@ -190,11 +190,13 @@ test('a paid order that is not issued in 10 minutes reads as pending', async ({
   await payByCard(page);
   await expect(getText(page, 'Payment received')).toBeVisible();
 
+  backend.clock.advanceTime(10.5 * 60_000);
   await page.clock.fastForward('10:30');
 
   await expect(getText(page, 'Purchase received – licence pending')).toBeVisible();
   await unblockInserts();
-  await page.goto('/');
+  backend.clock.advanceTime(5 * 60_000);
+  await page.clock.fastForward('05:00');
   await expect(getButton(page, SHOW_FISHING_LICENCE)).toBeVisible();
 });
 
