@@ -61,6 +61,14 @@ export default defineConfig([
         { property: 'groupBy', object: 'Object', message: 'Hermes has no Object.groupBy.' },
         { property: 'groupBy', object: 'Map', message: 'Hermes has no Map.groupBy.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name="View"]:has(JSXAttribute[name.name="aria-live"]):not(:has(JSXAttribute[name.name="collapsable"]))',
+          message: 'Android flattens this live region. Use Column, or set collapsable={false}.',
+        },
+      ],
     },
   },
   {

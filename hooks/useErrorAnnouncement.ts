@@ -1,10 +1,17 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver read `message` when it appears. iOS has no live regions, which Android uses. */
+/**
+ * Has the screen reader say `message` when it appears. iOS has no live regions, and on Android one
+ * that appears together with its text is not reliably read.
+ */
 export function useErrorAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (Platform.OS !== 'ios' || message === undefined) return;
-    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    if (message === undefined) return;
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

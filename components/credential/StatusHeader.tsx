@@ -110,6 +110,5 @@ const styles = StyleSheet.create({
   },
   centeredStatus: { paddingLeft: touchTargets.regular },
   labelRow: { maxWidth: '100%' },
-  // With a fixed line height, iOS shrinks text that adjusts to fit down to 4 points.
-  label: { flexShrink: 1, lineHeight: undefined, textTransform: 'uppercase', letterSpacing: 1 },
+  label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 1 },
 });

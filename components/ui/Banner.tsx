@@ -31,7 +31,8 @@ export function Banner({ kind, title, message, action }: BannerProps): ReactNode
   return (
     <View
       role={kind === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={kind === 'error' ? undefined : 'polite'}
+      collapsable={false}
       style={[styles.banner, tint]}
     >
       <View style={styles.content}>

@@ -29,7 +29,7 @@ export function Field({
       </Text>
       {children}
       {error !== undefined && (
-        <Row gap="xs" role="alert" aria-live="polite" style={styles.error}>
+        <Row gap="xs" role="alert" style={styles.error}>
           <Icon name="alert-circle-outline" size={18} color="red" />
           <Text variant="detail" color="red" style={styles.errorText}>
             {error}

@@ -14,7 +14,15 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap = 'md', fill = false, style, ...props }: ColumnProps): ReactNode {
-  return <View style={[{ gap: spacing[gap] }, fill && styles.fill, style]} {...props} />;
+  // Android flattens a view that only lays out its children, and its live region with it.
+  const isCollapsable = props['aria-live'] === undefined;
+  return (
+    <View
+      collapsable={isCollapsable}
+      style={[{ gap: spacing[gap] }, fill && styles.fill, style]}
+      {...props}
+    />
+  );
 }
 
 export function Row({ gap = 'sm', wrap = false, style, ...props }: RowProps): ReactNode {

@@ -18,7 +18,15 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      style={[textVariants[variant], { color: colors[color] }, centered && styles.centered, style]}
+      // React Native converts `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
+      style={[
+        textVariants[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        props.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...props}
     />
   );
@@ -26,4 +34,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  // iOS does not shrink a fixed line height with the font, so the text would fall to 4 points.
+  fitted: { lineHeight: undefined },
 });
