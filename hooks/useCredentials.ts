@@ -15,9 +15,9 @@ export function useCredentials(): HeldCredential[] {
   const credentials = useWallet((wallet) => wallet.credentials);
   // Drafts are left out, so that typing in a form does not render the wallet beneath it.
   const harvests = useHarvests(useShallow((state) => state.localHarvests.filter(isInEffect)));
+  const validations = useHarvests((state) => state.validations);
   return useMemo(
-    () =>
-      credentials.map((credential) => addCredentialUse(credential, { harvests, validations: [] })),
-    [credentials, harvests],
+    () => credentials.map((credential) => addCredentialUse(credential, { harvests, validations })),
+    [credentials, harvests, validations],
   );
 }

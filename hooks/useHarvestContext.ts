@@ -1,23 +1,24 @@
-import { addCredentialUse } from '@ptarmigan/domain/harvests/credentialUse';
 import type { HarvestContext } from '@ptarmigan/domain/harvests/validateHarvest';
 
 import { useToday } from './useClock';
-import { useHarvests } from './useHarvests';
-import { useSession } from './useSession';
-import { useWallet } from './useWallet';
+import { useCredentials } from './useCredentials';
+import { usePeople } from './usePeople';
 
-/** What the harvest `harvestId` is validated against. */
-export function useHarvestContext(harvestId: string): HarvestContext {
+/** Returns a function that gives what a person's harvest is checked against. Null is the account's own. */
+export function useHarvestContext(): (customerId: string | null) => HarvestContext {
   const today = useToday();
-  const user = useSession((session) => session.user);
-  const credentials = useWallet((wallet) => wallet.credentials);
-  const harvests = useHarvests((state) => state.localHarvests).filter(({ id }) => id !== harvestId);
+  const people = usePeople();
+  const credentials = useCredentials();
 
-  return {
-    today,
-    customerId: user?.customerId ?? null,
-    // The user is null while the stored session is corrupt.
-    residency: user?.residency ?? credentials[0]?.residency ?? 'resident',
-    credentials: credentials.map((item) => addCredentialUse(item, { harvests, validations: [] })),
+  return (requestedId) => {
+    const customerId = requestedId ?? people[0]?.customerId ?? credentials[0]?.customerId ?? null;
+    const heldCredentials = credentials.filter((item) => item.customerId === customerId);
+    const person = people.find((item) => item.customerId === customerId) ?? heldCredentials[0];
+    return {
+      today,
+      customerId,
+      residency: person?.residency ?? 'resident',
+      credentials: heldCredentials,
+    };
   };
 }

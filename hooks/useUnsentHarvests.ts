@@ -1,27 +1,34 @@
 import { formatHarvestDate, formatHarvestTitle } from '@ptarmigan/domain/harvests/formatHarvest';
+import { namesCredential } from '@ptarmigan/domain/harvests/harvest';
 import { createStore, useStore } from 'zustand';
 
-import type { LocalHarvests } from '@/services/harvests/harvestStorage';
+import { NO_LOCAL_HARVESTS } from '@/services/harvests/harvestStorage';
 
 import { useOptionalAccount } from './useAccount';
 
-const SIGNED_OUT_STORE = createStore<LocalHarvests>(() => ({
-  localHarvests: [],
-  unreadableIds: [],
-}));
+const SIGNED_OUT_STORE = createStore(() => NO_LOCAL_HARVESTS);
 
-/** Every record that the server has not accepted; none when signed out. */
+/**
+ * Every record that the server has not accepted; none when signed out. A validation and its report
+ * count as one.
+ */
 export function useUnsentHarvests(): { id: string; label: string }[] {
   const store = useOptionalAccount()?.harvests ?? SIGNED_OUT_STORE;
   const localHarvests = useStore(store, (harvests) => harvests.localHarvests);
+  const validations = useStore(store, (harvests) => harvests.validations);
   const unreadableIds = useStore(store, (harvests) => harvests.unreadableIds);
+  const unsentHarvests = localHarvests.filter(({ state }) => state !== 'submitted');
   return [
-    ...localHarvests
+    ...unsentHarvests.map((harvest) => ({
+      id: harvest.id,
+      label: `${formatHarvestTitle(harvest)}, ${formatHarvestDate(harvest)}`,
+    })),
+    ...validations
       .filter(({ state }) => state !== 'submitted')
-      .map((harvest) => ({
-        id: harvest.id,
-        label: `${formatHarvestTitle(harvest)}, ${formatHarvestDate(harvest)}`,
-      })),
+      .filter(
+        ({ credentialId }) => !unsentHarvests.some((item) => namesCredential(item, credentialId)),
+      )
+      .map(({ id, credentialName }) => ({ id, label: `Validation of ${credentialName}` })),
     ...unreadableIds.map((id) => ({ id, label: 'Unreadable record' })),
   ];
 }

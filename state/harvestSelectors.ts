@@ -29,14 +29,20 @@ function compareNewestFirst(left: Harvest, right: Harvest): number {
   return right.date === null || (left.date !== null && left.date < right.date) ? 1 : -1;
 }
 
-/** Splits the harvests into the two sections of the list, each with the newest first. */
-export function groupHarvests({
-  localHarvests,
-  history,
-}: Pick<HarvestsState, 'localHarvests' | 'history'>): { unsent: Harvest[]; submitted: Harvest[] } {
+type HarvestSources = Pick<HarvestsState, 'localHarvests' | 'history'>;
+
+/** Every harvest once. A local copy is newer than the history's. */
+export function listHarvests({ localHarvests, history }: HarvestSources): Harvest[] {
   const localIds = new Set(localHarvests.map(({ id }) => id));
-  const historyHarvests = history?.harvests.filter(({ id }) => !localIds.has(id)) ?? [];
-  const harvests = [...localHarvests, ...historyHarvests].sort(compareNewestFirst);
+  return [...localHarvests, ...(history?.harvests.filter(({ id }) => !localIds.has(id)) ?? [])];
+}
+
+/** Splits the harvests into the two sections of the list, each with the newest first. */
+export function groupHarvests(sources: HarvestSources): {
+  unsent: Harvest[];
+  submitted: Harvest[];
+} {
+  const harvests = listHarvests(sources).sort(compareNewestFirst);
   return {
     unsent: harvests.filter(({ state }) => state !== 'submitted'),
     submitted: harvests.filter(({ state }) => state === 'submitted'),

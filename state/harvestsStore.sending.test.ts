@@ -7,13 +7,8 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { test } from '@/test/support/backendTest';
 import { createAccount } from '@/test/support/factories';
 import { buildFields } from '@/test/support/harvestFixtures';
-import { createHunter, HarvestApp } from '@/test/support/harvestScenario';
+import { HarvestApp, signInHunter } from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
-
-async function signInHunter(backend: TestBackend) {
-  const hunter = await createHunter(backend);
-  return { ...hunter, app: await HarvestApp.signIn(backend, hunter.account) };
-}
 
 test('an accepted harvest moves from AsyncStorage to the history', async ({ backend }) => {
   const { app, mooseFields } = await signInHunter(backend);
@@ -40,12 +35,12 @@ test('a retry after a lost response is answered as submitted', async ({ backend 
 });
 
 test('a harvest that failed five attempts is sent at the next launch', async ({ backend }) => {
-  const { app, mooseFields } = await signInHunter(backend);
+  const { app } = await signInHunter(backend);
   const id = randomUUID();
   const fetchSpy = vi.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
   onTestFinished(() => fetchSpy.mockRestore());
   vi.useFakeTimers();
-  await app.harvests.submitHarvest(id, mooseFields);
+  await app.harvests.submitHarvest(id, buildFields());
   setInterval(app.stores.scheduler.runDueTasks, 1000);
   await vi.advanceTimersByTimeAsync(10 * 60_000);
   vi.useRealTimers();
@@ -160,7 +155,7 @@ test('a pending harvest cannot be edited or deleted', async ({ backend }) => {
   const id = await app.submitAndSync(buildFields({ count: 2 }));
 
   await app.harvests.saveDraft(id, buildFields({ count: 3 }));
-  await app.harvests.deleteHarvest(id);
+  await app.harvests.deleteRecord(id);
 
   expect(app.findHarvest(id)).toMatchObject({ state: 'pending', count: 2 });
 });

@@ -1,18 +1,17 @@
-import {
-  type Harvest,
-  type HarvestFields,
-  type HarvestState,
-} from '@ptarmigan/domain/harvests/harvest';
-import { canTransition, isEditable } from '@ptarmigan/domain/harvests/transitions';
+import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
+import { addCredentialUse, canValidate } from '@ptarmigan/domain/harvests/credentialUse';
+import { formatCredentialName } from '@ptarmigan/domain/harvests/formatHarvest';
+import type { HarvestFields, HarvestState } from '@ptarmigan/domain/harvests/harvest';
+import { canTransition, isDeletable } from '@ptarmigan/domain/harvests/transitions';
+import type { Validation } from '@ptarmigan/domain/harvests/validation';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createTaskQueue } from '@/services/concurrency';
 import type { Failure } from '@/services/failure';
-import { postHarvest } from '@/services/harvests/harvestApi';
-import { createHistoryCache, type HarvestHistory } from '@/services/harvests/harvestHistory';
-import { listPendingHarvests, sendRecords } from '@/services/harvests/harvestQueue';
-import { createHarvestStorage, type LocalHarvests } from '@/services/harvests/harvestStorage';
+import type { HarvestHistory } from '@/services/harvests/harvestHistory';
+import { NO_LOCAL_HARVESTS, type LocalHarvests } from '@/services/harvests/harvestStorage';
 
+import { createHarvestRecords } from './harvestRecords';
+import { createHarvestSync } from './harvestSync';
 import type { AccountStoreDependencies, AccountStoreLifecycle } from './lifecycle';
 import type { WalletStore } from './walletStore';
 
@@ -23,147 +22,123 @@ export interface HarvestsState extends LocalHarvests, AccountStoreLifecycle {
   history: HarvestHistory | null;
   isUpdatingHistory: boolean;
   isSending: boolean;
-  /** Why the last attempt left a harvest pending, or null. */
+  /** Why the last attempt left a record pending, or null. */
   sendFailure: Failure | null;
   loadHistory: () => Promise<void>;
-  /** These three do nothing to a harvest that is pending or submitted. */
+  /** Does nothing unless `canValidate` holds, so a repeat makes no second validation. */
+  validateCredential: (credentialId: string, date: CalendarDate) => Promise<void>;
+  /** These two do nothing to a harvest that is pending or submitted. */
   saveDraft: (id: string, fields: HarvestFields) => Promise<void>;
+  /** Also validates the ticket and the tag of a kill, if nothing has. */
   submitHarvest: (id: string, fields: HarvestFields) => Promise<void>;
-  deleteHarvest: (id: string) => Promise<void>;
+  /** Does nothing to a harvest or validation that is pending or accepted. */
+  deleteRecord: (id: string) => Promise<void>;
 }
 
 export type HarvestsStore = StoreApi<HarvestsState>;
 
 export function createHarvestsStore(
-  { accountId, api, clock, scheduler, services, signal }: AccountStoreDependencies,
+  dependencies: AccountStoreDependencies,
   wallet: WalletStore,
 ): HarvestsStore {
-  const storage = createHarvestStorage(services, accountId);
-  const enqueueStorageTask = createTaskQueue();
+  const { accountId, clock, services } = dependencies;
+  const getTimestamp = (): string => clock.getState().getTime().toISOString();
 
-  return createStore<HarvestsState>((set, get) => {
-    const historyCache = createHistoryCache({
-      files: services.files,
-      api,
-      accountId,
-      onChange: (history) => set({ history }),
+  return createStore<HarvestsState>((_set, get, store) => {
+    const records = createHarvestRecords(dependencies, store);
+    const sync = createHarvestSync(dependencies, store, records, wallet);
+
+    // Release 1 stored no customer. A recovered draft is left for its user to check.
+    async function assignMissingCustomers(customerId: string): Promise<void> {
+      for (const { id } of get().localHarvests) {
+        await records.updateHarvest(id, (current) =>
+          current?.customerId === null && !current.corruptFields
+            ? { ...current, customerId }
+            : undefined,
+        );
+      }
+    }
+
+    wallet.subscribe(({ lastSync }, previous) => {
+      // If the write fails, the wallet's next synchronization repeats it.
+      if (lastSync?.customerId && lastSync !== previous.lastSync) {
+        assignMissingCustomers(lastSync.customerId).catch(() => {});
+      }
     });
 
-    function getHarvestState(id: string): HarvestState {
-      return get().localHarvests.find((harvest) => harvest.id === id)?.state ?? 'draft';
-    }
-
-    async function writeHarvest(harvest: Harvest): Promise<void> {
-      await storage.writeHarvest(harvest);
-      const otherHarvests = get().localHarvests.filter(({ id }) => id !== harvest.id);
-      set({ localHarvests: [...otherHarvests, harvest] });
-    }
-
-    async function removeHarvest(id: string): Promise<void> {
-      await storage.deleteHarvest(id);
-      set({
-        localHarvests: get().localHarvests.filter((harvest) => harvest.id !== id),
-        unreadableIds: get().unreadableIds.filter((unreadableId) => unreadableId !== id),
-      });
-    }
-
     function saveFields(id: string, fields: HarvestFields, state: HarvestState): Promise<void> {
-      return enqueueStorageTask(async () => {
-        if (!canTransition(getHarvestState(id), state)) return;
-        const updatedAt = clock.getState().getTime().toISOString();
-        const metadata = { id, userId: accountId, state, serverId: null, error: null, updatedAt };
-        await writeHarvest({ ...fields, ...metadata, disposition: 'accepted' });
+      return records.updateHarvest(id, (current) => {
+        if (!canTransition(current?.state ?? 'draft', state)) return undefined;
+        return {
+          ...fields,
+          id,
+          userId: accountId,
+          state,
+          disposition: 'accepted',
+          serverId: null,
+          error: null,
+          updatedAt: getTimestamp(),
+        };
       });
     }
 
-    // A local record stays until the stored wallet shows its ticket as used.
-    async function removeHarvestsInHistory(): Promise<void> {
-      const localIds = new Set(get().localHarvests.map(({ id }) => id));
-      const harvests = get().history?.harvests.filter(({ id }) => localIds.has(id)) ?? [];
-      if (harvests.length === 0) return;
-      // The history can be the first to tell of an acceptance whose response was lost.
-      for (const harvest of harvests) await enqueueStorageTask(() => writeHarvest(harvest));
-      await wallet.getState().syncWithServer();
-      if (wallet.getState().syncFailure !== null) return;
-      for (const { id } of harvests) await enqueueStorageTask(() => removeHarvest(id));
-    }
-
-    // After a failure, the next run resumes from the stored cursor.
-    const updateHistory = scheduler.addTask(async () => {
-      set({ isUpdatingHistory: true });
-      try {
-        const hasSubmitted = get().localHarvests.some(({ state }) => state === 'submitted');
-        if (hasSubmitted) await historyCache.loadHistory();
-        await historyCache.updateHistory();
-        await removeHarvestsInHistory();
-        return 'succeeded';
-      } finally {
-        set({ isUpdatingHistory: false });
-      }
-    }, signal);
-
-    async function sendHarvest(pendingHarvest: Harvest): Promise<void> {
-      const harvest = await postHarvest(api, pendingHarvest);
-      await enqueueStorageTask(() => writeHarvest(harvest));
-      // The form passed this harvest, so a rejection suggests that the wallet is outdated.
-      if (harvest.state === 'rejected') void wallet.getState().syncWithServer();
-    }
-
-    const sendPendingHarvests = scheduler.addTask(async () => {
-      if (get().loadStatus === 'failed') await loadFromStorage();
-      const pendingHarvests = listPendingHarvests(get().localHarvests);
-      if (pendingHarvests.length === 0) return 'skipped';
-      set({ isSending: true, sendFailure: null });
-      const sendFailure = await sendRecords(pendingHarvests, sendHarvest);
-      set({ isSending: false, sendFailure });
-      if (!sendFailure) void updateHistory();
-      return sendFailure ?? 'succeeded';
-    }, signal);
-
-    function loadFromStorage(): Promise<void> {
-      return enqueueStorageTask(async () => {
-        try {
-          set({ ...(await storage.readHarvests()), loadStatus: 'loaded' });
-        } catch {
-          set({ loadStatus: 'failed' });
-        }
+    function validateCredential(credentialId: string, date: CalendarDate): Promise<void> {
+      const id = services.generateUuid();
+      return records.updateValidation(id, (): Validation | undefined => {
+        const { localHarvests: harvests, validations } = get();
+        const credential = wallet.getState().credentials.find((item) => item.id === credentialId);
+        if (!credential) return undefined;
+        if (!canValidate(addCredentialUse(credential, { harvests, validations }), date))
+          return undefined;
+        return {
+          id,
+          customerId: credential.customerId,
+          credentialId,
+          credentialName: formatCredentialName(credential),
+          date,
+          validatedAt: getTimestamp(),
+          state: 'pending',
+          disposition: 'accepted',
+          error: null,
+        };
       });
     }
 
     async function syncWithServer(): Promise<void> {
-      await sendPendingHarvests();
-      await updateHistory();
+      await sync.sendPendingRecords();
+      await sync.updateHistory();
     }
 
     return {
-      localHarvests: [],
-      unreadableIds: [],
+      ...NO_LOCAL_HARVESTS,
       loadStatus: 'loading',
       history: null,
       isUpdatingHistory: false,
       isSending: false,
       sendFailure: null,
-      loadFromStorage,
+      loadFromStorage: records.loadRecords,
       syncWithServer,
-      loadHistory: async () => {
-        const { isComplete } = await historyCache.loadHistory();
-        if (!isComplete) await updateHistory();
+      loadHistory: sync.loadHistory,
+      validateCredential: async (credentialId, date) => {
+        await validateCredential(credentialId, date);
+        void sync.sendPendingRecords();
       },
       saveDraft: (id, fields) => saveFields(id, fields, 'draft'),
       submitHarvest: async (id, fields) => {
+        const { outcome, date, credentialId, lockingTagId } = fields;
+        for (const namedId of [credentialId, lockingTagId]) {
+          if (outcome === 'harvested' && namedId && date) await validateCredential(namedId, date);
+        }
         await saveFields(id, fields, 'pending');
-        void sendPendingHarvests();
+        void sync.sendPendingRecords();
       },
-      deleteHarvest: (id) =>
-        enqueueStorageTask(async () => {
-          if (isEditable(getHarvestState(id))) await removeHarvest(id);
-        }),
+      deleteRecord: (id) => records.deleteRecord(id, isDeletable),
       eraseFromStorage: async () => {
         // Requests are cancelled by now, so this only waits for writes that are in progress.
         await syncWithServer();
-        await historyCache.deleteHistory();
-        for (const { id, state } of get().localHarvests) {
-          if (state === 'submitted') await enqueueStorageTask(() => removeHarvest(id));
+        await sync.deleteHistory();
+        for (const { id, state } of [...get().localHarvests, ...get().validations]) {
+          if (state === 'submitted') await records.deleteRecord(id);
         }
       },
     };

@@ -3,6 +3,7 @@ import {
   rawCredentialsResponseSchema,
   type WalletSnapshot,
 } from '@ptarmigan/domain/credentials/credential';
+import { listMissingCredentials } from '@ptarmigan/domain/credentials/missingCredentials';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { NetworkError } from '@/services/api/errors';
@@ -27,6 +28,7 @@ export interface WalletState extends Wallet, AccountStoreLifecycle {
   isSyncing: boolean;
   /** Why the last synchronization failed, or null. */
   syncFailure: Failure | null;
+  dismissMissingCredentials: () => Promise<void>;
 }
 
 export type WalletStore = StoreApi<WalletState>;
@@ -55,8 +57,11 @@ export function createWalletStore(
         cachePath: WALLET_CACHE_PATH,
       });
       if (body.userId !== accountId) throw new NetworkError('invalidResponse');
-      unsavedSnapshot = { ...body, serverTime };
-      set({ ...convertToWallet(unsavedSnapshot), loadStatus: 'loaded' });
+      const wallet = convertToWallet({ ...body, serverTime });
+      const knownCredentials = [...get().missingCredentials, ...get().credentials];
+      const missingCredentials = listMissingCredentials(knownCredentials, wallet);
+      unsavedSnapshot = { ...body, serverTime, missingCredentials };
+      set({ ...wallet, missingCredentials, loadStatus: 'loaded' });
     }
 
     // This also runs after a failed request, so an earlier response can still be saved offline.
@@ -81,6 +86,7 @@ export function createWalletStore(
       people: [],
       credentials: [],
       unknownCredentials: [],
+      missingCredentials: [],
       damagedCount: 0,
       lastSync: null,
       loadStatus: 'loading',
@@ -88,6 +94,10 @@ export function createWalletStore(
       syncFailure: null,
       loadFromStorage,
       syncWithServer,
+      dismissMissingCredentials: () => {
+        set({ missingCredentials: [] });
+        return syncWithServer();
+      },
       eraseFromStorage: async () => {
         // Requests are cancelled by now, so this only waits for a write that is in progress.
         await syncWithServer();

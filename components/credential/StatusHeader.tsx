@@ -4,7 +4,8 @@ import {
   getDisplayedStatus,
   type DisplayedStatus,
 } from '@ptarmigan/domain/credentials/status';
-import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
+import { formatMonthDay } from '@ptarmigan/domain/dates/calendarDate';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +22,6 @@ import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { HolographicBand } from './HolographicBand';
 
-type HeaderStatus = DisplayedStatus | 'harvestRecorded';
-
 interface Appearance {
   icon: IconName;
   background: ColorName;
@@ -32,11 +31,10 @@ interface Appearance {
 const LABELS = {
   ...CREDENTIAL_STATUS_LABELS,
   checkDate: CHECK_DATE_LABEL,
-  harvestRecorded: 'Harvest recorded',
 };
 const MAX_LARGE_LABEL_LENGTH = 8;
 
-const APPEARANCES: Record<HeaderStatus, Appearance> = {
+const APPEARANCES: Record<DisplayedStatus, Appearance> = {
   active: { icon: 'check-decagram', background: 'auroraBlue', foreground: 'lightText' },
   notYetValid: {
     icon: 'calendar-clock-outline',
@@ -44,21 +42,23 @@ const APPEARANCES: Record<HeaderStatus, Appearance> = {
     foreground: 'lightText',
   },
   checkDate: { icon: 'alert-outline', background: 'lightAmber', foreground: 'lightText' },
-  harvestRecorded: { icon: 'clock-outline', background: 'lightAmber', foreground: 'lightText' },
   used: { icon: 'check-all', background: 'lightSupporting', foreground: 'lightPage' },
   expired: { icon: 'calendar-remove-outline', background: 'lightRed', foreground: 'lightPage' },
   revoked: { icon: 'cancel', background: 'lightRed', foreground: 'lightPage' },
 };
 
+function getLabel(status: DisplayedStatus, { validation }: HeldCredential): string {
+  if (validation && status === 'active') return `Validated ${formatMonthDay(validation.date)}`;
+  if (validation && status === 'used') return `Used · validated ${formatMonthDay(validation.date)}`;
+  return LABELS[status];
+}
+
 export function StatusHeader({ credential }: { credential: HeldCredential }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const credentialStatus = useClock((clock) => getDisplayedStatus(credential, clock));
-  const harvestDate =
-    credential.report?.isSent === false ? (credential.validation?.date ?? null) : null;
-  const status =
-    credentialStatus === 'active' && harvestDate !== null ? 'harvestRecorded' : credentialStatus;
+  const status = useClock((clock) => getDisplayedStatus(credential, clock));
+  const { validation } = credential;
   const { icon, background, foreground } = APPEARANCES[status];
-  const label = LABELS[status];
+  const label = getLabel(status, credential);
   const isLongLabel = label.length > MAX_LARGE_LABEL_LENGTH;
 
   return (
@@ -81,9 +81,9 @@ export function StatusHeader({ credential }: { credential: HeldCredential }): Re
             {label}
           </Text>
         </Row>
-        {harvestDate !== null && (
+        {validation && (
           <Text variant="detailStrong" color={foreground} centered maxFontSizeMultiplier={1.3}>
-            {formatDate(harvestDate)}, report not sent yet
+            Recorded {formatAlaskaDateTime(new Date(validation.validatedAt))}
           </Text>
         )}
       </View>

@@ -12,17 +12,29 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
+import { usePeople } from '@/hooks/usePeople';
+import { useWallet } from '@/hooks/useWallet';
 
-import { STATE_CHIPS, TYPE_ICONS } from './harvestAppearance';
+import { describeRejection, getStateChip, TYPE_ICONS } from './harvestAppearance';
 import { openHarvest } from './harvestNavigation';
 
 // Memoized because the list stays mounted beneath a form that saves on every keystroke.
 export const HarvestCard = memo(function HarvestCard({ harvest }: { harvest: Harvest }): ReactNode {
-  const { id, type, areaId, state, serverId, error } = harvest;
-  const chip = STATE_CHIPS[state];
+  const { id, type, areaId, serverId, customerId, credentialId, outcome } = harvest;
+  const people = usePeople();
+  const credentialType = useWallet(
+    ({ credentials }) => credentials.find((item) => item.id === credentialId)?.type,
+  );
+  const chip = getStateChip(harvest);
+  const error = describeRejection(harvest);
   const title = formatHarvestTitle(harvest);
-  const details = [formatHarvestDate(harvest), HARVEST_TYPE_DEFINITIONS[type].label];
-  if (areaId !== null) details.push(`Unit ${areaId}`);
+  const details = [
+    people.length > 1 && people.find((person) => person.customerId === customerId)?.name,
+    formatHarvestDate(harvest),
+    outcome === 'harvested' ? HARVEST_TYPE_DEFINITIONS[type].label : credentialType,
+    harvest.water,
+    areaId !== null && `Unit ${areaId}`,
+  ].filter(Boolean);
 
   return (
     <Touchable

@@ -3,20 +3,24 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { StackScreen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import { useHarvestForm, type HarvestFormOutcome } from '@/hooks/useHarvestForm';
-import type { LocalHarvest } from '@/services/harvests/harvestStorage';
+import {
+  useHarvestForm,
+  type HarvestFormOutcome,
+  type HarvestFormSource,
+} from '@/hooks/useHarvestForm';
 
 import { DeleteHarvestDialog } from './DeleteHarvestDialog';
 import { FIELD_LABELS } from './harvestAppearance';
 import { HarvestFormFields } from './HarvestFormFields';
-import { returnToHarvestList } from './harvestNavigation';
+import { HarvestNotices, ValidatedNotices } from './HarvestNotices';
+import { ReviewDialog } from './ReviewDialog';
 
 const OUTCOME_MESSAGES: Record<HarvestFormOutcome, string> = {
   saved: 'Draft saved',
@@ -48,22 +52,26 @@ function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   );
 }
 
-/** Edits `storedHarvest`, or creates a harvest if it is omitted. */
-export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest }): ReactNode {
-  const form = useHarvestForm(storedHarvest);
+interface HarvestFormProps extends HarvestFormSource {
+  /** Leaves the screen after Save draft, Submit or Delete. */
+  onClose: () => void;
+}
+
+export function HarvestForm({ storedHarvest, credential, onClose }: HarvestFormProps): ReactNode {
+  const form = useHarvestForm({ storedHarvest, credential });
   const { outcome, invalidFields, storageError } = form;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   useEffect(() => {
     if (outcome === null) return;
     showToast(OUTCOME_MESSAGES[outcome]);
-    returnToHarvestList();
-  }, [outcome]);
+    onClose();
+  }, [outcome, onClose]);
 
   // On a small phone, the keyboard and the footer together would hide the marked fields.
-  function submitHarvest(): void {
+  function startReview(): void {
     Keyboard.dismiss();
-    form.submitHarvest();
+    form.startReview();
   }
 
   const invalidLabels = invalidFields.map((name) => FIELD_LABELS[name]).join(' · ');
@@ -78,7 +86,7 @@ export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest })
           onPress={form.saveDraft}
           style={styles.button}
         />
-        <Button label="Submit" icon="send" onPress={submitHarvest} style={styles.button} />
+        <Button label="Submit" icon="send" onPress={startReview} style={styles.button} />
       </Row>
     </>
   );
@@ -97,21 +105,10 @@ export function HarvestForm({ storedHarvest }: { storedHarvest?: LocalHarvest })
       headerAction={deleteButton}
       footer={footer}
     >
-      {storedHarvest?.state === 'rejected' && (
-        <Banner
-          kind="error"
-          title="This report was rejected"
-          message={storedHarvest.error ?? undefined}
-        />
-      )}
-      {storedHarvest?.corruptFields && (
-        <Banner
-          kind="warning"
-          title="This record was damaged"
-          message="Check every field before you submit it."
-        />
-      )}
+      {storedHarvest && <HarvestNotices harvest={storedHarvest} />}
+      <ValidatedNotices fields={form.fields} />
       <HarvestFormFields form={form} />
+      {form.isReviewing && <ReviewDialog form={form} />}
       <DeleteHarvestDialog
         visible={isConfirmingDelete}
         onDelete={form.deleteHarvest}

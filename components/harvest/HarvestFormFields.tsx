@@ -8,6 +8,7 @@ import { getSpeciesName } from '@ptarmigan/domain/species/speciesTable';
 import { compareText } from '@ptarmigan/domain/text/compareText';
 import { useState, type ReactNode } from 'react';
 
+import { PersonField } from '@/components/account/PersonField';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { DateField } from '@/components/ui/DateField';
 import type { FieldProps } from '@/components/ui/Field';
@@ -16,6 +17,7 @@ import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
 import type { HarvestFormState } from '@/hooks/useHarvestForm';
 
+import { CredentialNotices } from './CredentialNotices';
 import { FIELD_LABELS } from './harvestAppearance';
 import { LocationField } from './LocationField';
 
@@ -53,7 +55,7 @@ function CredentialField({
     return { value: id, label: isAmbiguous ? `${type} ${number}` : type };
   });
   const numberText = selection && `Number ${selection.number}`;
-  const isConsumed = selection !== undefined && isSingleUse(selection);
+  const isConsumed = selection !== undefined && isSingleUse(selection) && !selection.isSpent;
   return (
     <PickerField
       placeholder={options.length > 0 ? 'None' : 'None available in your wallet'}
@@ -113,6 +115,12 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
 
   return (
     <Column gap="lg">
+      <PersonField
+        label={FIELD_LABELS.customerId}
+        value={fields.customerId}
+        error={errors.customerId}
+        onChange={(customerId) => changeFields({ customerId })}
+      />
       <ChoiceField
         label={FIELD_LABELS.type}
         options={TYPE_OPTIONS}
@@ -136,6 +144,7 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
         error={errors.species}
         onChange={(species) => changeFields({ species: species ?? '' })}
       />
+      <CredentialNotices form={form} />
       {hasLockingTagField && (
         <CredentialField
           label={FIELD_LABELS.lockingTagId}
@@ -152,10 +161,20 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
         error={errors.date}
         onChange={(date) => changeFields({ date })}
       />
+      {fields.type !== 'hunt' && (
+        <TextField
+          label={FIELD_LABELS.water}
+          placeholder="River, lake or bay"
+          autoCapitalize="words"
+          value={fields.water}
+          error={errors.water}
+          onChangeText={(water) => changeFields({ water })}
+        />
+      )}
       <LocationField
         location={fields}
         error={errors.lat ?? errors.lon ?? errors.areaId}
-        onChange={changeFields}
+        state={form.location}
       />
       <CountField
         label={FIELD_LABELS.count}

@@ -1,4 +1,6 @@
 import type { Harvest } from '@ptarmigan/domain/harvests/harvest';
+import type { Validation } from '@ptarmigan/domain/harvests/validation';
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -20,31 +22,46 @@ import { HarvestCard } from './HarvestCard';
 import { NEW_HARVEST_ID, openHarvest } from './harvestNavigation';
 import { QueueBanner } from './QueueBanner';
 import { UnreadableCard } from './UnreadableCard';
+import { ValidationCard } from './ValidationCard';
 
 const FAB_SIZE = 56;
 
 type ListItem =
   | { type: 'heading'; id: string; count: number }
   | { type: 'harvest'; id: string; harvest: Harvest }
+  | { type: 'validation'; id: string; validation: Validation }
   | { type: 'unreadable'; id: string };
 
-function buildSection(title: string, harvests: Harvest[], unreadableIds: string[]): ListItem[] {
+function buildSection(title: string, harvests: Harvest[], otherItems: ListItem[] = []): ListItem[] {
   const items = [
-    ...unreadableIds.map((id): ListItem => ({ type: 'unreadable', id })),
+    ...otherItems,
     ...harvests.map((harvest): ListItem => ({ type: 'harvest', id: harvest.id, harvest })),
   ];
   return items.length > 0 ? [{ type: 'heading', id: title, count: items.length }, ...items] : [];
 }
 
 function useListItems(): ListItem[] {
-  const { localHarvests, history, unreadableIds } = useHarvests((harvests) => harvests);
+  const { localHarvests, validations, history, unreadableIds } = useHarvests(
+    (harvests) => harvests,
+  );
   return useMemo(() => {
     const { unsent, submitted } = groupHarvests({ localHarvests, history });
+    const listValidations = (isListed: (validation: Validation) => boolean): ListItem[] =>
+      validations
+        .filter(isListed)
+        .map((validation) => ({ type: 'validation', id: validation.id, validation }));
     return [
-      ...buildSection('Not sent', unsent, unreadableIds),
-      ...buildSection('Sent', submitted, []),
+      ...buildSection('Not sent', unsent, [
+        ...unreadableIds.map((id): ListItem => ({ type: 'unreadable', id })),
+        ...listValidations(({ state }) => state !== 'submitted'),
+      ]),
+      ...buildSection(
+        'Sent',
+        submitted,
+        listValidations(({ disposition }) => disposition === 'review'),
+      ),
     ];
-  }, [localHarvests, history, unreadableIds]);
+  }, [localHarvests, validations, history, unreadableIds]);
 }
 
 function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -52,6 +69,7 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
     <View style={styles.item}>
       {item.type === 'heading' && <SectionLabel title={item.id} count={item.count} />}
       {item.type === 'harvest' && <HarvestCard harvest={item.harvest} />}
+      {item.type === 'validation' && <ValidationCard key={item.id} validation={item.validation} />}
       {item.type === 'unreadable' && <UnreadableCard key={item.id} id={item.id} />}
     </View>
   );
@@ -78,6 +96,12 @@ function ListNotices(): ReactNode {
           kind="info"
           message="Reports that you sent earlier may be missing here until you connect."
           action={retryAction}
+        />
+      )}
+      {history && history.unknownCount > 0 && (
+        <Banner
+          kind="info"
+          message={`Update the app to see ${formatCount(history.unknownCount, 'more report')}.`}
         />
       )}
     </Column>

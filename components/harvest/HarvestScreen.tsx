@@ -1,11 +1,14 @@
+import { isSingleUse, namesCredential } from '@ptarmigan/domain/harvests/harvest';
 import { isEditable } from '@ptarmigan/domain/harvests/transitions';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
-import { StackScreen } from '@/components/ui/Screen';
+import { navigateBack, StackScreen } from '@/components/ui/Screen';
+import { useCredentials } from '@/hooks/useCredentials';
 import { useHarvests } from '@/hooks/useHarvests';
+import { useWallet } from '@/hooks/useWallet';
 import type { LocalHarvest } from '@/services/harvests/harvestStorage';
 import { selectHarvest } from '@/state/harvestSelectors';
 
@@ -31,13 +34,18 @@ function MissingHarvest({ id }: { id: string }): ReactNode {
   );
 }
 
+function hasForm({ state, outcome }: LocalHarvest): boolean {
+  return isEditable(state) && outcome === 'harvested';
+}
+
 function StoredHarvest({ id }: { id: string }): ReactNode {
   const harvest = useHarvests((harvests) => selectHarvest(harvests, id));
   // Once open, the form stays mounted until it navigates away, even after Submit or Delete.
   const [editedHarvest, setEditedHarvest] = useState<LocalHarvest>();
-  if (!editedHarvest && harvest && isEditable(harvest.state)) setEditedHarvest(harvest);
+  if (!editedHarvest && harvest && hasForm(harvest)) setEditedHarvest(harvest);
 
-  if (editedHarvest) return <HarvestForm storedHarvest={editedHarvest} />;
+  if (editedHarvest)
+    return <HarvestForm storedHarvest={editedHarvest} onClose={returnToHarvestList} />;
   if (harvest) return <HarvestDetails harvest={harvest} />;
   return (
     <StackScreen title="Harvest">
@@ -46,9 +54,27 @@ function StoredHarvest({ id }: { id: string }): ReactNode {
   );
 }
 
+/** Opened from the wallet, to which it returns. One animal has one draft, so that is continued. */
+function CredentialReport({ credentialId }: { credentialId: string }): ReactNode {
+  const credential = useCredentials().find(({ id }) => id === credentialId);
+  const localHarvests = useHarvests((harvests) => harvests.localHarvests);
+  const [draft] = useState(() =>
+    credential && isSingleUse(credential)
+      ? localHarvests.find((harvest) => hasForm(harvest) && namesCredential(harvest, credentialId))
+      : undefined,
+  );
+  const source = draft ? { storedHarvest: draft } : { credential };
+  return <HarvestForm {...source} onClose={navigateBack} />;
+}
+
 export function HarvestScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, credentialId } = useLocalSearchParams<{ id: string; credentialId?: string }>();
   // The defaults of a new form depend on the wallet and on the pending harvests.
-  const isLoading = useHarvests(({ loadStatus }) => loadStatus === 'loading');
-  return id === NEW_HARVEST_ID && !isLoading ? <HarvestForm /> : <StoredHarvest key={id} id={id} />;
+  const areHarvestsLoading = useHarvests(({ loadStatus }) => loadStatus === 'loading');
+  const isWalletLoading = useWallet(({ loadStatus }) => loadStatus === 'loading');
+
+  if (id !== NEW_HARVEST_ID || areHarvestsLoading || isWalletLoading)
+    return <StoredHarvest key={id} id={id} />;
+  if (credentialId) return <CredentialReport key={credentialId} credentialId={credentialId} />;
+  return <HarvestForm onClose={returnToHarvestList} />;
 }

@@ -1,9 +1,8 @@
-import type { UncertainResolution } from '@ptarmigan/domain/geo/areaResolution';
 import { formatDistance } from '@ptarmigan/domain/geo/formatDistance';
-import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
+import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { formatHarvestLocation } from '@ptarmigan/domain/harvests/formatHarvest';
 import type { HarvestLocation } from '@ptarmigan/domain/harvests/harvest';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AreaChoices } from '@/components/location/AreaChoices';
@@ -16,8 +15,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useApp } from '@/hooks/useApp';
-import { useAreaLookup } from '@/hooks/useAreaLookup';
-import { useFixRequest, useLocationAccess } from '@/hooks/useLocation';
+import type { HarvestLocationState } from '@/hooks/useHarvestLocation';
+import { useLocationAccess } from '@/hooks/useLocation';
 import type { FixResult } from '@/state/locationStore';
 
 import { FIELD_LABELS } from './harvestAppearance';
@@ -41,47 +40,17 @@ function FixFailureBanner({ status }: Pick<FixResult, 'status'>): ReactNode {
 interface LocationFieldProps {
   location: HarvestLocation;
   error: string | undefined;
-  onChange: (change: Partial<HarvestLocation>) => void;
+  state: HarvestLocationState;
 }
 
-export function LocationField({ location, error, onChange }: LocationFieldProps): ReactNode {
+export function LocationField({ location, error, state }: LocationFieldProps): ReactNode {
+  const { isLocating, fixResult, uncertainArea, locateWithGps, cancelFix, confirmArea } = state;
   const hasMap = useApp().device.MapView !== null;
-  const { requestFix, cancelFix, isLocating } = useFixRequest();
-  const lookUpArea = useAreaLookup();
-  const [fixResult, setFixResult] = useState<FixResult | null>(null);
-  const [uncertainArea, setUncertainArea] = useState<UncertainResolution | null>(null);
   const [isPicking, setIsPicking] = useState(false);
-  const latestFixRef = useRef<LocationFix | null>(null);
-
-  // The coordinate is saved first, because the area lookup may wait for a download.
-  async function applyFix(fix: LocationFix | null): Promise<void> {
-    latestFixRef.current = fix;
-    setUncertainArea(null);
-    onChange({ lat: fix?.lat ?? null, lon: fix?.lon ?? null, areaId: null });
-    if (!fix) return;
-    const resolution = await lookUpArea(fix);
-    if (latestFixRef.current !== fix) return;
-    if (resolution.status === 'found') onChange({ areaId: resolution.area.id });
-    if (resolution.status === 'uncertain') setUncertainArea(resolution);
-  }
-
-  async function locateWithGps(): Promise<void> {
-    setFixResult(null);
-    const result = await requestFix();
-    if (result.status !== 'cancelled') setFixResult(result);
-    if (result.status === 'found') await applyFix(result.fix);
-  }
 
   function setCoordinate(coordinate: Coordinate | null): void {
-    cancelFix();
-    setFixResult(null);
     setIsPicking(false);
-    void applyFix(coordinate && { ...coordinate, accuracyMeters: 0 });
-  }
-
-  function confirmArea({ id }: { id: string }): void {
-    setUncertainArea(null);
-    onChange({ areaId: id });
+    state.setCoordinate(coordinate);
   }
 
   const { lat, lon } = location;

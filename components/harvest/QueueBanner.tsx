@@ -15,9 +15,14 @@ function getStatusMessage(failure: Failure | null): string {
   return failure.reason === 'unreachable' ? OFFLINE_MESSAGE : failure.message;
 }
 
-/** Says what the pending harvests are waiting for. */
+function formatPending(records: { state: string }[], noun: string): string | null {
+  const pendingCount = records.filter(({ state }) => state === 'pending').length;
+  return pendingCount > 0 ? formatCount(pendingCount, noun) : null;
+}
+
+/** Says what the pending records are waiting for. */
 export function QueueBanner(): ReactNode {
-  const { localHarvests, isSending, sendFailure, syncWithServer } = useHarvests(
+  const { localHarvests, validations, isSending, sendFailure, syncWithServer } = useHarvests(
     (harvests) => harvests,
   );
   const needsSignIn = useSession(selectNeedsSignIn);
@@ -27,12 +32,17 @@ export function QueueBanner(): ReactNode {
     );
   }
 
-  const pendingCount = localHarvests.filter(({ state }) => state === 'pending').length;
-  if (pendingCount === 0) return null;
+  const pendingText = [
+    formatPending(validations, 'validation'),
+    formatPending(localHarvests, 'report'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  if (pendingText === '') return null;
   return (
     <Banner
       kind="warning"
-      title={`${formatCount(pendingCount, 'report')} waiting to be sent`}
+      title={`${pendingText} waiting to be sent`}
       message={getStatusMessage(sendFailure)}
       action={{ label: isSending ? 'Sending' : 'Send now', onPress: syncWithServer }}
     />

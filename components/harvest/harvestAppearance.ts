@@ -1,4 +1,5 @@
 import type {
+  Harvest,
   HarvestFieldName,
   HarvestState,
   HarvestType,
@@ -7,12 +8,30 @@ import type {
 import type { StatusChipProps } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 
-export const STATE_CHIPS: Record<HarvestState, StatusChipProps> = {
+const STATE_CHIPS: Record<HarvestState, StatusChipProps> = {
   draft: { label: 'Draft', tone: 'blue', icon: 'pencil-outline' },
   pending: { label: 'Pending', tone: 'amber', icon: 'clock-outline' },
   submitted: { label: 'Submitted', tone: 'green', icon: 'check-circle' },
   rejected: { label: 'Rejected', tone: 'red', icon: 'alert-circle-outline' },
 };
+
+export const REVIEW_MESSAGE =
+  'This person is no longer on your account. The agency keeps this for review, and it uses no ticket.';
+
+export function getStateChip({
+  state,
+  disposition,
+}: Pick<Harvest, 'state' | 'disposition'>): StatusChipProps {
+  if (disposition === 'voided') return { label: 'Voided', tone: 'supporting', icon: 'cancel' };
+  if (disposition === 'review')
+    return { label: 'Kept for review', tone: 'amber', icon: 'shield-search' };
+  return STATE_CHIPS[state];
+}
+
+export function describeRejection({ error, serverId }: Harvest): string | null {
+  if (error === null || serverId === null) return error;
+  return `The agency’s server lost this report, and did not take it again. ${error}`;
+}
 
 export const TYPE_ICONS: Record<HarvestType, IconName> = {
   hunt: 'target',

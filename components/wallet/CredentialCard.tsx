@@ -13,6 +13,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CredentialActions } from '@/components/harvest/CredentialActions';
+import { describeReportStatus } from '@/components/harvest/reportStatusText';
 import { Card } from '@/components/ui/Card';
 import { StatusChip, type StatusChipProps } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -26,19 +28,12 @@ import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { KIND_APPEARANCES, LOCKING_TAG_NOTE } from './kindAppearance';
 
-const HARVEST_RECORDED_CHIP: StatusChipProps = {
-  label: 'Harvest recorded',
-  tone: 'amber',
-  icon: 'clock-outline',
-};
-
 function getStatusChip(
   credential: HeldCredential,
   status: DisplayedStatus,
   today: CalendarDate,
-  hasPendingHarvest: boolean,
 ): StatusChipProps {
-  const { validFrom, validTo } = credential;
+  const { validFrom, validTo, validation, isSpent } = credential;
   switch (status) {
     case 'checkDate':
       return { label: CHECK_DATE_LABEL, tone: 'amber', icon: 'alert-outline' };
@@ -55,7 +50,14 @@ function getStatusChip(
         icon: 'calendar-clock-outline',
       };
     case 'active':
-      if (hasPendingHarvest) return HARVEST_RECORDED_CHIP;
+      if (validation) {
+        return {
+          label: `Validated ${formatMonthDay(validation.date)}`,
+          tone: 'green',
+          icon: 'check-all',
+        };
+      }
+      if (isSpent) return { label: 'Closed', tone: 'supporting', icon: 'check-all' };
       if (validTo !== null && isExpiringSoon(validTo, today)) {
         const label = `Expires ${validTo === today ? 'today' : formatMonthDay(validTo)}`;
         return { label, tone: 'amber', icon: 'clock-outline' };
@@ -67,28 +69,27 @@ function getStatusChip(
 /** The whole card opens the display, so a gloved thumb cannot miss Show. */
 export function CredentialCard({ credential }: { credential: HeldCredential }): ReactNode {
   const today = useToday();
-  const pendingHarvestDate =
-    credential.report?.isSent === false ? (credential.validation?.date ?? null) : null;
   const status = useClock((clock) => getDisplayedStatus(credential, clock));
   const isValid = status === 'active';
   const { icon, tone: kindTone } = KIND_APPEARANCES[credential.kind];
   const tone = isValid ? kindTone : 'supporting';
   const showColor = isValid ? 'teal' : 'supporting';
-  const chip = getStatusChip(credential, status, today, pendingHarvestDate !== null);
+  const chip = getStatusChip(credential, status, today);
   const years = formatValidYears(credential);
 
   const notes = [
     credential.validTo === null && `Issued ${formatDate(credential.issueDate)}`,
-    pendingHarvestDate !== null && `${formatDate(pendingHarvestDate)}, report not sent yet`,
+    describeReportStatus(credential, today),
     credential.kind === 'lockingTag' && isValid && LOCKING_TAG_NOTE,
-  ].filter((note) => note !== false);
+  ].filter((note) => typeof note === 'string');
 
   return (
-    <Touchable
-      accessibilityLabel={[`Show ${credential.type}`, years, chip.label, ...notes].join(', ')}
-      onPress={() => router.navigate(`/credential/${credential.id}`)}
-    >
-      <Card flush edgeTone={tone} style={styles.card}>
+    <Card flush edgeTone={tone}>
+      <Touchable
+        accessibilityLabel={[`Show ${credential.type}`, years, chip.label, ...notes].join(', ')}
+        onPress={() => router.navigate(`/credential/${credential.id}`)}
+        style={styles.card}
+      >
         <View style={styles.summary}>
           <IconTile icon={icon} tone={tone} />
           <View style={styles.text}>
@@ -115,8 +116,9 @@ export function CredentialCard({ credential }: { credential: HeldCredential }): 
             Show
           </Text>
         </View>
-      </Card>
-    </Touchable>
+      </Touchable>
+      <CredentialActions credential={credential} />
+    </Card>
   );
 }
 

@@ -9,6 +9,8 @@ import { useSession } from '@/hooks/useSession';
 import { useWallet } from '@/hooks/useWallet';
 import { selectNeedsSignIn } from '@/state/sessionStore';
 
+import { MissingCredentialsNotice } from './MissingCredentialsNotice';
+
 function useRetryAction(): { label: string; onPress: () => void } {
   const isSyncing = useWallet((wallet) => wallet.isSyncing);
   const onPress = useWallet((wallet) => wallet.syncWithServer);
@@ -33,6 +35,7 @@ export function WalletNotices(): ReactNode {
           message={`Licences are shown for ${formatDate(today)}. Set the date and time to automatic.`}
         />
       )}
+      <MissingCredentialsNotice />
       {unknownCount > 0 && (
         <Banner
           kind="warning"

@@ -87,8 +87,13 @@ export const rawCredentialsResponseSchema = v.object({
   credentials: v.array(rawCredentialSchema),
 });
 
+const missingCredentialSchema = v.pick(credentialSchema, ['id', 'customerId', 'type', 'number']);
+export type MissingCredential = v.InferOutput<typeof missingCredentialSchema>;
+
 export const walletSnapshotSchema = v.object({
   ...rawCredentialsResponseSchema.entries,
   serverTime: timestampSchema,
+  /** What earlier responses held and this one lacks, until the user dismisses it. */
+  missingCredentials: v.optional(v.array(missingCredentialSchema)),
 });
 export type WalletSnapshot = v.InferOutput<typeof walletSnapshotSchema>;

@@ -1,12 +1,18 @@
+import type { Credential } from '../credentials/credential';
 import { getSpeciesName } from '../species/speciesTable';
 import { compareText } from '../text/compareText';
 import { isInEffect, type Harvest } from './harvest';
+import { coversHarvestType } from './harvestTypes';
 
 export interface CatchRecord {
   /** Newest first. An entry whose `state` is not "submitted" has not reached the agency. */
   entries: Harvest[];
   /** By species name. */
   totals: { species: string; count: number }[];
+}
+
+export function hasCatchRecord(credential: Pick<Credential, 'kind' | 'speciesCodes'>): boolean {
+  return coversHarvestType(credential, 'sport_fish') || coversHarvestType(credential, 'pu_fish');
 }
 
 /**

@@ -75,7 +75,7 @@ test('a species that the user chose stays when the ticket changes', () => {
 });
 
 test('a reopened draft keeps its ticket when the species changes', () => {
-  const values = restoreFormValues(fillForm(RESIDENT, { species: 'moose' }));
+  const values = restoreFormValues(fillForm(RESIDENT, { species: 'moose' }), RESIDENT);
   expect(applyFieldChange(values, { species: 'grouse' }, RESIDENT).fields.credentialId).toBe(
     'ticket',
   );

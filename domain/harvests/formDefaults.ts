@@ -132,11 +132,16 @@ export function applyFieldChange(
 }
 
 /** The user has seen a stored draft, so whatever it holds counts as chosen. */
-export function restoreFormValues(storedFields: HarvestFields): FormValues {
-  const fields = v.parse(harvestFieldsSchema, storedFields);
-  const chosenFields = listFieldNames(fields).filter((name) => fields[name] !== null);
-  // A draft that has its species and no tag had an optional tag removed, or has none to choose.
-  if (fields.species !== '') chosenFields.push('lockingTagId');
+export function restoreFormValues(
+  storedFields: HarvestFields,
+  { customerId }: HarvestContext,
+): FormValues {
+  const fields = v.parse(harvestFieldsSchema, { ...storedFields, customerId });
+  // Without a species, it can hold only a suggested licence. With one, a missing tag is a choice too.
+  const chosenFields =
+    fields.species === ''
+      ? []
+      : listFieldNames(fields).filter((name) => fields[name] !== null || name === 'lockingTagId');
   return { fields, chosenFields };
 }
 
@@ -151,7 +156,7 @@ export function createFormValues(context: HarvestContext, preferredType?: Harves
 }
 
 /** The type of the report that a credential's card starts. A combination licence records fish. */
-export function getReportType({ kind }: Pick<HarvestCredential, 'kind'>): HarvestType {
+function getReportType({ kind }: Pick<HarvestCredential, 'kind'>): HarvestType {
   if (kind === 'puPermit') return 'pu_fish';
   return isSingleUse({ kind }) ? 'hunt' : 'sport_fish';
 }

@@ -95,6 +95,13 @@ export const harvestPageSchema = v.object({
 });
 export type HarvestPage = v.InferOutput<typeof harvestPageSchema>;
 
+export const historyChecksumsSchema = v.object({
+  userId: v.string(),
+  /** One for each carried customer. `checksum` is that of the last page. */
+  histories: v.array(v.object({ customerId: uuidSchema, checksum: v.string() })),
+});
+export type HistoryChecksums = v.InferOutput<typeof historyChecksumsSchema>;
+
 export function isTicketOrPermit({ kind }: { kind: CredentialKind }): boolean {
   return kind === 'harvestTicket' || kind === 'permit';
 }
@@ -108,10 +115,13 @@ export function namesCredential(fields: HarvestFields, credentialId: string): bo
   return fields.credentialId === credentialId || fields.lockingTagId === credentialId;
 }
 
+type RecordStatus = Pick<Harvest, 'state' | 'disposition'>;
+
+export function isAccepted({ state, disposition }: RecordStatus): boolean {
+  return state === 'submitted' && disposition === 'accepted';
+}
+
 /** Whether a harvest or validation is queued, or was accepted and has not been voided. */
-export function isInEffect({
-  state,
-  disposition,
-}: Pick<Harvest, 'state' | 'disposition'>): boolean {
-  return state === 'pending' || (state === 'submitted' && disposition === 'accepted');
+export function isInEffect(record: RecordStatus): boolean {
+  return record.state === 'pending' || isAccepted(record);
 }

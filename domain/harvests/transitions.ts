@@ -1,4 +1,4 @@
-import type { HarvestState } from './harvest';
+import type { Harvest, HarvestState } from './harvest';
 
 const NEXT_STATES: Record<HarvestState, HarvestState[]> = {
   draft: ['draft', 'pending'],
@@ -11,7 +11,14 @@ export function canTransition(state: HarvestState, nextState: HarvestState): boo
   return NEXT_STATES[state].includes(nextState);
 }
 
-/** Only an editable harvest can be deleted. A pending one may already be on the server. */
 export function isEditable(state: HarvestState): boolean {
   return canTransition(state, 'draft');
+}
+
+/** A pending record may already be on the server. One kept for review joins no history. */
+export function isDeletable({
+  state,
+  disposition,
+}: Pick<Harvest, 'state' | 'disposition'>): boolean {
+  return isEditable(state) || disposition === 'review';
 }

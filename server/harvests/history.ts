@@ -1,12 +1,21 @@
 import { hash } from 'node:crypto';
 
-import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import type { HistoryChecksums } from '@ptarmigan/domain/harvests/harvest';
+import { and, eq, gt, inArray, lte, ne } from 'drizzle-orm';
 
+import { selectCarriedIds } from '../accounts/access';
+import { customers } from '../customers/tables';
 import type { Database } from '../database/connection';
 import { harvests, type HarvestRow } from './tables';
 
 const PAGE_SIZE = 200;
 const CHECKSUM_LENGTH = 16;
+
+const CHECKSUM_COLUMNS = {
+  confirmationNumber: harvests.confirmationNumber,
+  disposition: harvests.disposition,
+};
+const IS_NOT_IN_REVIEW = ne(harvests.disposition, 'review');
 
 interface HistoryPage {
   rows: HarvestRow[];
@@ -28,9 +37,9 @@ export async function loadHistoryPage(
   customerId: string,
   after: number,
 ): Promise<HistoryPage> {
-  const isInHistory = and(eq(harvests.customerId, customerId), ne(harvests.disposition, 'review'));
+  const isInHistory = and(eq(harvests.customerId, customerId), IS_NOT_IN_REVIEW);
   const earlierRows = await db
-    .select({ confirmationNumber: harvests.confirmationNumber, disposition: harvests.disposition })
+    .select(CHECKSUM_COLUMNS)
     .from(harvests)
     .where(and(isInHistory, lte(harvests.sequence, after)))
     .orderBy(harvests.sequence);
@@ -49,4 +58,23 @@ export async function loadHistoryPage(
     checksum: computeChecksum([...earlierRows, ...rows]),
     previousChecksum: computeChecksum(earlierRows),
   };
+}
+
+export async function listHistoryChecksums(
+  db: Database,
+  accountId: string,
+): Promise<HistoryChecksums['histories']> {
+  const rows = await db
+    .select({ customerId: customers.id, harvest: CHECKSUM_COLUMNS })
+    .from(customers)
+    .leftJoin(harvests, and(eq(harvests.customerId, customers.id), IS_NOT_IN_REVIEW))
+    .where(inArray(customers.id, selectCarriedIds(accountId)))
+    .orderBy(customers.id, harvests.sequence);
+  return [...new Set(rows.map((row) => row.customerId))].map((customerId) => {
+    const customerRows = rows.filter((row) => row.customerId === customerId);
+    return {
+      customerId,
+      checksum: computeChecksum(customerRows.flatMap(({ harvest }) => harvest ?? [])),
+    };
+  });
 }

@@ -1,8 +1,10 @@
 import {
   harvestPageSchema,
   harvestRequestSchema,
+  historyChecksumsSchema,
   submittedHarvestSchema,
   type HarvestPage,
+  type HistoryChecksums,
   type SubmittedHarvest,
 } from '@ptarmigan/domain/harvests/harvest';
 import {
@@ -21,7 +23,7 @@ import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { acceptHarvest } from './acceptHarvest';
 import { acceptValidation } from './acceptValidation';
-import { loadHistoryPage } from './history';
+import { listHistoryChecksums, loadHistoryPage } from './history';
 import type { HarvestRow } from './tables';
 
 const pageQuerySchema = v.object({
@@ -84,6 +86,21 @@ export function registerHarvestRoutes(server: ApiServer, dependencies: ServerDep
       const { rows, ...page } = await loadHistoryPage(db, customerId, request.query.after);
       const harvests = rows.map(serializeHarvest);
       return { ...page, userId: principal.accountId, customerId, harvests };
+    },
+  );
+
+  server.get(
+    '/harvests/checksums',
+    {
+      schema: {
+        summary: 'Tell which of the carried customers’ histories have changed',
+        security: SESSION_SECURITY,
+        response: { 200: historyChecksumsSchema },
+      },
+    },
+    async (request): Promise<HistoryChecksums> => {
+      const { accountId } = await authenticateRequest(request);
+      return { userId: accountId, histories: await listHistoryChecksums(db, accountId) };
     },
   );
 

@@ -22,3 +22,8 @@ test('an acceptance of another harvest is a network failure', async () => {
   const sendRequest = vi.fn().mockResolvedValue(buildHarvest({ state: 'submitted' }));
   await expect(postHarvest({ sendRequest }, buildHarvest())).rejects.toThrow(NetworkError);
 });
+
+test('a harvest for a person whom the account never carried is rejected', async () => {
+  const sendRequest = vi.fn().mockRejectedValue(new ApiError(403, 'not_carried', 'The reason.'));
+  expect(await postHarvest({ sendRequest }, buildHarvest())).toMatchObject({ state: 'rejected' });
+});

@@ -1,105 +1,169 @@
-import { submittedHarvestSchema } from '@ptarmigan/domain/harvests/harvest';
-import { integerSchema } from '@ptarmigan/domain/schemas';
-import * as v from 'valibot';
+import type { SubmittedHarvest } from '@ptarmigan/domain/harvests/harvest';
 
 import type { FileStore } from '@/device/fileStore';
 
 import type { ApiClient } from '../api/apiClient';
-import { parseRecord, serializeRecord, type RecordFormat } from '../storage/recordStore';
-import { fetchHarvestPage } from './harvestApi';
+import { NetworkError } from '../api/errors';
+import { fetchHarvestPage, fetchHistoryChecksums } from './harvestApi';
+import {
+  appendPage,
+  listSegmentNames,
+  readHistoryFile,
+  readSegments,
+  writeSegments,
+  type Segment,
+} from './historyFiles';
 
-const historySchema = v.object({
-  /** In order of acceptance. */
-  harvests: v.array(submittedHarvestSchema),
-  cursor: integerSchema,
+/** The accepted and voided harvests of everyone whom the account carries. */
+export interface HarvestHistory {
+  /** Each customer's are in order of acceptance. */
+  harvests: SubmittedHarvest[];
+  /** How many more there are that only a newer app can read. */
+  unknownCount: number;
   /** False until the server's last page has been stored. */
-  isComplete: v.boolean(),
-});
-export type HarvestHistory = v.InferOutput<typeof historySchema>;
-
-const HISTORY_FORMAT: RecordFormat<HarvestHistory> = { version: 1, schema: historySchema };
+  isComplete: boolean;
+}
 
 interface HistoryCacheOptions {
   files: FileStore;
   api: ApiClient;
   accountId: string;
   onChange: (history: HarvestHistory) => void;
+  /** Must store `harvests`, which the server no longer has, before they leave the history. */
+  onHarvestsLost: (harvests: SubmittedHarvest[]) => Promise<void>;
 }
 
 interface HistoryCache {
-  /** Reads the file the first time. An unreadable file gives an incomplete history. */
-  loadHistory: () => Promise<HarvestHistory>;
-  /** Fetches and stores what the server has accepted since. Must not run twice at once. */
-  updateHistory: () => Promise<void>;
+  /** Reads the files the first time. An unreadable file gives an incomplete history. */
+  loadHistory: () => Promise<void>;
+  /** Fetches what has changed, and returns the carried customers' ids. Must not run twice at once. */
+  updateHistory: () => Promise<string[]>;
   deleteHistory: () => Promise<void>;
 }
 
-/**
- * Keeps the submitted harvests in one file, outside AsyncStorage's 6 MB limit on Android. The file
- * is named by its cursor, so checking for new harvests does not have to read it.
- */
-export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
-  const { files, api, accountId, onChange } = options;
-  const directory = `harvests/${accountId}/history`;
-  const getPath = (cursor: number): string => `${directory}/${cursor}.json`;
-  let loadedHistory: Promise<HarvestHistory> | undefined;
+function listHarvests(segments: Segment[]): SubmittedHarvest[] {
+  return segments.flatMap(({ items }) => items);
+}
 
-  /** Newest first. There are several only after an interrupted write. */
-  async function listCursors(): Promise<number[]> {
-    const fileNames = await files.listDirectory(directory).catch(() => []);
-    return fileNames
-      .map((name) => Number.parseInt(name, 10))
-      .filter(Number.isInteger)
-      .sort((left, right) => right - left);
+function listLostHarvests(stored: Segment[], fetched: Segment[]): SubmittedHarvest[] {
+  const fetchedIds = new Set(listHarvests(fetched).map(({ id }) => id));
+  return listHarvests(stored).filter(
+    ({ id, disposition }) => disposition === 'accepted' && !fetchedIds.has(id),
+  );
+}
+
+/** Keeps each customer's history in a directory, outside AsyncStorage's 6 MB limit on Android. */
+export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
+  const { files, api, accountId, onChange, onHarvestsLost } = options;
+  const directory = `harvests/${accountId}/history`;
+  const segmentsByCustomerId = new Map<string, Segment[]>();
+  // Release 1 kept one file for the account. It is shown until the first update replaces it.
+  let accountFileHarvests: SubmittedHarvest[] = [];
+  let loading: Promise<void> | undefined;
+
+  function publishHistory(): void {
+    const histories = [...segmentsByCustomerId.values()];
+    const harvests = [...accountFileHarvests, ...listHarvests(histories.flat())];
+    onChange({
+      harvests: [...new Map(harvests.map((harvest) => [harvest.serverId, harvest])).values()],
+      unknownCount: histories.flat().flatMap(({ unknownItems }) => unknownItems).length,
+      isComplete:
+        histories.length > 0 && histories.every((segments) => segments.at(-1)?.isComplete),
+    });
   }
 
-  async function readHistory(): Promise<HarvestHistory> {
-    for (const [index, cursor] of (await listCursors()).entries()) {
-      const text = await files.readText(getPath(cursor)).catch(() => null);
-      const record = parseRecord(getPath(cursor), HISTORY_FORMAT, text);
-      if (record.status === 'found') {
-        return { ...record.value, isComplete: record.value.isComplete && index === 0 };
+  function listEntries(): Promise<string[]> {
+    return files.listDirectory(directory).catch(() => []);
+  }
+
+  async function readHistory(): Promise<void> {
+    for (const name of await listEntries()) {
+      const path = `${directory}/${name}`;
+      if (name.endsWith('.json')) {
+        const file = await readHistoryFile(files, path);
+        accountFileHarvests = accountFileHarvests.concat(file?.items ?? []);
+      } else {
+        segmentsByCustomerId.set(name, await readSegments(files, path));
       }
     }
-    return { harvests: [], cursor: 0, isComplete: false };
+    publishHistory();
   }
 
-  async function writeHistory(history: HarvestHistory): Promise<void> {
-    await files.writeFile(getPath(history.cursor), serializeRecord(HISTORY_FORMAT, history));
-    for (const cursor of await listCursors()) {
-      if (cursor !== history.cursor) await files.deletePath(getPath(cursor));
-    }
+  function loadHistory(): Promise<void> {
+    loading ??= readHistory();
+    return loading;
   }
 
-  function loadHistory(): Promise<HarvestHistory> {
-    loadedHistory ??= readHistory().then((history) => {
-      onChange(history);
-      return history;
-    });
-    return loadedHistory;
+  async function saveSegments(customerId: string, segments: Segment[]): Promise<void> {
+    const storedSegments = segmentsByCustomerId.get(customerId) ?? [];
+    await writeSegments(files, `${directory}/${customerId}`, segments, storedSegments);
+    segmentsByCustomerId.set(customerId, segments);
+    publishHistory();
   }
 
-  async function isFileCurrent(): Promise<boolean> {
-    const [cursor] = await listCursors();
-    if (cursor === undefined) return false;
-    return (await fetchHarvestPage(api, accountId, cursor)).harvests.length === 0;
-  }
-
-  async function updateHistory(): Promise<void> {
-    if (!loadedHistory && (await isFileCurrent())) return;
-    let history = await loadHistory();
+  /** Returns null if `start` is not how the server's history begins. */
+  async function fetchRemainingPages(
+    customerId: string,
+    start: Segment[],
+    onPage?: (segments: Segment[]) => Promise<void>,
+  ): Promise<Segment[] | null> {
+    let segments = start;
     do {
-      const page = await fetchHarvestPage(api, accountId, history.cursor);
-      if (page.harvests.length === 0 && history.isComplete) return;
-      history = {
-        harvests: [...history.harvests, ...page.harvests],
-        cursor: page.cursor,
-        isComplete: !page.hasMore,
-      };
-      await writeHistory(history);
-      loadedHistory = Promise.resolve(history);
-      onChange(history);
-    } while (!history.isComplete);
+      const last = segments.at(-1);
+      const page = await fetchHarvestPage(api, customerId, last?.cursor ?? 0);
+      if (last && page.previousChecksum !== last.checksum) return null;
+      segments = appendPage(segments, page);
+      await onPage?.(segments);
+    } while (!segments.at(-1)?.isComplete);
+    return segments;
+  }
+
+  async function updateCustomer(customerId: string, checksum: string): Promise<void> {
+    const stored = segmentsByCustomerId.get(customerId) ?? [];
+    const last = stored.at(-1);
+    if (last?.checksum === checksum && last.isComplete) return;
+    const savePage = (segments: Segment[]): Promise<void> => saveSegments(customerId, segments);
+    if (await fetchRemainingPages(customerId, stored, savePage)) return;
+
+    // A report was voided, or the database restored. Only the whole history shows what it lacks.
+    const fetched = await fetchRemainingPages(customerId, []);
+    if (!fetched) throw new NetworkError('invalidResponse');
+    await onHarvestsLost(listLostHarvests(segmentsByCustomerId.get(customerId) ?? [], fetched));
+    await saveSegments(customerId, fetched);
+  }
+
+  async function areFilesCurrent(checksums: Map<string, string>): Promise<boolean> {
+    if ((await listEntries()).length !== checksums.size) return false;
+    for (const [customerId, checksum] of checksums) {
+      const [latest] = await listSegmentNames(files, `${directory}/${customerId}`);
+      if (latest?.checksum !== checksum) return false;
+    }
+    return true;
+  }
+
+  async function deleteOtherEntries(customerIds: string[]): Promise<void> {
+    const names = new Set([...(await listEntries()), ...segmentsByCustomerId.keys()]);
+    const otherNames = [...names].filter((name) => !customerIds.includes(name));
+    if (otherNames.length === 0) return;
+    for (const name of otherNames) {
+      await files.deletePath(`${directory}/${name}`);
+      segmentsByCustomerId.delete(name);
+    }
+    accountFileHarvests = [];
+    publishHistory();
+  }
+
+  async function updateHistory(): Promise<string[]> {
+    const checksums = await fetchHistoryChecksums(api, accountId);
+    const customerIds = [...checksums.keys()];
+    if (!loading && (await areFilesCurrent(checksums))) return customerIds;
+
+    await loadHistory();
+    // An empty entry keeps the history incomplete until that customer's pages have arrived.
+    for (const id of customerIds) segmentsByCustomerId.set(id, segmentsByCustomerId.get(id) ?? []);
+    for (const [customerId, checksum] of checksums) await updateCustomer(customerId, checksum);
+    await deleteOtherEntries(customerIds);
+    return customerIds;
   }
 
   return { loadHistory, updateHistory, deleteHistory: () => files.deletePath(directory) };

@@ -1,17 +1,21 @@
 import { expect, test, vi } from 'vitest';
 
-import { buildHarvest } from '@/test/support/harvestFixtures';
+import { buildHarvest, buildValidation } from '@/test/support/harvestFixtures';
 
 import { ApiError, NetworkError } from '../api/errors';
-import { listPendingHarvests, sendRecords } from './harvestQueue';
+import { listPendingRecords, sendRecords } from './harvestQueue';
 
-test('pending harvests are listed oldest first', () => {
-  const harvests = listPendingHarvests([
+test('pending harvests and validations are listed oldest first', () => {
+  const localHarvests = [
     buildHarvest({ id: 'newer', state: 'pending', updatedAt: '2026-09-02T00:00:00.000Z' }),
     buildHarvest({ id: 'draft', state: 'draft' }),
     buildHarvest({ id: 'older', state: 'pending', updatedAt: '2026-09-01T00:00:00.000Z' }),
-  ]);
-  expect(harvests.map(({ id }) => id)).toEqual(['older', 'newer']);
+  ];
+  const validations = [buildValidation({ id: 'between', validatedAt: '2026-09-01T12:00:00.000Z' })];
+
+  const records = listPendingRecords({ localHarvests, validations });
+
+  expect(records.map(({ id }) => id)).toEqual(['older', 'between', 'newer']);
 });
 
 test('a failed record does not block the rest', async () => {

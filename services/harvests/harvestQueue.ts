@@ -1,12 +1,21 @@
 import type { Harvest } from '@ptarmigan/domain/harvests/harvest';
+import type { Validation } from '@ptarmigan/domain/harvests/validation';
 
 import { classifyFailure, type Failure } from '../failure';
+import type { LocalHarvests } from './harvestStorage';
+
+function getQueueTimeMs(record: Harvest | Validation): number {
+  return Date.parse('validatedAt' in record ? record.validatedAt : record.updatedAt);
+}
 
 /** Oldest first. */
-export function listPendingHarvests(harvests: Harvest[]): Harvest[] {
-  return harvests
+export function listPendingRecords({
+  validations,
+  localHarvests,
+}: Omit<LocalHarvests, 'unreadableIds'>): (Harvest | Validation)[] {
+  return [...validations, ...localHarvests]
     .filter(({ state }) => state === 'pending')
-    .sort((left, right) => Date.parse(left.updatedAt) - Date.parse(right.updatedAt));
+    .sort((left, right) => getQueueTimeMs(left) - getQueueTimeMs(right));
 }
 
 /**

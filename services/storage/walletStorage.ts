@@ -6,6 +6,7 @@ import {
   rawCredentialSchema,
   walletSnapshotSchema,
   type Credential,
+  type MissingCredential,
   type RawCredential,
   type WalletSnapshot,
 } from '@ptarmigan/domain/credentials/credential';
@@ -35,6 +36,7 @@ const lastSyncSchema = v.object({
   serverTime: timestampSchema,
   credentialCount: integerSchema,
   people: walletSnapshotSchema.entries.people,
+  missingCredentials: walletSnapshotSchema.entries.missingCredentials,
 });
 type LastSync = v.InferOutput<typeof lastSyncSchema>;
 
@@ -44,6 +46,8 @@ export interface Wallet {
   credentials: WalletCredential[];
   /** From a newer server. They stay in storage, where an updated app can read them. */
   unknownCredentials: RawCredential[];
+  /** Those that the server once listed, and has lost. */
+  missingCredentials: MissingCredential[];
   /** How many credentials are corrupt or missing in storage. */
   damagedCount: number;
   /** Null if the wallet has never been fetched on this phone. */
@@ -102,14 +106,22 @@ function buildWallet(
     people: completePeople(parseItems(personSchema, rawPeople).items, items, ownCustomerId),
     credentials: items,
     unknownCredentials: unknownItems,
+    missingCredentials: lastSync?.missingCredentials ?? [],
     damagedCount: expectedCount - credentials.length,
     lastSync,
   };
 }
 
 function getLastSync(snapshot: WalletSnapshot): LastSync {
-  const { customerId, issuer, serverTime, people, credentials } = snapshot;
-  return { customerId, issuer, serverTime, people, credentialCount: credentials.length };
+  const { customerId, issuer, serverTime, people, credentials, missingCredentials } = snapshot;
+  return {
+    customerId,
+    issuer,
+    serverTime,
+    people,
+    missingCredentials,
+    credentialCount: credentials.length,
+  };
 }
 
 function listCredentials({ credentials, serverTime }: WalletSnapshot): RawCredential[] {

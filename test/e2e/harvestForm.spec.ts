@@ -14,13 +14,14 @@ import {
   openNewForm,
   queueMooseOffline,
   signInWithTicket,
+  submitForm,
 } from './support/harvestActions';
 
 const KODIAK_ISLAND = { latitude: 57.45, longitude: -153.45 };
 const STORAGE_ERROR = 'Could not save on this phone. Free some space and try again.';
 
 async function submitAndReadRows(page: Page, backend: TestBackend) {
-  await getButton(page, 'Submit').click();
+  await submitForm(page);
   await expect(getText(page, 'Submitted')).toBeVisible();
   return backend.db.select().from(harvests);
 }
@@ -33,10 +34,7 @@ async function refuseStorageWrites(page: Page) {
   });
 }
 
-test('acceptance check 9: an empty draft opens with its species flagged, and deletes', async ({
-  page,
-  backend,
-}) => {
+test('an empty draft opens with its species flagged, and deletes', async ({ page, backend }) => {
   await signInWithTicket(page, backend);
   await openNewForm(page);
   await getButton(page, 'Save draft').click();
@@ -50,10 +48,7 @@ test('acceptance check 9: an empty draft opens with its species flagged, and del
   await expect(getText(page, 'No harvests yet')).toBeVisible();
 });
 
-test('acceptance check 10: a future date shows an error and queues nothing', async ({
-  page,
-  backend,
-}) => {
+test('a future date shows an error and queues nothing', async ({ page, backend }) => {
   await signInWithTicket(page, backend);
   await fillMooseForm(page);
   await getField(page, 'Date').fill(addDays(HARVEST_DATE, 5));
@@ -102,7 +97,7 @@ test('a nonresident’s moose tag can be used up on an elk', async ({ page }) =>
   await getField(page, 'Species').selectOption('elk');
   await getField(page, 'Locking tag').selectOption('Nonresident moose locking tag');
 
-  await getButton(page, 'Submit').click();
+  await submitForm(page);
 
   await openTab(page, 'Licences');
   await expect(getButton(page, /^Show Nonresident moose locking tag.*Used$/)).toBeVisible();
@@ -132,16 +127,59 @@ test('GPS gives a harvest its coordinate and unit', async ({ page, context, back
   expect(rows).toMatchObject([{ lat: 57.45, lon: -153.45, areaId: '8' }]);
 });
 
-test('a GPS fix worse than 500 m asks for the unit', async ({ page, context, backend }) => {
+test('a GPS fix worse than 500 m needs its unit confirmed, even in a reopened draft', async ({
+  page,
+  context,
+  backend,
+}) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ ...KODIAK_ISLAND, accuracy: 900 });
   await signInWithTicket(page, backend);
   await fillMooseForm(page);
 
   await getButton(page, 'Use GPS').click();
+  await expect(getButton(page, /^Unit 8/)).toBeVisible();
+  await getButton(page, 'Save draft').click();
+  await getButton(page, /^Moose.*Draft$/).click();
+  await getButton(page, 'Submit').click();
+  await expect(getText(page, 'Choose the unit, or remove the location.')).toBeVisible();
   await getButton(page, /^Unit 8/).click();
 
   expect(await submitAndReadRows(page, backend)).toMatchObject([{ areaId: '8' }]);
+});
+
+test('Submit waits for a GPS search, and its summary shows a missing location', async ({
+  page,
+  context,
+  backend,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = () => {};
+    navigator.geolocation.watchPosition = () => 1;
+  });
+  await signInWithTicket(page, backend);
+  await fillMooseForm(page);
+  await getButton(page, 'Use GPS').click();
+
+  await getButton(page, 'Submit').click();
+  await expect(getText(page, 'Wait for your position, or stop the GPS.')).toBeVisible();
+  await getButton(page, 'Stop GPS').click();
+  await getButton(page, 'Submit').click();
+
+  await expect(page.getByRole('dialog')).toContainText(/Ada Sorensen.*LocationNot recorded/);
+});
+
+test('a drawing hunter is told where to report as soon as the species is chosen', async ({
+  page,
+  backend,
+}) => {
+  await signInWithTicket(page, backend);
+  await openNewForm(page);
+
+  await getField(page, 'Species').selectOption('sheep');
+
+  await expect(getText(page, 'On a drawing permit?')).toBeInViewport();
 });
 
 test('a map pick gives a harvest its coordinate', async ({ page, backend }) => {
@@ -156,10 +194,7 @@ test('a map pick gives a harvest its coordinate', async ({ page, backend }) => {
   expect(rows).toMatchObject([{ lat: expect.any(Number), lon: expect.any(Number) }]);
 });
 
-test('H8: when storage refuses a write, the form stays open and says so', async ({
-  page,
-  backend,
-}) => {
+test('when storage refuses a write, the form stays open and says so', async ({ page, backend }) => {
   await signInWithTicket(page, backend);
   await fillMooseForm(page);
   await refuseStorageWrites(page);

@@ -1,4 +1,4 @@
-import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import { formatDate, formatMonthDay } from '@ptarmigan/domain/dates/calendarDate';
 import { harvests } from '@ptarmigan/server/harvests/tables';
 
 import { createAccount, createCredential } from '@/test/support/factories';
@@ -13,10 +13,11 @@ import {
   openNewForm,
   queueMooseOffline,
   signInWithTicket,
+  submitForm,
   TICKET_TYPE,
 } from './support/harvestActions';
 
-test('acceptance check 8: an offline harvest is Pending, then Submitted with its ticket used', async ({
+test('an offline harvest is Pending, then Submitted with its ticket used', async ({
   page,
   context,
   backend,
@@ -32,19 +33,15 @@ test('acceptance check 8: an offline harvest is Pending, then Submitted with its
   await expect(getButton(page, /^Show Moose harvest ticket.*Used$/)).toBeVisible();
 });
 
-test('acceptance check 8: the wallet and the display tell of a pending harvest', async ({
-  page,
-  backend,
-}) => {
-  const note = `${formatDate(HARVEST_DATE)}, report not sent yet`;
+test('the wallet and the display tell of a pending harvest', async ({ page, backend }) => {
+  const label = `Validated ${formatMonthDay(HARVEST_DATE)}`;
   await signInWithTicket(page, backend);
   await queueMooseOffline(page);
 
   await coldStartOffline(page);
 
-  await getButton(page, new RegExp(`^Show ${TICKET_TYPE}.*Harvest recorded, ${note}$`)).click();
-  await expect(page.getByRole('heading', { name: 'Harvest recorded' })).toBeVisible();
-  await expect(getText(page, note)).toBeVisible();
+  await getButton(page, new RegExp(`^Show ${TICKET_TYPE}.*${label}, Report not sent yet$`)).click();
+  await expect(page.getByRole('heading', { name: label })).toBeVisible();
 });
 
 test('a rejected harvest opens for editing with the server’s reason', async ({
@@ -64,7 +61,7 @@ test('a rejected harvest opens for editing with the server’s reason', async ({
   await expect(getField(page, 'Notes')).toBeEditable();
 });
 
-test('H1: three taps on Submit during a delay give one record and one number', async ({
+test('three taps on Submit during a delay give one record and one number', async ({
   page,
   backend,
 }) => {
@@ -72,7 +69,9 @@ test('H1: three taps on Submit during a delay give one record and one number', a
   await fillMooseForm(page);
   backend.faults.setFault({ kind: 'delay', pathPrefix: '/harvests', delayMs: 10_000 });
 
-  await getButton(page, 'Submit').evaluate((button: HTMLElement) => {
+  await getButton(page, 'Submit').click();
+  await expect(getButton(page, 'Submit report')).toBeEnabled();
+  await getButton(page, 'Submit report').evaluate((button: HTMLElement) => {
     for (let tapCount = 0; tapCount < 3; tapCount += 1) button.click();
   });
   await expect.poll(() => backend.db.$count(harvests)).toBeGreaterThan(0);
@@ -84,7 +83,7 @@ test('H1: three taps on Submit during a delay give one record and one number', a
   await expect(getText(page, rows[0].confirmationNumber)).toBeVisible();
 });
 
-test('H4: a badge shows until a launch with a signal sends the harvest', async ({
+test('a badge shows until a launch with a signal sends the harvest', async ({
   page,
   context,
   backend,
@@ -102,14 +101,14 @@ test('H4: a badge shows until a launch with a signal sends the harvest', async (
   await expect(page.getByRole('tab', { name: 'Harvest', exact: true })).toBeVisible();
 });
 
-test('H5: a busy server leaves the harvest Pending, and Send now sends it', async ({
+test('a busy server leaves the harvest Pending, and Send now sends it', async ({
   page,
   backend,
 }) => {
   await signInWithTicket(page, backend);
   await fillMooseForm(page);
   backend.faults.setFault({ kind: 'serverError' });
-  await getButton(page, 'Submit').click();
+  await submitForm(page);
   await expect(getText(page, /^The server is busy/)).toBeVisible();
   backend.faults.setFault({ kind: 'none' });
 
@@ -118,7 +117,7 @@ test('H5: a busy server leaves the harvest Pending, and Send now sends it', asyn
   await expect(getText(page, 'Submitted')).toBeVisible();
 });
 
-test('W3: the offline sign-out prompt names the unsent harvest, and Cancel keeps it', async ({
+test('the offline sign-out prompt names the unsent harvest, and Cancel keeps it', async ({
   page,
   backend,
 }) => {
@@ -138,7 +137,7 @@ test('W3: the offline sign-out prompt names the unsent harvest, and Cancel keeps
 test.describe('on New York time', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('H3: a fish from a licence’s last evening is accepted three days later', async ({
+  test('a fish from a licence’s last evening is accepted three days later', async ({
     page,
     context,
     backend,
@@ -157,7 +156,7 @@ test.describe('on New York time', () => {
     await coldStartOffline(page);
     await openNewForm(page);
     await getField(page, 'Species').selectOption('coho-salmon');
-    await getButton(page, 'Submit').click();
+    await submitForm(page);
     await expect(getText(page, 'Pending')).toBeVisible();
 
     await setTime('2026-07-19T12:00:00-04:00');

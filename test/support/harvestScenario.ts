@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { addCredentialUse } from '@ptarmigan/domain/harvests/credentialUse';
 import type { HarvestFields } from '@ptarmigan/domain/harvests/harvest';
 import type { Customer } from '@ptarmigan/server/customers/tables';
@@ -17,16 +18,27 @@ import { createTestPhone } from './testPhone';
 type Account = Awaited<ReturnType<typeof createAccount>>;
 type Phone = ReturnType<typeof createTestPhone>;
 
-/** An account that holds a moose ticket, and the fields of a moose harvest on that ticket. */
-export async function createHunter(backend: TestBackend, overrides: Partial<Customer> = {}) {
-  const account = await createAccount(backend, overrides);
-  const ticket = await createCredential(backend, account.customer, {
+/** A moose ticket, and the fields of a moose harvest on it. */
+export async function createMooseTicket(backend: TestBackend, customer: Customer) {
+  const ticket = await createCredential(backend, customer, {
     kind: 'harvestTicket',
     type: 'Moose harvest ticket',
     speciesCodes: ['moose'],
   });
-  const mooseFields = buildMooseFields({ customerId: ticket.customerId, credentialId: ticket.id });
-  return { account, ticket, mooseFields };
+  return {
+    ticket,
+    mooseFields: buildMooseFields({ customerId: customer.id, credentialId: ticket.id }),
+  };
+}
+
+export async function createHunter(backend: TestBackend, overrides: Partial<Customer> = {}) {
+  const account = await createAccount(backend, overrides);
+  return { account, ...(await createMooseTicket(backend, account.customer)) };
+}
+
+export async function signInHunter(backend: TestBackend) {
+  const hunter = await createHunter(backend);
+  return { ...hunter, app: await HarvestApp.signIn(backend, hunter.account) };
 }
 
 export async function insertHarvests(backend: TestBackend, account: Account, rowCount: number) {
@@ -71,7 +83,10 @@ export class HarvestApp {
 
   /** The wallet as screens show it. */
   get credentials() {
-    const records = { harvests: this.harvests.localHarvests, validations: [] };
+    const records = {
+      harvests: this.harvests.localHarvests,
+      validations: this.harvests.validations,
+    };
     return this.wallet.credentials.map((credential) => addCredentialUse(credential, records));
   }
 
@@ -90,6 +105,22 @@ export class HarvestApp {
     await this.harvests.submitHarvest(id, fields);
     await this.harvests.syncWithServer();
     return id;
+  }
+
+  validateToday(credential: { id: string }) {
+    return this.harvests.validateCredential(credential.id, getAlaskaDate(new Date()));
+  }
+
+  /** The first round can find a record that the server lacks, and the second has then sent it. */
+  async syncFully() {
+    await this.session.syncWithServer();
+    await this.session.syncWithServer();
+  }
+
+  /** Removes every harvest and validation from AsyncStorage, which leaves their mirrors. */
+  loseRecordKeys() {
+    const { items } = this.phone.storage;
+    for (const key of items.keys()) if (/\/(harvest|validation)\//.test(key)) items.delete(key);
   }
 
   /** Kills the app at this instant, and cold-starts it from a copy of its storage. */

@@ -37,9 +37,14 @@ export async function fillMooseForm(page: Page) {
   await getField(page, 'Date').fill(HARVEST_DATE);
 }
 
+export async function submitForm(page: Page) {
+  await getButton(page, 'Submit').click();
+  await getButton(page, 'Submit report').click();
+}
+
 export async function queueMooseOffline(page: Page) {
   await coldStartOffline(page);
   await fillMooseForm(page);
-  await getButton(page, 'Submit').click();
+  await submitForm(page);
   await expect(getText(page, 'Pending')).toBeVisible();
 }

@@ -1,0 +1,25 @@
+import { formatCredentialName } from '@ptarmigan/domain/harvests/formatHarvest';
+import type { ReactNode } from 'react';
+
+import { AgencyContact } from '@/components/account/AgencyContact';
+import { Banner } from '@/components/ui/Banner';
+import { useWallet } from '@/hooks/useWallet';
+
+export function MissingCredentialsNotice(): ReactNode {
+  const missingCredentials = useWallet((wallet) => wallet.missingCredentials);
+  const dismissMissingCredentials = useWallet((wallet) => wallet.dismissMissingCredentials);
+  if (missingCredentials.length === 0) return null;
+
+  const advice = 'This phone cannot restore them. Contact the agency before you buy again.';
+  return (
+    <>
+      <Banner
+        kind="error"
+        title="The agency’s server no longer has these"
+        message={[...missingCredentials.map(formatCredentialName), advice].join('\n')}
+        action={{ label: 'Dismiss', onPress: dismissMissingCredentials }}
+      />
+      <AgencyContact />
+    </>
+  );
+}

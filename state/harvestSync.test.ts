@@ -1,0 +1,125 @@
+import { credentials, UNUSED_CREDENTIAL } from '@ptarmigan/server/credentials/tables';
+import { harvests, validations } from '@ptarmigan/server/harvests/tables';
+import { sql } from 'drizzle-orm';
+import { expect } from 'vitest';
+
+import { test } from '@/test/support/backendTest';
+import { buildFields } from '@/test/support/harvestFixtures';
+import { postHarvest } from '@/test/support/harvestRequests';
+import { HarvestApp, signInHunter } from '@/test/support/harvestScenario';
+import type { TestBackend } from '@/test/support/testBackend';
+
+/** Leaves the database as a dump from before the first report has it, sequences included. */
+async function restoreEarlierDump({ db }: TestBackend) {
+  await db.execute(sql`truncate harvests, validations restart identity`);
+  await db.update(credentials).set(UNUSED_CREDENTIAL);
+}
+
+async function reportMoose(backend: TestBackend) {
+  const hunter = await signInHunter(backend);
+  const id = await hunter.app.submitAndSync(hunter.mooseFields);
+  await hunter.app.syncFully();
+  return { ...hunter, id, serverId: hunter.app.findHarvest(id)!.serverId! };
+}
+
+test('a voided report frees its ticket on both phones', async ({ backend }) => {
+  const { app, account, id, serverId } = await reportMoose(backend);
+  const secondApp = await HarvestApp.signIn(backend, account);
+
+  await backend.runAdmin('void', 'report', serverId, '--reason', 'Wrong ticket');
+
+  for (const phoneApp of [app, secondApp]) {
+    await phoneApp.syncFully();
+    expect(phoneApp.credentials).toMatchObject([{ status: 'active', isSpent: false }]);
+    expect(phoneApp.findHarvest(id)?.disposition).toBe('voided');
+  }
+});
+
+test('a ticket whose validation was voided can be validated again', async ({ backend }) => {
+  const { app, ticket } = await signInHunter(backend);
+  await app.validateToday(ticket);
+  await app.syncFully();
+  await backend.runAdmin('void', 'validation', ticket.number, '--reason', 'Tapped by mistake');
+  await app.syncFully();
+
+  await app.validateToday(ticket);
+  await app.syncFully();
+
+  const rows = await backend.db.select().from(validations).orderBy(validations.sequence);
+  expect(rows).toMatchObject([{ disposition: 'voided' }, { disposition: 'accepted' }]);
+});
+
+test('after a restore, the phone resends its report and validation', async ({ backend }) => {
+  const { app, id, serverId } = await reportMoose(backend);
+  await restoreEarlierDump(backend);
+
+  await (await app.restartApp()).syncFully();
+
+  expect(await backend.db.select().from(harvests)).toMatchObject([
+    { id, confirmationNumber: serverId },
+  ]);
+  expect(await backend.db.$count(validations)).toBe(1);
+  expect(await backend.db.select().from(credentials)).toMatchObject([{ status: 'used' }]);
+});
+
+test('after a restore, a report that had not reached the history is resent', async ({
+  backend,
+}) => {
+  const { app } = await signInHunter(backend);
+  backend.faults.setFault({ kind: 'serverError', pathPrefix: '/harvests/checksums' });
+  const id = await app.submitAndSync(buildFields());
+  await restoreEarlierDump(backend);
+  backend.faults.setFault({ kind: 'none' });
+
+  await app.syncFully();
+
+  expect(await backend.db.select().from(harvests)).toMatchObject([{ id }]);
+});
+
+test('after a restore, a new report below the phone’s cursor is not missed', async ({
+  backend,
+}) => {
+  const { app, account } = await reportMoose(backend);
+  await restoreEarlierDump(backend);
+  const { id } = (await postHarvest(backend, account, buildFields())).json();
+
+  await app.syncFully();
+
+  expect(app.findHarvest(id)?.state).toBe('submitted');
+});
+
+test('after a restore, a voided report is not resent', async ({ backend }) => {
+  const { app, serverId } = await reportMoose(backend);
+  await backend.runAdmin('void', 'report', serverId, '--reason', 'Wrong ticket');
+  await app.syncFully();
+  await restoreEarlierDump(backend);
+
+  await app.syncFully();
+
+  expect(await backend.db.$count(harvests)).toBe(0);
+});
+
+async function loseTicketInRestore(backend: TestBackend) {
+  const hunter = await reportMoose(backend);
+  await restoreEarlierDump(backend);
+  await backend.db.delete(credentials);
+  await hunter.app.syncFully();
+  return { ...hunter, app: await hunter.app.restartApp() };
+}
+
+test('the phone names a lost ticket, and keeps its report as rejected', async ({ backend }) => {
+  const { app, ticket, id, serverId } = await loseTicketInRestore(backend);
+
+  expect(app.wallet.missingCredentials).toMatchObject([{ number: ticket.number }]);
+  expect(app.findHarvest(id)).toMatchObject({ state: 'rejected', serverId });
+  expect(app.harvests.validations).toMatchObject([{ state: 'rejected' }]);
+});
+
+test('a lost ticket is no longer named once the agency has it again', async ({ backend }) => {
+  const { app, ticket } = await loseTicketInRestore(backend);
+  await backend.db.insert(credentials).values(ticket);
+
+  await app.syncFully();
+
+  expect(app.wallet.missingCredentials).toEqual([]);
+});
