@@ -16,7 +16,13 @@ import { afterAll, test as baseTest, beforeAll, expect } from 'vitest';
 import { dropDatabase } from '@/dev/databases';
 import journal from '@/server/migrations/meta/_journal.json' with { type: 'json' };
 
-import { assertSuccess, fetchPackage, fetchVersions } from './support/regulationFixtures';
+import {
+  assertSuccess,
+  fetchPackage,
+  fetchPackageDocument,
+  fetchTileList,
+  fetchVersions,
+} from './support/regulationFixtures';
 import { getVerdictLabel, loadCredential } from './support/signedCodes';
 import { startTestBackend, type TestBackend } from './support/testBackend';
 import { createTestDatabase } from './support/testDatabase';
@@ -44,6 +50,7 @@ beforeAll(async () => {
   const db = await connectDatabase(firstReleaseUrl);
   await applyFirstMigration(db);
   await db.$client.query(await readFile(DUMP_PATH, 'utf8'));
+  await db.$client.query("update hunts set bag_limit = 'Imported, but not published'");
   await closeDatabase(db);
 });
 
@@ -142,12 +149,21 @@ test('a stored package parses as the current format', async ({ backend }) => {
   expect(await fetchPackage(backend, '3')).toMatchObject({
     version: 1,
     entries: [{ areaId: '20E', huntCode: 'RC867' }],
-    places: [{ name: 'Chicken', areaId: '20E' }],
   });
 });
 
+test("a stored package's places are served in a part", async ({ backend }) => {
+  expect(await fetchPackageDocument(backend, 'statewide', 'places')).toMatchObject([
+    { name: 'Chicken', areaId: '20E' },
+  ]);
+});
+
+test('migrate does not publish an unpublished import', async ({ backend }) => {
+  expect((await fetchPackage(backend, '3')).entries).toMatchObject([{ bagLimit: 'One caribou' }]);
+});
+
 test('a stored tile is served alone and in its bundle', async ({ backend }) => {
-  const [{ sha256 }] = (await fetchPackage(backend, '3')).tiles!.bundles;
+  const [{ sha256 }] = await fetchTileList(backend, '3');
 
   const bundle = await backend.sendRequest('GET', `/packages/bundles/${sha256}`);
   const tile = await backend.sendRequest('GET', TILE_URL);

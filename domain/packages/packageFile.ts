@@ -6,102 +6,114 @@ import {
   emergencyOrderSchema,
   entrySchema,
   multiPolygonSchema,
-  placeSchema,
   sectionSchema,
-  type LeafArea,
 } from '../regulations/regulation';
-import { entryV1Schema, upgradeEntry } from '../regulations/version1';
 import { finiteNumberSchema, integerSchema } from '../schemas';
+import { documentSchema, sha256Schema } from './parts';
 
 export const STATEWIDE_PACKAGE_ID = 'statewide';
-export const PACKAGE_FORMAT = 1;
+export const PACKAGE_FORMAT = 2;
 
-export const sha256Schema = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
+const regionIdSchema = v.pipe(v.string(), v.regex(/^[1-9]\d?$/));
 /** A region's number, or "statewide". It is safe as a file name. */
-export const packageIdSchema = v.pipe(v.string(), v.regex(/^(statewide|[1-9]\d?)$/));
+export const packageIdSchema = v.union([regionIdSchema, v.literal(STATEWIDE_PACKAGE_ID)]);
 
-/** A stored zip of `z/x/y.png` entries, served at `GET /packages/bundles/:sha256`. */
-const tileBundleSchema = v.object({
-  sha256: sha256Schema,
-  sizeBytes: integerSchema,
-  tileCount: integerSchema,
+const sourceSchema = v.object({ official: v.boolean(), text: v.nullable(v.string()) });
+export type PackageSource = v.InferOutput<typeof sourceSchema>;
+
+export const editionEntries = {
+  version: integerSchema,
+  publishedAt: timestampSchema,
+  source: sourceSchema,
+};
+
+const tileListSchema = v.object({
+  /** `TileBundle[]`, lowest zoom first. No two of one publication's blocks overlap. */
+  bundles: documentSchema,
+  /** The total size of those bundles. */
+  tileBytes: integerSchema,
 });
-export type TileBundle = v.InferOutput<typeof tileBundleSchema>;
+export type TileList = v.InferOutput<typeof tileListSchema>;
 
-export const tileSetSchema = v.object({
+const baseMapSchema = v.object({
   /** The width and height of a tile in pixels. */
   tileSize: integerSchema,
   minZoom: integerSchema,
+  /** The highest zoom of the overview tiles, which every phone holds. */
+  overviewMaxZoom: integerSchema,
   maxZoom: integerSchema,
-  /** The highest zoom that `GET /tiles/:z/:x/:y.png` serves. */
-  serverMaxZoom: integerSchema,
   attribution: v.string(),
-  bundles: v.array(tileBundleSchema),
 });
-export type TileSet = v.InferOutput<typeof tileSetSchema>;
+export type BaseMap = v.InferOutput<typeof baseMapSchema>;
 
-const packageAreaSchema = v.object({
-  ...v.omit(areaSchema, ['isLeaf']).entries,
-  geometry: v.nullable(multiPolygonSchema),
+/** Neighbours have identical vertices along the border that they share. */
+export const outlinesSchema = v.object({
+  /** The farthest that an outline lies from its exact boundary. */
+  errorMeters: finiteNumberSchema,
+  areas: v.array(v.object({ id: v.string(), geometry: multiPolygonSchema })),
 });
-export type PackageArea = v.InferOutput<typeof packageAreaSchema>;
+export type Outlines = v.InferOutput<typeof outlinesSchema>;
 
-export function listLeafAreas(areas: PackageArea[]): LeafArea[] {
-  return areas.flatMap(({ geometry, ...area }) =>
-    geometry ? [{ ...area, geometry, isLeaf: true }] : [],
-  );
-}
-
-/**
- * The body of `GET /regions/:id/package`. A region's package holds its areas with full boundaries,
- * its entries and its places. The statewide package holds the whole tree with simplified outlines,
- * the communities, the places that lie in no area, and the sections.
- */
-export const packageFileSchema = v.object({
+export const regionPackageSchema = v.object({
   format: v.literal(PACKAGE_FORMAT),
-  id: packageIdSchema,
-  version: integerSchema,
-  publishedAt: timestampSchema,
-  source: v.object({ official: v.boolean(), text: v.nullable(v.string()) }),
-  /** The farthest that a geometry in `areas` lies from the full boundary; 0 in a region. */
-  outlineErrorMeters: finiteNumberSchema,
-  areas: v.array(packageAreaSchema),
-  entries: v.array(v.union([entrySchema, v.pipe(entryV1Schema, v.transform(upgradeEntry))])),
-  places: v.array(placeSchema),
-  sections: v.array(sectionSchema),
-  /** Null if no tiles were ever published. */
-  tiles: v.nullable(tileSetSchema),
+  id: regionIdSchema,
+  ...editionEntries,
+  entries: v.array(entrySchema),
+  /** `Place[]`: those in the region's areas, except communities. */
+  places: documentSchema,
+  /** A `MultiPolygon` for each leaf area, by its id. */
+  boundaries: v.record(v.string(), documentSchema),
+  /** For the region and each of its units and subunits, by area id. Empty without a base map. */
+  tileLists: v.record(v.string(), tileListSchema),
 });
-export type PackageFile = v.InferOutput<typeof packageFileSchema>;
+export type RegionPackage = v.InferOutput<typeof regionPackageSchema>;
+
+export const statewidePackageSchema = v.object({
+  format: v.literal(PACKAGE_FORMAT),
+  id: v.literal(STATEWIDE_PACKAGE_ID),
+  ...editionEntries,
+  /** The whole tree: each region, then each of its units followed by that unit's subunits. */
+  areas: v.array(areaSchema),
+  /** `Outlines`. */
+  outlines: documentSchema,
+  /** `SpecialArea[]`, or null if none is published. */
+  specialAreas: v.nullable(documentSchema),
+  /** `RegSection[]`. */
+  sections: documentSchema,
+  /** `Place[]`: the communities, and the places that lie in no area. */
+  places: documentSchema,
+  /** Both are null if no tiles were ever published. */
+  baseMap: v.nullable(baseMapSchema),
+  overviewTiles: v.nullable(tileListSchema),
+});
+export type StatewidePackage = v.InferOutput<typeof statewidePackageSchema>;
+
+/** The body of `GET /regions/:id/package`. */
+export const packageFileSchema = v.union([statewidePackageSchema, regionPackageSchema]);
+export type PackageFile = StatewidePackage | RegionPackage;
 
 /** The body of `GET /sections/:category`: that category's part of the statewide package. */
-export const sectionsResponseSchema = v.pick(packageFileSchema, [
-  'version',
-  'publishedAt',
-  'source',
-  'sections',
-]);
+export const sectionsResponseSchema = v.object({
+  ...editionEntries,
+  sections: v.array(sectionSchema),
+});
 export type SectionsResponse = v.InferOutput<typeof sectionsResponseSchema>;
 
 export const packageVersionSchema = v.object({
   id: packageIdSchema,
   /** The region's name, or "Statewide". */
   name: v.string(),
+  format: integerSchema,
   version: integerSchema,
   publishedAt: timestampSchema,
   /** The size and hash of the package file. */
   sizeBytes: integerSchema,
   sha256: sha256Schema,
-  /** The total size of the package's tile bundles. */
-  tileBytes: integerSchema,
-  /** The hash of the bundle list: equal hashes mean equal tiles. */
-  tileSetSha256: sha256Schema,
 });
 export type PackageVersion = v.InferOutput<typeof packageVersionSchema>;
 
 /** The body of `GET /packages/versions`. `packages` is empty until the first `publish`. */
 export const packageVersionsResponseSchema = v.object({
-  serverTime: timestampSchema,
   packages: v.array(packageVersionSchema),
   emergencyOrders: v.array(emergencyOrderSchema),
 });

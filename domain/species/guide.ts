@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { sha256Schema } from '../packages/packageFile';
+import { sha256Schema } from '../packages/parts';
 import { integerSchema } from '../schemas';
 
 export const speciesIdSchema = v.pipe(

@@ -5,6 +5,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
 import { OperatorError } from '../operatorError';
+import { convertPackages, hasUnconvertedPackages } from '../packages/convertPackages';
 import type { Database } from './connection';
 import { getSqlState, SQL_STATES } from './errors';
 
@@ -12,6 +13,7 @@ const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url)
 
 export async function migrateDatabase(db: Database): Promise<void> {
   await migrate(db, { migrationsFolder });
+  await convertPackages(db);
 }
 
 async function countAppliedMigrations(db: Database): Promise<number> {
@@ -25,7 +27,8 @@ async function countAppliedMigrations(db: Database): Promise<number> {
 }
 
 export async function assertMigrated(db: Database): Promise<void> {
-  if ((await countAppliedMigrations(db)) < readMigrationFiles({ migrationsFolder }).length) {
+  const migrationCount = readMigrationFiles({ migrationsFolder }).length;
+  if ((await countAppliedMigrations(db)) < migrationCount || (await hasUnconvertedPackages(db))) {
     throw new OperatorError('The database schema is not current. Run: npm run admin -- migrate');
   }
 }

@@ -1,43 +1,46 @@
 import type { MultiPolygon } from '@ptarmigan/domain/geo/geometry';
-import type { PackageArea } from '@ptarmigan/domain/packages/packageFile';
-import { eq } from 'drizzle-orm';
+import type { LeafArea, RegArea } from '@ptarmigan/domain/regulations/regulation';
 
 import type { Transaction } from '../database/connection';
-import type { Region } from '../regulations/regions';
+import { REGIONS } from '../regulations/regions';
 import { areas } from '../regulations/tables';
 
-/** The region, then each unit followed by its subunits. Empty if the region has no areas. */
-export async function loadAreaTree(
-  transaction: Transaction,
-  region: Region,
-): Promise<PackageArea[]> {
-  const rows = await transaction
-    .select()
-    .from(areas)
-    .where(eq(areas.regionId, region.id))
-    .orderBy(areas.unit, areas.subunit);
-  if (rows.length === 0) return [];
+export interface AreaTree {
+  /** Each region that has areas, then each of its units followed by that unit's subunits. */
+  areas: RegArea[];
+  /** With their exact boundaries. */
+  leaves: LeafArea[];
+}
 
-  const branchFields = { description: null, geometry: null, packageId: region.id };
-  const rootId = `region-${region.id}`;
-  const tree: PackageArea[] = [
-    { id: rootId, level: 'region', parentId: null, name: region.name, ...branchFields },
-  ];
-  for (const { id, unit, subunit, description, geometryJson } of rows) {
-    const parentId = subunit === null ? rootId : `${rootId}-unit-${unit}`;
-    if (!tree.some((area) => area.id === parentId)) {
-      const name = `Unit ${unit}`;
-      tree.push({ id: parentId, level: 'unit', parentId: rootId, name, ...branchFields });
+export async function loadAreaTree(transaction: Transaction): Promise<AreaTree> {
+  const rows = await transaction.select().from(areas).orderBy(areas.unit, areas.subunit);
+  const areasById = new Map<string, RegArea>();
+  const leaves: LeafArea[] = [];
+
+  for (const region of REGIONS) {
+    const rootId = `region-${region.id}`;
+    const addBranch = (area: Pick<RegArea, 'id' | 'level' | 'parentId' | 'name'>): void => {
+      areasById.set(area.id, { ...area, description: null, packageId: region.id, isLeaf: false });
+    };
+    const regionRows = rows.filter(({ regionId }) => regionId === region.id);
+    for (const { id, unit, subunit, description, geometryJson } of regionRows) {
+      addBranch({ id: rootId, level: 'region', parentId: null, name: region.name });
+      const parentId = subunit === null ? rootId : `${rootId}-unit-${unit}`;
+      if (subunit !== null) {
+        addBranch({ id: parentId, level: 'unit', parentId: rootId, name: `Unit ${unit}` });
+      }
+      const leaf: RegArea = {
+        id,
+        level: subunit === null ? 'unit' : 'subunit',
+        parentId,
+        name: `Unit ${id}`,
+        description,
+        packageId: region.id,
+        isLeaf: true,
+      };
+      areasById.set(id, leaf);
+      leaves.push({ ...leaf, geometry: JSON.parse(geometryJson) as MultiPolygon });
     }
-    tree.push({
-      id,
-      level: subunit === null ? 'unit' : 'subunit',
-      parentId,
-      name: `Unit ${id}`,
-      description,
-      geometry: JSON.parse(geometryJson) as MultiPolygon,
-      packageId: region.id,
-    });
   }
-  return tree;
+  return { areas: [...areasById.values()], leaves };
 }

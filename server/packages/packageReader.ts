@@ -2,6 +2,7 @@ import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import {
   sectionsResponseSchema,
   STATEWIDE_PACKAGE_ID,
+  statewidePackageSchema,
   type PackageVersion,
   type SectionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
@@ -44,9 +45,9 @@ export function createPackageReader(db: Database): PackageReader {
   });
   const sectionsByFile = new WeakMap<PublishedFile, SectionsResponse>();
 
-  const { id, name, version, publishedAt, sizeBytes, sha256, tileBytes, tileSetSha256 } = packages;
+  const { id, name, format, version, publishedAt, sizeBytes, sha256 } = packages;
   const versionsQuery = db
-    .select({ id, name, version, publishedAt, sizeBytes, sha256, tileBytes, tileSetSha256 })
+    .select({ id, name, format, version, publishedAt, sizeBytes, sha256 })
     .from(packages)
     .where(eq(packages.isListed, true))
     .orderBy(packages.id)
@@ -73,6 +74,15 @@ export function createPackageReader(db: Database): PackageReader {
     return row && fileCache.fetch(row.sha256);
   }
 
+  async function readSections(statewideFile: PublishedFile): Promise<SectionsResponse> {
+    const statewide = v.parse(statewidePackageSchema, JSON.parse(statewideFile.content.toString()));
+    const parts = await Promise.all(
+      statewide.sections.map((part) => fileCache.forceFetch(part.sha256)),
+    );
+    const sections: unknown = JSON.parse(parts.map(({ content }) => content.toString()).join(''));
+    return v.parse(sectionsResponseSchema, { ...statewide, sections });
+  }
+
   return {
     listVersions: async () =>
       (await versionsQuery.execute()).map((row) => ({
@@ -93,12 +103,7 @@ export function createPackageReader(db: Database): PackageReader {
 
     findSections: async () => {
       const file = await findPackageFile(STATEWIDE_PACKAGE_ID);
-      if (file && !sectionsByFile.has(file)) {
-        sectionsByFile.set(
-          file,
-          v.parse(sectionsResponseSchema, JSON.parse(file.content.toString())),
-        );
-      }
+      if (file && !sectionsByFile.has(file)) sectionsByFile.set(file, await readSections(file));
       return file && sectionsByFile.get(file);
     },
   };

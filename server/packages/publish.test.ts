@@ -3,7 +3,10 @@ import { expect } from 'vitest';
 
 import { test } from '@/test/support/backendTest';
 import {
+  createAreaFeature,
+  fetchDocument,
   fetchPackage,
+  fetchPackageDocument,
   fetchVersions,
   FIXTURE_AREAS,
   FIXTURE_HUNTS,
@@ -34,9 +37,7 @@ test('publish without areas says what to import', async ({ backend }) => {
   expect((await backend.runAdmin('publish')).stderr).toContain('import areas FILE');
 });
 
-test('hard case 1: RC867 runs into the next year, and is closed to nonresidents', async ({
-  backend,
-}) => {
+test('RC867 runs into the next year, and is closed to nonresidents', async ({ backend }) => {
   backend.clock.setTime('2026-08-01T20:00:00Z');
   await publishFixture(backend);
   expect((await fetchPackage(backend, '3')).entries).toMatchObject([
@@ -45,7 +46,7 @@ test('hard case 1: RC867 runs into the next year, and is closed to nonresidents'
   ]);
 });
 
-test('hard cases 11 and 12: a unit may span regions or have no subunits', async ({ backend }) => {
+test('a unit may span regions or have no subunits', async ({ backend }) => {
   await publishFixture(backend);
   const { areas } = await fetchPackage(backend, 'statewide');
   expect(areas.map(({ id, level, parentId }) => [id, level, parentId])).toEqual([
@@ -84,12 +85,11 @@ const PLACES_CSV = [
   'Fairweather Ground,bar,58.3,-138.8',
 ].join('\n');
 
-test("a region's package has its own places, each with its area", async ({ backend }) => {
+test("a region's package has its places other than communities", async ({ backend }) => {
   await backend.importText('places', PLACES_CSV);
   await importAreas(backend);
   await backend.runAdmin('publish');
-  expect((await fetchPackage(backend, '3')).places).toMatchObject([
-    { name: 'Chicken', areaId: '20E' },
+  expect(await fetchPackageDocument(backend, '3', 'places')).toMatchObject([
     { name: 'Mount Fairplay', areaId: '20E' },
   ]);
 });
@@ -98,10 +98,25 @@ test('the statewide package has the communities and the places in no area', asyn
   await backend.importText('places', PLACES_CSV);
   await importAreas(backend);
   await backend.runAdmin('publish');
-  expect((await fetchPackage(backend, 'statewide')).places).toMatchObject([
+  expect(await fetchPackageDocument(backend, 'statewide', 'places')).toMatchObject([
     { name: 'Chicken', areaId: '20E' },
     { name: 'Fairweather Ground', areaId: null },
   ]);
+});
+
+test('a boundary larger than a part is served whole, in several parts', async ({ backend }) => {
+  const southEdge = Array.from({ length: 40_000 }, (_, index) => [
+    (-14_300_000 + index) / 1e5,
+    (6_350_000 + (index % 7)) / 1e5,
+  ]);
+  const ring = [...southEdge, [-142, 65], southEdge[0]];
+  await importAreas(backend, [createAreaFeature(3, '20E', ring)]);
+  await backend.runAdmin('publish');
+
+  const { boundaries } = await fetchPackage(backend, '3');
+
+  expect(boundaries['20E']).toHaveLength(4);
+  expect((await fetchDocument(backend, boundaries['20E'])).coordinates).toEqual([[ring]]);
 });
 
 test('an import is not served before publish', async ({ backend }) => {
@@ -176,6 +191,20 @@ test('--official marks the packages with their source', async ({ backend }) => {
   const { source } = await fetchPackage(backend, '3');
   expect(source).toEqual({ official: true, text: '2026-27 handbook' });
 });
+
+test.for([
+  { flags: [], expected: { official: true, text: 'Handbook' } },
+  { flags: ['--source', 'Supplement'], expected: { official: true, text: 'Supplement' } },
+  { flags: ['--no-official'], expected: { official: false, text: 'Handbook' } },
+])(
+  'after an official publish, $flags changes only what it names',
+  async ({ flags, expected }, { backend }) => {
+    await importAreas(backend);
+    await backend.runAdmin('publish', '--official', '--source', 'Handbook');
+    await backend.runAdmin('publish', ...flags);
+    expect((await fetchPackage(backend, '3')).source).toEqual(expected);
+  },
+);
 
 test('--official needs --source', async ({ backend }) => {
   expect((await backend.runAdmin('publish', '--official')).stderr).toContain('needs --source');

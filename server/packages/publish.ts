@@ -1,48 +1,50 @@
 import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
-import {
-  listLeafAreas,
-  STATEWIDE_PACKAGE_ID,
-  type PackageArea,
-  type PackageFile,
-} from '@ptarmigan/domain/packages/packageFile';
-import {
-  type LeafArea,
-  type Place,
-  type RegSection,
-} from '@ptarmigan/domain/regulations/regulation';
-import { notInArray } from 'drizzle-orm';
+import { packageFileSchema, type PackageSource } from '@ptarmigan/domain/packages/packageFile';
+import type { LeafArea, Place, RegSection } from '@ptarmigan/domain/regulations/regulation';
 
 import type { Database, Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import { IMPORT_LOCK } from '../imports/runImport';
+import { OperatorError } from '../operatorError';
 import { assertAreasAreImported } from '../regulations/areaLabel';
-import { COMMUNITY_KIND } from '../regulations/placesImporter';
-import { REGIONS } from '../regulations/regions';
 import { places, sections } from '../regulations/tables';
 import { loadAreaTree } from './areaTree';
 import { loadEntries } from './entries';
 import { importTiles } from './importTiles';
-import { deleteSupersededFiles } from './publishedFiles';
-import { savePackage, type PackageDraft, type SavedPackage } from './savePackage';
-import { OUTLINE_ERROR_METERS, simplifyOutline } from './simplifyOutline';
-import { packages } from './tables';
-import { createTileSetBuilder } from './tileSets';
+import { deleteSupersededFiles, loadListedPackages } from './publishedFiles';
+import type { SavedPackage } from './savePackage';
+import { savePublication, type Publication } from './savePublication';
 
 interface PublishOptions {
   /** Without it, the stored tiles are kept. */
   tileDirectory?: string;
-  source: PackageFile['source'];
+  /** A field that is undefined keeps its published value. */
+  sourceChanges: Partial<PackageSource>;
   now: Date;
   reportProgress: (message: string) => void;
 }
 
-async function loadUnassignedPlaces(transaction: Transaction): Promise<Place[]> {
+async function resolveSource(
+  transaction: Transaction,
+  changes: Partial<PackageSource>,
+): Promise<PackageSource> {
+  const [published] = await loadListedPackages(transaction, packageFileSchema);
+  const current = published?.source ?? { official: false, text: null };
+  const { official = current.official, text = current.text } = changes;
+  if (official && text === null) {
+    throw new OperatorError('--official needs --source, which names the publication.');
+  }
+  return { official, text };
+}
+
+async function loadPlaces(transaction: Transaction, leaves: LeafArea[]): Promise<Place[]> {
   const { name, altNames, kind, lat, lon } = places;
   const rows = await transaction
     .select({ name, altNames, kind, lat, lon })
     .from(places)
     .orderBy(places.sortIndex);
-  return rows.map((row) => ({ ...row, areaId: null }));
+  const { findArea } = createAreaIndex(leaves);
+  return rows.map((row) => ({ ...row, areaId: findArea(row)?.id ?? null }));
 }
 
 function loadSections(transaction: Transaction): Promise<RegSection[]> {
@@ -53,83 +55,29 @@ function loadSections(transaction: Transaction): Promise<RegSection[]> {
     .orderBy(sections.sortIndex);
 }
 
-/** Sets `areaId` on each place that has none and lies in one of `leaves`. */
-function assignPlaces(allPlaces: Place[], leaves: LeafArea[]): void {
-  const { findArea } = createAreaIndex(leaves);
-  for (const place of allPlaces) place.areaId ??= findArea(place)?.id ?? null;
-}
-
-function simplifyArea(area: PackageArea): PackageArea {
-  return { ...area, geometry: area.geometry && simplifyOutline(area.geometry) };
-}
-
-/** Yields one region at a time, so that only its boundaries are in memory, and then statewide. */
-async function* buildDrafts(
-  transaction: Transaction,
-  { source, now, reportProgress }: PublishOptions,
-): AsyncGenerator<PackageDraft> {
-  const allEntries = await loadEntries(transaction, now);
-  const allPlaces = await loadUnassignedPlaces(transaction);
-  const tileSetBuilder = await createTileSetBuilder(transaction, reportProgress);
-  const simplifiedAreas: PackageArea[] = [];
-
-  for (const region of REGIONS) {
-    reportProgress(`Region ${region.id} of ${REGIONS.length}`);
-    const areas = await loadAreaTree(transaction, region);
-    if (areas.length === 0) continue;
-    const leaves = listLeafAreas(areas);
-    const leafIds = new Set<string | null>(leaves.map(({ id }) => id));
-    assignPlaces(allPlaces, leaves);
-    simplifiedAreas.push(...areas.map(simplifyArea));
-    yield {
-      name: region.name,
-      content: {
-        id: region.id,
-        source,
-        outlineErrorMeters: 0,
-        areas,
-        entries: allEntries.filter(({ areaId }) => leafIds.has(areaId)),
-        places: allPlaces.filter(({ areaId }) => leafIds.has(areaId)),
-        sections: [],
-        tiles: await tileSetBuilder.buildRegionTileSet(leaves),
-      },
-    };
-  }
-
-  yield {
-    name: 'Statewide',
-    content: {
-      id: STATEWIDE_PACKAGE_ID,
-      source,
-      outlineErrorMeters: OUTLINE_ERROR_METERS,
-      areas: simplifiedAreas,
-      entries: [],
-      places: allPlaces.filter(({ kind, areaId }) => kind === COMMUNITY_KIND || areaId === null),
-      sections: await loadSections(transaction),
-      tiles: await tileSetBuilder.buildOverviewTileSet(),
-    },
-  };
-}
-
 /** Builds every package from the imported data, in one transaction. */
-export function publishPackages(db: Database, options: PublishOptions): Promise<SavedPackage[]> {
+export function publishPackages(
+  db: Database,
+  options: PublishOptions,
+): Promise<{ source: PackageSource; savedPackages: SavedPackage[] }> {
   const { tileDirectory, now, reportProgress } = options;
   return db.transaction(async (transaction) => {
     await acquireLock(transaction, IMPORT_LOCK);
+    const source = await resolveSource(transaction, options.sourceChanges);
     await assertAreasAreImported(transaction);
+    const tree = await loadAreaTree(transaction);
+    const publication: Publication = {
+      ...tree,
+      source,
+      entries: await loadEntries(transaction, now),
+      places: await loadPlaces(transaction, tree.leaves),
+      sections: await loadSections(transaction),
+      specialAreas: [],
+    };
     if (tileDirectory !== undefined) await importTiles(transaction, tileDirectory, reportProgress);
 
-    const savedPackages: SavedPackage[] = [];
-    for await (const draft of buildDrafts(transaction, options)) {
-      savedPackages.push(await savePackage(transaction, draft, now));
-    }
-
-    const savedIds = savedPackages.map(({ row }) => row.id);
-    await transaction
-      .update(packages)
-      .set({ isListed: false })
-      .where(notInArray(packages.id, savedIds));
+    const savedPackages = await savePublication(transaction, publication, options);
     await deleteSupersededFiles(transaction, now);
-    return savedPackages;
+    return { source, savedPackages };
   });
 }

@@ -1,5 +1,9 @@
+import { gzipSync } from 'node:zlib';
+
 import { MILLISECONDS_PER_DAY } from '@ptarmigan/domain/dates/calendarDate';
-import { and, isNotNull, isNull, lt, sql } from 'drizzle-orm';
+import type { Part } from '@ptarmigan/domain/packages/parts';
+import { and, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
+import * as v from 'valibot';
 
 import { matchAny } from '../database/bulk';
 import type { QueryExecutor, Transaction } from '../database/connection';
@@ -14,8 +18,10 @@ export interface PublishedFile {
 }
 
 export const BUNDLE_CONTENT_TYPE = 'application/zip';
+/** Not JSON, because a part can end in the middle of a value. */
+export const DOCUMENT_CONTENT_TYPE = 'text/plain; charset=utf-8';
 
-/** How long a phone can go on downloading the bundles of a version that was replaced. */
+/** How long a phone can go on downloading the parts of a version that was replaced. */
 const RETENTION_MS = 7 * MILLISECONDS_PER_DAY;
 
 export function createPublishedFile(content: Buffer, contentType: string): PublishedFile {
@@ -24,6 +30,32 @@ export function createPublishedFile(content: Buffer, contentType: string): Publi
 
 export async function saveFiles(transaction: Transaction, files: PublishedFile[]): Promise<void> {
   await transaction.insert(publishedFiles).values(files).onConflictDoNothing();
+}
+
+/** Stores `content` with a gzipped copy, so that no request has to compress it. */
+export async function saveTextFile(
+  transaction: Transaction,
+  content: Buffer,
+  contentType: string,
+): Promise<Part> {
+  const file = createPublishedFile(content, contentType);
+  if ((await transaction.$count(publishedFiles, eq(publishedFiles.sha256, file.sha256))) === 0) {
+    await saveFiles(transaction, [{ ...file, gzippedContent: gzipSync(content) }]);
+  }
+  return { sha256: file.sha256, sizeBytes: content.length };
+}
+
+export async function loadListedPackages<File>(
+  db: QueryExecutor,
+  schema: v.GenericSchema<unknown, File>,
+): Promise<File[]> {
+  const rows = await db
+    .select({ content: publishedFiles.content })
+    .from(packages)
+    .innerJoin(publishedFiles, eq(publishedFiles.sha256, packages.sha256))
+    .where(eq(packages.isListed, true))
+    .orderBy(packages.id);
+  return rows.map(({ content }) => v.parse(schema, JSON.parse(content.toString())));
 }
 
 export function loadFiles(db: QueryExecutor, hashes: string[]): Promise<PublishedFile[]> {

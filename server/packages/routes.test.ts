@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 import { test } from '@/test/support/backendTest';
 import {
   CHICKEN,
-  fetchPackage,
+  fetchTileList,
   fetchVersions,
   getTileAt,
   publishFixture,
@@ -94,13 +94,13 @@ test.for([PACKAGE_URL, TILE_URL])(
 test('only URLs that hold a hash may be cached indefinitely', async ({ backend }) => {
   await publishFixture(backend);
   const { sha256 } = await fetchRegionVersion(backend);
-  const { tiles } = await fetchPackage(backend, '3');
+  const [bundle] = await fetchTileList(backend, '3');
   const expectedHeaders = {
     '/packages/versions': 'no-store',
     [PACKAGE_URL]: 'public, no-cache',
     [TILE_URL]: 'public, max-age=3600',
     [`${PACKAGE_URL}?sha256=${sha256}`]: 'public, max-age=31536000, immutable',
-    [`/packages/bundles/${tiles?.bundles[0].sha256}`]: 'public, max-age=31536000, immutable',
+    [`/packages/bundles/${bundle.sha256}`]: 'public, max-age=31536000, immutable',
   };
   for (const [url, expectedHeader] of Object.entries(expectedHeaders)) {
     const { headers } = await backend.sendRequest('GET', url);

@@ -1,11 +1,11 @@
 import {
   packageVersionsResponseSchema,
   sectionsResponseSchema,
-  sha256Schema,
   packageIdSchema,
   type PackageVersionsResponse,
   type SectionsResponse,
 } from '@ptarmigan/domain/packages/packageFile';
+import { sha256Schema } from '@ptarmigan/domain/packages/parts';
 import { sectionCategorySchema } from '@ptarmigan/domain/regulations/regulation';
 import { numberTextSchema } from '@ptarmigan/domain/schemas';
 import * as v from 'valibot';
@@ -16,7 +16,7 @@ import { HttpError } from '../http/httpError';
 import { coalesceCalls } from './coalesceCalls';
 import { MAX_TILE_ZOOM } from './importTiles';
 import { createPackageReader } from './packageReader';
-import { BUNDLE_CONTENT_TYPE, createPublishedFile } from './publishedFiles';
+import { BUNDLE_CONTENT_TYPE, createPublishedFile, DOCUMENT_CONTENT_TYPE } from './publishedFiles';
 import { sendFile } from './sendFile';
 
 const CACHE_CONTROL = {
@@ -50,12 +50,11 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
   const reader = createPackageReader(db);
   // Every phone asks for this at launch, so under load the requests share their queries.
   const loadVersions = coalesceCalls(async (): Promise<PackageVersionsResponse> => {
-    const now = clock.getTime();
     const [packages, emergencyOrders] = await Promise.all([
       reader.listVersions(),
-      reader.listEmergencyOrders(now),
+      reader.listEmergencyOrders(clock.getTime()),
     ]);
-    return { serverTime: now.toISOString(), packages, emergencyOrders };
+    return { packages, emergencyOrders };
   });
 
   server.get(
@@ -92,11 +91,16 @@ export function registerPackageRoutes(server: ApiServer, { db, clock }: ServerDe
 
   server.get(
     '/packages/bundles/:sha256',
-    { schema: { summary: 'Download a tile bundle', params: v.object({ sha256: sha256Schema }) } },
+    {
+      schema: {
+        summary: 'Download a part of a package',
+        params: v.object({ sha256: sha256Schema }),
+      },
+    },
     async ({ params }, reply) => {
       const file = await reader.findFile(params.sha256);
-      if (file?.contentType !== BUNDLE_CONTENT_TYPE) {
-        throw new HttpError(404, 'bundle_not_found', 'This map was updated. Download it again.');
+      if (!file || ![BUNDLE_CONTENT_TYPE, DOCUMENT_CONTENT_TYPE].includes(file.contentType)) {
+        throw new HttpError(404, 'bundle_not_found', 'This download was updated. Try again.');
       }
       return sendFile(reply, file, CACHE_CONTROL.immutable);
     },

@@ -1,16 +1,23 @@
-import { gzipSync } from 'node:zlib';
-
-import { PACKAGE_FORMAT, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
+import {
+  PACKAGE_FORMAT,
+  type RegionPackage,
+  type StatewidePackage,
+} from '@ptarmigan/domain/packages/packageFile';
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
 import { computeSha256 } from '../regulations/sha256';
-import { createPublishedFile, saveFiles } from './publishedFiles';
+import { saveTextFile } from './publishedFiles';
 import { packages, type PackageRow } from './tables';
+
+type EditionKey = 'format' | 'version' | 'publishedAt';
 
 export interface PackageDraft {
   name: string;
-  content: Omit<PackageFile, 'format' | 'version' | 'publishedAt'>;
+  content: Omit<RegionPackage, EditionKey> | Omit<StatewidePackage, EditionKey>;
+  /** Every part that `content` names, directly or in a tile list. */
+  partSha256s: string[];
+  tileBytes: number;
 }
 
 export interface SavedPackage {
@@ -21,7 +28,7 @@ export interface SavedPackage {
 /** Stores the draft as the package's next version, unless the current version has its content. */
 export async function savePackage(
   transaction: Transaction,
-  { name, content }: PackageDraft,
+  { name, content, partSha256s, tileBytes }: PackageDraft,
   now: Date,
 ): Promise<SavedPackage> {
   const [stored] = await transaction.select().from(packages).where(eq(packages.id, content.id));
@@ -30,29 +37,23 @@ export async function savePackage(
     return { row: stored, isChanged: false };
   }
 
-  const packageFile: PackageFile = {
-    format: PACKAGE_FORMAT,
-    version: (stored?.version ?? 0) + 1,
-    publishedAt: now.toISOString(),
-    ...content,
-  };
-  const file = createPublishedFile(Buffer.from(JSON.stringify(packageFile)), 'application/json');
-  await saveFiles(transaction, [{ ...file, gzippedContent: gzipSync(file.content) }]);
-
-  const bundles = content.tiles?.bundles ?? [];
-  const bundleSha256s = bundles.map(({ sha256 }) => sha256);
+  // A conversion changes no rule, so the version and date that screens show stay.
+  const isConversion = stored?.isListed && stored.format !== PACKAGE_FORMAT;
+  const { version, publishedAt } = isConversion
+    ? stored
+    : { version: (stored?.version ?? 0) + 1, publishedAt: now };
+  const text = JSON.stringify({ format: PACKAGE_FORMAT, version, publishedAt, ...content });
   const row: PackageRow = {
     id: content.id,
     name,
-    version: packageFile.version,
     format: PACKAGE_FORMAT,
-    publishedAt: now,
-    sha256: file.sha256,
-    sizeBytes: file.content.length,
+    version,
+    publishedAt,
+    ...(await saveTextFile(transaction, Buffer.from(text), 'application/json')),
     contentSha256,
-    bundleSha256s,
-    tileBytes: bundles.reduce((total, { sizeBytes }) => total + sizeBytes, 0),
-    tileSetSha256: computeSha256(bundleSha256s.join('\n')),
+    bundleSha256s: partSha256s,
+    tileBytes,
+    tileSetSha256: '',
     isListed: true,
   };
   await transaction

@@ -1,8 +1,9 @@
+import type { TileBundle } from '@ptarmigan/domain/packages/tileBundle';
 import { bigint, boolean, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
 import { bytea, timestamptz } from '../database/columns';
 
-/** Package files, tile bundles and tiles, addressed by hash. A row's content never changes. */
+/** Package files, their parts and tiles, addressed by hash. A row's content never changes. */
 export const publishedFiles = pgTable('published_files', {
   sha256: text().primaryKey(),
   contentType: text().notNull(),
@@ -52,5 +53,5 @@ export const tileSource = pgTable('tile_source', {
   maxZoom: integer().notNull(),
   attribution: text().notNull(),
   /** Null until `publish` has packed the tiles. */
-  bundles: jsonb(),
+  bundles: jsonb().$type<TileBundle[]>(),
 });

@@ -1,48 +1,18 @@
-import { computeBoundingBox } from '@ptarmigan/domain/geo/boundingBox';
-import type { Ring } from '@ptarmigan/domain/geo/geometry';
-import {
-  formatTilePath,
-  projectCoordinate,
-  type TileAddress,
-} from '@ptarmigan/domain/map/tileGrid';
-import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
+import type { AreaIndex } from '@ptarmigan/domain/geo/areaIndex';
+import { unprojectPoint, type TileAddress } from '@ptarmigan/domain/map/tileGrid';
 
-/** A tile of a higher zoom is covered if its ancestor at this zoom, about 18 km wide, is. */
-const MAX_COVERAGE_ZOOM = 10;
-/** About 10 km in Alaska, so that the map shows what lies just beyond a boundary. */
-const MARGIN_DEGREES = { lat: 0.1, lon: 0.2 };
-const MAX_MERCATOR_LATITUDE = 85;
+/** So that the map shows what lies just beyond a boundary. */
+const MARGIN_METERS = 10_000;
+const EQUATOR_METERS = 40_075_017;
 
-function* listTilesAround(ring: Ring): Generator<TileAddress> {
-  const { west, south, east, north } = computeBoundingBox(ring);
-  const northwest = {
-    lat: Math.min(north + MARGIN_DEGREES.lat, MAX_MERCATOR_LATITUDE),
-    lon: west - MARGIN_DEGREES.lon,
-  };
-  const southeast = {
-    lat: Math.max(south - MARGIN_DEGREES.lat, -MAX_MERCATOR_LATITUDE),
-    lon: east + MARGIN_DEGREES.lon,
-  };
-  for (let z = 0; z <= MAX_COVERAGE_ZOOM; z += 1) {
-    const start = projectCoordinate(northwest, z);
-    const end = projectCoordinate(southeast, z);
-    for (let x = Math.floor(start.x); x < end.x; x += 1) {
-      // The margin can reach across the antimeridian.
-      const wrappedX = (x + 2 ** z) % 2 ** z;
-      for (let y = Math.floor(start.y); y < end.y; y += 1) yield { z, x: wrappedX, y };
-    }
-  }
-}
-
-/** Returns a predicate: whether a tile touches the bounding box of a polygon of `areas`. */
-export function createTileCoverage(areas: LeafArea[]): (tile: TileAddress) => boolean {
-  const coveredPaths = new Set<string>();
-  for (const [outerRing = []] of areas.flatMap(({ geometry }) => geometry.coordinates)) {
-    for (const tile of listTilesAround(outerRing)) coveredPaths.add(formatTilePath(tile));
-  }
-  return ({ z, x, y }) => {
-    const zoomOffset = Math.max(z - MAX_COVERAGE_ZOOM, 0);
-    const ancestor = { z: z - zoomOffset, x: x >> zoomOffset, y: y >> zoomOffset };
-    return coveredPaths.has(formatTilePath(ancestor));
-  };
+/** The ids of the areas that a tile touches, or lies within MARGIN_METERS of. */
+export function listCoveredAreaIds(
+  index: AreaIndex<{ id: string }>,
+  { z, x, y }: TileAddress,
+): string[] {
+  const center = unprojectPoint({ x: x + 0.5, y: y + 0.5 }, z);
+  const widthMeters = (EQUATOR_METERS * Math.cos((center.lat * Math.PI) / 180)) / 2 ** z;
+  const radiusMeters = widthMeters * Math.SQRT1_2 + MARGIN_METERS;
+  const nearbyAreas = index.findNearbyBoundaries(center, radiusMeters).map(({ area }) => area);
+  return [index.findArea(center), ...nearbyAreas].flatMap((area) => area?.id ?? []);
 }

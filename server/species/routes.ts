@@ -1,4 +1,4 @@
-import { sha256Schema } from '@ptarmigan/domain/packages/packageFile';
+import { sha256Schema } from '@ptarmigan/domain/packages/parts';
 import { guideSchema, guideVersionSchema } from '@ptarmigan/domain/species/guide';
 import { eq } from 'drizzle-orm';
 import * as v from 'valibot';

@@ -13,6 +13,8 @@ import {
   packageFileSchema,
   packageVersionsResponseSchema,
 } from '@ptarmigan/domain/packages/packageFile';
+import type { PackageDocument } from '@ptarmigan/domain/packages/parts';
+import type { TileBundle } from '@ptarmigan/domain/packages/tileBundle';
 import { stringify } from 'csv-stringify/sync';
 import sharp from 'sharp';
 import * as v from 'valibot';
@@ -194,6 +196,30 @@ export async function publishFixture(
 export async function fetchPackage(backend: TestBackend, packageId: string) {
   const response = await backend.sendRequest('GET', `/regions/${packageId}/package`);
   return v.parse(packageFileSchema, response.json());
+}
+
+export function fetchPart(backend: TestBackend, sha256: string) {
+  return backend.sendRequest('GET', `/packages/bundles/${sha256}`);
+}
+
+export async function fetchDocument(backend: TestBackend, document: PackageDocument) {
+  const responses = await Promise.all(document.map(({ sha256 }) => fetchPart(backend, sha256)));
+  return JSON.parse(responses.map(({ body }) => body).join(''));
+}
+
+/** The document that `field` of a package names, such as its "places". */
+export async function fetchPackageDocument(backend: TestBackend, packageId: string, field: string) {
+  return fetchDocument(backend, (await fetchPackage(backend, packageId))[field]);
+}
+
+/** The tile bundles of the overview, of a region, or of the area `areaId` in that region. */
+export async function fetchTileList(
+  backend: TestBackend,
+  packageId: string,
+  areaId = `region-${packageId}`,
+): Promise<TileBundle[]> {
+  const file = await fetchPackage(backend, packageId);
+  return fetchDocument(backend, (file.overviewTiles ?? file.tileLists[areaId]).bundles);
 }
 
 export async function fetchVersions(backend: TestBackend) {

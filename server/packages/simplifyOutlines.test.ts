@@ -5,7 +5,13 @@ import { expect, test } from 'vitest';
 
 import { createSquareRing } from '@/test/support/regulationFixtures';
 
-import { OUTLINE_ERROR_METERS, simplifyOutline } from './simplifyOutline';
+import { simplifyOutlines } from './simplifyOutlines';
+
+const OUTLINE_ERROR_METERS = simplifyOutlines([]).errorMeters;
+
+function simplifyOutline(geometry: MultiPolygon) {
+  return simplifyOutlines([{ id: '12', geometry }]).areas[0].geometry;
+}
 
 function createGeometry(...rings: Ring[]): MultiPolygon {
   return { type: 'MultiPolygon', coordinates: rings.map((ring) => [ring]) };
@@ -39,6 +45,32 @@ test('every vertex of a boundary is within OUTLINE_ERROR_METERS of its outline',
         expect(distantVertices).toEqual([]);
       },
     ),
+  );
+});
+
+test('a point near a shared border is in exactly one of the two outlines', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(200), { minLength: 100, maxLength: 100 }), (offsets) => {
+      const border: Ring = offsets.map((offset, index) => [
+        -150 + offset / 10_000,
+        62 + index / 99,
+      ]);
+      const { areas } = simplifyOutlines([
+        { id: 'west', geometry: createGeometry([...border, [-151, 63], [-151, 62], border[0]]) },
+        {
+          id: 'east',
+          geometry: createGeometry([[-149, 62], [-149, 63], ...[...border].reverse(), [-149, 62]]),
+        },
+      ]);
+      const indexes = areas.map((area) => createAreaIndex([area]));
+      const containingCounts = border
+        .slice(1, -1)
+        .map(
+          ([lon, lat]) =>
+            indexes.filter(({ findArea }) => findArea({ lon: lon + 1e-7, lat })).length,
+        );
+      expect(new Set(containingCounts)).toEqual(new Set([1]));
+    }),
   );
 });
 

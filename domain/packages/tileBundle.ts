@@ -1,0 +1,33 @@
+import * as v from 'valibot';
+
+import type { TileAddress } from '../map/tileGrid';
+import { integerSchema } from '../schemas';
+import { partSchema, sha256Schema } from './parts';
+
+/** A rectangle of one zoom's grid. `x` and `y` address its northwest tile. */
+const tileBlockSchema = v.object({
+  z: integerSchema,
+  x: integerSchema,
+  y: integerSchema,
+  width: integerSchema,
+  height: integerSchema,
+});
+export type TileBlock = v.InferOutput<typeof tileBlockSchema>;
+
+/** An uncompressed zip of every published tile in `block`, each named `z/x/y.png`. */
+export const tileBundleSchema = v.object({
+  ...partSchema.entries,
+  block: tileBlockSchema,
+  /** The hash of the tiles joined in `listBlockTiles` order, which verifies them once unpacked. */
+  tilesSha256: sha256Schema,
+});
+export type TileBundle = v.InferOutput<typeof tileBundleSchema>;
+
+/** Every address in the block, by column. A published map need not have a tile at each. */
+export function listBlockTiles({ z, x, y, width, height }: TileBlock): TileAddress[] {
+  return Array.from({ length: width * height }, (_, index) => ({
+    z,
+    x: x + Math.floor(index / height),
+    y: y + (index % height),
+  }));
+}
