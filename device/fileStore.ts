@@ -1,8 +1,3 @@
-export interface DownloadOptions {
-  signal: AbortSignal;
-  onProgress: (receivedBytes: number) => void;
-}
-
 /**
  * Durable files. Paths are relative to the app's documents directory, which can move between
  * launches, and are separated by "/". Functions that write create missing parent directories.
@@ -24,6 +19,4 @@ export interface FileStore {
   getFreeBytes: () => Promise<number>;
   /** A URI for `<Image>`, valid until the app restarts. Never store it. */
   getImageUri: (path: string) => Promise<string>;
-  /** Streams `url` into `path`. Rejects on a network error, a non-2xx status or an abort. */
-  downloadFile: (url: string, path: string, options: DownloadOptions) => Promise<void>;
 }

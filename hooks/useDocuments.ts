@@ -1,17 +1,17 @@
-import type { HeldDocument, Outlines } from '@ptarmigan/domain/downloads/rules';
+import type { DocumentName } from '@ptarmigan/domain/downloads/publication';
+import type { DocumentValues, HeldDocument, Outlines } from '@ptarmigan/domain/downloads/rules';
 import type { Place, RegSection } from '@ptarmigan/domain/regulations/regulation';
 import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
-
-import { selectContent, type Documents } from '@/state/packages/content';
+import { useEffect } from 'react';
 
 import { usePackages } from './usePackages';
-import { useOptionalRules } from './useRules';
 
-export function useDocument<Name extends keyof Documents>(
+export function useDocument<Name extends DocumentName>(
   name: Name,
-): HeldDocument<Documents[Name]> {
-  const status = useOptionalRules() ? 'current' : 'loading';
-  return { status, value: usePackages((packages) => selectContent(packages)[name]) };
+): HeldDocument<DocumentValues[Name]> {
+  const loadDocument = usePackages((packages) => packages.loadDocument);
+  useEffect(() => void loadDocument(name), [loadDocument, name]);
+  return usePackages(({ documents }) => documents[name]);
 }
 
 export function useOutlines(): HeldDocument<Outlines> {

@@ -1,14 +1,19 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { selectDownloadSummary, type DownloadSummary } from '@/state/packages/selectors';
+
 import { usePackages } from './usePackages';
 
-/** The leaf areas whose map and exact boundary work without a signal. */
+/** The leaf areas whose map works without a signal. */
 export function useDownloadedLeafIds(): string[] {
   return usePackages(
-    useShallow(({ statewide, installed }) =>
-      (statewide?.areas ?? [])
-        .filter(({ geometry, packageId }) => geometry && installed[packageId]?.isDownloaded)
-        .map(({ id }) => id),
+    useShallow(({ downloads }) =>
+      downloads.flatMap(({ isUsable, leafIds }) => (isUsable ? leafIds : [])),
     ),
   );
+}
+
+/** The component renders again at each step of the area's download. */
+export function useDownloadSummary(areaId: string): DownloadSummary | null {
+  return usePackages(useShallow((packages) => selectDownloadSummary(packages, areaId)));
 }

@@ -1,27 +1,19 @@
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { usePackages } from './usePackages';
-import { useRules } from './useRules';
 
 /** The exact boundaries of those of `leafIds` that have loaded. Use the outlines for the others. */
 export function useExactBoundaries(leafIds: string[]): LeafArea[] {
-  const { areas } = useRules();
-  const readBoundaries = usePackages((packages) => packages.readBoundaries);
-  const [boundaries, setBoundaries] = useState<LeafArea[]>([]);
+  const retainBoundaries = usePackages((packages) => packages.retainBoundaries);
+  const publication = usePackages((packages) => packages.publication);
+  // The revision rises when a download ends or the signal returns.
+  const tileRevision = usePackages((packages) => packages.tileRevision);
   const joinedIds = leafIds.join();
-
-  useEffect(() => {
-    let isCurrent = true;
-    const isRequested = ({ id }: { id: string }): boolean => joinedIds.split(',').includes(id);
-    const regionIds = new Set(areas.filter(isRequested).map(({ packageId }) => packageId));
-    void Promise.all([...regionIds].map(readBoundaries)).then((regions) => {
-      if (isCurrent) setBoundaries(regions.flatMap((leaves) => leaves ?? []).filter(isRequested));
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [areas, joinedIds, readBoundaries]);
-
-  return boundaries;
+  useEffect(
+    () => retainBoundaries(joinedIds.split(',').filter(Boolean)),
+    [retainBoundaries, joinedIds, publication, tileRevision],
+  );
+  return usePackages(useShallow(({ boundaries }) => leafIds.flatMap((id) => boundaries[id] ?? [])));
 }

@@ -1,42 +1,40 @@
-import { STATEWIDE_PACKAGE_ID, type TileSet } from '@ptarmigan/domain/packages/packageFile';
+import type { BaseMap } from '@ptarmigan/domain/packages/packageFile';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { MapTileLayer } from '@/device/mapView';
+import { TILE_DIRECTORY } from '@/services/packages/tileStore';
 
 import { useApp } from './useApp';
-import { useInstalledTiles, type InstalledTiles } from './useInstalledTiles';
 import { usePackages } from './usePackages';
 
-function createStoredLayer({ directory, tileSet }: InstalledTiles): MapTileLayer {
-  const { tileSize, minZoom, maxZoom } = tileSet;
-  return { source: { directory }, tileSize, minZoom, maxZoom };
-}
-
 /** Null if no base map is published. */
-export function useTileSet(): TileSet | null {
-  return usePackages((packages) => packages.statewide?.tiles ?? null);
+export function useBaseMap(): BaseMap | null {
+  return usePackages(useShallow(({ publication }) => publication?.statewide.baseMap ?? null));
 }
 
-/** Bottom first: the stored statewide overview, the server if it answers, then each stored region. */
+/** Rises when tiles that the map found missing may have become available, or the reverse. */
+export function useTileRevision(): number {
+  return usePackages((packages) => packages.tileRevision);
+}
+
+export function useIsServerUnreachable(): boolean {
+  return usePackages(({ failures }) => failures.rules !== undefined);
+}
+
+/** Bottom first: the stored overview, the server, and the stored tiles of every download. */
 export function useTileLayers(): MapTileLayer[] {
   const { apiUrl } = useApp().services;
-  const tiles = useTileSet();
-  const installedTiles = useInstalledTiles();
-  // Android's tile requests have no timeout, and it retries the failed ones.
-  const isServerUnreachable = usePackages((packages) => packages.isServerUnreachable);
-
+  const baseMap = useBaseMap();
   return useMemo(() => {
-    const overview = installedTiles.find(({ packageId }) => packageId === STATEWIDE_PACKAGE_ID);
-    const layers = overview ? [createStoredLayer(overview)] : [];
-    if (tiles && !isServerUnreachable) {
-      layers.push({
-        source: { baseUrl: `${apiUrl}/tiles` },
-        tileSize: tiles.tileSize,
-        minZoom: overview ? overview.tileSet.maxZoom + 1 : tiles.minZoom,
-        maxZoom: tiles.serverMaxZoom,
-      });
-    }
-    const regions = installedTiles.filter((installed) => installed !== overview);
-    return [...layers, ...regions.map(createStoredLayer)];
-  }, [apiUrl, tiles, installedTiles, isServerUnreachable]);
+    if (!baseMap) return [];
+    const { tileSize, minZoom, overviewMaxZoom, maxZoom } = baseMap;
+    const source = { directory: TILE_DIRECTORY };
+    const detailLayer = { source, tileSize, minZoom: overviewMaxZoom + 1, maxZoom };
+    return [
+      { source, tileSize, minZoom, maxZoom: overviewMaxZoom },
+      { ...detailLayer, source: { baseUrl: `${apiUrl}/tiles` } },
+      detailLayer,
+    ].filter((layer) => layer.minZoom <= layer.maxZoom);
+  }, [apiUrl, baseMap]);
 }

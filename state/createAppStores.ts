@@ -37,19 +37,13 @@ export function createAppStores(
   // The wallet needs none of these, so their modules are not evaluated before it is drawn.
   const getAgency = createOnDemand(() => createAgencyStore(dependencies));
   const getPackages = createOnDemand(() => createPackagesStore(dependencies));
-  const getSpecies = createOnDemand(() => createSpeciesStore(dependencies));
+  const getSpecies = createOnDemand(() => createSpeciesStore(dependencies, getPackages()));
   const getLocation = createOnDemand(createLocationStore);
 
   const loadPublicStores = createOnDemand(async () => {
     await getAgency().getState().loadFromStorage();
     const lifecycles = [getPackages().getState(), getSpecies().getState()];
     await Promise.all(lifecycles.map(({ loadFromStorage }) => loadFromStorage()));
-    for (const { syncWithServer } of lifecycles) {
-      scheduler.addTask(async () => {
-        void syncWithServer();
-        return 'skipped';
-      });
-    }
   });
 
   let isStartupStateLoaded = false;

@@ -1,199 +1,224 @@
-import type { InstalledPackage } from '@ptarmigan/domain/downloads/installedPackage';
-import { findPublishedVersion } from '@ptarmigan/domain/downloads/outdated';
-import type { PackageContent } from '@ptarmigan/domain/downloads/storedPackage';
+import { getDownloadTarget } from '@ptarmigan/domain/downloads/download';
 import {
-  listLeafAreas,
-  STATEWIDE_PACKAGE_ID,
-  type PackageFile,
-} from '@ptarmigan/domain/packages/packageFile';
-import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
+  listDocumentParts,
+  listMovedLeafIds,
+  type DocumentName,
+} from '@ptarmigan/domain/downloads/publication';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '@/services/concurrency';
-import { createDownloadQueue } from '@/services/packages/downloadQueue';
-import { getPackageErrorMessage } from '@/services/packages/errors';
-import { createPackageInstaller } from '@/services/packages/packageInstaller';
-import { readPackageRecords } from '@/services/packages/packageRecords';
+import { classifyFailure, type Failure } from '@/services/failure';
+import { lookUpArea, type AreaLookupResult } from '@/services/location/areaLookup';
+import { convertFormat1Packages, moveFormat1Tiles } from '@/services/packages/format1Upgrade';
+import {
+  readManifest,
+  readVersions,
+  writeManifest,
+  writeVersions,
+} from '@/services/packages/packageRecords';
+import { createPartStore, TEMPORARY_DIRECTORY } from '@/services/packages/partStore';
 import { addStorageErrors } from '@/services/packages/storageErrors';
+import { createTileStore } from '@/services/packages/tileStore';
+import { transferEach } from '@/services/packages/transfers';
 
 import type { StoreDependencies, StoreLifecycle } from './lifecycle';
-import {
-  getContentChanges,
-  INITIAL_PACKAGES_DATA,
-  isKeptOffline,
-  isPackageBehind,
-  replaceEntry,
-  type PackagesData,
-} from './packages/packagesData';
-import { createRulesLoader } from './packages/rulesLoader';
-import { verifyInstalledPackages } from './packages/verification';
-import { createVersionChecker } from './packages/versionChecker';
+import { createBoundaryLoader, type BoundaryLoader } from './packages/boundaryLoader';
+import { createDocumentLoader } from './packages/documentLoader';
+import { createDownloader } from './packages/downloader';
+import { createInventory } from './packages/inventory';
+import { INITIAL_PACKAGES_DATA, type PackagesData, type StepName } from './packages/packagesData';
+import { fetchVersions, installPackages, loadPublication, setVersions } from './packages/rulesSync';
 
-/**
- * No action rejects: a failure becomes state. Each loads the stored records first if it needs them.
- * An action that starts a download resolves when the queue has stopped.
- */
+/** Only `checkFiles` rejects. A command for a download resolves when no download is running. */
 export interface PackagesState extends PackagesData, StoreLifecycle {
-  /** Fetches the current versions and emergency orders. Resolves to whether that succeeded. */
-  checkVersions: () => Promise<boolean>;
-  loadStatewide: () => Promise<PackageFile | null>;
-  /** Caches a package's rules from disk, or else fetches its package file without tiles. */
-  loadRules: (packageId: string) => Promise<void>;
-  /** Caches the rules of every installed package. Makes no request. */
-  loadHeldRules: () => Promise<void>;
-  /** Reads a region's full boundaries, without caching them. Null if they are unavailable. */
-  readBoundaries: (regionId: string) => Promise<LeafArea[] | null>;
-  /** Starts, resumes or repairs a download, fetching only what the phone lacks. */
-  startDownload: (packageId: string) => Promise<void>;
-  pauseDownload: (packageId: string) => Promise<void>;
-  cancelDownload: (packageId: string) => Promise<void>;
-  /** Checks the server, then replaces what is held of the package if it is behind or damaged. */
-  updatePackage: (packageId: string) => Promise<void>;
-  deletePackage: (packageId: string) => Promise<void>;
-  /** Checks the hashes of each installed package that has no entry in `verifications`. */
-  verifyPackages: () => Promise<void>;
-  clearVerifications: () => void;
+  /** Fetches the emergency orders and any new rules, without waiting for what follows them. */
+  checkVersions: () => Promise<void>;
+  loadDocument: (name: DocumentName) => Promise<void>;
+  retainBoundaries: BoundaryLoader['retainBoundaries'];
+  lookUpArea: (fix: LocationFix) => Promise<AreaLookupResult>;
+  /** Starts, resumes, updates or repairs a download: each fetches what the phone lacks. */
+  startDownload: (areaId: string, options?: { ignoresFreeSpace: boolean }) => Promise<void>;
+  pauseDownload: (areaId: string) => Promise<void>;
+  /** Deletes a download that never finished. An update stops, and keeps what it has replaced. */
+  cancelDownload: (areaId: string) => Promise<void>;
+  deleteDownload: (areaId: string) => Promise<void>;
+  /** Lists the stored files again. With `onProgress`, also reads each one and checks its hash. */
+  checkFiles: (onProgress?: (fraction: number) => void) => Promise<void>;
 }
 
 export type PackagesStore = StoreApi<PackagesState>;
 
-function needsUpdate(data: PackagesData, packageId: string): boolean {
-  return isPackageBehind(data, packageId) || packageId in data.damage;
-}
-
 export function createPackagesStore(dependencies: StoreDependencies): PackagesStore {
-  const { getTime } = dependencies.clock.getState();
   const files = addStorageErrors(dependencies.services.files);
   const services = { ...dependencies.services, files };
 
-  return createStore<PackagesState>((set, get, store) => {
-    // The pointer and the content change together, so no screen mixes two versions.
-    function setInstalled(id: string, pointer?: InstalledPackage, content?: PackageContent): void {
-      set((state) => ({
-        ...getContentChanges(state, id, content),
-        installed: replaceEntry(state.installed, id, pointer),
-        damage: replaceEntry(state.damage, id, undefined),
-        verifications: replaceEntry(state.verifications, id, undefined),
-      }));
+  return createStore<PackagesState>((setState, getState) => {
+    function setFailure(name: StepName, failure: Failure | undefined): void {
+      const { failures } = getState();
+      if (failures[name] !== failure) setState({ failures: { ...failures, [name]: failure } });
     }
 
-    const versionChecker = createVersionChecker(dependencies, store);
-    const installer = createPackageInstaller({
-      services,
-      getTime,
-      onInstalled: (pointer, content) => setInstalled(pointer.id, pointer, content),
-      onUninstalled: (packageId) => setInstalled(packageId),
-    });
-    const queue = createDownloadQueue({
-      services,
-      installer,
-      fetchCurrentVersion: versionChecker.fetchCurrentVersion,
-      onChange: (packageId, download) =>
-        set({ downloads: replaceEntry(get().downloads, packageId, download) }),
-    });
-    const loader = createRulesLoader({ services, installer, versionChecker }, store);
+    /** Runs `step`, and records under `name` whether it failed. */
+    async function runStep(name: StepName, step: () => Promise<void>): Promise<void> {
+      setFailure(name, await step().then(() => undefined, classifyFailure));
+    }
 
-    const loadFromStorage = coalesceCalls(async () => {
-      if (get().loadStatus === 'loaded') return;
+    // State changes before it is saved, so that a full disk blocks neither a closure nor a deletion.
+    let saved = INITIAL_PACKAGES_DATA;
+    const saveRecords = coalesceCalls(() =>
+      runStep('save', async () => {
+        const data = getState();
+        const { versions, manifest, isLoaded } = data;
+        if (versions && versions !== saved.versions) await writeVersions(services, versions);
+        if (isLoaded && manifest !== saved.manifest) await writeManifest(services, manifest);
+        saved = data;
+      }),
+    );
+
+    const parts = createPartStore(services, () => void syncDocuments());
+    const tiles = createTileStore(services);
+    const context = { services, parts, tiles, getState, setState, saveRecords };
+    const inventory = createInventory(context);
+    const downloader = createDownloader(context, inventory);
+    const documentLoader = createDocumentLoader(context);
+    const { retainBoundaries, loadBoundaries } = createBoundaryLoader(context);
+
+    const moveOldTiles = coalesceCalls(async () => {
+      if (await moveFormat1Tiles(services)) setState({ tileRevision: getState().tileRevision + 1 });
+    });
+
+    const loadFromStorage = coalesceCalls(() =>
+      runStep('load', async () => {
+        if (getState().isLoaded) return;
+        const versions = await readVersions(services);
+        if (versions && !getState().versions) setVersions(context, versions);
+        await files.deletePath(TEMPORARY_DIRECTORY).catch(() => {});
+        await parts.refreshIndex();
+        const manifest = await readManifest(services);
+        setState({ manifest: manifest ?? (await convertFormat1Packages(services, parts)) });
+        await loadPublication(context);
+        await tiles.refreshIndex();
+        await inventory.refreshInventory();
+        setState({ isLoaded: true });
+        saved = getState();
+        // If this fails, the downloads task repeats it and reports why.
+        moveOldTiles().catch(() => {});
+      }),
+    );
+
+    /** `step` calls `onProgress` whenever the server has answered. */
+    function addTask(
+      name: StepName,
+      step: (onProgress: () => void) => Promise<void>,
+    ): () => Promise<void> {
+      const runTask = dependencies.scheduler.addTask(async () => {
+        await loadFromStorage();
+        let hasProgressed = false;
+        await runStep(name, () =>
+          step(() => {
+            hasProgressed = true;
+            setFailure(name, undefined);
+          }),
+        );
+        const failure = getState().failures.load ?? getState().failures[name];
+        const wasCutOff = failure?.reason === 'unreachable' || failure?.reason === 'timeout';
+        if (!hasProgressed) return failure ?? 'skipped';
+        if (name === 'rules' || !wasCutOff) return failure ?? 'succeeded';
+        // A connection that works between its cuts must not lengthen the backoff.
+        void runTask();
+        return 'succeeded';
+      });
+      return runTask;
+    }
+
+    const syncRules = addTask('rules', async (onProgress) => {
+      const { failures, tileRevision } = getState();
+      setState({ isCheckingRules: true });
       try {
-        const stored = await readPackageRecords(services.records);
-        for (const download of stored.downloads) await queue.restoreDownload(download);
-        set({
-          loadStatus: 'loaded',
-          versions: get().versions ?? stored.versions,
-          installed: Object.fromEntries(stored.pointers.map((pointer) => [pointer.id, pointer])),
-          damage: Object.fromEntries(stored.corruptPointerIds.map((id) => [id, 'rules'])),
-        });
-        void installer.collectAllGarbage();
-      } catch {
-        set({ loadStatus: 'failed' });
+        const packages = await fetchVersions(context);
+        onProgress();
+        if (failures.rules) setState({ tileRevision: tileRevision + 1 });
+        if (!getState().isLoaded || !(await installPackages(context, packages))) return;
+      } finally {
+        setState({ isCheckingRules: false });
       }
+      await documentLoader.refreshDocuments();
+      await inventory.refreshInventory();
+      downloader.abortTransfers();
+      void syncDocuments();
     });
 
-    /** Resolves to false if the records cannot be read, in which case no file may be changed. */
-    async function ensureLoaded(): Promise<boolean> {
-      await loadFromStorage();
-      return get().loadStatus === 'loaded';
-    }
-
-    async function runCommand(packageId: string, command: () => Promise<void>): Promise<void> {
-      const setError = (message?: string): void =>
-        set({ commandErrors: replaceEntry(get().commandErrors, packageId, message) });
-      setError(undefined);
-      if (!(await ensureLoaded())) return;
-      await command().catch((error: unknown) => setError(getPackageErrorMessage(error)));
-    }
-
-    async function checkVersions(): Promise<boolean> {
-      const [result] = await Promise.allSettled([versionChecker.refreshVersions()]);
-      return result.status === 'fulfilled';
-    }
-
-    async function loadRules(packageId: string): Promise<void> {
-      if (!(await ensureLoaded())) return;
-      await loader.cacheRules(packageId);
-      await loader.fetchRulesIfStale(packageId);
-    }
-
-    async function startDownload(packageId: string): Promise<void> {
-      await runCommand(packageId, async () =>
-        queue.addDownload(await versionChecker.getKnownVersion(packageId)),
+    const syncDocuments = addTask('documents', async (onProgress) => {
+      const { isLoaded, publication, manifest } = getState();
+      if (!isLoaded || !publication) return;
+      const downloadedParts = manifest.downloads
+        .filter(({ tileLists }) => tileLists !== null)
+        .flatMap((record) => getDownloadTarget(publication, record).parts);
+      const missingParts = [...listDocumentParts(publication), ...downloadedParts].filter(
+        (part) => !parts.hasParts([part]),
       );
-      await queue.runQueue();
+      await transferEach(missingParts, async (part) => {
+        await parts.downloadPart(part);
+        onProgress();
+        await documentLoader.refreshDocuments();
+      }).finally(inventory.refreshInventory);
+      await inventory.deleteUnusedParts();
+      // After a failure, the scheduler decides when the downloads try again.
+      if (!getState().failures.downloads) void syncDownloads();
+    });
+
+    const syncDownloads = addTask('downloads', async (onProgress) => {
+      if (!getState().isLoaded) return;
+      await moveOldTiles();
+      await downloader.runDownloads(onProgress);
+    });
+
+    async function runCommand(command: () => Promise<void>): Promise<void> {
+      await runStep('downloads', command);
+      await syncDownloads();
     }
 
-    async function syncStatewide(): Promise<void> {
-      const id = STATEWIDE_PACKAGE_ID;
-      if (!findPublishedVersion(get().versions, id)) return;
-      // On first run the package file is installed alone, so that screens do not wait for tiles.
-      await loader.fetchRulesIfStale(id);
-      if (!isKeptOffline(get(), id) || needsUpdate(get(), id)) await startDownload(id);
+    async function loadDocument(name: DocumentName): Promise<void> {
+      await loadFromStorage();
+      await documentLoader.loadDocument(name);
     }
 
     return {
       ...INITIAL_PACKAGES_DATA,
       loadFromStorage,
       syncWithServer: async () => {
-        if (!(await ensureLoaded()) || !(await checkVersions())) return;
-        queue.requeueDownloads();
-        const unfetchedIds = Object.entries(get().rulesFailures)
-          .filter(([, { reason }]) => reason === 'offline')
-          .map(([packageId]) => packageId);
-        await Promise.all([syncStatewide(), queue.runQueue(), ...unfetchedIds.map(loadRules)]);
+        await syncRules();
+        await syncDocuments();
+        await syncDownloads();
       },
-      checkVersions,
-      loadStatewide: async () => {
-        if (!get().statewide) await loadRules(STATEWIDE_PACKAGE_ID);
-        return get().statewide;
+      checkVersions: syncRules,
+      loadDocument,
+      retainBoundaries,
+      lookUpArea: async (fix) => {
+        await loadDocument('outlines');
+        const { publication, documents } = getState();
+        const movedLeafIds = publication ? listMovedLeafIds(publication, parts.hasParts) : [];
+        return lookUpArea(fix, {
+          outlines: documents.outlines.value,
+          movedLeafIds,
+          loadBoundaries,
+        });
       },
-      loadRules,
-      loadHeldRules: async () => {
+      startDownload: (areaId, options) => {
+        // A download waits for the rules, so its repair starts with theirs.
+        if (!getState().hasRulesAndDocuments) void syncRules().then(syncDocuments);
+        return runCommand(() => downloader.requestDownload(areaId, options?.ignoresFreeSpace));
+      },
+      pauseDownload: (areaId) => runCommand(() => downloader.pauseDownload(areaId)),
+      cancelDownload: (areaId) => runCommand(() => downloader.cancelDownload(areaId)),
+      deleteDownload: (areaId) => runCommand(() => downloader.deleteDownload(areaId)),
+      checkFiles: async (onProgress) => {
         await loadFromStorage();
-        for (const packageId of Object.keys(get().installed)) await loader.cacheRules(packageId);
+        await Promise.all([parts.refreshIndex(), tiles.refreshIndex()]);
+        if (onProgress) await inventory.verifyFiles(onProgress);
+        await inventory.refreshInventory();
       },
-      readBoundaries: async (regionId) => {
-        await loadFromStorage();
-        const file = await loader.readInstalledFile(regionId);
-        return file && listLeafAreas(file.areas);
-      },
-      startDownload,
-      pauseDownload: (packageId) => runCommand(packageId, () => queue.pauseDownload(packageId)),
-      cancelDownload: (packageId) => runCommand(packageId, () => queue.cancelDownload(packageId)),
-      updatePackage: async (packageId) => {
-        if (!(await ensureLoaded()) || !(await checkVersions())) return;
-        if (needsUpdate(get(), packageId)) {
-          if (isKeptOffline(get(), packageId)) await startDownload(packageId);
-          else await loader.fetchRules(packageId);
-        }
-        await syncStatewide();
-      },
-      deletePackage: (packageId) =>
-        runCommand(packageId, async () => {
-          await queue.cancelDownload(packageId);
-          await installer.uninstallPackage(packageId);
-        }),
-      verifyPackages: coalesceCalls(() => verifyInstalledPackages(services, store)),
-      clearVerifications: () => set({ verifications: {} }),
     };
   });
 }

@@ -3,20 +3,23 @@ import { expect, vi } from 'vitest';
 import type { Services } from '@/services/services';
 import storedGuide from '@/test/fixtures/species-guide-v1.json' with { type: 'json' };
 import { test as backendTest } from '@/test/support/backendTest';
+import { publishFixture } from '@/test/support/regulationFixtures';
 import { createPicture, importSpecies } from '@/test/support/speciesFixtures';
 import type { TestBackend } from '@/test/support/testBackend';
 import { createTestPhone } from '@/test/support/testPhone';
 
-import { createClockStore } from './clockStore';
-import { createSpeciesStore } from './speciesStore';
+import { createAppStores } from './createAppStores';
 
 type TestPhone = ReturnType<typeof createTestPhone>;
 
 const ORIGINAL_GUIDE = { hasAllImages: true, species: [{ description: 'A freshwater cod.' }] };
 const UPDATED_GUIDE = { hasAllImages: true, species: [{ description: 'Updated.' }] };
 
+/** With no package to wait for. */
 function launchApp(services: Services) {
-  return createSpeciesStore({ services, clock: createClockStore(services.records) });
+  const { packages, species } = createAppStores(services, vi.fn());
+  packages.setState({ hasRulesAndDocuments: true });
+  return species;
 }
 
 async function launchAndSync({ services }: TestPhone) {
@@ -84,6 +87,55 @@ test('a guide opened during its first download appears when that ends', async ({
   expect(store.getState().guide).toMatchObject(ORIGINAL_GUIDE);
 });
 
+test('a first guide shows its text although no picture arrives', async ({ backend }) => {
+  await importSpecies(backend);
+  const phone = createTestPhone(backend.apiUrl);
+  backend.faults.setFault({ kind: 'serverError', pathPrefix: '/species/images/' });
+  await launchAndSync(phone);
+  expect(await loadGuideOffline(backend, phone)).toMatchObject({
+    ...ORIGINAL_GUIDE,
+    hasAllImages: false,
+  });
+});
+
+test('a new install fetches the guide by itself, after the rules and the overview', async ({
+  backend,
+}) => {
+  await importSpecies(backend);
+  await publishFixture(backend);
+  const phone = createTestPhone(backend.apiUrl);
+
+  await (await phone.launchApp()).stores.syncStores();
+
+  await expect
+    .poll(() => listPaths(phone, '.png').map((path) => path.split('/')[0]), { timeout: 20_000 })
+    .toEqual(['packages', 'species']);
+});
+
+test('a check notices that the files of an open guide were deleted', async ({ phone }) => {
+  const store = launchApp(phone.services);
+  await store.getState().loadGuide();
+  await phone.files.deletePath('species');
+  await store.getState().checkGuide({ verifiesImages: false });
+  expect(store.getState().guide).toBeNull();
+});
+
+test('checking every file finds a picture with one changed byte', async ({ phone }) => {
+  const store = launchApp(phone.services);
+  await store.getState().loadGuide();
+  phone.files.contents.get(listPaths(phone, '.png')[0])![50] ^= 1;
+  await store.getState().checkGuide({ verifiesImages: true });
+  expect(store.getState().guide?.hasAllImages).toBe(false);
+});
+
+test('a species that this app cannot read does not hide the others', async ({ phone }) => {
+  const [textPath] = listPaths(phone, '.json');
+  const guide = JSON.parse(await phone.files.readText(textPath));
+  guide.species.push({ id: 'cisco', images: [{ format: 'avif' }] });
+  await phone.files.writeFile(textPath, JSON.stringify(guide));
+  expect((await launchAndLoadGuide(phone.services)).guide).toMatchObject(ORIGINAL_GUIDE);
+});
+
 test('an open guide shows an update', async ({ backend, phone }) => {
   const store = launchApp(phone.services);
   await store.getState().loadGuide();
@@ -107,7 +159,7 @@ test('an update to the text downloads no image', async ({ backend, phone }) => {
 });
 
 test.for(['/', '/species/images/'])(
-  'W10: a Wi-Fi sign-in page on %s leaves the guide unchanged',
+  'a Wi-Fi sign-in page on %s leaves the guide unchanged',
   async (pathPrefix, { backend, phone }) => {
     await importUpdate(backend);
     backend.faults.setFault({ kind: 'htmlPage', pathPrefix });
@@ -116,12 +168,12 @@ test.for(['/', '/species/images/'])(
   },
 );
 
-async function syncUntilSecondImage(phone: TestPhone) {
-  const downloadFile = vi
+async function syncUntilSecondImage({ services }: TestPhone) {
+  const fetchBytes = vi
     .fn()
-    .mockImplementationOnce(phone.files.downloadFile)
+    .mockImplementationOnce(services.api.fetchBytes)
     .mockRejectedValue(new Error('Connection lost.'));
-  await launchApp({ ...phone.services, files: { ...phone.files, downloadFile } })
+  await launchApp({ ...services, api: { ...services.api, fetchBytes } })
     .getState()
     .syncWithServer();
 }
@@ -135,9 +187,9 @@ test('an interrupted update keeps the old guide', async ({ backend, phone }) => 
 test('an interrupted update resumes with the images that it lacks', async ({ backend, phone }) => {
   await importUpdate(backend);
   await syncUntilSecondImage(phone);
-  const downloadFile = vi.spyOn(phone.files, 'downloadFile');
+  const fetchBytes = vi.spyOn(phone.services.api, 'fetchBytes');
   await launchAndSync(phone);
-  expect(downloadFile).toHaveBeenCalledOnce();
+  expect(fetchBytes).toHaveBeenCalledOnce();
   expect(await loadGuideOffline(backend, phone)).toMatchObject(UPDATED_GUIDE);
 });
 
@@ -170,7 +222,7 @@ test.for(['.json', '.png'])(
   },
 );
 
-test('D7: images load offline after the documents directory moves', async ({ backend, phone }) => {
+test('images load offline after the documents directory moves', async ({ backend, phone }) => {
   await launchAndLoadGuide(phone.services);
   phone.files.getImageUri = async (path) => `memory:///moved/${path}`;
   const guide = await loadGuideOffline(backend, phone);

@@ -161,8 +161,7 @@ test('hard case 12: a region lists units without subunits, and newly drawn ones'
   const newSubunit = createAreaFeature(3, '19E', createSquareRing(-157, 61));
   await publishRules(backend, { areas: [...FIXTURE_AREAS, newSubunit] });
 
-  const statewide = await fetchPackage(backend, 'statewide');
-  const areas = statewide.areas.map((area) => ({ ...area, isLeaf: area.geometry !== null }));
+  const { areas } = await fetchPackage(backend, 'statewide');
   const unitsByRegion = getChildAreas(areas, null).map((region) => listRegionUnits(areas, region));
   expect(unitsByRegion).toEqual([['14C'], ['12', '19', '20'], ['14A']]);
 });

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,7 +16,10 @@ import { afterAll, test as baseTest, beforeAll, expect } from 'vitest';
 
 import { dropDatabase } from '@/dev/databases';
 import journal from '@/server/migrations/meta/_journal.json' with { type: 'json' };
+import { selectHarvest } from '@/state/harvestSelectors';
 
+import storedPhone from './fixtures/phone-v1.json' with { type: 'json' };
+import { createPackagesPhone, type PackagesApp } from './support/packagesPhone';
 import {
   assertSuccess,
   fetchPackage,
@@ -32,6 +36,7 @@ const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../server/migration
 const DAY_AFTER_DUMP = '2027-01-09T20:00:00Z';
 const SESSION_TOKEN = 'CY5susMLj2AvIvacsfkc-HmW-nwFKVYhku8TRbbfr8Y';
 const PAID_ORDER_ID = '0b8f6f0e-5f0c-4c53-9d6e-2f1f4f6f7a10';
+const UNSENT_REPORT_ID = '4f0c1f0e-7a52-4d0e-9a55-0c6a1f3b9d21';
 const TILE_URL = '/tiles/10/108/272.png';
 
 let firstReleaseUrl: string;
@@ -190,4 +195,81 @@ test('the stored species guide is served', async ({ backend }) => {
   expect((await fetchJson(backend, '/species')).species).toMatchObject([
     { id: 'coho-salmon', commonName: 'Coho salmon' },
   ]);
+});
+
+/** A phone that the first release's app filled from this database, with one report unsent. */
+async function createStoredPhone(backend: TestBackend) {
+  const phone = createPackagesPhone(backend.apiUrl);
+  phone.restoreStorage(storedPhone);
+  const sessionKey = Object.keys(storedPhone.records).find((key) => key.endsWith('/session'))!;
+  const { token } = JSON.parse(storedPhone.records[sessionKey]).data;
+  const tokenHash = hash('sha256', token, 'base64url');
+  await backend.db.$client.query('update sessions set token_hash = $1', [tokenHash]);
+  return phone;
+}
+
+async function describePhone({ stores, getState, getSummary }: PackagesApp) {
+  const account = stores.session.getState().account!;
+  await account.loadAllStores();
+  await stores.species.getState().checkGuide({ verifiesImages: false });
+  // 100 m outside 20E, which only its exact boundary can tell.
+  const fix = { lat: 63.4991, lon: -142, accuracyMeters: 10 };
+  return {
+    credentialCount: account.wallet.getState().credentials.length,
+    reportState: selectHarvest(account.harvests.getState(), UNSENT_REPORT_ID)?.state,
+    huntCodes: getState().publication?.rules.entries.map(({ huntCode }) => huntCode),
+    orderActions: getState().emergencyOrders.map(({ action }) => action),
+    lookupStatus: (await getState().lookUpArea(fix)).status,
+    downloadStatus: getSummary().status,
+    hasGuide: stores.species.getState().guide?.hasAllImages,
+  };
+}
+
+const STORED_PHONE = {
+  credentialCount: 3,
+  reportState: 'pending',
+  huntCodes: ['RC867'],
+  orderActions: ['closure'],
+  lookupStatus: 'outside',
+  downloadStatus: 'ready',
+  hasGuide: true,
+};
+
+test('a stored phone opens whole without a signal', async ({ backend }) => {
+  const phone = await createStoredPhone(backend);
+  backend.faults.setFault({ kind: 'htmlPage' });
+
+  const app = await phone.launchAndSync();
+
+  expect(await describePhone(app)).toEqual(STORED_PHONE);
+  expect(phone.listPaths()).toContain(`packages${TILE_URL}`);
+});
+
+test('a stored phone keeps everything through its first sync, and sends its report', async ({
+  backend,
+}) => {
+  const phone = await createStoredPhone(backend);
+  await (await phone.launchAndSync()).stores.syncStores();
+  backend.faults.setFault({ kind: 'htmlPage' });
+
+  const app = await phone.launchApp();
+
+  expect(await describePhone(app)).toEqual({ ...STORED_PHONE, reportState: 'submitted' });
+  expect(app.getState().publication?.packages).toMatchObject([{ format: 2 }, { format: 2 }]);
+  expect(phone.listPaths()).toContain(`packages${TILE_URL}`);
+});
+
+test('a stored phone fetches neither its tiles nor its boundaries again', async ({ backend }) => {
+  const phone = await createStoredPhone(backend);
+  const heldParts = [
+    ...(await fetchTileList(backend, '3')),
+    ...(await fetchPackage(backend, '3')).boundaries['20E'],
+  ];
+  const requests: unknown[] = [];
+
+  await phone.launchAndSync(
+    (name, [request]) => void (name === 'fetchBytes' && requests.push(request)),
+  );
+
+  expect(heldParts.filter(({ sha256 }) => JSON.stringify(requests).includes(sha256))).toEqual([]);
 });

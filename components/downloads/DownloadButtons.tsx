@@ -1,53 +1,73 @@
-import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
-import type { ReactNode } from 'react';
+import { OVERVIEW_ID } from '@ptarmigan/domain/downloads/download';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { usePackages } from '@/hooks/usePackages';
-import type { PackageSummary } from '@/state/packages/packageSummary';
+import type { DownloadSummary } from '@/state/packages/selectors';
 
-/** Pause, Resume and Cancel for an unfinished download. The statewide one can only be resumed. */
-export function DownloadButtons({ summary }: { summary: PackageSummary }): ReactNode {
-  const { id, name, status, receivedBytes } = summary;
+import { isUnfinished } from './statusChips';
+
+const DOUBLE_TAP_TIMEOUT_MS = 500;
+
+interface ButtonRowProps {
+  summary: DownloadSummary;
+  isRunning: boolean;
+}
+
+function ButtonRow({ summary, isRunning }: ButtonRowProps): ReactNode {
+  const { areaId, name, isLowOnSpace } = summary;
   const startDownload = usePackages((packages) => packages.startDownload);
   const pauseDownload = usePackages((packages) => packages.pauseDownload);
   const cancelDownload = usePackages((packages) => packages.cancelDownload);
-  const isActive = status === 'queued' || status === 'downloading';
-  const isRegion = id !== STATEWIDE_PACKAGE_ID;
-  if (receivedBytes === null || (isActive && !isRegion)) return null;
+  // These buttons appear under the finger that pressed the previous ones.
+  const [disabled, setDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setDisabled(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
+  const commonProps = { disabled, style: styles.button };
   return (
     <Row wrap>
-      {isActive ? (
+      <Button
+        {...commonProps}
+        label={isRunning ? 'Pause' : 'Resume'}
+        accessibilityLabel={`${isRunning ? 'Pause' : 'Resume'} ${name}`}
+        icon={isRunning ? 'pause' : 'play'}
+        variant={isRunning ? 'secondary' : 'primary'}
+        onPress={() => void (isRunning ? pauseDownload(areaId) : startDownload(areaId))}
+      />
+      {areaId !== OVERVIEW_ID && (
         <Button
-          label="Pause"
-          accessibilityLabel={`Pause ${name}`}
-          icon="pause"
-          variant="secondary"
-          style={styles.button}
-          onPress={() => void pauseDownload(id)}
-        />
-      ) : (
-        <Button
-          label="Resume"
-          accessibilityLabel={`Resume ${name}`}
-          icon="play"
-          style={styles.button}
-          onPress={() => void startDownload(id)}
-        />
-      )}
-      {isRegion && (
-        <Button
+          {...commonProps}
           label="Cancel"
           accessibilityLabel={`Cancel ${name}`}
           variant="destructive"
-          style={styles.button}
-          onPress={() => void cancelDownload(id)}
+          onPress={() => void cancelDownload(areaId)}
+        />
+      )}
+      {isLowOnSpace && (
+        // iOS leaves the space that it can purge out of the free space that it reports.
+        <Button
+          {...commonProps}
+          label="Try anyway"
+          accessibilityLabel={`Try anyway: ${name}`}
+          variant="secondary"
+          onPress={() => void startDownload(areaId, { ignoresFreeSpace: true })}
         />
       )}
     </Row>
   );
+}
+
+/** Pause, Resume and Cancel for an unfinished download. The overview can only be resumed. */
+export function DownloadButtons({ summary }: { summary: DownloadSummary }): ReactNode {
+  const { areaId, status } = summary;
+  const isRunning = status === 'queued' || status === 'downloading';
+  if (!isUnfinished(status) || (isRunning && areaId === OVERVIEW_ID)) return null;
+  return <ButtonRow key={String(isRunning)} summary={summary} isRunning={isRunning} />;
 }
 
 const styles = StyleSheet.create({

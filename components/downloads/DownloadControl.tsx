@@ -12,13 +12,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, type Tone } from '@/constants/theme';
+import { useDownloadSummary } from '@/hooks/useDownloads';
 import { usePackages } from '@/hooks/usePackages';
-import { usePackageSummary } from '@/hooks/usePackageSummary';
-import type { PackageSummary } from '@/state/packages/packageSummary';
+import type { DownloadSummary } from '@/state/packages/selectors';
 
 import { DownloadButtons } from './DownloadButtons';
 import { DownloadError, DownloadProgress } from './DownloadProgress';
-import { STATUS_CHIPS } from './statusChips';
+import { isUnfinished, STATUS_CHIPS } from './statusChips';
 
 interface DownloadOffer {
   label: string;
@@ -26,48 +26,50 @@ interface DownloadOffer {
   tone: Tone;
 }
 
-function getDownloadOffer({ name, status }: PackageSummary): DownloadOffer {
+function getDownloadOffer({ name, status }: DownloadSummary): DownloadOffer {
   switch (status) {
     case 'stale':
-      return { label: 'Update download', detail: `${name} has changed`, tone: 'amber' };
+      return { label: 'Update download', detail: `The map of ${name} has changed`, tone: 'amber' };
     case 'damaged':
-      return { label: 'Download again', detail: `${name} is damaged`, tone: 'red' };
+      return { label: 'Repair download', detail: `Part of ${name} is damaged`, tone: 'red' };
     default:
-      return { label: 'Download for offline', detail: `${name} rules and map`, tone: 'teal' };
+      return {
+        label: 'Download for offline',
+        detail: `${name} map and exact boundaries`,
+        tone: 'teal',
+      };
   }
 }
 
-function StartDownloadRow({ summary }: { summary: PackageSummary }): ReactNode {
+function StartDownloadRow({ summary }: { summary: DownloadSummary }): ReactNode {
   const startDownload = usePackages((packages) => packages.startDownload);
   const { label, detail, tone } = getDownloadOffer(summary);
-  const description = `${detail} · ${formatBytes(summary.totalBytes)}`;
+  const description = `${detail} · ${formatBytes(summary.missingBytes)}`;
   return (
-    <Column gap="sm">
-      <Card flush>
-        <Touchable
-          accessibilityLabel={`${label}, ${description}`}
-          onPress={() => void startDownload(summary.id)}
-          style={styles.row}
-        >
-          <IconTile icon="download-outline" tone={tone} />
-          <Column gap="xs" fill>
-            <Text variant="rowTitle" color={tone}>
-              {label}
-            </Text>
-            <Text variant="caption" color="supporting">
-              {description}
-            </Text>
-          </Column>
-        </Touchable>
-      </Card>
-      <DownloadError summary={summary} />
-    </Column>
+    <Card flush>
+      <Touchable
+        accessibilityLabel={`${label}, ${description}`}
+        onPress={() => void startDownload(summary.areaId)}
+        style={styles.row}
+      >
+        <IconTile icon="download-outline" tone={tone} />
+        <Column gap="xs" fill>
+          <Text variant="rowTitle" color={tone}>
+            {label}
+          </Text>
+          <Text variant="caption" color="supporting">
+            {description}
+          </Text>
+        </Column>
+      </Touchable>
+    </Card>
   );
 }
 
 /** "Download for offline" with its size, then the download's progress, then its result. */
 export function DownloadControl({ area }: { area: RegArea }): ReactNode {
-  const summary = usePackageSummary(area.packageId);
+  const summary = useDownloadSummary(area.id);
+  if (!summary) return null;
 
   if (summary.status === 'ready') {
     return (
@@ -82,9 +84,7 @@ export function DownloadControl({ area }: { area: RegArea }): ReactNode {
       </Card>
     );
   }
-  if (summary.receivedBytes === null) {
-    return summary.published ? <StartDownloadRow summary={summary} /> : null;
-  }
+  if (!isUnfinished(summary.status)) return <StartDownloadRow summary={summary} />;
   return (
     <Card>
       <Row wrap style={styles.header}>

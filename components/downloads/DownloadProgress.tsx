@@ -6,22 +6,22 @@ import { Banner } from '@/components/ui/Banner';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { PackageSummary } from '@/state/packages/packageSummary';
+import type { DownloadSummary } from '@/state/packages/selectors';
 
-import { STATUS_CHIPS } from './statusChips';
+import { isUnfinished, STATUS_CHIPS } from './statusChips';
 
-export function DownloadProgress({ summary }: { summary: PackageSummary }): ReactNode {
-  const { name, status, receivedBytes, totalBytes } = summary;
-  if (receivedBytes === null) return null;
+export function DownloadProgress({ summary }: { summary: DownloadSummary }): ReactNode {
+  const { name, status, missingBytes, totalBytes } = summary;
+  if (!isUnfinished(status)) return null;
 
-  const percent = Math.floor((receivedBytes / totalBytes) * 100);
+  const percent = Math.floor((1 - missingBytes / Math.max(totalBytes, 1)) * 100);
   const { tone } = STATUS_CHIPS[status];
   return (
     <Column gap="xs">
       <ProgressBar accessibilityLabel={`${name} download`} percent={percent} tone={tone} />
       <Row style={styles.figures}>
         <Text variant="caption" color="supporting" style={styles.figure}>
-          {formatBytes(receivedBytes)} of {formatBytes(totalBytes)}
+          {formatBytes(missingBytes)} left
         </Text>
         <Text variant="chip" color={tone} style={styles.figure}>
           {percent}%
@@ -31,7 +31,7 @@ export function DownloadProgress({ summary }: { summary: PackageSummary }): Reac
   );
 }
 
-export function DownloadError({ summary }: { summary: PackageSummary }): ReactNode {
+export function DownloadError({ summary }: { summary: DownloadSummary }): ReactNode {
   const { status, errorMessage } = summary;
   if (errorMessage === null) return null;
   return <Banner kind={status === 'interrupted' ? 'warning' : 'error'} message={errorMessage} />;

@@ -1,17 +1,19 @@
-import type { Readiness, ReadinessFix } from '@ptarmigan/domain/downloads/readiness';
+import type { Readiness, ReadinessItem } from '@ptarmigan/domain/downloads/readiness';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useOpenAuthScreen } from '@/components/account/authNavigation';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, touchTargets, type Tone } from '@/constants/theme';
-import { useApp } from '@/hooks/useApp';
+import { useFileCheck, type FileCheck } from '@/hooks/useFileCheck';
 import { usePackages } from '@/hooks/usePackages';
 import { useReadiness } from '@/hooks/useReadiness';
 import { useSession } from '@/hooks/useSession';
@@ -24,7 +26,7 @@ type Verdict = Readiness['level'] | 'checking' | 'unreadable';
 const VERDICTS: Record<Verdict, { title: string; detail: string; tone: Tone; icon: IconName }> = {
   checking: {
     title: 'Checking this phone',
-    detail: 'Reading back what is saved',
+    detail: 'Looking at what is saved',
     tone: 'blue',
     icon: 'shield-search',
   },
@@ -48,46 +50,62 @@ const VERDICTS: Record<Verdict, { title: string; detail: string; tone: Tone; ico
   },
   ready: {
     title: 'Ready for offline',
-    detail: 'Every saved file was checked',
+    detail: 'Everything below is on this phone',
     tone: 'green',
     icon: 'shield-check',
   },
 };
 
+function FullCheck({ check, isReady }: { check: FileCheck; isReady: boolean }): ReactNode {
+  if (check.percent !== null) {
+    return (
+      <Column gap="xs" style={styles.footer}>
+        <ProgressBar accessibilityLabel="Checking every file" percent={check.percent} tone="blue" />
+        <Text variant="caption" color="supporting">
+          Reading every file · {check.percent}%
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <Column gap="sm" style={styles.footer}>
+      {check.status === 'verified' && (
+        <Text variant="caption" color="supporting" centered>
+          {isReady ? 'Every saved file was checked' : 'Checked. What is lacking is listed above.'}
+        </Text>
+      )}
+      <Button
+        label="Check every file"
+        icon="shield-search"
+        variant="secondary"
+        onPress={check.checkEveryFile}
+      />
+    </Column>
+  );
+}
+
 export function ReadinessPanel(): ReactNode {
-  const { stores } = useApp();
-  const { readiness, repeatCheck } = useReadiness();
+  const check = useFileCheck();
+  const { level, items, errorMessages } = useReadiness();
   const startDownload = usePackages((packages) => packages.startDownload);
   const needsSignIn = useSession(selectNeedsSignIn);
   const openAuthScreen = useOpenAuthScreen();
 
-  function checkAgain(): void {
-    repeatCheck();
-    void stores.syncStores();
+  function applyFix({ subject, areaId, fix }: ReadinessItem): void {
+    if (areaId !== undefined) void startDownload(areaId);
+    else if (fix === 'openWallet') router.dismissTo('/');
+    else if (fix === 'signIn' || (subject === 'wallet' && needsSignIn)) openAuthScreen('/sign-in');
+    else check.checkAgain();
   }
 
-  function applyFix(fix: ReadinessFix): void {
-    switch (fix.action) {
-      case 'download':
-        return void startDownload(fix.packageId);
-      case 'signIn':
-        return openAuthScreen('/sign-in');
-      case 'syncWallet':
-        return needsSignIn ? openAuthScreen('/sign-in') : checkAgain();
-      case 'openWallet':
-        return router.dismissTo('/');
-      case 'checkAgain':
-        return checkAgain();
-    }
-  }
-
-  const isAssessed = typeof readiness === 'object';
-  const { title, detail, tone, icon } = VERDICTS[isAssessed ? readiness.level : readiness];
+  const verdict = check.status === 'listed' || check.status === 'verified' ? level : check.status;
+  const hasItems = verdict === level || check.percent !== null;
+  const { title, detail, tone, icon } = VERDICTS[verdict];
   return (
     <ListCard edgeTone={tone}>
       <Row gap="md" style={styles.header}>
         <IconTile icon={icon} tone={tone} />
-        <View aria-live="polite" style={styles.verdict}>
+        <View aria-live="polite" collapsable={false} style={styles.verdict}>
           <Text variant="heading" role="heading" color={tone}>
             {title}
           </Text>
@@ -95,21 +113,27 @@ export function ReadinessPanel(): ReactNode {
             {detail}
           </Text>
         </View>
-        {readiness === 'checking' ? (
+        {verdict === 'checking' || check.isSyncing ? (
           <ActivityIndicator color={colors[tone]} aria-hidden style={styles.spinner} />
         ) : (
           <IconButton
             icon="refresh"
             accessibilityLabel="Check again"
             color="supporting"
-            onPress={checkAgain}
+            onPress={check.checkAgain}
           />
         )}
       </Row>
-      {isAssessed &&
-        readiness.items.map((item) => (
-          <ReadinessRow key={item.title} item={item} onFix={applyFix} />
+      {hasItems &&
+        items.map((item) => (
+          <ReadinessRow
+            key={item.areaId ?? item.title}
+            item={item}
+            errorMessage={errorMessages[item.subject]}
+            onFix={() => applyFix(item)}
+          />
         ))}
+      {hasItems && <FullCheck check={check} isReady={level === 'ready'} />}
     </ListCard>
   );
 }
@@ -117,5 +141,6 @@ export function ReadinessPanel(): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.md },
   verdict: { flex: 1 },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   spinner: { width: touchTargets.regular, height: touchTargets.regular },
 });

@@ -1,4 +1,4 @@
-import type { ReadinessFix, ReadinessItem } from '@ptarmigan/domain/downloads/readiness';
+import type { ReadinessItem } from '@ptarmigan/domain/downloads/readiness';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,21 +6,36 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, type Tone } from '@/constants/theme';
+import { useDownloadSummary } from '@/hooks/useDownloads';
 
 interface ReadinessRowProps {
   item: ReadinessItem;
-  onFix: (fix: ReadinessFix) => void;
+  /** Why the last attempt to get the item failed. */
+  errorMessage: string | undefined;
+  onFix: () => void;
 }
 
 const LEVEL_ICONS: Record<ReadinessItem['level'], { name: IconName; color: Tone }> = {
-  checking: { name: 'progress-clock', color: 'blue' },
   ready: { name: 'check-circle', color: 'green' },
   outdated: { name: 'update', color: 'amber' },
   missing: { name: 'alert-circle-outline', color: 'amber' },
 };
 
-export function ReadinessRow({ item, onFix }: ReadinessRowProps): ReactNode {
-  const { level, title, detail, fix } = item;
+const FIX_LABELS: Record<NonNullable<ReadinessItem['fix']>, string> = {
+  signIn: 'Sign in',
+  openWallet: 'View',
+  synchronize: 'Get',
+  repair: 'Repair',
+  resume: 'Resume',
+  update: 'Update',
+};
+
+export function ReadinessRow({ item, errorMessage, onFix }: ReadinessRowProps): ReactNode {
+  const { level, title, detail, areaId = '' } = item;
+  const download = useDownloadSummary(areaId);
+  const isRunning = download?.status === 'downloading' || download?.status === 'queued';
+  const fix = isRunning ? undefined : item.fix;
+  const cause = fix && (download?.errorMessage ?? errorMessage);
   return (
     <View style={styles.row}>
       <View accessible style={styles.summary}>
@@ -30,16 +45,21 @@ export function ReadinessRow({ item, onFix }: ReadinessRowProps): ReactNode {
           <Text variant="caption" color="supporting">
             {detail}
           </Text>
+          {cause !== undefined && (
+            <Text variant="caption" color="amber">
+              {cause}
+            </Text>
+          )}
         </View>
       </View>
       {fix && (
         <Touchable
-          accessibilityLabel={`${fix.label}: ${title}`}
-          onPress={() => onFix(fix)}
+          accessibilityLabel={`${FIX_LABELS[fix]}: ${title}`}
+          onPress={() => onFix()}
           style={styles.fix}
         >
           <Text variant="label" color="teal">
-            {fix.label}
+            {FIX_LABELS[fix]}
           </Text>
         </Touchable>
       )}

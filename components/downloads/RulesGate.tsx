@@ -1,45 +1,11 @@
-import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
-import type { IconName } from '@/components/ui/Icon';
 import { useDocument } from '@/hooks/useDocuments';
-import { useRegionRules } from '@/hooks/useRegionRules';
-import type { RulesFailure } from '@/state/packages/packagesData';
-
-interface FailureAppearance {
-  icon: IconName;
-  title: string;
-  /** Replaces the failure's own message. */
-  message?: string;
-  actionLabel: string;
-}
-
-const FAILURE_APPEARANCES: Record<RulesFailure['reason'], FailureAppearance> = {
-  offline: {
-    icon: 'cloud-off-outline',
-    title: 'Connect once to get started',
-    message: 'Regulations and maps are not on this phone yet. They load when you have a signal.',
-    actionLabel: 'Try again',
-  },
-  notPublished: {
-    icon: 'book-clock-outline',
-    title: 'Nothing published yet',
-    message: 'The agency has not published regulations here. Use its printed regulations for now.',
-    actionLabel: 'Check again',
-  },
-  damaged: {
-    icon: 'file-alert-outline',
-    title: 'Regulations are damaged',
-    actionLabel: 'Download again',
-  },
-  other: {
-    icon: 'alert-circle-outline',
-    title: 'Regulations could not be opened',
-    actionLabel: 'Try again',
-  },
-};
+import { usePackages } from '@/hooks/usePackages';
+import { useOptionalRules } from '@/hooks/useRules';
+import { selectRulesFailure } from '@/state/packages/selectors';
 
 interface RulesGateProps {
   /** A document that `children` cannot do without. */
@@ -47,16 +13,56 @@ interface RulesGateProps {
   children: ReactNode;
 }
 
-/** Renders `children` once the rules are available to `useRules`, and `document` is held. */
-export function RulesGate({ document = 'sections', children }: RulesGateProps): ReactNode {
-  const result = useRegionRules(STATEWIDE_PACKAGE_ID);
-  if (useDocument(document).status === 'current') return children;
-  if (result.status !== 'failed') return <LoadingState message="Loading regulations" />;
+const LOADING_STATE = <LoadingState message="Loading regulations" />;
 
-  const { icon, title, message, actionLabel } = FAILURE_APPEARANCES[result.reason];
+/** Takes the place of rules that are not on this phone, and says why they are not arriving. */
+export function RulesPlaceholder(): ReactNode {
+  const failure = usePackages(selectRulesFailure);
+  const isUnpublished = usePackages(({ versions }) => versions?.packages.length === 0);
+  const isChecking = usePackages((packages) => packages.isCheckingRules);
+  const syncWithServer = usePackages((packages) => packages.syncWithServer);
+  if (!failure && !isUnpublished) return LOADING_STATE;
+
+  const button = (
+    <Button label="Try again" busy={isChecking} onPress={() => void syncWithServer()} />
+  );
+  if (!failure) {
+    return (
+      <EmptyState
+        icon="book-clock-outline"
+        tone="amber"
+        title="Nothing published yet"
+        message="The agency has not published regulations here. Use its printed regulations for now."
+      >
+        {button}
+      </EmptyState>
+    );
+  }
+  const isOffline = failure.reason === 'unreachable';
   return (
-    <EmptyState icon={icon} tone="amber" title={title} message={message ?? result.message}>
-      <Button label={actionLabel} onPress={result.retry} />
+    <EmptyState
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone="amber"
+      title={isOffline ? 'Not on this phone yet' : 'Regulations could not be loaded'}
+      message={
+        isOffline
+          ? 'These regulations load by themselves when you have a signal, and then work without one.'
+          : failure.message
+      }
+    >
+      {button}
     </EmptyState>
   );
+}
+
+function DocumentGate({ document, children }: Required<RulesGateProps>): ReactNode {
+  const { status } = useDocument(document);
+  if (status === 'loading') return LOADING_STATE;
+  return status === 'missing' ? <RulesPlaceholder /> : children;
+}
+
+/** Renders `children` once the rules are available to `useRules`, and `document` is held. */
+export function RulesGate({ document, children }: RulesGateProps): ReactNode {
+  if (!useOptionalRules()) return <RulesPlaceholder />;
+  return document ? <DocumentGate document={document}>{children}</DocumentGate> : children;
 }

@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useFreeBytes } from '@/hooks/useFreeBytes';
 import { usePackages } from '@/hooks/usePackages';
-import { selectUsedBytes } from '@/state/packages/packageSummary';
 
 function SizeReadout({ label, bytes }: { label: string; bytes: number | null }): ReactNode {
   return (
@@ -23,9 +22,7 @@ function SizeReadout({ label, bytes }: { label: string; bytes: number | null }):
 }
 
 export function StorageSummary(): ReactNode {
-  const usedBytes = usePackages((packages) =>
-    packages.loadStatus === 'loaded' ? selectUsedBytes(packages) : null,
-  );
+  const usedBytes = usePackages((packages) => (packages.isLoaded ? packages.usedBytes : null));
   const freeBytes = useFreeBytes();
   return (
     <Card flush style={styles.card}>

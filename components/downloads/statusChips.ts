@@ -1,9 +1,8 @@
 import type { StatusChipProps } from '@/components/ui/Chip';
-import type { SummaryStatus } from '@/state/packages/packageSummary';
+import type { DownloadStatus } from '@/state/packages/selectors';
 
-export const STATUS_CHIPS: Record<SummaryStatus, Required<StatusChipProps>> = {
+export const STATUS_CHIPS: Record<DownloadStatus, Required<StatusChipProps>> = {
   none: { label: 'Not downloaded', tone: 'supporting', icon: 'cloud-outline' },
-  rulesOnly: { label: 'Rules only, no map', tone: 'supporting', icon: 'text-box-outline' },
   queued: { label: 'Waiting', tone: 'blue', icon: 'clock-outline' },
   downloading: { label: 'Downloading', tone: 'teal', icon: 'download-outline' },
   paused: { label: 'Paused', tone: 'blue', icon: 'pause' },
@@ -13,3 +12,7 @@ export const STATUS_CHIPS: Record<SummaryStatus, Required<StatusChipProps>> = {
   stale: { label: 'Update available', tone: 'amber', icon: 'update' },
   damaged: { label: 'Damaged', tone: 'red', icon: 'file-alert-outline' },
 };
+
+export function isUnfinished(status: DownloadStatus): boolean {
+  return ['queued', 'downloading', 'interrupted', 'paused', 'failed'].includes(status);
+}

@@ -9,7 +9,7 @@ import { spacing } from '@/constants/theme';
 import type { MapViewProps } from '@/device/mapView';
 import { useWatchedFix } from '@/hooks/useLocation';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
-import { useTileLayers, useTileSet } from '@/hooks/useTileLayers';
+import { useTileLayers, useBaseMap } from '@/hooks/useTileLayers';
 
 import { LocateControl, ZoomControl } from './MapControls';
 import { MapMessage } from './MapMessage';
@@ -39,8 +39,8 @@ function MeasuredMap({
   onPress,
   children,
 }: MapCanvasProps & { size: ViewportSize }): ReactNode {
-  const tiles = useTileSet();
-  const maxZoom = Math.max(tiles?.serverMaxZoom ?? 0, PLACE_ZOOM) + OVERZOOM_LEVELS;
+  const tiles = useBaseMap();
+  const maxZoom = Math.max(tiles?.maxZoom ?? 0, PLACE_ZOOM) + OVERZOOM_LEVELS;
   const [camera, setCamera] = useState(() => clampCamera(frameTarget(target, size), maxZoom));
   const [framedTarget, setFramedTarget] = useState(target);
   const [viewKey, setViewKey] = useState(0);

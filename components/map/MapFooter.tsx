@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useOutlines } from '@/hooks/useDocuments';
 import { useRules } from '@/hooks/useRules';
-import { useTileSet } from '@/hooks/useTileLayers';
+import { useBaseMap } from '@/hooks/useTileLayers';
 
 import { AREA_STYLES } from './areaStyles';
 
@@ -18,7 +18,7 @@ export const MAX_TEXT_SCALE = 1.3;
 /** The boundaries' source, the legend and the credits. */
 export function MapFooter(): ReactNode {
   const { source } = useRules();
-  const tiles = useTileSet();
+  const tiles = useBaseMap();
   const { outlineErrorMeters } = useOutlines().value;
   return (
     <Column gap="xs" style={styles.footer}>

@@ -2,7 +2,7 @@ import { findArea } from '@ptarmigan/domain/regulations/areaTree';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RulesGate } from '@/components/downloads/RulesGate';
+import { RulesGate, RulesPlaceholder } from '@/components/downloads/RulesGate';
 import { StackScreen } from '@/components/ui/Screen';
 import { useOptionalRules } from '@/hooks/useRules';
 
@@ -13,7 +13,7 @@ import { UnitScreen } from './UnitScreen';
 
 export function AreaScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const areas = useOptionalRules()?.areas ?? [];
+  const { areas = [], missingLeafIds } = useOptionalRules() ?? {};
   const area = findArea(areas, id);
 
   if (area === undefined) {
@@ -22,6 +22,13 @@ export function AreaScreen(): ReactNode {
         <RulesGate>
           <RegulationNotFound title="Area not found" />
         </RulesGate>
+      </StackScreen>
+    );
+  }
+  if (missingLeafIds?.includes(area.id)) {
+    return (
+      <StackScreen title={area.name}>
+        <RulesPlaceholder />
       </StackScreen>
     );
   }

@@ -4,7 +4,7 @@ import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RulesGate } from '@/components/downloads/RulesGate';
+import { RulesGate, RulesPlaceholder } from '@/components/downloads/RulesGate';
 import { StackScreen } from '@/components/ui/Screen';
 import { useHunts } from '@/hooks/useHunts';
 import { useOptionalRules, useRules } from '@/hooks/useRules';
@@ -19,7 +19,8 @@ function AreaHuntScreen({ area, entryId }: { area: RegArea; entryId: string }): 
 
   return (
     <StackScreen title={hunt ? `${capitalizeText(hunt.entry.species)} in ${area.name}` : 'Hunt'}>
-      {!hunt && <RegulationNotFound title="Hunt not found" />}
+      {!entries && <RulesPlaceholder />}
+      {entries && !hunt && <RegulationNotFound title="Hunt not found" />}
       {hunt && <HuntDetails hunt={hunt} area={area} />}
     </StackScreen>
   );

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { STATUS_CHIPS } from '@/components/downloads/statusChips';
 import { ListRow } from '@/components/ui/ListRow';
-import { usePackageSummary } from '@/hooks/usePackageSummary';
+import { useDownloadSummary } from '@/hooks/useDownloads';
 import { useRules } from '@/hooks/useRules';
 
 import { openArea } from './regulationNavigation';
 
 export function RegionRow({ region }: { region: RegArea }): ReactNode {
-  const { label, icon, tone } = STATUS_CHIPS[usePackageSummary(region.packageId).status];
+  const { label, icon, tone } = STATUS_CHIPS[useDownloadSummary(region.id)?.status ?? 'none'];
   const units = listRegionUnits(useRules().areas, region);
   return (
     <ListRow

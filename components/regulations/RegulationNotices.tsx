@@ -1,61 +1,50 @@
 import { formatAlaskaDateTime, getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
-import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MissingRulesNotice } from '@/components/downloads/MissingRulesNotice';
+import { useOutdatedNotice } from '@/components/downloads/useOutdatedNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useCurrentMinute } from '@/hooks/useClock';
-import { usePackageStatus } from '@/hooks/usePackageStatus';
+import { usePackages } from '@/hooks/usePackages';
 
-import { describeOutdatedStatus } from './outdatedText';
 import { SourceLabel } from './SourceLabel';
 
 interface RegulationNoticesProps {
-  /** The package that the screen's content comes from. If it is not held, the statewide one. */
+  /** The region that the screen's content comes from. Without it, the whole state. */
   packageId?: string;
   /** Adds the time of day to "Last updated", which then needs a line of its own. */
   includeTime?: boolean;
 }
 
-/** Where a package's rules come from, how old they are, and why they may be outdated. */
+/** Where the rules come from, how old they are, and why they may be outdated. */
 export function RegulationNotices({
-  packageId = STATEWIDE_PACKAGE_ID,
+  packageId,
   includeTime = false,
 }: RegulationNoticesProps): ReactNode {
-  const packageStatus = usePackageStatus(packageId);
-  const statewideStatus = usePackageStatus(STATEWIDE_PACKAGE_ID);
-  const status = packageStatus ?? statewideStatus;
-  const now = useCurrentMinute();
-  if (status === null) return null;
+  const publication = usePackages((packages) => packages.publication);
+  const notice = useOutdatedNotice();
+  if (publication === null) return null;
 
-  const { source, publishedAt } = status;
-  const outdatedMessage = describeOutdatedStatus(status, now);
-  const publicationTime = new Date(publishedAt);
+  const { packages, rules } = publication;
+  const region = packages.find(({ id }) => id === packageId);
+  const times = (region ? [region] : packages).map(({ publishedAt }) => Date.parse(publishedAt));
+  const publicationTime = new Date(Math.max(...times));
   const lastUpdated = includeTime
     ? formatAlaskaDateTime(publicationTime)
     : formatDate(getAlaskaDate(publicationTime));
   return (
     <Column gap="sm" style={styles.notices}>
       <Row gap="xs" wrap style={styles.provenance}>
-        <SourceLabel source={source} />
+        <SourceLabel source={rules.source} />
         <Text variant="caption" color="faint">
           Last updated {lastUpdated}
         </Text>
       </Row>
-      {outdatedMessage !== null && (
-        <Banner
-          kind="warning"
-          title="May be outdated"
-          message={outdatedMessage}
-          action={{
-            label: status.isUpdating ? 'Updating' : 'Update',
-            onPress: status.updatePackage,
-          }}
-        />
-      )}
+      {notice && <Banner kind="warning" title="May be outdated" {...notice} />}
+      {!region && <MissingRulesNotice />}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { PackageFile } from '@ptarmigan/domain/packages/packageFile';
+import type { PackageSource } from '@ptarmigan/domain/packages/packageFile';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
-export function SourceLabel({ source }: Pick<PackageFile, 'source'>): ReactNode {
+export function SourceLabel({ source }: { source: PackageSource }): ReactNode {
   const color = source.official ? 'supporting' : 'amber';
   const icon = source.official ? 'check-decagram-outline' : 'flask-outline';
   return (

@@ -40,7 +40,7 @@ export function GuideGate({ children }: GuideGateProps): ReactNode {
       </EmptyState>
     );
   }
-  if (failure.isOffline) {
+  if (failure.reason === 'unreachable') {
     return (
       <EmptyState
         icon="cloud-off-outline"

@@ -61,17 +61,4 @@ export const browserFileStore: FileStore = {
     return quota - usage;
   },
   getImageUri: async (path) => URL.createObjectURL(await readFile(path)),
-  downloadFile: async (url, path, { signal, onProgress }) => {
-    const response = await fetch(url, { signal, cache: 'no-store' });
-    if (!response.ok || !response.body) throw new Error(`GET ${url} answered ${response.status}.`);
-    let receivedBytes = 0;
-    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
-      transform: (chunk, controller) => {
-        receivedBytes += chunk.length;
-        onProgress(receivedBytes);
-        controller.enqueue(chunk);
-      },
-    });
-    await writeStream(path, response.body.pipeThrough(progressStream));
-  },
 };

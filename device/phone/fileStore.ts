@@ -11,7 +11,7 @@ function getDirectory(path: string): Directory {
   return new Directory(Paths.document, path);
 }
 
-/** No native write, move or download creates the parent directories. */
+/** No native write or move creates the parent directories. */
 function prepareDestination(path: string): File {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -40,16 +40,4 @@ export const phoneFileStore: FileStore = {
     return freeBytes;
   },
   getImageUri: async (path) => getFile(path).uri,
-  downloadFile: (url, path, { signal, onProgress }) =>
-    new Promise((resolve, reject) => {
-      // Both platforms ignore a cancellation that arrives before the native request is registered.
-      signal.addEventListener('abort', () => reject(new Error(`GET ${url} was aborted.`)));
-      File.downloadFileAsync(url, prepareDestination(path), {
-        idempotent: true,
-        // A retry must not be answered with a cached copy of the damaged response.
-        headers: { 'cache-control': 'no-cache' },
-        signal,
-        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-      }).then(() => resolve(), reject);
-    }),
 };

@@ -1,48 +1,43 @@
 import { expect, test } from 'vitest';
 
-import { createInstalledPackage, createPackageVersion } from '@/test/support/packageFactories';
+import { createPackageVersion } from '@/test/support/packageFactories';
 
-import { getOutdatedReason, type VersionCheck } from './outdated';
+import { getOutdatedReason } from './outdated';
 
-const INSTALLED = createInstalledPackage({ installedAt: '2026-07-01T08:00:00.000Z' });
+const INSTALLED = [createPackageVersion()];
 const NEWER_VERSION = createPackageVersion({ version: 2, sha256: 'c'.repeat(64) });
 const CHECKED_AT = new Date('2026-09-01T12:00:00Z');
 
-function createCheck({
-  packages = [createPackageVersion()],
-  isServerUnreachable = false,
-} = {}): VersionCheck {
+function createCheck({ packages = INSTALLED, hasCheckFailed = false } = {}) {
   const versions = { serverTime: CHECKED_AT.toISOString(), packages, emergencyOrders: [] };
-  return { versions, isServerUnreachable };
+  return { versions, hasCheckFailed };
 }
 
-test('a package installed months ago is current for 7 days after the server confirms it', () => {
+test('rules published months ago are current for 7 days after the server confirms them', () => {
   expect(getOutdatedReason(INSTALLED, createCheck(), new Date('2026-09-08T12:00:00Z'))).toBeNull();
 });
 
-test('a package is unconfirmed once those 7 days have passed', () => {
-  expect(getOutdatedReason(INSTALLED, createCheck(), new Date('2026-09-08T12:00:01Z'))).toBe(
-    'unconfirmed',
-  );
+test('rules are unconfirmed once those 7 days have passed', () => {
+  const now = new Date('2026-09-08T12:00:01Z');
+  expect(getOutdatedReason(INSTALLED, createCheck(), now)).toBe('unconfirmed');
 });
 
-test('a package may be outdated as soon as the server is unreachable', () => {
-  const check = createCheck({ isServerUnreachable: true });
-  expect(getOutdatedReason(INSTALLED, check, CHECKED_AT)).toBe('unreachable');
+test('rules may be outdated as soon as a check fails', () => {
+  const check = createCheck({ hasCheckFailed: true });
+  expect(getOutdatedReason(INSTALLED, check, CHECKED_AT)).toBe('checkFailed');
 });
 
-test('a package known to be behind the server says so offline too', () => {
-  const check = createCheck({ packages: [NEWER_VERSION], isServerUnreachable: true });
+test('rules known to be behind the server say so offline too', () => {
+  const check = createCheck({ packages: [NEWER_VERSION], hasCheckFailed: true });
   expect(getOutdatedReason(INSTALLED, check, CHECKED_AT)).toBe('behind');
 });
 
 test('a package whose version number was reused for other content is behind', () => {
-  const check = createCheck({ packages: [{ ...NEWER_VERSION, version: INSTALLED.version }] });
+  const check = createCheck({ packages: [{ ...NEWER_VERSION, version: 1 }] });
   expect(getOutdatedReason(INSTALLED, check, CHECKED_AT)).toBe('behind');
 });
 
-test('a response that does not list the package does not confirm it', () => {
-  expect(getOutdatedReason(INSTALLED, createCheck({ packages: [] }), CHECKED_AT)).toBe(
-    'unconfirmed',
-  );
+test('a response that lists no package confirms nothing', () => {
+  const check = createCheck({ packages: [] });
+  expect(getOutdatedReason(INSTALLED, check, CHECKED_AT)).toBe('unconfirmed');
 });

@@ -1,17 +1,19 @@
+import * as v from 'valibot';
+
+import { timestampSchema } from '../api';
 import { MILLISECONDS_PER_DAY } from '../dates/calendarDate';
-import type { PackageVersion, PackageVersionsResponse } from '../packages/packageFile';
-import { isBehindServer, type InstalledPackage } from './installedPackage';
+import { packageVersionSchema, type PackageVersion } from '../packages/packageFile';
 
-/** "unconfirmed" means that the server last confirmed the version more than 7 days ago. */
-export type OutdatedReason = 'behind' | 'unconfirmed' | 'unreachable';
+/** A response of `GET /packages/versions`, with the orders as they were received. */
+export const versionsSchema = v.object({
+  serverTime: timestampSchema,
+  packages: v.array(packageVersionSchema),
+  emergencyOrders: v.array(v.unknown()),
+});
+export type Versions = v.InferOutput<typeof versionsSchema>;
 
-/** What the phone knows of the server. */
-export interface VersionCheck {
-  /** The last valid response of `GET /packages/versions`, or null if none is stored. */
-  versions: PackageVersionsResponse | null;
-  /** Whether the most recent request for it failed. */
-  isServerUnreachable: boolean;
-}
+/** "unconfirmed" means that the server last confirmed the rules more than 7 days ago. */
+export type OutdatedReason = 'behind' | 'unconfirmed' | 'checkFailed';
 
 const MAX_CONFIRMATION_AGE_MS = 7 * MILLISECONDS_PER_DAY;
 
@@ -19,29 +21,21 @@ export function isConfirmationExpired(confirmedAt: string, now: Date): boolean {
   return now.getTime() - Date.parse(confirmedAt) > MAX_CONFIRMATION_AGE_MS;
 }
 
-export function findPublishedVersion(
-  versions: PackageVersionsResponse | null,
-  packageId: string,
-): PackageVersion | undefined {
-  return versions?.packages.find(({ id }) => id === packageId);
-}
-
-/** The last time at which `installed` is known to have been the server's current version. */
-export function getConfirmedAt(
-  installed: InstalledPackage,
-  versions: PackageVersionsResponse | null,
-): string {
-  const isConfirmed = findPublishedVersion(versions, installed.id)?.sha256 === installed.sha256;
-  return versions && isConfirmed ? versions.serverTime : installed.installedAt;
+/** Compares hashes, because a server that is restored from a backup can reuse a version number. */
+export function isBehindServer(installed: PackageVersion[], versions: Versions | null): boolean {
+  const hashes = installed.map(({ sha256 }) => sha256);
+  return versions?.packages.some(({ sha256 }) => !hashes.includes(sha256)) ?? false;
 }
 
 /** Why `installed` may be outdated, or null. If several reasons hold, the most certain is given. */
 export function getOutdatedReason(
-  installed: InstalledPackage,
-  { versions, isServerUnreachable }: VersionCheck,
+  installed: PackageVersion[],
+  { versions, hasCheckFailed }: { versions: Versions | null; hasCheckFailed: boolean },
   now: Date,
 ): OutdatedReason | null {
-  if (isBehindServer(installed, findPublishedVersion(versions, installed.id))) return 'behind';
-  if (isConfirmationExpired(getConfirmedAt(installed, versions), now)) return 'unconfirmed';
-  return isServerUnreachable ? 'unreachable' : null;
+  if (isBehindServer(installed, versions)) return 'behind';
+  if (!versions?.packages.length || isConfirmationExpired(versions.serverTime, now)) {
+    return 'unconfirmed';
+  }
+  return hasCheckFailed ? 'checkFailed' : null;
 }

@@ -1,108 +1,116 @@
 import { expect, test } from 'vitest';
 
-import {
-  assessReadiness,
-  type PackageReadiness,
-  type ReadinessInput,
-  type WalletReadiness,
-} from './readiness';
+import { assessReadiness, type ReadinessInput } from './readiness';
 
 const NOW = new Date('2026-09-10T20:00:00Z');
-const LICENCE = { validFrom: '2026-01-01', validTo: '2026-12-31', status: 'active' } as const;
-const WALLET: WalletReadiness = { credentials: [LICENCE], damagedCount: 0, isSaved: true };
-const REGION: PackageReadiness = {
-  id: '3',
+const INES = {
+  customerId: 'ines',
+  name: 'Ines',
+  dob: '1985-04-23',
+  residency: 'resident',
+} as const;
+const LICENCE = {
+  customerId: 'ines',
+  kind: 'hunting',
+  validFrom: '2026-01-01',
+  validTo: '2026-12-31',
+  status: 'active',
+} as const;
+const WALLET = { people: [INES], credentials: [LICENCE], damagedCount: 0, isSaved: true };
+const REGION = {
+  areaId: 'region-3',
   name: 'Interior',
-  isDownloaded: true,
-  isBehind: false,
-  isChecking: false,
-  fault: null,
-  download: null,
-};
-const STATEWIDE = { ...REGION, id: 'statewide', name: 'Statewide' };
-const OTHER_REGION = { ...REGION, id: '1', name: 'Southeast', isDownloaded: false };
+  state: 'finished',
+  missingBytes: 0,
+  isUsable: true,
+} as const;
+const OVERVIEW = { ...REGION, areaId: 'statewide', name: 'Overview map' };
 
 function assessPhone(overrides: Partial<ReadinessInput>) {
-  const packages = [STATEWIDE, OTHER_REGION, REGION];
-  return assessReadiness(
-    { wallet: WALLET, packages, ordersConfirmedAt: NOW.toISOString(), ...overrides },
-    NOW,
-  );
+  const input: ReadinessInput = {
+    wallet: WALLET,
+    rules: 'current',
+    downloads: [OVERVIEW, REGION],
+    ordersConfirmedAt: NOW.toISOString(),
+    guide: { hasAllImages: true },
+  };
+  return assessReadiness({ ...input, ...overrides }, NOW);
 }
 
-test('a valid licence, the statewide package and one region are ready', () => {
-  expect(assessPhone({})).toEqual({
-    level: 'ready',
-    items: [
-      { level: 'ready', title: 'Licences', detail: '1 saved and valid today' },
-      { level: 'ready', title: 'Rules and maps', detail: 'Statewide, Interior' },
-      { level: 'ready', title: 'Emergency orders', detail: 'Checked just now' },
-    ],
-  });
+test('a valid licence, the rules, one download and the guide are ready', () => {
+  const { level, items } = assessPhone({});
+
+  expect(level).toBe('ready');
+  expect(items.map(({ title, detail }) => `${title}: ${detail}`)).toEqual([
+    'Licences: 1 saved and valid today',
+    'Rules: The whole state',
+    'Emergency orders: Checked just now',
+    'Maps: Overview map, Interior',
+    'Species guide: Saved on this phone',
+  ]);
 });
 
-test.for<[string, Partial<ReadinessInput>, title: string, fixLabel: string | undefined]>([
-  ['being signed out', { wallet: null }, 'Licences', 'Sign in'],
-  ['an unsaved wallet', { wallet: { ...WALLET, isSaved: false } }, 'Licences', 'Save'],
-  ['a corrupt credential', { wallet: { ...WALLET, damagedCount: 1 } }, 'Licences', 'Restore'],
+test.for<[string, Partial<ReadinessInput>, title: string, fix: string | undefined]>([
+  ['being signed out', { wallet: null }, 'Licences', 'signIn'],
+  ['an unsaved wallet', { wallet: { ...WALLET, isSaved: false } }, 'Licences', 'synchronize'],
+  ['a corrupt credential', { wallet: { ...WALLET, damagedCount: 1 } }, 'Licences', 'synchronize'],
   [
     'a wallet of expired licences',
     { wallet: { ...WALLET, credentials: [{ ...LICENCE, validTo: '2026-09-09' }] } },
     'Licences',
-    'View',
-  ],
-  ['having no region', { packages: [STATEWIDE, OTHER_REGION] }, 'Rules and maps', undefined],
-  [
-    'a missing statewide package',
-    { packages: [{ ...STATEWIDE, isDownloaded: false }, REGION] },
-    'Statewide',
-    'Get',
+    'openWallet',
   ],
   [
-    'a damaged tile',
-    { packages: [STATEWIDE, { ...REGION, fault: 'tiles' }] },
-    'Interior',
-    'Repair',
+    'a revoked licence beside a valid tag and ticket',
+    {
+      wallet: {
+        ...WALLET,
+        credentials: [
+          { ...LICENCE, status: 'revoked' },
+          { ...LICENCE, kind: 'lockingTag' },
+          { ...LICENCE, kind: 'harvestTicket' },
+        ],
+      },
+    },
+    'Licences',
+    'openWallet',
   ],
   [
-    'an unreadable package',
-    { packages: [STATEWIDE, { ...REGION, fault: 'unreadable' }] },
-    'Interior',
-    'Retry',
+    'a second adult without a licence',
+    { wallet: { ...WALLET, people: [INES, { ...INES, customerId: 'tom', name: 'Tom' }] } },
+    'Licences of Tom',
+    'openWallet',
   ],
+  ['a lost package file', { rules: 'missing' }, 'Rules', 'synchronize'],
+  ['having no download', { downloads: [OVERVIEW] }, 'Maps', undefined],
+  ['a damaged tile', { downloads: [{ ...REGION, isUsable: false }] }, 'Interior', 'repair'],
   [
     'a paused download',
-    { packages: [STATEWIDE, REGION, { ...OTHER_REGION, download: 'stopped' }] },
-    'Southeast',
-    'Resume',
+    { downloads: [{ ...REGION, state: 'paused', isUsable: false }] },
+    'Interior',
+    'resume',
   ],
-  [
-    'a download in progress',
-    { packages: [STATEWIDE, REGION, { ...OTHER_REGION, download: 'active' }] },
-    'Rules and maps',
-    undefined,
-  ],
-  ['an unsaved emergency order', { ordersConfirmedAt: null }, 'Emergency orders', 'Retry'],
-])('%s is the one thing reported as missing', ([, overrides, title, fixLabel]) => {
+  ['an unsaved emergency order', { ordersConfirmedAt: null }, 'Emergency orders', 'synchronize'],
+  ['a missing species guide', { guide: null }, 'Species guide', 'synchronize'],
+  ['a guide without pictures', { guide: { hasAllImages: false } }, 'Species guide', 'synchronize'],
+])('%s is the one thing reported as missing', ([, overrides, title, fix]) => {
   const { level, items } = assessPhone(overrides);
 
   expect(level).toBe('missing');
   const problems = items.filter((item) => item.level !== 'ready');
-  expect(problems.map((item) => [item.title, item.fix?.label])).toEqual([[title, fixLabel]]);
+  expect(problems.map((item) => [item.title, item.fix])).toEqual([[title, fix]]);
 });
 
-test('a region that is behind the server is outdated, not missing', () => {
-  expect(assessPhone({ packages: [STATEWIDE, { ...REGION, isBehind: true }] }).level).toBe(
-    'outdated',
-  );
+test('a resident child needs no licence to be ready', () => {
+  const child = { ...INES, customerId: 'ada', name: 'Ada', dob: '2014-05-01' };
+  expect(assessPhone({ wallet: { ...WALLET, people: [INES, child] } }).level).toBe('ready');
 });
 
-test('a check that is over 7 days old is outdated, not missing', () => {
-  expect(assessPhone({ ordersConfirmedAt: '2026-09-01T20:00:00.000Z' }).level).toBe('outdated');
-});
-
-test('there is no verdict until every package has been read back', () => {
-  expect(assessPhone({ packages: [STATEWIDE, { ...REGION, isChecking: true }] }).level).toBe(
-    'checking',
-  );
+test.for<[string, Partial<ReadinessInput>]>([
+  ['rules that are behind the server', { rules: 'outdated' }],
+  ['a download with a newer map', { downloads: [{ ...REGION, missingBytes: 1000 }] }],
+  ['an unfinished update', { downloads: [{ ...REGION, state: 'paused' }] }],
+  ['a check that is over 7 days old', { ordersConfirmedAt: '2026-09-01T20:00:00.000Z' }],
+])('%s: outdated, not missing', ([, overrides]) => {
+  expect(assessPhone(overrides).level).toBe('outdated');
 });

@@ -1,154 +1,149 @@
-import type { Credential } from '../credentials/credential';
+import type { Person } from '../accounts/person';
+import type { Credential, CredentialKind } from '../credentials/credential';
 import { getCredentialStatus } from '../credentials/status';
 import { getAlaskaDate } from '../dates/alaskaTime';
+import { calculateAge, type CalendarDate } from '../dates/calendarDate';
 import { formatAge } from '../dates/formatAge';
-import { STATEWIDE_PACKAGE_ID } from '../packages/packageFile';
+import { findAgeExemption } from '../store/exemptions';
 import { formatCount } from '../text/formatCount';
-import type { PackageDamage } from './installedPackage';
+import { OVERVIEW_ID, type Download } from './download';
 import { isConfirmationExpired } from './outdated';
 
-export interface WalletReadiness {
-  credentials: Pick<Credential, 'validFrom' | 'validTo' | 'status'>[];
+type HeldCredential = Pick<Credential, 'customerId' | 'kind' | 'validFrom' | 'validTo' | 'status'>;
+
+interface HeldWallet {
+  people: Pick<Person, 'customerId' | 'name' | 'dob' | 'residency'>[];
+  credentials: HeldCredential[];
   damagedCount: number;
   /** False if the wallet was never stored, or its last change could not be. */
   isSaved: boolean;
 }
 
-export interface PackageReadiness {
-  id: string;
-  name: string;
-  isDownloaded: boolean;
-  isBehind: boolean;
-  /** True until its files have been read back. */
-  isChecking: boolean;
-  fault: PackageDamage | 'unreadable' | null;
-  download: 'active' | 'stopped' | null;
-}
-
-/** What was read back from storage. */
 export interface ReadinessInput {
   /** Null when signed out. */
-  wallet: WalletReadiness | null;
-  /** Includes the statewide package, whether or not the phone holds it. */
-  packages: PackageReadiness[];
+  wallet: HeldWallet | null;
+  /** The rules, with their outlines, special areas, general text and places. */
+  rules: 'missing' | 'outdated' | 'current';
+  downloads: Pick<Download, 'areaId' | 'name' | 'state' | 'missingBytes' | 'isUsable'>[];
   /** Null unless the latest emergency orders are stored. */
   ordersConfirmedAt: string | null;
+  /** Null unless the species guide's text is stored. */
+  guide: { hasAllImages: boolean } | null;
 }
 
-export type ReadinessFix = { label: string } & (
-  | { action: 'signIn' | 'syncWallet' | 'openWallet' | 'checkAgain' }
-  | { action: 'download'; packageId: string }
-);
-
 export interface ReadinessItem {
-  level: 'ready' | 'outdated' | 'missing' | 'checking';
+  level: 'ready' | 'outdated' | 'missing';
+  subject: 'wallet' | 'rules' | 'download' | 'orders' | 'guide';
+  /** Of a download. */
+  areaId?: string;
   title: string;
   detail: string;
-  fix?: ReadinessFix;
+  fix?: 'signIn' | 'openWallet' | 'synchronize' | 'repair' | 'resume' | 'update';
 }
 
 export interface Readiness {
-  /** The first of `LEVEL_PRECEDENCE` that an item has, or else "ready". */
+  /** The worst level of any item. */
   level: ReadinessItem['level'];
   items: ReadinessItem[];
 }
 
-type Finding = Omit<ReadinessItem, 'title'>;
+type Finding = Pick<ReadinessItem, 'level' | 'detail' | 'fix'>;
 
-const LEVEL_PRECEDENCE = ['checking', 'missing', 'outdated'] as const;
+const LICENCE_KINDS: CredentialKind[] = ['hunting', 'fishing', 'trapping', 'combo', 'crewmember'];
 
-const CHECK_AGAIN: ReadinessFix = { label: 'Retry', action: 'checkAgain' };
+const NOT_SAVED = reportMissing('Not saved on this phone', 'synchronize');
 
-const DAMAGE_DETAILS: Record<PackageDamage, string> = {
-  rules: 'Its regulations are damaged',
-  tiles: 'Part of its map is damaged',
+const RULES_FINDINGS: Record<ReadinessInput['rules'], Finding> = {
+  missing: reportMissing('Not all saved on this phone', 'synchronize'),
+  outdated: { level: 'outdated', detail: 'A newer version is published', fix: 'synchronize' },
+  current: { level: 'ready', detail: 'The whole state' },
 };
 
-function reportMissing(detail: string, fix?: ReadinessFix): Finding {
+function reportMissing(detail: string, fix?: Finding['fix']): Finding {
   return { level: 'missing', detail, fix };
 }
 
-function assessWallet(wallet: WalletReadiness | null, now: Date): Finding {
-  if (!wallet) return reportMissing('Not on this phone', { label: 'Sign in', action: 'signIn' });
-  if (wallet.damagedCount > 0) {
-    const detail = `${formatCount(wallet.damagedCount, 'licence')} could not be read`;
-    return reportMissing(detail, { label: 'Restore', action: 'syncWallet' });
-  }
-  if (!wallet.isSaved) {
-    return reportMissing('Not saved on this phone', { label: 'Save', action: 'syncWallet' });
-  }
-  const today = getAlaskaDate(now);
-  const statuses = wallet.credentials.map((credential) => getCredentialStatus(credential, today));
+/** A tag, ticket or permit is of no use without a licence, unless its holder needs none. */
+function assessLicences(held: HeldCredential[], isExempt: boolean, today: CalendarDate): Finding {
+  const statuses = held
+    .filter(({ kind }) => LICENCE_KINDS.includes(kind))
+    .map((credential) => getCredentialStatus(credential, today));
   const validCount = statuses.filter((status) => status === 'active').length;
   const futureCount = statuses.filter((status) => status === 'notYetValid').length;
   if (validCount > 0) return { level: 'ready', detail: `${validCount} saved and valid today` };
   if (futureCount > 0) return { level: 'ready', detail: `${futureCount} saved, not valid yet` };
-  return reportMissing('None is valid', { label: 'View', action: 'openWallet' });
+  if (isExempt) return { level: 'ready', detail: 'Residents under 18 need no licence' };
+  return reportMissing('No valid licence', 'openWallet');
 }
 
-/** Null if the package is whole and current, is downloading, or is a region that was not requested. */
-function findPackageProblem(packageReadiness: PackageReadiness): Finding | null {
-  const { id, isDownloaded, isBehind, fault, download } = packageReadiness;
-  const createFix = (label: string): ReadinessFix | undefined =>
-    download === 'active' ? undefined : { label, action: 'download', packageId: id };
-
-  if (fault === 'unreadable') return reportMissing('Its files could not be read', CHECK_AGAIN);
-  if (fault) return reportMissing(DAMAGE_DETAILS[fault], createFix('Repair'));
-  if (isDownloaded) {
-    const detail = 'A newer version is published';
-    return isBehind ? { level: 'outdated', detail, fix: createFix('Update') } : null;
+function assessWallet(wallet: HeldWallet | null, today: CalendarDate): ReadinessItem[] {
+  const item = { subject: 'wallet', title: 'Licences' } as const;
+  if (!wallet) return [{ ...item, ...reportMissing('Not on this phone', 'signIn') }];
+  if (wallet.damagedCount > 0) {
+    const detail = `${formatCount(wallet.damagedCount, 'licence')} could not be read`;
+    return [{ ...item, ...reportMissing(detail, 'synchronize') }];
   }
-  if (download === 'active') return null;
-  if (download) return reportMissing('Its download has not finished', createFix('Resume'));
-  return id === STATEWIDE_PACKAGE_ID ? reportMissing('Not downloaded', createFix('Get')) : null;
-}
+  if (!wallet.isSaved) return [{ ...item, ...NOT_SAVED }];
+  const { people, credentials } = wallet;
+  if (people.length === 0) return [{ ...item, ...assessLicences(credentials, false, today) }];
 
-function joinNames(packages: PackageReadiness[]): string {
-  return packages.map(({ name }) => name).join(', ');
-}
-
-/** One line for the packages that have no problem of their own. Null if there are none. */
-function summarizePackages(packages: PackageReadiness[]): Finding | null {
-  if (packages.some(({ isChecking }) => isChecking)) {
-    return { level: 'checking', detail: 'Reading every file' };
-  }
-  const hasRegion = packages.some(
-    ({ id, isDownloaded, fault, download }) =>
-      id !== STATEWIDE_PACKAGE_ID && (isDownloaded || fault !== null || download !== null),
-  );
-  if (!hasRegion) return reportMissing('No region is downloaded. Choose yours below.');
-
-  const remaining = packages.filter((candidate) => !findPackageProblem(candidate));
-  const downloading = remaining.filter(({ isDownloaded, download }) => !isDownloaded && download);
-  if (downloading.length > 0) return reportMissing(`Still downloading ${joinNames(downloading)}`);
-  const downloaded = remaining.filter(({ isDownloaded }) => isDownloaded);
-  return downloaded.length > 0 ? { level: 'ready', detail: joinNames(downloaded) } : null;
-}
-
-function assessPackages(packages: PackageReadiness[]): ReadinessItem[] {
-  const summary = summarizePackages(packages);
-  const problems = packages.flatMap((packageReadiness) => {
-    const problem = findPackageProblem(packageReadiness);
-    return problem ? [{ title: packageReadiness.name, ...problem }] : [];
+  return people.map(({ customerId, name, dob, residency }) => {
+    const held = credentials.filter((credential) => credential.customerId === customerId);
+    const isExempt = findAgeExemption('bigGame', residency, calculateAge(dob, today)) !== null;
+    const title = people.length > 1 ? `Licences of ${name}` : item.title;
+    return { ...item, title, ...assessLicences(held, isExempt, today) };
   });
-  return summary ? [{ title: 'Rules and maps', ...summary }, ...problems] : problems;
+}
+
+function findDownloadProblem(download: ReadinessInput['downloads'][number]): Finding | null {
+  const { state, missingBytes, isUsable } = download;
+  if (state !== 'finished') {
+    return isUsable
+      ? { level: 'outdated', detail: 'Its update has not finished', fix: 'resume' }
+      : reportMissing('Its download has not finished', 'resume');
+  }
+  if (!isUsable) return reportMissing('Part of it is damaged', 'repair');
+  if (missingBytes === 0) return null;
+  return { level: 'outdated', detail: 'A newer map is published', fix: 'update' };
+}
+
+function assessDownloads({ downloads }: ReadinessInput): ReadinessItem[] {
+  const item = { subject: 'download', title: 'Maps' } as const;
+  const problems = downloads.flatMap((download) => {
+    const problem = findDownloadProblem(download);
+    return problem ? [{ ...item, areaId: download.areaId, title: download.name, ...problem }] : [];
+  });
+  if (downloads.every(({ areaId }) => areaId === OVERVIEW_ID)) {
+    return [{ ...item, ...reportMissing('No region or unit is downloaded') }, ...problems];
+  }
+  const whole = downloads.filter((download) => !findDownloadProblem(download));
+  const detail = whole.map(({ name }) => name).join(', ');
+  return whole.length > 0 ? [{ ...item, level: 'ready', detail }, ...problems] : problems;
 }
 
 function assessOrders(confirmedAt: string | null, now: Date): Finding {
-  if (confirmedAt === null) return reportMissing('Not saved on this phone', CHECK_AGAIN);
+  if (confirmedAt === null) return NOT_SAVED;
   const detail = `Checked ${formatAge(confirmedAt, now)}`;
   return isConfirmationExpired(confirmedAt, now)
-    ? { level: 'outdated', detail, fix: { label: 'Check', action: 'checkAgain' } }
+    ? { level: 'outdated', detail, fix: 'synchronize' }
     : { level: 'ready', detail };
+}
+
+function assessGuide(guide: ReadinessInput['guide']): Finding {
+  if (guide?.hasAllImages) return { level: 'ready', detail: 'Saved on this phone' };
+  return guide ? reportMissing('Some pictures are not on this phone', 'synchronize') : NOT_SAVED;
 }
 
 /** Whether the phone can go without a signal and, if not, what is missing and how to get it. */
 export function assessReadiness(input: ReadinessInput, now: Date): Readiness {
-  const items = [
-    { title: 'Licences', ...assessWallet(input.wallet, now) },
-    ...assessPackages(input.packages),
-    { title: 'Emergency orders', ...assessOrders(input.ordersConfirmedAt, now) },
+  const items: ReadinessItem[] = [
+    ...assessWallet(input.wallet, getAlaskaDate(now)),
+    { subject: 'rules', title: 'Rules', ...RULES_FINDINGS[input.rules] },
+    { subject: 'orders', title: 'Emergency orders', ...assessOrders(input.ordersConfirmedAt, now) },
+    ...assessDownloads(input),
+    { subject: 'guide', title: 'Species guide', ...assessGuide(input.guide) },
   ];
   const levels = new Set(items.map(({ level }) => level));
-  return { level: LEVEL_PRECEDENCE.find((level) => levels.has(level)) ?? 'ready', items };
+  const worstLevel = (['missing', 'outdated'] as const).find((level) => levels.has(level));
+  return { level: worstLevel ?? 'ready', items };
 }

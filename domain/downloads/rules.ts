@@ -1,5 +1,11 @@
-import type { PackageFile } from '../packages/packageFile';
-import type { LeafArea, RegArea, RegEntry } from '../regulations/regulation';
+import type {
+  Outlines as OutlinesDocument,
+  PackageSource,
+  RegionPackage,
+  StatewidePackage,
+} from '../packages/packageFile';
+import type { LeafArea, Place, RegArea, RegEntry, RegSection } from '../regulations/regulation';
+import type { SpecialArea } from '../regulations/specialArea';
 
 /** The whole state's rules, all of one publication. */
 export interface Rules {
@@ -7,7 +13,9 @@ export interface Rules {
   areas: RegArea[];
   entries: RegEntry[];
   entriesByAreaId: Map<string, RegEntry[]>;
-  source: PackageFile['source'];
+  source: PackageSource;
+  /** The leaves whose entries are unknown. Empty unless their file was lost while offline. */
+  missingLeafIds: string[];
 }
 
 export interface Outlines {
@@ -17,9 +25,17 @@ export interface Outlines {
   outlineErrorMeters: number;
 }
 
+/** What every phone fetches after the rules. */
+export interface DocumentValues {
+  outlines: Outlines;
+  specialAreas: SpecialArea[];
+  sections: RegSection[];
+  places: Place[];
+}
+
 /**
- * Content that arrives after the rules. "loading" lasts while it is read from disk. "missing" is
- * published but not on this phone yet. "outdated" is an older version that awaits its replacement.
+ * "loading" lasts while a document is read from disk. "missing" is published but not on this phone
+ * yet. "outdated" is an older version that awaits its replacement.
  */
 export interface HeldDocument<Value> {
   status: 'loading' | 'missing' | 'outdated' | 'current';
@@ -27,12 +43,27 @@ export interface HeldDocument<Value> {
   value: Value;
 }
 
-export function indexRules(areas: RegArea[], entries: RegEntry[], source: Rules['source']): Rules {
+export function buildRules({ areas, source }: StatewidePackage, regions: RegionPackage[]): Rules {
   const entriesByAreaId = new Map<string, RegEntry[]>();
-  for (const entry of entries) {
-    const areaEntries = entriesByAreaId.get(entry.areaId) ?? [];
-    areaEntries.push(entry);
-    entriesByAreaId.set(entry.areaId, areaEntries);
+  for (const { boundaries, entries } of regions) {
+    for (const leafId of Object.keys(boundaries)) entriesByAreaId.set(leafId, []);
+    for (const entry of entries) entriesByAreaId.get(entry.areaId)?.push(entry);
   }
-  return { areas, entries, entriesByAreaId, source };
+  const leafIds = areas.filter(({ isLeaf }) => isLeaf).map(({ id }) => id);
+  return {
+    areas,
+    entries: leafIds.flatMap((leafId) => entriesByAreaId.get(leafId) ?? []),
+    entriesByAreaId,
+    source,
+    missingLeafIds: leafIds.filter((leafId) => !entriesByAreaId.has(leafId)),
+  };
+}
+
+export function joinOutlines({ areas, errorMeters }: OutlinesDocument, tree: RegArea[]): Outlines {
+  const geometries = new Map(areas.map(({ id, geometry }) => [id, geometry]));
+  const leaves = tree.flatMap((area) => {
+    const geometry = geometries.get(area.id);
+    return geometry ? [{ ...area, geometry }] : [];
+  });
+  return { areas: leaves, outlineErrorMeters: errorMeters };
 }

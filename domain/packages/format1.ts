@@ -2,7 +2,6 @@ import * as v from 'valibot';
 
 import {
   areaSchema,
-  entrySchema,
   multiPolygonSchema,
   placeSchema,
   sectionSchema,
@@ -10,15 +9,17 @@ import {
   type Place,
   type RegArea,
 } from '../regulations/regulation';
+import { entryV1Schema, upgradeEntry } from '../regulations/version1';
 import { finiteNumberSchema, integerSchema } from '../schemas';
 import {
   editionEntries,
   PACKAGE_FORMAT,
   packageIdSchema,
+  packageVersionSchema,
   STATEWIDE_PACKAGE_ID,
   type PackageFile,
 } from './packageFile';
-import { saveDocument, type PackageDocument, type SavePart } from './parts';
+import { saveDocument, sha256Schema, type PackageDocument, type SavePart } from './parts';
 
 /** A package as databases and phones stored it in format 1, with all of its content in one file. */
 export const format1PackageSchema = v.object({
@@ -32,7 +33,7 @@ export const format1PackageSchema = v.object({
       geometry: v.nullable(multiPolygonSchema),
     }),
   ),
-  entries: v.array(entrySchema),
+  entries: v.array(v.pipe(entryV1Schema, v.transform(upgradeEntry))),
   places: v.array(placeSchema),
   sections: v.array(sectionSchema),
   tiles: v.nullable(
@@ -46,6 +47,14 @@ export const format1PackageSchema = v.object({
   ),
 });
 export type Format1Package = v.InferOutput<typeof format1PackageSchema>;
+
+/** An item of the list of versions, as phones stored it in format 1. */
+export const format1VersionSchema = v.object({
+  ...packageVersionSchema.entries,
+  format: v.optional(v.literal(1), 1),
+  tileBytes: integerSchema,
+  tileSetSha256: sha256Schema,
+});
 
 export function listFormat1Areas(file: Format1Package): RegArea[] {
   return file.areas.map(({ geometry, ...area }) => ({ ...area, isLeaf: geometry !== null }));

@@ -31,3 +31,13 @@ export function listBlockTiles({ z, x, y, width, height }: TileBlock): TileAddre
     y: y + (index % height),
   }));
 }
+
+export function doBlocksOverlap(left: TileBlock, right: TileBlock): boolean {
+  return (
+    left.z === right.z &&
+    left.x < right.x + right.width &&
+    right.x < left.x + left.width &&
+    left.y < right.y + right.height &&
+    right.y < left.y + left.height
+  );
+}

@@ -7,6 +7,7 @@ import { acquireLock } from '../database/locks';
 import { IMPORT_LOCK } from '../imports/runImport';
 import { OperatorError } from '../operatorError';
 import { assertAreasAreImported } from '../regulations/areaLabel';
+import { loadSpecialAreas } from '../regulations/loadSpecialAreas';
 import { places, sections } from '../regulations/tables';
 import { loadAreaTree } from './areaTree';
 import { loadEntries } from './entries';
@@ -72,7 +73,7 @@ export function publishPackages(
       entries: await loadEntries(transaction, now),
       places: await loadPlaces(transaction, tree.leaves),
       sections: await loadSections(transaction),
-      specialAreas: [],
+      specialAreas: await loadSpecialAreas(transaction),
     };
     if (tileDirectory !== undefined) await importTiles(transaction, tileDirectory, reportProgress);
 

@@ -1,69 +1,39 @@
 import type { Outlines } from '@ptarmigan/domain/downloads/rules';
 import {
   findAreaCandidates,
-  resolveArea,
+  resolveFix,
   type AreaResolution,
 } from '@ptarmigan/domain/geo/areaResolution';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 
-/** "unavailable" means that the statewide package is not on the phone. */
-type AreaLookupResult = AreaResolution | { status: 'unavailable' };
+/** "unavailable" means that the current boundaries at the fix are not on the phone. */
+export type AreaLookupResult = AreaResolution | { status: 'unavailable' };
 
 interface BoundarySource {
-  loadStatewide: () => Promise<Outlines | null>;
-  /** Null if the region is not held or cannot be read. */
-  readBoundaries: (regionId: string) => Promise<LeafArea[] | null>;
-  /** The hash of the held package, which changes when the region is updated or deleted. */
-  getRegionSha256: (regionId: string) => string | undefined;
+  outlines: Outlines;
+  /** The leaves whose boundaries have moved since `outlines` were drawn. */
+  movedLeafIds: string[];
+  /** Resolves to those that are available. With `canFetch`, it also asks the server. */
+  loadBoundaries: (leafIds: string[], options: { canFetch: boolean }) => Promise<LeafArea[]>;
 }
 
-export interface AreaLookup {
-  /** Uses a region's full boundaries if it is held, and its outlines otherwise. */
-  lookUpArea: (fix: LocationFix) => Promise<AreaLookupResult>;
-  /** Frees the boundaries that the last lookup used. No others are kept. */
-  releaseBoundaries: () => void;
-}
+/** Uses the exact boundaries that are held, and fetches others only if the outlines leave doubt. */
+export async function lookUpArea(
+  fix: LocationFix,
+  { outlines, movedLeafIds, loadBoundaries }: BoundarySource,
+): Promise<AreaLookupResult> {
+  if (outlines.areas.length === 0) return { status: 'unavailable' };
+  // The outlines' error is bounded, so no other leaf can be near the fix.
+  const leafIds = findAreaCandidates(fix, outlines).map(({ area }) => area.id);
+  const movedIds = leafIds.filter((id) => movedLeafIds.includes(id));
+  const canFetch = movedIds.length > 0 || resolveFix(fix, outlines, []).status === 'uncertain';
+  const exactAreas = await loadBoundaries(leafIds, { canFetch });
 
-interface LoadedRegion {
-  sha256: string;
-  areas: LeafArea[];
-}
-
-export function createAreaLookup(source: BoundarySource): AreaLookup {
-  let cache = new Map<string, LoadedRegion>();
-
-  async function loadRegion(regionId: string): Promise<LoadedRegion | null> {
-    const sha256 = source.getRegionSha256(regionId);
-    if (sha256 === undefined) return null;
-    const areas = cache.get(sha256)?.areas ?? (await source.readBoundaries(regionId));
-    return areas && { sha256, areas };
-  }
-
-  async function lookUpArea(fix: LocationFix): Promise<AreaLookupResult> {
-    const initialCache = cache;
-    const statewide = await source.loadStatewide();
-    if (!statewide) return { status: 'unavailable' };
-
-    // The outlines' error is bounded, so no other region can be near the fix.
-    const outlineCandidates = findAreaCandidates(fix, statewide);
-    const regionIds = new Set(outlineCandidates.map(({ area }) => area.packageId));
-    const loadResults = await Promise.all([...regionIds].map(loadRegion));
-    const regions = loadResults.filter((region) => region !== null);
-    // A release during the read must not be undone.
-    if (cache === initialCache) cache = new Map(regions.map((region) => [region.sha256, region]));
-
-    // The outlines update by themselves, so they can have an area that a downloaded region lacks.
-    const loadedAreaIds = new Set(regions.flatMap(({ areas }) => areas.map(({ id }) => id)));
-    return resolveArea(fix, [
-      ...regions.flatMap(({ areas }) => findAreaCandidates(fix, { areas, outlineErrorMeters: 0 })),
-      ...outlineCandidates.filter(({ area }) => !loadedAreaIds.has(area.id)),
-    ]);
-  }
-
-  function releaseBoundaries(): void {
-    cache = new Map();
-  }
-
-  return { lookUpArea, releaseBoundaries };
+  const resolution = resolveFix(fix, outlines, exactAreas);
+  // A leaf that has moved away from the fix has left it to one that these outlines do not show.
+  const isUnknown = movedIds.some(
+    (movedId) => resolution.status === 'outside' || exactAreas.every(({ id }) => id !== movedId),
+  );
+  return isUnknown ? { status: 'unavailable' } : resolution;
 }

@@ -1,103 +1,66 @@
 import {
-  installedPackageSchema,
-  type InstalledPackage,
-} from '@ptarmigan/domain/downloads/installedPackage';
-import {
-  packageVersionSchema,
-  packageVersionsResponseSchema,
-  type PackageVersion,
-  type PackageVersionsResponse,
-} from '@ptarmigan/domain/packages/packageFile';
+  createDownloadRecord,
+  downloadRecordSchema,
+  OVERVIEW_ID,
+} from '@ptarmigan/domain/downloads/download';
+import { versionsSchema, type Versions } from '@ptarmigan/domain/downloads/outdated';
+import { publicationRecordSchema } from '@ptarmigan/domain/downloads/publication';
+import { format1VersionSchema } from '@ptarmigan/domain/packages/format1';
 import * as v from 'valibot';
 
-import type { RecordFormat, RecordStore, StoredRecord } from '../storage/recordStore';
+import type { Services } from '../services';
+import { parseRecord, serializeRecord, type RecordFormat } from '../storage/recordStore';
 
-/** An unfinished download. It is written before the first byte and protects the target's files. */
-export interface DownloadRecord {
-  target: PackageVersion;
-  isPaused: boolean;
-}
+const manifestSchema = v.object({
+  publication: v.nullable(publicationRecordSchema),
+  /** In the order in which they run. */
+  downloads: v.array(downloadRecordSchema),
+  /** Whether tiles that no download needs may be on disk. */
+  hasUnusedTiles: v.boolean(),
+});
+/** What the phone is meant to hold. What it does hold is read from the names of its files. */
+export type Manifest = v.InferOutput<typeof manifestSchema>;
 
-interface PackageRecords {
-  versions: PackageVersionsResponse | null;
-  pointers: InstalledPackage[];
-  corruptPointerIds: string[];
-  downloads: DownloadRecord[];
-}
+export const OVERVIEW_RECORD = createDownloadRecord(OVERVIEW_ID, 'Overview map');
+export const INITIAL_MANIFEST: Manifest = {
+  publication: null,
+  downloads: [OVERVIEW_RECORD],
+  hasUnusedTiles: false,
+};
+
+const MANIFEST_KEY = 'packages/manifest';
+const MANIFEST_BACKUP_PATH = 'packages/manifest.json';
+const MANIFEST_FORMAT: RecordFormat<Manifest> = { version: 1, schema: manifestSchema };
 
 const VERSIONS_KEY = 'packages/versions';
-const POINTER_PREFIX = 'packages/installed/';
-const DOWNLOAD_PREFIX = 'packages/download/';
-
-const VERSIONS_FORMAT: RecordFormat<PackageVersionsResponse> = {
-  version: 1,
-  schema: packageVersionsResponseSchema,
-};
-const POINTER_FORMAT: RecordFormat<InstalledPackage> = {
-  version: 1,
-  schema: installedPackageSchema,
-};
-const DOWNLOAD_FORMAT: RecordFormat<DownloadRecord> = {
-  version: 1,
-  schema: v.object({ target: packageVersionSchema, isPaused: v.boolean() }),
+const VERSIONS_FORMAT: RecordFormat<Versions> = {
+  version: 2,
+  schema: versionsSchema,
+  migrations: {
+    1: v.object({ ...versionsSchema.entries, packages: v.array(format1VersionSchema) }),
+  },
 };
 
-function getFoundValues<Value>(storedRecords: StoredRecord<Value>[]): Value[] {
-  return storedRecords.flatMap((record) => (record.status === 'found' ? [record.value] : []));
+/** Null if neither the record nor its backup is intact. */
+export async function readManifest({ records, files }: Services): Promise<Manifest | null> {
+  let record = await records.readRecord(MANIFEST_KEY, MANIFEST_FORMAT);
+  if (record.status !== 'found') {
+    const backupText = await files.readText(MANIFEST_BACKUP_PATH).catch(() => null);
+    record = parseRecord(MANIFEST_KEY, MANIFEST_FORMAT, backupText);
+  }
+  return record.status === 'found' ? record.value : null;
 }
 
-export async function readVersions(records: RecordStore): Promise<PackageVersionsResponse | null> {
+export async function writeManifest(services: Services, manifest: Manifest): Promise<void> {
+  await services.records.writeRecord(MANIFEST_KEY, MANIFEST_FORMAT, manifest);
+  await services.files.writeFile(MANIFEST_BACKUP_PATH, serializeRecord(MANIFEST_FORMAT, manifest));
+}
+
+export async function readVersions({ records }: Services): Promise<Versions | null> {
   const record = await records.readRecord(VERSIONS_KEY, VERSIONS_FORMAT);
   return record.status === 'found' ? record.value : null;
 }
 
-export async function readPackageRecords(records: RecordStore): Promise<PackageRecords> {
-  const pointerKeys = await records.listKeys(POINTER_PREFIX);
-  const pointers = await records.readRecords(pointerKeys, POINTER_FORMAT);
-  const downloadKeys = await records.listKeys(DOWNLOAD_PREFIX);
-  return {
-    versions: await readVersions(records),
-    pointers: getFoundValues(pointers),
-    corruptPointerIds: pointers
-      .filter(({ status }) => status === 'corrupt')
-      .map(({ key }) => key.slice(POINTER_PREFIX.length)),
-    downloads: getFoundValues(await records.readRecords(downloadKeys, DOWNLOAD_FORMAT)),
-  };
-}
-
-export function readPointer(
-  records: RecordStore,
-  packageId: string,
-): Promise<StoredRecord<InstalledPackage>> {
-  return records.readRecord(POINTER_PREFIX + packageId, POINTER_FORMAT);
-}
-
-export function readDownloadRecord(
-  records: RecordStore,
-  packageId: string,
-): Promise<StoredRecord<DownloadRecord>> {
-  return records.readRecord(DOWNLOAD_PREFIX + packageId, DOWNLOAD_FORMAT);
-}
-
-export function writeVersions(
-  records: RecordStore,
-  versions: PackageVersionsResponse,
-): Promise<void> {
+export function writeVersions({ records }: Services, versions: Versions): Promise<void> {
   return records.writeRecord(VERSIONS_KEY, VERSIONS_FORMAT, versions);
-}
-
-export function writePointer(records: RecordStore, pointer: InstalledPackage): Promise<void> {
-  return records.writeRecord(POINTER_PREFIX + pointer.id, POINTER_FORMAT, pointer);
-}
-
-export function deletePointer(records: RecordStore, packageId: string): Promise<void> {
-  return records.deleteRecords([POINTER_PREFIX + packageId]);
-}
-
-export function writeDownloadRecord(records: RecordStore, download: DownloadRecord): Promise<void> {
-  return records.writeRecord(DOWNLOAD_PREFIX + download.target.id, DOWNLOAD_FORMAT, download);
-}
-
-export function deleteDownloadRecord(records: RecordStore, packageId: string): Promise<void> {
-  return records.deleteRecords([DOWNLOAD_PREFIX + packageId]);
 }

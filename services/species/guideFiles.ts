@@ -1,17 +1,18 @@
-import { integerSchema, parseOrNull } from '@ptarmigan/domain/schemas';
+import { integerSchema, parseItems, parseOrNull } from '@ptarmigan/domain/schemas';
 import {
   getImageUrlPath,
   guideSchema,
   guideVersionSchema,
   listDistinctImages,
   type Guide,
+  type Species,
   type SpeciesImage,
 } from '@ptarmigan/domain/species/guide';
 import * as v from 'valibot';
 
 import type { FileStore } from '@/device/fileStore';
 
-import { downloadVerifiedFile } from '../packages/verifiedDownload';
+import { fetchPart, transferEach } from '../packages/transfers';
 import { parseJson } from '../parseJson';
 import type { Services } from '../services';
 
@@ -23,7 +24,10 @@ export interface InstalledGuide extends Guide {
 
 const GUIDE_DIRECTORY = 'species';
 
-/** The pointer names the installed version. It is written only after all of that version's files. */
+/** Stored as received, so that an updated app can read a species that this one leaves out. */
+const rawGuideSchema = v.object({ ...guideVersionSchema.entries, species: v.array(v.unknown()) });
+
+/** The pointer names the installed version, and how many files it has once it is whole. */
 const POINTER_KEY = 'species/pointer';
 const POINTER_FORMAT = {
   version: 1,
@@ -38,25 +42,37 @@ function getImagePath({ sha256, format }: SpeciesImage): string {
   return `${GUIDE_DIRECTORY}/${sha256}.${format}`;
 }
 
+function parseGuide({ version, species }: v.InferOutput<typeof rawGuideSchema>): Guide {
+  return { version, species: parseItems(guideSchema.entries.species.item, species).items };
+}
+
 /** Null if the file is missing or damaged. */
 async function readGuideText(files: FileStore, version: string): Promise<Guide | null> {
   const path = getTextPath(version);
   if ((await files.getFileSize(path)) === null) return null;
-  return parseOrNull(guideSchema, parseJson(await files.readText(path)));
+  const rawGuide = parseOrNull(rawGuideSchema, parseJson(await files.readText(path)));
+  return rawGuide && parseGuide(rawGuide);
 }
 
 async function hasImageFile(files: FileStore, image: SpeciesImage): Promise<boolean> {
   return (await files.getFileSize(getImagePath(image))) === image.sizeBytes;
 }
 
-function downloadImage(services: Services, image: SpeciesImage): Promise<void> {
-  const { sha256, sizeBytes } = image;
-  return downloadVerifiedFile(
-    services,
-    { temporaryDirectory: GUIDE_DIRECTORY, urlPath: getImageUrlPath(image), sha256, sizeBytes },
-    { signal: new AbortController().signal, onProgress: () => {} },
-    ({ path }) => services.files.moveFile(path, getImagePath(image)),
-  );
+async function downloadImage(services: Services, image: SpeciesImage): Promise<void> {
+  if (await hasImageFile(services.files, image)) return;
+  const bytes = await fetchPart(services, image, { path: getImageUrlPath(image) });
+  await services.files.writeFile(getImagePath(image), bytes);
+}
+
+export async function deleteDamagedImages(
+  { files, computeSha256 }: Services,
+  species: Species[],
+): Promise<void> {
+  for (const image of listDistinctImages(species)) {
+    if (!(await hasImageFile(files, image))) continue;
+    const sha256 = await computeSha256(await files.readBytes(getImagePath(image)));
+    if (sha256 !== image.sha256) await files.deletePath(getImagePath(image));
+  }
 }
 
 async function deleteUnreferencedFiles(files: FileStore, referencedPaths: string[]): Promise<void> {
@@ -100,25 +116,36 @@ export async function isGuideCurrent({ api, files, records }: Services): Promise
   return version === pointer.value.version;
 }
 
-/** Installs the server's guide, fetching only the images that the phone lacks. */
-export async function installGuide(services: Services): Promise<void> {
+/**
+ * Installs the server's guide, fetching only the images that the phone lacks. A first guide is
+ * readable before its images arrive. An update takes the old guide's place only once it is whole.
+ */
+export async function installGuide(
+  services: Services,
+  onChange: () => Promise<void>,
+): Promise<void> {
   const { api, files, records } = services;
-  const guide = await api.sendRequest({
+  const rawGuide = await api.sendRequest({
     method: 'GET',
     path: '/species',
-    responseSchema: guideSchema,
+    responseSchema: rawGuideSchema,
   });
-  const { version } = guide;
-  const images = listDistinctImages(guide.species);
-  for (const image of images) {
-    if (!(await hasImageFile(files, image))) await downloadImage(services, image);
-  }
-  // `writeFile` is not atomic, so a repair must not rewrite text that is intact.
-  if (!(await readGuideText(files, version))) {
-    await files.writeFile(getTextPath(version), JSON.stringify(guide));
+  const { version, species } = parseGuide(rawGuide);
+  const images = listDistinctImages(species);
+  const paths = [getTextPath(version), ...images.map(getImagePath)];
+
+  async function writePointer(): Promise<void> {
+    await records.writeRecord(POINTER_KEY, POINTER_FORMAT, { version, fileCount: paths.length });
+    await onChange();
   }
 
-  const paths = [getTextPath(version), ...images.map(getImagePath)];
-  await records.writeRecord(POINTER_KEY, POINTER_FORMAT, { version, fileCount: paths.length });
+  // `writeFile` is not atomic, so a repair must not rewrite text that is intact.
+  const hasReadableGuide = (await readInstalledGuide(services)) !== null;
+  if (!(await readGuideText(files, version))) {
+    await files.writeFile(getTextPath(version), JSON.stringify(rawGuide));
+  }
+  if (!hasReadableGuide) await writePointer();
+  await transferEach(images, (image) => downloadImage(services, image));
+  await writePointer();
   await deleteUnreferencedFiles(files, paths);
 }

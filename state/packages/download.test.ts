@@ -1,16 +1,17 @@
+import { formatTilePath } from '@ptarmigan/domain/map/tileGrid';
 import { expect } from 'vitest';
 
-import {
-  expectDownloaded,
-  installRegion,
-  publishRegion,
-  REGION_ID,
-  test,
-  UPDATED_SEASON,
-} from '@/test/support/packagesTest';
-import { publishFixture } from '@/test/support/regulationFixtures';
+import { REGION_ID, type PackagesApp } from '@/test/support/packagesPhone';
+import { expectDownloaded, installRegion, publishRegion, test } from '@/test/support/packagesTest';
+import { getTileAt, TOK } from '@/test/support/regulationFixtures';
 
-import { selectPackageSummary } from './packageSummary';
+/** On the line between 20D and 20E. */
+const SHARED_TILE = getTileAt({ lat: 64.5, lon: -143 }, 9);
+const TOK_TILE = getTileAt(TOK, 14);
+
+function waitForMissingBundles(app: PackagesApp, bundleCount: number) {
+  return app.waitUntil(() => app.getSummary().missingBytes < 2200 * bundleCount);
+}
 
 test('a downloaded region opens after a cold start without a request', async ({
   backend,
@@ -20,17 +21,17 @@ test('a downloaded region opens after a cold start without a request', async ({
   const { published } = await installRegion(backend, phone);
   proxy.requestKinds = [];
 
-  await expectDownloaded(phone, await phone.launchApp(), published);
+  expectDownloaded(phone, await phone.launchApp(), published);
   expect(proxy.requestKinds).toEqual([]);
 });
 
-test('a region that was published without tiles can be downloaded', async ({ backend, phone }) => {
-  await publishFixture(backend, { tiles: null });
+test('a region that has no tiles can be downloaded', async ({ backend, phone }) => {
+  await publishRegion(backend);
   const app = await phone.launchAndSync();
 
-  await app.getState().startDownload(REGION_ID);
+  await app.getState().startDownload('region-4');
 
-  expect(app.getState().installed[REGION_ID]).toMatchObject({ isDownloaded: true, tileSet: null });
+  expect(app.getSummary('region-4').status).toBe('ready');
 });
 
 test('a double tap downloads each file once', async ({ backend, phone, proxy }) => {
@@ -38,129 +39,210 @@ test('a double tap downloads each file once', async ({ backend, phone, proxy }) 
   const app = await phone.launchAndSync();
   proxy.requestKinds = [];
 
-  await Promise.all([REGION_ID, REGION_ID].map(app.getState().startDownload));
+  await Promise.all([1, 2].map(() => app.getState().startDownload(REGION_ID)));
 
-  expect(proxy.countRequests('package')).toBe(1);
   expect(proxy.countRequests('bundle')).toBe(3);
 });
 
-test('progress rises from zero to the size shown before the download', async ({
+test('the size shown first is the space that the download then takes', async ({
   backend,
   phone,
 }) => {
   await publishRegion(backend);
   const app = await phone.launchAndSync();
-  const { totalBytes } = selectPackageSummary(app.getState(), REGION_ID);
-  const byteCounts: number[] = [];
-  app.subscribe((state) => {
-    const { receivedBytes } = selectPackageSummary(state, REGION_ID);
-    if (receivedBytes !== null) byteCounts.push(receivedBytes);
-  });
+  const expectedBytes = app.getState().usedBytes + app.getSummary().totalBytes;
 
   await app.getState().startDownload(REGION_ID);
 
-  expect(byteCounts).toEqual([...byteCounts].sort((first, second) => first - second));
-  expect([byteCounts[0], byteCounts.at(-1)]).toEqual([0, totalBytes]);
+  expect(app.getState().usedBytes).toBe(expectedBytes);
+});
+
+test('the missing bytes fall from the size shown first to zero', async ({ backend, phone }) => {
+  await publishRegion(backend);
+  const app = await phone.launchAndSync();
+  const { totalBytes } = app.getSummary();
+  const byteCounts: number[] = [];
+  app.subscribe(() => byteCounts.push(app.getSummary().missingBytes));
+
+  await app.getState().startDownload(REGION_ID);
+
+  expect(byteCounts).toEqual([...byteCounts].sort((first, second) => second - first));
+  expect([byteCounts[0], byteCounts.at(-1)]).toEqual([totalBytes, 0]);
+});
+
+test('a subunit of a downloaded region reads as downloaded with it', async ({ backend, phone }) => {
+  const { app } = await installRegion(backend, phone);
+
+  expect(app.getSummary('20E')).toMatchObject({ areaId: REGION_ID, status: 'ready' });
 });
 
 test('a paused download stays paused after a restart', async ({ backend, phone, proxy }) => {
   await publishRegion(backend);
   const app = await phone.launchAndSync();
   void app.getState().startDownload(REGION_ID);
-  await proxy.holdFile('bundle', 2);
+  await proxy.stallFiles('bundle');
 
   await app.getState().pauseDownload(REGION_ID);
 
-  const restartedApp = await phone.launchAndSync();
-  expect(restartedApp.getState().downloads[REGION_ID].status).toBe('paused');
+  expect((await phone.launchAndSync()).getSummary().status).toBe('paused');
 });
 
-test('resuming fetches only the bundles that are not held', async ({ backend, phone, proxy }) => {
+test('resuming fetches only the missing bundles, and reads no tile', async ({
+  backend,
+  phone,
+  proxy,
+}) => {
   const published = await publishRegion(backend);
-  const app = await phone.launchAndSync();
-  void app.getState().startDownload(REGION_ID);
-  await proxy.holdFile('bundle', 2);
-  await app.getState().pauseDownload(REGION_ID);
+  const firstApp = await phone.launchAndSync();
+  void firstApp.getState().startDownload(REGION_ID);
+  const { releaseFiles } = await proxy.stallFiles('bundle', 2);
+  await waitForMissingBundles(firstApp, 1);
+  phone.killApp();
+  releaseFiles();
   proxy.requestKinds = [];
+  const readPaths: unknown[] = [];
 
-  await app.getState().startDownload(REGION_ID);
+  const app = await phone.launchAndSync((name, [path]) => {
+    if (name === 'readBytes') readPaths.push(path);
+  });
 
-  expect(proxy.countRequests('package')).toBe(0);
   expect(proxy.countRequests('bundle')).toBe(1);
-  await expectDownloaded(phone, app, published);
+  expect(readPaths).not.toContainEqual(expect.stringContaining('.png'));
+  expectDownloaded(phone, app, published);
 });
 
-test('pausing a download lets the next one in the queue run', async ({ backend, phone, proxy }) => {
+test('pausing a download lets the next one run', async ({ backend, phone, proxy }) => {
   await publishRegion(backend);
   const app = await phone.launchAndSync();
   void app.getState().startDownload(REGION_ID);
-  await proxy.holdFile('bundle');
-  const secondDownload = app.getState().startDownload('2');
+  await proxy.stallFiles('bundle');
+  void app.getState().startDownload('region-2');
 
   await app.getState().pauseDownload(REGION_ID);
-  await secondDownload;
 
-  expect(app.getState().installed['2'].isDownloaded).toBe(true);
+  expect(app.getSummary('region-2').status).toBe('ready');
 });
 
 test('cancelling a first download leaves no file', async ({ backend, phone, proxy }) => {
   await publishRegion(backend);
   const app = await phone.launchAndSync();
+  const pathsBefore = phone.listPaths();
   void app.getState().startDownload(REGION_ID);
-  await proxy.holdFile('bundle', 2);
+  await proxy.stallFiles('bundle', 2);
+  await waitForMissingBundles(app, 1);
 
   await app.getState().cancelDownload(REGION_ID);
 
-  expect(selectPackageSummary(app.getState(), REGION_ID).status).toBe('none');
-  expect(phone.listRegionPaths()).toEqual([]);
+  expect(app.getSummary().status).toBe('none');
+  expect(phone.listPaths()).toEqual(pathsBefore);
 });
 
-test('after one season changes, Update fetches the package file and no tile', async ({
+test('deleting a region offline removes its files and no others', async ({
   backend,
   phone,
   proxy,
 }) => {
-  const { app } = await installRegion(backend, phone);
-  const update = await publishRegion(backend, { seasonText: UPDATED_SEASON });
-  proxy.requestKinds = [];
+  await publishRegion(backend);
+  const app = await phone.launchAndSync();
+  const pathsBefore = phone.listPaths();
+  await app.getState().startDownload(REGION_ID);
+  proxy.isOffline = true;
 
-  await app.getState().updatePackage(REGION_ID);
+  await app.getState().deleteDownload(REGION_ID);
 
-  expect(proxy.countRequests('package')).toBe(1);
-  expect(proxy.countRequests('bundle')).toBe(0);
-  await expectDownloaded(phone, app, update);
+  expect(phone.listPaths()).toEqual(pathsBefore);
+  expect((await phone.launchApp()).getSummary().status).toBe('none');
 });
 
-test('a downloaded region is not updated unasked', async ({ backend, phone }) => {
+test('a deleted region is not fetched back', async ({ backend, phone, proxy }) => {
+  const { app } = await installRegion(backend, phone);
+  proxy.requestKinds = [];
+
+  await app.getState().deleteDownload(REGION_ID);
+  await app.getState().syncWithServer();
+
+  expect(proxy.requestKinds).toEqual(['other']);
+});
+
+test('a newer map waits for Update, and the old one stays in use', async ({ backend, phone }) => {
   const { app, published } = await installRegion(backend, phone);
-  await publishRegion(backend, { seasonText: UPDATED_SEASON });
+  await publishRegion(backend, { tileRevision: 2 });
 
   await app.getState().syncWithServer();
 
-  await expectDownloaded(phone, app, published);
-  expect(selectPackageSummary(app.getState(), REGION_ID).status).toBe('stale');
+  expect(app.getSummary().status).toBe('stale');
+  expectDownloaded(phone, app, published);
 });
 
-test('the old version opens while its update is stalled', async ({ backend, phone, proxy }) => {
-  const { published } = await installRegion(backend, phone);
-  await publishRegion(backend, { seasonText: UPDATED_SEASON });
-  const app = await phone.launchAndSync();
+test('a newer overview arrives by itself', async ({ backend, phone }) => {
+  const { app } = await installRegion(backend, phone);
+  const [overviewPath] = phone.listPaths('tiles/4/');
+  const oldTile = phone.files.contents.get(overviewPath);
+  await publishRegion(backend, { tileRevision: 2 });
 
-  void app.getState().startDownload(REGION_ID);
-  await proxy.holdFile('package');
+  await app.getState().syncWithServer();
 
-  await expectDownloaded(phone, app, published);
+  expect(phone.files.contents.get(overviewPath)).not.toEqual(oldTile);
 });
 
-test('deleting a region removes its files and no others', async ({ backend, phone }) => {
-  await publishRegion(backend);
-  await phone.files.writeFile('harvests/draft.json', '{}');
-  const app = await phone.launchAndSync();
-  const pathsBefore = [...phone.files.contents.keys()];
+test('Update replaces the tiles in place', async ({ backend, phone }) => {
+  const { app } = await installRegion(backend, phone);
+  const tilePaths = phone.listPaths('.png');
+  const update = await publishRegion(backend, { tileRevision: 2 });
+  await app.getState().syncWithServer();
+
   await app.getState().startDownload(REGION_ID);
 
-  await app.getState().deletePackage(REGION_ID);
+  expectDownloaded(phone, app, update);
+  expect(phone.listPaths('.png')).toEqual(tilePaths);
+  expect(phone.listPaths('markers/')).toHaveLength(tilePaths.length);
+});
 
-  expect([...phone.files.contents.keys()]).toEqual(pathsBefore);
-  expect((await phone.launchApp()).getState().installed).not.toHaveProperty(REGION_ID);
+test('one new tile costs one bundle', async ({ backend, phone, proxy }) => {
+  const { app } = await installRegion(backend, phone);
+  const update = await publishRegion(backend, { bundleCount: 4 });
+  proxy.requestKinds = [];
+
+  await app.getState().syncWithServer();
+  await app.getState().startDownload(REGION_ID);
+
+  expect(proxy.countRequests('bundle')).toBe(1);
+  expectDownloaded(phone, app, update);
+});
+
+test('a tile that is no longer published is deleted', async ({ backend, phone }) => {
+  const { app } = await installRegion(backend, phone, { bundleCount: 4 });
+  await publishRegion(backend);
+
+  await app.getState().syncWithServer();
+
+  expect(phone.listPaths('tiles/18/')).toHaveLength(3);
+});
+
+test('a single unit brings its own tiles and no others', async ({ backend, phone }) => {
+  await publishRegion(backend, { extraTiles: [SHARED_TILE, TOK_TILE] });
+  const app = await phone.launchAndSync();
+  const overviewPaths = phone.listPaths('.png');
+
+  await app.getState().startDownload('12');
+
+  expect(phone.listPaths('.png')).toEqual([
+    `packages/tiles/${formatTilePath(TOK_TILE)}`,
+    ...overviewPaths,
+  ]);
+  expect([app.getSummary('12').status, app.getSummary('20E').status]).toEqual(['ready', 'none']);
+});
+
+test('a deletion keeps the tiles that another download shares', async ({ backend, phone }) => {
+  await publishRegion(backend, { extraTiles: [SHARED_TILE, TOK_TILE] });
+  const app = await phone.launchAndSync();
+  await app.getState().startDownload('20D');
+  const pathsBefore = phone.listPaths();
+  await app.getState().startDownload(REGION_ID);
+
+  await app.getState().deleteDownload(REGION_ID);
+
+  expect(phone.listPaths()).toEqual(pathsBefore);
+  expect(pathsBefore).toContain(`packages/tiles/${formatTilePath(SHARED_TILE)}`);
+  expect(app.getSummary('20D').status).toBe('ready');
 });

@@ -1,61 +1,105 @@
 import { expect } from 'vitest';
 
-import { publishRegion, REGION_ID, test, type PackagesPhone } from '@/test/support/packagesTest';
+import { REGION_ID, type PackagesPhone } from '@/test/support/packagesPhone';
 import {
-  ANCHORAGE,
-  CHICKEN,
-  getTileAt,
-  listTilesNear,
-  publishFixture,
-} from '@/test/support/regulationFixtures';
+  expectDownloaded,
+  installRegion,
+  listSeasons,
+  publishRegion,
+  test,
+  UPDATED_SEASON,
+} from '@/test/support/packagesTest';
 
-import { selectPackageSummary } from './packageSummary';
+const TWO_MEGABYTES = { bundleCount: 10, tileBytes: 200_000 };
 
-async function limitFreeSpace({ files }: PackagesPhone, freeBytes: number) {
-  files.capacityBytes += freeBytes - (await files.getFreeBytes());
+function limitFreeSpace({ files }: PackagesPhone, freeBytes: number) {
+  files.capacityBytes = Buffer.concat([...files.contents.values()]).length + freeBytes;
 }
 
-test(
-  'D5: the second of two 60 MB regions is refused with 100 MB free, and a harvest still fits',
-  { timeout: 180_000 },
-  async ({ backend, phone }) => {
-    const addresses = [
-      getTileAt(CHICKEN, 4),
-      ...listTilesNear(CHICKEN, 240),
-      ...listTilesNear(ANCHORAGE, 240),
-    ];
-    await publishFixture(backend, { tiles: { addresses, sizeBytes: 250_000 } });
-    const app = await phone.launchAndSync();
-    await limitFreeSpace(phone, 100e6);
+test('a download that does not fit beside the reserve is refused with the amount to free', async ({
+  backend,
+  phone,
+}) => {
+  await publishRegion(backend, TWO_MEGABYTES);
+  const app = await phone.launchAndSync();
+  limitFreeSpace(phone, 20.5e6);
 
-    await Promise.all([REGION_ID, '2'].map(app.getState().startDownload));
+  await app.getState().startDownload(REGION_ID);
 
-    expect(selectPackageSummary(app.getState(), REGION_ID).status).toBe('ready');
-    expect(selectPackageSummary(app.getState(), '2')).toMatchObject({
-      status: 'none',
-      errorMessage: 'Not enough space. Free 40.1 MB on this phone and try again.',
-    });
-    await expect(phone.files.writeFile('harvests/moose.json', '{}')).resolves.toBeUndefined();
-  },
-);
+  expect(app.getSummary()).toMatchObject({
+    status: 'failed',
+    isLowOnSpace: true,
+    errorMessage: 'Not enough space. Free 1.5 MB on this phone and try again.',
+  });
+  expect(phone.listPaths('tiles/18/')).toEqual([]);
+});
 
 test('a download stops short of the reserve if the phone fills up meanwhile', async ({
   backend,
   phone,
   proxy,
 }) => {
-  await publishRegion(backend, { bundleCount: 10 });
+  await publishRegion(backend, TWO_MEGABYTES);
   const app = await phone.launchAndSync();
   const download = app.getState().startDownload(REGION_ID);
-  const { body, response } = await proxy.holdFile('bundle');
+  const { releaseFiles } = await proxy.stallFiles('bundle');
 
-  await limitFreeSpace(phone, 21e6);
-  response.end(body);
+  limitFreeSpace(phone, 21e6);
+  releaseFiles();
   await download;
 
-  expect(app.getState().downloads[REGION_ID]).toMatchObject({
-    status: 'failed',
-    errorMessage: 'Not enough space. Free 1.0 MB on this phone and try again.',
-  });
+  expect(app.getSummary().status).toBe('failed');
   expect(await phone.files.getFreeBytes()).toBeGreaterThan(20e6);
+});
+
+test('"Try anyway" finishes on a phone that reports too little free space', async ({
+  backend,
+  phone,
+}) => {
+  phone.files.getFreeBytes = async () => 21e6;
+  const { app, published } = await installRegion(backend, phone, TWO_MEGABYTES);
+
+  await app.getState().startDownload(REGION_ID, { ignoresFreeSpace: true });
+
+  expectDownloaded(phone, app, published);
+});
+
+test('"Try anyway" on a disk that is really full names it, and leaves the reserve free', async ({
+  backend,
+  phone,
+}) => {
+  await publishRegion(backend, TWO_MEGABYTES);
+  const app = await phone.launchAndSync();
+  limitFreeSpace(phone, 21e6);
+  await app.getState().startDownload(REGION_ID);
+
+  await app.getState().startDownload(REGION_ID, { ignoresFreeSpace: true });
+
+  expect(app.getSummary()).toMatchObject({
+    status: 'failed',
+    isLowOnSpace: false,
+    errorMessage: 'Could not save on this phone. Free some space and try again.',
+  });
+  expect(await phone.files.getFreeBytes()).toBeGreaterThan(19.9e6);
+});
+
+test('new rules arrive on a phone that has no room for a download', async ({ backend, phone }) => {
+  const { app } = await installRegion(backend, phone);
+  await publishRegion(backend, { seasonText: UPDATED_SEASON, tileRevision: 2 });
+  limitFreeSpace(phone, 100_000);
+
+  await app.getState().syncWithServer();
+
+  expect(listSeasons(await phone.launchApp())).toEqual([UPDATED_SEASON, UPDATED_SEASON]);
+});
+
+test('a download can be deleted although no record can be written', async ({ backend, phone }) => {
+  await installRegion(backend, phone);
+  const app = await phone.launchApp((name) => {
+    if (name === 'multiSet') throw new Error('The disk is full.');
+  });
+
+  await app.getState().deleteDownload(REGION_ID);
+
+  expect(phone.listPaths('tiles/18/')).toEqual([]);
 });

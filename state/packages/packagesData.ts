@@ -1,94 +1,68 @@
-import {
-  isBehindServer,
-  type InstalledPackage,
-  type PackageDamage,
-} from '@ptarmigan/domain/downloads/installedPackage';
-import { findPublishedVersion, type VersionCheck } from '@ptarmigan/domain/downloads/outdated';
-import type { PackageContent, RegionRules } from '@ptarmigan/domain/downloads/storedPackage';
-import { STATEWIDE_PACKAGE_ID, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
+import type { Download } from '@ptarmigan/domain/downloads/download';
+import type { Versions } from '@ptarmigan/domain/downloads/outdated';
+import type { DocumentName, Publication } from '@ptarmigan/domain/downloads/publication';
+import type { DocumentValues, HeldDocument } from '@ptarmigan/domain/downloads/rules';
+import type { EmergencyOrder, LeafArea } from '@ptarmigan/domain/regulations/regulation';
 
-import type { Download } from '@/services/packages/downloadQueue';
+import type { Failure } from '@/services/failure';
+import { INITIAL_MANIFEST, type Manifest } from '@/services/packages/packageRecords';
+import type { PartStore } from '@/services/packages/partStore';
+import type { TileStore } from '@/services/packages/tileStore';
+import type { Services } from '@/services/services';
 
-type ByPackageId<Value> = Record<string, Value>;
+/** The last three are tasks of the scheduler, and each of those starts the next. */
+export type StepName = 'load' | 'save' | 'rules' | 'documents' | 'downloads';
 
-export interface RulesFailure {
-  reason: 'offline' | 'notPublished' | 'damaged' | 'other';
-  message: string;
+export interface PackagesData {
+  /** Until this is true, an empty state does not mean that the phone holds nothing. */
+  isLoaded: boolean;
+  /** Why the last run of each step failed. */
+  failures: Partial<Record<StepName, Failure>>;
+  isCheckingRules: boolean;
+  versions: Versions | null;
+  emergencyOrders: EmergencyOrder[];
+  manifest: Manifest;
+  publication: Publication | null;
+  /** Each is read when a screen first asks for it. */
+  documents: { [Name in DocumentName]: HeldDocument<DocumentValues[Name]> };
+  /** The exact boundaries in use, by leaf id. */
+  boundaries: Record<string, LeafArea>;
+  /** These three are derived from `manifest` and the files on disk. */
+  downloads: Download[];
+  hasRulesAndDocuments: boolean;
+  usedBytes: number;
+  /** Rises when the map should read its tiles again. */
+  tileRevision: number;
 }
 
-export interface PackagesData extends VersionCheck {
-  /** Unless this is "loaded", an empty `installed` does not mean that the phone holds nothing. */
-  loadStatus: 'loading' | 'loaded' | 'failed';
-  installed: ByPackageId<InstalledPackage>;
-  /** A package whose pointer is corrupt is listed here and not in `installed`. */
-  damage: ByPackageId<PackageDamage>;
-  /** The installed packages that `verifyPackages` has read back. Its findings go to `damage`. */
-  verifications: ByPackageId<'completed' | 'unreadable'>;
-  downloads: ByPackageId<Download>;
-  /** Why the last start, pause, cancel or delete was refused. */
-  commandErrors: ByPackageId<string>;
-  /** The statewide package, once it has been read. Its simplified outlines stay in memory. */
-  statewide: PackageFile | null;
-  rules: ByPackageId<RegionRules>;
-  rulesFailures: ByPackageId<RulesFailure>;
-  isFetchingRules: ByPackageId<boolean>;
-}
-
-export interface PackagesDataStore {
+/** What the parts of the store share. */
+export interface PackagesContext {
+  services: Services;
+  parts: PartStore;
+  tiles: TileStore;
   getState: () => PackagesData;
   setState: (changes: Partial<PackagesData>) => void;
+  /** Saves `versions` and `manifest` if they have changed. A failure goes to `failures.save`. */
+  saveRecords: () => Promise<void>;
 }
 
 export const INITIAL_PACKAGES_DATA: PackagesData = {
-  loadStatus: 'loading',
+  isLoaded: false,
+  failures: {},
+  isCheckingRules: false,
   versions: null,
-  isServerUnreachable: false,
-  installed: {},
-  damage: {},
-  verifications: {},
-  downloads: {},
-  commandErrors: {},
-  statewide: null,
-  rules: {},
-  rulesFailures: {},
-  isFetchingRules: {},
+  emergencyOrders: [],
+  manifest: INITIAL_MANIFEST,
+  publication: null,
+  documents: {
+    outlines: { status: 'loading', value: { areas: [], outlineErrorMeters: 0 } },
+    specialAreas: { status: 'loading', value: [] },
+    sections: { status: 'loading', value: [] },
+    places: { status: 'loading', value: [] },
+  },
+  boundaries: {},
+  downloads: [],
+  hasRulesAndDocuments: false,
+  usedBytes: 0,
+  tileRevision: 0,
 };
-
-/** A copy of `record` with `value` at `packageId`, or without that key if `value` is undefined. */
-export function replaceEntry<Value>(
-  record: ByPackageId<Value>,
-  packageId: string,
-  value: Value | undefined,
-): ByPackageId<Value> {
-  if (record[packageId] === value) return record;
-  const copy = { ...record };
-  if (value === undefined) delete copy[packageId];
-  else copy[packageId] = value;
-  return copy;
-}
-
-/** The changes that keep `content` in memory. A region's file, with its geometry, is dropped. */
-export function getContentChanges(
-  data: PackagesData,
-  packageId: string,
-  content: PackageContent | undefined,
-): Partial<PackagesData> {
-  return {
-    statewide: packageId === STATEWIDE_PACKAGE_ID ? (content?.file ?? null) : data.statewide,
-    rules: replaceEntry(data.rules, packageId, content?.rules),
-    rulesFailures: replaceEntry(data.rulesFailures, packageId, undefined),
-  };
-}
-
-/** Whether the user downloaded the package. A corrupt pointer is assumed to be a download's. */
-export function isKeptOffline({ installed, damage }: PackagesData, packageId: string): boolean {
-  return installed[packageId]?.isDownloaded ?? packageId in damage;
-}
-
-/** Whether the phone holds a version of the package other than the one that the server lists. */
-export function isPackageBehind({ installed, versions }: PackagesData, packageId: string): boolean {
-  const pointer = installed[packageId];
-  return (
-    pointer !== undefined && isBehindServer(pointer, findPublishedVersion(versions, packageId))
-  );
-}

@@ -4,19 +4,22 @@ import type { AddressInfo } from 'node:net';
 
 import type { TestBackend } from './testBackend';
 
+type FileKind = 'package' | 'document' | 'bundle';
+
 interface FileResponse {
-  kind: 'package' | 'bundle';
+  kind: FileKind;
   body: Buffer;
   /** Its headers are set, and none of its body has been written. */
   response: ServerResponse;
 }
 
-function classifyUrl(url: string): FileResponse['kind'] | 'other' {
+function classifyRequest(url: string, contentType: unknown): FileKind | 'other' {
   if (url.startsWith('/regions/')) return 'package';
-  return url.startsWith('/packages/bundles/') ? 'bundle' : 'other';
+  if (!url.startsWith('/packages/bundles/')) return 'other';
+  return contentType === 'application/zip' ? 'bundle' : 'document';
 }
 
-function sendWholeFile({ body, response }: FileResponse) {
+export function sendWholeFile({ body, response }: FileResponse) {
   response.end(body);
 }
 
@@ -25,31 +28,46 @@ export async function startDownloadProxy(backend: TestBackend) {
   const controls = {
     isOffline: false,
     sendFile: sendWholeFile,
-    requestKinds: [] as ReturnType<typeof classifyUrl>[],
+    requestKinds: [] as ReturnType<typeof classifyRequest>[],
   };
 
   const server = createServer(async (request, response) => {
-    const kind = classifyUrl(request.url!);
-    controls.requestKinds.push(kind);
     if (controls.isOffline) return response.destroy();
-    const { statusCode, rawPayload: body } = await backend.sendRequest('GET', request.url!);
-    response.writeHead(statusCode, { 'transfer-encoding': 'chunked' });
-    if (kind === 'other' || statusCode !== 200) response.end(body);
-    else controls.sendFile({ kind, body, response });
+    const etag = request.headers['if-none-match'];
+    const reply = await backend.apiServer.inject({
+      url: request.url!,
+      headers: etag ? { 'if-none-match': etag } : {},
+    });
+    const { 'content-length': _contentLength, ...headers } = reply.headers;
+    const kind = classifyRequest(request.url!, headers['content-type']);
+    controls.requestKinds.push(kind);
+    response.writeHead(reply.statusCode, headers);
+    if (kind === 'other' || reply.statusCode !== 200) response.end(reply.rawPayload);
+    else controls.sendFile({ kind, body: reply.rawPayload, response });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return Object.assign(controls, {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    countRequests: (kind: FileResponse['kind']) =>
+    countRequests: (kind: FileKind) =>
       controls.requestKinds.filter((requestKind) => requestKind === kind).length,
-    /** Lets `sentCount` files of `kind` pass, and resolves to the next one without sending it. */
-    holdFile: (kind: FileResponse['kind'], sentCount = 0) =>
-      new Promise<FileResponse>((resolve) => {
+    /** Sends files of `kind` through `sendFile`, and all others whole. */
+    interceptFiles: (kind: FileKind, sendFile: (file: FileResponse) => void) => {
+      controls.sendFile = (file) => (file.kind === kind ? sendFile(file) : sendWholeFile(file));
+    },
+    /** Lets `sentCount` files of `kind` pass, and stalls the rest. Resolves at the first stall. */
+    stallFiles: (kind: FileKind, sentCount = 0) =>
+      new Promise<{ releaseFiles: () => void }>((resolve) => {
+        const stalledFiles: FileResponse[] = [];
         let fileCount = 0;
+        function releaseFiles() {
+          controls.sendFile = sendWholeFile;
+          stalledFiles.forEach(sendWholeFile);
+        }
         controls.sendFile = (file) => {
-          if (file.kind === kind && fileCount++ === sentCount) resolve(file);
-          else sendWholeFile(file);
+          if (file.kind !== kind || fileCount++ < sentCount) return sendWholeFile(file);
+          stalledFiles.push(file);
+          resolve({ releaseFiles });
         };
       }),
     closeProxy: () => server.close().closeAllConnections(),

@@ -1,13 +1,15 @@
 import type { FileStore } from '@/device/fileStore';
 
+const UNLIMITED_BYTES = 1e10;
+
 interface MemoryFileStore extends FileStore {
   contents: Map<string, Buffer>;
   /** A write that would exceed this fails, as on a full disk. */
   capacityBytes: number;
 }
 
-/** An in-memory FileStore that downloads over real HTTP. Tests inspect it through `contents`. */
-export function createMemoryFileStore(capacityBytes = 1e10): MemoryFileStore {
+/** An in-memory FileStore. Tests inspect it through `contents`. */
+export function createMemoryFileStore(capacityBytes = UNLIMITED_BYTES): MemoryFileStore {
   const contents = new Map<string, Buffer>();
 
   function readFile(path: string) {
@@ -21,6 +23,7 @@ export function createMemoryFileStore(capacityBytes = 1e10): MemoryFileStore {
   }
 
   function getFreeBytes() {
+    if (store.capacityBytes === UNLIMITED_BYTES) return UNLIMITED_BYTES;
     return [...contents.values()].reduce((total, file) => total - file.length, store.capacityBytes);
   }
 
@@ -41,7 +44,8 @@ export function createMemoryFileStore(capacityBytes = 1e10): MemoryFileStore {
       contents.delete(sourcePath);
     },
     deletePath: async (path) => {
-      for (const filePath of [path, ...listDescendants(path)]) contents.delete(filePath);
+      if (contents.delete(path)) return;
+      for (const filePath of listDescendants(path)) contents.delete(filePath);
     },
     listDirectory: async (path) => {
       const names = listDescendants(path).map(
@@ -52,16 +56,6 @@ export function createMemoryFileStore(capacityBytes = 1e10): MemoryFileStore {
     getFileSize: async (path) => contents.get(path)?.length ?? null,
     getFreeBytes: async () => getFreeBytes(),
     getImageUri: async (path) => `memory:///${path}`,
-    downloadFile: async (url, path, { signal, onProgress }) => {
-      const response = await fetch(url, { signal });
-      if (!response.ok || !response.body)
-        throw new Error(`GET ${url} answered ${response.status}.`);
-      contents.set(path, Buffer.alloc(0));
-      for await (const chunk of response.body) {
-        writeFile(path, Buffer.concat([readFile(path), chunk]));
-        onProgress(readFile(path).length);
-      }
-    },
   };
   return store;
 }

@@ -1,99 +1,45 @@
+import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import { unzipSync } from 'fflate';
-import { expect } from 'vitest';
+import { test as baseTest, expect } from 'vitest';
 
-import { getTileDirectory } from '@/services/packages/paths';
-import { createRecordStore } from '@/services/storage/recordStore';
-import { createClockStore } from '@/state/clockStore';
-import { createPackagesStore } from '@/state/packagesStore';
+import { TILE_DIRECTORY } from '@/services/packages/tileStore';
 
-import { test as backendTest } from './backendTest';
 import { startDownloadProxy, type DownloadProxy } from './downloadProxy';
 import {
+  createPackagesPhone,
+  REGION_ID,
+  type PackagesApp,
+  type PackagesPhone,
+} from './packagesPhone';
+import {
   CHICKEN,
-  fetchPackage,
+  fetchPart,
+  fetchTileList,
+  FIXTURE_AREAS,
   getTileAt,
-  listTilesNear,
   publishFixture,
 } from './regulationFixtures';
-import type { TestBackend } from './testBackend';
-import { createTestPhone } from './testPhone';
+import { startTestBackend, type TestBackend } from './testBackend';
 
-/** The region that holds Chicken, Unit 20E and hunt RC867. */
-export const REGION_ID = '3';
+export const ORIGINAL_SEASON = 'Oct. 27 - Mar. 31';
 export const UPDATED_SEASON = 'Oct. 27 - Feb. 15';
 
-/** Runs before each file, storage or API call. It may throw, to make that call fail. */
-export type Interceptor = (operationName: string, parameters: unknown[]) => void | Promise<void>;
-
-function interceptCalls<Target extends object>(target: Target, interceptor: Interceptor): Target {
-  const wrappers = Object.entries(target)
-    .filter(([, member]) => typeof member === 'function')
-    .map(([name, operation]) => [
-      name,
-      async (...parameters: unknown[]) => {
-        await interceptor(name, parameters);
-        return operation(...parameters);
-      },
-    ]);
-  return { ...target, ...Object.fromEntries(wrappers) };
-}
-
-function createPackagesPhone(apiUrl: string) {
-  const { files, storage, services } = createTestPhone(apiUrl);
-  let runningProcessId = 0;
-
-  /** Nothing that the running app does from now on has any effect. */
-  function killApp() {
-    runningProcessId += 1;
-  }
-
-  /** A cold start, which makes no request. */
-  async function launchApp(interceptor: Interceptor = () => {}) {
-    killApp();
-    const processId = runningProcessId;
-    const interceptCall: Interceptor = async (name, parameters) => {
-      if (processId === runningProcessId) await interceptor(name, parameters);
-      if (processId !== runningProcessId) await new Promise(() => {});
-    };
-    const records = createRecordStore(interceptCalls(storage, interceptCall));
-    const clock = createClockStore(records);
-    const store = createPackagesStore({
-      clock,
-      services: {
-        ...services,
-        records,
-        files: interceptCalls(files, interceptCall),
-        api: interceptCalls(services.api, interceptCall),
-      },
-    });
-    await clock.getState().loadFromStorage();
-    await store.getState().loadFromStorage();
-    return { ...store, clock };
-  }
-
-  return {
-    files,
-    storage,
-    services,
-    killApp,
-    launchApp,
-    /** Launches and waits for the first synchronization, which installs the statewide package. */
-    launchAndSync: async () => {
-      const app = await launchApp();
-      await app.getState().syncWithServer();
-      return app;
+/** A `phone` whose requests reach `backend` through `proxy`. A file's tests share the backend. */
+export const test = baseTest.extend<{
+  backend: TestBackend;
+  proxy: DownloadProxy;
+  phone: PackagesPhone;
+}>({
+  backend: [
+    async ({}, use) => {
+      const backend = await startTestBackend();
+      await use(backend);
+      await backend.closeBackend();
     },
-    listRegionPaths: () =>
-      [...files.contents.keys()].filter((path) => path.startsWith(`packages/${REGION_ID}/`)).sort(),
-  };
-}
-
-export type PackagesPhone = ReturnType<typeof createPackagesPhone>;
-export type PackagesApp = Awaited<ReturnType<PackagesPhone['launchApp']>>;
-
-/** Adds a `phone` whose requests reach the backend through `proxy`. */
-export const test = backendTest.extend<{ proxy: DownloadProxy; phone: PackagesPhone }>({
+    { scope: 'file' },
+  ],
   proxy: async ({ backend }, use) => {
+    backend.faults.setFault({ kind: 'none' });
     const proxy = await startDownloadProxy(backend);
     await use(proxy);
     proxy.closeProxy();
@@ -105,51 +51,83 @@ export const test = backendTest.extend<{ proxy: DownloadProxy; phone: PackagesPh
   },
 });
 
-/** Publishes the fixture with two 100 KB tiles to a bundle. Resolves to what the region holds. */
-export async function publishRegion(
-  backend: TestBackend,
-  { bundleCount = 3, tileRevision = 1, seasonText = 'Oct. 27 - Mar. 31' } = {},
-) {
-  const addresses = [getTileAt(CHICKEN, 4), ...listTilesNear(CHICKEN, bundleCount * 2)];
-  await publishFixture(backend, {
-    hunts: [{ season_text: seasonText }],
-    tiles: { addresses, sizeBytes: 100_000, revision: tileRevision },
-  });
+const DEFAULT_OPTIONS = {
+  areas: FIXTURE_AREAS as object[],
+  /** Of the hunts in 20E and 14C, which are in two regions. */
+  seasonText: ORIGINAL_SEASON,
+  /** Each is one tile near Chicken. */
+  bundleCount: 3,
+  extraTiles: [] as TileAddress[],
+  tileBytes: 2000,
+  tileRevision: 1,
+};
 
-  const { version, tiles: tileSet } = await fetchPackage(backend, REGION_ID);
-  expect(tileSet!.bundles).toHaveLength(bundleCount);
-  const tiles: Record<string, Uint8Array> = {};
-  for (const { sha256 } of tileSet!.bundles) {
-    const response = await backend.sendRequest('GET', `/packages/bundles/${sha256}`);
-    Object.assign(tiles, unzipSync(response.rawPayload));
-  }
-  return { version, seasonText, tiles };
+interface PublishedRegion {
+  seasonText: string;
+  tiles: Record<string, Uint8Array>;
 }
 
-type PublishedRegion = Awaited<ReturnType<typeof publishRegion>>;
+let lastPublication: { key: string; region: PublishedRegion } | undefined;
+
+/** Publishes the fixture, unless it is published already. Resolves to what the region holds. */
+export async function publishRegion(
+  backend: TestBackend,
+  overrides: Partial<typeof DEFAULT_OPTIONS> = {},
+) {
+  const options = { ...DEFAULT_OPTIONS, ...overrides };
+  const key = JSON.stringify([backend.databaseUrl, options]);
+  if (lastPublication?.key === key) return lastPublication.region;
+
+  const { areas, seasonText, bundleCount, extraTiles, tileBytes, tileRevision } = options;
+  const { z, x, y } = getTileAt(CHICKEN, 18);
+  const detailTiles = Array.from({ length: bundleCount }, (_, index) => ({
+    z,
+    x: x + 8 * (index % 16),
+    y: y + 8 * Math.floor(index / 16),
+  }));
+  const addresses = [getTileAt(CHICKEN, 4), ...detailTiles, ...extraTiles];
+  await publishFixture(backend, {
+    areas,
+    hunts: [{ season_text: seasonText }, { unit: '14', subunit: 'C', season_text: seasonText }],
+    tiles: { addresses, sizeBytes: tileBytes, revision: tileRevision },
+  });
+
+  const tiles: PublishedRegion['tiles'] = {};
+  for (const { sha256 } of await fetchTileList(backend, '3')) {
+    Object.assign(tiles, unzipSync((await fetchPart(backend, sha256)).rawPayload));
+  }
+  lastPublication = { key, region: { seasonText, tiles } };
+  return lastPublication.region;
+}
 
 /** Publishes the region and downloads it. */
-export async function installRegion(backend: TestBackend, phone: PackagesPhone) {
-  const published = await publishRegion(backend);
+export async function installRegion(
+  backend: TestBackend,
+  phone: PackagesPhone,
+  overrides?: Partial<typeof DEFAULT_OPTIONS>,
+) {
+  const published = await publishRegion(backend, overrides);
   const app = await phone.launchAndSync();
   await app.getState().startDownload(REGION_ID);
   return { app, published };
 }
 
-/** Fails unless the region is listed as downloaded, with the rules and every tile of `expected`. */
-export async function expectDownloaded(
+export function listSeasons(app: PackagesApp) {
+  return app.getState().publication?.rules.entries.map(({ seasonText }) => seasonText);
+}
+
+/** Fails unless the region works offline, with the rules and every tile of `expected`. */
+export function expectDownloaded(
   phone: PackagesPhone,
   app: PackagesApp,
   expected: PublishedRegion,
 ) {
-  await app.getState().loadRules(REGION_ID);
-  const { installed, rules } = app.getState();
-  expect(installed[REGION_ID]).toMatchObject({ version: expected.version, isDownloaded: true });
-  expect(rules[REGION_ID]?.entries).toMatchObject([{ seasonText: expected.seasonText }]);
-
-  const directory = getTileDirectory(installed[REGION_ID]);
+  expect(app.getState().downloads).toContainEqual(
+    expect.objectContaining({ areaId: REGION_ID, isUsable: true }),
+  );
+  expect(listSeasons(app)).toEqual([expected.seasonText, expected.seasonText]);
   const differingTiles = Object.keys(expected.tiles).filter(
-    (name) => !phone.files.contents.get(`${directory}/${name}`)?.equals(expected.tiles[name]),
+    (name) => !phone.files.contents.get(`${TILE_DIRECTORY}/${name}`)?.equals(expected.tiles[name]),
   );
   expect(differingTiles).toEqual([]);
 }

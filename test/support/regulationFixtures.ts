@@ -209,7 +209,8 @@ export async function fetchDocument(backend: TestBackend, document: PackageDocum
 
 /** The document that `field` of a package names, such as its "places". */
 export async function fetchPackageDocument(backend: TestBackend, packageId: string, field: string) {
-  return fetchDocument(backend, (await fetchPackage(backend, packageId))[field]);
+  const response = await backend.sendRequest('GET', `/regions/${packageId}/package`);
+  return fetchDocument(backend, response.json()[field]);
 }
 
 /** The tile bundles of the overview, of a region, or of the area `areaId` in that region. */
@@ -219,7 +220,10 @@ export async function fetchTileList(
   areaId = `region-${packageId}`,
 ): Promise<TileBundle[]> {
   const file = await fetchPackage(backend, packageId);
-  return fetchDocument(backend, (file.overviewTiles ?? file.tileLists[areaId]).bundles);
+  return fetchDocument(
+    backend,
+    ('areas' in file ? file.overviewTiles : file.tileLists[areaId])!.bundles,
+  );
 }
 
 export async function fetchVersions(backend: TestBackend) {

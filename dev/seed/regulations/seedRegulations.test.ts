@@ -1,6 +1,6 @@
 import { addDays } from '@ptarmigan/domain/dates/calendarDate';
 import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
-import { listLeafAreas, type PackageFile } from '@ptarmigan/domain/packages/packageFile';
+import type { Outlines, RegionPackage } from '@ptarmigan/domain/packages/packageFile';
 import {
   entrySchema,
   sectionCategorySchema,
@@ -8,7 +8,12 @@ import {
 } from '@ptarmigan/domain/regulations/regulation';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { assertSuccess, fetchPackage, fetchVersions } from '@/test/support/regulationFixtures';
+import {
+  assertSuccess,
+  fetchPackage,
+  fetchPackageDocument,
+  fetchVersions,
+} from '@/test/support/regulationFixtures';
 import { startTestBackend, type TestBackend } from '@/test/support/testBackend';
 
 import { readSamplePlaces } from './sampleAreas';
@@ -19,8 +24,8 @@ const TODAY = '2027-07-01';
 const samplePlaces = readSamplePlaces();
 
 let backend: TestBackend;
-let statewide: PackageFile;
-let regions: PackageFile[];
+let outlines: Outlines;
+let regions: RegionPackage[];
 
 beforeAll(async () => {
   backend = await startTestBackend();
@@ -33,7 +38,7 @@ beforeAll(async () => {
     printLine: () => {},
   });
   await assertSuccess(backend.runAdmin('publish'));
-  statewide = await fetchPackage(backend, 'statewide');
+  outlines = await fetchPackageDocument(backend, 'statewide', 'outlines');
   regions = await Promise.all(['1', '2', '3', '4', '5'].map((id) => fetchPackage(backend, id)));
 });
 
@@ -45,8 +50,10 @@ function isOpenOn({ seasonKind, periods }: RegEntry, date: string) {
   );
 }
 
-test('at least 300 places are published, each in the subunit that labels it', () => {
-  const published = regions.flatMap(({ places }) => places);
+test('at least 300 places are published, each in the subunit that labels it', async () => {
+  const packageIds = ['statewide', ...regions.map(({ id }) => id)];
+  const fetchPlaces = (id: string) => fetchPackageDocument(backend, id, 'places');
+  const published = (await Promise.all(packageIds.map(fetchPlaces))).flat();
   expect(published.length).toBeGreaterThanOrEqual(300);
   expect(published.map(({ areaId, name }) => `${areaId} ${name}`).sort()).toEqual(
     samplePlaces.map(({ area, name }) => `${area} ${name}`).sort(),
@@ -54,23 +61,23 @@ test('at least 300 places are published, each in the subunit that labels it', ()
 });
 
 test('the simplified outlines also hold each place in its subunit', () => {
-  const { findArea } = createAreaIndex(listLeafAreas(statewide.areas));
+  const { findArea } = createAreaIndex(outlines.areas);
   expect(samplePlaces.filter((place) => findArea(place)?.id !== place.area)).toEqual([]);
 });
 
 test('all 73 subunits and undivided units have an outline', () => {
-  expect(listLeafAreas(statewide.areas)).toHaveLength(73);
+  expect(outlines.areas).toHaveLength(73);
 });
 
 test('Unit 10 lies on both sides of 180°', () => {
-  const positions = statewide.areas.find(({ id }) => id === '10')?.geometry?.coordinates.flat(2);
+  const positions = outlines.areas.find(({ id }) => id === '10')?.geometry?.coordinates.flat(2);
   expect(new Set(positions?.map(([lon]) => Math.sign(lon)))).toEqual(new Set([-1, 1]));
 });
 
 test('every subunit has an open hunt on every day of the year', () => {
   const entries = regions.flatMap((region) => region.entries);
   const dates = Array.from({ length: 366 }, (_, offset) => addDays(TODAY, offset));
-  const areasWithClosedDay = listLeafAreas(statewide.areas).filter(({ id }) => {
+  const areasWithClosedDay = outlines.areas.filter(({ id }) => {
     const areaEntries = entries.filter(({ areaId }) => areaId === id);
     return dates.some((date) => !areaEntries.some((entry) => isOpenOn(entry, date)));
   });
@@ -82,8 +89,9 @@ test('the hunts show every kind of season', () => {
   expect(new Set(kinds)).toEqual(new Set(entrySchema.entries.seasonKind.options));
 });
 
-test('every category has a section', () => {
-  const categories = statewide.sections.map(({ category }) => category);
+test('every category has a section', async () => {
+  const sections = await fetchPackageDocument(backend, 'statewide', 'sections');
+  const categories = sections.map(({ category }) => category);
   expect(new Set(categories)).toEqual(new Set(sectionCategorySchema.options));
 });
 

@@ -11,10 +11,10 @@ export async function expectPackageStatus(page: Page, name: string, status: stri
   await expect(chip).toBeVisible({ timeout: 90_000 });
 }
 
-/** Opens the Offline downloads screen, and waits for the statewide package. */
+/** Opens the Offline downloads screen, and waits for what every phone holds. */
 export async function openDownloads(page: Page) {
   await page.goto('/downloads');
-  await expectPackageStatus(page, 'State overview', 'Downloaded');
+  await expectPackageStatus(page, 'Overview map', 'Downloaded');
 }
 
 export async function downloadRegion(page: Page, name: string) {

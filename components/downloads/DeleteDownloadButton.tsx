@@ -4,15 +4,15 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePackages } from '@/hooks/usePackages';
-import type { PackageSummary } from '@/state/packages/packageSummary';
+import type { DownloadSummary } from '@/state/packages/selectors';
 
-export function DeletePackageButton({ summary }: { summary: PackageSummary }): ReactNode {
+export function DeleteDownloadButton({ summary }: { summary: DownloadSummary }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletePackage = usePackages((packages) => packages.deletePackage);
+  const deleteDownload = usePackages((packages) => packages.deleteDownload);
 
   function confirmDelete(): void {
     setIsConfirming(false);
-    void deletePackage(summary.id);
+    void deleteDownload(summary.areaId);
   }
 
   return (
@@ -26,7 +26,7 @@ export function DeletePackageButton({ summary }: { summary: PackageSummary }): R
       <Dialog
         visible={isConfirming}
         title={`Delete ${summary.name}?`}
-        message="Its regulations and map will be removed from this phone. You will need a connection to read them again."
+        message="Its detailed map and exact boundaries will be removed from this phone. The rules stay."
         onDismiss={() => setIsConfirming(false)}
       >
         <Button label="Delete" variant="destructive" onPress={confirmDelete} />

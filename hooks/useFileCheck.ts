@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useApp } from './useApp';
+import { usePackages } from './usePackages';
+
+export interface FileCheck {
+  /** "listed" means that the files' names were read, and "verified" their contents too. */
+  status: 'checking' | 'unreadable' | 'listed' | 'verified';
+  /** Null unless `checkEveryFile` is running. */
+  percent: number | null;
+  isSyncing: boolean;
+  checkAgain: () => void;
+  checkEveryFile: () => void;
+}
+
+/** Lists the stored files on mount. Each check ends with a sync, which fetches what it found lost. */
+export function useFileCheck(): FileCheck {
+  const { stores } = useApp();
+  const [status, setStatus] = useState<FileCheck['status']>('checking');
+  const [percent, setPercent] = useState<number | null>(null);
+
+  async function runCheck(onProgress?: (fraction: number) => void): Promise<void> {
+    try {
+      await stores.packages.getState().checkFiles(onProgress);
+      await stores.species.getState().checkGuide({ verifiesImages: onProgress !== undefined });
+      setStatus(onProgress ? 'verified' : 'listed');
+    } catch {
+      setStatus('unreadable');
+    }
+    setPercent(null);
+    await stores.syncStores();
+  }
+
+  const checkOnMount = useEffectEvent(runCheck);
+  useEffect(() => void checkOnMount(), []);
+
+  return {
+    status: percent === null ? status : 'checking',
+    percent,
+    isSyncing: usePackages((packages) => packages.isCheckingRules),
+    checkAgain: () => void runCheck(),
+    checkEveryFile: () => {
+      setPercent(0);
+      void runCheck((fraction) => setPercent(Math.floor(fraction * 100)));
+    },
+  };
+}

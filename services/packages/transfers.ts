@@ -1,0 +1,47 @@
+import type { Part } from '@ptarmigan/domain/packages/parts';
+import pLimit from 'p-limit';
+
+import { classifyFailure, FailureError } from '../failure';
+import type { Services } from '../services';
+
+/** Hides a long round trip, yet three whole parts take under 30 s at 256 kbit/s. */
+const CONCURRENT_TRANSFER_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
+
+/** Repeats `transfer` at once if its connection drops or its body arrives damaged. */
+export async function retryTransfer<Result>(transfer: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await transfer();
+    } catch (error) {
+      const isRetryable = ['unreachable', 'damaged'].includes(classifyFailure(error).reason);
+      if (!isRetryable || attempt === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** Resolves only to bytes that have the part's size and SHA-256. */
+export function fetchPart(
+  { api, computeSha256 }: Services,
+  { sha256, sizeBytes }: Part,
+  { path = `/packages/bundles/${sha256}`, signal }: { path?: string; signal?: AbortSignal },
+): Promise<Uint8Array<ArrayBuffer>> {
+  return retryTransfer(async () => {
+    const bytes = await api.fetchBytes({ path, sizeBytes, signal });
+    if ((await computeSha256(bytes)) !== sha256) throw new FailureError('damaged');
+    return bytes;
+  });
+}
+
+/** After a failure it starts no further transfer, and rejects once those in progress have ended. */
+export async function transferEach<Item>(
+  items: Item[],
+  transfer: (item: Item) => Promise<void>,
+  concurrency = CONCURRENT_TRANSFER_COUNT,
+): Promise<void> {
+  const errors: unknown[] = [];
+  await pLimit(concurrency).map(items, async (item) => {
+    if (errors.length === 0) await transfer(item).catch((error: unknown) => errors.push(error));
+  });
+  if (errors.length > 0) throw errors[0];
+}
