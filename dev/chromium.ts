@@ -41,7 +41,7 @@ export function findChromium(): string {
 }
 
 /** With these arguments, Chromium reaches only this machine, and finds each origin on its port. */
-export function buildChromiumArguments(portsByOrigin: Record<string, number>): string[] {
+function buildChromiumArguments(portsByOrigin: Record<string, number>): string[] {
   const resolverRules = [
     ...Object.entries(portsByOrigin).map(
       ([origin, port]) => `MAP ${new URL(origin).host} 127.0.0.1:${port}`,

@@ -45,13 +45,14 @@ export async function waitForWebBundle(appUrl: string): Promise<void> {
   await (await fetch(new URL(bundlePath, appUrl))).arrayBuffer();
 }
 
-/** Writes a production build for each platform of the Expo project in `directory`. */
+/** Writes a production build of the Expo project in `directory`. */
 export async function exportProject(
   directory: string,
   outputDirectory: string,
   apiUrl: string,
+  flags: string[] = [],
 ): Promise<void> {
-  const commandLine = ['export', '--output-dir', outputDirectory];
+  const commandLine = ['export', '--output-dir', outputDirectory, ...flags];
   const child = spawnExpo(commandLine, {
     directory,
     apiUrl,

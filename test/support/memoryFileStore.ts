@@ -49,7 +49,7 @@ export function createMemoryFileStore(capacityBytes = UNLIMITED_BYTES): MemoryFi
     },
     listDirectory: async (path) => {
       const names = listDescendants(path).map(
-        (child) => child.slice(path.length + 1).split('/')[0],
+        (child) => child.slice(path.length + 1).split('/')[0]!,
       );
       return [...new Set(names)];
     },
