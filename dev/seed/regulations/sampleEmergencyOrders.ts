@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 
-/** One opening and one closure in force, one closure to come, and one without an end. */
+/** An order of each kind. One is still to come, and the others are in force. */
 export function buildSampleEmergencyOrdersJson(today: CalendarDate): string {
   return JSON.stringify([
     {
@@ -35,7 +35,47 @@ export function buildSampleEmergencyOrdersJson(today: CalendarDate): string {
       action: 'closure',
       huntCodes: ['RG231'],
       startsAt: `${addDays(today, -2)} 11:59 PM`,
+      endsAt: addDays(today, 60),
       text: 'RG231 has reached its quota of 6 points. A billy counts as 1 point and a nanny as 2.',
+    },
+    {
+      number: 'SAMPLE-05',
+      action: 'closure',
+      huntCodes: ['RC867'],
+      zones: ['4'],
+      startsAt: `${addDays(today, -6)} 11:59 PM`,
+      endsAt: addDays(today, 60),
+      text: 'Zone 4 has reached its winter quota. The other zones are not affected.',
+    },
+    {
+      number: 'SAMPLE-06',
+      action: 'closure',
+      areas: ['1C'],
+      species: ['wolves'],
+      part: 'Douglas Island',
+      startsAt: addDays(today, -8),
+      endsAt: addDays(today, 60),
+      text: 'Three wolves have been taken on Douglas Island. The rest of Unit 1C is not affected.',
+    },
+    {
+      number: 'SAMPLE-07',
+      action: 'notice',
+      areas: ['22'],
+      species: ['ptarmigan'],
+      bagLimit: '5 a day, 10 in possession',
+      startsAt: addDays(today, -10),
+      endsAt: addDays(today, 60),
+      text: 'Spring counts were low, so the bag limit is reduced.',
+    },
+    {
+      number: 'SAMPLE-08',
+      action: 'closure',
+      areas: ['16'],
+      species: ['black bear'],
+      residency: 'nonresident',
+      startsAt: addDays(today, -12),
+      endsAt: addDays(today, 30),
+      text: 'Black bear hunting in Unit 16 is closed to nonresidents.',
     },
   ]);
 }

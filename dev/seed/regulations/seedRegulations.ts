@@ -7,6 +7,7 @@ import type { SeedContext } from '../seedContext';
 import { buildSampleAreasGeoJson, SAMPLE_PLACES_PATH } from './sampleAreas';
 import { buildSampleEmergencyOrdersJson } from './sampleEmergencyOrders';
 import { buildSampleHuntsCsv } from './sampleHunts';
+import { buildSampleSpecialAreasGeoJson } from './sampleSpecialAreas';
 
 const SAMPLE_SECTIONS_PATH = fileURLToPath(new URL('sections.json', import.meta.url));
 
@@ -18,7 +19,10 @@ export async function importSampleRegulations({
 }: SeedContext): Promise<void> {
   await importText('areas', buildSampleAreasGeoJson());
   await runCommand(['import', 'places', SAMPLE_PLACES_PATH]);
-  await importText('hunts', buildSampleHuntsCsv(), ['--year', String(getRegulatoryYear(today))]);
+  for (const year of [getRegulatoryYear(today), getRegulatoryYear(today) + 1]) {
+    await importText('hunts', buildSampleHuntsCsv(), ['--year', String(year)]);
+  }
+  await importText('special-areas', buildSampleSpecialAreasGeoJson());
   await runCommand(['import', 'sections', SAMPLE_SECTIONS_PATH]);
   await importText('emergency-orders', buildSampleEmergencyOrdersJson(today));
 }
