@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
+import { specialAreas } from '@ptarmigan/server/regulations/tables';
 
 import { createAccount, createCredential } from '@/test/support/factories';
 import { placeOrder } from '@/test/support/orderActions';
@@ -30,6 +31,7 @@ async function createRouteParameters(backend: TestBackend) {
   };
   await backend.sendRequest('POST', '/harvests', { token: account.token, body: harvest });
   const { entries } = (await backend.sendRequest('GET', '/regions/3/package')).json();
+  const [specialArea] = await backend.db.select().from(specialAreas);
 
   const parameters: Record<string, string> = {
     '/area/[id]': '20E',
@@ -41,6 +43,7 @@ async function createRouteParameters(backend: TestBackend) {
     '/person/[id]': account.customer.id,
     '/person/[id]/correct': account.customer.id,
     '/reference/[category]': 'methodsMeans',
+    '/special-area/[id]': specialArea.id,
     '/species/[id]': 'sockeye-salmon',
     '/store/product/[id]': 'RES-TRAP',
   };

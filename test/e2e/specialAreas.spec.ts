@@ -1,0 +1,37 @@
+import { CHICKEN, publishFixture } from '@/test/support/regulationFixtures';
+
+import { expectAccessible } from './support/accessibility';
+import { coldStartOffline, getButton, getHeading, getText } from './support/appActions';
+import { expect, test } from './support/fixtures';
+import { setPosition } from './support/mapActions';
+
+const DENALI = { lat: 63.55, lon: -150 };
+
+test('offline in a national park, neither Near me nor a hunt’s page reads Open', async ({
+  page,
+}) => {
+  await setPosition(page, DENALI);
+  await page.goto('/area/20C');
+  await expect(getText(page, /^Hunting is closed or restricted in Denali/)).toBeVisible();
+  await expect(getButton(page, /^Black bear, .*, Open,/)).toBeVisible();
+  await coldStartOffline(page, '/regulations');
+
+  await getButton(page, 'Near me').click();
+  await expect(getHeading(page, 'In Denali National Park')).toBeVisible();
+  await expect(getText(page, 'Open')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await getButton(page, /^Black bear, .*, Closed here,/).click();
+  await expect(getText(page, /^This spot is in Denali National Park/)).toBeVisible();
+
+  await getButton(page, /^In Denali National Park/).click();
+  await expect(getText(page, 'State hunting seasons do not apply in the park.')).toBeVisible();
+});
+
+test('with no special areas published, a position’s page says so', async ({ page, backend }) => {
+  await publishFixture(backend);
+
+  await page.goto(`/area/20E?lat=${CHICKEN.lat}&lon=${CHICKEN.lon}&accuracy=15`);
+
+  await expect(getText(page, 'Closed areas are not shown')).toBeVisible();
+});
