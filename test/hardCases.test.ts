@@ -236,12 +236,14 @@ test('hard case 25: a closure takes effect at 11:59 p.m. Alaska time', async ({ 
 
 test.for([
   { closedCodes: 'RG353', expected: 'open' },
-  { closedCodes: 'RG340', expected: 'seeOrder' },
+  { closedCodes: 'RG340', expected: 'partlyClosed' },
   { closedCodes: 'RG331-RG352', expected: 'closed' },
 ])(
   'hard case 28: a closure of $closedCodes gives RG331-RG352 the status $expected',
   async ({ closedCodes, expected }, { backend }) => {
-    await publishRules(backend, { hunts: [{ hunt_code: 'RG331-RG352' }] });
+    await publishRules(backend, {
+      hunts: [{ hunt_code: 'RG331-RG352' }, { hunt_code: 'RG353', subunit: 'D' }],
+    });
     await importOrder(backend, {
       action: 'closure',
       huntCodes: [closedCodes],

@@ -16,6 +16,17 @@ export function snapToDayBoundary(instant: Date): Date {
   return instant;
 }
 
+/** Like `snapToDayBoundary`, but a closure keeps every minute that its wording gives it. */
+export function snapOrderTime(
+  instant: Date,
+  boundary: 'start' | 'end',
+  action: EmergencyOrder['action'],
+): Date {
+  const snapped = snapToDayBoundary(instant);
+  const isShortened = boundary === 'start' ? snapped > instant : snapped < instant;
+  return action === 'closure' && isShortened ? instant : snapped;
+}
+
 /** An order's day ends at 23:59:59.999, which is the next day to the minute. */
 export function roundUpToMinute(timestamp: string): Date {
   return new Date(Math.ceil(Date.parse(timestamp) / millisecondsInMinute) * millisecondsInMinute);

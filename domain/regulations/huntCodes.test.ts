@@ -12,6 +12,8 @@ test.each([
   ['RG331-52', 'RG340'],
   ['RG331-RG352', 'RG350-RG360'],
   ['DM041, DM047', 'DM047'],
+  ['DM827/829', 'DM829'],
+  ['DM827, 829 or 831-833', 'DM832'],
   ['HT', 'ht'],
 ])('%s overlaps %s', (first, second) => {
   expect(doHuntCodesOverlap(first, second)).toBe(true);
@@ -24,6 +26,7 @@ test.each([
   ['RG331-RG352', 'DG340'],
   ['RG331-52', 'RG100'],
   ['DM041, DM047', 'DM044'],
+  ['DM827/829', 'DM828'],
   ['HT', 'RC867'],
 ])('%s does not overlap %s', (first, second) => {
   expect(doHuntCodesOverlap(first, second)).toBe(false);

@@ -9,9 +9,17 @@ interface HuntCodeRange {
 
 // Matches "RC867", "RC 867", "RG331-RG352" and "RG331-352".
 const RANGE_PATTERN = /([A-Z]+)[\s-]?(\d+)(?:\s*[-\u2010-\u2015]\s*(?:\1\s?)?(\d+))?/g;
+// Matches "DM827/829" and "DM827, 829 or 831", whose later codes leave out the prefix.
+const SHORT_LIST_PATTERN = /([A-Z]+)[\s-]?\d[\d-]*(?:(?:[\s,/&]|AND|OR)+\d{3}\b[\d-]*)+/g;
+
+function restorePrefixes(text: string): string {
+  return text.replace(SHORT_LIST_PATTERN, (list, prefix: string) =>
+    (list.match(/\d[\d-]*/g) ?? []).map((digits) => prefix + digits).join(),
+  );
+}
 
 function parseHuntCodeRanges(text: string): HuntCodeRange[] {
-  const matches = [...text.toUpperCase().matchAll(RANGE_PATTERN)];
+  const matches = [...restorePrefixes(text.toUpperCase()).matchAll(RANGE_PATTERN)];
   return matches.map(([, prefix = '', firstDigits = '', lastDigits = firstDigits]) => {
     // In "RG331-52", the last number omits the leading digits that it shares with the first.
     const sharedDigits = firstDigits.slice(0, -lastDigits.length);

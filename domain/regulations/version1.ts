@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { resolveSpeciesName, resolveSpeciesNames } from '../species/resolveSpeciesName';
-import { snapToDayBoundary } from './emergencyOrders';
+import { snapOrderTime } from './emergencyOrders';
 import {
   emergencyOrderSchema,
   entrySchema,
@@ -26,14 +26,10 @@ export function upgradeEntry(entry: v.InferOutput<typeof entryV1Schema>): RegEnt
   return { ...entry, zones: [], speciesCodes: resolveSpeciesName(entry.species) };
 }
 
-function upgradeTimestamp(timestamp: string): string {
-  return snapToDayBoundary(new Date(timestamp)).toISOString();
-}
-
 export function upgradeEmergencyOrder(
   emergencyOrder: v.InferOutput<typeof emergencyOrderV1Schema>,
 ): EmergencyOrder {
-  const { species, startsAt, endsAt } = emergencyOrder;
+  const { action, species, startsAt, endsAt } = emergencyOrder;
   return {
     ...emergencyOrder,
     speciesCodes: resolveSpeciesNames(species),
@@ -43,7 +39,7 @@ export function upgradeEmergencyOrder(
     part: null,
     bagLimit: null,
     hasExactScope: false,
-    startsAt: upgradeTimestamp(startsAt),
-    endsAt: endsAt && upgradeTimestamp(endsAt),
+    startsAt: snapOrderTime(new Date(startsAt), 'start', action).toISOString(),
+    endsAt: endsAt && snapOrderTime(new Date(endsAt), 'end', action).toISOString(),
   };
 }

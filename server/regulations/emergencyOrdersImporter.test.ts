@@ -208,6 +208,25 @@ test('an order is served at once, with its spelling normalized', async () => {
   ]);
 });
 
+test.each([
+  ['opening', '11:59 PM', '12:01 AM', '2027-11-21T08:59:59.999Z', '2027-11-25T09:00:00.000Z'],
+  ['opening', '12:01 AM', '11:59 PM', '2027-11-20T09:00:00.000Z', '2027-11-26T08:59:59.999Z'],
+  ['closure', '12:01 AM', '11:59 PM', '2027-11-20T09:00:00.000Z', '2027-11-26T08:59:59.999Z'],
+  ['closure', '11:59 PM', '12:01 AM', '2027-11-21T08:59:00.000Z', '2027-11-25T09:01:00.000Z'],
+])(
+  'the %s from %s to %s lasts from %s to %s',
+  async (action, startTime, endTime, startsAt, endsAt) => {
+    const times = { startsAt: `2027-11-20 ${startTime}`, endsAt: `2027-11-25 ${endTime}` };
+    await importOrders({ ...QUOTA_CLOSURE, action, ...times });
+    expect(await fetchOrders()).toMatchObject([{ startsAt, endsAt }]);
+  },
+);
+
+test('an order from the end of 30 June lasts through the next regulatory year', async () => {
+  await importOrders({ ...QUOTA_CLOSURE, startsAt: '2028-06-30 11:59 PM' });
+  expect(await fetchOrders()).toMatchObject([{ endsAt: '2029-07-01T07:59:59.999Z' }]);
+});
+
 test('only orders that are in force or to come are served', async () => {
   await importOrders(
     { ...QUOTA_CLOSURE, number: 'future' },

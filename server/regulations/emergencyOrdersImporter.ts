@@ -3,6 +3,8 @@ import { getRegulatoryYear, getRegulatoryYearEnd } from '@ptarmigan/domain/dates
 import {
   hasEmergencyOrderEnded,
   roundUpToMinute,
+  snapOrderTime,
+  snapToDayBoundary,
 } from '@ptarmigan/domain/regulations/emergencyOrders';
 import { STATEWIDE_AREA } from '@ptarmigan/domain/regulations/regulation';
 import { resolveSpeciesNames } from '@ptarmigan/domain/species/resolveSpeciesName';
@@ -74,14 +76,17 @@ type Item = JsonItem<v.InferOutput<typeof itemSchema>>;
 /** Without `endsAt`, an order ends with the regulatory year in which it starts. */
 function parseTimes({ value, location }: Item): { startsAt: Date; endsAt: Date } {
   const startsAt = parseOrderTime(value.startsAt, 'start', `${location}, property startsAt`);
-  const firstDay = getAlaskaDate(roundUpToMinute(startsAt.toISOString()));
+  const firstDay = getAlaskaDate(roundUpToMinute(snapToDayBoundary(startsAt).toISOString()));
   const endText = value.endsAt ?? getRegulatoryYearEnd(getRegulatoryYear(firstDay));
   const endLocation = `${location}, property endsAt`;
   const endsAt = parseOrderTime(endText, 'end', endLocation);
   if (endsAt <= startsAt) {
     throw new OperatorError(`${endLocation}: "${endText}" is not after "${value.startsAt}".`);
   }
-  return { startsAt, endsAt };
+  return {
+    startsAt: snapOrderTime(startsAt, 'start', value.action),
+    endsAt: snapOrderTime(endsAt, 'end', value.action),
+  };
 }
 
 function parseEmergencyOrder(item: Item): EmergencyOrderRow {

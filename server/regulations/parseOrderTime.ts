@@ -1,7 +1,6 @@
 import { formatAlaskaTime } from '@ptarmigan/domain/dates/alaskaTime';
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { parseDateText } from '@ptarmigan/domain/dates/parseDateText';
-import { snapToDayBoundary } from '@ptarmigan/domain/regulations/emergencyOrders';
 
 import { OperatorError } from '../operatorError';
 
@@ -44,9 +43,8 @@ function parseHour(hourText: string, meridiem: string | undefined, location: str
 }
 
 /**
- * Reads the start or end of an emergency order. A time without a zone is Alaska time, a date
- * without a time counts in full, and 12:01 AM and 11:59 PM are the ends of their day.
- * `location` starts the error message.
+ * Reads the start or end of an emergency order. A time without a zone is Alaska time, and a date
+ * without a time counts in full. `location` starts the error message.
  */
 export function parseOrderTime(text: string, boundary: 'start' | 'end', location: string): Date {
   const normalizedText = text.toUpperCase().replace(/\s+/g, ' ');
@@ -59,9 +57,6 @@ export function parseOrderTime(text: string, boundary: 'start' | 'end', location
   const [, hourText = '', minutes, seconds = '', meridiem, zone] = match;
   const date = parseOrderDate(normalizedText.slice(0, match.index), location);
   const localTime = `${date}T${parseHour(hourText, meridiem, location)}:${minutes}${seconds}`;
-  return snapToDayBoundary(
-    zone === undefined
-      ? convertFromAlaskaTime(localTime, location)
-      : new Date(`${localTime}${OFFSETS_BY_ZONE[zone] ?? zone}`),
-  );
+  if (zone === undefined) return convertFromAlaskaTime(localTime, location);
+  return new Date(`${localTime}${OFFSETS_BY_ZONE[zone] ?? zone}`);
 }

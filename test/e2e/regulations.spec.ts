@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MILLISECONDS_PER_DAY } from '@ptarmigan/domain/dates/calendarDate';
 import { packages } from '@ptarmigan/server/packages/tables';
-import { emergencyOrders } from '@ptarmigan/server/regulations/tables';
 
 import { FIXTURE_HUNTS, importHunts, publishFixture } from '@/test/support/regulationFixtures';
 import type { TestBackend } from '@/test/support/testBackend';
@@ -58,7 +57,6 @@ async function advanceDays(page: Page, backend: TestBackend, dayCount: number) {
 
 test.beforeEach(async ({ page, backend }) => {
   backend.clock.setTime(`${YEAR}-12-10T12:00-09:00`);
-  await backend.db.delete(emergencyOrders);
   await publishFixture(backend, { hunts: HUNTS });
   await page.clock.install({ time: backend.clock.getTime() });
 });
@@ -154,7 +152,7 @@ test('filters narrow the hunts by residency, species and status', async ({ page 
   await expect(getHunts(page)).toHaveCount(3);
 });
 
-test('D10: a new closure appears above its hunt without a package download', async ({
+test('a new closure appears above its hunt without a package download', async ({
   page,
   backend,
 }) => {
@@ -176,15 +174,15 @@ test('D10: a new closure appears above its hunt without a package download', asy
 });
 
 test('a cached closure takes effect at its minute while offline', async ({ page, backend }) => {
-  await importClosure(backend, `${YEAR}-12-12 6:00 PM`);
+  await importClosure(backend, `${YEAR}-12-12 11:59 PM`);
   await downloadFromRegionPage(page);
-  await page.clock.setFixedTime(`${YEAR}-12-12T17:59:59-09:00`);
+  await page.clock.setFixedTime(`${YEAR}-12-12T23:58:59-09:00`);
   await coldStartOffline(page, '/area/20E');
   await expect(getHunt(page, 'Caribou, RC867, Residents, Open,')).toContainText(
-    `Closure 03-07 starts Dec 12, ${YEAR}, 6:00 PM AKST`,
+    `Closure 03-07 starts Dec 12, ${YEAR}, 11:59 PM AKST`,
   );
 
-  await page.clock.setFixedTime(`${YEAR}-12-12T18:00:00-09:00`);
+  await page.clock.setFixedTime(`${YEAR}-12-12T23:59:00-09:00`);
 
   await expect(getHunt(page, 'Caribou, RC867, Residents, Closed')).toBeVisible();
 });

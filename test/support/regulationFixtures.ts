@@ -15,7 +15,13 @@ import {
 } from '@ptarmigan/domain/packages/packageFile';
 import type { PackageDocument } from '@ptarmigan/domain/packages/parts';
 import type { TileBundle } from '@ptarmigan/domain/packages/tileBundle';
+import {
+  emergencyOrders,
+  hunts as huntsTable,
+  specialAreas,
+} from '@ptarmigan/server/regulations/tables';
 import { stringify } from 'csv-stringify/sync';
+import { like } from 'drizzle-orm';
 import sharp from 'sharp';
 import * as v from 'valibot';
 
@@ -168,6 +174,12 @@ export function importHunts(backend: TestBackend, hunts: FixtureHunt[], year?: n
   return backend.importText('hunts', csv, '--year', String(regulatoryYear), '--confirm');
 }
 
+/** A Chromium test starts from the development sample, whose rules need areas that the fixture lacks. */
+async function removeSampleRules({ db }: TestBackend) {
+  if ((await db.$count(emergencyOrders, like(emergencyOrders.number, 'SAMPLE-%'))) === 0) return;
+  for (const table of [emergencyOrders, huntsTable, specialAreas]) await db.delete(table);
+}
+
 export async function assertSuccess(command: Promise<CommandResult>) {
   const { exitCode, stderr } = await command;
   if (exitCode !== 0) throw new Error(stderr);
@@ -183,6 +195,7 @@ export async function publishFixture(
 ) {
   const { areas, hunts = FIXTURE_HUNTS, tiles } = options;
   const placesCsv = stringify([ANCHORAGE, TOK, CHICKEN], { header: true });
+  await removeSampleRules(backend);
   await assertSuccess(importAreas(backend, areas));
   await assertSuccess(backend.importText('places', placesCsv, '--confirm'));
   await assertSuccess(importHunts(backend, hunts));

@@ -96,5 +96,5 @@ test('every category has a section', async () => {
 });
 
 test('the emergency orders are in force or to come on the day of seeding', async () => {
-  expect((await fetchVersions(backend)).emergencyOrders).toHaveLength(4);
+  expect((await fetchVersions(backend)).emergencyOrders).toHaveLength(8);
 });
