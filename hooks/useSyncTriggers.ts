@@ -6,8 +6,8 @@ import { shallow } from 'zustand/shallow';
 import { useApp } from './useApp';
 
 const TICK_INTERVAL_MS = 1000;
-// Lets the first screen be drawn before the other stores are created and loaded.
-const LAUNCH_SYNC_DELAY_MS = 100;
+// Merges events that arrive together, and lets the first screen be drawn before other stores load.
+const SYNC_DELAY_MS = 100;
 
 /** Drives the clock and the scheduler: launch, foreground, network changes and passing time. */
 export function useSyncTriggers(): void {
@@ -15,26 +15,42 @@ export function useSyncTriggers(): void {
 
   useEffect(() => {
     const { updateClock } = stores.clock.getState();
-    const tickTimer = setInterval(() => {
+    let tickTimer: ReturnType<typeof setInterval> | undefined;
+    let syncTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function requestSync(): void {
+      clearTimeout(syncTimer);
+      syncTimer = setTimeout(stores.syncStores, SYNC_DELAY_MS);
+    }
+
+    function handleTick(): void {
       updateClock();
       void stores.scheduler.runDueTasks();
-    }, TICK_INTERVAL_MS);
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
+    }
+
+    function handleForeground(): void {
+      clearInterval(tickTimer);
+      tickTimer = setInterval(handleTick, TICK_INTERVAL_MS);
       updateClock();
-      void stores.syncStores();
+      requestSync();
+    }
+
+    handleForeground();
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') handleForeground();
+      // On return, an overdue tick would run every task a second time.
+      if (appState === 'background') clearInterval(tickTimer);
     });
     // Android also reports each change of signal strength, with the same state.
     let previousState: NetworkState = {};
     const networkSubscription = addNetworkStateListener((networkState) => {
-      if (!shallow(networkState, previousState)) void stores.syncStores();
+      if (!shallow(networkState, previousState)) requestSync();
       previousState = networkState;
     });
-    const launchTimer = setTimeout(stores.syncStores, LAUNCH_SYNC_DELAY_MS);
 
     return () => {
       clearInterval(tickTimer);
-      clearTimeout(launchTimer);
+      clearTimeout(syncTimer);
       appStateSubscription.remove();
       networkSubscription.remove();
     };

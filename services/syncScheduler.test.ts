@@ -55,6 +55,15 @@ test('a reconnection restarts the backoff', async () => {
   expect(runTimesSeconds).toEqual([0, 30, 40, 70, 130]);
 });
 
+test('a direct call restarts the backoff', async () => {
+  const { runTask, runTimesSeconds } = addTask(OFFLINE);
+  await runTask();
+  await advanceSeconds(40);
+  await runTask();
+  await advanceSeconds(100);
+  expect(runTimesSeconds).toEqual([0, 30, 40, 70, 130]);
+});
+
 test("another task's success retries a failed task at once, and restarts its backoff", async () => {
   const failing = addTask(OFFLINE);
   await failing.runTask();

@@ -8,7 +8,8 @@ export type SyncOutcome = 'succeeded' | 'skipped' | Failure;
 export interface SyncScheduler {
   /**
    * Schedules `synchronize` until `signal` aborts. A rejection counts as a failure. Returns a function
-   * that runs it at once, even within a Retry-After, and never rejects. Runs never overlap.
+   * that restarts its backoff and runs it at once, even within a Retry-After. That function never
+   * rejects, and runs never overlap.
    */
   addTask: (synchronize: () => Promise<SyncOutcome>, signal?: AbortSignal) => () => Promise<void>;
   /** For launch, foreground and a network change. Also restarts each task's backoff. */
@@ -89,7 +90,10 @@ export function createSyncScheduler(): SyncScheduler {
       };
       tasks.add(task);
       signal?.addEventListener('abort', () => tasks.delete(task));
-      return task.runTask;
+      return () => {
+        task.failureCount = 0;
+        return task.runTask();
+      };
     },
     runAllTasks: () => restartTasks([...tasks]),
     runStaleTasks: () => runTasks(filterIdleTasks((task) => hasWaited(task, STALE_AFTER_MS))),

@@ -26,6 +26,7 @@ function getNoon(date: string) {
 async function launchApp(phoneDate: string) {
   vi.setSystemTime(getNoon(phoneDate));
   ({ clock } = await phone.launchApp());
+  clock.getState().updateClock();
 }
 
 async function launchAndSync(phoneDate: string, serverDate = phoneDate) {
@@ -118,6 +119,14 @@ test('the next reply clears the warning and the latest date', async () => {
   await launchAndSync('2027-07-14');
   await launchApp('2027-07-14');
   expect(clock.getState()).toMatchObject({ latestDate: '2027-07-14', isPhoneClockWrong: false });
+});
+
+test('a record that could not be read is not overwritten', async () => {
+  await launchAndSync('2027-07-18');
+  vi.spyOn(phone.storage, 'multiGet').mockRejectedValueOnce(new Error('Database is locked'));
+  await launchApp('2027-07-12');
+  await launchApp('2027-07-12');
+  expect(clock.getState().today).toBe('2027-07-18');
 });
 
 test('the server time of format version 1 is still the earliest time', async () => {

@@ -68,7 +68,8 @@ function hasChangedMaterially(saved: ClockRecord, current: ClockRecord): boolean
 
 export function createClockStore(records: RecordStore): ClockStore {
   let record = createClockRecord(0);
-  let savedRecord = record;
+  /** Null until storage has been read or a reply has come, so an unread record is not overwritten. */
+  let savedRecord: ClockRecord | null = null;
   /** `performance.now()` when `record.serverTimeMs` was received or loaded. */
   let monotonicOriginMs = performance.now();
   /** The server's time minus the phone's at the last reply. Zero until a reply since launch. */
@@ -105,7 +106,10 @@ export function createClockStore(records: RecordStore): ClockStore {
       latestTimeMs: Math.max(record.latestTimeMs, getTime().getTime()),
       isPhoneClockWrong: record.isPhoneClockWrong || isSetBack,
     };
-    if (!hasChangedMaterially(savedRecord, record)) return;
+  }
+
+  function saveRecord(): void {
+    if (!savedRecord || !hasChangedMaterially(savedRecord, record)) return;
     savedRecord = record;
     // A failed write is repeated after SAVE_INTERVAL_MS.
     records.writeRecord(CLOCK_KEY, CLOCK_FORMAT, record).catch(() => {});
@@ -116,19 +120,24 @@ export function createClockStore(records: RecordStore): ClockStore {
     getTime,
     updateClock: () => {
       updateRecord();
+      saveRecord();
       set(readClock());
     },
     recordServerTime: (serverTime) => {
       const serverTimeMs = Date.parse(serverTime);
       offsetMs = serverTimeMs - Date.now();
       monotonicOriginMs = performance.now();
+      savedRecord ??= record;
       record = createClockRecord(serverTimeMs, Math.abs(offsetMs) > MAX_SKEW_MS);
       get().updateClock();
     },
     loadFromStorage: async () => {
       const stored = await records.readRecord(CLOCK_KEY, CLOCK_FORMAT).catch(() => null);
-      if (stored?.status === 'found') record = savedRecord = stored.value;
-      get().updateClock();
+      if (stored?.status === 'found') record = stored.value;
+      if (stored) savedRecord = record;
+      // A write here would delay the wallet's reads, which share a queue with it.
+      updateRecord();
+      set(readClock());
     },
   }));
 }

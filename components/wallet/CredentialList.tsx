@@ -1,4 +1,6 @@
+import { getDisplayedStatus } from '@ptarmigan/domain/credentials/status';
 import { groupCredentials } from '@ptarmigan/domain/credentials/walletGroups';
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, spacing, touchTargets } from '@/constants/theme';
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame';
-import { useToday } from '@/hooks/useClock';
+import { useClock, useToday } from '@/hooks/useClock';
 import type { HeldCredential } from '@/hooks/useCredentials';
 
 import { CredentialCard } from './CredentialCard';
@@ -54,7 +56,11 @@ function ExpiredGroup({ credentials }: CredentialsProps): ReactNode {
 }
 
 export function CredentialList({ credentials }: CredentialsProps): ReactNode {
-  const { valid, upcoming, inactive, expired } = groupCredentials(credentials, useToday());
+  const today = useToday();
+  const { valid, upcoming, inactive, expired } = groupCredentials(credentials, today);
+  const isDateInDoubt = useClock((clock) =>
+    valid.some((credential) => getDisplayedStatus(credential, clock) === 'checkDate'),
+  );
   // The first screenful draws at once, however large the wallet is; the rest follows.
   const isComplete = useAfterFirstFrame();
 
@@ -62,7 +68,7 @@ export function CredentialList({ credentials }: CredentialsProps): ReactNode {
     <>
       {valid.length === 0 && <Text color="supporting">Nothing in your wallet is valid today.</Text>}
       <CredentialGroup
-        title="Valid today"
+        title={isDateInDoubt ? `Valid on ${formatDate(today)}` : 'Valid today'}
         credentials={isComplete ? valid : valid.slice(0, FIRST_SCREEN_CARD_COUNT)}
       />
       {isComplete && (

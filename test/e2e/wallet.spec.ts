@@ -164,10 +164,13 @@ test('W6: setting the clock back does not revive a licence', async ({ page, back
   await expect(page.getByRole('alert')).toContainText('This phone’s clock may be wrong');
 });
 
-test('a clock that is ahead of the server gets a warning', async ({ page }) => {
+test('a clock that is ahead of the server gets a warning, and expires nothing', async ({
+  page,
+}) => {
   await page.clock.install({ time: Date.now() + 365 * DAY_MS });
   await signIn(page, 'resident');
   await expect(getText(page, 'This phone’s clock may be wrong')).toBeVisible();
+  await expect(getButton(page, /^Show .*, \d{4}, (Active|Expires)/).first()).toBeVisible();
 });
 
 test('unreadable storage at launch is reported, and Try again opens the wallet', async ({
