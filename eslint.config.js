@@ -93,7 +93,10 @@ export default defineConfig([
     },
   },
   ...layerRules,
-  restrictImports(['index.ts', 'start.tsx'], [forbidDirectories(['server', 'dev', 'test'])]),
+  restrictImports(
+    ['index.ts', 'routes.ts', 'start.tsx'],
+    [forbidDirectories(['server', 'dev', 'test'])],
+  ),
   restrictImports(['server/**'], [NO_APP_CODE, forbidDirectories(['scripts', 'dev', 'test'])]),
   restrictImports(
     ['domain/**'],

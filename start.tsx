@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { getApiUrl } from './constants/config';
 import type { Device } from './device/device';
 import { AppContext, type AppContextValue } from './hooks/useApp';
+import { routes } from './routes';
 import { createServices } from './services/createServices';
 import { createAppStores } from './state/createAppStores';
 import { createLocationStore } from './state/locationStore';
@@ -15,7 +16,6 @@ export function start(device: Device): void {
   const services = createServices(device, getApiUrl());
   const stores = createAppStores(services, () => createLocationStore());
   const contextValue: AppContextValue = { device, services, stores };
-  const routes = require.context('./app');
 
   function Root(): ReactNode {
     return (

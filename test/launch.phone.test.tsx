@@ -1,35 +1,22 @@
+import { emitAppState, emitNetworkState, launchNativeApp } from './support/nativeApp';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addNetworkStateListener } from 'expo-network';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { phoneDevice } from '@/device/phone/phoneDevice';
-import { AppContext } from '@/hooks/useApp';
-import { createServices } from '@/services/createServices';
-import { createAppStores } from '@/state/createAppStores';
-
 import walletRecordsV1 from './fixtures/wallet-records-v1.json';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('expo-network', () => ({
-  addNetworkStateListener: jest.fn(() => ({ remove: () => {} })),
-}));
-jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-qrcode-svg', () => jest.fn(() => null));
+jest.useFakeTimers();
+process.env.EXPO_PUBLIC_API_URL = 'https://api.example.test';
 
-/** Mounts the real routes with the phone's device, a stored wallet and no network. */
+/** Starts the app with a stored wallet and no network. */
 async function launchOffline() {
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   await AsyncStorage.multiSet(Object.entries(walletRecordsV1));
-  const services = createServices(phoneDevice, 'http://127.0.0.1');
-  const app = { device: phoneDevice, services, stores: createAppStores(services) };
-  renderRouter('./app', {
-    wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext>,
-  });
+  await launchNativeApp();
+  await act(() => jest.advanceTimersByTimeAsync(500));
 }
 
 async function launchAndSettle() {
@@ -77,11 +64,44 @@ test('pulling the wallet down requests the credentials', async () => {
 
 test('repeated reports of the same network state synchronize once', async () => {
   await launchAndSettle();
-  const [reportNetworkState] = jest.mocked(addNetworkStateListener).mock.lastCall!;
   for (let count = 0; count < 3; count += 1) {
-    await act(async () => reportNetworkState({ isConnected: true }));
+    await emitNetworkState({ isConnected: true });
+    await act(() => jest.advanceTimersByTimeAsync(1000));
   }
   expect(countCredentialRequests()).toBe(1);
+});
+
+test('a return to the foreground on another network synchronizes once', async () => {
+  await launchAndSettle();
+  await emitAppState('background');
+  await act(() => jest.advanceTimersByTimeAsync(600_000));
+
+  await emitAppState('active');
+  await emitNetworkState({ isConnected: true });
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(countCredentialRequests()).toBe(1);
+});
+
+test('a failed check is retried without a tap', async () => {
+  await launchAndSettle();
+  await act(() => jest.advanceTimersByTimeAsync(31_000));
+  expect(countCredentialRequests()).toBe(1);
+});
+
+test.each([
+  [120, 0],
+  [160, 1],
+])('opening a credential %i s after launch makes %i requests', async (seconds, requestCount) => {
+  await launchAndSettle();
+  // The last retry before either time is at 90 s.
+  await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+  jest.mocked(fetch).mockClear();
+
+  await showCredential();
+  await act(async () => {});
+
+  expect(countCredentialRequests()).toBe(requestCount);
 });
 
 test('a screen that throws leaves the wallet one press away', async () => {

@@ -5,7 +5,7 @@ import { colors, getTint, radii } from '@/constants/theme';
 
 /** An opaque surface that floats above the map. */
 export function MapPanel({ style, ...props }: ViewProps): ReactNode {
-  return <View style={[styles.panel, style]} {...props} />;
+  return <View collapsable={false} style={[styles.panel, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

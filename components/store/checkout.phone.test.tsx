@@ -45,6 +45,9 @@ const ORDER: Order = {
 async function renderScreen(element: ReactNode) {
   const { services, storage } = createTestPhone('');
   const sendRequest = jest.spyOn(services.api, 'sendRequest').mockResolvedValue(ORDER);
+  const fetchSnapshot = jest
+    .spyOn(services.api, 'fetchSnapshot')
+    .mockRejectedValue(new NetworkError('unreachable'));
   await writeSession(services.records, ORDER.userId, { user: null, token: 'token' });
   const stores = createAppStores(services);
   await stores.loadStartupState();
@@ -59,7 +62,7 @@ async function renderScreen(element: ReactNode) {
     </AppContext>,
   );
   await act(async () => {});
-  return { sendRequest, storage };
+  return { fetchSnapshot, sendRequest, storage };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -105,20 +108,18 @@ test('polling stops when the order closes', async () => {
 });
 
 test('Retry fetches a licence that was issued but did not reach the phone', async () => {
-  const { sendRequest } = await renderScreen(<OrderScreen />);
-  sendRequest
-    .mockResolvedValueOnce({
-      ...ORDER,
-      status: 'fulfilled',
-      paymentUrl: null,
-      credentialIds: ['1'],
-    })
-    .mockRejectedValue(new NetworkError('unreachable'));
+  const { sendRequest, fetchSnapshot } = await renderScreen(<OrderScreen />);
+  sendRequest.mockResolvedValue({
+    ...ORDER,
+    status: 'fulfilled',
+    paymentUrl: null,
+    credentialIds: ['1'],
+  });
   await act(() => jest.advanceTimersByTimeAsync(3000));
-  sendRequest.mockClear();
+  fetchSnapshot.mockClear();
 
   const button = screen.getByText('Retry');
   await act(async () => fireEvent.press(button));
 
-  expect(sendRequest).toHaveBeenCalledWith(expect.objectContaining({ path: '/credentials' }));
+  expect(fetchSnapshot).toHaveBeenCalledWith(expect.objectContaining({ path: '/credentials' }));
 });

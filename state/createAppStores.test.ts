@@ -1,3 +1,5 @@
+import { expect, test, vi } from 'vitest';
+
 import { createTestPhone } from '@/test/support/testPhone';
 import walletRecordsV1 from '@/test/fixtures/wallet-records-v1.json';
 
@@ -6,7 +8,7 @@ import { createAppStores } from './createAppStores';
 async function createSignedInStores() {
   const { storage, services } = createTestPhone('');
   await storage.multiSet(Object.entries(walletRecordsV1));
-  return { storage, stores: createAppStores(services) };
+  return { storage, stores: createAppStores(services, vi.fn()) };
 }
 
 test('loading the startup state again keeps the active account', async () => {
@@ -21,7 +23,7 @@ test('loading the startup state again keeps the active account', async () => {
 
 test('the startup state can be loaded after a failed attempt', async () => {
   const { storage, stores } = await createSignedInStores();
-  jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('Database is locked'));
+  vi.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('Database is locked'));
   await expect(stores.loadStartupState()).rejects.toThrow('could not be read');
 
   await stores.loadStartupState();

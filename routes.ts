@@ -1,0 +1,2 @@
+/** Metro lists the route files when it builds the bundle. */
+export const routes = require.context('./app');
