@@ -7,6 +7,7 @@ import { acquireLock } from '../database/locks';
 import { IMPORT_LOCK } from '../imports/runImport';
 import { OperatorError } from '../operatorError';
 import { assertAreasAreImported } from '../regulations/areaLabel';
+import { assertEmergencyOrdersMatch } from '../regulations/emergencyOrderCheck';
 import { loadSpecialAreas } from '../regulations/loadSpecialAreas';
 import { places, sections } from '../regulations/tables';
 import { loadAreaTree } from './areaTree';
@@ -75,6 +76,7 @@ export function publishPackages(
       sections: await loadSections(transaction),
       specialAreas: await loadSpecialAreas(transaction),
     };
+    await assertEmergencyOrdersMatch(transaction, publication.entries, now);
     if (tileDirectory !== undefined) await importTiles(transaction, tileDirectory, reportProgress);
 
     const savedPackages = await savePublication(transaction, publication, options);

@@ -40,11 +40,8 @@ function describeChange(before: Hunt, after: Hunt, limits: string | null): strin
   return `  ${describeEntry(after.entry)}: ${statuses}${limits ? ` (${limits})` : ''}${bagLimit}`;
 }
 
-/**
- * The lines that let an operator confirm what `row` does: its times as they were read, and each
- * hunt that it touches, with the status before and after, once the order is in force.
- */
-export function reportEmergencyOrder(
+/** A line for each entry that `row` touches, with its status before and after the order starts. */
+function listChanges(
   row: EmergencyOrderRow,
   unexpiredOrders: EmergencyOrder[],
   entries: RegEntry[],
@@ -57,7 +54,7 @@ export function reportEmergencyOrder(
     .filter((entry) => doesEmergencyOrderMatch(emergencyOrder, entry))
     .map(({ areaId }) => areaId);
 
-  const huntLines = [...new Set(areaIds)].flatMap((areaId) => {
+  return [...new Set(areaIds)].flatMap((areaId) => {
     const areaEntries = entries.filter((entry) => entry.areaId === areaId);
     const huntsWithout = evaluateHunts(areaEntries, otherOrders, instant);
     const huntsWith = evaluateHunts(areaEntries, [...otherOrders, emergencyOrder], instant);
@@ -70,11 +67,27 @@ export function reportEmergencyOrder(
         : describeChange(huntWithout, huntWith, describeEffectLimits(effect, huntWith.entry));
     });
   });
+}
 
+/** The lines that let an operator confirm how `row` was read, and what it does. */
+export function reportEmergencyOrder(
+  row: EmergencyOrderRow,
+  unexpiredOrders: EmergencyOrder[],
+  entries: { published: RegEntry[]; imported: RegEntry[] },
+  now: Date,
+): string[] {
   const end = row.endsAt === null ? 'further notice' : formatAlaskaDateTime(row.endsAt);
   const times = `from ${formatAlaskaDateTime(row.startsAt)} until ${end}`;
+  const heading = `${row.number}: ${row.action} ${row.rescinded ? 'rescinded' : times}.`;
+  if (row.endsAt !== null && row.endsAt <= now) return [heading, '  It has already ended.'];
+
+  const changes = listChanges(row, unexpiredOrders, entries.published, now);
+  const laterChanges = listChanges(row, unexpiredOrders, entries.imported, now).filter(
+    (line) => !changes.includes(line),
+  );
   return [
-    `${row.number}: ${row.action} ${row.rescinded ? 'rescinded' : times}.`,
-    ...(huntLines.length > 0 ? huntLines : ['  It has ended, or touches no hunt.']),
+    heading,
+    ...(changes.length > 0 ? changes : ['  It touches no published hunt.']),
+    ...(laterChanges.length > 0 ? ['  After the next publish:', ...laterChanges] : []),
   ];
 }

@@ -255,6 +255,31 @@ test('the summary gives the times as they were read, and each hunt that is touch
   ]);
 });
 
+describe('after a hunt’s code has changed in the imported hunts', () => {
+  beforeEach(async () => {
+    await importHuntsCsv(HUNTS_CSV.replace('RC867', 'RC868'));
+    return () => importHuntsCsv(HUNTS_CSV);
+  });
+
+  test('an order can still close the published hunt', async () => {
+    await importOrders(QUOTA_CLOSURE);
+    expect(await readStatuses('20E', '2027-12-10')).toEqual(['Closed', 'Open']);
+  });
+
+  test('publish stops rather than reopen the closed hunt', async () => {
+    await importOrders(QUOTA_CLOSURE);
+    expect((await backend.runAdmin('publish')).stderr).toContain(
+      'Emergency order 03-07-27, property huntCodes: "RC867" matches no hunt',
+    );
+  });
+
+  test('an order for the new code says that it waits for publish', async () => {
+    expect((await importOrders({ huntCodes: ['RC868'] })).stdout).toMatch(
+      /no published hunt\.\n {2}After the next publish:\n.*RC868.*Open -> Closed/,
+    );
+  });
+});
+
 test('an order for an area without hunts is accepted', async () => {
   expect((await importOrders({ action: 'notice', areas: ['20D'] })).stdout).toContain('1 added');
 });

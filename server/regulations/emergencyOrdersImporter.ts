@@ -17,7 +17,7 @@ import { readJsonItems, type JsonItem } from '../imports/readJson';
 import { suggestName } from '../imports/suggestName';
 import { countChange, createSummary } from '../imports/summary';
 import { OperatorError } from '../operatorError';
-import { loadEntries } from '../packages/entries';
+import { expandHunts, loadPublishedEntries } from '../packages/entries';
 import { formatAreaLabel, loadKnownLabels, parseAreaLabel } from './areaLabel';
 import { findEmergencyOrderMismatch, type Rules } from './emergencyOrderCheck';
 import { convertEmergencyOrderRow, prepareEmergencyOrdersQuery } from './emergencyOrderQueries';
@@ -137,7 +137,10 @@ export const emergencyOrdersImporter: Importer = {
   importFiles: async ({ transaction, filePaths, now }) => {
     const summary = createSummary();
     const areaLabels = await loadKnownLabels(transaction);
-    const rules = { areaLabels, entries: await loadEntries(transaction, now) };
+    const published = await loadPublishedEntries(transaction);
+    const imported = (await expandHunts(transaction, now)).flatMap(({ entries }) => entries);
+    // An order applies to the published hunts now, and to the imported ones after `publish`.
+    const rules = { areaLabels, entries: [...published, ...imported] };
     const storedRows = await transaction.select().from(emergencyOrders);
     const storedByNumber = new Map(storedRows.map((row) => [row.number, row]));
     const storedNumbers = [...storedByNumber.keys()];
@@ -160,7 +163,7 @@ export const emergencyOrdersImporter: Importer = {
 
     const unexpiredOrders = await prepareEmergencyOrdersQuery(transaction)(now);
     summary.notes = changedRows.flatMap((row) =>
-      reportEmergencyOrder(row, unexpiredOrders, rules.entries, now),
+      reportEmergencyOrder(row, unexpiredOrders, { published, imported }, now),
     );
     return summary;
   },
