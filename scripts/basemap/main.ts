@@ -5,15 +5,13 @@ import { createOutputDirectory, parseOptions } from './options';
 import { renderBasemap } from './renderBasemap';
 
 await runMain(async () => {
-  const { outputDirectory, maxZoom } = parseOptions(process.argv.slice(2));
-  await createOutputDirectory(outputDirectory);
-  console.log('Reading seas, lakes and rivers.');
-  const reportProgress = createProgressReporter(process.stdout);
+  const options = parseOptions(process.argv.slice(2));
+  await createOutputDirectory(options.outputDirectory);
+  console.log('Reading the map data.');
   const tileCount = await renderBasemap({
-    outputDirectory,
-    maxZoom,
-    onProgress: (renderedCount, totalCount) =>
-      reportProgress(`Rendered ${renderedCount} of ${totalCount} tiles.`),
+    ...options,
+    printLine: console.log,
+    reportProgress: createProgressReporter(process.stdout),
   });
-  console.log(`Wrote ${tileCount} tiles to ${outputDirectory}.`);
+  console.log(`Wrote ${tileCount} tiles to ${options.outputDirectory}.`);
 });

@@ -2,14 +2,19 @@ import { expect, test } from 'vitest';
 
 import { createOutputDirectory, parseOptions } from './options';
 
-test('the default highest zoom is 9', () => {
-  expect(parseOptions(['--out', 'tiles'])).toEqual({ outputDirectory: 'tiles', maxZoom: 9 });
+test('the default highest zoom is 10', () => {
+  expect(parseOptions(['--out', 'tiles']).maxZoom).toBe(10);
+});
+
+test('--credit can be repeated', () => {
+  const { credits } = parseOptions(['--out', 'tiles', '--credit', 'USGS', '--credit', 'DOT&PF']);
+  expect(credits).toEqual(['USGS', 'DOT&PF']);
 });
 
 test.each([
   { commandLine: [], expected: '--out is required' },
   { commandLine: ['--output', 'tiles'], expected: 'Usage: npm run basemap' },
-  { commandLine: ['--out', 'tiles', '--max-zoom', '12'], expected: 'from 3 to 9, not "12"' },
+  { commandLine: ['--out', 'tiles', '--max-zoom', '13'], expected: 'from 3 to 12, not "13"' },
   { commandLine: ['--out', 'tiles', '--max-zoom', 'high'], expected: 'not "high"' },
 ])('the command line $commandLine is refused', ({ commandLine, expected }) => {
   expect(() => parseOptions(commandLine)).toThrow(expected);

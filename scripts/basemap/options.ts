@@ -4,29 +4,44 @@ import { parseArgs } from 'node:util';
 import { MIN_ZOOM } from '@ptarmigan/domain/map/camera';
 import { OperatorError } from '@ptarmigan/server/operatorError';
 
-// The source data is too coarse for higher zooms.
-const MAX_ZOOM = 9;
-const USAGE = `Usage: npm run basemap -- --out DIR [--max-zoom ${MIN_ZOOM}..${MAX_ZOOM}]`;
+const DEFAULT_MAX_ZOOM = 10;
+const MAX_ZOOM = 12;
+const USAGE = `Usage: npm run basemap -- --out DIR [--data DIR] [--max-zoom ${MIN_ZOOM}..${MAX_ZOOM}] [--credit TEXT]...`;
+const FLAGS = {
+  out: { type: 'string' },
+  data: { type: 'string' },
+  'max-zoom': { type: 'string' },
+  credit: { type: 'string', multiple: true },
+} as const;
 
-function parseFlags(commandLine: string[]): { out?: string; 'max-zoom'?: string } {
+type FlagValues = ReturnType<typeof parseArgs<{ options: typeof FLAGS }>>['values'];
+
+export interface BasemapOptions {
+  outputDirectory: string;
+  dataDirectory: string | undefined;
+  maxZoom: number;
+  /** The sources of the files in `dataDirectory`, as the map credits them. */
+  credits: string[];
+}
+
+function parseFlags(commandLine: string[]): FlagValues {
   try {
-    const options = { out: { type: 'string' }, 'max-zoom': { type: 'string' } } as const;
-    return parseArgs({ args: commandLine, options }).values;
+    return parseArgs({ args: commandLine, options: FLAGS }).values;
   } catch (error) {
     throw new OperatorError(`${(error as Error).message}\n${USAGE}`);
   }
 }
 
-export function parseOptions(commandLine: string[]): { outputDirectory: string; maxZoom: number } {
-  const { out: outputDirectory, 'max-zoom': maxZoomText } = parseFlags(commandLine);
-  if (!outputDirectory) throw new OperatorError(`Option --out is required.\n${USAGE}`);
-  const maxZoom = Number(maxZoomText ?? MAX_ZOOM);
+export function parseOptions(commandLine: string[]): BasemapOptions {
+  const { out, data, 'max-zoom': maxZoomText, credit = [] } = parseFlags(commandLine);
+  if (!out) throw new OperatorError(`Option --out is required.\n${USAGE}`);
+  const maxZoom = Number(maxZoomText ?? DEFAULT_MAX_ZOOM);
   if (!Number.isInteger(maxZoom) || maxZoom < MIN_ZOOM || maxZoom > MAX_ZOOM) {
     throw new OperatorError(
       `Option --max-zoom must be an integer from ${MIN_ZOOM} to ${MAX_ZOOM}, not "${maxZoomText}".`,
     );
   }
-  return { outputDirectory, maxZoom };
+  return { outputDirectory: out, dataDirectory: data, maxZoom, credits: credit };
 }
 
 /** Refuses a directory that has entries: they could be another tile set, which would be overwritten. */

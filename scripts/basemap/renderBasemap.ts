@@ -1,87 +1,81 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import { createCanvas, type Canvas } from '@napi-rs/canvas';
-import { MIN_ZOOM, TILE_POINTS } from '@ptarmigan/domain/map/camera';
-import { formatTilePath, type TileAddress } from '@ptarmigan/domain/map/tileGrid';
-import sharp from 'sharp';
+import { MIN_ZOOM } from '@ptarmigan/domain/map/camera';
+import { OperatorError } from '@ptarmigan/server/operatorError';
+import { Piscina } from 'piscina';
 
-import { drawNames, registerFont } from './drawNames';
-import { drawWater } from './drawWater';
-import { BASEMAP_COLORS, PIXEL_RATIO, TILE_PIXELS } from './style';
+import { groupIntoMetatiles, type Metatile } from './metatiles';
+import type { BasemapOptions } from './options';
+import type { MetatileTask } from './renderMetatile';
+import { indexFeatures } from './sources/layers';
+import { readDataDirectory } from './sources/readDataDirectory';
+import { readWater } from './sources/readWater';
 import { listTiles } from './tileCoverage';
-import { loadWaterSources, type WaterSources } from './waterSources';
 
-const ATTRIBUTION = '© OpenStreetMap contributors';
-const BYTES_PER_PIXEL = 4;
+const WATER_CREDIT = '© OpenStreetMap contributors';
+// These two limits keep the whole process under 2 GB on any machine.
+const MAX_THREAD_COUNT = 4;
+const THREAD_HEAP_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 24 };
 
-interface RenderOptions {
-  outputDirectory: string;
-  maxZoom: number;
-  onProgress: (renderedCount: number, tileCount: number) => void;
+interface RenderOptions extends BasemapOptions {
+  printLine: (line: string) => void;
+  reportProgress: (message: string) => void;
 }
 
-/** Returns the tile's RGBA pixels. */
-function drawTile(canvas: Canvas, tile: TileAddress, sources: WaterSources): Buffer {
-  const context = canvas.getContext('2d');
-  context.reset();
-  context.scale(PIXEL_RATIO, PIXEL_RATIO);
-  context.fillStyle = BASEMAP_COLORS.land;
-  context.fillRect(0, 0, TILE_POINTS, TILE_POINTS);
-  drawWater(context, tile, sources);
-  drawNames(context, tile);
-  return Buffer.from(canvas.data());
+/** Reads every source, and returns a function that builds the task for a metatile. */
+async function loadSources(options: RenderOptions): Promise<(metatile: Metatile) => MetatileTask> {
+  const { outputDirectory, dataDirectory, maxZoom, printLine } = options;
+  const { elevationFiles, features } =
+    dataDirectory === undefined
+      ? { elevationFiles: [], features: [] }
+      : await readDataDirectory(dataDirectory, maxZoom, printLine);
+  const getFeatures = indexFeatures([...(await readWater(maxZoom)), ...features]);
+  return (metatile) => ({
+    metatile,
+    features: getFeatures(metatile),
+    elevationFiles,
+    outputDirectory,
+  });
 }
 
-function encodePng(pixels: Buffer): Promise<Buffer> {
-  return sharp(pixels, {
-    raw: { width: TILE_PIXELS, height: TILE_PIXELS, channels: BYTES_PER_PIXEL },
-  })
-    .removeAlpha()
-    .png({ colours: 16, dither: 0, effort: 1 })
-    .toBuffer();
-}
-
-/** About half the tiles are one colour, so the encoder keeps one PNG for each such colour. */
-function createTileEncoder(): (pixels: Buffer) => Promise<Buffer> {
-  const pngsByColor = new Map<number, Promise<Buffer>>();
-  return (pixels) => {
-    const isUniform = pixels.subarray(BYTES_PER_PIXEL).equals(pixels.subarray(0, -BYTES_PER_PIXEL));
-    if (!isUniform) return encodePng(pixels);
-    const color = pixels.readUInt32BE();
-    const png = pngsByColor.get(color) ?? encodePng(pixels);
-    pngsByColor.set(color, png);
-    return png;
-  };
-}
-
-/** Writes z/x/y.png tiles and metadata.json, and resolves to the number of tiles. */
+/** Writes z/x/y tiles and metadata.json, and resolves to the number of tiles. */
 export async function renderBasemap(options: RenderOptions): Promise<number> {
-  const { outputDirectory, maxZoom, onProgress } = options;
-  registerFont();
-  const sources = await loadWaterSources(maxZoom);
-  const canvas = createCanvas(TILE_PIXELS, TILE_PIXELS);
-  const encodeTile = createTileEncoder();
+  const { outputDirectory, maxZoom, credits, reportProgress } = options;
+  const createTask = await loadSources(options);
   const zooms = Array.from({ length: maxZoom - MIN_ZOOM + 1 }, (_, index) => MIN_ZOOM + index);
   const tiles = zooms.flatMap(listTiles);
-  const tileQueue = tiles.values();
+  const metatileQueue = groupIntoMetatiles(tiles).values();
+  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
+  const pool = new Piscina<MetatileTask, void>({
+    filename: new URL('worker.js', import.meta.url).href,
+    execArgv: [],
+    // geotiff imports web-worker, which throws in a thread that has no workerData.
+    workerData: {},
+    minThreads: threadCount,
+    maxThreads: threadCount,
+    resourceLimits: THREAD_HEAP_LIMITS,
+  });
   let renderedCount = 0;
 
-  // Drawing is synchronous; sharp encodes on the thread pool meanwhile.
-  async function renderQueuedTiles(): Promise<void> {
-    for (const tile of tileQueue) {
-      const png = await encodeTile(drawTile(canvas, tile, sources));
-      const filePath = path.join(outputDirectory, formatTilePath(tile));
-      await mkdir(path.dirname(filePath), { recursive: true });
-      await writeFile(filePath, png);
-      renderedCount += 1;
-      onProgress(renderedCount, tiles.length);
+  async function renderQueuedMetatiles(): Promise<void> {
+    for (const metatile of metatileQueue) {
+      await pool.run(createTask(metatile)).catch((error: Error) => {
+        // An error loses its class when it leaves a thread.
+        throw new OperatorError(`Rendering stopped at zoom ${metatile.zoom}. ${error.message}`);
+      });
+      renderedCount += metatile.tiles.length;
+      reportProgress(`Rendered ${renderedCount} of ${tiles.length} tiles (zoom ${metatile.zoom}).`);
     }
   }
 
-  await Promise.all(Array.from({ length: availableParallelism() }, renderQueuedTiles));
-  const metadata = JSON.stringify({ attribution: ATTRIBUTION });
+  try {
+    await Promise.all(Array.from({ length: threadCount }, renderQueuedMetatiles));
+  } finally {
+    await pool.destroy();
+  }
+  const metadata = JSON.stringify({ attribution: [...credits, WATER_CREDIT].join(' · ') });
   await writeFile(path.join(outputDirectory, 'metadata.json'), metadata);
   return tiles.length;
 }

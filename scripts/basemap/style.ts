@@ -4,12 +4,23 @@ export const PIXEL_RATIO = 2;
 export const TILE_PIXELS = TILE_POINTS * PIXEL_RATIO;
 
 export const BASEMAP_COLORS = {
-  land: '#293D56',
-  sea: '#081426',
-  nearshore: '#0C2039',
-  inlandWater: '#0C2039',
-  coast: '#56728E',
-  waterLabel: '#6C9BCB',
-  landLabel: '#A0B4CA',
-  townLabel: '#DCE8F5',
+  // JPEG stores these two colours exactly, so a JPEG tile and a PNG tile meet without a seam.
+  land: '#EEF0E3',
+  water: '#C4DEED',
+  shore: '#5C9BC6',
+  river: '#4F97CB',
+  ice: '#FFFFFF',
+  iceShadow: '#B0BEC8',
+  contour: '#9A6633',
+  highway: '#D23B2A',
+  majorRoad: '#E0742F',
+  localRoad: '#857D73',
+  railway: '#33302C',
+  airstrip: '#33302C',
+  seaplaneBase: '#1D5C8F',
+  halo: '#FBFBF4',
+  waterLabel: '#1D5C8F',
+  landLabel: '#54432F',
+  roadLabel: '#2B2622',
+  contourLabel: '#7D4A1C',
 } as const;

@@ -1,8 +1,26 @@
 import { PAN_LIMITS } from '@ptarmigan/domain/map/camera';
 import { projectCoordinate, type TileAddress } from '@ptarmigan/domain/map/tileGrid';
+import type { MultiPoint } from 'geojson';
+import GeoJSONVT from 'geojson-vt';
+
+import { readStateOutline } from './sources/readStateOutline';
 
 // More than half a phone's screen, so a camera at the pan limits sees no edge.
 const MARGIN_TILES = { x: 1.5, y: 2.5 };
+/** Higher zooms have tiles only near Alaska. */
+const MAX_FULL_COVERAGE_ZOOM = 8;
+const OUTLINE_EXTENT = 4096;
+/** At this zoom, tiles reach one tile (13 to 24 km) past the state's outline. */
+const OUTLINE_ZOOM = 10;
+/** Little Diomede, King Island and Middleton Island are too small for the outline. */
+const OUTLYING_ISLANDS: MultiPoint = {
+  type: 'MultiPoint',
+  coordinates: [
+    [-168.92, 65.75],
+    [-168.06, 64.97],
+    [-146.33, 59.44],
+  ],
+};
 
 /** Inclusive. `minX` is negative, because columns west of the antimeridian are unwrapped. */
 interface TileRange {
@@ -23,11 +41,27 @@ export function getTileRange(zoom: number): TileRange {
   };
 }
 
+function keepTilesNearState(tiles: TileAddress[]): TileAddress[] {
+  const geometries = [readStateOutline(), OUTLYING_ISLANDS];
+  const outline = new GeoJSONVT(
+    { type: 'GeometryCollection', geometries },
+    {
+      extent: OUTLINE_EXTENT,
+      buffer: OUTLINE_EXTENT,
+      tolerance: 0,
+    },
+  );
+  return tiles.filter(({ z, x, y }) => {
+    const shift = Math.max(z - OUTLINE_ZOOM, 0);
+    return Boolean(outline.getTileRaw(z - shift, x >> shift, y >> shift)?.features.length);
+  });
+}
+
 export function listTiles(zoom: number): TileAddress[] {
   const { minX, maxX, minY, maxY } = getTileRange(zoom);
   const tiles: TileAddress[] = [];
   for (let x = minX; x <= maxX; x++) {
     for (let y = minY; y <= maxY; y++) tiles.push({ z: zoom, x: x < 0 ? x + 2 ** zoom : x, y });
   }
-  return tiles;
+  return zoom <= MAX_FULL_COVERAGE_ZOOM ? tiles : keepTilesNearState(tiles);
 }

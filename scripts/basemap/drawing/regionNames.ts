@@ -1,7 +1,7 @@
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 
-export interface FeatureName extends Coordinate {
-  kind: 'sea' | 'range' | 'lake';
+interface RegionName extends Coordinate {
+  kind: 'sea' | 'range';
   /** A newline starts another line. */
   text: string;
   minZoom: number;
@@ -9,7 +9,7 @@ export interface FeatureName extends Coordinate {
   rotationDegrees?: number;
 }
 
-export const FEATURE_NAMES: FeatureName[] = [
+export const REGION_NAMES: RegionName[] = [
   { kind: 'sea', text: 'Arctic Ocean', lat: 74, lon: -154, minZoom: 3 },
   { kind: 'sea', text: 'Pacific Ocean', lat: 49.5, lon: -152, minZoom: 3 },
   { kind: 'sea', text: 'Bering\nSea', lat: 57.6, lon: -177, minZoom: 3 },
@@ -28,13 +28,13 @@ export const FEATURE_NAMES: FeatureName[] = [
   { kind: 'sea', text: 'Dixon Entrance', lat: 54.42, lon: -132.3, minZoom: 7 },
   { kind: 'range', text: 'Canada', lat: 64.5, lon: -134, minZoom: 4 },
   { kind: 'range', text: 'Russia', lat: 67, lon: 172, minZoom: 4 },
-  { kind: 'range', text: 'Brooks Range', lat: 68.15, lon: -152.5, minZoom: 4, rotationDegrees: -4 },
+  { kind: 'range', text: 'Brooks Range', lat: 68.15, lon: -153.6, minZoom: 7, rotationDegrees: -4 },
   {
     kind: 'range',
     text: 'Alaska Range',
-    lat: 63.05,
-    lon: -150.3,
-    minZoom: 5,
+    lat: 63.25,
+    lon: -150,
+    minZoom: 7,
     rotationDegrees: -26,
   },
   { kind: 'range', text: 'Chugach Mountains', lat: 61.48, lon: -147, minZoom: 7 },
@@ -98,7 +98,4 @@ export const FEATURE_NAMES: FeatureName[] = [
   },
   { kind: 'range', text: 'Seward Peninsula', lat: 65.45, lon: -163.9, minZoom: 7 },
   { kind: 'range', text: 'North Slope', lat: 69.7, lon: -155, minZoom: 7 },
-  { kind: 'lake', text: 'Iliamna Lake', lat: 59.53, lon: -155.2, minZoom: 7, rotationDegrees: -18 },
-  { kind: 'lake', text: 'Becharof Lake', lat: 57.95, lon: -156.45, minZoom: 8 },
-  { kind: 'lake', text: 'Teshekpuk Lake', lat: 70.6, lon: -153.6, minZoom: 8 },
 ];

@@ -1,0 +1,46 @@
+import { createCanvas } from '@napi-rs/canvas';
+
+import { getMetatileOrigin, METATILE_POINTS, type Metatile } from '../metatiles';
+import type { ElevationGrid } from '../sources/elevationGrid';
+import type { MetatileFeature } from '../sources/layers';
+import { BASEMAP_COLORS, PIXEL_RATIO } from '../style';
+import { drawGlaciers, drawTerrain } from './drawTerrain';
+import { drawTransport } from './drawTransport';
+import { drawWater } from './drawWater';
+import { drawLabel } from './labelText';
+import { selectParts, tracePath } from './paths';
+import { placeLabels } from './placeLabels';
+import { traceContours } from './traceContours';
+
+const canvas = createCanvas(METATILE_POINTS * PIXEL_RATIO, METATILE_POINTS * PIXEL_RATIO);
+
+/** Returns the metatile's RGBA pixels, which are valid until the next call. */
+export function drawMetatile(
+  metatile: Metatile,
+  features: MetatileFeature[],
+  grid: ElevationGrid | null,
+): Buffer {
+  const context = canvas.getContext('2d');
+  context.reset();
+  const origin = getMetatileOrigin(metatile);
+  const contours = grid ? traceContours(grid, origin) : [];
+  const water = tracePath(selectParts(features, 'sea', 'inlandWater'));
+  const labels = placeLabels({
+    metatile,
+    features,
+    contours,
+    isOnWater: ({ x, y }) => context.isPointInPath(water, x, y),
+  });
+
+  context.scale(PIXEL_RATIO, PIXEL_RATIO);
+  context.lineJoin = 'round';
+  context.lineCap = 'round';
+  context.fillStyle = BASEMAP_COLORS.land;
+  context.fillRect(0, 0, METATILE_POINTS, METATILE_POINTS);
+  if (grid) drawTerrain(context, { grid, origin, contours, labels });
+  drawGlaciers(context, tracePath(selectParts(features, 'glacier')), metatile.zoom);
+  drawWater(context, metatile, features);
+  drawTransport(context, metatile.zoom, features);
+  for (const label of labels) drawLabel(context, label);
+  return canvas.data();
+}

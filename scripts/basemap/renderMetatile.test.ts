@@ -1,0 +1,54 @@
+import path from 'node:path';
+
+import sharp from 'sharp';
+import { expect } from 'vitest';
+
+import { test } from '@/test/support/directoryTest';
+import { writeElevationFile } from '@/test/support/elevationFixtures';
+
+import { groupIntoMetatiles } from './metatiles';
+import { renderMetatile } from './renderMetatile';
+import { inspectElevationFile } from './sources/elevationFile';
+import { TILE_PIXELS } from './style';
+
+// Two metatiles meet between these tiles, at 146.25° W.
+const WEST_TILE = { z: 10, x: 95, y: 279 };
+const EAST_TILE = { z: 10, x: 96, y: 279 };
+
+async function renderTerrain(directory: string, getHeight: (lon: number, lat: number) => number) {
+  const filePath = path.join(directory, 'elevation.tif');
+  const bounds = { west: -147, south: 62.7, east: -145.5, north: 63.3 };
+  await writeElevationFile(filePath, { ...bounds, cellsPerDegree: 200, getHeight });
+  const elevationFiles = [await inspectElevationFile(filePath)];
+  for (const metatile of groupIntoMetatiles([{ ...WEST_TILE, x: 94 }, WEST_TILE, EAST_TILE])) {
+    await renderMetatile({ metatile, features: [], elevationFiles, outputDirectory: directory });
+  }
+}
+
+async function readColumn(directory: string, { z, x, y }, left: number) {
+  const image = sharp(path.join(directory, `${z}/${x}/${y}.jpg`));
+  const column = image.extract({ left, top: 0, width: 1, height: TILE_PIXELS });
+  return [...(await column.greyscale().raw().toBuffer())];
+}
+
+const getMean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
+
+/** The mean difference in brightness between the pixels on the two sides of a tile's west edge. */
+async function measureSeam(directory: string, tile) {
+  const west = await readColumn(directory, { ...tile, x: tile.x - 1 }, TILE_PIXELS - 1);
+  const east = await readColumn(directory, tile, 0);
+  return getMean(west.map((value, row) => Math.abs(value - east[row])));
+}
+
+test('tiles of two metatiles join as well as tiles of one', async ({ directory }) => {
+  await renderTerrain(directory, (lon, lat) => 900 + 300 * Math.sin(lat * 150 + lon * 10));
+  const jpegNoise = await measureSeam(directory, WEST_TILE);
+  expect(await measureSeam(directory, EAST_TILE)).toBeLessThan(jpegNoise * 1.25);
+});
+
+test('a ridge is lit from the west', async ({ directory }) => {
+  await renderTerrain(directory, (lon) => Math.max(900 - 8000 * Math.abs(lon + 146.25), 0));
+  const westSlope = await readColumn(directory, WEST_TILE, TILE_PIXELS - 51);
+  const eastSlope = await readColumn(directory, EAST_TILE, 50);
+  expect(getMean(westSlope) - getMean(eastSlope)).toBeGreaterThan(5);
+});
