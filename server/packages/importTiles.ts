@@ -1,22 +1,12 @@
-import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { readFile } from 'node:fs/promises';
 
-import { formatTilePath, type TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import { imageSize } from 'image-size';
-import * as v from 'valibot';
 
 import type { Transaction } from '../database/connection';
-import { parseJsonObject, readJsonFile } from '../imports/readJson';
 import { OperatorError } from '../operatorError';
-import { optionalTextSchema } from '../regulations/fieldSchemas';
 import { createPublishedFile, saveFiles, type PublishedFile } from './publishedFiles';
 import { tiles, tileSource } from './tables';
-
-interface TileFile {
-  address: TileAddress;
-  filePath: string;
-}
+import { readTileDirectory, type TileFile } from './tileDirectory';
 
 interface TileImage extends TileFile {
   file: PublishedFile;
@@ -24,33 +14,8 @@ interface TileImage extends TileFile {
   height: number;
 }
 
-export const MAX_TILE_ZOOM = 22;
-
-const TILE_PATH = /^(\d+)\/(\d+)\/(\d+)\.(png|jpe?g)$/i;
 const CONTENT_TYPES: Record<string, string> = { png: 'image/png', jpg: 'image/jpeg' };
 const BATCH_TILE_COUNT = 200;
-
-const metadataSchema = v.object({ attribution: optionalTextSchema });
-
-async function listTileFiles(directory: string): Promise<TileFile[]> {
-  const relativePaths = await readdir(directory, { recursive: true }).catch((error: Error) => {
-    throw new OperatorError(`${directory}: the tile directory cannot be read. ${error.message}`);
-  });
-  const filesByTilePath = new Map<string, TileFile>();
-  for (const relativePath of relativePaths.sort()) {
-    const match = TILE_PATH.exec(relativePath.replaceAll(path.sep, '/'));
-    if (!match) continue;
-    const filePath = path.join(directory, relativePath);
-    const address = { z: Number(match[1]), x: Number(match[2]), y: Number(match[3]) };
-    if (address.z > MAX_TILE_ZOOM || Math.max(address.x, address.y) >= 2 ** address.z) {
-      throw new OperatorError(`${filePath}: the z/x/y grid has no tile at this address.`);
-    }
-    const duplicate = filesByTilePath.get(formatTilePath(address));
-    if (duplicate) throw new OperatorError(`${filePath}: the tile repeats ${duplicate.filePath}.`);
-    filesByTilePath.set(formatTilePath(address), { address, filePath });
-  }
-  return [...filesByTilePath.values()];
-}
 
 function readImageHeader(content: Buffer): ReturnType<typeof imageSize> | null {
   try {
@@ -86,22 +51,13 @@ function assertTileSize(image: TileImage, firstImage: TileImage): void {
   }
 }
 
-async function readAttribution(directory: string): Promise<string> {
-  const filePath = path.join(directory, 'metadata.json');
-  if (!existsSync(filePath)) return '';
-  return parseJsonObject(await readJsonFile(filePath), metadataSchema, filePath).attribution ?? '';
-}
-
 /** Replaces the stored tiles with those of a z/x/y directory. */
 export async function importTiles(
   transaction: Transaction,
   directory: string,
   reportProgress: (message: string) => void,
 ): Promise<void> {
-  const tileFiles = await listTileFiles(directory);
-  if (!tileFiles[0]) {
-    throw new OperatorError(`${directory}: there are no tiles named z/x/y.png or z/x/y.jpg.`);
-  }
+  const { tileFiles, attribution } = await readTileDirectory(directory);
   const firstImage = await readTileImage(tileFiles[0]);
   const zooms = new Set(tileFiles.map(({ address }) => address.z));
   await transaction.delete(tileSource);
@@ -109,7 +65,7 @@ export async function importTiles(
     tileSize: firstImage.width,
     minZoom: Math.min(...zooms),
     maxZoom: Math.max(...zooms),
-    attribution: await readAttribution(directory),
+    attribution,
   });
 
   await transaction.delete(tiles);
