@@ -11,7 +11,7 @@ import { ensureBasemap } from '@/dev/basemap';
 import { BASEMAP_COLORS, TILE_PIXELS } from './style';
 
 const RENDER_TIMEOUT_MS = 300_000;
-// Reducing a tile to 16 colours shifts each channel slightly.
+// Reducing a tile to a palette shifts each channel slightly.
 const MAX_CHANNEL_ERROR = 4;
 
 let tileDirectory: string;

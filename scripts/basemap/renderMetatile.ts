@@ -21,8 +21,9 @@ const BYTES_PER_PIXEL = 4;
 const GRID_MARGIN_SAMPLES = 4;
 const MIN_SAMPLE_COUNT = 256;
 const MIN_DENSE_CONTOUR_ZOOM = 9;
-const JPEG_OPTIONS = { quality: 50, quantisationTable: 3, trellisQuantisation: true };
-const PNG_OPTIONS = { colours: 16, dither: 0, effort: 4 };
+// This quality keeps the largest region under 70 MB at zoom 10.
+const JPEG_OPTIONS = { quality: 61, quantisationTable: 3, trellisQuantisation: true };
+const PNG_OPTIONS = { palette: true, dither: 0, effort: 1 };
 
 export interface MetatileTask {
   metatile: Metatile;

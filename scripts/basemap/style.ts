@@ -4,9 +4,9 @@ export const PIXEL_RATIO = 2;
 export const TILE_PIXELS = TILE_POINTS * PIXEL_RATIO;
 
 export const BASEMAP_COLORS = {
-  // JPEG stores these two colours exactly, so a JPEG tile and a PNG tile meet without a seam.
-  land: '#EEF0E3',
-  water: '#C4DEED',
+  // Both encoders store these two colours unchanged, so JPEG and PNG tiles meet without a seam.
+  land: '#EFF1E3',
+  water: '#C1DDEB',
   shore: '#5C9BC6',
   river: '#4F97CB',
   ice: '#FFFFFF',

@@ -8,7 +8,7 @@ import { readStateOutline } from './sources/readStateOutline';
 // More than half a phone's screen, so a camera at the pan limits sees no edge.
 const MARGIN_TILES = { x: 1.5, y: 2.5 };
 /** Higher zooms have tiles only near Alaska. */
-const MAX_FULL_COVERAGE_ZOOM = 8;
+const MAX_FULL_COVERAGE_ZOOM = 7;
 const OUTLINE_EXTENT = 4096;
 /** At this zoom, tiles reach one tile (13 to 24 km) past the state's outline. */
 const OUTLINE_ZOOM = 10;

@@ -1,17 +1,16 @@
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 import { computeBoundingBox, type BoundingBox } from '@ptarmigan/domain/geo/boundingBox';
-import type { MultiPolygon, Polygon, Position } from '@ptarmigan/domain/geo/geometry';
+import type { Polygon, Position } from '@ptarmigan/domain/geo/geometry';
 import { numberTextSchema } from '@ptarmigan/domain/schemas';
 import { shiftLongitude } from '@ptarmigan/server/regulations/parseGeometry';
 import { parse } from 'csv-parse/sync';
 import { Delaunay } from 'd3-delaunay';
 import polygonClipping from 'polygon-clipping';
-import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
 import * as v from 'valibot';
+
+import { readStateOutline } from '../../../scripts/basemap/sources/readStateOutline';
 
 export const SAMPLE_PLACES_PATH = fileURLToPath(new URL('places.csv', import.meta.url));
 
@@ -32,7 +31,6 @@ const LABELS_BY_REGION = {
   5: ['18', '22', '23', '26A'],
 };
 
-const ALASKA_FIPS_CODE = '02';
 /** Longitudes are kept near this one, so the Aleutians run on past -180. The importer wraps them. */
 const CENTER_LONGITUDE = -155;
 /** The length of a degree of longitude relative to one of latitude, at 60° N. */
@@ -51,12 +49,7 @@ function getPosition({ lon, lat }: SamplePlace): Position {
 }
 
 function readAlaskaPolygons(): Polygon[] {
-  const atlas = createRequire(import.meta.url)('us-atlas/states-10m.json') as Topology<{
-    states: GeometryCollection;
-  }>;
-  const states = feature(atlas, atlas.objects.states).features;
-  const alaska = states.find(({ id }) => id === ALASKA_FIPS_CODE)?.geometry as MultiPolygon;
-  return alaska.coordinates.map((polygon) =>
+  return readStateOutline().coordinates.map((polygon) =>
     polygon.map((ring) => ring.map(([lon, lat]) => [shiftLongitude(lon, CENTER_LONGITUDE), lat])),
   );
 }
