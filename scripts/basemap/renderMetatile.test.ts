@@ -25,18 +25,18 @@ async function renderTerrain(directory: string, getHeight: (lon: number, lat: nu
   }
 }
 
-async function readColumn(directory: string, { z, x, y }, left: number) {
+async function readColumns(directory: string, { z, x, y }, left: number, width = 1) {
   const image = sharp(path.join(directory, `${z}/${x}/${y}.jpg`));
-  const column = image.extract({ left, top: 0, width: 1, height: TILE_PIXELS });
-  return [...(await column.greyscale().raw().toBuffer())];
+  const columns = image.extract({ left, top: 0, width, height: TILE_PIXELS });
+  return [...(await columns.greyscale().raw().toBuffer())];
 }
 
 const getMean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
 
 /** The mean difference in brightness between the pixels on the two sides of a tile's west edge. */
 async function measureSeam(directory: string, tile) {
-  const west = await readColumn(directory, { ...tile, x: tile.x - 1 }, TILE_PIXELS - 1);
-  const east = await readColumn(directory, tile, 0);
+  const west = await readColumns(directory, { ...tile, x: tile.x - 1 }, TILE_PIXELS - 1);
+  const east = await readColumns(directory, tile, 0);
   return getMean(west.map((value, row) => Math.abs(value - east[row])));
 }
 
@@ -48,7 +48,7 @@ test('tiles of two metatiles join as well as tiles of one', async ({ directory }
 
 test('a ridge is lit from the west', async ({ directory }) => {
   await renderTerrain(directory, (lon) => Math.max(900 - 8000 * Math.abs(lon + 146.25), 0));
-  const westSlope = await readColumn(directory, WEST_TILE, TILE_PIXELS - 51);
-  const eastSlope = await readColumn(directory, EAST_TILE, 50);
+  const westSlope = await readColumns(directory, WEST_TILE, TILE_PIXELS - 100, 100);
+  const eastSlope = await readColumns(directory, EAST_TILE, 0, 100);
   expect(getMean(westSlope) - getMean(eastSlope)).toBeGreaterThan(5);
 });
