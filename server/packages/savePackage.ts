@@ -53,7 +53,6 @@ export async function savePackage(
     contentSha256,
     bundleSha256s: partSha256s,
     tileBytes,
-    tileSetSha256: '',
     isListed: true,
   };
   await transaction

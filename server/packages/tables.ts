@@ -19,15 +19,15 @@ export const packages = pgTable('packages', {
   id: text().primaryKey(),
   name: text().notNull(),
   version: integer().notNull(),
-  format: integer().notNull().default(1),
+  format: integer().notNull(),
   publishedAt: timestamptz().notNull(),
   sha256: text().notNull(),
   sizeBytes: integer().notNull(),
   /** The hash of the package without its version and publication time. */
   contentSha256: text().notNull(),
+  /** Every part that the package names, which keeps it from being deleted. */
   bundleSha256s: text().array().notNull(),
   tileBytes: bigint({ mode: 'number' }).notNull(),
-  tileSetSha256: text().notNull(),
   /** False while the region has no areas. The row stays, so that no version number is reused. */
   isListed: boolean().notNull(),
 });
