@@ -70,6 +70,15 @@ export function ConnectionNotice(): ReactNode {
   const message = useWallet(({ credentials }) =>
     credentials.length > 0 ? 'Your licences still show.' : 'We could not check for new licences.',
   );
+  const failure = useWallet((wallet) => wallet.syncFailure);
   if (needsSignIn) return <SignInBanner message={message} />;
-  return <Banner kind="warning" title="May be outdated" message={message} action={retryAction} />;
+  const isOffline = failure?.reason === 'unreachable';
+  return (
+    <Banner
+      kind="warning"
+      title="May be outdated"
+      message={isOffline ? `No connection. ${message}` : failure?.message}
+      action={retryAction}
+    />
+  );
 }
