@@ -19,3 +19,6 @@ export const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.+
 
 /** The response header that carries the server's time, in the format of `timestampSchema`. */
 export const SERVER_TIME_HEADER = 'server-time';
+
+/** An ETag is this many hexadecimal digits from the start of its body's SHA-256. */
+export const ETAG_LENGTH = 24;

@@ -109,6 +109,24 @@ test('replies carry security headers and are not cached by default', async ({ ba
   });
 });
 
+test('a long reply is compressed', async ({ backend }) => {
+  const request = { url: '/openapi.json', headers: { 'accept-encoding': 'zstd, br, gzip' } };
+  expect((await backend.apiServer.inject(request)).headers['content-encoding']).toBe('gzip');
+});
+
+test('a reply that a cache may store carries no server time', async ({ backend }) => {
+  const { headers } = await backend.sendRequest('GET', '/tiles/1/0/0.png');
+  expect(headers['cache-control']).toContain('public');
+  expect(headers).not.toHaveProperty('server-time');
+});
+
+test('a page carries the security headers that data does without', async ({ backend }) => {
+  expect((await backend.sendRequest('GET', '/verify')).headers).toMatchObject({
+    'cross-origin-opener-policy': 'same-origin',
+    'referrer-policy': 'no-referrer',
+  });
+});
+
 test('the rate limit counts each client behind a trusted proxy separately', async ({ backend }) => {
   const server = await buildServer({
     ...backend.dependencies,

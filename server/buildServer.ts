@@ -4,6 +4,7 @@ import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import { ETAG_LENGTH } from '@ptarmigan/domain/api';
 import Fastify from 'fastify';
 
 import { registerAccountRoutes } from './accounts/routes';
@@ -66,11 +67,20 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   server.addHook('onSend', createDefaultHeadersHook(dependencies.clock));
 
   // The app computes If-None-Match from its copy of a body, so this format is part of the API.
-  await server.register(etag, { weak: true, hashFn: (body) => hash('sha256', body) });
+  await server.register(etag, {
+    weak: true,
+    hashFn: (body) => hash('sha256', body).slice(0, ETAG_LENGTH),
+  });
   await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await server.register(rateLimit, {
     max: requestsPerMinute ?? DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: '1 minute',
+    // The app reads only Retry-After, and pays for every header.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { after }) =>
       new HttpError(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
   });

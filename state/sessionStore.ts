@@ -46,6 +46,15 @@ export function selectIsUnlinked({ user }: SessionState): boolean {
   return user?.customerId === null;
 }
 
+const CUSTOMER_FIELDS = ['customerId', 'customerNumber', 'name', 'dob', 'residency'] as const;
+
+/** The wallet lists the account's own record too, so it tells when the user must be fetched. */
+function selectIsUserOutdated({ account, user }: SessionState): boolean {
+  if (!account) return false;
+  const person = account.wallet.getState().people.find(({ isOwn }) => isOwn);
+  return CUSTOMER_FIELDS.some((name) => user?.[name] !== (person?.[name] ?? null));
+}
+
 export function createSessionStore(dependencies: StoreDependencies): SessionStore {
   const { api, records } = dependencies.services;
   // A slow GET /auth/user must not overwrite the result of a later link request.
@@ -64,6 +73,9 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
     function activateAccount(accountId: string, session: Session): Promise<void> {
       const account = createActiveAccount(dependencies, accountId, session.user, tokens);
       set({ account, ...session });
+      account.wallet.subscribe(({ isSyncing, lastSync }, previous) => {
+        if (isSyncing && lastSync !== previous.lastSync) void syncUser();
+      });
       return account.loadFromStorage();
     }
 
@@ -101,7 +113,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
 
     // If the user cannot be refreshed, the stored one stays; the wallet reports the failure.
     const syncUser = dependencies.scheduler.addTask(async () => {
-      if (!get().account) return 'skipped';
+      if (!selectIsUserOutdated(get())) return 'skipped';
       await updateUser('GET', '/auth/user');
       return 'succeeded';
     });
@@ -115,7 +127,8 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
         if (stored) await activateAccount(stored.accountId, stored.session);
       },
       syncWithServer: async () => {
-        await Promise.all([get().account?.syncWithServer(), syncUser()]);
+        await get().account?.syncWithServer();
+        await syncUser();
       },
       signIn: async (request) =>
         startSession('/auth/login', { ...request, phoneKey: await readPhoneKey(records) }),

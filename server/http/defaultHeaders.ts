@@ -7,12 +7,9 @@ import type { Clock } from '../dependencies';
 // @fastify/helmet would build its middleware again for every request.
 const setPageSecurityHeaders = helmet();
 
-// Only a page needs the other headers, and they would double what a phone's sync costs.
+// Only a page needs the headers that are turned off, which would double what a sync costs.
 const setDataSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
-  },
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: "'none'" } },
   crossOriginOpenerPolicy: false,
   crossOriginResourcePolicy: false,
   originAgentCluster: false,

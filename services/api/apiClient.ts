@@ -1,3 +1,4 @@
+import { ETAG_LENGTH } from '@ptarmigan/domain/api';
 import type * as v from 'valibot';
 
 import type { FileStore } from '@/device/fileStore';
@@ -89,7 +90,8 @@ export function createApiClient(options: ApiClientOptions): PublicApiClient {
 
   // The server's ETag is the body's SHA-256, so it never confirms a damaged or edited cache file.
   async function computeEtag(text: string): Promise<string> {
-    return `W/"${await computeSha256(new TextEncoder().encode(text))}"`;
+    const sha256 = await computeSha256(new TextEncoder().encode(text));
+    return `W/"${sha256.slice(0, ETAG_LENGTH)}"`;
   }
 
   return {

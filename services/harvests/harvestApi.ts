@@ -63,14 +63,15 @@ export function postValidation(api: ApiClient, validation: Validation): Promise<
 export async function fetchHistoryChecksums(
   api: ApiClient,
   accountId: string,
+  cachePath: string,
 ): Promise<Map<string, string>> {
-  const { userId, histories } = await api.sendRequest({
-    method: 'GET',
+  const { body } = await api.fetchSnapshot({
     path: '/harvests/checksums',
     responseSchema: historyChecksumsSchema,
+    cachePath,
   });
-  if (userId !== accountId) throw new NetworkError('invalidResponse');
-  return new Map(histories.map(({ customerId, checksum }) => [customerId, checksum]));
+  if (body.userId !== accountId) throw new NetworkError('invalidResponse');
+  return new Map(body.histories.map(({ customerId, checksum }) => [customerId, checksum]));
 }
 
 export async function fetchHarvestPage(

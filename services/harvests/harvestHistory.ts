@@ -56,6 +56,7 @@ function listLostHarvests(stored: Segment[], fetched: Segment[]): SubmittedHarve
 export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
   const { files, api, accountId, onChange, onHarvestsLost } = options;
   const directory = `harvests/${accountId}/history`;
+  const checksumsPath = `harvests/${accountId}/checksums.json`;
   const segmentsByCustomerId = new Map<string, Segment[]>();
   // Release 1 kept one file for the account. It is shown until the first update replaces it.
   let accountFileHarvests: SubmittedHarvest[] = [];
@@ -154,7 +155,7 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
   }
 
   async function updateHistory(): Promise<string[]> {
-    const checksums = await fetchHistoryChecksums(api, accountId);
+    const checksums = await fetchHistoryChecksums(api, accountId, checksumsPath);
     const customerIds = [...checksums.keys()];
     if (!loading && (await areFilesCurrent(checksums))) return customerIds;
 
@@ -166,5 +167,10 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
     return customerIds;
   }
 
-  return { loadHistory, updateHistory, deleteHistory: () => files.deletePath(directory) };
+  async function deleteHistory(): Promise<void> {
+    await files.deletePath(checksumsPath);
+    await files.deletePath(directory);
+  }
+
+  return { loadHistory, updateHistory, deleteHistory };
 }
