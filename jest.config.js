@@ -12,8 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'cborg',
   'marked',
   'p-limit',
-  'polylabel',
-  'tinyqueue',
+  'cheap-ruler',
   'yocto-queue',
 ];
 

@@ -24,6 +24,5 @@ export interface Device {
   brightness: ScreenBrightness;
   /** Fills the frame that the kit's DateField draws around it. */
   DateInput: ComponentType<DateInputProps>;
-  /** Null in a build that cannot draw a map. */
-  MapView: ComponentType<MapViewProps> | null;
+  MapView: ComponentType<MapViewProps>;
 }

@@ -1,6 +1,7 @@
-import type { Coordinate, LocationFix, Polygon } from '@ptarmigan/domain/geo/geometry';
+import type { Coordinate, Polygon } from '@ptarmigan/domain/geo/geometry';
+import type { Line } from '@ptarmigan/domain/map/borderTracer';
 import type { MapCamera, ViewportSize } from '@ptarmigan/domain/map/camera';
-import type { MapLabel } from '@ptarmigan/domain/map/labelLayout';
+import type { ReactElement } from 'react';
 
 /** Tiles are at `z/x/y.png` below the source. A missing tile shows the layers beneath it. */
 export interface MapTileLayer {
@@ -13,17 +14,32 @@ export interface MapTileLayer {
   maxZoom: number;
 }
 
-export interface MapPolygonStyle {
-  strokeColor: string;
-  strokeWidth: number;
-  fillColor: string;
+/** Lengths are in points. */
+export interface MapStroke {
+  color: string;
+  width: number;
+  /** Dashes and gaps in turn. A solid line has none. */
+  dashPattern?: number[];
 }
 
-export interface MapPolygon {
+export interface MapLineLayer {
   id: string;
-  /** Must keep its identity between renders, as must `style`, or the polygon is drawn again. */
-  rings: Polygon;
-  style: MapPolygonStyle;
+  stroke: MapStroke;
+  lines: Line[];
+}
+
+export interface MapFillLayer {
+  id: string;
+  color: string;
+  polygons: Polygon[];
+}
+
+/** A view that is centred on a coordinate and keeps its size at every zoom. */
+export interface MapSymbol {
+  id: string;
+  coordinate: Coordinate;
+  zIndex: number;
+  content: ReactElement;
 }
 
 /** A view that only draws. Hit-testing, label layout and camera limits are the caller's. */
@@ -31,16 +47,22 @@ export interface MapViewProps {
   size: ViewportSize;
   /** Bottom first. */
   tileLayers: MapTileLayer[];
-  polygons: MapPolygon[];
-  labels: MapLabel[];
-  position: LocationFix | null;
-  marker: Coordinate | null;
+  /** A change reloads the tiles, since map libraries remember which ones were missing. */
+  tileRevision: number;
+  /**
+   * Bottom first, and always the same ids and styles. A layer is drawn again when its `polygons` or
+   * `lines` change identity.
+   */
+  fillLayers: MapFillLayer[];
+  lineLayers: MapLineLayer[];
+  symbols: MapSymbol[];
   /** The view moves here when this differs from the camera that it last reported. */
   camera: MapCamera;
-  maxZoom: number;
   isAnimated: boolean;
+  /** Called when the user drags the map. */
+  onDrag: () => void;
   /** Called when a movement ends. */
   onCameraChange: (camera: MapCamera) => void;
-  /** Longitudes are from -180 to 180. A press on a symbol reports the symbol's coordinate. */
+  /** Longitudes are from -180 to 180. A press on a symbol may report the symbol's coordinate. */
   onPress: (coordinate: Coordinate) => void;
 }

@@ -1,50 +1,60 @@
 import type { AreaSummary } from '@ptarmigan/domain/geo/areaResolution';
-import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
-import { getMetersPerPoint, type MapCamera } from '@ptarmigan/domain/map/camera';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import { useAreaLookup } from './useAreaLookup';
 
-/** A press this close to an area counts, because many islands are smaller than a fingertip. */
-const TOUCH_SLOP_POINTS = 12;
+interface PressResult {
+  areas: AreaSummary[];
+  /** Whether the current boundaries at the press are not on the phone. */
+  isUnavailable: boolean;
+  /** Absent if the press was beside the areas and not in one. */
+  fix?: LocationFix;
+}
 
 interface AreaPress {
-  /** The areas under the last press if there was not exactly one, or null. */
-  unresolvedAreas: AreaSummary[] | null;
-  resolvePress: (coordinate: Coordinate, camera: MapCamera) => Promise<void>;
+  /** The last press if it did not match exactly one area, or null. */
+  unresolvedPress: PressResult | null;
+  /** If no area is at `fix`, those within `slopMeters` of it match. */
+  resolvePress: (fix: LocationFix, slopMeters?: number) => Promise<void>;
   resetPress: () => void;
 }
 
 /** Hit-tests a press on the map as Near me does a fix, and calls `onResolve` if one area matches. */
-export function useAreaPress(onResolve: (areaId: string) => void): AreaPress {
+export function useAreaPress(onResolve: (areaId: string, fix?: LocationFix) => void): AreaPress {
   const lookUpArea = useAreaLookup();
-  const [unresolvedAreas, setUnresolvedAreas] = useState<AreaSummary[] | null>(null);
-  const pendingPressRef = useRef<Coordinate | null>(null);
+  const [unresolvedPress, setUnresolvedPress] = useState<PressResult | null>(null);
+  const pendingPressRef = useRef<LocationFix | null>(null);
 
   const resetPress = useCallback(() => {
     pendingPressRef.current = null;
-    setUnresolvedAreas(null);
+    setUnresolvedPress(null);
   }, []);
   useFocusEffect(useCallback(() => resetPress, [resetPress]));
 
-  async function findAreas(coordinate: Coordinate, radiusMeters: number): Promise<AreaSummary[]> {
-    const result = await lookUpArea({ ...coordinate, accuracyMeters: radiusMeters });
-    if (result.status === 'found') return [result.area];
-    return result.status === 'uncertain' ? result.candidates.map(({ area }) => area) : [];
+  async function findAreas(fix: LocationFix): Promise<PressResult> {
+    const result = await lookUpArea(fix);
+    const candidates = result.status === 'uncertain' ? result.candidates : [];
+    return {
+      areas: result.status === 'found' ? [result.area] : candidates.map(({ area }) => area),
+      isUnavailable: result.status === 'unavailable',
+    };
   }
 
-  async function resolvePress(coordinate: Coordinate, camera: MapCamera): Promise<void> {
-    pendingPressRef.current = coordinate;
-    const exactAreas = await findAreas(coordinate, 0);
-    const slopMeters = TOUCH_SLOP_POINTS * getMetersPerPoint(camera);
-    const areas = exactAreas.length > 0 ? exactAreas : await findAreas(coordinate, slopMeters);
-    if (pendingPressRef.current !== coordinate) return;
+  async function resolvePress(fix: LocationFix, slopMeters = 0): Promise<void> {
+    pendingPressRef.current = fix;
+    const directResult = await findAreas(fix);
+    const result =
+      directResult.areas.length > 0 || directResult.isUnavailable
+        ? { ...directResult, fix }
+        : await findAreas({ ...fix, accuracyMeters: slopMeters });
+    if (pendingPressRef.current !== fix) return;
 
-    const [firstArea, secondArea] = areas;
-    if (firstArea && !secondArea) onResolve(firstArea.id);
-    else setUnresolvedAreas(areas);
+    const [firstArea, secondArea] = result.areas;
+    if (firstArea && !secondArea) onResolve(firstArea.id, result.fix);
+    else setUnresolvedPress(result);
   }
 
-  return { unresolvedAreas, resolvePress, resetPress };
+  return { unresolvedPress, resolvePress, resetPress };
 }

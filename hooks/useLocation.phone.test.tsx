@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { MAX_FIX_AGE_MS } from '@/services/location/locationFixes';
 import { createLocationStore } from '@/state/locationStore';
 import { fakeLocation } from '@/test/support/fakeExpoLocation';
 
@@ -33,6 +34,8 @@ beforeEach(() => {
   fakeLocation.resetState();
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('a permission granted in the settings is noticed on foreground', async () => {
   fakeLocation.permission = 'denied';
   const { result } = await mountHook(useLocationAccess);
@@ -62,6 +65,24 @@ test('useWatchedFix discards the fix from before the app was in the background',
   act(() => fakeLocation.emitLocation());
   await changeAppState('background');
   await changeAppState('active');
+  expect(result.current).toBeNull();
+});
+
+test('useWatchedFix stops the receiver when the screen is left', async () => {
+  const { unmount } = await mountHook(useWatchedFix);
+  unmount();
+  await act(async () => {});
+  expect(fakeLocation.countWatchers()).toBe(0);
+});
+
+test('useWatchedFix discards a fix that the receiver does not renew', async () => {
+  jest.useFakeTimers();
+  const { result } = await mountHook(useWatchedFix);
+  act(() => fakeLocation.emitLocation());
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * MAX_FIX_AGE_MS - 1));
+  expect(result.current).not.toBeNull();
+  await act(() => jest.advanceTimersByTimeAsync(1));
   expect(result.current).toBeNull();
 });
 

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isAccessGranted, type LocationAccess } from '@/services/location/locationAccess';
-import { watchFixes } from '@/services/location/locationFixes';
+import { watchLiveFix } from '@/services/location/locationFixes';
 import type { FixResult } from '@/state/locationStore';
 
 import { useApp } from './useApp';
@@ -83,7 +83,7 @@ export function useWatchedFix(): LocationFix | null {
   useFocusEffect(
     useCallback(() => {
       if (!isGranted || isInBackground) return undefined;
-      const stopWatching = watchFixes(setFix, () => setFix(null));
+      const stopWatching = watchLiveFix(setFix);
       return () => {
         stopWatching();
         setFix(null);

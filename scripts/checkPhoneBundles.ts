@@ -5,6 +5,7 @@ import * as v from 'valibot';
 
 // Fails if an export made with --source-maps bundles code that must not ship in the app.
 const FORBIDDEN_SOURCE = /^\/(dev|test|scripts|server|node_modules\/(leaflet|react-native-web))\//;
+const OTHER_PLATFORMS_MAP_LIBRARY = { ios: '/@maplibre/', android: '/react-native-maps/' };
 const ENTRY_SOURCE = '/start.tsx';
 
 const sourceMapSchema = v.object({ sources: v.array(v.string()) });
@@ -12,7 +13,7 @@ const sourceMapSchema = v.object({ sources: v.array(v.string()) });
 const [exportDirectory] = process.argv.slice(2);
 if (!exportDirectory) throw new Error('Usage: checkPhoneBundles.ts EXPORT_DIRECTORY');
 
-for (const platform of ['ios', 'android']) {
+for (const platform of ['ios', 'android'] as const) {
   const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
   const sources: string[] = [];
   for (const fileName of await readdir(bundleDirectory)) {
@@ -24,7 +25,10 @@ for (const platform of ['ios', 'android']) {
   if (!sources.includes(ENTRY_SOURCE)) {
     throw new Error(`The ${platform} source map does not list ${ENTRY_SOURCE}.`);
   }
-  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
+  const forbiddenSources = sources.filter(
+    (source) =>
+      FORBIDDEN_SOURCE.test(source) || source.includes(OTHER_PLATFORMS_MAP_LIBRARY[platform]),
+  );
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle includes ${forbiddenSources.join(', ')}.`);
   }

@@ -1,37 +1,41 @@
-import { parseMapTarget } from '@ptarmigan/domain/map/mapTarget';
+import { parseMapTarget, type MapTarget } from '@ptarmigan/domain/map/mapTarget';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
 import { RulesGate } from '@/components/downloads/RulesGate';
 import { RegulationNotFound } from '@/components/regulations/RegulationNotFound';
 import { StackScreen } from '@/components/ui/Screen';
-import { useApp } from '@/hooks/useApp';
-import { useOutlines } from '@/hooks/useDocuments';
+import { useOutlines, useSpecialAreas } from '@/hooks/useDocuments';
 import { useOptionalRules } from '@/hooks/useRules';
 
-import { NoMapNotice } from './NoMapNotice';
 import { RegulationsMap } from './RegulationsMap';
 
-/** One area on a map that is pushed above the tabs, so that Back returns to its link. */
+/** Areas on a map that is pushed above the tabs, so that Back returns to its link. */
 export function AreaMapScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { MapView } = useApp().device;
+  const { id, kind, title } = useLocalSearchParams<{ id: string; kind?: string; title?: string }>();
   const areas = useOptionalRules()?.areas;
   const outlines = useOutlines().value;
+  const specialAreas = useSpecialAreas();
+  const specialArea =
+    kind === 'specialArea'
+      ? specialAreas.value.find((candidate) => candidate.id === id)
+      : undefined;
   const target = useMemo(
-    () => parseMapTarget({ area: id }, areas ?? [], outlines.areas),
-    [id, areas, outlines],
+    (): MapTarget | null =>
+      specialArea
+        ? { kind: 'areas', name: specialArea.name, areas: [specialArea] }
+        : parseMapTarget({ area: id }, areas ?? [], outlines.areas),
+    [id, specialArea, areas, outlines],
   );
 
-  function renderContent(): ReactNode {
-    if (!target) return <RegulationNotFound title="Area not found" />;
-    if (!MapView) return <NoMapNotice message="Use the written boundary, or Near me, instead." />;
-    return <RegulationsMap MapView={MapView} target={target} />;
-  }
-
   return (
-    <StackScreen title={target ? `Map of ${target.name}` : 'Map'} scrollable={false}>
-      <RulesGate document="outlines">{renderContent()}</RulesGate>
+    <StackScreen title={title ?? (target ? `Map of ${target.name}` : 'Map')} scrollable={false}>
+      <RulesGate document="outlines">
+        {target && <RegulationsMap target={target} />}
+        {!target && specialAreas.status !== 'loading' && (
+          <RegulationNotFound title="Area not found" />
+        )}
+      </RulesGate>
     </StackScreen>
   );
 }

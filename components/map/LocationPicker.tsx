@@ -12,11 +12,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing, touchTargets } from '@/constants/theme';
-import { useApp } from '@/hooks/useApp';
+import { useWatchedFix } from '@/hooks/useLocation';
 
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
-import { NoMapNotice } from './NoMapNotice';
 
 const TITLE = 'Pick on the map';
 const COORDINATE_DECIMAL_COUNT = 4;
@@ -35,7 +34,7 @@ function PickerContent({
   onPick,
   onDismiss,
 }: Omit<LocationPickerProps, 'visible'>): ReactNode {
-  const { MapView } = useApp().device;
+  const position = useWatchedFix();
   const { top, bottom } = useSafeAreaInsets();
   const [coordinate, setCoordinate] = useState(
     initialCoordinate && isWithinPanLimits(initialCoordinate) ? initialCoordinate : null,
@@ -65,27 +64,24 @@ function PickerContent({
           </Text>
         </View>
       </Row>
-      {MapView ? (
-        <RulesGate document="outlines">
-          <MapCanvas
-            MapView={MapView}
-            target={target}
-            marker={coordinate}
-            onPress={markCoordinate}
+      <RulesGate document="outlines">
+        <MapCanvas
+          target={target}
+          position={position}
+          marker={coordinate}
+          onPress={markCoordinate}
+          onLocate={setCoordinate}
+        />
+        <MapFooter />
+        <Column style={styles.actions}>
+          <Button
+            label="Use this location"
+            variant="prominent"
+            disabled={coordinate === null}
+            onPress={() => coordinate && onPick(coordinate)}
           />
-          <MapFooter />
-          <Column style={styles.actions}>
-            <Button
-              label="Use this location"
-              variant="prominent"
-              disabled={coordinate === null}
-              onPress={() => coordinate && onPick(coordinate)}
-            />
-          </Column>
-        </RulesGate>
-      ) : (
-        <NoMapNotice message="Use GPS for the location, or describe the place in the notes." />
-      )}
+        </Column>
+      </RulesGate>
     </View>
   );
 }

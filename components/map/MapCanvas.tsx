@@ -1,79 +1,91 @@
-import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
-import { clampCamera, type MapCamera, type ViewportSize } from '@ptarmigan/domain/map/camera';
-import { frameTarget, PLACE_ZOOM, type MapTarget } from '@ptarmigan/domain/map/mapTarget';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
+import type { MapCamera, ViewportSize } from '@ptarmigan/domain/map/camera';
+import type { ScreenBox } from '@ptarmigan/domain/map/labelLayout';
+import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
-import { spacing } from '@/constants/theme';
-import type { MapViewProps } from '@/device/mapView';
-import { useWatchedFix } from '@/hooks/useLocation';
+import { colors, spacing, touchTargets } from '@/constants/theme';
+import { useApp } from '@/hooks/useApp';
 import { useReduceMotion } from '@/hooks/useReduceMotion';
-import { useTileLayers, useBaseMap } from '@/hooks/useTileLayers';
+import { useTileLayers, useTileRevision } from '@/hooks/useTileLayers';
 
 import { LocateControl, ZoomControl } from './MapControls';
 import { MapMessage } from './MapMessage';
-import { ScaleBar } from './ScaleBar';
+import { MapOfflineNotice } from './MapOfflineNotice';
+import { SCALE_BAR_SIZE, ScaleBar } from './ScaleBar';
+import { useMapCamera } from './useMapCamera';
 import { useMapFeatures } from './useMapFeatures';
 
-/** How many zooms past the sharpest tiles the user may go. */
-const OVERZOOM_LEVELS = 3;
-/** Leaves Apple's and Google's logos uncovered, as their terms require. */
+/** Leaves Apple's logo uncovered, as its terms require. */
 const LOGO_CLEARANCE_POINTS = 36;
+/** Three buttons, with their gaps and borders. */
+const CONTROLS_SIZE = {
+  width: touchTargets.regular + 2,
+  height: 3 * touchTargets.regular + spacing.lg,
+};
 
 interface MapCanvasProps {
-  MapView: ComponentType<MapViewProps>;
-  /** The camera frames each new target. It stays where it is when the target becomes null. */
   target: MapTarget | null;
+  position: LocationFix | null;
   marker: Coordinate | null;
   onPress: (coordinate: Coordinate, camera: MapCamera) => void;
+  /** Called by "Show my position". Without it, that button makes the map follow the position. */
+  onLocate?: (coordinate: Coordinate) => void;
   /** Floats above the top of the map. */
   children?: ReactNode;
 }
 
-function MeasuredMap({
-  MapView,
-  size,
-  target,
-  marker,
-  onPress,
-  children,
-}: MapCanvasProps & { size: ViewportSize }): ReactNode {
-  const tiles = useBaseMap();
-  const maxZoom = Math.max(tiles?.maxZoom ?? 0, PLACE_ZOOM) + OVERZOOM_LEVELS;
-  const [camera, setCamera] = useState(() => clampCamera(frameTarget(target, size), maxZoom));
-  const [framedTarget, setFramedTarget] = useState(target);
-  const [viewKey, setViewKey] = useState(0);
+/** What the messages, the scale bar and the buttons cover. */
+function listControlBoxes({ width, height }: ViewportSize, messagesHeight: number): ScreenBox[] {
+  const bottom = height - LOGO_CLEARANCE_POINTS;
+  const left = spacing.md;
+  const right = width - spacing.md;
+  return [
+    { left, top: 0, right, bottom: messagesHeight > 0 ? spacing.md + messagesHeight : 0 },
+    { left, top: bottom - SCALE_BAR_SIZE.height, right: left + SCALE_BAR_SIZE.width, bottom },
+    { left: right - CONTROLS_SIZE.width, top: bottom - CONTROLS_SIZE.height, right, bottom },
+  ];
+}
+
+function MeasuredMap({ size, ...props }: MapCanvasProps & { size: ViewportSize }): ReactNode {
+  const { target, position, marker, onPress, onLocate, children } = props;
+  const { MapView } = useApp().device;
+  const { camera, moveCamera, showCoordinate, isFollowing, setIsFollowing } = useMapCamera(
+    target,
+    position,
+    size,
+  );
   const [locateMessage, setLocateMessage] = useState<string | null>(null);
-  const position = useWatchedFix();
+  const [messagesHeight, setMessagesHeight] = useState(0);
+  const controlBoxes = useMemo(
+    () => listControlBoxes(size, messagesHeight),
+    [size, messagesHeight],
+  );
+  const features = useMapFeatures({ camera, size, target, position, marker, controlBoxes });
   const tileLayers = useTileLayers();
-  const features = useMapFeatures(camera, size, target?.kind === 'areas' ? target.areas : []);
+  const tileRevision = useTileRevision();
   const isAnimated = !useReduceMotion();
 
-  function moveCamera(nextCamera: MapCamera): void {
-    setCamera(clampCamera(nextCamera, maxZoom));
-  }
-
-  if (target && target !== framedTarget) {
-    setFramedTarget(target);
-    moveCamera(frameTarget(target, size));
-    // A link arrives while the map is hidden, and Android's view restores its old camera when shown.
-    setViewKey(viewKey + 1);
+  function showPosition(coordinate: Coordinate): void {
+    setLocateMessage(null);
+    showCoordinate(coordinate);
+    if (onLocate) onLocate(coordinate);
+    else setIsFollowing(true);
   }
 
   return (
     <>
       <View style={StyleSheet.absoluteFill}>
         <MapView
-          key={viewKey}
           {...features}
           size={size}
           tileLayers={tileLayers}
-          position={position}
-          marker={marker}
+          tileRevision={tileRevision}
           camera={camera}
-          maxZoom={maxZoom}
           isAnimated={isAnimated}
+          onDrag={() => setIsFollowing(false)}
           onCameraChange={moveCamera}
           onPress={(coordinate) => onPress(coordinate, camera)}
         />
@@ -81,24 +93,24 @@ function MeasuredMap({
       <View style={styles.scale}>
         <ScaleBar camera={camera} />
       </View>
-      <Column gap="sm" style={styles.top}>
+      <Column
+        gap="sm"
+        style={styles.messages}
+        onLayout={({ nativeEvent }) => setMessagesHeight(nativeEvent.layout.height)}
+      >
         {children}
         {locateMessage !== null && (
           <MapMessage text={locateMessage} onDismiss={() => setLocateMessage(null)} />
         )}
+        <MapOfflineNotice camera={camera} />
       </Column>
       <Column gap="sm" style={styles.controls}>
-        <ZoomControl
-          zoom={camera.zoom}
-          maxZoom={maxZoom}
-          onChange={(zoom) => moveCamera({ ...camera, zoom })}
-        />
+        <ZoomControl zoom={camera.zoom} onChange={(zoom) => moveCamera({ ...camera, zoom })} />
         <LocateControl
           position={position}
-          onLocate={(center) => {
-            setLocateMessage(null);
-            moveCamera({ center, zoom: Math.max(camera.zoom, PLACE_ZOOM) });
-          }}
+          isFollowing={isFollowing}
+          onLocate={showPosition}
+          onStopFollowing={() => setIsFollowing(false)}
           onFailure={setLocateMessage}
         />
       </Column>
@@ -125,8 +137,8 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: 'hidden' },
-  top: { zIndex: 1, padding: spacing.md, pointerEvents: 'box-none' },
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapGround },
+  messages: { margin: spacing.md, pointerEvents: 'box-none' },
   scale: {
     position: 'absolute',
     left: spacing.md,

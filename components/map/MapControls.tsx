@@ -1,5 +1,5 @@
 import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
-import { isWithinPanLimits, MIN_ZOOM } from '@ptarmigan/domain/map/camera';
+import { isWithinPanLimits, MAX_ZOOM, MIN_ZOOM } from '@ptarmigan/domain/map/camera';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -46,18 +46,17 @@ function ControlButton({
 
 interface ZoomControlProps {
   zoom: number;
-  maxZoom: number;
   onChange: (zoom: number) => void;
 }
 
 /** Steps to whole zooms, at which tiles are sharpest. */
-export function ZoomControl({ zoom, maxZoom, onChange }: ZoomControlProps): ReactNode {
+export function ZoomControl({ zoom, onChange }: ZoomControlProps): ReactNode {
   return (
     <MapPanel>
       <ControlButton
         icon="plus"
         label="Zoom in"
-        disabled={zoom >= maxZoom}
+        disabled={zoom >= MAX_ZOOM}
         onPress={() => onChange(Math.round(zoom) + 1)}
       />
       <View style={styles.divider} />
@@ -74,11 +73,14 @@ export function ZoomControl({ zoom, maxZoom, onChange }: ZoomControlProps): Reac
 interface LocateControlProps {
   /** The position that the map shows, if it has one yet. */
   position: LocationFix | null;
+  isFollowing: boolean;
   onLocate: (coordinate: Coordinate) => void;
+  onStopFollowing: () => void;
   onFailure: (message: string) => void;
 }
 
-export function LocateControl({ position, onLocate, onFailure }: LocateControlProps): ReactNode {
+export function LocateControl(props: LocateControlProps): ReactNode {
+  const { position, isFollowing, onLocate, onStopFollowing, onFailure } = props;
   const { isBlocked } = useLocationAccess();
   const { requestFix, cancelFix, isLocating } = useFixRequest();
 
@@ -94,6 +96,18 @@ export function LocateControl({ position, onLocate, onFailure }: LocateControlPr
     if (result.status === 'noFix') onFailure('No GPS signal. Try again under open sky.');
   }
 
+  if (isFollowing && !isBlocked) {
+    return (
+      <MapPanel style={styles.following}>
+        <ControlButton
+          icon="crosshairs-gps"
+          label="Stop following my position"
+          disabled={false}
+          onPress={onStopFollowing}
+        />
+      </MapPanel>
+    );
+  }
   return (
     <MapPanel>
       <ControlButton
@@ -110,5 +124,6 @@ export function LocateControl({ position, onLocate, onFailure }: LocateControlPr
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
+  following: { backgroundColor: colors.mapPosition },
   divider: { height: 1, backgroundColor: colors.softHairline },
 });

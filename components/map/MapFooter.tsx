@@ -1,71 +1,51 @@
-import { formatDistance } from '@ptarmigan/domain/geo/formatDistance';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SourceLabel } from '@/components/regulations/SourceLabel';
-import { Column, Row } from '@/components/ui/Layout';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
-import { useOutlines } from '@/hooks/useDocuments';
 import { useRules } from '@/hooks/useRules';
 import { useBaseMap } from '@/hooks/useTileLayers';
 
-import { AREA_STYLES } from './areaStyles';
+import { MapKey } from './MapKey';
 
 // Larger text would leave little room for the map.
 export const MAX_TEXT_SCALE = 1.3;
 
-/** The boundaries' source, the legend and the credits. */
+/** The boundaries' source, the credits, and the key, which has the credits in full. */
 export function MapFooter(): ReactNode {
   const { source } = useRules();
-  const tiles = useBaseMap();
-  const { outlineErrorMeters } = useOutlines().value;
+  const baseMap = useBaseMap();
+  const [isKeyOpen, setIsKeyOpen] = useState(false);
   return (
-    <Column gap="xs" style={styles.footer}>
-      <Row wrap style={styles.row}>
+    <Row style={styles.footer}>
+      <View style={styles.sources}>
         <SourceLabel source={source} />
-        <Row gap="xs">
-          <View style={styles.downloadedSwatch} />
-          <Text variant="caption" color="supporting" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            Downloaded
-          </Text>
-        </Row>
-      </Row>
-      <Row wrap style={styles.row}>
         <Text
           variant="caption"
           color="faint"
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={styles.credits}
         >
-          {tiles ? tiles.attribution : 'No base map published'}
+          {baseMap ? baseMap.attribution : 'No base map published'}
         </Text>
-        <Row gap="xs">
-          <View style={styles.boundarySwatch} />
-          <Text variant="caption" color="supporting" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            {outlineErrorMeters > 0 ? `Unit ±${formatDistance(outlineErrorMeters)}` : 'Unit'}
-          </Text>
-        </Row>
-      </Row>
-    </Column>
+      </View>
+      <Touchable accessibilityLabel="Map key" onPress={() => setIsKeyOpen(true)} style={styles.key}>
+        <Icon name="format-list-bulleted" size={18} color="teal" />
+        <Text variant="label" color="teal" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          Key
+        </Text>
+      </Touchable>
+      {isKeyOpen && <MapKey onDismiss={() => setIsKeyOpen(false)} />}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.softHairline,
-  },
-  row: { justifyContent: 'space-between', rowGap: spacing.xs },
-  credits: { flexShrink: 1 },
-  downloadedSwatch: {
-    width: spacing.md,
-    height: spacing.md,
-    borderWidth: 1,
-    borderColor: AREA_STYLES.downloaded.strokeColor,
-    backgroundColor: AREA_STYLES.downloaded.fillColor,
-  },
-  boundarySwatch: { width: spacing.md, height: 1, backgroundColor: AREA_STYLES.plain.strokeColor },
+  footer: { paddingHorizontal: spacing.md, borderTopWidth: 1, borderTopColor: colors.softHairline },
+  sources: { flex: 1, gap: 2, paddingVertical: spacing.xs },
+  key: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

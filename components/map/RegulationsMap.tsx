@@ -1,45 +1,67 @@
+import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { getMetersPerPoint, type MapCamera } from '@ptarmigan/domain/map/camera';
 import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { openArea } from '@/components/regulations/regulationNavigation';
 import { ListCard } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
-import type { MapViewProps } from '@/device/mapView';
 import { useAreaPress } from '@/hooks/useAreaPress';
+import { useWatchedFix } from '@/hooks/useLocation';
 
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
 import { MapMessage } from './MapMessage';
 import { MapOutdatedNotice } from './MapOutdatedNotice';
+import { PositionBar } from './PositionBar';
+
+/** A press this close to an area counts, because many islands are smaller than a fingertip. */
+const TOUCH_SLOP_POINTS = 12;
 
 interface RegulationsMapProps {
-  MapView: ComponentType<MapViewProps>;
   target: MapTarget | null;
   /** A MapMessage. The answer to a press outside every unit takes its place. */
   children?: ReactNode;
 }
 
 /** The map on which a press opens an area's regulations. */
-export function RegulationsMap({ MapView, target, children }: RegulationsMapProps): ReactNode {
-  const { unresolvedAreas, resolvePress, resetPress } = useAreaPress(openArea);
+export function RegulationsMap({ target, children }: RegulationsMapProps): ReactNode {
+  const position = useWatchedFix();
+  const { unresolvedPress, resolvePress, resetPress } = useAreaPress(openArea);
+
+  function pressMap({ lat, lon }: Coordinate, camera: MapCamera): void {
+    // A press on the position's dot is no more accurate than the position.
+    const isOnPosition = lat === position?.lat && lon === position.lon;
+    const fix = isOnPosition ? position : { lat, lon, accuracyMeters: 0 };
+    void resolvePress(fix, TOUCH_SLOP_POINTS * getMetersPerPoint(camera));
+  }
+
   return (
     <>
       <MapCanvas
-        MapView={MapView}
         target={target}
+        position={position}
         marker={target?.kind === 'place' ? target.coordinate : null}
-        onPress={resolvePress}
+        onPress={pressMap}
       >
-        {unresolvedAreas?.length === 0 ? (
-          <MapMessage text="No hunting unit there." onDismiss={resetPress} />
+        {unresolvedPress?.areas.length === 0 ? (
+          <MapMessage
+            text={
+              unresolvedPress.isUnavailable
+                ? 'The boundaries there have changed. Connect to update them.'
+                : 'No hunting unit there.'
+            }
+            onDismiss={resetPress}
+          />
         ) : (
           children
         )}
       </MapCanvas>
+      <PositionBar position={position} onPress={resolvePress} />
       <MapOutdatedNotice />
       <MapFooter />
-      {unresolvedAreas !== null && unresolvedAreas.length > 1 && (
+      {unresolvedPress && unresolvedPress.areas.length > 1 && (
         <Dialog
           visible
           title="Which unit?"
@@ -47,13 +69,13 @@ export function RegulationsMap({ MapView, target, children }: RegulationsMapProp
           onDismiss={resetPress}
         >
           <ListCard>
-            {unresolvedAreas.map((area) => (
+            {unresolvedPress.areas.map((area) => (
               <ListRow
                 key={area.id}
                 title={area.name}
                 onPress={() => {
                   resetPress();
-                  openArea(area.id);
+                  openArea(area.id, unresolvedPress.fix);
                 }}
               />
             ))}

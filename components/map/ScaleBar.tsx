@@ -7,18 +7,21 @@ import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 
 const MAX_WIDTH_POINTS = 96;
+export const SCALE_BAR_SIZE = { width: MAX_WIDTH_POINTS + 2 * spacing.xs, height: 26 };
 
 export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
-  const { miles, widthPoints } = computeScaleBar(camera, MAX_WIDTH_POINTS);
+  const { text, widthPoints } = computeScaleBar(camera, MAX_WIDTH_POINTS);
   return (
     <View aria-hidden style={styles.scale}>
-      <Text variant="tabLabel">{miles} mi</Text>
+      <Text variant="tabLabel" color="lightText" allowFontScaling={false}>
+        {text}
+      </Text>
       <View style={[styles.bar, { width: widthPoints }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scale: { padding: spacing.xs, borderRadius: radii.tag, backgroundColor: colors.panel },
-  bar: { height: spacing.xs, borderWidth: 1, borderTopWidth: 0, borderColor: colors.text },
+  scale: { padding: spacing.xs, borderRadius: radii.tag, backgroundColor: colors.mapHalo },
+  bar: { height: spacing.xs, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.lightText },
 });

@@ -102,7 +102,8 @@ test.each([179.5, 180, -180, -179.5])('an area cut at 180° contains longitude %
 test('distance is measured across 180°', () => {
   const index = createAreaIndex([createArea('10', [createRectangleRing(-179.99, 51, -179, 52)])]);
   const [nearest] = index.findNearbyBoundaries({ lat: 51.5, lon: 179.99 }, 5000);
-  expect(nearest?.distanceMeters).toBeCloseTo(1384, 0);
+  // On WGS 84, a degree of longitude is 69,440 m at 51.5° N.
+  expect(nearest?.distanceMeters).toBeCloseTo(0.02 * 69_440, 0);
 });
 
 test('the cut along 180° is not a boundary', () => {

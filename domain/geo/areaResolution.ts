@@ -63,6 +63,13 @@ export function findAreaCandidates(
   }));
 }
 
+/** The ids of the candidates of `circle`, in an order that does not change as the circle moves. */
+export function listTouchedAreaIds(circle: LocationFix, outlines: BoundarySet): string[] {
+  return findAreaCandidates(circle, outlines)
+    .map(({ area }) => area.id)
+    .sort();
+}
+
 /** Decides whether `candidates` name one area for certain, or the user has to confirm. */
 export function resolveArea(
   { accuracyMeters }: LocationFix,

@@ -67,15 +67,14 @@ export function isAntimeridianCut(start: Position, end: Position): boolean {
 }
 
 function measureLeafDistance(ring: Ring, leaf: RingNode, ruler: PlanarRuler): number {
-  let nearestMeters = Infinity;
-  for (let index = leaf.firstIndex; index < leaf.lastIndex; index++) {
-    const start = ring[index];
-    const end = ring[index + 1];
-    if (!start || !end) break;
-    if (isAntimeridianCut(start, end)) continue;
-    nearestMeters = Math.min(nearestMeters, ruler.measureToSegment(start, end));
-  }
-  return nearestMeters;
+  const line = ring.slice(leaf.firstIndex, leaf.lastIndex + 1);
+  if (leaf.box.west > -180 && leaf.box.east < 180) return ruler.measureToLine(line);
+
+  const segmentDistances = line.map((end, index) => {
+    const start = line[index - 1];
+    return !start || isAntimeridianCut(start, end) ? Infinity : ruler.measureToLine([start, end]);
+  });
+  return Math.min(...segmentDistances);
 }
 
 /** Meters from the ruler's origin to the ring, or Infinity if that exceeds `maxMeters`. */

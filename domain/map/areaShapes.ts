@@ -1,100 +1,90 @@
-import polylabel from 'polylabel';
+import { getIndexedGeometry, type IndexedPolygon } from '../geo/areaIndex';
+import type { BoundingBox } from '../geo/boundingBox';
+import type { MultiPolygon, Polygon } from '../geo/geometry';
+import { isInWindow, type DrawingWindow } from './drawingWindow';
+import { simplifyPolygon, type CellGrid } from './simplifyPolygon';
 
-import { computeBoundingBox } from '../geo/boundingBox';
-import type { Coordinate, Polygon } from '../geo/geometry';
-import type { LeafArea } from '../regulations/regulation';
-import {
-  projectToPoints,
-  unprojectFromPoints,
-  type MapCamera,
-  type ScreenPoint,
-  type ViewportSize,
-} from './camera';
+const MIN_RING_POINTS = 6;
+/** Real boundaries have thousands of islets, and on iOS each line is a native view. */
+const MAX_ISLAND_COUNT = 80;
 
-const MIN_ISLAND_POINTS = 2;
-const MAX_ISLAND_COUNT = 120;
-/** As a fraction of the shape's size. */
-const ANCHOR_PRECISION = 0.02;
+/** What a window shows of an area. Inside the window, `polygons` cover what the area covers. */
+export interface AreaShape<Area> {
+  area: Area;
+  polygons: Polygon[];
+}
 
-/** One polygon of an area. Its corners and size are in points at zoom 0. */
-export interface AreaShape {
-  id: string;
-  area: LeafArea;
-  rings: Polygon;
-  topLeft: ScreenPoint;
-  bottomRight: ScreenPoint;
+interface SizedPolygon {
+  rings: IndexedPolygon;
+  box: BoundingBox;
+  /** The longer side of `box`, in degrees of longitude. */
   size: number;
-  isLargestOfArea: boolean;
-  /** The interior point farthest from the outline. It is computed on first use. */
-  getAnchor: () => Coordinate;
 }
 
-function computeAnchor(rings: Polygon, size: number): Coordinate {
-  const projectedRings = rings.map((ring) =>
-    ring.map(([lon, lat]): [number, number] => {
-      const { x, y } = projectToPoints({ lat, lon }, 0);
-      return [x, y];
-    }),
+const sizedPolygonCache = new WeakMap<MultiPolygon, SizedPolygon[]>();
+
+function measureBox({ west, south, east, north }: BoundingBox): number {
+  return Math.max(east - west, (north - south) / Math.cos((south * Math.PI) / 180));
+}
+
+function compareSizes(left: SizedPolygon, right: SizedPolygon): number {
+  return right.size - left.size;
+}
+
+/** Largest first. */
+function getSizedPolygons(geometry: MultiPolygon): SizedPolygon[] {
+  const polygons =
+    sizedPolygonCache.get(geometry) ??
+    getIndexedGeometry(geometry)
+      .polygons.flatMap((rings) => {
+        const box = rings[0]?.root.box;
+        return box ? { rings, box, size: measureBox(box) } : [];
+      })
+      .sort(compareSizes);
+  sizedPolygonCache.set(geometry, polygons);
+  return polygons;
+}
+
+/** Largest first. */
+function listVisiblePolygons(
+  geometry: MultiPolygon,
+  window: DrawingWindow,
+  minSize: number,
+): SizedPolygon[] {
+  if (!isInWindow(getIndexedGeometry(geometry).box, window)) return [];
+  const polygons: SizedPolygon[] = [];
+  for (const polygon of getSizedPolygons(geometry)) {
+    if (polygon.size < minSize) break;
+    if (isInWindow(polygon.box, window)) polygons.push(polygon);
+  }
+  return polygons;
+}
+
+/** Simplifies each area's largest polygon in `window`, and the largest of the other polygons. */
+export function buildAreaShapes<Area extends { geometry: MultiPolygon }>(
+  areas: Area[],
+  window: DrawingWindow,
+  grid: CellGrid,
+): AreaShape<Area>[] {
+  const minSize = MIN_RING_POINTS * window.lonPerPoint;
+  const visibleAreas = areas
+    .map((area) => ({ area, polygons: listVisiblePolygons(area.geometry, window, minSize) }))
+    .filter(({ polygons }) => polygons.length > 0);
+  const drawnIslands = new Set(
+    visibleAreas
+      .flatMap(({ polygons }) => polygons.slice(1))
+      .sort(compareSizes)
+      .slice(0, MAX_ISLAND_COUNT),
   );
-  const [x = 0, y = 0] = polylabel(projectedRings, size * ANCHOR_PRECISION);
-  return unprojectFromPoints({ x, y }, 0);
-}
 
-function listShapes(area: LeafArea): AreaShape[] {
-  return area.geometry.coordinates
-    .map((rings, index) => {
-      const box = computeBoundingBox(rings[0] ?? []);
-      const topLeft = projectToPoints({ lat: box.north, lon: box.west }, 0);
-      const bottomRight = projectToPoints({ lat: box.south, lon: box.east }, 0);
-      const size = Math.sqrt((bottomRight.x - topLeft.x) * (bottomRight.y - topLeft.y));
-      let anchor: Coordinate | undefined;
-      const getAnchor = (): Coordinate => (anchor ??= computeAnchor(rings, size));
-      return { id: `${area.id}/${index}`, area, rings, topLeft, bottomRight, size, getAnchor };
-    })
-    .sort((left, right) => right.size - left.size)
-    .map((shape, index) => ({ ...shape, isLargestOfArea: index === 0 }));
-}
-
-/** The polygons of every leaf area, largest first. */
-export function buildAreaShapes(areas: LeafArea[]): AreaShape[] {
-  return areas.flatMap(listShapes).sort((left, right) => right.size - left.size);
-}
-
-/** The shapes whose bounding boxes intersect the viewport. */
-export function filterShapesInViewport(
-  shapes: AreaShape[],
-  { center, zoom }: MapCamera,
-  { width, height }: ViewportSize,
-): AreaShape[] {
-  const { x, y } = projectToPoints(center, 0);
-  const halfWidth = width / 2 / 2 ** zoom;
-  const halfHeight = height / 2 / 2 ** zoom;
-  return shapes.filter(
-    ({ topLeft, bottomRight }) =>
-      topLeft.x <= x + halfWidth &&
-      topLeft.y <= y + halfHeight &&
-      bottomRight.x >= x - halfWidth &&
-      bottomRight.y >= y - halfHeight,
-  );
-}
-
-/**
- * Each area's largest shape, and the largest islands in or near the viewport. Real boundaries have
- * thousands of islets, and each polygon is a native view.
- */
-export function selectDrawnShapes(
-  shapes: AreaShape[],
-  camera: MapCamera,
-  { width, height }: ViewportSize,
-): AreaShape[] {
-  const minSize = MIN_ISLAND_POINTS / 2 ** camera.zoom;
-  const islands = shapes.filter((shape) => !shape.isLargestOfArea && shape.size >= minSize);
-  const nearbyIslands = filterShapesInViewport(islands, camera, {
-    width: 2 * width,
-    height: 2 * height,
-  });
-  return [
-    ...shapes.filter((shape) => shape.isLargestOfArea),
-    ...nearbyIslands.slice(0, MAX_ISLAND_COUNT),
-  ];
+  return visibleAreas.map(({ area, polygons }) => ({
+    area,
+    polygons: polygons
+      .filter((polygon, index) => index === 0 || drawnIslands.has(polygon))
+      .map(({ rings }) =>
+        rings.filter(({ root: { box } }) => isInWindow(box, window) && measureBox(box) >= minSize),
+      )
+      .map((rings) => simplifyPolygon(rings, window, grid))
+      .filter((rings) => rings.length > 0),
+  }));
 }

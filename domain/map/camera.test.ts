@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { generateCamera, VIEWPORT } from '@/test/support/mapFixtures';
 
-import { clampCamera, framePositions, isSameCamera, projectToViewport } from './camera';
+import { clampCamera, framePositions, isSameCamera, MAX_ZOOM, projectToViewport } from './camera';
 import { computeScaleBar } from './scaleBar';
 import { projectCoordinate, unprojectPoint } from './tileGrid';
 
@@ -53,20 +53,22 @@ test('positions on both sides of 180° are framed across it, not around the worl
 });
 
 test('a camera within the limits is not moved', () => {
-  fc.assert(
-    fc.property(generateCamera(), (camera) => isSameCamera(clampCamera(camera, 9), camera)),
-  );
+  fc.assert(fc.property(generateCamera(), (camera) => isSameCamera(clampCamera(camera), camera)));
 });
 
 test.each([
   { name: 'Seattle', center: { lat: 47.6, lon: -122.3 }, expected: { lat: 51, lon: -129 } },
   { name: 'Kamchatka', center: { lat: 56, lon: 160 }, expected: { lat: 56, lon: 171 } },
 ])('a camera over $name returns to the nearest limit', ({ center, expected }) => {
-  expect(clampCamera({ center, zoom: 5 }, 9).center).toEqual(expected);
+  expect(clampCamera({ center, zoom: 5 }).center).toEqual(expected);
 });
 
 test('the scale bar at 60° N and zoom 8 shows 10 miles at 305 meters a point', () => {
-  const { miles, widthPoints } = computeScaleBar({ center: { lat: 60, lon: -150 }, zoom: 8 }, 96);
-  expect(miles).toBe(10);
+  const { text, widthPoints } = computeScaleBar({ center: { lat: 60, lon: -150 }, zoom: 8 }, 96);
+  expect(text).toBe('10 mi');
   expect(16_093 / widthPoints).toBeCloseTo(305.4, 0);
+});
+
+test.each([52, 58, 63, 68])('at %d° N, the closest scale is 500 ft', (lat) => {
+  expect(computeScaleBar({ center: { lat, lon: -150 }, zoom: MAX_ZOOM }, 96).text).toBe('500 ft');
 });

@@ -1,4 +1,4 @@
-import { computeBoundingBox } from '../geo/boundingBox';
+import { computeBoundingBox, type BoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Position } from '../geo/geometry';
 import { METERS_PER_DEGREE_LATITUDE, wrapLongitude } from '../geo/planarRuler';
 import { projectCoordinate, unprojectPoint } from './tileGrid';
@@ -6,6 +6,8 @@ import { projectCoordinate, unprojectPoint } from './tileGrid';
 /** A tile covers this many screen points at its own zoom, whatever its size in pixels. */
 export const TILE_POINTS = 256;
 export const MIN_ZOOM = 3;
+/** The scale bar then reads 500 ft in most of the state. */
+export const MAX_ZOOM = 15;
 
 /** Where the camera's centre may be. `west` is 171° E, unwrapped. */
 export const PAN_LIMITS = { west: -189, south: 51, east: -129, north: 72 };
@@ -31,7 +33,7 @@ export interface ScreenPoint {
   y: number;
 }
 
-function clamp(value: number, min: number, max: number): number {
+export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -62,20 +64,33 @@ export function projectToViewport(
   return { x: point.x - centerPoint.x + width / 2, y: point.y - centerPoint.y + height / 2 };
 }
 
+/** What the viewport shows, in unwrapped longitudes. */
+export function computeViewBox(
+  { center, zoom }: MapCamera,
+  { width, height }: ViewportSize,
+): BoundingBox {
+  const { x, y } = projectToPoints(center, zoom);
+  const northwest = unprojectFromPoints({ x: x - width / 2, y: y - height / 2 }, zoom);
+  const southeast = unprojectFromPoints({ x: x + width / 2, y: y + height / 2 }, zoom);
+  const halfSpan = (180 * width) / (TILE_POINTS * 2 ** zoom);
+  const lon = unwrapLongitude(center.lon);
+  return { west: lon - halfSpan, south: southeast.lat, east: lon + halfSpan, north: northwest.lat };
+}
+
 export function isWithinPanLimits({ lat, lon }: Coordinate): boolean {
   const { west, south, east, north } = PAN_LIMITS;
   const unwrappedLon = unwrapLongitude(lon);
   return lat >= south && lat <= north && unwrappedLon >= west && unwrappedLon <= east;
 }
 
-export function clampCamera({ center, zoom }: MapCamera, maxZoom: number): MapCamera {
+export function clampCamera({ center, zoom }: MapCamera): MapCamera {
   const { west, south, east, north } = PAN_LIMITS;
   return {
     center: {
       lat: clamp(center.lat, south, north),
       lon: wrapLongitude(clamp(unwrapLongitude(center.lon), west, east)),
     },
-    zoom: clamp(zoom, MIN_ZOOM, maxZoom),
+    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
   };
 }
 

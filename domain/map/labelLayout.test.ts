@@ -5,14 +5,15 @@ import {
   createBoxPolygon,
   createLeafArea,
   generateCamera,
+  prepareView,
   VIEWPORT,
 } from '@/test/support/mapFixtures';
 
 import { createAreaIndex } from '../geo/areaIndex';
 import type { Place } from '../regulations/regulation';
-import { buildAreaShapes } from './areaShapes';
 import { projectToViewport, type MapCamera } from './camera';
-import { layOutLabels, listCommunityLabels } from './labelLayout';
+import { computeLabelBox, layOutLabels, type ScreenBox } from './labelLayout';
+import { getLabelledPlaces } from './labelledPlaces';
 
 const GRID_LIMITS = { west: -160, south: 60, east: -144, north: 68 };
 const GRID_AREAS = Array.from({ length: 64 }, (_, index) =>
@@ -26,13 +27,37 @@ function createPlace(name: string, kind = 'community'): Place {
   return { name, altNames: [], kind, ...ANCHORAGE, areaId: null };
 }
 
-function listLabels(camera: MapCamera, { areas = GRID_AREAS, places = [] as Place[] } = {}) {
-  const sources = {
-    shapes: buildAreaShapes(areas),
-    areaIndex: createAreaIndex(areas),
-    communityLabels: listCommunityLabels(places),
-  };
-  return layOutLabels(sources, camera, VIEWPORT);
+/** A gazetteer of 4,000 creeks, lakes and peaks over the grid. */
+const GAZETTEER = Array.from({ length: 4000 }, (_, index) => ({
+  ...createPlace(`Feature ${index}`, ['stream', 'lake', 'summit'][index % 3]),
+  lat: 60 + ((index * 0.618034) % 1) * 8,
+  lon: -160 + (index / 4000) * 16,
+}));
+
+function listLabels(
+  camera: MapCamera,
+  {
+    areas = GRID_AREAS,
+    places = [] as Place[],
+    marker = null,
+    coveredBoxes = [] as ScreenBox[],
+  } = {},
+) {
+  const geometry = prepareView({ outlines: { areas, outlineErrorMeters: 500 } }, camera);
+  const sources = { ...geometry, places: getLabelledPlaces(places), marker, coveredBoxes };
+  return layOutLabels(sources, camera, VIEWPORT).map((label) => ({
+    ...label,
+    box: computeLabelBox(label, projectToViewport(label.coordinate, camera, VIEWPORT)),
+  }));
+}
+
+function doBoxesOverlap(first: ScreenBox, second: ScreenBox) {
+  return (
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
+  );
 }
 
 function listPlaceNames(zoom: number, places: Place[]) {
@@ -50,22 +75,23 @@ test('an area’s label lies inside that area', () => {
   );
 });
 
-test('no two labels overlap', () => {
-  const labelSize = { width: 34, height: 18 };
+test('no label overlaps another label or a control', () => {
+  const control = { left: 150, top: 280, right: 240, bottom: 380 };
   fc.assert(
     fc.property(generateCamera(GRID_LIMITS), (camera) => {
-      const points = listLabels(camera).map(({ coordinate }) =>
-        projectToViewport(coordinate, camera, VIEWPORT),
+      const labels = listLabels(camera, { places: GAZETTEER, coveredBoxes: [control] });
+      const boxes = [control, ...labels.map(({ box }) => box)];
+      return boxes.every((box) =>
+        boxes.every((other) => other === box || !doBoxesOverlap(box, other)),
       );
-      for (const point of points) {
-        const overlappingPoints = points.filter(
-          ({ x, y }) =>
-            Math.abs(x - point.x) < labelSize.width && Math.abs(y - point.y) < labelSize.height,
-        );
-        expect(overlappingPoints).toEqual([point]);
-      }
     }),
   );
+});
+
+test('far inside an area, at the closest zoom, the area is labelled', () => {
+  expect(listLabels({ center: { lat: 60.5, lon: -159 }, zoom: 15 })).toMatchObject([
+    { text: '10A' },
+  ]);
 });
 
 test('close up at a boundary, the areas on both sides are labelled', () => {
@@ -92,9 +118,9 @@ test('an island beyond 180° is labelled from a camera on the other side', () =>
   ]);
 });
 
-test('communities are named only above the zooms whose tiles name the towns', () => {
-  expect(listPlaceNames(5.4, [createPlace('Anchorage')])).toEqual([]);
-  expect(listPlaceNames(5.5, [createPlace('Anchorage')])).toEqual(['Anchorage']);
+test('at the scale of the state, only main towns are named', () => {
+  expect(listPlaceNames(4, [createPlace('Anchorage')])).toEqual(['Anchorage']);
+  expect(listPlaceNames(4, [createPlace('Abbott Loop')])).toEqual([]);
 });
 
 test('a main town takes precedence over a community that it would overlap', () => {
@@ -103,6 +129,37 @@ test('a main town takes precedence over a community that it would overlap', () =
   ]);
 });
 
-test('a place that is not a community has no label', () => {
-  expect(listPlaceNames(7, [createPlace('Ship Creek', 'stream')])).toEqual([]);
+test.each([
+  ['Ship Creek', 'stream', 'Ship Creek'],
+  ['Hood, Lake', 'lake', 'Lake Hood'],
+  ['Gordon Lyon, Mount', 'summit', 'Mount Gordon Lyon'],
+])('close up, %s is named', (name, kind, expectedText) => {
+  expect(listPlaceNames(12, [createPlace(name, kind), ...GAZETTEER])).toContain(expectedText);
+});
+
+test('at the scale of a unit, features are named from a short list but not from a gazetteer', () => {
+  const peak = createPlace('Flattop Mountain', 'summit');
+  expect(listPlaceNames(7, [peak])).toEqual(['Flattop Mountain']);
+  expect(listPlaceNames(7, [peak, ...GAZETTEER])).toEqual([]);
+});
+
+test('a marked place keeps its name, although its pin covers the spot', () => {
+  const labels = listLabels(
+    { center: ANCHORAGE, zoom: 12 },
+    {
+      places: [createPlace('Ship Creek', 'stream')],
+      marker: ANCHORAGE,
+      coveredBoxes: [{ left: 185, top: 296, right: 205, bottom: 330 }],
+    },
+  );
+  expect(labels.map(({ text }) => text)).toContain('Ship Creek');
+});
+
+test('a place that is listed twice is named once', () => {
+  const creek = createPlace('Ship Creek', 'stream');
+  expect(listPlaceNames(11, [creek, { ...creek, lat: 61.26 }])).toEqual(['Ship Creek']);
+});
+
+test('a census area has no label', () => {
+  expect(listPlaceNames(11, [createPlace('Anchorage Census Area', 'census')])).toEqual([]);
 });

@@ -38,8 +38,3 @@ export const MAIN_TOWNS: MainTown[] = [
   { name: 'King Salmon', lat: 58.69, lon: -156.66 },
   { name: 'Haines', lat: 59.24, lon: -135.45 },
 ];
-
-/** The default base map names TILE_TOWNS at this zoom. Above it, the app draws community names. */
-export const TILE_TOWN_ZOOM = 5;
-/** The rest would overlap at TILE_TOWN_ZOOM. */
-export const TILE_TOWNS = MAIN_TOWNS.slice(0, 22);

@@ -30,6 +30,14 @@ test('a region’s id targets every leaf area below it', () => {
   });
 });
 
+test('a list of ids targets each known area once', () => {
+  expect(parseMapTarget({ area: '12,99Z,20E,12' }, AREAS, OUTLINES)).toEqual({
+    kind: 'areas',
+    name: '2 units',
+    areas: [UNIT_20E, UNIT_12],
+  });
+});
+
 test('a coordinate west of 180° targets a place', () => {
   expect(parseMapTarget({ lat: '52.9', lon: '173.2', name: 'Attu' }, AREAS, OUTLINES)).toEqual({
     kind: 'place',

@@ -7,7 +7,7 @@ import { numberTextSchema, parseOrNull } from '../schemas';
 import { framePositions, isWithinPanLimits, type MapCamera, type ViewportSize } from './camera';
 
 /** The zoom at which a single place or position is shown. */
-export const PLACE_ZOOM = 8;
+export const PLACE_ZOOM = 10;
 
 // The whole Aleutian chain would make the rest of the state too small to read.
 const MAINLAND_CORNERS: Position[] = [
@@ -17,7 +17,7 @@ const MAINLAND_CORNERS: Position[] = [
 
 /** What a link asks the map to show. */
 export type MapTarget =
-  | { kind: 'areas'; name: string; areas: LeafArea[] }
+  | { kind: 'areas'; name: string; areas: Pick<LeafArea, 'id' | 'geometry'>[] }
   | { kind: 'place'; name: string | null; coordinate: Coordinate };
 
 const placeParamsSchema = v.object({
@@ -26,21 +26,28 @@ const placeParamsSchema = v.object({
   name: v.optional(v.string()),
 });
 
-/** Reads `area`, or `lat`, `lon` and `name`. Null if they name nothing that the map covers. */
+function parseAreaList(idList: string, areas: RegArea[], outlines: LeafArea[]): MapTarget | null {
+  const nodes = idList.split(',').flatMap((id) => findArea(areas, id) ?? []);
+  const [firstNode] = nodes;
+  if (!firstNode) return null;
+  const leafIds = new Set(nodes.flatMap((node) => listLeafIds(areas, node)));
+  return {
+    kind: 'areas',
+    name: nodes.length === 1 ? firstNode.name : `${leafIds.size} units`,
+    areas: outlines.filter(({ id }) => leafIds.has(id)),
+  };
+}
+
+/**
+ * Reads `area`, a comma-separated list of ids, or `lat`, `lon` and `name`. Null if they name nothing
+ * that the map covers.
+ */
 export function parseMapTarget(
   params: Record<string, unknown>,
   areas: RegArea[],
   outlines: LeafArea[],
 ): MapTarget | null {
-  const area = typeof params.area === 'string' ? findArea(areas, params.area) : undefined;
-  if (area) {
-    const leafIds = listLeafIds(areas, area);
-    return {
-      kind: 'areas',
-      name: area.name,
-      areas: outlines.filter(({ id }) => leafIds.includes(id)),
-    };
-  }
+  if (typeof params.area === 'string') return parseAreaList(params.area, areas, outlines);
 
   const place = parseOrNull(placeParamsSchema, params);
   if (!place || !isWithinPanLimits(place)) return null;

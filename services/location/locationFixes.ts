@@ -14,7 +14,7 @@ export const FIX_TIMEOUT_MS = 90_000;
 /** How long a coarse first fix is given to improve. */
 export const REFINEMENT_TIMEOUT_MS = 3000;
 const SUFFICIENT_ACCURACY_METERS = 100;
-const MAX_FIX_AGE_MS = 15_000;
+export const MAX_FIX_AGE_MS = 15_000;
 
 const WATCH_OPTIONS: LocationOptions = {
   accuracy: Accuracy.High,
@@ -58,7 +58,7 @@ const restartWatch = coalesceCalls(async () => {
 });
 
 /** Calls `onFix` with each fresh fix. Returns a function that stops watching. */
-export function watchFixes(onFix: (fix: LocationFix) => void, onError: () => void): () => void {
+function watchFixes(onFix: (fix: LocationFix) => void, onError: () => void): () => void {
   const listener = { onFix, onError };
   listeners.add(listener);
   // A running watch may stay silent until the position changes, while a new one reports at once.
@@ -66,6 +66,32 @@ export function watchFixes(onFix: (fix: LocationFix) => void, onError: () => voi
   return () => {
     listeners.delete(listener);
     if (listeners.size === 0) void restartWatch();
+  };
+}
+
+/**
+ * Calls `onChange` with each fix, and with null when the receiver fails or falls silent, as it does
+ * in a canyon. Returns a function that stops watching.
+ */
+export function watchLiveFix(onChange: (fix: LocationFix | null) => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleSilence(): void {
+    // A phone that is merely standing still answers a new watch.
+    void restartWatch();
+    timer = setTimeout(() => onChange(null), MAX_FIX_AGE_MS);
+  }
+
+  function handleFix(fix: LocationFix): void {
+    clearTimeout(timer);
+    timer = setTimeout(handleSilence, MAX_FIX_AGE_MS);
+    onChange(fix);
+  }
+
+  const stopWatching = watchFixes(handleFix, () => onChange(null));
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
   };
 }
 

@@ -1,6 +1,12 @@
 import type { Polygon, Ring } from '@ptarmigan/domain/geo/geometry';
 import { wrapLongitude } from '@ptarmigan/domain/geo/planarRuler';
-import { MIN_ZOOM, PAN_LIMITS } from '@ptarmigan/domain/map/camera';
+import { MIN_ZOOM, PAN_LIMITS, type MapCamera } from '@ptarmigan/domain/map/camera';
+import { computeWindowExtent, createDrawingWindow } from '@ptarmigan/domain/map/drawingWindow';
+import {
+  listExactAreaIds,
+  prepareMapGeometry,
+  type MapSources,
+} from '@ptarmigan/domain/map/mapGeometry';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 import fc from 'fast-check';
 
@@ -55,4 +61,28 @@ export function generateCamera({ west, south, east, north } = PAN_LIMITS) {
     }),
     zoom: generateHundredths(MIN_ZOOM, 9),
   });
+}
+
+/** As the app does, uses only those of `exactAreas` that the view asks for. */
+export function prepareView(
+  {
+    outlines = { areas: [], outlineErrorMeters: 0 },
+    exactAreas = [],
+    ...sources
+  }: Partial<MapSources>,
+  camera: MapCamera,
+) {
+  const window = createDrawingWindow(computeWindowExtent(camera, VIEWPORT));
+  const exactIds = listExactAreaIds(outlines, window);
+  return prepareMapGeometry(
+    {
+      outlines,
+      exactAreas: exactAreas.filter(({ id }) => exactIds.includes(id)),
+      specialAreas: [],
+      selectedIds: [],
+      downloadedIds: [],
+      ...sources,
+    },
+    window,
+  );
 }

@@ -2,15 +2,14 @@ import 'leaflet/dist/leaflet.css';
 
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { wrapLongitude } from '@ptarmigan/domain/geo/planarRuler';
-import { isSameCamera, MIN_ZOOM, type MapCamera } from '@ptarmigan/domain/map/camera';
+import { isSameCamera, MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@ptarmigan/domain/map/camera';
 import { Map as LeafletMap, SVG, type LatLng, type LeafletMouseEvent } from 'leaflet';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { colors } from '@/constants/theme';
-import { listMapSymbols } from '@/device/mapSymbols';
 import type { MapViewProps } from '@/device/mapView';
 
-import { AccuracyRing, convertToLatLng, PolygonOverlay, SymbolOverlay } from './overlays';
+import { convertToLatLng, FillOverlay, LineOverlay, SymbolOverlay } from './overlays';
 import { createTileLayer } from './tileLayer';
 
 function convertFromLatLng({ lat, lng }: LatLng): Coordinate {
@@ -18,14 +17,15 @@ function convertFromLatLng({ lat, lng }: LatLng): Coordinate {
 }
 
 function MapContent({ map, ...props }: MapViewProps & { map: LeafletMap }): ReactNode {
-  const { size, camera, maxZoom, tileLayers, position, isAnimated, onCameraChange, onPress } =
-    props;
+  const { size, camera, tileLayers, tileRevision, isAnimated } = props;
+  const { onDrag, onCameraChange, onPress } = props;
   const shownCameraRef = useRef<MapCamera | null>(null);
   const isResizingRef = useRef(false);
 
   useEffect(() => {
     const handlers = {
       click: ({ latlng }: LeafletMouseEvent) => onPress(convertFromLatLng(latlng)),
+      dragstart: onDrag,
       moveend: () => {
         if (isResizingRef.current) return;
         shownCameraRef.current = {
@@ -37,7 +37,7 @@ function MapContent({ map, ...props }: MapViewProps & { map: LeafletMap }): Reac
     };
     map.on(handlers);
     return () => void map.off(handlers);
-  }, [map, onCameraChange, onPress]);
+  }, [map, onDrag, onCameraChange, onPress]);
 
   useEffect(() => {
     // A resize fires "moveend", which would report the old camera over one that is due next.
@@ -47,26 +47,27 @@ function MapContent({ map, ...props }: MapViewProps & { map: LeafletMap }): Reac
   }, [map, size]);
 
   useEffect(() => {
-    map.setMaxZoom(maxZoom);
     if (shownCameraRef.current && isSameCamera(camera, shownCameraRef.current)) return;
     shownCameraRef.current = camera;
     // Leaflet drops a zoom that is requested during a zoom animation, so only pans are animated.
     const animate = isAnimated && camera.zoom === map.getZoom();
     map.setView(convertToLatLng(camera.center), camera.zoom, { animate });
-  }, [map, camera, maxZoom, isAnimated]);
+  }, [map, camera, isAnimated]);
 
   useEffect(() => {
     const layers = tileLayers.map((layer, index) => createTileLayer(layer, index).addTo(map));
     return () => layers.forEach((layer) => layer.remove());
-  }, [map, tileLayers]);
+  }, [map, tileLayers, tileRevision]);
 
   return (
     <>
-      {props.polygons.map((polygon) => (
-        <PolygonOverlay key={polygon.id} map={map} polygon={polygon} />
+      {props.fillLayers.map((layer) => (
+        <FillOverlay key={layer.id} map={map} {...layer} />
       ))}
-      {position && <AccuracyRing map={map} position={position} />}
-      {listMapSymbols(props).map((symbol) => (
+      {props.lineLayers.map((layer) => (
+        <LineOverlay key={layer.id} map={map} {...layer} />
+      ))}
+      {props.symbols.map((symbol) => (
         <SymbolOverlay key={symbol.id} map={map} symbol={symbol} onPress={onPress} />
       ))}
     </>
@@ -79,6 +80,7 @@ export function BrowserMapView(props: MapViewProps): ReactNode {
   const mountMap = useCallback((container: HTMLDivElement) => {
     const leafletMap = new LeafletMap(container, {
       minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
       zoomSnap: 0,
       zoomControl: false,
       attributionControl: false,
@@ -98,7 +100,7 @@ export function BrowserMapView(props: MapViewProps): ReactNode {
         ref={mountMap}
         role="application"
         aria-label="Map"
-        style={{ ...props.size, isolation: 'isolate', background: colors.page }}
+        style={{ ...props.size, isolation: 'isolate', background: colors.mapGround }}
       />
       {map && <MapContent map={map} {...props} />}
     </>

@@ -1,31 +1,31 @@
-import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
+import type { Coordinate, Position } from '@ptarmigan/domain/geo/geometry';
 import { unwrapLongitude } from '@ptarmigan/domain/map/camera';
 import {
-  Circle,
   DivIcon,
   LatLng,
   Marker,
   Polygon,
+  Polyline,
   type Layer,
   type Map as LeafletMap,
-  type PathOptions,
 } from 'leaflet';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
-import { ACCURACY_RING_STYLE, type MapSymbol } from '@/device/mapSymbols';
-import type { MapPolygon, MapPolygonStyle, MapViewProps } from '@/device/mapView';
+import type { MapFillLayer, MapLineLayer, MapSymbol, MapViewProps } from '@/device/mapView';
 
 // Leaflet adds a marker's y in pixels to its z-index.
 const Z_INDEX_STEP = 100_000;
+// The lines arrive simplified, and presses belong to the map.
+const PATH_OPTIONS = { smoothFactor: 0, interactive: false };
 
 /** Leaflet does not repeat overlays, so everything is drawn on one unbroken range of longitudes. */
 export function convertToLatLng({ lat, lon }: Coordinate): LatLng {
   return new LatLng(lat, unwrapLongitude(lon));
 }
 
-function convertStyle({ strokeColor, strokeWidth, fillColor }: MapPolygonStyle): PathOptions {
-  return { color: strokeColor, weight: strokeWidth, fillColor, fillOpacity: 1, interactive: false };
+function convertPositions(positions: Position[]): LatLng[] {
+  return positions.map(([lon, lat]) => convertToLatLng({ lat, lon }));
 }
 
 function useLayer(map: LeafletMap, layer: Layer): void {
@@ -35,22 +35,34 @@ function useLayer(map: LeafletMap, layer: Layer): void {
   }, [map, layer]);
 }
 
-export function PolygonOverlay({ map, polygon }: { map: LeafletMap; polygon: MapPolygon }): null {
-  const { rings, style } = polygon;
-  const layer = useMemo(() => {
-    const latLngs = rings.map((ring) => ring.map(([lon, lat]) => convertToLatLng({ lat, lon })));
-    return new Polygon(latLngs, { ...convertStyle(style), smoothFactor: 0.4 });
-  }, [rings, style]);
+// Each overlay keeps its Leaflet layer, because layers stack in the order that they were added.
+
+export function FillOverlay({ map, color, polygons }: MapFillLayer & { map: LeafletMap }): null {
+  const [layer] = useState(
+    () => new Polygon([], { ...PATH_OPTIONS, stroke: false, fillColor: color, fillOpacity: 1 }),
+  );
   useLayer(map, layer);
+  useEffect(() => {
+    layer.setLatLngs(polygons.map((rings) => rings.map(convertPositions)));
+  }, [layer, polygons]);
   return null;
 }
 
-export function AccuracyRing({ map, position }: { map: LeafletMap; position: LocationFix }): null {
-  const layer = useMemo(() => {
-    const options = { ...convertStyle(ACCURACY_RING_STYLE), radius: position.accuracyMeters };
-    return new Circle(convertToLatLng(position), options);
-  }, [position]);
+export function LineOverlay({ map, stroke, lines }: MapLineLayer & { map: LeafletMap }): null {
+  const [layer] = useState(
+    () =>
+      new Polyline([], {
+        ...PATH_OPTIONS,
+        color: stroke.color,
+        weight: stroke.width,
+        dashArray: stroke.dashPattern,
+        lineCap: stroke.dashPattern ? 'butt' : 'round',
+      }),
+  );
   useLayer(map, layer);
+  useEffect(() => {
+    layer.setLatLngs(lines.map(convertPositions));
+  }, [layer, lines]);
   return null;
 }
 

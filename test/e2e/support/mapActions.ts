@@ -12,11 +12,11 @@ import sharp from 'sharp';
 
 import type { TestBackend } from '@/test/support/testBackend';
 
-// In the default base map, water has less red than this and land more.
-const MAX_WATER_RED = 24;
-const HIDE_OVERLAYS_CSS = '.leaflet-overlay-pane, .leaflet-marker-pane { display: none }';
+import { getButton } from './appActions';
 
-type Surface = 'water' | 'land';
+/** The highest zoom of the sample tiles. */
+const SAMPLE_TILE_ZOOM = 8;
+const HIDE_OVERLAYS_CSS = '.leaflet-overlay-pane, .leaflet-marker-pane { display: none }';
 
 export function getMap(page: Page) {
   return page.getByRole('application', { name: 'Map' });
@@ -24,6 +24,14 @@ export function getMap(page: Page) {
 
 export function getMapLabel(page: Page, text: string) {
   return getMap(page).getByText(text, { exact: true });
+}
+
+/** The lines or rings in the SVG paths that match `selector`. Leaflet draws none as "M0 0". */
+export async function countShapes(page: Page, selector: string) {
+  const paths = await getMap(page)
+    .locator(selector)
+    .evaluateAll((elements) => elements.map((element) => element.getAttribute('d')));
+  return paths.join('').match(/M[^ML]+L/g)?.length ?? 0;
 }
 
 export async function setPosition(page: Page, { lat, lon }: Coordinate, accuracy = 10) {
@@ -41,47 +49,52 @@ async function getMapBox(page: Page) {
 }
 
 /** `center` is the place that the map was opened at. */
-export async function tapCoordinate(page: Page, coordinate: Coordinate, center: Coordinate) {
-  const position = projectToViewport(
-    coordinate,
-    { center, zoom: PLACE_ZOOM },
-    await getMapBox(page),
-  );
+export async function tapCoordinate(
+  page: Page,
+  coordinate: Coordinate,
+  center: Coordinate,
+  zoom = PLACE_ZOOM,
+) {
+  const position = projectToViewport(coordinate, { center, zoom }, await getMapBox(page));
   await getMap(page).tap({ position });
 }
 
-/** The tile that a link to `coordinate` shows, and that tile's centre. */
-export function findPlaceTile(coordinate: Coordinate) {
-  const point = projectCoordinate(coordinate, PLACE_ZOOM);
-  const tile = { z: PLACE_ZOOM, x: Math.floor(point.x), y: Math.floor(point.y) };
-  return { ...tile, center: unprojectPoint({ x: tile.x + 0.5, y: tile.y + 0.5 }, PLACE_ZOOM) };
+export async function zoomOut(page: Page, stepCount: number) {
+  for (let step = 0; step < stepCount; step++) await getButton(page, 'Zoom out').click();
 }
 
-/** One row of booleans for each point of a square image that is `sizePoints` wide. */
-async function readSurfaceMask(png: Buffer, surface: Surface, sizePoints: number) {
-  const reds = await sharp(png).resize(sizePoints).extractChannel('red').raw().toBuffer();
-  const mask = Array.from(reds, (red) => (red < MAX_WATER_RED ? 'water' : 'land') === surface);
-  return Array.from({ length: sizePoints }, (_, y) =>
-    mask.slice(y * sizePoints, (y + 1) * sizePoints),
+/** The sharpest sample tile at `coordinate`, and that tile's centre. */
+export function findSampleTile(coordinate: Coordinate) {
+  const point = projectCoordinate(coordinate, SAMPLE_TILE_ZOOM);
+  const tile = { z: SAMPLE_TILE_ZOOM, x: Math.floor(point.x), y: Math.floor(point.y) };
+  return { ...tile, center: unprojectPoint({ x: tile.x + 0.5, y: tile.y + 0.5 }, tile.z) };
+}
+
+/** The red value of each point of a square image that is `sizePoints` wide, in rows. */
+async function readRedRows(image: Buffer, sizePoints: number) {
+  const reds = await sharp(image).resize(sizePoints).extractChannel('red').raw().toBuffer();
+  return Array.from({ length: sizePoints }, (_, y) => [
+    ...reds.subarray(y * sizePoints, (y + 1) * sizePoints),
+  ]);
+}
+
+function computeCorrelation(left: number[], right: number[]) {
+  const computeMean = (values: number[]) =>
+    values.reduce((sum, value) => sum + value) / values.length;
+  const computeCovariance = (first: number[], second: number[]) =>
+    computeMean(first.map((value, index) => value * second[index])) -
+    computeMean(first) * computeMean(second);
+  return (
+    computeCovariance(left, right) /
+    Math.sqrt(computeCovariance(left, left) * computeCovariance(right, right))
   );
 }
 
-function computeOverlap(left: boolean[], right: boolean[]) {
-  const intersection = left.filter((isSet, index) => isSet && right[index]);
-  const union = left.filter((isSet, index) => isSet || right[index]);
-  return intersection.length / union.length;
-}
-
 /**
- * Compares the screen's pixels at the centre of the map with the server's copy of `tile`, and
- * returns the intersection over union of `surface` in the two. Needs a device scale factor of 2.
+ * The correlation between the screen's pixels at the centre of the map and the server's copy of
+ * `tile`. Needs a device scale factor of 2.
  */
-export async function measureTileOverlap(
-  page: Page,
-  backend: TestBackend,
-  tile: TileAddress,
-  surface: Surface,
-) {
+export async function measureTileCorrelation(page: Page, backend: TestBackend, tile: TileAddress) {
   const box = await getMapBox(page);
   // Leaflet rounds a tile's position to whole points, so each offset of one point is tried.
   const offsets = [0, 1, 2];
@@ -92,16 +105,13 @@ export async function measureTileOverlap(
     width: clipSize,
     height: clipSize,
   };
-  const screenRows = await readSurfaceMask(
-    await page.screenshot({ clip, style: HIDE_OVERLAYS_CSS }),
-    surface,
-    clipSize,
-  );
+  const screenshot = await page.screenshot({ clip, style: HIDE_OVERLAYS_CSS });
+  const screenRows = await readRedRows(screenshot, clipSize);
   const response = await backend.apiServer.inject(`/tiles/${formatTilePath(tile)}`);
-  const tileMask = (await readSurfaceMask(response.rawPayload, surface, TILE_POINTS)).flat();
+  const tileValues = (await readRedRows(response.rawPayload, TILE_POINTS)).flat();
   const cropScreen = (x: number, y: number) =>
     screenRows.slice(y, y + TILE_POINTS).flatMap((row) => row.slice(x, x + TILE_POINTS));
   return Math.max(
-    ...offsets.flatMap((x) => offsets.map((y) => computeOverlap(cropScreen(x, y), tileMask))),
+    ...offsets.flatMap((x) => offsets.map((y) => computeCorrelation(cropScreen(x, y), tileValues))),
   );
 }
