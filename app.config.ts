@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   plugins: [
     // Built with the iOS 27 SDK, an app without the scene lifecycle stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    './plugins/withDataExtractionRules.cjs',
+    './plugins/withDataExtractionRules.ts',
     // Loading fonts at launch would delay the wallet, and fails on a full Android phone.
     ['expo-font', { fonts: FONT_PATHS }],
     ['expo-router', { sitemap: false }],
