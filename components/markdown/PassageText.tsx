@@ -6,14 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { fontFamilies, getTint, spacing } from '@/constants/theme';
 
 import type { Block, Passage, Span } from './parseMarkdown';
-import { splitByMatches } from './searchTerms';
+import { splitByMatches, type SearchTerm } from './searchTerms';
 
 // Deeper items are told apart by their markers; more indentation would leave no room for text.
 const MAX_INDENT_COUNT = 3;
 const MARKER_WIDTH = spacing.xxl;
 
 // React Native's own Text inherits the enclosing style, which the kit's Text would reset.
-function SpanText({ span, terms }: { span: Span; terms: string[] }): ReactNode {
+function SpanText({ span, terms }: { span: Span; terms: SearchTerm[] }): ReactNode {
   return splitByMatches(span.text, terms).map(({ text, isMatch }, index) => (
     <NestedText
       key={index}
@@ -29,7 +29,7 @@ function SpanText({ span, terms }: { span: Span; terms: string[] }): ReactNode {
   ));
 }
 
-function BlockText({ block, terms }: { block: Block; terms: string[] }): ReactNode {
+function BlockText({ block, terms }: { block: Block; terms: SearchTerm[] }): ReactNode {
   const { isHeading, depth, marker, spans } = block;
   const indentCount = Math.min(Math.max(depth - 1, 0), MAX_INDENT_COUNT);
   return (
@@ -56,7 +56,7 @@ function BlockText({ block, terms }: { block: Block; terms: string[] }): ReactNo
 interface PassageTextProps {
   passage: Passage;
   /** Search terms to highlight. */
-  terms?: string[];
+  terms?: SearchTerm[];
 }
 
 export function PassageText({ passage, terms = [] }: PassageTextProps): ReactNode {

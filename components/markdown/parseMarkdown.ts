@@ -142,3 +142,9 @@ export function parseMarkdown(source: string): Passage[] {
     return [{ kind: token.type === 'heading' ? 'heading' : 'paragraph', blocks }];
   });
 }
+
+/** The bold text that opens `passage`, such as a defined term. Empty if there is none. */
+export function getLeadText(passage: Passage): string {
+  const firstSpan = passage.blocks[0]?.spans[0];
+  return firstSpan?.isBold ? firstSpan.text : '';
+}

@@ -10,6 +10,8 @@ import { ListCard } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 
+import { openReferenceSearch } from './referenceNavigation';
+
 const SECTION_ICONS: Record<SectionCategory, IconName> = {
   definitions: 'book-alphabet',
   methodsMeans: 'bow-arrow',
@@ -17,7 +19,7 @@ const SECTION_ICONS: Record<SectionCategory, IconName> = {
   personalUse: 'basket-outline',
 };
 
-/** A row for each category of general rules. */
+/** A row for each category of general rules, and one that searches them all. */
 export function ReferenceLinks({ variant }: { variant?: 'panel' | 'soft' }): ReactNode {
   return (
     <ListCard variant={variant}>
@@ -30,6 +32,12 @@ export function ReferenceLinks({ variant }: { variant?: 'panel' | 'soft' }): Rea
           onPress={() => router.navigate(`/reference/${category}`)}
         />
       ))}
+      <ListRow
+        icon="text-search"
+        tone="blue"
+        title="Search all general rules"
+        onPress={openReferenceSearch}
+      />
     </ListCard>
   );
 }

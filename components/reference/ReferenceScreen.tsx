@@ -17,23 +17,30 @@ import { useOptionalRules } from '@/hooks/useRules';
 
 import { SectionBrowser } from './SectionBrowser';
 
+/** One category of general rules or, without a `category` parameter, all of them. */
 export function ReferenceScreen(): ReactNode {
-  const parameters = useLocalSearchParams<{ category: string; region?: string }>();
+  const parameters = useLocalSearchParams<{ category?: string; region?: string; query?: string }>();
   const rules = useOptionalRules();
   const sections = useSections().value;
   const category = parseOrNull(sectionCategorySchema, parameters.category);
-  if (category === null) return <NotFoundScreen />;
+  if (category === null && parameters.category !== undefined) return <NotFoundScreen />;
 
-  const hasSections = sections.some((section) => section.category === category);
+  const hasSections = sections.some(
+    (section) => category === null || section.category === category,
+  );
   const region = findRegion(rules?.areas ?? [], parameters.region ?? '');
   return (
-    <StackScreen title={SECTION_CATEGORY_LABELS[category]} scrollable={!hasSections}>
+    <StackScreen
+      title={category ? SECTION_CATEGORY_LABELS[category] : 'General rules'}
+      scrollable={!hasSections}
+    >
       <RulesGate document="sections">
         {hasSections ? (
           <SectionBrowser
             key={category}
             category={category}
             initialRegionId={region?.packageId ?? null}
+            initialQuery={String(parameters.query ?? '')}
           />
         ) : (
           <>

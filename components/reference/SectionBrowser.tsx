@@ -1,9 +1,10 @@
 import { findRegion, getChildAreas } from '@ptarmigan/domain/regulations/areaTree';
 import {
   SECTION_CATEGORY_LABELS,
+  type RegSection,
   type SectionCategory,
 } from '@ptarmigan/domain/regulations/regulation';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseMarkdown } from '@/components/markdown/parseMarkdown';
@@ -21,28 +22,40 @@ import { useSections } from '@/hooks/useDocuments';
 import { useRules } from '@/hooks/useRules';
 
 import { SectionResultList } from './SectionResultList';
-import { indexSection, searchSections } from './sectionSearch';
+import { indexSection, searchSections, type IndexedSection } from './sectionSearch';
 
 interface SectionBrowserProps {
-  category: SectionCategory;
+  /** What is listed while nothing is typed; null for everything. A search covers every category. */
+  category: SectionCategory | null;
   initialRegionId: string | null;
+  initialQuery: string;
 }
 
-export function SectionBrowser({ category, initialRegionId }: SectionBrowserProps): ReactNode {
+// Parsing is slow, so a section is indexed once, and only when it is first listed or searched.
+const indexCache = new WeakMap<RegSection, IndexedSection>();
+
+function getIndexedSection(section: RegSection): IndexedSection {
+  const indexed = indexCache.get(section) ?? indexSection(section, parseMarkdown(section.bodyMd));
+  indexCache.set(section, indexed);
+  return indexed;
+}
+
+export function SectionBrowser({
+  category,
+  initialRegionId,
+  initialQuery,
+}: SectionBrowserProps): ReactNode {
   const gutter = useGutter();
   const { areas } = useRules();
   const sections = useSections().value;
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const [regionId, setRegionId] = useState(initialRegionId);
   const terms = parseSearchTerms(useDeferredValue(query));
 
-  const indexedSections = useMemo(
-    () =>
-      sections
-        .filter((section) => section.category === category)
-        .map((section) => indexSection(section, parseMarkdown(section.bodyMd))),
-    [sections, category],
-  );
+  const coversAllCategories = category === null || terms.length > 0;
+  const indexedSections = sections
+    .filter((section) => coversAllCategories || section.category === category)
+    .map(getIndexedSection);
   const hasRegionalText = indexedSections.some(({ section }) => section.regionId !== null);
   // Statewide text applies in every region.
   const applicableSections = indexedSections.filter(
@@ -53,6 +66,12 @@ export function SectionBrowser({ category, initialRegionId }: SectionBrowserProp
   function getScopeLabel(sectionRegionId: string | null): string | null {
     if (sectionRegionId === null) return hasRegionalText ? 'Statewide' : null;
     return `${findRegion(areas, sectionRegionId)?.name ?? `Region ${sectionRegionId}`} only`;
+  }
+
+  function listLabels(section: RegSection): string[] {
+    const categoryLabel = coversAllCategories ? SECTION_CATEGORY_LABELS[section.category] : null;
+    const labels = [categoryLabel, getScopeLabel(section.regionId), section.citation];
+    return labels.filter((label) => label !== null);
   }
 
   function clearSearch(): void {
@@ -90,17 +109,18 @@ export function SectionBrowser({ category, initialRegionId }: SectionBrowserProp
     <>
       <View style={[styles.search, { paddingHorizontal: gutter }]}>
         <SearchField
-          label={`Search ${SECTION_CATEGORY_LABELS[category].toLowerCase()}`}
+          label="Search all general rules"
+          autoFocus={category === null && initialQuery === ''}
           value={query}
           onChangeText={setQuery}
         />
       </View>
       <SectionResultList
         // Each search starts at the top, with no section expanded.
-        key={terms.join(' ')}
+        key={terms.map(({ word }) => word).join(' ')}
         results={searchSections(applicableSections, terms)}
         terms={terms}
-        getScopeLabel={getScopeLabel}
+        listLabels={listLabels}
         header={header}
         emptyState={
           <EmptyState

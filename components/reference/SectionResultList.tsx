@@ -1,9 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { RegSection } from '@ptarmigan/domain/regulations/regulation';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Passage } from '@/components/markdown/parseMarkdown';
 import { PassageText } from '@/components/markdown/PassageText';
+import type { SearchTerm } from '@/components/markdown/searchTerms';
 import { Button } from '@/components/ui/Button';
 import { FactChip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -16,9 +18,9 @@ import type { SectionResult } from './sectionSearch';
 interface SectionResultListProps {
   results: SectionResult[];
   /** Search terms to highlight. */
-  terms: string[];
-  /** Names where a section applies, from its `regionId`. */
-  getScopeLabel: (regionId: string | null) => string | null;
+  terms: SearchTerm[];
+  /** The facts to show under a section's title, such as where it applies. */
+  listLabels: (section: RegSection) => string[];
   header: ReactElement;
   emptyState: ReactElement;
 }
@@ -44,15 +46,29 @@ function createRows(result: SectionResult, isExpanded: boolean): SectionRow[] {
 export function SectionResultList({
   results,
   terms,
-  getScopeLabel,
+  listLabels,
   header,
   emptyState,
 }: SectionResultListProps): ReactNode {
   const gutter = useGutter();
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const rows = results.flatMap((result) => createRows(result, expandedKeys.includes(result.key)));
 
-  function renderTitle({ key, section }: SectionResult, isExcerpt: boolean): ReactNode {
-    const scopeLabel = getScopeLabel(section.regionId);
+  // Expanding inserts the section's earlier passages above the match, which must stay in view.
+  const listRef = useRef<FlashListRef<SectionRow>>(null);
+  const [scrollTarget, setScrollTarget] = useState<{ index: number } | null>(null);
+  useEffect(() => {
+    if (scrollTarget) void listRef.current?.scrollToIndex({ ...scrollTarget, animated: false });
+  }, [scrollTarget]);
+
+  function expandResult({ key, firstMatchIndex }: SectionResult): void {
+    const titleIndex = rows.findIndex((row) => row.key === key);
+    setExpandedKeys([...expandedKeys, key]);
+    if (firstMatchIndex > 0) setScrollTarget({ index: titleIndex + 1 + firstMatchIndex });
+  }
+
+  function renderTitle(result: SectionResult, isExcerpt: boolean): ReactNode {
+    const { section } = result;
     return (
       <Row>
         <Column gap="sm" fill>
@@ -60,8 +76,9 @@ export function SectionResultList({
             {section.title}
           </Text>
           <Row gap="xs" wrap>
-            {scopeLabel !== null && <FactChip label={scopeLabel} />}
-            {section.citation !== null && <FactChip label={section.citation} />}
+            {listLabels(section).map((label) => (
+              <FactChip key={label} label={label} />
+            ))}
             {isExcerpt && <FactChip label="Excerpt" />}
           </Row>
         </Column>
@@ -70,7 +87,7 @@ export function SectionResultList({
             label="Read all"
             accessibilityLabel={`Read all of ${section.title}`}
             variant="link"
-            onPress={() => setExpandedKeys([...expandedKeys, key])}
+            onPress={() => expandResult(result)}
           />
         )}
       </Row>
@@ -79,7 +96,8 @@ export function SectionResultList({
 
   return (
     <FlashList
-      data={results.flatMap((result) => createRows(result, expandedKeys.includes(result.key)))}
+      ref={listRef}
+      data={rows}
       renderItem={({ item }) => (
         <View
           style={[styles.row, item.type === 'title' && styles.first, item.isLast && styles.last]}

@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { parseMarkdown } from '@/components/markdown/parseMarkdown';
-import { parseSearchTerms, splitByMatches } from '@/components/markdown/searchTerms';
+import {
+  containsTerm,
+  createSearchText,
+  parseSearchTerms,
+  splitByMatches,
+} from '@/components/markdown/searchTerms';
 
 import { indexSection, searchSections } from './sectionSearch';
 
@@ -82,4 +87,31 @@ test('highlighting marks whole words and keeps the text between them', () => {
     { text: 'License', isMatch: true },
     { text: '”, or tag', isMatch: false },
   ]);
+});
+
+test('highlighting marks both halves of a compound', () => {
+  expect(splitByMatches('Two dip nets only', parseSearchTerms('dipnet'))).toEqual([
+    { text: 'Two ', isMatch: false },
+    { text: 'dip nets', isMatch: true },
+    { text: ' only', isMatch: false },
+  ]);
+});
+
+test.each([
+  ['waste', 'Wasting meat', true],
+  ['wasti', 'Wasting meat', true],
+  ['baiting', 'No bait', true],
+  ['dipnet', 'Chitina dip net salmon', true],
+  ['dipnetting', 'dip-nets', true],
+  ['dip netting', 'a dipnet', true],
+  ['snow machines', 'a snowmachine', true],
+  ['flies', 'Flying and hunting', true],
+  ['possession', 'may not possess', true],
+  ['salvaging', 'must be salvaged', true],
+  ['waste', 'it was taken', false],
+  ['using', 'usual', false],
+  ['baiting', 'bail', false],
+])('"%s" matches "%s": %s', (query, text, isMatch) => {
+  const searchText = createSearchText(text);
+  expect(parseSearchTerms(query).every((term) => containsTerm(searchText, term))).toBe(isMatch);
 });

@@ -1,7 +1,7 @@
 import type { RegSection } from '@ptarmigan/domain/regulations/regulation';
 
-import type { Passage } from '@/components/markdown/parseMarkdown';
-import { containsTerm, createSearchText } from '@/components/markdown/searchTerms';
+import { getLeadText, type Passage } from '@/components/markdown/parseMarkdown';
+import { containsTerm, createSearchText, type SearchTerm } from '@/components/markdown/searchTerms';
 
 interface IndexedPassage {
   passage: Passage;
@@ -25,6 +25,8 @@ export interface SectionResult {
   /** The matching passages with their context, in the section's order. */
   passages: Passage[];
   allPassages: Passage[];
+  /** An index into `allPassages`. */
+  firstMatchIndex: number;
 }
 
 function getPassageText({ blocks }: Passage): string {
@@ -40,19 +42,18 @@ export function indexSection(section: RegSection, passages: Passage[]): IndexedS
     if (passage.kind === 'heading') heading = passage;
     if (passage.kind !== 'item') introduction = passage;
     const context = [heading, introduction].filter((other) => other !== null);
-    const firstSpan = passage.blocks[0]?.spans[0];
     const texts = [...new Set([...context, passage])].map(getPassageText);
     return {
       passage,
       context,
       searchText: createSearchText([title, ...texts].join(' ')),
-      leadSearchText: createSearchText(firstSpan?.isBold ? firstSpan.text : ''),
+      leadSearchText: createSearchText(getLeadText(passage)),
     };
   });
   return { section, titleSearchText: createSearchText(section.title), passages: indexedPassages };
 }
 
-function containsAllTerms(searchText: string, terms: string[]): boolean {
+function containsAllTerms(searchText: string, terms: SearchTerm[]): boolean {
   return terms.every((term) => containsTerm(searchText, term));
 }
 
@@ -65,6 +66,7 @@ function createResult(indexed: IndexedSection, matches: IndexedPassage[]): Secti
     section: indexed.section,
     passages: allPassages.filter((passage) => shownPassages.has(passage)),
     allPassages,
+    firstMatchIndex,
   };
 }
 
@@ -73,7 +75,7 @@ function createResult(indexed: IndexedSection, matches: IndexedPassage[]): Secti
  * matches come first, the closest name before the rest; passing mentions follow. Without terms,
  * every section is returned whole.
  */
-export function searchSections(sections: IndexedSection[], terms: string[]): SectionResult[] {
+export function searchSections(sections: IndexedSection[], terms: SearchTerm[]): SectionResult[] {
   if (terms.length === 0) return sections.map((indexed) => createResult(indexed, indexed.passages));
 
   const namedResults: { name: string; result: SectionResult }[] = [];
