@@ -5,6 +5,7 @@ import { createSyncScheduler, type SyncScheduler } from '@/services/syncSchedule
 import { createAgencyStore, type AgencyStore } from './agencyStore';
 import { createClockStore, type ClockStore } from './clockStore';
 import { createOnDemand } from './createOnDemand';
+import { createHuntFilterStore, type HuntFilterStore } from './huntFilterStore';
 import type { LocationStore } from './locationStore';
 import { createPackagesStore, type PackagesStore } from './packagesStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
@@ -18,6 +19,7 @@ export interface AppStores {
   packages: PackagesStore;
   species: SpeciesStore;
   location: LocationStore;
+  huntFilter: HuntFilterStore;
   /** Reads what the first screen needs, once. If storage fails, rejects and can be called again. */
   loadStartupState: () => Promise<void>;
   /** Loads the remaining stores the first time, then synchronizes every store. */
@@ -39,8 +41,10 @@ export function createAppStores(
   const getPackages = createOnDemand(() => createPackagesStore(dependencies));
   const getSpecies = createOnDemand(() => createSpeciesStore(dependencies, getPackages()));
   const getLocation = createOnDemand(createLocationStore);
+  const getHuntFilter = createOnDemand(() => createHuntFilterStore(services.records));
 
   const loadPublicStores = createOnDemand(async () => {
+    void getHuntFilter().getState().loadFromStorage();
     await getAgency().getState().loadFromStorage();
     const lifecycles = [getPackages().getState(), getSpecies().getState()];
     await Promise.all(lifecycles.map(({ loadFromStorage }) => loadFromStorage()));
@@ -69,6 +73,9 @@ export function createAppStores(
     },
     get location() {
       return getLocation();
+    },
+    get huntFilter() {
+      return getHuntFilter();
     },
     loadStartupState,
     syncStores: async () => {

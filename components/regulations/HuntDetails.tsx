@@ -1,8 +1,11 @@
 import type { Hunt } from '@ptarmigan/domain/regulations/huntStatus';
 import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { HuntDocuments } from '@/components/finder/HuntDocuments';
 import { Markdown } from '@/components/markdown/Markdown';
+import { DefinedTermLinks } from '@/components/reference/DefinedTermLinks';
 import { Card, ListCard } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,12 +17,14 @@ import { capitalizeText, describeHuntArea, formatPeriod, HUNT_RESIDENCY_LABELS }
 import { openArea, openAreaOnMap, openMethodsAndMeans } from './regulationNavigation';
 import { RegulationNotices } from './RegulationNotices';
 
+const BAG_LIMIT_LABEL = 'Bag limit';
+
 /** Leaves out the fields that were published blank. */
 function listHuntFields({ entry, bagLimit }: Hunt): { label: string; value: string }[] {
   return [
     { label: 'Season', value: entry.periods.map(formatPeriod).join('\n') },
     { label: 'Season as published', value: entry.seasonText },
-    { label: 'Bag limit', value: bagLimit },
+    { label: BAG_LIMIT_LABEL, value: bagLimit },
     { label: 'Where', value: describeHuntArea(entry) },
     { label: 'Who', value: HUNT_RESIDENCY_LABELS[entry.residency] },
     { label: 'Hunt code', value: entry.huntCode ?? '' },
@@ -40,7 +45,12 @@ export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): Reac
       <HuntStatusSection hunt={hunt} />
       <ListCard>
         {listHuntFields(hunt).map((field) => (
-          <DetailRow key={field.label} {...field} />
+          <View key={field.label}>
+            <DetailRow {...field} />
+            {field.label === BAG_LIMIT_LABEL && (
+              <DefinedTermLinks text={field.value} regionId={area.packageId} />
+            )}
+          </View>
         ))}
       </ListCard>
 
@@ -52,6 +62,8 @@ export function HuntDetails({ hunt, area }: { hunt: Hunt; area: RegArea }): Reac
           </Card>
         </>
       )}
+
+      <HuntDocuments hunt={hunt} />
 
       <SectionLabel title="See also" />
       <ListCard>

@@ -1,18 +1,17 @@
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import { listSpeciesCodes } from '@ptarmigan/domain/finder/huntSpecies';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import {
   buildHuntList,
-  EMPTY_HUNT_FILTER,
   filterHunts,
   findUnmatchedOrders,
   getHuntsOfYear,
   listReadableYears,
-  listSpecies,
   type HuntListItem,
 } from '@ptarmigan/domain/regulations/huntList';
 import type { RegArea, RegEntry } from '@ptarmigan/domain/regulations/regulation';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { DownloadControl } from '@/components/downloads/DownloadControl';
@@ -25,6 +24,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useToday } from '@/hooks/useClock';
+import { useHuntFilter } from '@/hooks/useHuntFilter';
 import { useHunts, useUnexpiredEmergencyOrders } from '@/hooks/useHunts';
 import { usePackages } from '@/hooks/usePackages';
 import { useRouteFix } from '@/hooks/useRoutePosition';
@@ -63,19 +63,13 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
   const fix = useRouteFix();
   const emergencyOrders = useUnexpiredEmergencyOrders();
   const refresh = useAsyncAction(usePackages((packages) => packages.checkVersions));
-  const [filter, setFilter] = useState(EMPTY_HUNT_FILTER);
-  const [selectedYear, setSelectedYear] = useState<number | null>(null);
+  const { filter, updateFilter } = useHuntFilter();
   const hunts = useHunts(entries, filter.residency);
 
   const years = listReadableYears(entries, today);
-  const year = years.find((option) => option === selectedYear) ?? years[0];
+  const year = years.find((option) => option === filter.regulatoryYear) ?? years[0];
   const yearHunts = year === undefined ? [] : getHuntsOfYear(hunts, year);
   const visibleHunts = filterHunts(yearHunts, filter);
-
-  function selectYear(newYear: number): void {
-    setSelectedYear(newYear);
-    setFilter({ ...EMPTY_HUNT_FILTER, residency: filter.residency });
-  }
 
   const header = (
     <Column gap="sm">
@@ -84,11 +78,8 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
       {year !== undefined && (
         <>
           <HuntFilters
-            filter={filter}
-            onFilterChange={setFilter}
-            speciesOptions={listSpecies(yearHunts)}
+            speciesCodes={listSpeciesCodes(yearHunts.map(({ entry }) => entry))}
             year={year}
-            onYearChange={selectYear}
             yearOptions={years}
           />
           <HuntStatusNotices regulatoryYear={year} />
@@ -118,7 +109,10 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
           title="No hunts match"
           message={`No published hunt in ${area.name} fits these filters.`}
         >
-          <Button label="Clear filters" onPress={() => setFilter(EMPTY_HUNT_FILTER)} />
+          <Button
+            label="Clear filters"
+            onPress={() => updateFilter({ speciesCode: null, residency: null, isOpenNow: false })}
+          />
         </EmptyState>
       )}
       {visibleHunts.length > 0 && (

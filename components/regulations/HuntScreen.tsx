@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { RulesGate, RulesPlaceholder } from '@/components/downloads/RulesGate';
 import { StackScreen } from '@/components/ui/Screen';
+import { useHuntFilter } from '@/hooks/useHuntFilter';
 import { useHunts } from '@/hooks/useHunts';
 import { useOptionalRules, useRules } from '@/hooks/useRules';
 
@@ -15,7 +16,8 @@ import { RegulationNotFound } from './RegulationNotFound';
 
 function AreaHuntScreen({ area, entryId }: { area: RegArea; entryId: string }): ReactNode {
   const entries = useRules().entriesByAreaId.get(area.id);
-  const hunt = useHunts(entries ?? [], null).find(({ entry }) => entry.id === entryId);
+  const { residency } = useHuntFilter().filter;
+  const hunt = useHunts(entries ?? [], residency).find(({ entry }) => entry.id === entryId);
 
   return (
     <StackScreen title={hunt ? `${capitalizeText(hunt.entry.species)} in ${area.name}` : 'Hunt'}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RulesGate } from '@/components/downloads/RulesGate';
+import { openHuntFinder } from '@/components/finder/finderNavigation';
 import { LocationOffBanner } from '@/components/location/LocationOffBanner';
 import { NearMeButton } from '@/components/location/NearMeButton';
 import { ReferenceLinks } from '@/components/reference/ReferenceLinks';
@@ -11,6 +12,7 @@ import { SearchLauncher } from '@/components/search/SearchLauncher';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { TabScreen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useRules } from '@/hooks/useRules';
@@ -35,6 +37,14 @@ export function RegulationsScreen(): ReactNode {
     <TabScreen title="Regulations" headerAction={<NearMeButton />}>
       <LocationOffBanner />
       <SearchLauncher />
+      <ListCard>
+        <ListRow
+          icon="target"
+          title="Find a hunt"
+          detail="By species, dates and permit, statewide"
+          onPress={openHuntFinder}
+        />
+      </ListCard>
       <Row wrap>
         <Button
           label="Fishing"

@@ -1,17 +1,10 @@
-import type { Residency } from '../accounts/user';
 import type { CalendarDate } from '../dates/calendarDate';
 import { getRegulatoryYear } from '../dates/regulatoryYear';
+import { matchesSpeciesAndResidency, type HuntFilter } from '../finder/huntFilter';
+import { getSpeciesRank, isBigGame } from '../finder/huntSpecies';
 import { doesEmergencyOrderReachArea } from './emergencyOrders';
 import { mayBeOpen, type Hunt } from './huntStatus';
 import { STATEWIDE_AREA, type EmergencyOrder, type RegEntry } from './regulation';
-
-export interface HuntFilter {
-  isOpenNow: boolean;
-  species: string | null;
-  residency: Residency | null;
-}
-
-export const EMPTY_HUNT_FILTER: HuntFilter = { isOpenNow: false, species: null, residency: null };
 
 export type HuntListItem =
   | { type: 'order'; key: string; emergencyOrder: EmergencyOrder }
@@ -33,22 +26,14 @@ export function getHuntsOfYear(hunts: Hunt[], regulatoryYear: number): Hunt[] {
   return hunts.filter(({ entry }) => getRegulatoryYear(entry.effectiveFrom) === regulatoryYear);
 }
 
-/** "Both" and "not stated" match everyone, and aliens read the nonresident entries. */
-function matchesResidency(entry: RegEntry, residency: Residency): boolean {
-  if (entry.residency === 'both' || entry.residency === 'notStated') return true;
-  return entry.residency === (residency === 'alien' ? 'nonresident' : residency);
-}
-
-export function filterHunts(hunts: Hunt[], { isOpenNow, species, residency }: HuntFilter): Hunt[] {
+export function filterHunts(hunts: Hunt[], filter: HuntFilter): Hunt[] {
   return hunts.filter(
     (hunt) =>
-      (!isOpenNow || mayBeOpen(hunt)) &&
-      (species === null || hunt.entry.species === species) &&
-      (residency === null || matchesResidency(hunt.entry, residency)),
+      (!filter.isOpenNow || mayBeOpen(hunt)) && matchesSpeciesAndResidency(hunt.entry, filter),
   );
 }
 
-export function listSpecies(hunts: Hunt[]): string[] {
+function listSpecies(hunts: Hunt[]): string[] {
   return [...new Set(hunts.map(({ entry }) => entry.species))].sort();
 }
 
@@ -78,10 +63,17 @@ export function findUnmatchedOrders(
   });
 }
 
-/** Species under an order come first, then those with an open hunt. */
-function getSpeciesRank(hunts: Hunt[]): number {
-  if (hunts.some(({ effects }) => effects.length > 0)) return 0;
-  return hunts.some(mayBeOpen) ? 1 : 2;
+/** Species under an order come first, then big game, and within each those with an open hunt. */
+function compareSpeciesHunts(left: Hunt[], right: Hunt[]): number {
+  const compareBy = (isPreferred: (hunt: Hunt) => boolean): number =>
+    Number(right.some(isPreferred)) - Number(left.some(isPreferred));
+  const getRank = ([hunt]: Hunt[]): number => getSpeciesRank(hunt?.entry.speciesCodes[0] ?? '');
+  return (
+    compareBy(({ effects }) => effects.length > 0) ||
+    compareBy(({ entry }) => entry.speciesCodes.some(isBigGame)) ||
+    compareBy(mayBeOpen) ||
+    getRank(left) - getRank(right)
+  );
 }
 
 /**
@@ -95,7 +87,7 @@ export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]):
       const speciesHunts = hunts.filter(({ entry }) => entry.species === species);
       return { species, hunts: speciesHunts, orders: listOrders(speciesHunts) };
     })
-    .sort((left, right) => getSpeciesRank(left.hunts) - getSpeciesRank(right.hunts));
+    .sort((left, right) => compareSpeciesHunts(left.hunts, right.hunts));
   const sharedOrders = listOrders(hunts).filter(
     (order) => groups.filter(({ orders }) => orders.includes(order)).length > 1,
   );

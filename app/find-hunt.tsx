@@ -1,0 +1,1 @@
+export { FinderScreen as default } from '@/components/finder/FinderScreen';

@@ -1,0 +1,100 @@
+import { getAlaskaDate } from '../dates/alaskaTime';
+import type { CalendarDate } from '../dates/calendarDate';
+import type { Rules } from '../downloads/rules';
+import {
+  getEmergencyOrderEffects,
+  listEntryResidencies,
+} from '../regulations/emergencyOrderEffects';
+import {
+  doesEmergencyOrderReachArea,
+  getUnexpiredEmergencyOrders,
+} from '../regulations/emergencyOrders';
+import { getBagLimit, narrowResidency, type Hunt } from '../regulations/huntStatus';
+import type { EmergencyOrder, RegArea, RegEntry } from '../regulations/regulation';
+import { compareAreaIds } from '../search/unitLabel';
+import { matchesSpeciesAndResidency, type HuntFilter } from './huntFilter';
+import { listPermitTypes } from './permitTypes';
+import {
+  createTimeline,
+  listOpenSpans,
+  type DateRange,
+  type StatusSpan,
+  type Timeline,
+} from './statusSpans';
+
+/** `status` and `bagLimit` are those at the start of the first span. */
+export interface FoundHunt extends Hunt {
+  /** Never empty. */
+  spans: StatusSpan[];
+}
+
+export interface AreaHunts {
+  area: RegArea;
+  hunts: FoundHunt[];
+}
+
+/** The filter's dates, from `today` on: a phone does not hold the orders that have ended. */
+export function getDateRange({ firstDate, lastDate }: HuntFilter, today: CalendarDate): DateRange {
+  const start = firstDate !== null && firstDate > today ? firstDate : today;
+  return { start, end: lastDate !== null && lastDate > start ? lastDate : start };
+}
+
+/** The last day that any of `entries` covers, or null if there is none. */
+export function getLastPublishedDate(entries: RegEntry[]): CalendarDate | null {
+  return entries.reduce<CalendarDate | null>(
+    (lastDate, { effectiveTo }) =>
+      lastDate !== null && lastDate > effectiveTo ? lastDate : effectiveTo,
+    null,
+  );
+}
+
+function isCandidate(entry: RegEntry, filter: HuntFilter, { start, end }: DateRange): boolean {
+  return (
+    entry.effectiveFrom <= end &&
+    entry.effectiveTo >= start &&
+    matchesSpeciesAndResidency(entry, filter) &&
+    (filter.permitType === null || listPermitTypes(entry).includes(filter.permitType))
+  );
+}
+
+function findAreaHunts(
+  areaEntries: RegEntry[],
+  areaOrders: EmergencyOrder[],
+  filter: HuntFilter,
+  timeline: Timeline,
+): FoundHunt[] {
+  return areaEntries
+    .filter((entry) => isCandidate(entry, filter, timeline.range))
+    .flatMap((entry) => {
+      const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
+      const residency = narrowResidency(entry, effects, filter.residency);
+      const residencies = listEntryResidencies({ residency });
+      const spans = listOpenSpans({ entry, effects, residencies }, timeline);
+      const firstSpan = spans[0];
+      if (!firstSpan) return [];
+      const bagLimit = getBagLimit({ entry, effects, residency }, firstSpan.start.instant);
+      return { entry, effects, residency, bagLimit, status: firstSpan.status, spans };
+    });
+}
+
+/** The hunts that match `filter` and may be open on any of its dates, by leaf area. */
+export function findHunts(
+  { areas, entriesByAreaId }: Pick<Rules, 'areas' | 'entriesByAreaId'>,
+  emergencyOrders: EmergencyOrder[],
+  filter: HuntFilter,
+  now: Date,
+): AreaHunts[] {
+  const timeline = createTimeline(getDateRange(filter, getAlaskaDate(now)), emergencyOrders, now);
+  const orders = getUnexpiredEmergencyOrders(emergencyOrders, timeline.start.instant).filter(
+    ({ startsAt }) => new Date(startsAt) < timeline.end.instant,
+  );
+  return areas
+    .filter(({ isLeaf, packageId }) => isLeaf && (filter.regionId ?? packageId) === packageId)
+    .sort((left, right) => compareAreaIds(left.id, right.id))
+    .map((area) => {
+      const areaEntries = entriesByAreaId.get(area.id) ?? [];
+      const areaOrders = orders.filter((order) => doesEmergencyOrderReachArea(order, area.id));
+      return { area, hunts: findAreaHunts(areaEntries, areaOrders, filter, timeline) };
+    })
+    .filter(({ hunts }) => hunts.length > 0);
+}
