@@ -1,4 +1,5 @@
 import type { AreaSummary, UncertainResolution } from '@ptarmigan/domain/geo/areaResolution';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
@@ -10,13 +11,14 @@ import { useAreaLookup } from './useAreaLookup';
 /** A fix usually arrives sooner, and then the wait needs no explanation. */
 const SLOW_FIX_DELAY_MS = 4000;
 
-export type NearMeFailure = FixFailure | 'outside' | 'unavailable';
+export type NearMeFailure = FixFailure | 'unavailable';
 
 export type NearMeState =
   | { status: 'idle' }
   | { status: 'locating'; isSlow: boolean }
   | { status: 'failed'; reason: NearMeFailure }
-  | UncertainResolution;
+  | { status: 'outside'; fix: LocationFix }
+  | (UncertainResolution & { fix: LocationFix });
 
 interface NearMe {
   state: NearMeState;
@@ -26,7 +28,7 @@ interface NearMe {
 }
 
 /** Finds the user's area. Calls `onFound` only if that needs no confirmation. */
-export function useNearMe(onFound: (area: AreaSummary) => void): NearMe {
+export function useNearMe(onFound: (area: AreaSummary, fix: LocationFix) => void): NearMe {
   const { location } = useApp().stores;
   const lookUpArea = useAreaLookup();
   const [state, setState] = useState<NearMeState>({ status: 'idle' });
@@ -50,17 +52,20 @@ export function useNearMe(onFound: (area: AreaSummary) => void): NearMe {
       if (!signal.aborted) setState({ status: 'locating', isSlow: true });
     }, SLOW_FIX_DELAY_MS);
     const fixResult = await location.getState().requestFix(signal);
-    const result = fixResult.status === 'found' ? await lookUpArea(fixResult.fix) : fixResult;
+    const result =
+      fixResult.status === 'found'
+        ? { ...(await lookUpArea(fixResult.fix)), fix: fixResult.fix }
+        : fixResult;
     clearTimeout(slowTimer);
 
     if (signal.aborted || result.status === 'cancelled') return;
     if (result.status === 'found') {
       setState({ status: 'idle' });
-      onFound(result.area);
+      onFound(result.area, result.fix);
+    } else if (result.status === 'uncertain' || result.status === 'outside') {
+      setState(result);
     } else {
-      setState(
-        result.status === 'uncertain' ? result : { status: 'failed', reason: result.status },
-      );
+      setState({ status: 'failed', reason: result.status });
     }
   }
 

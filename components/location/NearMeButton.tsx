@@ -1,3 +1,5 @@
+import type { AreaSummary } from '@ptarmigan/domain/geo/areaResolution';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -7,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, getTint, radii, spacing, touchTargets } from '@/constants/theme';
+import { useHuntFilter } from '@/hooks/useHuntFilter';
 import { useLocationAccess } from '@/hooks/useLocation';
 import { useNearMe } from '@/hooks/useNearMe';
 
@@ -19,9 +22,15 @@ const MAX_LABEL_SCALE = 1.4;
 /** Opens the regulations for the user's position. Show a LocationOffBanner on the same screen. */
 export function NearMeButton({ searchTarget }: { searchTarget?: SearchTarget }): ReactNode {
   const { isBlocked } = useLocationAccess();
-  const { state, locateArea, resetState } = useNearMe((area) => openArea(area.id));
+  const { updateFilter } = useHuntFilter();
+  const { state, locateArea, resetState } = useNearMe(openCurrentRules);
   const isLocating = state.status === 'locating';
   const color = isBlocked ? 'faint' : 'teal';
+
+  function openCurrentRules(area: AreaSummary, fix: LocationFix): void {
+    updateFilter({ regulatoryYear: null });
+    openArea(area.id, fix);
+  }
 
   return (
     <>
@@ -47,9 +56,9 @@ export function NearMeButton({ searchTarget }: { searchTarget?: SearchTarget }):
       </Touchable>
       <NearMeDialog
         state={state}
-        onConfirm={(area) => {
+        onConfirm={(area, fix) => {
           resetState();
-          openArea(area.id);
+          openCurrentRules(area, fix);
         }}
         onSearch={() => {
           resetState();

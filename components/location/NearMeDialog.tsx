@@ -1,4 +1,5 @@
 import type { AreaSummary } from '@ptarmigan/domain/geo/areaResolution';
+import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -7,10 +8,11 @@ import { LoadingState } from '@/components/ui/EmptyState';
 import type { NearMeFailure, NearMeState } from '@/hooks/useNearMe';
 
 import { AreaChoices, CONFIRM_AREA_TITLE } from './AreaChoices';
+import { NearestUnits } from './NearestUnits';
 
 interface NearMeDialogProps {
   state: NearMeState;
-  onConfirm: (area: AreaSummary) => void;
+  onConfirm: (area: AreaSummary, fix: LocationFix) => void;
   onRetry: () => void;
   onSearch: () => void;
   onDismiss: () => void;
@@ -28,10 +30,6 @@ const FAILURE_TEXTS: Record<NearMeFailure, { title: string; message: string }> =
   noFix: {
     title: 'No position found',
     message: 'Move to where you can see more of the sky, or search for a place near you.',
-  },
-  outside: {
-    title: 'No unit here',
-    message: 'Your position is outside every game management unit. Search for a place or unit.',
   },
   unavailable: {
     title: 'No boundaries on this phone',
@@ -60,7 +58,21 @@ export function NearMeDialog({
   if (state.status === 'uncertain') {
     return (
       <Dialog visible title={CONFIRM_AREA_TITLE} onDismiss={onDismiss}>
-        <AreaChoices resolution={state} onConfirm={onConfirm} />
+        <AreaChoices resolution={state} onConfirm={(area) => onConfirm(area, state.fix)} />
+        {searchLink}
+      </Dialog>
+    );
+  }
+  if (state.status === 'outside') {
+    return (
+      <Dialog
+        visible
+        title="No unit here"
+        message="Your position is outside every mapped unit."
+        dismissLabel="Close"
+        onDismiss={onDismiss}
+      >
+        <NearestUnits coordinate={state.fix} onSelect={(area) => onConfirm(area, state.fix)} />
         {searchLink}
       </Dialog>
     );

@@ -1,5 +1,6 @@
 import { getChildAreas } from '@ptarmigan/domain/regulations/areaTree';
 import type { RegArea } from '@ptarmigan/domain/regulations/regulation';
+import { listCommunityNames } from '@ptarmigan/domain/search/mainCommunities';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,10 +16,7 @@ export function AreaRow({ area }: { area: RegArea }): ReactNode {
   const { areas } = useRules();
   const places = usePlaces().value;
   const subunitIds = getChildAreas(areas, area.id).map(({ id }) => id);
-  const communityNames = places
-    .filter(({ areaId, kind }) => areaId === area.id && kind === 'community')
-    .slice(0, MAX_COMMUNITY_COUNT)
-    .map(({ name }) => name);
+  const communityNames = listCommunityNames(places, area.id).slice(0, MAX_COMMUNITY_COUNT);
   return (
     <ListRow
       title={area.name}

@@ -1,4 +1,5 @@
-import type { Place } from '@ptarmigan/domain/regulations/regulation';
+import { getOtherUnitParts } from '@ptarmigan/domain/regulations/areaTree';
+import type { Place, RegArea } from '@ptarmigan/domain/regulations/regulation';
 import {
   MAX_RESULT_COUNT,
   runSearch,
@@ -7,12 +8,16 @@ import {
 } from '@ptarmigan/domain/search/search';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { openArea } from '@/components/regulations/regulationNavigation';
+import { MissingRulesNotice } from '@/components/downloads/MissingRulesNotice';
+import { openHuntFinder } from '@/components/finder/finderNavigation';
+import { openSpecialAreaOnMap } from '@/components/map/mapNavigation';
+import { openReferenceSearch } from '@/components/reference/referenceNavigation';
+import { openArea, openHunt, openSpecialArea } from '@/components/regulations/regulationNavigation';
 import { SourceLabel } from '@/components/regulations/SourceLabel';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
@@ -22,12 +27,18 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { usePlaces } from '@/hooks/useDocuments';
-import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { useHuntFilter } from '@/hooks/useHuntFilter';
 import { useRules } from '@/hooks/useRules';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
 
 import { NearestUnitsDialog } from './NearestUnitsDialog';
 import { describeResult, getResultKey } from './resultRows';
-import { returnToMapAtArea, returnToMapAtPlace, type SearchTarget } from './searchNavigation';
+import {
+  openAreaAtPlace,
+  returnToMapAtArea,
+  returnToMapAtPlace,
+  type SearchTarget,
+} from './searchNavigation';
 
 interface SearchResultsProps {
   query: string;
@@ -47,7 +58,7 @@ function NoResults({ query, isLoading, isLimited }: NoResultsProps): ReactNode {
       <EmptyState
         icon="map-search-outline"
         title="Where are you hunting?"
-        message="Type a town, creek or peak, a unit such as 13A, or a hunt code such as RC867."
+        message="Type a place or park, a unit (13A, or “moose 13”), a hunt code (RC867), or coordinates."
       />
     );
   }
@@ -60,9 +71,15 @@ function NoResults({ query, isLoading, isLimited }: NoResultsProps): ReactNode {
       message={
         isLimited
           ? 'Place names have not arrived yet. They load when you have a signal.'
-          : 'Check the spelling, or try a larger place nearby.'
+          : 'Try a larger place nearby, or fewer words.'
       }
-    />
+    >
+      <Button
+        label="Search general rules"
+        variant="secondary"
+        onPress={() => openReferenceSearch(query)}
+      />
+    </EmptyState>
   );
 }
 
@@ -83,6 +100,7 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
   const today = useToday();
   const { areas, source } = useRules();
   const { index, isComplete } = useSearchIndex();
+  const { updateFilter } = useHuntFilter();
   const isLoading = !isComplete;
   const isLimited = usePlaces().status === 'missing';
   const [placeOutsideUnits, setPlaceOutsideUnits] = useState<Place | null>(null);
@@ -93,19 +111,46 @@ export function SearchResults({ query, target }: SearchResultsProps): ReactNode 
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
+  function openAreaResult(area: RegArea): void {
+    if (target === 'regulations') openArea(area.id);
+    else returnToMapAtArea([area, ...getOtherUnitParts(areas, area)].map(({ id }) => id).join());
+  }
+
+  function openSpeciesResult(speciesCode: string, area: RegArea | null): void {
+    if (area?.isLeaf) {
+      updateFilter({ speciesCode, isOpenNow: false });
+      openArea(area.id);
+    } else {
+      updateFilter({ speciesCode, regionId: area?.packageId ?? null, permitType: null });
+      openHuntFinder();
+    }
+  }
+
+  function openPlaceResult(place: Place): void {
+    if (target === 'map') returnToMapAtPlace(place);
+    else if (place.areaId !== null) openAreaAtPlace(place.areaId, place);
+    else setPlaceOutsideUnits(place);
+  }
+
   function openResult(result: SearchResult): void {
     Keyboard.dismiss();
-    if (result.type === 'hunt') router.navigate(`/hunt/${result.entry.id}`);
-    else if (result.type === 'unit' && target === 'map') returnToMapAtArea(result.area.id);
-    else if (result.type === 'unit') openArea(result.area.id);
-    else if (target === 'map') returnToMapAtPlace(result.place);
-    else if (result.place.areaId !== null) openArea(result.place.areaId);
-    else setPlaceOutsideUnits(result.place);
+    if (result.type === 'area') openAreaResult(result.area);
+    else if (result.type === 'species') openSpeciesResult(result.speciesCode, result.area);
+    else if (result.type === 'place') openPlaceResult(result.place);
+    else if (result.type === 'hunt') openHunt(result.entry.id);
+    else if (target === 'map') openSpecialAreaOnMap(result.specialArea.id);
+    else openSpecialArea(result.specialArea.id);
   }
 
   const header = (
     <Column gap="sm" style={styles.header}>
       <SourceLabel source={source} />
+      <MissingRulesNotice />
+      {hasResults && !isLoading && outcome.isApproximate && (
+        <Text variant="caption" color="supporting">
+          No exact match. These are the closest.
+        </Text>
+      )}
     </Column>
   );
 

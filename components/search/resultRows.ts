@@ -1,17 +1,25 @@
 import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { getRegulatoryYear } from '@ptarmigan/domain/dates/regulatoryYear';
 import { formatCoordinate } from '@ptarmigan/domain/geo/formatCoordinate';
-import { findRegion, getChildAreas } from '@ptarmigan/domain/regulations/areaTree';
+import {
+  findRegion,
+  getChildAreas,
+  getOtherUnitParts,
+  listRegionUnits,
+} from '@ptarmigan/domain/regulations/areaTree';
 import type { Place, RegArea, RegEntry } from '@ptarmigan/domain/regulations/regulation';
+import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
 import { formatPlaceKind, formatPlaceName, getPlaceKey } from '@ptarmigan/domain/search/placeNames';
 import type { SearchResult } from '@ptarmigan/domain/search/search';
 import type { PlaceMatch } from '@ptarmigan/domain/search/searchPlaces';
 
+import { formatSpeciesName } from '@/components/finder/finderText';
 import {
   capitalizeText,
   formatRegulatoryYear,
   HUNT_RESIDENCY_LABELS,
 } from '@/components/regulations/huntText';
+import { SPECIAL_AREA_APPEARANCES } from '@/components/regulations/specialAreaText';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 
@@ -28,6 +36,8 @@ interface RowContext {
   results: SearchResult[];
 }
 
+type ResultOfType<Type> = Extract<SearchResult, { type: Type }>;
+
 const PLACE_ICONS = new Map<string, IconName>([
   ['community', 'home-group'],
   ['ppl', 'home-group'],
@@ -39,18 +49,42 @@ const PLACE_ICONS = new Map<string, IconName>([
   ['ridge', 'image-filter-hdr'],
 ]);
 
-function joinDetails(details: (string | false | undefined)[]): string {
+function joinDetails(details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-function describeUnit(area: RegArea, { areas }: RowContext): ResultRow {
-  const subunitIds = getChildAreas(areas, area.id).map(({ id }) => id);
+function formatUnitList(labels: string[]): string {
+  return labels.length === 0 ? '' : `${labels.length > 1 ? 'Units' : 'Unit'} ${labels.join(', ')}`;
+}
+
+function listAreaDetails(area: RegArea, areas: RegArea[]): (string | undefined)[] {
+  if (area.level === 'region') {
+    return [`Region ${area.packageId}`, formatUnitList(listRegionUnits(areas, area))];
+  }
+  const parts = [area, ...getOtherUnitParts(areas, area)];
+  const subunitIds = parts.flatMap((part) => getChildAreas(areas, part.id)).map(({ id }) => id);
+  const regionNames = parts.map(({ packageId }) => findRegion(areas, packageId)?.name);
+  return [subunitIds.sort().join(', '), ...regionNames];
+}
+
+function describeArea(area: RegArea, { areas }: RowContext): ResultRow {
+  const detail = joinDetails(listAreaDetails(area, areas));
+  return { title: area.name, detail, icon: 'map-outline', tone: 'teal' };
+}
+
+function describeSpecies({ speciesCode, area }: ResultOfType<'species'>): ResultRow {
+  const speciesName = formatSpeciesName(speciesCode);
   return {
-    title: area.name,
-    detail: joinDetails([subunitIds.join(', '), findRegion(areas, area.packageId)?.name]),
-    icon: 'map-outline',
+    title: area ? `${speciesName} in ${area.name}` : `${speciesName} hunts`,
+    detail: area?.isLeaf ? 'Seasons and bag limits' : 'Find a hunt by date and permit',
+    icon: 'target',
     tone: 'teal',
   };
+}
+
+function describeSpecialArea({ name, effect, areaIds }: SpecialArea): ResultRow {
+  const { label, icon, tone } = SPECIAL_AREA_APPEARANCES[effect];
+  return { title: name, detail: joinDetails([label, formatUnitList(areaIds)]), icon, tone };
 }
 
 /** Whether another result has the same code, subunit and residency as `entry`. */
@@ -62,15 +96,19 @@ function isHuntAmbiguous(entry: RegEntry, results: SearchResult[]): boolean {
   });
 }
 
-function describeHunt(entry: RegEntry, { today, results }: RowContext): ResultRow {
+function describeHunt(
+  { entry, matchedField }: ResultOfType<'hunt'>,
+  { today, results }: RowContext,
+): ResultRow {
   const year = getRegulatoryYear(entry.effectiveFrom);
   return {
-    title: `${entry.huntCode} · ${capitalizeText(entry.species)}`,
+    title: joinDetails([entry.huntCode, capitalizeText(entry.species)]),
     detail: joinDetails([
       `Unit ${entry.areaId}`,
       HUNT_RESIDENCY_LABELS[entry.residency],
       year !== getRegulatoryYear(today) && formatRegulatoryYear(year),
-      isHuntAmbiguous(entry, results) && (entry.areaDescription ?? entry.seasonText),
+      (matchedField === 'areaDescription' || isHuntAmbiguous(entry, results)) &&
+        (entry.areaDescription ?? entry.seasonText),
     ]),
     icon: 'target',
     tone: 'amber',
@@ -102,10 +140,14 @@ function describePlace({ place, altName }: PlaceMatch, { results }: RowContext):
 
 export function describeResult(result: SearchResult, context: RowContext): ResultRow {
   switch (result.type) {
-    case 'unit':
-      return describeUnit(result.area, context);
+    case 'area':
+      return describeArea(result.area, context);
+    case 'species':
+      return describeSpecies(result);
+    case 'specialArea':
+      return describeSpecialArea(result.specialArea);
     case 'hunt':
-      return describeHunt(result.entry, context);
+      return describeHunt(result, context);
     case 'place':
       return describePlace(result, context);
   }
@@ -113,11 +155,15 @@ export function describeResult(result: SearchResult, context: RowContext): Resul
 
 export function getResultKey(result: SearchResult): string {
   switch (result.type) {
-    case 'unit':
+    case 'area':
       return result.area.id;
+    case 'species':
+      return `${result.speciesCode}|${result.area?.id}`;
+    case 'specialArea':
+      return result.specialArea.id;
     case 'hunt':
       return result.entry.id;
     case 'place':
-      return getPlaceKey(result.place);
+      return `${getPlaceKey(result.place)}|${result.place.areaId}`;
   }
 }

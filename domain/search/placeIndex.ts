@@ -1,15 +1,18 @@
 import type { Place } from '../regulations/regulation';
-import { foldText } from '../text/normalize';
-import { getKindRank, listSpellings, splitAndExpandWords } from './placeNames';
+import { isMainTown } from './mainCommunities';
+import { COMMUNITY_KIND, getKindRank, listNameWords, listSpellings } from './placeNames';
+import { addToWordIndex, appendToGroup, createWordIndex, type WordIndex } from './wordIndex';
 
 /** How many places a phone can index within one frame. */
 export const PLACE_BATCH_SIZE = 500;
 export const MAX_PREFIX_LENGTH = 2;
 
-// The lowest score is best: by kind of place, then quality of match, main name first, then length.
+// The lowest score is best: by kind of place, then quality of match, then main names and main towns
+// first, then length.
 const KIND_RANK_WEIGHT = 100_000;
 export const MATCH_SCORES = { exact: 0, leadingWords: 10_000, prefix: 20_000, anyWords: 30_000 };
 const ALT_NAME_SCORE = 1000;
+const MAIN_TOWN_SCORE = -100;
 
 /** One spelling of one name of a place. */
 export interface IndexedName {
@@ -33,16 +36,8 @@ export interface WordBucket {
 export interface PlaceIndex {
   byNamePrefix: Map<string, IndexedName[]>;
   byWordPrefix: Map<string, WordBucket>;
-}
-
-export function appendToGroup<Key>(
-  groups: Map<Key, IndexedName[]>,
-  key: Key,
-  name: IndexedName,
-): void {
-  const group = groups.get(key);
-  if (group) group.push(name);
-  else groups.set(key, [name]);
+  /** For misspelled queries. */
+  words: WordIndex<IndexedName>;
 }
 
 function addToWordBucket({ byWordPrefix }: PlaceIndex, prefix: string, name: IndexedName): void {
@@ -58,14 +53,19 @@ function addToWordBucket({ byWordPrefix }: PlaceIndex, prefix: string, name: Ind
 function addName(index: PlaceIndex, place: Place, altName: string | null): void {
   const rankScore = getKindRank(place) * KIND_RANK_WEIGHT + (altName === null ? 0 : ALT_NAME_SCORE);
   for (const spelling of listSpellings(altName ?? place.name)) {
-    const words = splitAndExpandWords(foldText(spelling));
+    const words = listNameWords(spelling);
     const compactText = words.join('');
-    const baseScore = rankScore + compactText.length;
+    const baseScore = rankScore + (isMainTown(place) ? MAIN_TOWN_SCORE : 0) + compactText.length;
     const name = { place, altName, baseScore, compactText, spacedText: ` ${words.join(' ')}` };
 
     for (let length = 1; length <= MAX_PREFIX_LENGTH; length++) {
       appendToGroup(index.byNamePrefix, compactText.slice(0, length), name);
       for (const word of words) addToWordBucket(index, word.slice(0, length), name);
+    }
+    addToWordIndex(index.words, name, words);
+    // "Northpoll" is North Pole.
+    if (place.kind === COMMUNITY_KIND && words.length > 1) {
+      addToWordIndex(index.words, name, [compactText]);
     }
   }
 }
@@ -79,7 +79,11 @@ export function addPlacesToIndex(index: PlaceIndex, places: readonly Place[]): v
 }
 
 export function buildPlaceIndex(places: readonly Place[]): PlaceIndex {
-  const index: PlaceIndex = { byNamePrefix: new Map(), byWordPrefix: new Map() };
+  const index: PlaceIndex = {
+    byNamePrefix: new Map(),
+    byWordPrefix: new Map(),
+    words: createWordIndex(),
+  };
   addPlacesToIndex(index, places);
   return index;
 }

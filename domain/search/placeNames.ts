@@ -1,15 +1,31 @@
 import type { Place } from '../regulations/regulation';
+import { foldText } from '../text/normalize';
+
+export const COMMUNITY_KIND = 'community';
 
 // Gazetteers file "Mount Saint Elias" as "Saint Elias, Mount".
 const INVERTED_NAME_PATTERN = /^(.+), *((?:mount|mt|lake|point|cape|port|fort|saint|the)\b.*)$/i;
 
 const ABBREVIATIONS = new Map([
   ['ck', 'creek'],
+  ['crk', 'creek'],
+  ['fk', 'fork'],
   ['ft', 'fort'],
+  ['hbr', 'harbor'],
+  ['hwy', 'highway'],
+  ['jct', 'junction'],
+  ['jctn', 'junction'],
   ['lk', 'lake'],
   ['mt', 'mount'],
   ['mtn', 'mountain'],
+  ['mtns', 'mountains'],
+  ['mts', 'mountains'],
+  ['natl', 'national'],
+  ['pk', 'peak'],
   ['pt', 'point'],
+  ['rd', 'road'],
+  ['rvr', 'river'],
+  ['spgs', 'springs'],
   ['st', 'saint'],
 ]);
 
@@ -43,6 +59,10 @@ export function splitAndExpandWords(foldedText: string): string[] {
   return foldedText.split(' ').map((word) => ABBREVIATIONS.get(word) ?? word);
 }
 
+export function listNameWords(name: string): string[] {
+  return splitAndExpandWords(foldText(name));
+}
+
 /** The ways in which a user may type `name`. */
 export function listSpellings(name: string): string[] {
   const spellings = [formatPlaceName(name)];
@@ -54,14 +74,14 @@ export function listSpellings(name: string): string[] {
 }
 
 /** 0 for a community, 1 for another populated place, 2 for any other feature. */
-export function getKindRank({ kind }: Place): number {
-  if (kind === 'community') return 0;
+export function getKindRank({ kind }: Pick<Place, 'kind'>): number {
+  if (kind === COMMUNITY_KIND) return 0;
   return kind === 'ppl' ? 1 : 2;
 }
 
 /** Equal for two records of one place. Sources give a town slightly different coordinates. */
 export function getPlaceKey(place: Place): string {
   const { name, kind, lat, lon, areaId } = place;
-  const isPopulated = kind === 'community' || kind === 'ppl';
+  const isPopulated = kind === COMMUNITY_KIND || kind === 'ppl';
   return isPopulated && areaId !== null ? `${name}|${areaId}` : `${name}|${lat}|${lon}`;
 }

@@ -1,7 +1,8 @@
 import type { Place } from '../regulations/regulation';
 import { foldText } from '../text/normalize';
 import { splitAndExpandWords } from './placeNames';
-import { isWithinUnit, parseUnitLabel, UNIT_WORD_PATTERN, type UnitLabel } from './unitLabel';
+import { parseNameQuery } from './queryText';
+import { isWithinUnit, parseUnitLabel, type UnitLabel } from './unitLabel';
 
 /** One interpretation of what the user typed. */
 export interface PlaceQuery {
@@ -14,9 +15,9 @@ export interface PlaceQuery {
   isInScope: (place: Place) => boolean;
 }
 
-const UNIT_SUFFIX_PATTERN = new RegExp(`^(.+?) ((?:${UNIT_WORD_PATTERN} ?)?\\d{1,2}(?: ?[a-z])?)$`);
-
-function createUnitFilter(unit: UnitLabel): (place: Place) => boolean {
+/** Tests whether a place or hunt is in `unit`. Everything passes if `unit` is null. */
+export function createUnitFilter(unit: UnitLabel | null): (item: Pick<Place, 'areaId'>) => boolean {
+  if (!unit) return () => true;
   const resultsByAreaId = new Map<string | null, boolean>();
   return ({ areaId }) => {
     let isInUnit = resultsByAreaId.get(areaId);
@@ -28,26 +29,36 @@ function createUnitFilter(unit: UnitLabel): (place: Place) => boolean {
   };
 }
 
-function createQuery(words: string[], unit?: UnitLabel): PlaceQuery {
+function createQuery(words: string[], unit: UnitLabel | null): PlaceQuery {
   return {
     spacedWords: [...new Set(words)].map((word) => ` ${word}`),
     spacedText: ` ${words.join(' ')} `,
     compactText: words.join(''),
-    isInScope: unit ? createUnitFilter(unit) : () => true,
+    isInScope: createUnitFilter(unit),
   };
 }
 
-/** "st" may be "saint" or the start of "stony", and "camp 6" a name or a camp in Unit 6. */
-export function parsePlaceQueries(text: string): PlaceQuery[] {
+/**
+ * Groups of interpretations, of which the first that has a match is used. "st" may be "saint" or
+ * the start of "stony", and "camp 6" a name or a camp in Unit 6.
+ */
+export function parsePlaceQueries(text: string): PlaceQuery[][] {
   const foldedText = foldText(text);
-  if (foldedText === '') return [];
+  const typedWords = foldedText.split(' ');
+  const literalQueries = [
+    splitAndExpandWords(foldedText),
+    splitAndExpandWords(foldedText.replace(/\bpt\b/, 'port')),
+    typedWords,
+  ].map((words) => createQuery(words, null));
+  const { words, unit } = parseNameQuery(text);
+  const cleanedQuery = createQuery(words, unit);
 
-  const expandedWords = splitAndExpandWords(foldedText);
-  const queries = [createQuery(expandedWords)];
-  if (expandedWords.join(' ') !== foldedText) queries.push(createQuery(foldedText.split(' ')));
-
-  const [, nameText = '', unitText = ''] = UNIT_SUFFIX_PATTERN.exec(foldedText) ?? [];
-  const unit = parseUnitLabel(unitText);
-  if (unit) queries.push(createQuery(splitAndExpandWords(nameText), unit));
-  return queries;
+  const queries = [...literalQueries, cleanedQuery].filter(
+    ({ compactText, spacedText }, index, all) =>
+      compactText !== '' && all.findIndex((other) => other.spacedText === spacedText) === index,
+  );
+  // "Near Island" is a name, and must not list every island.
+  const hasDroppedWords = unit === null && words.length < typedWords.length;
+  const isFallback = (query: PlaceQuery): boolean => hasDroppedWords && query === cleanedQuery;
+  return [queries.filter((query) => !isFallback(query)), queries.filter(isFallback)];
 }

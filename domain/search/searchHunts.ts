@@ -56,12 +56,15 @@ function createCodeMatcher(text: string): ((code: IndexedHuntCode) => boolean) |
   };
 }
 
-/**
- * At most `limit` entries whose code starts with `text`, or whose range includes such a code. The
- * entries of an ended regulatory year are left out if their code has newer ones.
- */
+/** Leaves out the entries of an ended regulatory year, unless there are no others. */
+export function excludeEndedEntries(entries: RegEntry[], today: CalendarDate): RegEntry[] {
+  const unexpiredEntries = entries.filter(({ effectiveTo }) => effectiveTo >= today);
+  return unexpiredEntries.length > 0 ? unexpiredEntries : entries;
+}
+
+/** At most `limit` entries whose code starts with `text`, or whose range includes such a code. */
 export function searchHunts(
-  indexes: readonly HuntIndex[],
+  index: HuntIndex,
   text: string,
   today: CalendarDate,
   limit: number,
@@ -69,12 +72,9 @@ export function searchHunts(
   const isMatch = createCodeMatcher(text);
   if (!isMatch) return [];
 
-  return indexes
-    .flatMap((index) => index.filter(isMatch))
-    .flatMap(({ entries }) => {
-      const unexpiredEntries = entries.filter(({ effectiveTo }) => effectiveTo >= today);
-      return unexpiredEntries.length > 0 ? unexpiredEntries : entries;
-    })
+  return index
+    .filter(isMatch)
+    .flatMap(({ entries }) => excludeEndedEntries(entries, today))
     .sort(
       (left, right) =>
         compareText(left.huntCode ?? '', right.huntCode ?? '') ||

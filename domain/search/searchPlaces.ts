@@ -1,7 +1,6 @@
 import type { Place } from '../regulations/regulation';
 import { compareText } from '../text/compareText';
 import {
-  appendToGroup,
   MATCH_SCORES,
   MAX_PREFIX_LENGTH,
   type IndexedName,
@@ -11,6 +10,7 @@ import {
 import { getPlaceKey } from './placeNames';
 import { parsePlaceQueries, type PlaceQuery } from './placeQuery';
 import { compareAreaIds } from './unitLabel';
+import { appendToGroup } from './wordIndex';
 
 export interface PlaceMatch {
   place: Place;
@@ -18,7 +18,7 @@ export interface PlaceMatch {
   altName: string | null;
 }
 
-/** The matches of one query in one index. */
+/** The matches of one query by one method. */
 interface MatchSource {
   /** Every score that a match may have. */
   scores: number[];
@@ -26,6 +26,13 @@ interface MatchSource {
 }
 
 const EMPTY_BUCKET: WordBucket = { nameCount: 0, namesByBaseScore: new Map() };
+
+export function createMatchSource(namesByScore: Map<number, IndexedName[]>): MatchSource {
+  return {
+    scores: [...namesByScore.keys()],
+    listMatches: (score) => namesByScore.get(score) ?? [],
+  };
+}
 
 function scorePrefixMatch({ spacedText, compactText }: IndexedName, query: PlaceQuery): number {
   if (compactText === query.compactText) return MATCH_SCORES.exact;
@@ -39,10 +46,7 @@ function findPrefixMatches(index: PlaceIndex, query: PlaceQuery): MatchSource {
       appendToGroup(namesByScore, name.baseScore + scorePrefixMatch(name, query), name);
     }
   }
-  return {
-    scores: [...namesByScore.keys()],
-    listMatches: (score) => namesByScore.get(score) ?? [],
-  };
+  return createMatchSource(namesByScore);
 }
 
 /** Thousands of names contain "creek", so a name is tested only when its score is asked for. */
@@ -67,18 +71,8 @@ function compareNames(left: IndexedName, right: IndexedName): number {
   );
 }
 
-/**
- * The best `limit` places, each once. A name matches if it starts with `text`, ignoring spaces, or
- * if each word of `text` starts one of its words.
- */
-export function searchPlaces(
-  indexes: readonly PlaceIndex[],
-  text: string,
-  limit: number,
-): PlaceMatch[] {
-  const sources = parsePlaceQueries(text).flatMap((query) =>
-    indexes.flatMap((index) => [findPrefixMatches(index, query), findWordMatches(index, query)]),
-  );
+/** The `limit` places with the lowest scores, each once. */
+export function collectMatches(sources: MatchSource[], limit: number): PlaceMatch[] {
   const scores = [...new Set(sources.flatMap((source) => source.scores))];
 
   const matchesByKey = new Map<string, PlaceMatch>();
@@ -91,4 +85,20 @@ export function searchPlaces(
     }
   }
   return [...matchesByKey.values()];
+}
+
+/**
+ * The best `limit` places, each once. A name matches if it starts with `text`, ignoring spaces, or
+ * if each word of `text` starts one of its words.
+ */
+export function searchPlaces(index: PlaceIndex, text: string, limit: number): PlaceMatch[] {
+  for (const queries of parsePlaceQueries(text)) {
+    const sources = queries.flatMap((query) => [
+      findPrefixMatches(index, query),
+      findWordMatches(index, query),
+    ]);
+    const matches = collectMatches(sources, limit);
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }

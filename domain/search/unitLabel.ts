@@ -6,7 +6,7 @@ export interface UnitLabel {
   letter: string;
 }
 
-export const UNIT_WORD_PATTERN = '(?:game management unit|g ?m ?u|(?:sub ?)?unit)';
+export const UNIT_WORD_PATTERN = '(?:game management unit|g ?m ?u|(?:sub ?)?unit)s?';
 
 const UNIT_LABEL_PATTERN = new RegExp(
   `^(?:${UNIT_WORD_PATTERN} ?)*0?(\\d{1,2}) ?(?:sub ?unit )?([a-z]?)$`,

@@ -19,12 +19,19 @@ const ALL_SPECIES = [
     otherNames: ['Humpy'],
     scientificName: 'Oncorhynchus gorbuscha',
   },
+  {
+    id: 'lingcod',
+    group: 'Cod',
+    commonName: 'Lingcod',
+    otherNames: [],
+    scientificName: 'Ophiodon',
+  },
 ] as Species[];
 
 test('a blank query lists every species under its group', () => {
   expect(searchGuide(ALL_SPECIES, ' ')).toMatchObject([
     { title: 'Salmon', species: [{ id: 'chinook' }, { id: 'pink' }] },
-    { title: 'Cod', species: [{ id: 'burbot' }] },
+    { title: 'Cod', species: [{ id: 'burbot' }, { id: 'lingcod' }] },
   ]);
 });
 
@@ -33,6 +40,11 @@ test.each([
   ['kings', ['chinook']],
   ['humpies', ['pink']],
   ['lot', ['burbot']],
+  ['ling cod', ['lingcod']],
+  ['Ling-Cod', ['lingcod']],
+  ['pinksalmon', ['pink']],
+  ['chinok samon', ['chinook']],
+  ['king', ['chinook']],
   ['king burbot', []],
 ])('"%s" finds %j', (query, expectedIds) => {
   const matches = searchGuide(ALL_SPECIES, query).flatMap(({ species }) => species);

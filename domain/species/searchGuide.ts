@@ -1,3 +1,4 @@
+import { buildWordIndex, findItems, listWordJoinings, type MatchMode } from '../search/wordIndex';
 import { foldText } from '../text/normalize';
 import type { Species } from './guide';
 
@@ -6,18 +7,35 @@ interface SpeciesGroup {
   species: Species[];
 }
 
-function matchesTerms(species: Species, terms: string[]): boolean {
-  const names = [species.commonName, ...species.otherNames, species.scientificName];
-  const words = foldText(names.join(' ')).split(' ');
+const MAX_QUERY_WORD_COUNT = 10;
+
+function listSpeciesWords({ commonName, otherNames, scientificName }: Species): string[] {
+  const words = [commonName, ...otherNames, scientificName]
+    .map(foldText)
+    .flatMap((name) => [...name.split(' '), name.replace(/ /g, '')]);
   // Anglers use plurals: kings, reds, humpies.
-  const plurals = words.map((word) => `${word.replace(/y$/, 'ie')}s`);
-  return terms.every((term) => [...words, ...plurals].some((word) => word.startsWith(term)));
+  return [...words, ...words.map((word) => `${word.replace(/y$/, 'ie')}s`)];
 }
 
-/** Groups the species whose names match every word of `query`, in the guide's order. */
+function findSpecies(allSpecies: Species[], query: string): Species[] {
+  const foldedQuery = foldText(query);
+  if (foldedQuery === '') return allSpecies;
+
+  const index = buildWordIndex(allSpecies, listSpeciesWords);
+  const wordLists = listWordJoinings(foldedQuery.split(' ', MAX_QUERY_WORD_COUNT));
+  const findMatches = (mode: MatchMode): Species[] =>
+    wordLists.flatMap((words) => findItems(index, words, mode));
+  const exactMatches = findMatches('exact');
+  const matches = exactMatches.length > 0 ? exactMatches : findMatches('fuzzy');
+  return allSpecies.filter((species) => matches.includes(species));
+}
+
+/**
+ * Groups the species whose names match every word of `query`, in the guide's order. If none does,
+ * spelling errors are allowed.
+ */
 export function searchGuide(allSpecies: Species[], query: string): SpeciesGroup[] {
-  const terms = foldText(query).split(' ');
-  const matches = allSpecies.filter((species) => matchesTerms(species, terms));
+  const matches = findSpecies(allSpecies, query);
   const titles = [...new Set(matches.map(({ group }) => group))];
   return titles.map((title) => ({
     title,

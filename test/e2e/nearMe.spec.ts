@@ -9,6 +9,7 @@ import { expect, test } from './support/fixtures';
 import { setPosition } from './support/mapActions';
 
 const ATTU = { lat: 52.88, lon: 173 };
+const OFF_UTQIAGVIK = { lat: 71.5, lon: -156.8 };
 const SEATTLE = { lat: 47.6, lon: -122.3 };
 
 test('acceptance check 5: Near me opens the regulations of the subunit', async ({ page }) => {
@@ -47,7 +48,7 @@ test('an accuracy worse than 500 m asks the user to confirm the area', async ({ 
   await expect(getHeading(page, 'Unit 20E')).toBeVisible();
 });
 
-test('D8: offline, a fix 80 m from a boundary and accurate to 150 m offers both subunits', async ({
+test('offline, a fix 80 m from a boundary and accurate to 150 m offers both subunits', async ({
   page,
   backend,
 }) => {
@@ -66,23 +67,31 @@ test('D8: offline, a fix 80 m from a boundary and accurate to 150 m offers both 
   await expect(getHeading(page, 'Unit 12')).toBeVisible();
 });
 
-test('D9: a fix on Attu opens Unit 10', async ({ page }) => {
+test('a fix on Attu opens Unit 10', async ({ page }) => {
   await setPosition(page, ATTU);
   await page.goto('/regulations');
   await getButton(page, 'Near me').click();
   await expect(getHeading(page, 'Unit 10')).toBeVisible();
 });
 
-test('D9: a fix in Seattle gives a plain message and search', async ({ page }) => {
+test('a fix on the water offers the nearest units, and carries the position', async ({ page }) => {
+  await setPosition(page, OFF_UTQIAGVIK);
+  await page.goto('/regulations');
+  await getButton(page, 'Near me').click();
+  await getButton(page, /^Unit 26A, Within \d+.mi$/).click();
+  await expect(page).toHaveURL(/\/area\/26A\?lat=71\.50+&lon=-156\.80+/);
+});
+
+test('a fix in Seattle gives a plain message and search', async ({ page }) => {
   await setPosition(page, SEATTLE);
   await page.goto('/regulations');
   await getButton(page, 'Near me').click();
   await expect(getHeading(page, 'No unit here')).toBeVisible();
-  await getButton(page, 'Search').click();
+  await getButton(page, 'Search instead').click();
   await expect(page.getByRole('textbox', { name: /^Search places/ })).toBeVisible();
 });
 
-test('D9: without a fix, Near me explains the wait and then offers search', async ({
+test('without a fix, Near me explains the wait and then offers search', async ({
   page,
   context,
 }) => {

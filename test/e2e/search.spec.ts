@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import {
+  createSpecialAreaFeature,
+  createSquareRing,
+  importSpecialAreas,
+} from '@/test/support/regulationFixtures';
+
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText } from './support/appActions';
 import { downloadRegion, openDownloads } from './support/downloadActions';
@@ -63,4 +69,17 @@ test('a place in no subunit offers the nearest units', async ({ page, backend })
   await getButton(page, 'Offshore Reef, Bar · Outside the units').click();
   await getButton(page, /^Unit 26A, Within \d+.mi$/).click();
   await expect(page.getByRole('heading', { name: 'Unit 26A' })).toBeVisible();
+});
+
+test('a misspelt place inside a park opens its subunit with no hunt reading Open', async ({
+  page,
+  backend,
+}) => {
+  await importSpecialAreas(backend, [createSpecialAreaFeature({}, createSquareRing(-142.5, 63.8))]);
+  await backend.runAdmin('publish');
+  await page.goto('/search');
+  await getSearchField(page).fill('Chiken, AK');
+  await getButton(page, 'Chicken, Community · Unit 20E').click();
+  await expect(getText(page, 'Closed here').first()).toBeVisible();
+  await expect(getText(page, 'Open')).toHaveCount(0);
 });
