@@ -65,6 +65,14 @@ export class CsvRow {
     return text;
   }
 
+  /** A spreadsheet saves each letter that its encoding lacks, such as "ġ", as a question mark. */
+  assertNoLostLetters(column: string): void {
+    const text = this.getOptionalText(column);
+    if (!text?.includes('?')) return;
+    const cause = `"${text}" has a question mark in place of a letter`;
+    throw this.createError(column, `${cause}; restore it, and save the file as "CSV UTF-8"`);
+  }
+
   parseCell<Value>(column: string, schema: v.GenericSchema<unknown, Value>): Value {
     const text = this.getText(column);
     const result = v.safeParse(schema, text);

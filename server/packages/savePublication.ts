@@ -13,10 +13,10 @@ import type {
   RegSection,
 } from '@ptarmigan/domain/regulations/regulation';
 import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
+import { COMMUNITY_KIND } from '@ptarmigan/domain/search/placeNames';
 import { notInArray } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
-import { COMMUNITY_KIND } from '../regulations/placesImporter';
 import type { AreaTree } from './areaTree';
 import { DOCUMENT_CONTENT_TYPE, saveTextFile } from './publishedFiles';
 import { savePackage, type PackageDraft, type SavedPackage } from './savePackage';

@@ -15,7 +15,7 @@ const SECTIONS = [
 ].map((section) => ({ category: 'methodsMeans', ...section }));
 
 test.beforeEach(async ({ page, backend }) => {
-  await backend.importText('sections', JSON.stringify(SECTIONS));
+  await backend.importText('sections', JSON.stringify(SECTIONS), '--confirm');
   await backend.runAdmin('publish');
   await page.goto('/regulations');
   await expect(getButton(page, /^Southeast/)).toBeVisible();
