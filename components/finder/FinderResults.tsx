@@ -12,12 +12,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { HuntCard } from '@/components/regulations/HuntCard';
 import { HuntStatusNotices } from '@/components/regulations/HuntStatusNotices';
+import { capitalizeText } from '@/components/regulations/huntText';
 import { RegulationNotices } from '@/components/regulations/RegulationNotices';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { useGutter } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
@@ -33,10 +35,24 @@ interface FinderResultsProps {
   range: DateRange;
 }
 
-function FoundHuntCard({ hunt }: { hunt: FoundHunt }): ReactNode {
+interface HuntRow {
+  hunt: FoundHunt;
+  isFirstOfSpecies: boolean;
+}
+
+function listRows(result: AreaHunts): (AreaHunts | HuntRow)[] {
+  const huntRows = result.hunts.map((hunt, index) => ({
+    hunt,
+    isFirstOfSpecies: hunt.entry.species !== result.hunts[index - 1]?.entry.species,
+  }));
+  return [result, ...huntRows];
+}
+
+function FoundHuntCard({ hunt, isFirstOfSpecies }: HuntRow): ReactNode {
   const now = { instant: useCurrentMinute(), date: useToday() };
   return (
     <View style={styles.card}>
+      {isFirstOfSpecies && <SectionLabel title={capitalizeText(hunt.entry.species)} />}
       <HuntCard hunt={hunt} chips={hunt.spans.map((span) => getSpanChip(span, now))} />
     </View>
   );
@@ -48,7 +64,7 @@ export function FinderResults({ results, range }: FinderResultsProps): ReactNode
   const { entries } = useRules();
   const { updateFilter } = useHuntFilter();
   const lastPublishedDate = useMemo(() => getLastPublishedDate(entries), [entries]);
-  const rows = useMemo(() => results.flatMap((result) => [result, ...result.hunts]), [results]);
+  const rows = useMemo(() => results.flatMap(listRows), [results]);
 
   const header = (
     <Column gap="sm">
@@ -96,9 +112,9 @@ export function FinderResults({ results, range }: FinderResultsProps): ReactNode
     <FlashList
       data={rows}
       renderItem={({ item }) =>
-        'area' in item ? <FoundAreaHeading {...item} /> : <FoundHuntCard hunt={item} />
+        'area' in item ? <FoundAreaHeading {...item} /> : <FoundHuntCard {...item} />
       }
-      keyExtractor={(item) => ('area' in item ? item.area.id : item.entry.id)}
+      keyExtractor={(item) => ('area' in item ? item.area.id : item.hunt.entry.id)}
       getItemType={(item) => ('area' in item ? 'area' : 'hunt')}
       // A change of filter must not scroll the filters out of view.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -115,6 +131,6 @@ export function FinderResults({ results, range }: FinderResultsProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
   footer: { paddingTop: spacing.lg, paddingBottom: spacing.xl },
 });

@@ -47,6 +47,11 @@ test('results are grouped by area, in the order of unit numbers', () => {
   expect(results.map(({ area }) => area.id)).toEqual(['9B', '20E']);
 });
 
+test("an area's big game is listed before its small game", () => {
+  const [{ hunts }] = findAreas([createMooseEntry({ species: 'grouse' }), createMooseEntry()]);
+  expect(hunts.map(({ entry }) => entry.species)).toEqual(['moose', 'grouse']);
+});
+
 test.each([
   [{ speciesCode: 'moose', residency: 'resident', permitType: 'harvestTicket', regionId: '3' }, 1],
   [{ speciesCode: 'caribou' }, 0],

@@ -13,6 +13,7 @@ import { getBagLimit, narrowResidency, type Hunt } from '../regulations/huntStat
 import type { EmergencyOrder, RegArea, RegEntry } from '../regulations/regulation';
 import { compareAreaIds } from '../search/unitLabel';
 import { matchesSpeciesAndResidency, type HuntFilter } from './huntFilter';
+import { getSpeciesRank } from './huntSpecies';
 import { listPermitTypes } from './permitTypes';
 import {
   createTimeline,
@@ -30,6 +31,7 @@ export interface FoundHunt extends Hunt {
 
 export interface AreaHunts {
   area: RegArea;
+  /** Big game first, and in the published order within a species. */
   hunts: FoundHunt[];
 }
 
@@ -74,7 +76,10 @@ function findAreaHunts(
       if (!firstSpan) return [];
       const bagLimit = getBagLimit({ entry, effects, residency }, firstSpan.start.instant);
       return { entry, effects, residency, bagLimit, status: firstSpan.status, spans };
-    });
+    })
+    .map((hunt) => ({ hunt, rank: getSpeciesRank(hunt.entry.speciesCodes[0] ?? '') }))
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ hunt }) => hunt);
 }
 
 /** The hunts that match `filter` and may be open on any of its dates, by leaf area. */
