@@ -12,7 +12,7 @@ const SIGNED_OUT_STORE = createStore(() => NO_LOCAL_HARVESTS);
  * Every record that the server has not accepted; none when signed out. A validation and its report
  * count as one.
  */
-export function useUnsentHarvests(): { id: string; label: string }[] {
+export function useUnsentHarvests(): { id: string; customerId?: string | null; label: string }[] {
   const store = useOptionalAccount()?.harvests ?? SIGNED_OUT_STORE;
   const localHarvests = useStore(store, (harvests) => harvests.localHarvests);
   const validations = useStore(store, (harvests) => harvests.validations);
@@ -21,6 +21,7 @@ export function useUnsentHarvests(): { id: string; label: string }[] {
   return [
     ...unsentHarvests.map((harvest) => ({
       id: harvest.id,
+      customerId: harvest.customerId,
       label: `${formatHarvestTitle(harvest)}, ${formatHarvestDate(harvest)}`,
     })),
     ...validations
@@ -28,7 +29,11 @@ export function useUnsentHarvests(): { id: string; label: string }[] {
       .filter(
         ({ credentialId }) => !unsentHarvests.some((item) => namesCredential(item, credentialId)),
       )
-      .map(({ id, credentialName }) => ({ id, label: `Validation of ${credentialName}` })),
+      .map(({ id, customerId, credentialName }) => ({
+        id,
+        customerId,
+        label: `Validation of ${credentialName}`,
+      })),
     ...unreadableIds.map((id) => ({ id, label: 'Unreadable record' })),
   ];
 }

@@ -11,7 +11,7 @@ import { useAgency } from '@/hooks/useAgency';
 
 const LINK_LABELS: Record<ContactLink['kind'], string> = {
   phone: 'Call',
-  email: 'Write',
+  email: 'Send email',
   web: 'Website',
 };
 

@@ -42,6 +42,7 @@ export function LinkCustomer({ role, onLinked }: LinkCustomerProps): ReactNode {
           title={newTitle}
           submitLabel="Start record"
           saveRecord={(request) => startRecord(role, request).then(onLinked)}
+          onLinkInstead={() => setIsNewRecord(false)}
         />
       ) : (
         <ExistingRecordForm

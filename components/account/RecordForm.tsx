@@ -4,9 +4,11 @@ import {
 } from '@ptarmigan/domain/accounts/requests';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
-import { Banner, ErrorBanner } from '@/components/ui/Banner';
+import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -24,11 +26,14 @@ interface RecordFormProps {
   /** The details that are being corrected. */
   current?: NewCustomerRequest;
   saveRecord: (request: NewCustomerRequest) => Promise<void>;
+  /** Offered if the record may be a duplicate. */
+  onLinkInstead?: () => void;
 }
 
-function ReviewStep({
+function ReviewDialog({
   submitLabel,
   saveRecord,
+  onLinkInstead,
   request,
   onBack,
 }: RecordFormProps & { request: NewCustomerRequest; onBack: () => void }): ReactNode {
@@ -41,23 +46,25 @@ function ReviewStep({
   );
 
   return (
-    <FormCard
-      title="Check the details"
-      message="Once the record holds a licence or a report, only the agency can change them."
+    <Dialog
+      visible
+      title={warning === null ? 'Check the details' : 'Is this a second record?'}
+      message={warning ?? 'Once the record holds a licence, only the agency can change them.'}
+      dismissLabel="Change details"
+      onDismiss={onBack}
     >
-      <RecordDetails {...request} />
-      {warning !== null && (
-        <Banner kind="warning" title="Is this a second record?" message={warning} />
-      )}
+      {warning === null && <RecordDetails {...request} />}
       <ErrorBanner message={save.errorMessage} />
+      {warning !== null && onLinkInstead && (
+        <Button label="Link that record" onPress={onLinkInstead} />
+      )}
       <Button
         label={warning === null ? submitLabel : 'A twin or someone else'}
-        variant={warning === null ? 'prominent' : 'secondary'}
+        variant={warning === null ? 'primary' : 'secondary'}
         busy={save.isRunning}
         onPress={save.runAction}
       />
-      <Button label="Change details" variant="link" onPress={onBack} />
-    </FormCard>
+    </Dialog>
   );
 }
 
@@ -72,9 +79,11 @@ export function RecordForm(props: RecordFormProps): ReactNode {
       dob: current ? formatDate(current.dob) : '',
       residency: current?.residency,
     },
-    onSubmit: async (values) => setRequest(values),
+    onSubmit: async (values) => {
+      Keyboard.dismiss();
+      setRequest(values);
+    },
   });
-  if (request) return <ReviewStep {...props} request={request} onBack={() => setRequest(null)} />;
 
   return (
     <FormCard title={title} message="These details go on every licence.">
@@ -89,6 +98,7 @@ export function RecordForm(props: RecordFormProps): ReactNode {
       <FormTextField control={control} name="dob" {...BIRTH_DATE_FIELD} />
       <ResidencyField control={control} name="residency" />
       <Button label="Review" variant="prominent" onPress={submitForm} />
+      {request && <ReviewDialog {...props} request={request} onBack={() => setRequest(null)} />}
     </FormCard>
   );
 }

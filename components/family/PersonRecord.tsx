@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { AgencyContact } from '@/components/account/AgencyContact';
 import { RecordDetails } from '@/components/account/RecordDetails';
+import { UnsentHarvestsWarning } from '@/components/account/UnsentHarvestsWarning';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
@@ -55,7 +56,12 @@ export function PersonRecord({ person }: { person: Person }): ReactNode {
               : `Their licences stay valid, but leave your account and this phone. To add them again you will need their date of birth and customer number, ${customerNumber}.`
           }
           onRemove={handleRemove}
-        />
+        >
+          <UnsentHarvestsWarning
+            customerId={customerId}
+            consequence="Send them first. Afterwards they go to the agency for review, and do not count as reports."
+          />
+        </RemoveButton>
       )}
     </>
   );

@@ -11,10 +11,12 @@ interface RemoveButtonProps {
   /** What the removal will do. */
   message: string;
   onRemove: () => Promise<void>;
+  /** Further content for the dialog. */
+  children?: ReactNode;
 }
 
 /** Asks before it calls `onRemove`. */
-export function RemoveButton({ name, message, onRemove }: RemoveButtonProps): ReactNode {
+export function RemoveButton({ name, message, onRemove, children }: RemoveButtonProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
     await onRemove();
@@ -35,6 +37,7 @@ export function RemoveButton({ name, message, onRemove }: RemoveButtonProps): Re
         message={message}
         onDismiss={() => setIsConfirming(false)}
       >
+        {children}
         <ErrorBanner message={errorMessage} />
         <Button label="Remove" variant="destructive" busy={isRunning} onPress={runAction} />
       </Dialog>

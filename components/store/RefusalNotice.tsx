@@ -2,6 +2,7 @@ import type { Refusal } from '@ptarmigan/domain/store/order';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
+import { AgencyContact } from '@/components/account/AgencyContact';
 import { Banner } from '@/components/ui/Banner';
 import { CredentialCard } from '@/components/wallet/CredentialCard';
 import { useCredentials } from '@/hooks/useCredentials';
@@ -31,6 +32,7 @@ export function RefusalNotice({
     <>
       <Banner kind={kind} message={refusal.message} action={getAction(refusal)} />
       {credential && <CredentialCard credential={credential} />}
+      {refusal.code === 'revoked' && <AgencyContact />}
     </>
   );
 }

@@ -52,7 +52,7 @@ test("a twin's new record is reviewed, corrected and dropped", async ({ page, ba
   await page.getByLabel('Full name').fill('Sam Whitlock');
   await page.getByLabel('Date of birth').fill('8/19/2016');
   await page.getByRole('radio', { name: 'Resident', exact: true }).click();
-  await getButton(page, 'Review').dblclick({ delay: 50 });
+  await getButton(page, 'Review').click();
   await expect(getText(page, 'Aug 19, 2016')).toBeVisible();
   await getButton(page, 'Start record').click();
   await expect(getText(page, 'Is this a second record?')).toBeVisible();
@@ -64,6 +64,7 @@ test("a twin's new record is reviewed, corrected and dropped", async ({ page, ba
   await page.getByLabel('Full name').fill('Samuel Whitlock');
   await getButton(page, 'Review').click();
   await getButton(page, 'Save details').click();
+  await getButton(page, 'A twin or someone else').click();
 
   await confirmRemoval(page, 'Samuel Whitlock');
   await expect(page).toHaveURL('/family');
