@@ -6,7 +6,8 @@ import storedHarvest from '@/test/fixtures/harvest-v1.json' with { type: 'json' 
 import { test } from '@/test/support/backendTest';
 import { createAccount } from '@/test/support/factories';
 import { buildFields, buildHarvest } from '@/test/support/harvestFixtures';
-import { HarvestApp, insertHarvests } from '@/test/support/harvestScenario';
+import { insertHarvests } from '@/test/support/harvestRows';
+import { HarvestApp } from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
 
 const ID = storedHarvest.data.id;

@@ -7,7 +7,8 @@ import { expect } from 'vitest';
 import { test } from '@/test/support/backendTest';
 import { createAccount } from '@/test/support/factories';
 import { buildFields, buildNoHarvestFields, buildValidation } from '@/test/support/harvestFixtures';
-import { createHunter, insertHarvests } from '@/test/support/harvestScenario';
+import { insertHarvests } from '@/test/support/harvestRows';
+import { createHunter } from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
 
 async function exportRows(

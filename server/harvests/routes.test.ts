@@ -14,7 +14,8 @@ import {
 } from '@/test/support/factories';
 import { buildFields, buildNoHarvestFields } from '@/test/support/harvestFixtures';
 import { fetchCredential, fetchPage, postHarvest } from '@/test/support/harvestRequests';
-import { createHunter, insertHarvests } from '@/test/support/harvestScenario';
+import { insertHarvests } from '@/test/support/harvestRows';
+import { createHunter } from '@/test/support/harvestScenario';
 
 import { accounts, attemptCounters } from '../accounts/tables';
 import { harvests } from './tables';

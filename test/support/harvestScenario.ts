@@ -4,14 +4,12 @@ import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { addCredentialUse } from '@ptarmigan/domain/harvests/credentialUse';
 import type { HarvestFields } from '@ptarmigan/domain/harvests/harvest';
 import type { Customer } from '@ptarmigan/server/customers/tables';
-import { harvests } from '@ptarmigan/server/harvests/tables';
-import { generateReferenceNumber } from '@ptarmigan/server/referenceNumber';
 import { onTestFinished } from 'vitest';
 
 import { selectHarvest } from '@/state/harvestSelectors';
 
 import { createAccount, createCredential } from './factories';
-import { buildFields, buildMooseFields } from './harvestFixtures';
+import { buildMooseFields } from './harvestFixtures';
 import type { TestBackend } from './testBackend';
 import { createTestPhone } from './testPhone';
 
@@ -39,20 +37,6 @@ export async function createHunter(backend: TestBackend, overrides: Partial<Cust
 export async function signInHunter(backend: TestBackend) {
   const hunter = await createHunter(backend);
   return { ...hunter, app: await HarvestApp.signIn(backend, hunter.account) };
-}
-
-export async function insertHarvests(backend: TestBackend, account: Account, rowCount: number) {
-  const rows = Array.from({ length: rowCount }, () => ({
-    ...buildFields(),
-    id: randomUUID(),
-    date: '2026-07-15',
-    count: 1,
-    accountId: account.id,
-    customerId: account.customer.id,
-    confirmationNumber: generateReferenceNumber(),
-    receivedAt: new Date(),
-  }));
-  await backend.db.insert(harvests).values(rows);
 }
 
 /** One launch of the app on a test phone. */
