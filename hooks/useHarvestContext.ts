@@ -11,9 +11,9 @@ export function useHarvestContext(): (customerId: string | null) => HarvestConte
   const credentials = useCredentials();
 
   return (requestedId) => {
-    const customerId = requestedId ?? people[0]?.customerId ?? credentials[0]?.customerId ?? null;
+    const customerId = requestedId ?? people[0]?.customerId ?? null;
     const heldCredentials = credentials.filter((item) => item.customerId === customerId);
-    const person = people.find((item) => item.customerId === customerId) ?? heldCredentials[0];
+    const person = people.find((item) => item.customerId === customerId);
     return {
       today,
       customerId,

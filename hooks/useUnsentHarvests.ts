@@ -1,17 +1,14 @@
 import { formatHarvestDate, formatHarvestTitle } from '@ptarmigan/domain/harvests/formatHarvest';
-import { namesCredential } from '@ptarmigan/domain/harvests/harvest';
 import { createStore, useStore } from 'zustand';
 
 import { NO_LOCAL_HARVESTS } from '@/services/harvests/harvestStorage';
+import { listUnsentValidations } from '@/state/harvestSelectors';
 
 import { useOptionalAccount } from './useAccount';
 
 const SIGNED_OUT_STORE = createStore(() => NO_LOCAL_HARVESTS);
 
-/**
- * Every record that the server has not accepted; none when signed out. A validation and its report
- * count as one.
- */
+/** Every record that the server has not accepted; none when signed out. */
 export function useUnsentHarvests(): { id: string; customerId?: string | null; label: string }[] {
   const store = useOptionalAccount()?.harvests ?? SIGNED_OUT_STORE;
   const localHarvests = useStore(store, (harvests) => harvests.localHarvests);
@@ -24,16 +21,13 @@ export function useUnsentHarvests(): { id: string; customerId?: string | null; l
       customerId: harvest.customerId,
       label: `${formatHarvestTitle(harvest)}, ${formatHarvestDate(harvest)}`,
     })),
-    ...validations
-      .filter(({ state }) => state !== 'submitted')
-      .filter(
-        ({ credentialId }) => !unsentHarvests.some((item) => namesCredential(item, credentialId)),
-      )
-      .map(({ id, customerId, credentialName }) => ({
+    ...listUnsentValidations({ validations, localHarvests }).map(
+      ({ id, customerId, credentialName }) => ({
         id,
         customerId,
         label: `Validation of ${credentialName}`,
-      })),
+      }),
+    ),
     ...unreadableIds.map((id) => ({ id, label: 'Unreadable record' })),
   ];
 }

@@ -1,4 +1,5 @@
-import type { Harvest } from '@ptarmigan/domain/harvests/harvest';
+import { isInEffect, namesCredential, type Harvest } from '@ptarmigan/domain/harvests/harvest';
+import type { Validation } from '@ptarmigan/domain/harvests/validation';
 
 import type { LocalHarvest } from '@/services/harvests/harvestStorage';
 
@@ -13,14 +14,28 @@ export function selectHarvest(
 }
 
 /** The harvest on which Submit was last pressed. */
-export function selectLatestHarvest({
+export function selectLatestHarvest(state: HarvestsState): Harvest | undefined {
+  let latest: Harvest | undefined;
+  for (const harvest of listHarvests(state).filter(isInEffect)) {
+    if (!latest || harvest.updatedAt > latest.updatedAt) latest = harvest;
+  }
+  return latest;
+}
+
+/** The validations that the server has not taken, except a pending one whose report is listed. */
+export function listUnsentValidations({
+  validations,
   localHarvests,
-  history,
-}: HarvestsState): Harvest | undefined {
-  const [latestLocalHarvest] = localHarvests
-    .filter(({ state }) => state === 'pending' || state === 'submitted')
-    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
-  return latestLocalHarvest ?? history?.harvests.at(-1);
+}: Pick<HarvestsState, 'validations' | 'localHarvests'>): Validation[] {
+  const hasUnsentReport = ({ credentialId }: Validation): boolean =>
+    localHarvests.some(
+      (harvest) => harvest.state !== 'submitted' && namesCredential(harvest, credentialId),
+    );
+  return validations.filter(
+    (validation) =>
+      validation.state === 'rejected' ||
+      (validation.state === 'pending' && !hasUnsentReport(validation)),
+  );
 }
 
 // A harvest without a date needs attention, so it sorts as the newest.

@@ -115,6 +115,14 @@ test('the phone names a lost ticket, and keeps its report as rejected', async ({
   expect(app.harvests.validations).toMatchObject([{ state: 'rejected' }]);
 });
 
+test('a dismissed lost ticket is not named after a restart', async ({ backend }) => {
+  const { app } = await loseTicketInRestore(backend);
+
+  await app.wallet.dismissMissingCredentials();
+
+  expect((await app.restartApp()).wallet.missingCredentials).toEqual([]);
+});
+
 test('a lost ticket is no longer named once the agency has it again', async ({ backend }) => {
   const { app, ticket } = await loseTicketInRestore(backend);
   await backend.db.insert(credentials).values(ticket);

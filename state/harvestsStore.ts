@@ -75,7 +75,7 @@ export function createHarvestsStore(
           userId: accountId,
           state,
           disposition: 'accepted',
-          serverId: null,
+          serverId: current?.serverId ?? null,
           error: null,
           updatedAt: getTimestamp(),
         };

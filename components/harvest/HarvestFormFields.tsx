@@ -105,6 +105,8 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
   );
   const requirements = getRequirements(fields, context);
   const hasLockingTagField = fields.lockingTagId !== null || requirements.lockingTag !== 'none';
+  // A validation has settled the hunter and the type, which the notice above the form states.
+  const isValidated = Boolean(findCredential(context, fields.credentialId)?.validation);
   const speciesOptions = includeSelection(speciesCodes, fields.species)
     .map((code) => ({ value: code, label: getSpeciesName(code) }))
     .sort((left, right) => compareText(left.label, right.label));
@@ -115,19 +117,23 @@ export function HarvestFormFields({ form }: { form: HarvestFormState }): ReactNo
 
   return (
     <Column gap="lg">
-      <PersonField
-        label={FIELD_LABELS.customerId}
-        value={fields.customerId}
-        error={errors.customerId}
-        onChange={(customerId) => changeFields({ customerId })}
-      />
-      <ChoiceField
-        label={FIELD_LABELS.type}
-        options={TYPE_OPTIONS}
-        value={fields.type}
-        error={errors.type}
-        onChange={(type) => changeFields({ type })}
-      />
+      {!isValidated && (
+        <>
+          <PersonField
+            label={FIELD_LABELS.customerId}
+            value={fields.customerId}
+            error={errors.customerId}
+            onChange={(customerId) => changeFields({ customerId })}
+          />
+          <ChoiceField
+            label={FIELD_LABELS.type}
+            options={TYPE_OPTIONS}
+            value={fields.type}
+            error={errors.type}
+            onChange={(type) => changeFields({ type })}
+          />
+        </>
+      )}
       <CredentialField
         label={FIELD_LABELS.credentialId}
         hint={requirements.ticketOrPermit === 'optional' ? OPTIONAL_PERMIT_HINT : undefined}

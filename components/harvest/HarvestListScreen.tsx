@@ -16,7 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, getTint, radii, spacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useHarvests } from '@/hooks/useHarvests';
-import { groupHarvests } from '@/state/harvestSelectors';
+import { groupHarvests, listUnsentValidations } from '@/state/harvestSelectors';
 
 import { HarvestCard } from './HarvestCard';
 import { NEW_HARVEST_ID, openHarvest } from './harvestNavigation';
@@ -32,9 +32,19 @@ type ListItem =
   | { type: 'validation'; id: string; validation: Validation }
   | { type: 'unreadable'; id: string };
 
-function buildSection(title: string, harvests: Harvest[], otherItems: ListItem[] = []): ListItem[] {
+function buildSection(
+  title: string,
+  harvests: Harvest[],
+  validations: Validation[],
+  unreadableIds: string[],
+): ListItem[] {
   const items = [
-    ...otherItems,
+    ...unreadableIds.map((id): ListItem => ({ type: 'unreadable', id })),
+    ...validations.map((validation): ListItem => ({
+      type: 'validation',
+      id: validation.id,
+      validation,
+    })),
     ...harvests.map((harvest): ListItem => ({ type: 'harvest', id: harvest.id, harvest })),
   ];
   return items.length > 0 ? [{ type: 'heading', id: title, count: items.length }, ...items] : [];
@@ -46,20 +56,15 @@ function useListItems(): ListItem[] {
   );
   return useMemo(() => {
     const { unsent, submitted } = groupHarvests({ localHarvests, history });
-    const listValidations = (isListed: (validation: Validation) => boolean): ListItem[] =>
-      validations
-        .filter(isListed)
-        .map((validation) => ({ type: 'validation', id: validation.id, validation }));
+    const validationsInReview = validations.filter(({ disposition }) => disposition === 'review');
     return [
-      ...buildSection('Not sent', unsent, [
-        ...unreadableIds.map((id): ListItem => ({ type: 'unreadable', id })),
-        ...listValidations(({ state }) => state !== 'submitted'),
-      ]),
       ...buildSection(
-        'Sent',
-        submitted,
-        listValidations(({ disposition }) => disposition === 'review'),
+        'Not sent',
+        unsent,
+        listUnsentValidations({ validations, localHarvests }),
+        unreadableIds,
       ),
+      ...buildSection('Sent', submitted, validationsInReview, []),
     ];
   }, [localHarvests, validations, history, unreadableIds]);
 }

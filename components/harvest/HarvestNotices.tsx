@@ -53,7 +53,7 @@ export function ValidatedNotices({ fields }: { fields: HarvestFields }): ReactNo
           <Banner
             key={credential.id}
             kind="success"
-            title={`${credential.type} validated ${formatMonthDay(credential.validation.date)}`}
+            title={`${credential.name}: ${credential.type} validated ${formatMonthDay(credential.validation.date)}`}
             message={['This draft can wait', describeReportStatus(credential, today)]
               .filter(Boolean)
               .join(' · ')}

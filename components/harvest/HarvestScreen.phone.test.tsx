@@ -8,6 +8,7 @@ import { AccountContext } from '@/hooks/useAccount';
 import { AppContext } from '@/hooks/useApp';
 import { writeSession } from '@/services/storage/sessionStorage';
 import { createAppStores } from '@/state/createAppStores';
+import { createLocationStore } from '@/state/locationStore';
 import '@/test/support/configurePropertyTests';
 import { buildHarvest } from '@/test/support/harvestFixtures';
 import { createTestPhone } from '@/test/support/testPhone';
@@ -39,7 +40,7 @@ async function openRecord(text: string) {
   const { services, storage } = createTestPhone('');
   await writeSession(services.records, DRAFT.userId, { user: null, token: null });
   storage.items.set(DRAFT_KEY, text);
-  const stores = createAppStores(services);
+  const stores = createAppStores(services, () => createLocationStore());
   await stores.loadStartupState();
   const { account } = stores.session.getState();
   await account?.loadFromStorage();

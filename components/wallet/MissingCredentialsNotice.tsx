@@ -10,12 +10,12 @@ export function MissingCredentialsNotice(): ReactNode {
   const dismissMissingCredentials = useWallet((wallet) => wallet.dismissMissingCredentials);
   if (missingCredentials.length === 0) return null;
 
-  const advice = 'This phone cannot restore them. Contact the agency before you buy again.';
+  const advice = 'Only the agency can restore a lost document. Ask before you buy again.';
   return (
     <>
       <Banner
         kind="error"
-        title="The agency’s server no longer has these"
+        title="Missing from the agency’s server"
         message={[...missingCredentials.map(formatCredentialName), advice].join('\n')}
         action={{ label: 'Dismiss', onPress: dismissMissingCredentials }}
       />

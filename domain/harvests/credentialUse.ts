@@ -40,7 +40,7 @@ export interface CredentialUse {
 export type HarvestCredential = HarvestCredentialFields & CredentialUse;
 
 /** The phone's own records, of which the server's copy of a credential may not know yet. */
-export interface LocalRecords {
+interface LocalRecords {
   harvests: readonly Harvest[];
   validations: readonly Validation[];
 }
@@ -61,6 +61,11 @@ export function requiresReport(credential: KindAndSpecies): boolean {
   );
 }
 
+/** Whether the credential records its report. A licence, which takes any number, does not. */
+export function tracksReport(credential: KindAndSpecies): boolean {
+  return coversOneAnimal(credential) || requiresReport(credential);
+}
+
 interface Report {
   outcome: Outcome;
   date: CalendarDate;
@@ -69,7 +74,7 @@ interface Report {
 }
 
 function findReport(credential: HarvestCredentialFields, records: LocalRecords): Report | null {
-  if (!coversOneAnimal(credential) && !requiresReport(credential)) return null;
+  if (!tracksReport(credential)) return null;
   const { acceptedReport } = credential;
   if (acceptedReport) {
     return { ...acceptedReport, recordedAt: acceptedReport.receivedAt, isSent: true };

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 
 import type { AcceptedReport } from '@ptarmigan/domain/credentials/credential';
-import { requiresReport } from '@ptarmigan/domain/harvests/credentialUse';
+import { tracksReport } from '@ptarmigan/domain/harvests/credentialUse';
 import { isSingleUse, type HarvestRequest } from '@ptarmigan/domain/harvests/harvest';
 import { validateHarvest, type HarvestContext } from '@ptarmigan/domain/harvests/validateHarvest';
 import { and, eq } from 'drizzle-orm';
@@ -40,8 +40,7 @@ async function markReported(
   context: HarvestContext,
   acceptedReport: AcceptedReport,
 ): Promise<void> {
-  for (const credential of context.credentials) {
-    if (!isSingleUse(credential) && !requiresReport(credential)) continue;
+  for (const credential of context.credentials.filter(tracksReport)) {
     await transaction
       .update(credentials)
       .set(isSingleUse(credential) ? { acceptedReport, status: 'used' } : { acceptedReport })

@@ -1,3 +1,4 @@
+import { tracksReport } from '@ptarmigan/domain/harvests/credentialUse';
 import { formatCredentialName } from '@ptarmigan/domain/harvests/formatHarvest';
 import { isSingleUse } from '@ptarmigan/domain/harvests/harvest';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
@@ -80,7 +81,9 @@ export function voidReport(db: Database, confirmationNumber: string): Promise<st
       .where(inArray(credentials.id, ids))
       .orderBy(credentials.id)
       .for('no key update');
-    for (const credential of namedCredentials) await releaseCredential(transaction, credential);
+    for (const credential of namedCredentials.filter(tracksReport)) {
+      await releaseCredential(transaction, credential);
+    }
     return namedCredentials.filter(isSingleUse).map(formatCredentialName);
   });
 }

@@ -37,6 +37,16 @@ test('an order is priced by the server and keeps the signature with its time', a
   });
 });
 
+test('an issued ticket has its product’s report deadline', async ({ backend, buyer }) => {
+  await createCredential(backend, buyer.customer, { kind: 'combo', productCode: 'RES-HUNT-FISH' });
+
+  await placeOrder(backend, buyer, 'HT-MOOSE');
+
+  expect(await backend.db.select().from(credentials)).toContainEqual(
+    expect.objectContaining({ reportDue: { type: 'daysAfterKill', dayCount: 15 } }),
+  );
+});
+
 test('a free order is fulfilled at once', async ({ backend, buyer }) => {
   await createCredential(backend, buyer.customer, { kind: 'combo', productCode: 'RES-HUNT-FISH' });
 
