@@ -55,6 +55,9 @@ beforeAll(async () => {
   const db = await connectDatabase(firstReleaseUrl);
   await applyFirstMigration(db);
   await db.$client.query(await readFile(DUMP_PATH, 'utf8'));
+  await db.$client
+    .query(`insert into public.customers (number, normalized_number, name, dob, residency)
+    values ('7K3M-9Q2X-WD4B', '7K3M9Q2XWD4B', 'Ravi Menon', '1990-02-03', 'resident')`);
   await db.$client.query("update hunts set bag_limit = 'Imported, but not published'");
   await closeDatabase(db);
 });
@@ -81,6 +84,18 @@ test('a stored session identifies its user and customer', async ({ backend }) =>
     name: 'Ines Okafor',
     dob: '1985-04-23',
   });
+});
+
+test('stored records are people, and only one started in the app can be corrected', async ({
+  backend,
+}) => {
+  const body = { dob: '1990-02-03', number: '7K3M-9Q2X-WD4B' };
+  await backend.sendRequest('POST', '/people', { token: SESSION_TOKEN, body });
+
+  expect((await fetchJson(backend, '/credentials')).people).toMatchObject([
+    { name: 'Ines Okafor', isOwn: true, isStartedInApp: false },
+    { name: 'Ravi Menon', isOwn: false, isStartedInApp: true },
+  ]);
 });
 
 test('a stored password hash accepts its password', async ({ backend }) => {

@@ -1,6 +1,6 @@
 import { addDays } from '@ptarmigan/domain/dates/calendarDate';
 import { eq } from 'drizzle-orm';
-import { expect } from 'vitest';
+import { beforeEach, expect } from 'vitest';
 
 import { requestRecord } from '@/test/support/accountActions';
 import {
@@ -10,16 +10,15 @@ import {
   createUnlinkedAccount,
   setCarrierStatus,
 } from '@/test/support/factories';
-import { test as sharedTest } from '@/test/support/sharedBackendTest';
+import { test } from '@/test/support/sharedBackendTest';
 import type { TestBackend } from '@/test/support/testBackend';
 
 import { customers } from '../customers/tables';
 
-let testCount = 0;
-
-/** Each test has its own birth date, so its records are not duplicates of another test's. */
-const test = sharedTest.extend<{ dob: string }>({
-  dob: ({}, use) => use(addDays('1980-01-01', testCount++)),
+// Each test has its own birth date, so that its records do not duplicate another test's.
+let dob = '1980-01-01';
+beforeEach(() => {
+  dob = addDays(dob, 1);
 });
 
 function postDetails(backend: TestBackend, path: string, token: string, details: object) {
@@ -32,7 +31,7 @@ async function startOwnRecord(backend: TestBackend, details: object) {
   return { token, ...(await postDetails(backend, '/auth/customer', token, details)).json() };
 }
 
-test('a new record is linked with tidied details', async ({ backend, dob }) => {
+test('a new record is linked with tidied details', async ({ backend }) => {
   const { user } = await startOwnRecord(backend, { dob, name: ' Ravi  Menon ' });
   expect(user).toMatchObject({ name: 'Ravi Menon', dob, residency: 'resident' });
 });
@@ -40,7 +39,7 @@ test('a new record is linked with tidied details', async ({ backend, dob }) => {
 test.for([
   { path: '/auth/customer', create: createUnlinkedAccount },
   { path: '/people/new', create: createAccount },
-])('repeating $path starts only one record', async ({ path, create }, { backend, dob }) => {
+])('repeating $path starts only one record', async ({ path, create }, { backend }) => {
   const { token } = await create(backend);
   await postDetails(backend, path, token, { dob });
 
@@ -48,18 +47,18 @@ test.for([
   expect(await backend.db.$count(customers, eq(customers.dob, dob))).toBe(1);
 });
 
-test('the same name and birth date must link instead', async ({ backend, dob }) => {
+test('the same name and birth date must link instead', async ({ backend }) => {
   await createCustomer(backend, { dob });
   const details = { dob, name: 'Sorensen, Ada', isDifferentPerson: true };
   expect((await startOwnRecord(backend, details)).error.code).toBe('customer_exists');
 });
 
-test('the same surname and birth date get a warning', async ({ backend, dob }) => {
+test('the same surname and birth date get a warning', async ({ backend }) => {
   await createCustomer(backend, { dob });
   expect((await startOwnRecord(backend, { dob })).error.code).toBe('similar_customer');
 });
 
-test('a twin goes on after the warning', async ({ backend, dob }) => {
+test('a twin goes on after the warning', async ({ backend }) => {
   await createCustomer(backend, { dob });
   const { user } = await startOwnRecord(backend, { dob, isDifferentPerson: true });
   expect(user.name).toBe('Eva Sorensen');
@@ -69,21 +68,21 @@ test('a birth date in the future is refused', async ({ backend }) => {
   expect((await startOwnRecord(backend, { dob: '2999-01-01' })).error.fields).toHaveProperty('dob');
 });
 
-test('an empty record can be corrected', async ({ backend, dob }) => {
+test('an empty record can be corrected', async ({ backend }) => {
   const { token, user } = await startOwnRecord(backend, { dob });
   const details = { dob, residency: 'nonresident' };
   const response = await postDetails(backend, `/people/${user.customerId}`, token, details);
   expect(response.json().user).toEqual({ ...user, residency: 'nonresident' });
 });
 
-test('a correction cannot duplicate another record', async ({ backend, dob }) => {
+test('a correction cannot duplicate another record', async ({ backend }) => {
   const { name } = await createCustomer(backend, { dob });
   const { token, user } = await startOwnRecord(backend, { dob, name: 'Ravi Menon' });
   const response = await postDetails(backend, `/people/${user.customerId}`, token, { dob, name });
   expect(response.json().error.code).toBe('customer_exists');
 });
 
-test('a dropped record does not block a new start', async ({ backend, dob }) => {
+test('a dropped record does not block a new start', async ({ backend }) => {
   const { token, user } = await startOwnRecord(backend, { dob });
   await backend.sendRequest('POST', `/people/${user.customerId}/remove`, { token });
 
@@ -92,7 +91,7 @@ test('a dropped record does not block a new start', async ({ backend, dob }) => 
   expect(response.json().user.customerId).not.toBe(user.customerId);
 });
 
-test('a dropped record cannot be linked', async ({ backend, dob }) => {
+test('a dropped record cannot be linked', async ({ backend }) => {
   const { token, user } = await startOwnRecord(backend, { dob });
   await backend.sendRequest('POST', `/people/${user.customerId}/remove`, { token });
 
@@ -117,7 +116,7 @@ const RECORDS_IN_USE = {
 
 test.for(Object.entries(RECORDS_IN_USE))(
   'a record that %s cannot be corrected or dropped',
-  async ([, prepare], { backend, dob }) => {
+  async ([, prepare], { backend }) => {
     const { token, customer } = await prepare(backend);
     for (const path of [`/people/${customer.id}`, `/people/${customer.id}/remove`]) {
       const response = await postDetails(backend, path, token, { dob });
