@@ -226,6 +226,7 @@ async function createStoredPhone(backend: TestBackend) {
 async function describePhone({ stores, getState, getSummary }: PackagesApp) {
   const account = stores.session.getState().account!;
   await account.loadAllStores();
+  await account.harvests.getState().loadHistory();
   await stores.species.getState().checkGuide({ verifiesImages: false });
   // 100 m outside 20E, which only its exact boundary can tell.
   const fix = { lat: 63.4991, lon: -142, accuracyMeters: 10 };

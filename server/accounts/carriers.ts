@@ -1,9 +1,7 @@
-import assert from 'node:assert';
-
 import { MAX_PEOPLE, type AccessRole, type Carrier } from '@ptarmigan/domain/accounts/person';
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { customers, type Customer } from '../customers/tables';
+import { customers } from '../customers/tables';
 import type { QueryExecutor, Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import { HttpError } from '../http/httpError';
@@ -11,20 +9,6 @@ import { accounts, carriers, type Account } from './tables';
 
 type CarrierRow = typeof carriers.$inferSelect;
 type AccessChange = Omit<CarrierRow, 'status'>;
-
-/** Call this before changing who has access to the record, or deciding anything from it. */
-export async function lockCustomer(
-  transaction: Transaction,
-  customerId: string,
-): Promise<Customer> {
-  const [customer] = await transaction
-    .select()
-    .from(customers)
-    .where(eq(customers.id, customerId))
-    .for('update');
-  assert(customer, `Customer ${customerId} does not exist.`);
-  return customer;
-}
 
 export async function findHolder(
   db: QueryExecutor,

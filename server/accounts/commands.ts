@@ -8,11 +8,12 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { AdminContext } from '../admin/context';
 import { reissueCredentials } from '../credentials/issuing';
 import { loadSigner } from '../credentials/signingKeys';
+import { lockCustomer } from '../customers/lockCustomer';
 import { customers } from '../customers/tables';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/httpError';
 import { OperatorError } from '../operatorError';
-import { findHolder, grantAccess, listCarriers, lockCustomer, revokeAccess } from './carriers';
+import { findHolder, grantAccess, listCarriers, revokeAccess } from './carriers';
 import { carriers, type Account } from './tables';
 import { findAccount } from './users';
 
@@ -52,7 +53,7 @@ async function unlinkAccount(
 
   await db.transaction(async (transaction) => {
     const signer = await loadSigner(transaction, context.getSigningSecret());
-    await lockCustomer(transaction, customerId);
+    await lockCustomer(transaction, customerId, 'update');
     const change = { accountId, customerId, updatedAt: context.clock.getTime() };
     await revokeAccess(transaction, change, 'barred');
     await reissueCredentials(transaction, signer, [customerId]);
@@ -71,7 +72,7 @@ async function linkAccount(
   const customerId = await loadCustomerId(db, number);
 
   const { name } = await db.transaction(async (transaction) => {
-    const customer = await lockCustomer(transaction, customerId);
+    const customer = await lockCustomer(transaction, customerId, 'update');
     const holder = await findHolder(transaction, customerId);
     if (holder && (role === 'holder' || holder.id === accountId)) {
       throw new OperatorError(`Account ${holder.email} holds customer ${number}. Unlink it first.`);

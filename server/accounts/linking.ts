@@ -1,6 +1,7 @@
 import type { LinkRequest } from '@ptarmigan/domain/accounts/requests';
 import { and, eq } from 'drizzle-orm';
 
+import { lockCustomer } from '../customers/lockCustomer';
 import type { Customer } from '../customers/tables';
 import type { QueryExecutor, Transaction } from '../database/connection';
 import { unwrapQueryError } from '../database/errors';
@@ -8,7 +9,7 @@ import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { isCarrying } from './access';
 import { limitWrongGuesses, type AttemptCounter } from './attemptLimits';
-import { findHolder, grantAccess, lockCustomer, revokeAccess } from './carriers';
+import { findHolder, grantAccess, revokeAccess } from './carriers';
 import { getConsentPurpose, listApprovers, sendConsentCodes, type Applicant } from './consent';
 import { consumeCode, createCodeError, findCode, type EmailCode } from './emailCodes';
 import { findCustomer, getNumberKey } from './findCustomer';
@@ -102,7 +103,7 @@ async function settleClaim(
   { customer: { id: customerId }, code }: Claim,
 ): Promise<ClaimOutcome> {
   const updatedAt = clock.getTime();
-  const customer = await lockCustomer(transaction, customerId);
+  const customer = await lockCustomer(transaction, customerId, 'update');
   if (await isBarred(transaction, accountId, customerId)) {
     const message = `${agencyName} took this record off your account. Contact them to get it back.`;
     throw new HttpError(403, 'link_barred', message);

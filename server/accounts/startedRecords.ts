@@ -7,6 +7,7 @@ import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import { credentials } from '../credentials/tables';
+import { lockCustomer } from '../customers/lockCustomer';
 import { customers } from '../customers/tables';
 import type { Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
@@ -17,7 +18,7 @@ import { orders } from '../orders/tables';
 import { generateReferenceNumber } from '../referenceNumber';
 import { isCarrying, selectCarriedIds } from './access';
 import { recordAttempt } from './attemptLimits';
-import { findHolder, grantAccess, listCarriers, lockCustomer, revokeAccess } from './carriers';
+import { findHolder, grantAccess, listCarriers, revokeAccess } from './carriers';
 import type { Principal } from './sessions';
 
 function createInUseError({ agencyName }: ServerDependencies): HttpError {
@@ -70,7 +71,7 @@ async function assertNoDuplicate(
 
 /** True if the record was started in the app, holds nothing, and is on only one account. */
 async function isEmptyRecord(transaction: Transaction, customerId: string): Promise<boolean> {
-  const { status } = await lockCustomer(transaction, customerId);
+  const { status } = await lockCustomer(transaction, customerId, 'update');
   const isOpenOrder = inArray(orders.status, OPEN_ORDER_STATUSES);
   const contentCount =
     (await transaction.$count(credentials, eq(credentials.customerId, customerId))) +

@@ -16,9 +16,9 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { listProductsOnSale } from '../catalogue/products';
 import { products } from '../catalogue/tables';
 import { credentials } from '../credentials/tables';
+import { lockCustomer } from '../customers/lockCustomer';
 import type { Transaction } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
-import { loadCustomer } from './orderRows';
 import { orders, type OrderRow } from './tables';
 
 interface Assessment {
@@ -81,7 +81,7 @@ export async function assessOrder(
     items.push(createCartItem(product, startDate ?? null));
   }
 
-  const customer = await loadCustomer(transaction, customerId);
+  const customer = await lockCustomer(transaction, customerId, 'share');
   const holdings = await loadHoldings(transaction, customerId, today);
   const total = calculateTotal(items);
   const refusals = [

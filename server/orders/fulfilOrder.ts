@@ -9,11 +9,12 @@ import { eq } from 'drizzle-orm';
 import { issueCredential, type CredentialDetails } from '../credentials/issuing';
 import { loadSigner } from '../credentials/signingKeys';
 import { credentials } from '../credentials/tables';
+import { lockCustomer } from '../customers/lockCustomer';
 import type { Customer } from '../customers/tables';
 import type { Transaction } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
 import { generateReferenceNumber } from '../referenceNumber';
-import { loadCustomer, updateOrder } from './orderRows';
+import { updateOrder } from './orderRows';
 import type { OrderRow } from './tables';
 
 async function buildCredentialDetails(
@@ -58,7 +59,7 @@ export async function fulfilOrder(
   order: OrderRow,
 ): Promise<OrderRow> {
   const today = getAlaskaDate(clock.getTime());
-  const customer = await loadCustomer(transaction, order.customerId);
+  const customer = await lockCustomer(transaction, order.customerId, 'share');
   const signer = await loadSigner(transaction, signingSecret);
 
   const credentialIds: string[] = [];

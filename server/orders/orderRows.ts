@@ -1,7 +1,6 @@
 import { isTransitionAllowed } from '@ptarmigan/domain/store/orderStatus';
 import { eq } from 'drizzle-orm';
 
-import { customers, type Customer } from '../customers/tables';
 import type { Database, Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import { orders, type OrderRow } from './tables';
@@ -9,20 +8,6 @@ import { orders, type OrderRow } from './tables';
 /** Every change to a customer's orders holds this lock, so changes never interleave. */
 export function lockCustomerOrders(transaction: Transaction, customerId: string): Promise<void> {
   return acquireLock(transaction, `orders:${customerId}`);
-}
-
-/** The row lock keeps an import from changing the signed fields until `transaction` ends. */
-export async function loadCustomer(
-  transaction: Transaction,
-  customerId: string,
-): Promise<Customer> {
-  const [customer] = await transaction
-    .select()
-    .from(customers)
-    .where(eq(customers.id, customerId))
-    .for('share');
-  if (!customer) throw new Error(`No customer has id ${customerId}.`);
-  return customer;
 }
 
 /** Reads the order again under its customer's lock, and runs `changeOrder` in that transaction. */
