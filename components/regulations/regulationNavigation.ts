@@ -1,6 +1,8 @@
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import { router } from 'expo-router';
 
+import { openAreasOnMap } from '@/components/map/mapNavigation';
+
 /** The parameters that `useRouteFix` reads. Six decimals are a tenth of a meter. */
 function createFixParams(fix: LocationFix | undefined): Record<string, string> {
   if (fix === undefined) return {};
@@ -22,8 +24,7 @@ export function openSpecialArea(specialAreaId: string): void {
 }
 
 export function openAreaOnMap(areaId: string): void {
-  // Native maps are large, so this one replaces any earlier one in the history.
-  router.push(`/area-map/${areaId}`, { dangerouslySingular: (routeName) => routeName });
+  openAreasOnMap([areaId]);
 }
 
 export function openMethodsAndMeans(regionId: string): void {
