@@ -31,7 +31,7 @@ async function loadSources(options: RenderOptions): Promise<(metatile: Metatile)
     dataDirectory === undefined
       ? { elevationFiles: [], features: [] }
       : await readDataDirectory(dataDirectory, maxZoom, printLine);
-  const getFeatures = indexFeatures([...(await readWater(maxZoom)), ...features]);
+  const getFeatures = indexFeatures([...(await readWater(maxZoom)), ...features], maxZoom);
   return (metatile) => ({
     metatile,
     features: getFeatures(metatile),

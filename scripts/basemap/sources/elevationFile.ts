@@ -1,3 +1,5 @@
+import { stat } from 'node:fs/promises';
+
 import type { BoundingBox } from '@ptarmigan/domain/geo/boundingBox';
 import { PAN_LIMITS } from '@ptarmigan/domain/map/camera';
 import { OperatorError } from '@ptarmigan/server/operatorError';
@@ -65,11 +67,23 @@ function assertUsableImage(image: GeoTIFFImage, filePath: string): void {
   }
 }
 
+/** geotiff reads past the end of a file as zeros, which would be drawn as flat land. */
+async function assertComplete(image: GeoTIFFImage, filePath: string): Promise<void> {
+  const blockType = image.isTiled ? 'Tile' : 'Strip';
+  const offsets = (await image.fileDirectory.loadValue(`${blockType}Offsets`)) ?? [];
+  const byteCounts = (await image.fileDirectory.loadValue(`${blockType}ByteCounts`)) ?? [];
+  const { size } = await stat(filePath);
+  if (offsets.some((offset, index) => Number(offset) + Number(byteCounts[index]) > size)) {
+    throw new OperatorError(`${filePath}: the file is incomplete. Download or copy it again.`);
+  }
+}
+
 /** Reads and checks the file's header only. */
 export function inspectElevationFile(filePath: string): Promise<ElevationFile> {
   return readGeoTiff(filePath, async (tiff) => {
     const image = await tiff.getImage();
     assertUsableImage(image, filePath);
+    await assertComplete(image, filePath);
     const [west = NaN, south = NaN, east = NaN, north = NaN] = image.getBoundingBox();
     const overlapsLongitudes = LONGITUDE_OFFSETS.some(
       (offset) => west + offset <= PAN_LIMITS.east && east + offset >= PAN_LIMITS.west,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
+import { truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { projectToPoints } from '@ptarmigan/domain/map/camera';
@@ -110,6 +110,12 @@ test.for([
   { name: 'of Norway', changes: { west: 8, east: 10 }, expected: /outside Alaska/ },
 ])('a model $name is refused', async ({ changes, expected }, { directory }) => {
   await expect(createFile(directory, changes)).rejects.toThrow(expected);
+});
+
+test('an incomplete download is refused', async ({ directory }) => {
+  const { filePath } = await createFile(directory);
+  await truncate(filePath, 50_000);
+  await expect(inspectElevationFile(filePath)).rejects.toThrow('the file is incomplete');
 });
 
 test('a picture of relief is refused', async ({ directory }) => {

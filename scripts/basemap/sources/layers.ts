@@ -43,6 +43,7 @@ function convertParts(feature: RawFeature): Float32Array[] {
 /** Returns a function that clips and simplifies `features` for a metatile. */
 export function indexFeatures(
   features: SourceFeature[],
+  maxZoom: number,
 ): (metatile: Metatile) => MetatileFeature[] {
   const index = new GeoJSONVT(
     {
@@ -53,7 +54,12 @@ export function indexFeatures(
         properties,
       })),
     },
-    { extent: METATILE_POINTS * UNITS_PER_POINT, buffer: BUFFER_POINTS * UNITS_PER_POINT },
+    {
+      maxZoom: maxZoom - METATILE_ZOOM_OFFSET,
+      indexMaxZoom: 0,
+      extent: METATILE_POINTS * UNITS_PER_POINT,
+      buffer: BUFFER_POINTS * UNITS_PER_POINT,
+    },
   );
   return ({ zoom, column, row }) =>
     (index.getTileRaw(zoom - METATILE_ZOOM_OFFSET, column, row)?.features ?? []).flatMap(

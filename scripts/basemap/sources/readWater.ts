@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { computeBoundingBox } from '@ptarmigan/domain/geo/boundingBox';
 import type { MultiPolygon, Polygon, Position } from '@ptarmigan/domain/geo/geometry';
 import { MIN_ZOOM, TILE_POINTS } from '@ptarmigan/domain/map/camera';
-import { unprojectPoint } from '@ptarmigan/domain/map/tileGrid';
+import { OVERVIEW_MAX_ZOOM, unprojectPoint } from '@ptarmigan/domain/map/tileGrid';
 
 import { getTileRange } from '../tileCoverage';
 import type { SourceFeature } from './layers';
@@ -56,9 +56,14 @@ async function readInlandPolygons(
   });
 }
 
+/** Far from Alaska, where only low zooms have tiles, small islands are left out. */
+function isCoastShown(ring: Position[]): boolean {
+  return intersectsCoverage(ring, Math.min(getMinZoom(ring), OVERVIEW_MAX_ZOOM));
+}
+
 async function readSeas(): Promise<SourceFeature> {
   const coordinates = (await readPolygons(SEAS_PATH))
-    .map((polygon) => polygon.filter((ring) => intersectsCoverage(ring, MIN_ZOOM)))
+    .map((polygon) => polygon.filter(isCoastShown))
     .filter((polygon) => polygon.length > 0);
   return { kind: 'sea', minZoom: MIN_ZOOM, geometry: { type: 'MultiPolygon', coordinates } };
 }
