@@ -12,6 +12,7 @@ import type { MetatileTask } from './renderMetatile';
 import { indexFeatures } from './sources/layers';
 import { readDataDirectory } from './sources/readDataDirectory';
 import { readWater } from './sources/readWater';
+import { trimRiverLines } from './sources/trimRiverLines';
 import { listTiles } from './tileCoverage';
 
 const WATER_CREDIT = '© OpenStreetMap contributors';
@@ -31,7 +32,8 @@ async function loadSources(options: RenderOptions): Promise<(metatile: Metatile)
     dataDirectory === undefined
       ? { elevationFiles: [], features: [] }
       : await readDataDirectory(dataDirectory, maxZoom, printLine);
-  const getFeatures = indexFeatures([...(await readWater(maxZoom)), ...features], maxZoom);
+  const water = await readWater(maxZoom);
+  const getFeatures = indexFeatures(trimRiverLines([...water, ...features]), maxZoom);
   return (metatile) => ({
     metatile,
     features: getFeatures(metatile),

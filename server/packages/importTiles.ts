@@ -8,8 +8,6 @@ import { createPublishedFile, saveFiles, type PublishedFile } from './publishedF
 import { tiles, tileSource } from './tables';
 import { readTileDirectory, type TileFile } from './tileDirectory';
 
-export { MAX_TILE_ZOOM } from './tileDirectory';
-
 interface TileImage extends TileFile {
   file: PublishedFile;
   width: number;

@@ -24,7 +24,7 @@ export function drawMetatile(
   context.reset();
   const origin = getMetatileOrigin(metatile);
   const contours = grid ? traceContours(grid, origin) : [];
-  const water = tracePath(selectParts(features, 'sea', 'inlandWater'));
+  const water = tracePath(selectParts(features, 'sea', 'lake', 'riverArea'));
   const labels = placeLabels({
     metatile,
     features,

@@ -25,6 +25,7 @@ import type { Contour } from './traceContours';
 const NAMED_LINES: { kind: FeatureKind; styleName: TextStyleName; minZoom: number }[] = [
   { kind: 'highway', styleName: 'highway', minZoom: 7 },
   { kind: 'majorRiver', styleName: 'river', minZoom: 7 },
+  { kind: 'riverBank', styleName: 'river', minZoom: 7 },
   { kind: 'river', styleName: 'river', minZoom: 7 },
   { kind: 'majorRoad', styleName: 'road', minZoom: 8 },
   { kind: 'localRoad', styleName: 'road', minZoom: 11 },

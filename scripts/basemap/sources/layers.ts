@@ -9,7 +9,10 @@ const BUFFER_POINTS = 16;
 
 export type FeatureKind =
   | 'sea'
-  | 'inlandWater'
+  | 'lake'
+  | 'riverArea'
+  // Not drawn: it only carries a name.
+  | 'riverBank'
   | 'glacier'
   | 'majorRiver'
   | 'river'
@@ -23,6 +26,7 @@ export type FeatureKind =
 interface FeatureProperties {
   kind: FeatureKind;
   minZoom: number;
+  maxZoom?: number;
   name?: string;
 }
 
@@ -65,7 +69,8 @@ export function indexFeatures(
     (index.getTileRaw(zoom - METATILE_ZOOM_OFFSET, column, row)?.features ?? []).flatMap(
       (feature) => {
         const properties = feature.tags as unknown as FeatureProperties;
-        return properties.minZoom <= zoom ? [{ ...properties, parts: convertParts(feature) }] : [];
+        const isShown = properties.minZoom <= zoom && zoom <= (properties.maxZoom ?? maxZoom);
+        return isShown ? [{ ...properties, parts: convertParts(feature) }] : [];
       },
     );
 }

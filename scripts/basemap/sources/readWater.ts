@@ -44,6 +44,7 @@ function intersectsCoverage(ring: Position[], zoom: number): boolean {
 
 async function readInlandPolygons(
   filePath: string,
+  kind: 'lake' | 'riverArea',
   maxMinZoom: number,
   maxZoom: number,
 ): Promise<SourceFeature[]> {
@@ -52,7 +53,7 @@ async function readInlandPolygons(
     const minZoom = getMinZoom(outerRing);
     if (minZoom > maxMinZoom || !intersectsCoverage(outerRing, minZoom)) return [];
     const coordinates = polygon.map((ring) => roundCorners(ring, maxZoom));
-    return [{ kind: 'inlandWater', minZoom, geometry: { type: 'Polygon', coordinates } }];
+    return [{ kind, minZoom, geometry: { type: 'Polygon', coordinates } }];
   });
 }
 
@@ -72,7 +73,7 @@ async function readSeas(): Promise<SourceFeature> {
 export async function readWater(maxZoom: number): Promise<SourceFeature[]> {
   return [
     await readSeas(),
-    ...(await readInlandPolygons(LAKES_PATH, maxZoom, maxZoom)),
-    ...(await readInlandPolygons(RIVERS_PATH, MAX_RIVER_MIN_ZOOM, maxZoom)),
+    ...(await readInlandPolygons(LAKES_PATH, 'lake', maxZoom, maxZoom)),
+    ...(await readInlandPolygons(RIVERS_PATH, 'riverArea', MAX_RIVER_MIN_ZOOM, maxZoom)),
   ];
 }
