@@ -14,10 +14,10 @@ import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { HttpError } from '../http/httpError';
 import { coalesceCalls } from './coalesceCalls';
-import { MAX_TILE_ZOOM } from './importTiles';
 import { createPackageReader } from './packageReader';
 import { BUNDLE_CONTENT_TYPE, createPublishedFile, DOCUMENT_CONTENT_TYPE } from './publishedFiles';
 import { sendFile } from './sendFile';
+import { MAX_TILE_ZOOM } from './tileDirectory';
 
 const CACHE_CONTROL = {
   /** For a URL that holds the content's hash. */
