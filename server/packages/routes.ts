@@ -26,7 +26,7 @@ const CACHE_CONTROL = {
   tile: 'public, max-age=3600',
 };
 
-// react-native-maps on Android retries a 404, and throws on a body that is not an image.
+// react-native-maps on iOS ignores the status, and decodes any body as an image.
 const TRANSPARENT_TILE = createPublishedFile(
   Buffer.from(
     'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR4nGNgAAIAAAUAAXpeqz8AAAAASUVORK5CYII=',
