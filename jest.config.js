@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   'marked',
   'p-limit',
   'cheap-ruler',
+  'stemmer',
   'yocto-queue',
 ];
 
