@@ -20,7 +20,7 @@ export function ClockWarning(): ReactNode {
       maxFontSizeMultiplier={1.3}
       style={styles.warning}
     >
-      This phone’s clock may be wrong. Status as of {formatDate(today)}.
+      This phone’s clock may be wrong.{'\n'}Status as of {formatDate(today)}.
     </Text>
   );
 }
