@@ -28,18 +28,35 @@ function parseHuntCodeRanges(text: string): HuntCodeRange[] {
   });
 }
 
+/** A statewide query compares each order's codes with thousands of published ones. */
+function memoizeByText<Value>(compute: (text: string) => Value): (text: string) => Value {
+  const cache = new Map<string, Value>();
+  return (text) => {
+    let value = cache.get(text);
+    if (value === undefined) {
+      value = compute(text);
+      cache.set(text, value);
+    }
+    return value;
+  };
+}
+
+const getRanges = memoizeByText(parseHuntCodeRanges);
+const getIdentifier = memoizeByText(normalizeIdentifier);
+
 /**
  * Whether `first` and `second` have a hunt code in common. Each is a code ("RG340"), a range
  * ("RG331-RG352") or a list of these, in any case.
  */
 export function doHuntCodesOverlap(first: string, second: string): boolean {
-  if (normalizeIdentifier(first) === normalizeIdentifier(second)) return true;
-  const secondRanges = parseHuntCodeRanges(second);
-  return parseHuntCodeRanges(first).some((range) =>
-    secondRanges.some(
-      (other) =>
-        other.prefix === range.prefix && other.first <= range.last && range.first <= other.last,
-    ),
+  if (getIdentifier(first) === getIdentifier(second)) return true;
+  return getRanges(first).some(
+    (range) =>
+      getIdentifier(second).includes(range.prefix) &&
+      getRanges(second).some(
+        (other) =>
+          other.prefix === range.prefix && other.first <= range.last && range.first <= other.last,
+      ),
   );
 }
 
