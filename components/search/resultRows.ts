@@ -16,6 +16,7 @@ import type { PlaceMatch } from '@ptarmigan/domain/search/searchPlaces';
 import { formatSpeciesName } from '@/components/finder/finderText';
 import {
   capitalizeText,
+  describeHuntArea,
   formatRegulatoryYear,
   HUNT_RESIDENCY_LABELS,
 } from '@/components/regulations/huntText';
@@ -36,7 +37,7 @@ interface RowContext {
   results: SearchResult[];
 }
 
-type ResultOfType<Type> = Extract<SearchResult, { type: Type }>;
+type SpeciesResult = Extract<SearchResult, { type: 'species' }>;
 
 const PLACE_ICONS = new Map<string, IconName>([
   ['community', 'home-group'],
@@ -72,7 +73,7 @@ function describeArea(area: RegArea, { areas }: RowContext): ResultRow {
   return { title: area.name, detail, icon: 'map-outline', tone: 'teal' };
 }
 
-function describeSpecies({ speciesCode, area }: ResultOfType<'species'>): ResultRow {
+function describeSpecies({ speciesCode, area }: SpeciesResult): ResultRow {
   const speciesName = formatSpeciesName(speciesCode);
   return {
     title: area ? `${speciesName} in ${area.name}` : `${speciesName} hunts`,
@@ -87,19 +88,7 @@ function describeSpecialArea({ name, effect, areaIds }: SpecialArea): ResultRow 
   return { title: name, detail: joinDetails([label, formatUnitList(areaIds)]), icon, tone };
 }
 
-/** Whether another result has the same code, subunit and residency as `entry`. */
-function isHuntAmbiguous(entry: RegEntry, results: SearchResult[]): boolean {
-  return results.some((result) => {
-    if (result.type !== 'hunt' || result.entry === entry) return false;
-    const { huntCode, areaId, residency } = result.entry;
-    return huntCode === entry.huntCode && areaId === entry.areaId && residency === entry.residency;
-  });
-}
-
-function describeHunt(
-  { entry, matchedField }: ResultOfType<'hunt'>,
-  { today, results }: RowContext,
-): ResultRow {
+function describeHunt(entry: RegEntry, { today }: RowContext): ResultRow {
   const year = getRegulatoryYear(entry.effectiveFrom);
   return {
     title: joinDetails([entry.huntCode, capitalizeText(entry.species)]),
@@ -107,8 +96,7 @@ function describeHunt(
       `Unit ${entry.areaId}`,
       HUNT_RESIDENCY_LABELS[entry.residency],
       year !== getRegulatoryYear(today) && formatRegulatoryYear(year),
-      (matchedField === 'areaDescription' || isHuntAmbiguous(entry, results)) &&
-        (entry.areaDescription ?? entry.seasonText),
+      (entry.areaDescription !== null || entry.zones.length > 0) && describeHuntArea(entry),
     ]),
     icon: 'target',
     tone: 'amber',
@@ -147,7 +135,7 @@ export function describeResult(result: SearchResult, context: RowContext): Resul
     case 'specialArea':
       return describeSpecialArea(result.specialArea);
     case 'hunt':
-      return describeHunt(result, context);
+      return describeHunt(result.entry, context);
     case 'place':
       return describePlace(result, context);
   }

@@ -28,7 +28,7 @@ export type SearchResult =
   | { type: 'area'; area: RegArea }
   /** The hunts of a species in a leaf area, a region or, if `area` is null, the whole state. */
   | { type: 'species'; speciesCode: string; area: RegArea | null }
-  | { type: 'hunt'; entry: RegEntry; matchedField: 'huntCode' | 'areaDescription' }
+  | { type: 'hunt'; entry: RegEntry }
   | { type: 'specialArea'; specialArea: SpecialArea }
   | ({ type: 'place' } & PlaceMatch);
 
@@ -60,6 +60,10 @@ function isCommunity({ place }: PlaceMatch): boolean {
 
 function createPlaceResult(match: PlaceMatch): SearchResult {
   return { type: 'place', ...match };
+}
+
+function createHuntResult(entry: RegEntry): SearchResult {
+  return { type: 'hunt', entry };
 }
 
 function findSpeciesAreas(index: SearchIndex, query: Query): (RegArea | null)[] {
@@ -95,9 +99,7 @@ function findResults(index: SearchIndex, query: Query): SearchResult[] {
   // "Haynes" is a cape, but more often a misspelling of Haines.
   const needsSuggestions = mode === 'exact' && places.length > 0 && !places.some(isCommunity);
   const suggestions = needsSuggestions ? searchSimilarCommunities(index.places, query) : [];
-  const huntsByCode = searchHunts(index.hunts, text, today, MATCH_LIMIT).map(
-    (entry): SearchResult => ({ type: 'hunt', entry, matchedField: 'huntCode' }),
-  );
+  const huntsByCode = searchHunts(index.hunts, text, today, MATCH_LIMIT).map(createHuntResult);
   // "de" is more often the start of Delta Junction than of hunt DE318.
   const isLikelyCode = /\d/.test(text);
 
@@ -120,11 +122,7 @@ function findResults(index: SearchIndex, query: Query): SearchResult[] {
     ...specialAreas.map((specialArea): SearchResult => ({ type: 'specialArea', specialArea })),
     ...places.filter((match) => !isCommunity(match)).map(createPlaceResult),
     ...suggestions.map(createPlaceResult),
-    ...searchHuntAreas(index.huntAreas, query, MATCH_LIMIT).map((entry): SearchResult => ({
-      type: 'hunt',
-      entry,
-      matchedField: 'areaDescription',
-    })),
+    ...searchHuntAreas(index.huntAreas, query, MATCH_LIMIT).map(createHuntResult),
     ...(isLikelyCode ? [] : huntsByCode),
   ];
 }

@@ -7,6 +7,7 @@ import { FIXTURE_HUNTS, importHunts, publishFixture } from '@/test/support/regul
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getHeading, getText, signIn } from './support/appActions';
+import { openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 
 const NEXT_YEAR = getRegulatoryYear(getAlaskaDate(new Date())) + 1;
@@ -22,9 +23,7 @@ test('offline, the finder lists September moose hunts, and its filter follows in
   await publishFixture(backend);
   await importHunts(backend, FIXTURE_HUNTS, NEXT_YEAR);
   await backend.runAdmin('publish');
-  await page.goto('/regulations');
-  await expect(getButton(page, /^Southcentral/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await openDownloads(page);
   await coldStartOffline(page, '/regulations');
 
   await getButton(page, /^Find a hunt/).click();

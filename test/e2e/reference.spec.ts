@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 
 const DEFINITIONS = Array.from(
@@ -17,8 +18,7 @@ const SECTIONS = [
 test.beforeEach(async ({ page, backend }) => {
   await backend.importText('sections', JSON.stringify(SECTIONS), '--confirm');
   await backend.runAdmin('publish');
-  await page.goto('/regulations');
-  await expect(getButton(page, /^Southeast/)).toBeVisible();
+  await openDownloads(page);
 
   await coldStartOffline(page);
   await openTab(page, 'More');

@@ -42,7 +42,9 @@ test('offline, a place opens the regulations of its subunit', async ({ page }) =
 test('offline, a hunt code opens the hunt', async ({ page }) => {
   await openSearchOfflineWithRegion3(page);
   await getSearchField(page).fill('rc 867');
-  await getButton(page, 'RC867 · Caribou, Unit 20E · Residents').click();
+  await getButton(page, /^RC867 · Caribou, Unit 20E · Residents/)
+    .first()
+    .click();
   await expect(getText(page, /^Oct 27, \d{4} – Mar 31, \d{4}$/)).toBeVisible();
 });
 
@@ -62,7 +64,11 @@ test('going back from a unit returns to the results', async ({ page }) => {
 });
 
 test('a place in no subunit offers the nearest units', async ({ page, backend }) => {
-  await backend.importText('places', 'name,kind,lat,lon\nOffshore Reef,bar,71.5,-156.8');
+  await backend.importText(
+    'places',
+    'name,kind,lat,lon\nOffshore Reef,bar,71.5,-156.8',
+    '--confirm',
+  );
   await backend.runAdmin('publish');
   await page.goto('/search');
   await getSearchField(page).fill('offshore');
