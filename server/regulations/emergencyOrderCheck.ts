@@ -27,7 +27,7 @@ interface Selector {
 }
 
 /** What an emergency order is checked against. */
-export interface Rules {
+export interface KnownRules {
   entries: RegEntry[];
   /** The ids of the leaf areas, and the numbers of the units. */
   areaLabels: Set<string>;
@@ -88,7 +88,7 @@ function selectEntries(
  */
 export function findEmergencyOrderMismatch(
   emergencyOrder: EmergencyOrder,
-  { entries, areaLabels }: Rules,
+  { entries, areaLabels }: KnownRules,
   now: Date,
 ): string | null {
   const label = emergencyOrder.areas.find(

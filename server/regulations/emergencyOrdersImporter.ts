@@ -19,7 +19,7 @@ import { countChange, createSummary } from '../imports/summary';
 import { OperatorError } from '../operatorError';
 import { expandHunts, loadPublishedEntries } from '../packages/entries';
 import { formatAreaLabel, loadKnownLabels, parseAreaLabel } from './areaLabel';
-import { findEmergencyOrderMismatch, type Rules } from './emergencyOrderCheck';
+import { findEmergencyOrderMismatch, type KnownRules } from './emergencyOrderCheck';
 import { convertEmergencyOrderRow, prepareEmergencyOrdersQuery } from './emergencyOrderQueries';
 import { reportEmergencyOrder } from './emergencyOrderReport';
 import {
@@ -117,7 +117,7 @@ function parseEmergencyOrder(item: Item): EmergencyOrderRow {
 function assertOrderTakesEffect(
   row: EmergencyOrderRow,
   location: string,
-  { rules, storedNumbers, now }: { rules: Rules; storedNumbers: string[]; now: Date },
+  { rules, storedNumbers, now }: { rules: KnownRules; storedNumbers: string[]; now: Date },
 ): void {
   if (row.rescinded && !storedNumbers.includes(row.number)) {
     throw new OperatorError(

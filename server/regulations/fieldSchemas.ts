@@ -93,7 +93,8 @@ function expandZoneRange(zone: string): string[] {
 export function parseZones(text: string): string[] {
   const zones = text
     .replace(/\bzones?(?![a-z])/gi, '')
-    .split(/[,;&/]|\band\b/i)
+    .replace(/(?<=\d)\s+(to|thru|through)\s+(?=\d)/gi, '-')
+    .split(/[,;&/]|\b(?:and|or)\b|(?<=\d)\s+(?=\d)/i)
     .map((zone) => zone.replace(/\s+/g, ' ').trim())
     .filter((zone) => !/^(all)?$/i.test(zone));
   return [...new Set(zones.flatMap(expandZoneRange))];

@@ -149,6 +149,7 @@ test.for([
 test.for([
   [{ season_text: 'After breakup' }, 'column season_text: "After breakup" cannot be read'],
   [{ season_text: '' }, 'column season_text: the cell is empty'],
+  [{ zone: '3-Jan' }, 'column zone: "3-Jan" is a date or a decimal'],
   [{ unit: '27' }, 'column unit: "27" is not a unit'],
   [{ subunit: 'G' }, 'column subunit: unit 20 has no subunit "G"'],
   [{ subunit: '14A' }, 'column subunit: unit 20 has no subunit "14A"'],

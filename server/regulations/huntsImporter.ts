@@ -59,6 +59,18 @@ function parseHuntSeason(row: CsvRow, regulatoryYear: number): Season {
   }
 }
 
+function parseHuntZones(row: CsvRow): string[] {
+  const text = row.getOptionalText('zone') ?? '';
+  // A spreadsheet turns "1-3" into a date and "1,4" into a decimal, which no order would match.
+  if (/^\d+-[a-z]{3}$|^[a-z]{3}-\d+$|\d{4}|\d\.0*[1-9]/i.test(text)) {
+    throw row.createError(
+      'zone',
+      `"${text}" is a date or a decimal; write "Zones 1-3" or "1 and 4"`,
+    );
+  }
+  return parseZones(text);
+}
+
 /** Removes the apostrophe with which `export hunts` keeps a spreadsheet from running a cell. */
 function getFreeText(row: CsvRow, column: string): string | null {
   return row.getOptionalText(column)?.replace(/^'(?=[-=+@])/, '') ?? null;
@@ -73,7 +85,7 @@ function parseHunt(row: CsvRow, regulatoryYear: number, knownLabels: Set<string>
     regulatoryYear,
     ...parseHuntArea(row, knownLabels),
     areaDescription: getFreeText(row, 'area_description'),
-    zones: parseZones(row.getOptionalText('zone') ?? ''),
+    zones: parseHuntZones(row),
     species: normalizeTerm(row.getText('species')),
     huntCode: huntCode && normalizeHuntCode(huntCode),
     permitKind: permitKind && normalizeTerm(permitKind),
