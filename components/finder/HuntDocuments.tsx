@@ -1,4 +1,3 @@
-import type { Person } from '@ptarmigan/domain/accounts/person';
 import { RESIDENCY_LABELS, type Residency } from '@ptarmigan/domain/accounts/user';
 import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { listHuntDocuments, type Hunter } from '@ptarmigan/domain/finder/huntDocuments';
@@ -64,12 +63,15 @@ function DocumentList({
   );
 }
 
-/** Checks the wallet of one of `people`. */
-function PersonDocuments({ hunt, people }: { hunt: Hunt; people: Person[] }): ReactNode {
+/** Checks the wallet of one of the account's people who may take part in `hunt`. */
+function PersonDocuments({ hunt }: { hunt: Hunt }): ReactNode {
+  const people = usePeople().filter(({ residency }) =>
+    listEntryResidencies(hunt).includes(residency === 'alien' ? 'nonresident' : residency),
+  );
   const allCredentials = useCredentials();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const person = people.find(({ customerId }) => customerId === selectedId) ?? people[0];
-  if (!person) return null;
+  if (!person) return <VisitorDocuments hunt={hunt} />;
 
   const credentials = allCredentials.filter(({ customerId }) => customerId === person.customerId);
   const options = people.map(({ customerId, name }) => ({ value: customerId, label: name }));
@@ -109,18 +111,11 @@ function VisitorDocuments({ hunt }: { hunt: Hunt }): ReactNode {
 /** The licence, ticket or permit, and tag that `hunt` needs. Shows nothing if it cannot be hunted. */
 export function HuntDocuments({ hunt }: { hunt: Hunt }): ReactNode {
   const hasWallet = useOptionalAccount() !== null;
-  const people = usePeople().filter(({ residency }) =>
-    listEntryResidencies(hunt).includes(residency === 'alien' ? 'nonresident' : residency),
-  );
   if (hunt.status.kind === 'closed' || hunt.status.kind === 'rulesEnded') return null;
   return (
     <>
       <SectionLabel title="What you need" />
-      {hasWallet && people.length > 0 ? (
-        <PersonDocuments hunt={hunt} people={people} />
-      ) : (
-        <VisitorDocuments hunt={hunt} />
-      )}
+      {hasWallet ? <PersonDocuments hunt={hunt} /> : <VisitorDocuments hunt={hunt} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { CHICKEN, publishFixture } from '@/test/support/regulationFixtures';
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getHeading, getText } from './support/appActions';
+import { openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 import { setPosition } from './support/mapActions';
 
@@ -11,6 +12,7 @@ test('offline in a national park, neither Near me nor a hunt’s page reads Open
   page,
 }) => {
   await setPosition(page, DENALI);
+  await openDownloads(page);
   await page.goto('/area/20C');
   await expect(getText(page, /^Hunting is closed or restricted in Denali/)).toBeVisible();
   await expect(getButton(page, /^Black bear, .*, Open,/)).toBeVisible();
