@@ -21,8 +21,8 @@ const BYTES_PER_PIXEL = 4;
 const GRID_MARGIN_SAMPLES = 4;
 const MIN_SAMPLE_COUNT = 256;
 const MIN_DENSE_CONTOUR_ZOOM = 9;
-// This quality keeps the largest region under 70 MB at zoom 10.
-const JPEG_OPTIONS = { quality: 61, quantisationTable: 3, trellisQuantisation: true };
+// This quality keeps the largest region under 70 MB. The land and water colours depend on it.
+const JPEG_OPTIONS = { quality: 56, quantisationTable: 3, trellisQuantisation: true };
 const PNG_OPTIONS = { palette: true, dither: 0, effort: 1 };
 
 export interface MetatileTask {

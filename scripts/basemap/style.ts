@@ -5,8 +5,8 @@ export const TILE_PIXELS = TILE_POINTS * PIXEL_RATIO;
 
 export const BASEMAP_COLORS = {
   // Both encoders store these two colours unchanged, so JPEG and PNG tiles meet without a seam.
-  land: '#EFF1E3',
-  water: '#C1DDEB',
+  land: '#EDEFE1',
+  water: '#C5DBE9',
   shore: '#5C9BC6',
   river: '#4F97CB',
   ice: '#FFFFFF',

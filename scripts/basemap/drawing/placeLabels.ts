@@ -33,6 +33,8 @@ const NAMED_LINES: { kind: FeatureKind; styleName: TextStyleName; minZoom: numbe
 /** The app draws each main town's name in this space. */
 const TOWN_BOX = { width: 90, height: 40, angle: 0 };
 const AIRSTRIP_BOX = { width: AIRSTRIP_POINTS, height: AIRSTRIP_POINTS, angle: 0 };
+/** Keeps apart the labels of neighbouring metatiles, which are placed independently. */
+const EDGE_GAP_POINTS = 24;
 const NAME_GAP_POINTS = 4;
 const NAME_LIMITS = { maxBendPoints: 18, repeatPoints: 210 };
 const CONTOUR_LIMITS = { maxBendPoints: 2, repeatPoints: 160 };
@@ -115,7 +117,7 @@ function addLineLabels(layout: LabelLayout, request: LineLabelRequest): void {
   const size = measureLabel(text, styleName);
   const getBend = ({ above, below }: Chord): number => above + below;
   const isFree = (box: LabelBox): boolean =>
-    listCorners(box).every((corner) => isInMetatile(corner, 0)) &&
+    listCorners(box).every((corner) => isInMetatile(corner, -EDGE_GAP_POINTS)) &&
     !listCellKeys(box).some((key) => layout.occupiedCells.has(key));
   const chords = lines
     .flatMap((line) => listChords(line, size.width))
