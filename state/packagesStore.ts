@@ -25,26 +25,19 @@ import { transferEach } from '@/services/packages/transfers';
 import type { StoreDependencies, StoreLifecycle } from './lifecycle';
 import { createBoundaryLoader, type BoundaryLoader } from './packages/boundaryLoader';
 import { createDocumentLoader } from './packages/documentLoader';
-import { createDownloader } from './packages/downloader';
-import { createInventory } from './packages/inventory';
+import { createDownloader, type DownloadCommands } from './packages/downloader';
+import { createInventory, type Inventory } from './packages/inventory';
 import { INITIAL_PACKAGES_DATA, type PackagesData, type StepName } from './packages/packagesData';
 import { fetchVersions, installPackages, loadPublication, setVersions } from './packages/rulesSync';
 
 /** Only `checkFiles` rejects. A command for a download resolves when no download is running. */
-export interface PackagesState extends PackagesData, StoreLifecycle {
+export interface PackagesState extends PackagesData, DownloadCommands, StoreLifecycle {
   /** Fetches the emergency orders and any new rules, without waiting for what follows them. */
   checkVersions: () => Promise<void>;
   loadDocument: (name: DocumentName) => Promise<void>;
   retainBoundaries: BoundaryLoader['retainBoundaries'];
   lookUpArea: (fix: LocationFix) => Promise<AreaLookupResult>;
-  /** Starts, resumes, updates or repairs a download: each fetches what the phone lacks. */
-  startDownload: (areaId: string, options?: { ignoresFreeSpace: boolean }) => Promise<void>;
-  pauseDownload: (areaId: string) => Promise<void>;
-  /** Deletes a download that never finished. An update stops, and keeps what it has replaced. */
-  cancelDownload: (areaId: string) => Promise<void>;
-  deleteDownload: (areaId: string) => Promise<void>;
-  /** Lists the stored files again. With `onProgress`, also reads each one and checks its hash. */
-  checkFiles: (onProgress?: (fraction: number) => void) => Promise<void>;
+  checkFiles: Inventory['checkFiles'];
 }
 
 export type PackagesStore = StoreApi<PackagesState>;
@@ -76,14 +69,6 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       }),
     );
 
-    const parts = createPartStore(services, () => void syncDocuments());
-    const tiles = createTileStore(services);
-    const context = { services, parts, tiles, getState, setState, saveRecords };
-    const inventory = createInventory(context);
-    const downloader = createDownloader(context, inventory);
-    const documentLoader = createDocumentLoader(context);
-    const { retainBoundaries, loadBoundaries } = createBoundaryLoader(context);
-
     const moveOldTiles = coalesceCalls(async () => {
       if (await moveFormat1Tiles(services)) setState({ tileRevision: getState().tileRevision + 1 });
     });
@@ -106,6 +91,14 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
         moveOldTiles().catch(() => {});
       }),
     );
+
+    const parts = createPartStore(services, () => void syncDocuments());
+    const tiles = createTileStore(services);
+    const context = { services, parts, tiles, getState, setState, loadFromStorage, saveRecords };
+    const inventory = createInventory(context);
+    const downloader = createDownloader(context, inventory);
+    const loadDocuments = createDocumentLoader(context);
+    const { retainBoundaries, loadBoundaries } = createBoundaryLoader(context);
 
     /** `step` calls `onProgress` whenever the server has answered. */
     function addTask(
@@ -133,17 +126,17 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
     }
 
     const syncRules = addTask('rules', async (onProgress) => {
-      const { failures, tileRevision } = getState();
+      const { failures } = getState();
       setState({ isCheckingRules: true });
       try {
         const packages = await fetchVersions(context);
         onProgress();
-        if (failures.rules) setState({ tileRevision: tileRevision + 1 });
+        if (failures.rules) setState({ tileRevision: getState().tileRevision + 1 });
         if (!getState().isLoaded || !(await installPackages(context, packages))) return;
       } finally {
         setState({ isCheckingRules: false });
       }
-      await documentLoader.refreshDocuments();
+      await loadDocuments();
       await inventory.refreshInventory();
       downloader.abortTransfers();
       void syncDocuments();
@@ -155,13 +148,14 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       const downloadedParts = manifest.downloads
         .filter(({ tileLists }) => tileLists !== null)
         .flatMap((record) => getDownloadTarget(publication, record).parts);
-      const missingParts = [...listDocumentParts(publication), ...downloadedParts].filter(
-        (part) => !parts.hasParts([part]),
-      );
+      const missingParts = parts.filterMissing([
+        ...listDocumentParts(publication),
+        ...downloadedParts,
+      ]);
       await transferEach(missingParts, async (part) => {
         await parts.downloadPart(part);
         onProgress();
-        await documentLoader.refreshDocuments();
+        await loadDocuments();
       }).finally(inventory.refreshInventory);
       await inventory.deleteUnusedParts();
       // After a failure, the scheduler decides when the downloads try again.
@@ -174,51 +168,37 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       await downloader.runDownloads(onProgress);
     });
 
+    const syncContent = (): Promise<void> => syncRules().then(syncDocuments);
+
     async function runCommand(command: () => Promise<void>): Promise<void> {
       await runStep('downloads', command);
       await syncDownloads();
     }
 
-    async function loadDocument(name: DocumentName): Promise<void> {
-      await loadFromStorage();
-      await documentLoader.loadDocument(name);
-    }
-
     return {
       ...INITIAL_PACKAGES_DATA,
       loadFromStorage,
-      syncWithServer: async () => {
-        await syncRules();
-        await syncDocuments();
-        await syncDownloads();
-      },
+      syncWithServer: () => syncContent().then(syncDownloads),
       checkVersions: syncRules,
-      loadDocument,
+      loadDocument: loadDocuments,
       retainBoundaries,
       lookUpArea: async (fix) => {
-        await loadDocument('outlines');
+        await loadDocuments('outlines');
+        if (getState().documents.outlines.status === 'missing') await syncContent();
         const { publication, documents } = getState();
         const movedLeafIds = publication ? listMovedLeafIds(publication, parts.hasParts) : [];
-        return lookUpArea(fix, {
-          outlines: documents.outlines.value,
-          movedLeafIds,
-          loadBoundaries,
-        });
+        const outlines = documents.outlines.value;
+        return lookUpArea(fix, { outlines, movedLeafIds, loadBoundaries });
       },
       startDownload: (areaId, options) => {
         // A download waits for the rules, so its repair starts with theirs.
-        if (!getState().hasRulesAndDocuments) void syncRules().then(syncDocuments);
-        return runCommand(() => downloader.requestDownload(areaId, options?.ignoresFreeSpace));
+        if (!getState().hasRulesAndDocuments) void syncContent();
+        return runCommand(() => downloader.startDownload(areaId, options));
       },
       pauseDownload: (areaId) => runCommand(() => downloader.pauseDownload(areaId)),
       cancelDownload: (areaId) => runCommand(() => downloader.cancelDownload(areaId)),
       deleteDownload: (areaId) => runCommand(() => downloader.deleteDownload(areaId)),
-      checkFiles: async (onProgress) => {
-        await loadFromStorage();
-        await Promise.all([parts.refreshIndex(), tiles.refreshIndex()]);
-        if (onProgress) await inventory.verifyFiles(onProgress);
-        await inventory.refreshInventory();
-      },
+      checkFiles: inventory.checkFiles,
     };
   });
 }

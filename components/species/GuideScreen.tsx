@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +12,7 @@ import { StackScreen, useGutter } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SearchField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
+import { useSpecies } from '@/hooks/useSpecies';
 
 import { GuideGate } from './GuideGate';
 import { SpeciesRow } from './SpeciesRow';
@@ -38,6 +40,12 @@ function renderRow({ item }: { item: GuideRow }): ReactElement {
       )}
     </View>
   );
+}
+
+function UnknownSpeciesNotice(): ReactNode {
+  const unknownCount = useSpecies(({ guide }) => guide?.unknownCount ?? 0);
+  if (unknownCount === 0) return null;
+  return <Banner kind="info" message={`Update the app to see ${unknownCount} more species.`} />;
 }
 
 function SpeciesList({ allSpecies }: { allSpecies: Species[] }): ReactNode {
@@ -69,6 +77,7 @@ function SpeciesList({ allSpecies }: { allSpecies: Species[] }): ReactNode {
             <Button label="Clear search" variant="secondary" onPress={() => setQuery('')} />
           </EmptyState>
         }
+        ListFooterComponent={UnknownSpeciesNotice}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: spacing.xxl }}
       />
     </>

@@ -14,6 +14,7 @@ export interface PartStore {
   refreshIndex: () => Promise<void>;
   listParts: () => Part[];
   hasParts: HasParts;
+  filterMissing: (parts: Part[]) => Part[];
   writePart: (part: Part, bytes: Uint8Array) => Promise<void>;
   /** Makes no request if the part is held. */
   downloadPart: (part: Part, options?: { path?: string; signal?: AbortSignal }) => Promise<void>;
@@ -64,6 +65,7 @@ export function createPartStore(services: Services, onDamageFound: () => void): 
     refreshIndex: () => refreshIndex(files, PART_DIRECTORY, index, parseName),
     listParts: () => [...index.values()],
     hasParts: (parts) => parts.every(({ sha256 }) => index.has(sha256)),
+    filterMissing: (parts) => parts.filter(({ sha256 }) => !index.has(sha256)),
     writePart,
     downloadPart: async (part, options = {}) => {
       if (!index.has(part.sha256)) await writePart(part, await fetchPart(services, part, options));

@@ -20,7 +20,7 @@ const MARKER_DIRECTORY = `${TILE_DIRECTORY}/markers`;
 export interface TileStore {
   refreshIndex: () => Promise<void>;
   listBundles: () => TileBundle[];
-  hasBundle: (bundle: TileBundle) => boolean;
+  filterMissing: (bundles: TileBundle[]) => TileBundle[];
   /** Whether the bundle's block has tiles, of this version or another. */
   hasBlock: (bundle: TileBundle) => boolean;
   /** Replaces the tiles of the bundle's block in place. */
@@ -56,16 +56,6 @@ function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-/** Refuses a compressed entry, which could expand to any size. */
-function extractTiles(zipBytes: Uint8Array): Record<string, Uint8Array> {
-  return unzipSync(zipBytes, {
-    filter: ({ compression }) => {
-      if (compression !== 0) throw new FailureError('unsupported');
-      return true;
-    },
-  });
-}
-
 export function createTileStore(services: Services): TileStore {
   const { files, computeSha256 } = services;
   const index = new Map<string, TileBundle>();
@@ -90,6 +80,11 @@ export function createTileStore(services: Services): TileStore {
     return (await files.getFileSize(`${TILE_DIRECTORY}/${name}`)) !== null;
   }
 
+  /** Empty if there is no such tile. */
+  async function readTile(name: string): Promise<Uint8Array> {
+    return (await hasTile(name)) ? files.readBytes(`${TILE_DIRECTORY}/${name}`) : new Uint8Array();
+  }
+
   async function listChildren(name: string): Promise<string[]> {
     const children = await files.listDirectory(`${TILE_DIRECTORY}/${name}`);
     return children.map((child) => `${name}/${child}`);
@@ -98,10 +93,16 @@ export function createTileStore(services: Services): TileStore {
   return {
     refreshIndex: () => refreshIndex(files, MARKER_DIRECTORY, index, parseMarkerName),
     listBundles: () => [...index.values()],
-    hasBundle: ({ sha256 }) => index.has(sha256),
+    filterMissing: (bundles) => bundles.filter(({ sha256 }) => !index.has(sha256)),
     hasBlock: (bundle) => index.has(bundle.sha256) || listOverlappingBundles(bundle).length > 0,
     downloadBundle: async (bundle, signal) => {
-      const tiles = extractTiles(await fetchPart(services, bundle, { signal }));
+      const tiles = unzipSync(await fetchPart(services, bundle, { signal }), {
+        filter: ({ compression }) => {
+          // A compressed entry could expand to any size.
+          if (compression !== 0) throw new FailureError('unsupported');
+          return true;
+        },
+      });
       for (const replaced of listOverlappingBundles(bundle)) await deleteMarker(replaced);
       // Paths come from the block, never from the names in the zip.
       for (const name of listTileNames(bundle)) {
@@ -112,11 +113,8 @@ export function createTileStore(services: Services): TileStore {
       await writeMarker(bundle);
     },
     verifyBundle: async (bundle) => {
-      const tiles: Uint8Array[] = [];
-      for (const name of listTileNames(bundle)) {
-        if (await hasTile(name)) tiles.push(await files.readBytes(`${TILE_DIRECTORY}/${name}`));
-        await yieldIfDue();
-      }
+      const tiles = await Promise.all(listTileNames(bundle).map(readTile));
+      await yieldIfDue();
       const isIntact = (await computeSha256(concatenateBytes(tiles))) === bundle.tilesSha256;
       if (!isIntact) await deleteMarker(bundle);
       else if (!index.has(bundle.sha256)) await writeMarker(bundle);

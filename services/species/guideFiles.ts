@@ -16,7 +16,12 @@ import { fetchPart, transferEach } from '../packages/transfers';
 import { parseJson } from '../parseJson';
 import type { Services } from '../services';
 
-export interface InstalledGuide extends Guide {
+interface GuideText extends Guide {
+  /** How many species need a newer app, and are left out. */
+  unknownCount: number;
+}
+
+export interface InstalledGuide extends GuideText {
   /** By SHA-256. An image whose file is missing or truncated has no entry. */
   imageUris: Map<string, string>;
   hasAllImages: boolean;
@@ -42,12 +47,13 @@ function getImagePath({ sha256, format }: SpeciesImage): string {
   return `${GUIDE_DIRECTORY}/${sha256}.${format}`;
 }
 
-function parseGuide({ version, species }: v.InferOutput<typeof rawGuideSchema>): Guide {
-  return { version, species: parseItems(guideSchema.entries.species.item, species).items };
+function parseGuide({ version, species }: v.InferOutput<typeof rawGuideSchema>): GuideText {
+  const { items, unknownItems } = parseItems(guideSchema.entries.species.item, species);
+  return { version, species: items, unknownCount: unknownItems.length };
 }
 
 /** Null if the file is missing or damaged. */
-async function readGuideText(files: FileStore, version: string): Promise<Guide | null> {
+async function readGuideText(files: FileStore, version: string): Promise<GuideText | null> {
   const path = getTextPath(version);
   if ((await files.getFileSize(path)) === null) return null;
   const rawGuide = parseOrNull(rawGuideSchema, parseJson(await files.readText(path)));

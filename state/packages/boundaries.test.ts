@@ -27,6 +27,13 @@ test('a fix far from any line fetches no boundary', async ({ backend, phone, pro
   expect(proxy.requestKinds).toEqual([]);
 });
 
+test('on a first launch, a lookup waits for the outlines', async ({ backend, phone }) => {
+  await publishRegion(backend);
+  const app = await phone.launchApp();
+
+  expect(await app.getState().lookUpArea(FIX_IN_20D)).toMatchObject({ area: { id: '20D' } });
+});
+
 test('online, a fix near a line is settled by fetching the exact boundaries', async ({
   backend,
   phone,

@@ -2,6 +2,7 @@ import {
   createDownloadRecord,
   getDownloadTarget,
   OVERVIEW_ID,
+  type Download,
   type DownloadRecord,
   type DownloadTarget,
 } from '@ptarmigan/domain/downloads/download';
@@ -21,12 +22,17 @@ import { selectDownloadablePublication } from './selectors';
 /** Another attempt would end the same way, so the download waits for the user. */
 const PERMANENT_REASONS: FailureReason[] = ['damaged', 'unsupported', 'storageWrite', 'unknown'];
 
-/** The commands change only the manifest. `runDownloads` then makes the files match it. */
-export interface Downloader {
-  requestDownload: (areaId: string, ignoresFreeSpace?: boolean) => Promise<void>;
+export interface DownloadCommands {
+  /** Starts, resumes, updates or repairs a download: each fetches what the phone lacks. */
+  startDownload: (areaId: string, options?: { ignoresFreeSpace: boolean }) => Promise<void>;
   pauseDownload: (areaId: string) => Promise<void>;
+  /** Deletes a download that never finished. An update stops, and keeps what it has replaced. */
   cancelDownload: (areaId: string) => Promise<void>;
   deleteDownload: (areaId: string) => Promise<void>;
+}
+
+/** Its commands change only the manifest. `runDownloads` then makes the files match it. */
+interface Downloader extends DownloadCommands {
   /** Makes the download in progress start over from the current manifest and publication. */
   abortTransfers: () => void;
   /** Runs the requested downloads one at a time. Rejects on a failure that may pass. */
@@ -41,6 +47,10 @@ export function createDownloader(context: PackagesContext, inventory: Inventory)
 
   function findRecord(areaId: string): DownloadRecord | undefined {
     return getState().manifest.downloads.find((record) => record.areaId === areaId);
+  }
+
+  function findDownload(areaId: string): Download | undefined {
+    return getState().downloads.find((download) => download.areaId === areaId);
   }
 
   function findRunningRecord(): DownloadRecord | undefined {
@@ -64,14 +74,16 @@ export function createDownloader(context: PackagesContext, inventory: Inventory)
     return setRecords(downloads, Boolean(changes.tileLists && findRecord(areaId)?.tileLists));
   }
 
-  async function requestDownload(areaId: string, ignoresFreeSpace = false): Promise<void> {
+  async function startDownload(
+    areaId: string,
+    options = { ignoresFreeSpace: false },
+  ): Promise<void> {
     const { publication, manifest } = getState();
-    const record = findRecord(areaId);
+    const state = findRecord(areaId)?.state;
+    if (state === 'requested') return;
+    if (state) return updateRecord(areaId, { ...options, state: 'requested' });
     const area = publication && findArea(publication.rules.areas, areaId);
-    if (record?.state === 'requested') return;
-    if (record) await updateRecord(areaId, { state: 'requested', ignoresFreeSpace });
-    else if (area)
-      await setRecords([...manifest.downloads, createDownloadRecord(areaId, area.name)]);
+    if (area) await setRecords([...manifest.downloads, createDownloadRecord(areaId, area.name)]);
   }
 
   async function deleteDownload(areaId: string): Promise<void> {
@@ -97,8 +109,8 @@ export function createDownloader(context: PackagesContext, inventory: Inventory)
 
   /** The overview updates by itself, and so does a download that has nothing to fetch. */
   async function requestAutomaticUpdates(publication: Publication): Promise<void> {
-    if (isFirstRun && findRecord(OVERVIEW_ID)?.state === 'failed')
-      await requestDownload(OVERVIEW_ID);
+    const hasOverviewFailed = findRecord(OVERVIEW_ID)?.state === 'failed';
+    if (isFirstRun && hasOverviewFailed) await startDownload(OVERVIEW_ID);
     isFirstRun = false;
     for (const record of getState().manifest.downloads) {
       const target = getDownloadTarget(publication, record);
@@ -106,13 +118,13 @@ export function createDownloader(context: PackagesContext, inventory: Inventory)
         for (const bundle of await fetchBundleList(target)) await tiles.verifyBundle(bundle);
         await updateRecord(record.areaId, { unlistedTileBytes: 0 });
       }
-      const download = getState().downloads.find(({ areaId }) => areaId === record.areaId);
+      const download = findDownload(record.areaId);
       if (download?.state !== 'finished' || target.parts.length === 0) continue;
       const hasChanged =
         getPartsKey(target.tileLists.flat()) !== getPartsKey(record.tileLists?.flat() ?? []) ||
         target.leafIds.length > record.leafIds.length;
       if (download.missingBytes === 0 ? hasChanged : record.areaId === OVERVIEW_ID) {
-        await requestDownload(record.areaId);
+        await startDownload(record.areaId);
       }
     }
   }
@@ -125,25 +137,24 @@ export function createDownloader(context: PackagesContext, inventory: Inventory)
     controller = new AbortController();
     const { signal } = controller;
 
-    async function runTransfer(transfer: () => Promise<void>): Promise<void> {
-      const download = getState().downloads.find((candidate) => candidate.areaId === areaId);
-      if (!ignoresFreeSpace) await checkFreeSpace(files, download?.missingBytes ?? 0);
-      await transfer();
-      onProgress();
-      await inventory.refreshInventory();
+    function runTransfers<Item>(
+      items: Item[],
+      transfer: (item: Item) => Promise<void>,
+    ): Promise<void> {
+      return transferEach(items, async (item) => {
+        if (!ignoresFreeSpace) await checkFreeSpace(files, findDownload(areaId)?.missingBytes ?? 0);
+        await transfer(item);
+        onProgress();
+        await inventory.refreshInventory();
+      });
     }
 
     async function transferFiles(): Promise<void> {
-      const bundles = await fetchBundleList(target, signal);
+      const bundles = tiles.filterMissing(await fetchBundleList(target, signal));
+      const boundaryParts = parts.filterMissing(target.parts);
       await inventory.refreshInventory();
-      await transferEach(
-        target.parts.filter((part) => !parts.hasParts([part])),
-        (part) => runTransfer(() => parts.downloadPart(part, { signal })),
-      );
-      await transferEach(
-        bundles.filter((bundle) => !tiles.hasBundle(bundle)),
-        (bundle) => runTransfer(() => tiles.downloadBundle(bundle, signal)),
-      );
+      await runTransfers(boundaryParts, (part) => parts.downloadPart(part, { signal }));
+      await runTransfers(bundles, (bundle) => tiles.downloadBundle(bundle, signal));
     }
 
     try {
@@ -162,11 +173,8 @@ export function createDownloader(context: PackagesContext, inventory: Inventory)
   }
 
   return {
-    requestDownload,
-    pauseDownload: async (areaId) => {
-      if (findRecord(areaId)?.state === 'requested')
-        await updateRecord(areaId, { state: 'paused' });
-    },
+    startDownload,
+    pauseDownload: (areaId) => updateRecord(areaId, { state: 'paused' }),
     cancelDownload: (areaId) =>
       findRecord(areaId)?.tileLists
         ? updateRecord(areaId, { state: 'finished' })

@@ -16,14 +16,14 @@ import { coalesceCalls } from '@/services/concurrency';
 
 import type { PackagesContext } from './packagesData';
 
-/** Compares the manifest with the files on disk. Only `verifyFiles` reads a tile. */
+/** Compares the manifest with the files on disk. Only `checkFiles` reads a tile. */
 export interface Inventory {
   /** The distinct bundles of `tileLists`. Null if one of the lists is not held. */
   readBundles: (tileLists: PackageDocument[]) => Promise<TileBundle[] | null>;
   /** Derives `downloads`, `hasRulesAndDocuments` and `usedBytes`. */
   refreshInventory: () => Promise<void>;
-  /** Reads every file. Whatever differs from its hash no longer counts as held. */
-  verifyFiles: (onProgress: (fraction: number) => void) => Promise<void>;
+  /** Lists the stored files again. With `onProgress`, also reads each one and checks its hash. */
+  checkFiles: (onProgress?: (fraction: number) => void) => Promise<void>;
   deleteUnusedParts: () => Promise<void>;
   deleteUnusedTiles: () => Promise<void>;
 }
@@ -50,8 +50,8 @@ export function createInventory(context: PackagesContext): Inventory {
     const bundles = await readBundles(target.tileLists);
     const finishedBundles = record.tileLists && (await readBundles(record.tileLists));
     const missingParts = [
-      ...target.parts.filter((part) => !parts.hasParts([part])),
-      ...(bundles ?? []).filter((bundle) => !tiles.hasBundle(bundle)),
+      ...parts.filterMissing(target.parts),
+      ...tiles.filterMissing(bundles ?? []),
     ];
     const hasRules = target.leafIds.every((id) => !publication.rules.missingLeafIds.includes(id));
     return {
@@ -81,15 +81,15 @@ export function createInventory(context: PackagesContext): Inventory {
   return {
     readBundles,
     refreshInventory,
-    verifyFiles: async (onProgress) => {
-      const checks = [
-        ...parts.listParts().map((part) => () => parts.verifyPart(part)),
-        ...tiles.listBundles().map((bundle) => () => tiles.verifyBundle(bundle)),
-      ];
-      for (const [index, runCheck] of checks.entries()) {
-        onProgress(index / checks.length);
-        await runCheck();
+    checkFiles: async (onProgress) => {
+      await context.loadFromStorage();
+      await Promise.all([parts.refreshIndex(), tiles.refreshIndex()]);
+      const heldParts = onProgress ? [...tiles.listBundles(), ...parts.listParts()] : [];
+      for (const [index, part] of heldParts.entries()) {
+        onProgress?.(index / heldParts.length);
+        await (v.is(tileBundleSchema, part) ? tiles.verifyBundle(part) : parts.verifyPart(part));
       }
+      await refreshInventory();
     },
     deleteUnusedParts: async () => {
       // The stored manifest may still name the previous parts.

@@ -1,3 +1,4 @@
+import { sumPartBytes } from '@ptarmigan/domain/packages/parts';
 import { afterEach, expect, vi } from 'vitest';
 
 import { sendWholeFile } from '@/test/support/downloadProxy';
@@ -9,6 +10,7 @@ import {
   test,
   UPDATED_SEASON,
 } from '@/test/support/packagesTest';
+import { fetchTileList } from '@/test/support/regulationFixtures';
 
 afterEach(() => {
   vi.useRealTimers();
@@ -27,19 +29,19 @@ test('a download that is cut eight times finishes by itself, having moved under 
   const app = await phone.launchAndSync();
   let sentBytes = 0;
   let cutCount = 0;
-  proxy.sendFile = ({ body, response }) => {
+  proxy.interceptFiles('bundle', ({ body, response }) => {
     const part = body.subarray(0, 50_000 * (cutCount + 1) - sentBytes);
     sentBytes += part.length;
     if (part.length === body.length) return void response.end(body);
     cutCount += 1;
     response.write(part, () => response.destroy());
-  };
+  });
 
   await app.getState().startDownload(REGION_ID);
 
   expectDownloaded(phone, app, published);
   expect(cutCount).toBe(8);
-  expect(sentBytes).toBeLessThan(1.1 * app.getSummary().totalBytes);
+  expect(sentBytes).toBeLessThan(1.1 * sumPartBytes(await fetchTileList(backend, '3')));
 });
 
 test('a map published after a kill is not mixed with the first', async ({

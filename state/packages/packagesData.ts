@@ -42,6 +42,7 @@ export interface PackagesContext {
   tiles: TileStore;
   getState: () => PackagesData;
   setState: (changes: Partial<PackagesData>) => void;
+  loadFromStorage: () => Promise<void>;
   /** Saves `versions` and `manifest` if they have changed. A failure goes to `failures.save`. */
   saveRecords: () => Promise<void>;
 }

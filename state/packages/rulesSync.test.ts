@@ -10,7 +10,12 @@ import {
   test,
   UPDATED_SEASON,
 } from '@/test/support/packagesTest';
-import { assertSuccess } from '@/test/support/regulationFixtures';
+import {
+  assertSuccess,
+  createSpecialAreaFeature,
+  createSquareRing,
+  importSpecialAreas,
+} from '@/test/support/regulationFixtures';
 import type { TestBackend } from '@/test/support/testBackend';
 
 const CLOSURE = { number: '03-01-27', action: 'closure', huntCodes: ['RC867'] };
@@ -135,6 +140,49 @@ test('a sync with nothing new is one request, and reads no package', async ({
 
   expect(proxy.requestKinds).toEqual(['other']);
   expect(operationNames).not.toContain('readBytes');
+});
+
+async function publishPark(backend: TestBackend, name: string) {
+  const park = createSpecialAreaFeature({ name }, createSquareRing(-142.5, 64));
+  await assertSuccess(importSpecialAreas(backend, [park]));
+  await assertSuccess(backend.runAdmin('publish'));
+}
+
+test('special areas that are published but not held are "missing", not "none"', async ({
+  backend,
+  phone,
+  proxy,
+}) => {
+  const { app } = await installRegion(backend, phone);
+  await app.getState().loadDocument('specialAreas');
+  expect(app.getState().documents.specialAreas).toEqual({ status: 'current', value: [] });
+  await publishPark(backend, 'New Park');
+  proxy.interceptFiles('document', ({ response }) => response.destroy());
+
+  await app.getState().syncWithServer();
+
+  expect(app.getState().documents.specialAreas).toEqual({ status: 'missing', value: [] });
+});
+
+test('older special areas stay in use, marked outdated, until the new ones are held', async ({
+  backend,
+  phone,
+  proxy,
+}) => {
+  await publishRegion(backend);
+  await publishPark(backend, 'Old Park');
+  await phone.launchAndSync();
+  await publishPark(backend, 'New Park');
+  proxy.interceptFiles('document', ({ response }) => response.destroy());
+  await phone.launchAndSync();
+
+  const app = await phone.launchApp();
+  await app.getState().loadDocument('specialAreas');
+
+  expect(app.getState().documents.specialAreas).toMatchObject({
+    status: 'outdated',
+    value: [{ name: 'Old Park' }],
+  });
 });
 
 backendTest('a server with nothing published is not a failure', async ({ backend }) => {

@@ -24,10 +24,11 @@ export type DownloadStatus =
   | 'damaged';
 
 /** What a download control shows. `areaId` may be that of a larger area that includes it. */
-export interface DownloadSummary extends Pick<
-  Download,
-  'areaId' | 'name' | 'totalBytes' | 'missingBytes'
-> {
+export interface DownloadSummary {
+  areaId: string;
+  name: string;
+  totalBytes: number;
+  missingBytes: number;
   status: DownloadStatus;
   errorMessage: string | null;
   isLowOnSpace: boolean;
@@ -35,9 +36,7 @@ export interface DownloadSummary extends Pick<
 
 /** Null while the rules are still those of format 1, which name no tile lists. */
 function selectListedPublication({ publication }: PackagesData): Publication | null {
-  return publication?.packages.every(({ format }) => format === PACKAGE_FORMAT)
-    ? publication
-    : null;
+  return publication?.packages[0]?.format === PACKAGE_FORMAT ? publication : null;
 }
 
 /** Null until the rules and their documents are held: they have the connection to themselves. */
@@ -52,12 +51,10 @@ export function selectRulesFailure({ failures }: PackagesData): Failure | undefi
 
 /** Whether the rules, their documents or the overview map are on their way. */
 export function selectIsFetchingEssentials(data: PackagesData): boolean {
-  if (Object.values(data.failures).some(Boolean) || data.versions?.packages.length === 0)
-    return false;
-  return (
-    !data.hasRulesAndDocuments ||
-    data.downloads.some(({ areaId, state }) => areaId === OVERVIEW_ID && state === 'requested')
-  );
+  const hasFailed = Object.values(data.failures).some(Boolean);
+  if (hasFailed || data.versions?.packages.length === 0) return false;
+  const overview = data.downloads.find(({ areaId }) => areaId === OVERVIEW_ID);
+  return !data.hasRulesAndDocuments || overview?.state === 'requested';
 }
 
 function summarizeDownload(data: PackagesData, download: Download): DownloadSummary {

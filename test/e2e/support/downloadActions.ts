@@ -22,35 +22,27 @@ export async function downloadRegion(page: Page, name: string) {
   await expectPackageStatus(page, name, 'Downloaded');
 }
 
-/** Starts a download, and resolves to the unanswered request for its second tile bundle. */
-export async function startStalledDownload(page: Page, name: string) {
-  const routes: Route[] = [];
+/** Starts a download and stalls its requests after the fourth. Resolves to a function that ends that. */
+export async function startStalledDownload(page: Page, name: string, clickOptions = {}) {
+  const stalledRoutes: Route[] = [];
+  let remainingCount = 4;
   await page.route('**/packages/bundles/*', async (route) => {
-    routes.push(route);
-    if (routes.length !== 2) await route.continue();
+    if (remainingCount-- > 0) await route.continue();
+    else stalledRoutes.push(route);
   });
-  await getButton(page, `Download ${name}`).click();
-  await expect.poll(() => routes.length).toBe(2);
-  return routes[1];
+  await getButton(page, `Download ${name}`).click(clickOptions);
+  await expect.poll(() => stalledRoutes.length).toBe(3);
+  return async () => {
+    remainingCount = Infinity;
+    await Promise.allSettled(stalledRoutes.map((route) => route.continue()));
+  };
 }
 
-/** Deletes one of a package's files, as a cleaner app or a disk fault would. */
-export async function deletePackageFile(page: Page, packageId: string, extension: string) {
-  const deletedName = await page.evaluate(
-    async ({ packageId, extension }) => {
-      const root = await navigator.storage.getDirectory();
-      const packages = await root.getDirectoryHandle('packages');
-      const directories = [await packages.getDirectoryHandle(packageId)];
-      for (const directory of directories) {
-        for await (const entry of directory.values()) {
-          if (entry.kind === 'directory') directories.push(entry);
-          if (!entry.name.endsWith(extension)) continue;
-          await directory.removeEntry(entry.name);
-          return entry.name;
-        }
-      }
-    },
-    { packageId, extension },
-  );
-  expect(deletedName).toBeDefined();
+/** Deletes a file or directory of the app's, as a cleaner app or a disk fault would. */
+export function deleteStoredPath(page: Page, path: string) {
+  return page.evaluate(async (names) => {
+    let directory = await navigator.storage.getDirectory();
+    for (const name of names.slice(0, -1)) directory = await directory.getDirectoryHandle(name);
+    await directory.removeEntry(names.at(-1)!, { recursive: true });
+  }, path.split('/'));
 }
