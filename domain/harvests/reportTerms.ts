@@ -13,4 +13,3 @@ export type Outcome = (typeof OUTCOMES)[number];
  */
 export const DISPOSITIONS = ['accepted', 'review', 'voided'] as const;
 export const dispositionSchema = v.picklist(DISPOSITIONS);
-export type Disposition = v.InferOutput<typeof dispositionSchema>;
