@@ -150,6 +150,23 @@ test('a stored order keeps its items and declaration', async ({ backend }) => {
   });
 });
 
+test('a stored credential has the signature of its order', async ({ backend }) => {
+  const { createdAt } = await fetchJson(backend, `/orders/${PAID_ORDER_ID}`);
+
+  expect((await fetchJson(backend, '/credentials')).credentials).toContainEqual(
+    expect.objectContaining({
+      code: 'RES-CREW',
+      signature: { name: 'Ines Okafor', signedAt: createdAt },
+    }),
+  );
+});
+
+test('a stored hunting licence has its surcharge', async ({ backend }) => {
+  expect((await fetchJson(backend, '/credentials')).credentials).toContainEqual(
+    expect.objectContaining({ code: 'RES-HUNT', surcharge: 1000 }),
+  );
+});
+
 test('a stored used ticket has the date of its report', async ({ backend }) => {
   expect((await fetchJson(backend, '/credentials')).credentials).toContainEqual(
     expect.objectContaining({

@@ -52,6 +52,10 @@ export const credentialSchema = v.object({
   /** The holder must carry the paper, and validates that instead. */
   isPaper: v.optional(v.boolean(), false),
   reportDue: v.nullish(reportDueSchema, null),
+  /** In cents. The part of the price that the licence must show. */
+  surcharge: v.nullish(integerSchema, null),
+  /** The name that was signed on its order. Null if it was issued elsewhere. */
+  signature: v.nullish(v.object({ name: v.string(), signedAt: timestampSchema }), null),
   /** These two are what has reached the server. `addCredentialUse` adds what the phone holds. */
   validations: v.optional(
     v.array(v.object({ id: v.string(), date: calendarDateSchema, validatedAt: timestampSchema })),

@@ -31,6 +31,7 @@ export const productSchema = v.object({
   kind: credentialKindSchema,
   name: v.string(),
   price: v.pipe(integerSchema, v.description('In cents.')),
+  surcharge: v.nullish(v.pipe(integerSchema, v.description('In cents, and included in price.'))),
   currency: v.literal('USD'),
   /** The calendar or regulatory year that a purchase today belongs to. */
   year: integerSchema,

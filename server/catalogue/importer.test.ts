@@ -21,6 +21,7 @@ test('the shipped catalogue is served with prices in cents', async ({ backend })
 
   expect(await fetchProducts(backend)).toMatchObject({
     'RES-FISH': { price: 2000, currency: 'USD', requiresResidencyYears: 1 },
+    'NR-HUNT': { price: 16_000, surcharge: 3000 },
     'NR-FISH-7': { price: 4500, term: { type: 'days', dayCount: 7 } },
     'NR-TAG-BROWN-BEAR': { price: 100_000, requiredPrivilege: 'bigGame' },
     'PERM-SENIOR': { price: 0, zeroCostEligible: true, minAge: 60 },

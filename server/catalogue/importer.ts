@@ -9,6 +9,7 @@ import { products, type ProductRow } from './tables';
 const LAYOUT: CsvLayout = {
   requiredColumns: ['code', 'name', 'kind', 'price', 'term', 'species', 'residency'],
   optionalColumns: [
+    'surcharge',
     'residency_years',
     'min_age',
     'max_age',

@@ -115,6 +115,9 @@ function assertConsistent(row: CsvRow, product: ProductRow): void {
   if (minAge !== null && maxAge !== null && maxAge < minAge) {
     throw row.createError('max_age', `${maxAge} is below min_age ${minAge}`);
   }
+  if (product.isOnSale && (product.surcharge ?? 0) > product.price) {
+    throw row.createError('price', 'the price includes the surcharge, so it cannot be lower');
+  }
   if (product.limit === 0) {
     throw row.createError('limit', 'use at least 1; to stop sales, set on_sale to no');
   }
@@ -169,6 +172,9 @@ export function parseProduct(
     name: row.parseCell('name', nameSchema),
     kind,
     price: !isOnSale && row.isBlank('price') ? 0 : row.parseCell('price', priceSchema),
+    surcharge: parseOptional('surcharge', stored?.surcharge, (column) =>
+      row.parseCell(column, priceSchema),
+    ),
     term: parseTerm(row),
     speciesCodes: row.isBlank('species')
       ? []

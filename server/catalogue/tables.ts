@@ -14,6 +14,8 @@ export const products = pgTable('products', {
   kind: text({ enum: CREDENTIAL_KINDS }).notNull(),
   /** In cents. */
   price: integer().notNull(),
+  /** In cents, and included in `price`. */
+  surcharge: integer(),
   term: jsonb().$type<Term>().notNull(),
   speciesCodes: text().array().notNull(),
   residencies: text({ enum: RESIDENCIES }).array().notNull(),

@@ -37,7 +37,7 @@ const LAYOUT: CsvLayout = {
 const DRAWING_PERMIT_CODE = /^([DY][A-Z]\d{3}$|DRAW)/;
 
 /** The part of a credential that an import decides. */
-type ImportedFields = CredentialDetails & { customerId: string };
+type ImportedFields = Omit<CredentialDetails, 'signature'> & { customerId: string };
 
 interface CredentialChange {
   fields: ImportedFields;
@@ -78,6 +78,7 @@ async function loadStoredFields(
       type: credentials.type,
       speciesCodes: credentials.speciesCodes,
       reportDue: credentials.reportDue,
+      surcharge: credentials.surcharge,
       isPaper: credentials.isPaper,
       validFrom: credentials.validFrom,
       validTo: credentials.validTo,
@@ -130,8 +131,8 @@ function parseIsPaper(row: CsvRow, stored: ImportedFields | undefined): boolean 
 }
 
 function hasSameSignedFields(stored: ImportedFields | undefined, fields: ImportedFields): boolean {
-  const { isPaper, reportDue } = fields;
-  return isDeepStrictEqual({ ...stored, isPaper, reportDue }, fields);
+  const { isPaper, reportDue, surcharge } = fields;
+  return isDeepStrictEqual({ ...stored, isPaper, reportDue, surcharge }, fields);
 }
 
 function parseFields(
@@ -145,7 +146,7 @@ function parseFields(
     stored?.productCode === product.code ? stored : { ...product, type: product.name };
   const period = parseValidityPeriod(row, product);
   const isSameIssue = stored?.productCode === product.code && stored.validFrom === period.validFrom;
-  const storedReportDue = isSameIssue ? stored.reportDue : null;
+  const sameIssue = isSameIssue ? stored : undefined;
   return {
     customerId: holder.id,
     number: row.parseCell('number', identifierSchema),
@@ -153,7 +154,8 @@ function parseFields(
     kind,
     type,
     speciesCodes,
-    reportDue: storedReportDue ?? resolveReportDue(product.reportDue, period.validFrom),
+    reportDue: sameIssue?.reportDue ?? resolveReportDue(product.reportDue, period.validFrom),
+    surcharge: sameIssue?.surcharge ?? product.surcharge,
     isPaper: parseIsPaper(row, stored),
     ...period,
     issueDate: row.getDate('issue_date'),
@@ -166,7 +168,9 @@ async function saveChanges(
   changes: CredentialChange[],
 ): Promise<void> {
   const signedRows = await Promise.all(
-    changes.map(({ fields, holder }) => buildCredential(fields, holder, signer)),
+    changes.map(({ fields, holder }) =>
+      buildCredential({ ...fields, signature: null }, holder, signer),
+    ),
   );
   const keys = signedRows.map((row) => row.normalizedNumber);
   // Status and serial are read under a row lock, so a concurrent harvest or revocation is kept.
@@ -183,11 +187,17 @@ async function saveChanges(
     const replaced = replacedByKey.get(row.normalizedNumber);
     if (!replaced) return row;
     if (changes[index]?.keepsCode) {
-      return { ...replaced, isPaper: row.isPaper, reportDue: row.reportDue };
+      return {
+        ...replaced,
+        isPaper: row.isPaper,
+        reportDue: row.reportDue,
+        surcharge: row.surcharge,
+      };
     }
     withdrawnRows.push(replaced);
     const { id, status, validations, acceptedReport } = replaced;
-    return { ...row, id, status, validations, acceptedReport };
+    const signature = replaced.customerId === row.customerId ? replaced.signature : null;
+    return { ...row, id, status, validations, acceptedReport, signature };
   });
   await withdrawSerials(transaction, withdrawnRows);
   await upsertRows(transaction, credentials, credentials.id, rows);

@@ -20,6 +20,8 @@ export type CredentialDetails = Pick<
   | 'type'
   | 'speciesCodes'
   | 'reportDue'
+  | 'surcharge'
+  | 'signature'
   | 'isPaper'
   | 'validFrom'
   | 'validTo'

@@ -27,7 +27,8 @@ const WALLET_ROWS_JSON = sql<WalletRow[]>`(
     select id, customer_id as "customerId", number, kind, type, status, product_code as "productCode",
       species_codes as "speciesCodes", valid_from as "validFrom", valid_to as "validTo",
       issue_date as "issueDate", signed_payload as "signedPayload", is_paper as "isPaper",
-      report_due as "reportDue", validations, accepted_report as "acceptedReport"
+      report_due as "reportDue", validations, accepted_report as "acceptedReport", surcharge,
+      signature
     from ${credentials} where customer_id = any(${CARRIED_IDS})
   ) as wallet)`;
 
@@ -63,6 +64,8 @@ function serializeCredential(
     speciesCodes: row.speciesCodes,
     isPaper: row.isPaper,
     reportDue: row.reportDue,
+    surcharge: row.surcharge,
+    signature: row.signature,
     validations: row.validations,
     acceptedReport: row.acceptedReport,
     signedPayload: row.signedPayload,

@@ -5,9 +5,22 @@ import {
 } from '@ptarmigan/domain/credentials/credential';
 import type { ReportDue } from '@ptarmigan/domain/harvests/reportDue';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { customers } from '../customers/tables';
+
+/** The credentials that belong on the revocation list until they expire. */
+export const IS_LISTED = sql`(status <> 'active' or validations <> '[]')`;
 
 export const credentials = pgTable(
   'credentials',
@@ -24,6 +37,9 @@ export const credentials = pgTable(
     type: text().notNull(),
     speciesCodes: text().array().notNull(),
     reportDue: jsonb().$type<ReportDue>(),
+    /** In cents. */
+    surcharge: integer(),
+    signature: jsonb().$type<Credential['signature']>(),
     isPaper: boolean().notNull().default(false),
     validFrom: date().notNull(),
     validTo: date(),
@@ -38,9 +54,8 @@ export const credentials = pgTable(
   },
   (table) => [
     index('credentials_customer_index').on(table.customerId),
-    index('credentials_inactive_index')
-      .on(table.validTo)
-      .where(sql`status <> 'active'`),
+    index('credentials_listed_valid_to_index').on(table.validTo).where(IS_LISTED),
+    index('credentials_listed_serial_index').on(table.serial).where(IS_LISTED),
   ],
 );
 
@@ -57,6 +72,24 @@ export const withdrawnSerials = pgTable(
   'withdrawn_serials',
   { serial: text().primaryKey(), validTo: date() },
   (table) => [index('withdrawn_serials_valid_to_index').on(table.validTo)],
+);
+
+export const revocationVersions = pgTable('revocation_versions', {
+  number: integer().primaryKey().generatedAlwaysAsIdentity(),
+  /** Random, so that a restored database does not mistake a lost version for a new one. */
+  cursor: uuid().notNull().defaultRandom().unique('revocation_versions_cursor_unique'),
+});
+
+/** Triggers on `credentials` and `withdrawn_serials` add a row whenever a serial's entry may change. */
+export const revocationChanges = pgTable(
+  'revocation_changes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    serial: text().notNull(),
+    /** Null until the first read of the list after the change has committed. */
+    versionNumber: integer(),
+  },
+  (table) => [index('revocation_changes_version_index').on(table.versionNumber)],
 );
 
 export const signingKeys = pgTable('signing_keys', {

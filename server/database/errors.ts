@@ -3,6 +3,7 @@ import pg from 'pg';
 
 export const SQL_STATES = {
   uniqueViolation: '23505',
+  serializationFailure: '40001',
   undefinedTable: '42P01',
   invalidAuthorization: '28000',
   insufficientPrivilege: '42501',

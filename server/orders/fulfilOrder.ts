@@ -19,6 +19,7 @@ import type { OrderRow } from './tables';
 
 async function buildCredentialDetails(
   transaction: Transaction,
+  order: OrderRow,
   item: CartItem,
   { permanentId, permanentIssueDate }: Customer,
   today: CalendarDate,
@@ -33,6 +34,8 @@ async function buildCredentialDetails(
     speciesCodes: item.speciesCodes,
     issueDate: today,
     reportDue: resolveReportDue(item.reportDue, period.validFrom),
+    surcharge: item.surcharge ?? null,
+    signature: { name: order.declaration.signature, signedAt: order.createdAt.toISOString() },
     isPaper: false,
     ...period,
   };
@@ -64,7 +67,7 @@ export async function fulfilOrder(
 
   const credentialIds: string[] = [];
   for (const item of order.items) {
-    const details = await buildCredentialDetails(transaction, item, customer, today);
+    const details = await buildCredentialDetails(transaction, order, item, customer, today);
     const credential = await issueCredential(transaction, signer, customer, details);
     credentialIds.push(credential.id);
   }

@@ -47,6 +47,16 @@ test('an issued ticket has its product’s report deadline', async ({ backend, b
   );
 });
 
+test('an issued ticket says who signed for it, and when', async ({ backend, buyer }) => {
+  await createCredential(backend, buyer.customer, { kind: 'combo', productCode: 'RES-HUNT-FISH' });
+
+  const { createdAt } = await placeOrder(backend, buyer, 'HT-MOOSE');
+
+  expect(await backend.db.select().from(credentials)).toContainEqual(
+    expect.objectContaining({ signature: { name: 'Ada Sorensen', signedAt: createdAt } }),
+  );
+});
+
 test('a free order is fulfilled at once', async ({ backend, buyer }) => {
   await createCredential(backend, buyer.customer, { kind: 'combo', productCode: 'RES-HUNT-FISH' });
 

@@ -98,6 +98,8 @@ export function createCredential(
         type: 'Resident sport fishing licence',
         speciesCodes: [],
         reportDue: null,
+        surcharge: null,
+        signature: null,
         isPaper: false,
         validFrom,
         validTo: addDays(today, 200),
