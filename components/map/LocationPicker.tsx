@@ -16,6 +16,7 @@ import { useWatchedFix } from '@/hooks/useLocation';
 
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
+import { MapOfflineNotice } from './MapOfflineNotice';
 
 const TITLE = 'Pick on the map';
 const COORDINATE_DECIMAL_COUNT = 4;
@@ -35,6 +36,7 @@ function PickerContent({
   onDismiss,
 }: Omit<LocationPickerProps, 'visible'>): ReactNode {
   const position = useWatchedFix();
+  const [shownCamera, setShownCamera] = useState<MapCamera | null>(null);
   const { top, bottom } = useSafeAreaInsets();
   const [coordinate, setCoordinate] = useState(
     initialCoordinate && isWithinPanLimits(initialCoordinate) ? initialCoordinate : null,
@@ -70,8 +72,10 @@ function PickerContent({
           position={position}
           marker={coordinate}
           onPress={markCoordinate}
+          onCameraChange={setShownCamera}
           onLocate={setCoordinate}
         />
+        <MapOfflineNotice camera={shownCamera} />
         <MapFooter />
         <Column style={styles.actions}>
           <Button

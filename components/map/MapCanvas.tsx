@@ -1,8 +1,8 @@
 import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { MapCamera, ViewportSize } from '@ptarmigan/domain/map/camera';
-import type { ScreenBox } from '@ptarmigan/domain/map/labelLayout';
+import type { ScreenBox } from '@ptarmigan/domain/map/labelBox';
 import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
@@ -13,7 +13,6 @@ import { useTileLayers, useTileRevision } from '@/hooks/useTileLayers';
 
 import { LocateControl, ZoomControl } from './MapControls';
 import { MapMessage } from './MapMessage';
-import { MapOfflineNotice } from './MapOfflineNotice';
 import { SCALE_BAR_SIZE, ScaleBar } from './ScaleBar';
 import { useMapCamera } from './useMapCamera';
 import { useMapFeatures } from './useMapFeatures';
@@ -31,6 +30,7 @@ interface MapCanvasProps {
   position: LocationFix | null;
   marker: Coordinate | null;
   onPress: (coordinate: Coordinate, camera: MapCamera) => void;
+  onCameraChange: (camera: MapCamera) => void;
   /** Called by "Show my position". Without it, that button makes the map follow the position. */
   onLocate?: (coordinate: Coordinate) => void;
   /** Floats above the top of the map. */
@@ -50,7 +50,7 @@ function listControlBoxes({ width, height }: ViewportSize, messagesHeight: numbe
 }
 
 function MeasuredMap({ size, ...props }: MapCanvasProps & { size: ViewportSize }): ReactNode {
-  const { target, position, marker, onPress, onLocate, children } = props;
+  const { target, position, marker, onPress, onCameraChange, onLocate, children } = props;
   const { MapView } = useApp().device;
   const { camera, moveCamera, showCoordinate, isFollowing, setIsFollowing } = useMapCamera(
     target,
@@ -67,6 +67,7 @@ function MeasuredMap({ size, ...props }: MapCanvasProps & { size: ViewportSize }
   const tileLayers = useTileLayers();
   const tileRevision = useTileRevision();
   const isAnimated = !useReduceMotion();
+  useEffect(() => onCameraChange(camera), [onCameraChange, camera]);
 
   function showPosition(coordinate: Coordinate): void {
     setLocateMessage(null);
@@ -102,7 +103,6 @@ function MeasuredMap({ size, ...props }: MapCanvasProps & { size: ViewportSize }
         {locateMessage !== null && (
           <MapMessage text={locateMessage} onDismiss={() => setLocateMessage(null)} />
         )}
-        <MapOfflineNotice camera={camera} />
       </Column>
       <Column gap="sm" style={styles.controls}>
         <ZoomControl zoom={camera.zoom} onChange={(zoom) => moveCamera({ ...camera, zoom })} />
@@ -138,7 +138,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapGround },
-  messages: { margin: spacing.md, pointerEvents: 'box-none' },
+  messages: { zIndex: 1, margin: spacing.md, pointerEvents: 'box-none' },
   scale: {
     position: 'absolute',
     left: spacing.md,

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing } from '@/constants/theme';
+import { colors, fontFamilies, spacing } from '@/constants/theme';
 import { useRules } from '@/hooks/useRules';
 import { useBaseMap } from '@/hooks/useTileLayers';
 
@@ -25,10 +25,11 @@ export function MapFooter(): ReactNode {
       <View style={styles.sources}>
         <SourceLabel source={source} />
         <Text
-          variant="caption"
+          variant="tabLabel"
           color="faint"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={styles.credits}
         >
           {baseMap ? baseMap.attribution : 'No base map published'}
         </Text>
@@ -47,5 +48,6 @@ export function MapFooter(): ReactNode {
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.md, borderTopWidth: 1, borderTopColor: colors.softHairline },
   sources: { flex: 1, gap: 2, paddingVertical: spacing.xs },
+  credits: { fontFamily: fontFamilies.regular },
   key: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -39,6 +39,7 @@ function PositionSummary({
   const status = determinePositionStatus(position, outlines, exactAreas, specialAreas.value);
   const nearestPlace = findNearestPlace(places, position, PLACE_RANGE_METERS);
 
+  const isUncertain = status.resolution.status === 'uncertain';
   const summary = describePosition(status, position);
   const coordinate = formatCoordinate(position, COORDINATE_DECIMAL_COUNT);
   const location = nearestPlace
@@ -63,8 +64,8 @@ function PositionSummary({
     >
       <View style={styles.lines}>
         <Text
-          variant="rowTitle"
-          color={status.resolution.status === 'uncertain' ? 'amber' : 'text'}
+          variant={isUncertain ? 'detailStrong' : 'rowTitle'}
+          color={isUncertain ? 'amber' : 'text'}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {summary}
@@ -74,7 +75,12 @@ function PositionSummary({
             {text}
           </Text>
         ))}
-        <Text variant="caption" color="supporting" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text
+          variant="caption"
+          color="supporting"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {location}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { getMetersPerPoint, type MapCamera } from '@ptarmigan/domain/map/camera';
 import type { MapTarget } from '@ptarmigan/domain/map/mapTarget';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { openArea } from '@/components/regulations/regulationNavigation';
 import { ListCard } from '@/components/ui/Card';
@@ -13,7 +13,7 @@ import { useWatchedFix } from '@/hooks/useLocation';
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './MapFooter';
 import { MapMessage } from './MapMessage';
-import { MapOutdatedNotice } from './MapOutdatedNotice';
+import { MapOfflineNotice } from './MapOfflineNotice';
 import { PositionBar } from './PositionBar';
 
 /** A press this close to an area counts, because many islands are smaller than a fingertip. */
@@ -28,6 +28,7 @@ interface RegulationsMapProps {
 /** The map on which a press opens an area's regulations. */
 export function RegulationsMap({ target, children }: RegulationsMapProps): ReactNode {
   const position = useWatchedFix();
+  const [shownCamera, setShownCamera] = useState<MapCamera | null>(null);
   const { unresolvedPress, resolvePress, resetPress } = useAreaPress(openArea);
 
   function pressMap({ lat, lon }: Coordinate, camera: MapCamera): void {
@@ -44,6 +45,7 @@ export function RegulationsMap({ target, children }: RegulationsMapProps): React
         position={position}
         marker={target?.kind === 'place' ? target.coordinate : null}
         onPress={pressMap}
+        onCameraChange={setShownCamera}
       >
         {unresolvedPress?.areas.length === 0 ? (
           <MapMessage
@@ -59,7 +61,7 @@ export function RegulationsMap({ target, children }: RegulationsMapProps): React
         )}
       </MapCanvas>
       <PositionBar position={position} onPress={resolvePress} />
-      <MapOutdatedNotice />
+      <MapOfflineNotice camera={shownCamera} />
       <MapFooter />
       {unresolvedPress && unresolvedPress.areas.length > 1 && (
         <Dialog

@@ -22,6 +22,6 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scale: { padding: spacing.xs, borderRadius: radii.tag, backgroundColor: colors.mapHalo },
+  scale: { padding: spacing.xs, borderRadius: radii.tag, backgroundColor: colors.lightPage },
   bar: { height: spacing.xs, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.lightText },
 });

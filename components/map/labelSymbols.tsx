@@ -2,7 +2,7 @@ import {
   LINE_HEIGHT_POINTS,
   MAX_LABEL_WIDTH_POINTS,
   type MapLabel,
-} from '@ptarmigan/domain/map/labelLayout';
+} from '@ptarmigan/domain/map/labelBox';
 import type { PlaceLabelKind } from '@ptarmigan/domain/map/labelledPlaces';
 import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -80,7 +80,7 @@ const SpecialAreaLabel = memo(function SpecialAreaLabel({
   return (
     <View collapsable={false} style={styles.specialArea}>
       <Icon name={SPECIAL_AREA_APPEARANCES[kind].icon} size={18} color={color} />
-      <Text variant="chip" color={color} centered allowFontScaling={false} style={styles.name}>
+      <Text variant="tabLabel" color={color} centered allowFontScaling={false} style={styles.name}>
         {text}
       </Text>
     </View>

@@ -16,6 +16,7 @@ export const LINE_KINDS: LineKind[] = [
   'info',
   'restricted',
   'closed',
+  'overview',
   'boundary',
   'selected',
 ];
@@ -23,10 +24,11 @@ export const FILL_KINDS: FillKind[] = ['downloaded', 'selected', 'restricted', '
 
 /** Each kind has its own width or dashes, so that none depends on its colour. */
 export const STROKES: Record<LineKind | 'accuracy', MapStroke> = {
-  boundary: { color: colors.mapBoundary, width: 2 },
-  selected: { color: colors.mapBoundary, width: 3 },
+  overview: { color: colors.mapBoundary, width: 1 },
+  boundary: { color: colors.mapBoundary, width: 2.5 },
+  selected: { color: colors.mapBoundary, width: 4 },
   approximate: { color: colors.mapApproximate, width: 9 },
-  closed: { color: colors.mapClosed, width: 3, dashPattern: [10, 5] },
+  closed: { color: colors.mapClosed, width: 2.5, dashPattern: [10, 5] },
   restricted: { color: colors.mapRestricted, width: 2, dashPattern: [9, 3, 2, 3] },
   info: { color: colors.mapInfo, width: 2, dashPattern: [2, 4] },
   accuracy: { color: colors.mapPosition, width: 1 },

@@ -1,6 +1,6 @@
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
 import { projectToViewport, type MapCamera, type ViewportSize } from '@ptarmigan/domain/map/camera';
-import type { ScreenBox } from '@ptarmigan/domain/map/labelLayout';
+import type { ScreenBox } from '@ptarmigan/domain/map/labelBox';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/constants/theme';
@@ -40,7 +40,8 @@ export function computePinBoxes(
   viewport: ViewportSize,
 ): ScreenBox[] {
   const pins = [
-    { coordinate: position, top: -PIN_RADIUS, bottom: PIN_RADIUS },
+    // The lower half may cover a place's mark, which leaves the name below the mark readable.
+    { coordinate: position, top: -PIN_RADIUS, bottom: 1 },
     { coordinate: marker, top: -MARKER_HEIGHT, bottom: PIN_RADIUS },
   ];
   return pins.flatMap(({ coordinate, top, bottom }) => {

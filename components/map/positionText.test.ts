@@ -57,6 +57,13 @@ test.each([
   },
 );
 
+test('a unit without subunits is named with the word "Unit"', () => {
+  const fix = createFix(-20_000, 5);
+  const outlines = { ...OUTLINES, areas: [createLeafArea('8', geometry.coordinates)] };
+  const status = determinePositionStatus(fix, outlines, [], []);
+  expect(normalizeSpaces(describePosition(status, fix))).toBe('In Unit 8 · GPS ±5 yd');
+});
+
 test.each([
   [-20_000, ['In Birch Park · Closed to hunting']],
   [-5, ['May be in Birch Park · Closed to hunting']],

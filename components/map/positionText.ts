@@ -1,4 +1,4 @@
-import type { UncertainResolution } from '@ptarmigan/domain/geo/areaResolution';
+import type { AreaSummary, UncertainResolution } from '@ptarmigan/domain/geo/areaResolution';
 import { formatRange } from '@ptarmigan/domain/geo/formatDistance';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { NearestPlace } from '@ptarmigan/domain/map/labelledPlaces';
@@ -10,8 +10,13 @@ import { describeSpecialAreaEffect } from '@/components/regulations/specialAreaT
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const MAX_LISTED_CANDIDATE_COUNT = 3;
 
+/** A bare number could be read as a distance. */
+function formatAreaId({ id }: AreaSummary): string {
+  return /^\d+$/.test(id) ? `Unit\u00a0${id}` : id;
+}
+
 function describeUncertainty({ reason, candidates }: UncertainResolution): string[] {
-  const ids = candidates.map(({ area }) => area.id);
+  const ids = candidates.map(({ area }) => formatAreaId(area));
   const listedIds = ids.length > MAX_LISTED_CANDIDATE_COUNT ? [ids[0], 'a unit nearby'] : ids;
   const choices = listedIds.join(' or ');
   if (reason === 'lowAccuracy') return [`Probably in ${choices}`, 'GPS is too weak to be sure'];
@@ -27,9 +32,9 @@ function describeUncertainty({ reason, candidates }: UncertainResolution): strin
 function describeArea({ resolution, neighbour }: PositionStatus): string[] {
   if (resolution.status === 'outside') return ['Not in a hunting unit'];
   if (resolution.status === 'uncertain') return describeUncertainty(resolution);
-  if (!neighbour) return [`In ${resolution.area.id}`];
+  if (!neighbour) return [`In ${formatAreaId(resolution.area)}`];
   const range = `${neighbour.isFromOutline ? 'about ' : ''}${formatRange(neighbour.distanceMeters)}`;
-  return [`In ${resolution.area.id}`, `${range} from ${neighbour.area.id}`];
+  return [`In ${formatAreaId(resolution.area)}`, `${range} from ${formatAreaId(neighbour.area)}`];
 }
 
 /** Example: `In 20B · 60 yd from 20F · GPS ±5 yd`. */

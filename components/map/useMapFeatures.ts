@@ -2,7 +2,8 @@ import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
 import { createAccuracyRing } from '@ptarmigan/domain/map/accuracyRing';
 import type { MapCamera, ViewportSize } from '@ptarmigan/domain/map/camera';
 import { computeWindowExtent, createDrawingWindow } from '@ptarmigan/domain/map/drawingWindow';
-import { layOutLabels, type ScreenBox } from '@ptarmigan/domain/map/labelLayout';
+import type { ScreenBox } from '@ptarmigan/domain/map/labelBox';
+import { layOutLabels } from '@ptarmigan/domain/map/labelLayout';
 import { getLabelledPlaces } from '@ptarmigan/domain/map/labelledPlaces';
 import {
   listExactAreaIds,
@@ -73,8 +74,8 @@ export function useMapFeatures(
 
   const labelSymbols = useMemo(() => {
     const coveredBoxes = [...controlBoxes, ...computePinBoxes(position, marker, camera, size)];
-    return layOutLabels({ ...geometry, places, marker, coveredBoxes }, camera, size).map((label) =>
-      createLabelSymbol(label, selectedIds, downloadedIds),
+    return layOutLabels({ ...geometry, places, marker, position, coveredBoxes }, camera, size).map(
+      (label) => createLabelSymbol(label, selectedIds, downloadedIds),
     );
   }, [geometry, places, controlBoxes, position, marker, camera, size, selectedIds, downloadedIds]);
   const accuracyRings = position ? [createAccuracyRing(position)] : [];

@@ -12,7 +12,8 @@ import {
 import { createAreaIndex } from '../geo/areaIndex';
 import type { Place } from '../regulations/regulation';
 import { projectToViewport, type MapCamera } from './camera';
-import { computeLabelBox, layOutLabels, type ScreenBox } from './labelLayout';
+import { computeLabelBox, LINE_HEIGHT_POINTS, type ScreenBox } from './labelBox';
+import { layOutLabels } from './labelLayout';
 import { getLabelledPlaces } from './labelledPlaces';
 
 const GRID_LIMITS = { west: -160, south: 60, east: -144, north: 68 };
@@ -40,11 +41,18 @@ function listLabels(
     areas = GRID_AREAS,
     places = [] as Place[],
     marker = null,
+    position = null,
     coveredBoxes = [] as ScreenBox[],
   } = {},
 ) {
   const geometry = prepareView({ outlines: { areas, outlineErrorMeters: 500 } }, camera);
-  const sources = { ...geometry, places: getLabelledPlaces(places), marker, coveredBoxes };
+  const sources = {
+    ...geometry,
+    places: getLabelledPlaces(places),
+    marker,
+    position,
+    coveredBoxes,
+  };
   return layOutLabels(sources, camera, VIEWPORT).map((label) => ({
     ...label,
     box: computeLabelBox(label, projectToViewport(label.coordinate, camera, VIEWPORT)),
@@ -153,6 +161,16 @@ test('a marked place keeps its name, although its pin covers the spot', () => {
     },
   );
   expect(labels.map(({ text }) => text)).toContain('Ship Creek');
+});
+
+test('a town beneath the position’s dot is named below the dot', () => {
+  const dotBox = { left: 185, top: 320, right: 205, bottom: 340 };
+  const [label] = listLabels(
+    { center: ANCHORAGE, zoom: 7 },
+    { areas: [], places: [createPlace('Anchorage')], position: ANCHORAGE, coveredBoxes: [dotBox] },
+  );
+  expect(label!.text).toBe('Anchorage');
+  expect(label!.box.bottom - LINE_HEIGHT_POINTS).toBeCloseTo(dotBox.bottom);
 });
 
 test('a place that is listed twice is named once', () => {

@@ -13,7 +13,7 @@ export const EXACT_BOUNDARY_ZOOM = 9.5;
 const FULL_DETAIL_ZOOM = 11;
 /** Below this zoom, special areas would bury the units. */
 const SPECIAL_AREA_ZOOM = 6.75;
-/** From this zoom, the ground is what people read, and only labels mark the downloads. */
+/** Below this zoom, lines are thin and downloads are tinted. From it, people read the ground. */
 const GROUND_ZOOM = 5;
 /** Leaves room below 10,000 for the position's accuracy ring. */
 const MAX_VERTEX_COUNT = 9800;
@@ -30,14 +30,14 @@ export interface MapSources {
 }
 
 type Effect = SpecialArea['effect'];
-type UnitLineKind = 'boundary' | 'selected' | 'approximate';
+type UnitLineKind = 'overview' | 'boundary' | 'selected' | 'approximate';
 export type LineKind = UnitLineKind | Effect;
 export type FillKind = 'downloaded' | 'selected' | 'closed' | 'restricted';
 
 export interface MapGeometry {
   lines: Record<LineKind, Line[]>;
   fills: Record<FillKind, Polygon[]>;
-  /** What the labels are placed in. */
+  /** What the labels are placed in. Selected areas come first. */
   areaShapes: AreaShape<LeafArea>[];
   specialAreaShapes: AreaShape<SpecialArea>[];
 }
@@ -81,16 +81,22 @@ function traceUnits(
 
   const traceBorders = createBorderTracer(window, grid);
   const selected = traceBorders(filterShapes(sharpShapes, ({ id }) => selectedIds.includes(id)));
-  const boundary = traceBorders(filterShapes(sharpShapes, ({ id }) => !selectedIds.includes(id)));
+  const others = traceBorders(filterShapes(sharpShapes, ({ id }) => !selectedIds.includes(id)));
+  const isOverview = window.zoom < GROUND_ZOOM;
+  const lines = {
+    selected,
+    overview: isOverview ? others : [],
+    boundary: isOverview ? [] : others,
+  };
   if (sharpShapes.length === shapes.length) {
-    return { shapes, lines: { selected, boundary, approximate: [] } };
+    return { shapes, lines: { ...lines, approximate: [] } };
   }
 
   // An outline shares its line with the neighbour's outline, which an exact boundary has replaced.
   const replacedOutlines = outlines.areas.filter(({ id }) => exactIds.has(id));
   traceBorders(buildAreaShapes(replacedOutlines, window, grid));
   const approximate = traceBorders(filterShapes(shapes, ({ id }) => !exactIds.has(id)));
-  return { shapes, lines: { selected, boundary, approximate } };
+  return { shapes, lines: { ...lines, approximate } };
 }
 
 function traceSpecialAreas(
@@ -165,7 +171,6 @@ function listPolygons<Area>(
 /** The lines and tints of `window`, with each shared border once. */
 export function prepareMapGeometry(sources: MapSources, window: DrawingWindow): MapGeometry {
   const { selectedIds, downloadedIds } = sources;
-  const isClose = window.zoom >= EXACT_BOUNDARY_ZOOM;
   const cellPoints = getCellPoints(window.zoom);
   const { lines, areaShapes, specialAreaShapes } = prepareLines(sources, window, cellPoints);
 
@@ -175,7 +180,10 @@ export function prepareMapGeometry(sources: MapSources, window: DrawingWindow): 
       areaShapes,
       ({ id }) => areDownloadsTinted && downloadedIds.includes(id),
     ),
-    selected: listPolygons(areaShapes, ({ id }) => !isClose && selectedIds.includes(id)),
+    selected: listPolygons(
+      areaShapes,
+      ({ id }) => window.zoom < SPECIAL_AREA_ZOOM && selectedIds.includes(id),
+    ),
     closed: listPolygons(specialAreaShapes, ({ effect }) => effect === 'closed'),
     restricted: listPolygons(specialAreaShapes, ({ effect }) => effect === 'restricted'),
   };
@@ -183,7 +191,10 @@ export function prepareMapGeometry(sources: MapSources, window: DrawingWindow): 
   return {
     lines,
     fills: fitFills(fills, window, cellPoints, maxFillVertexCount),
-    areaShapes,
+    areaShapes: [...areaShapes].sort(
+      (left, right) =>
+        Number(selectedIds.includes(right.area.id)) - Number(selectedIds.includes(left.area.id)),
+    ),
     specialAreaShapes,
   };
 }

@@ -4,7 +4,9 @@ import { FILL_COLORS, STROKES } from '@/components/map/mapStyles';
 import {
   assertSuccess,
   CHICKEN,
+  createSpecialAreaFeature,
   createSquareRing,
+  importSpecialAreas,
   publishFixture,
   TOK,
 } from '@/test/support/regulationFixtures';
@@ -13,6 +15,7 @@ import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getHeading, getText, openTab } from './support/appActions';
 import { downloadRegion, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
+import { fillMooseForm, signInWithTicket } from './support/harvestActions';
 import {
   countShapes,
   findSampleTile,
@@ -84,7 +87,8 @@ test('offline, a region that is not downloaded shows the enlarged overview and o
   const measureCorrelation = () => measureTileCorrelation(page, backend, NORTH_SLOPE_TILE);
   await expect.poll(measureCorrelation).toBeGreaterThan(0.2);
   expect(await measureCorrelation()).toBeLessThan(MIN_MATCHING_CORRELATION);
-  await getButton(page, 'Offline, and Unit 26B is not downloaded. Download').click();
+  await expect(getText(page, 'Unit 26B is not downloaded')).toBeVisible();
+  await getButton(page, 'Download').click();
   await expect(getButton(page, /^Download for offline/)).toBeVisible();
 });
 
@@ -149,14 +153,13 @@ test('walking from a unit boundary into a closed area, the map follows and says 
   page,
   backend,
 }) => {
-  const park = {
-    type: 'Feature',
-    properties: { name: 'Birch Park', effect: 'closed', text: 'No hunting.' },
-    geometry: { type: 'Polygon', coordinates: [createSquareRing(-142.2, 63.9, 0.5)] },
-  };
-  const collection = JSON.stringify({ type: 'FeatureCollection', features: [park] });
-  await assertSuccess(backend.importText('special-areas', collection));
   await publishFixture(backend);
+  const park = createSpecialAreaFeature(
+    { name: 'Birch Park' },
+    createSquareRing(-142.2, 63.9, 0.5),
+  );
+  await assertSuccess(importSpecialAreas(backend, [park]));
+  await assertSuccess(backend.runAdmin('publish'));
   await setPosition(page, { lat: 64.5, lon: -142.99886 }, 5);
   await page.goto('/map');
   await expect(getText(page, /^In 20E · 60.yd from 20D · GPS.±5.yd$/)).toBeVisible();
@@ -235,6 +238,22 @@ test('"Show my position" in Seattle says that the map does not cover it', async 
   await expect(getText(page, 'You are outside the area that this map covers.')).toBeVisible();
 });
 
+test('in the harvest picker, "Show my position" also chooses the spot', async ({
+  page,
+  backend,
+}) => {
+  await signInWithTicket(page, backend);
+  await fillMooseForm(page);
+  await setPosition(page, CHICKEN);
+  await getButton(page, 'Pick on map').click();
+  await expect(getText(page, 'Tap the spot')).toBeVisible();
+
+  await getButton(page, 'Show my position').click();
+
+  await expect(getText(page, '64.0730° N, 141.9360° W')).toBeVisible();
+  await expect(getButton(page, 'Use this location')).toBeEnabled();
+});
+
 test('on a small phone, the map is accessible and shows its notice and credits', async ({
   page,
 }) => {
@@ -245,4 +264,6 @@ test('on a small phone, the map is accessible and shows its notice and credits',
   await expect(getText(page, 'Sample data, not the law')).toBeInViewport({ ratio: 1 });
   await expect(getText(page, /© OpenStreetMap contributors/)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
+  await getButton(page, 'Map key').click();
+  await expect(getText(page, 'Closed to hunting')).toBeVisible();
 });

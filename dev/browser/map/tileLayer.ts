@@ -5,6 +5,7 @@ import {
   type Coords,
   type DoneCallback,
   type GridLayerOptions,
+  type TileEvent,
 } from 'leaflet';
 
 import type { MapTileLayer } from '@/device/mapView';
@@ -38,13 +39,20 @@ class StoredTileLayer extends GridLayer {
   }
 }
 
+/** At a fractional zoom, Leaflet's additive blending draws a white hairline between tiles. */
+function resetBlendMode({ tile }: TileEvent): void {
+  tile.style.mixBlendMode = 'normal';
+}
+
 export function createTileLayer(
   { source, minZoom, maxZoom }: MapTileLayer,
   zIndex: number,
 ): GridLayer {
   // Leaflet compares `minZoom` with the rounded zoom.
   const options = { minZoom, maxNativeZoom: maxZoom, zIndex };
-  return 'baseUrl' in source
-    ? new TileLayer(`${source.baseUrl}/{z}/{x}/{y}.png`, { ...options, crossOrigin: true })
-    : new StoredTileLayer(source.directory, options);
+  const layer =
+    'baseUrl' in source
+      ? new TileLayer(`${source.baseUrl}/{z}/{x}/{y}.png`, { ...options, crossOrigin: true })
+      : new StoredTileLayer(source.directory, options);
+  return layer.on('tileloadstart', resetBlendMode);
 }
