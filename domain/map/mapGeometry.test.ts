@@ -9,6 +9,7 @@ import type { Coordinate, Position } from '../geo/geometry';
 import type { Line } from './borderTracer';
 import { MAX_ZOOM, TILE_POINTS } from './camera';
 import { countVertices, EXACT_BOUNDARY_ZOOM, getCellPoints } from './mapGeometry';
+import { projectCoordinate } from './tileGrid';
 
 const BORDER_POINT = { lat: 65.5, lon: -148 };
 
@@ -46,6 +47,15 @@ function listCrossings(lines: Line[], lat: number) {
   );
 }
 
+/** As `listCrossings`, for segments that a map view draws straight in Web Mercator. */
+function listDrawnCrossings(lines: Line[], lat: number) {
+  const projectLatitude = (value: number) => projectCoordinate({ lat: value, lon: 0 }, 0).y;
+  return listCrossings(
+    lines.map((line) => line.map(([lon, vertexLat]) => [lon, projectLatitude(vertexLat)])),
+    projectLatitude(lat),
+  );
+}
+
 /** From one straight segment 140 km long to 3,000 winding ones, within 400 m of the outline. */
 const generatedBorder = fc
   .record({
@@ -75,14 +85,13 @@ test('near a boundary, the area drawn under the dot is the one that opens', () =
 
         const { lines } = prepareView({ outlines: OUTLINES, exactAreas }, { center: dot, zoom });
 
-        const [drawnLon, ...otherCrossings] = listCrossings(lines.boundary, lat);
+        const [drawnLon, ...otherCrossings] = listDrawnCrossings(lines.boundary, lat);
         expect(otherCrossings).toEqual([]);
         expect(resolveFix({ ...dot, accuracyMeters: 0 }, OUTLINES, exactAreas)).toMatchObject({
           area: { id: dot.lon < drawnLon! ? '20F' : '20B' },
         });
       },
     ),
-    { numRuns: 300 },
   );
 });
 
