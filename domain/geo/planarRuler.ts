@@ -24,12 +24,15 @@ export function wrapLongitude(degrees: number): number {
 export function createPlanarRuler({ lat, lon }: Coordinate): PlanarRuler {
   const ruler = new CheapRuler(lat, 'meters');
   const origin: Position = [lon, lat];
+  const metersPerLon = ruler.distance(origin, [lon + 1, lat]);
+  const metersPerLat = ruler.distance(origin, [lon, lat + 1]);
 
   return {
     measureToBox: ({ west, south, east, north }) => {
       const lonGap = Math.abs(wrapLongitude((west + east) / 2 - lon)) - (east - west) / 2;
-      const latGap = Math.max(south - lat, lat - north, 0);
-      return ruler.distance(origin, [lon + Math.max(lonGap, 0), lat + latGap]);
+      const x = lonGap > 0 ? lonGap * metersPerLon : 0;
+      const y = Math.max(south - lat, lat - north, 0) * metersPerLat;
+      return Math.sqrt(x * x + y * y);
     },
     measureToLine: (line) => ruler.pointOnLine(line, origin).dist,
   };
