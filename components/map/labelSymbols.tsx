@@ -6,7 +6,7 @@ import {
 import type { PlaceLabelKind } from '@ptarmigan/domain/map/labelledPlaces';
 import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SPECIAL_AREA_APPEARANCES } from '@/components/regulations/specialAreaText';
 import { Icon } from '@/components/ui/Icon';
@@ -32,6 +32,8 @@ const PLACE_COLORS: Record<PlaceLabelKind, ColorName> = {
 };
 
 const PLACE_MARK_SIZE = 7;
+/** At this offset, a name touches its mark. */
+const MIN_NAME_OFFSET = (PLACE_MARK_SIZE + LINE_HEIGHT_POINTS) / 2;
 
 interface AreaLabelProps {
   text: string;
@@ -54,10 +56,20 @@ interface LabelProps<Kind> {
   text: string;
 }
 
-const PlaceLabel = memo(function PlaceLabel({ kind, text }: LabelProps<PlaceLabelKind>): ReactNode {
+const PlaceLabel = memo(function PlaceLabel({
+  kind,
+  text,
+  nameOffset = MIN_NAME_OFFSET + 1,
+}: LabelProps<PlaceLabelKind> & Pick<MapLabel, 'nameOffset'>): ReactNode {
+  const gap = Math.abs(nameOffset) - MIN_NAME_OFFSET;
+  // The padding balances the name, which puts the mark at the centre.
+  const layout: ViewStyle =
+    nameOffset > 0
+      ? { gap, paddingTop: LINE_HEIGHT_POINTS + gap }
+      : { gap, paddingBottom: LINE_HEIGHT_POINTS + gap, flexDirection: 'column-reverse' };
   return (
     // A map library sizes a marker by its first native child, so this view must not be flattened.
-    <View collapsable={false} style={styles.place}>
+    <View collapsable={false} style={[styles.place, layout]}>
       <View style={[styles.mark, styles[kind]]} />
       <Text
         variant={kind === 'community' ? 'chip' : 'tabLabel'}
@@ -88,7 +100,7 @@ const SpecialAreaLabel = memo(function SpecialAreaLabel({
 });
 
 export function createLabelSymbol(
-  { id, kind, text, coordinate }: MapLabel,
+  { id, kind, text, coordinate, nameOffset }: MapLabel,
   selectedIds: string[],
   downloadedIds: string[],
 ): MapSymbol {
@@ -104,7 +116,7 @@ export function createLabelSymbol(
       case 'info':
         return <SpecialAreaLabel kind={kind} text={text} />;
       default:
-        return <PlaceLabel kind={kind} text={text} />;
+        return <PlaceLabel kind={kind} text={text} nameOffset={nameOffset} />;
     }
   }
   return { id, coordinate, zIndex: 1, content: renderContent() };
@@ -118,8 +130,7 @@ const styles = StyleSheet.create({
     borderColor: colors.mapBoundary,
   },
   specialArea: { alignItems: 'center', maxWidth: MAX_LABEL_WIDTH_POINTS },
-  // The padding balances the text, which puts the mark at the centre.
-  place: { alignItems: 'center', gap: 1, paddingTop: LINE_HEIGHT_POINTS + 1 },
+  place: { alignItems: 'center' },
   name: {
     lineHeight: LINE_HEIGHT_POINTS,
     paddingHorizontal: 2,

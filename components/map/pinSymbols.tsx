@@ -40,14 +40,13 @@ export function computePinBoxes(
   viewport: ViewportSize,
 ): ScreenBox[] {
   const pins = [
-    // The lower half may cover a place's mark, which leaves the name below the mark readable.
-    { coordinate: position, top: -PIN_RADIUS, bottom: 1 },
-    { coordinate: marker, top: -MARKER_HEIGHT, bottom: PIN_RADIUS },
+    { coordinate: position, top: -PIN_RADIUS },
+    { coordinate: marker, top: -MARKER_HEIGHT },
   ];
-  return pins.flatMap(({ coordinate, top, bottom }) => {
+  return pins.flatMap(({ coordinate, top }) => {
     if (!coordinate) return [];
     const { x, y } = projectToViewport(coordinate, camera, viewport);
-    return { left: x - PIN_RADIUS, top: y + top, right: x + PIN_RADIUS, bottom: y + bottom };
+    return { left: x - PIN_RADIUS, top: y + top, right: x + PIN_RADIUS, bottom: y + PIN_RADIUS };
   });
 }
 

@@ -12,6 +12,8 @@ export interface MapLabel {
   kind: 'area' | PlaceLabelKind | SpecialArea['effect'];
   text: string;
   coordinate: Coordinate;
+  /** From a place's mark down to the centre of its name, in points, if the name has been moved. */
+  nameOffset?: number;
 }
 
 /** In points from the viewport's top left corner. */
@@ -41,7 +43,7 @@ const PLACE_METRICS = {
   extraWidth: 6,
   extraHeight: 8,
   offsetY: 8,
-  gap: 1,
+  gap: 6,
 };
 const FEATURE_METRICS = { ...PLACE_METRICS, characterWidth: 5.8, gap: 14 };
 const SPECIAL_METRICS = {
@@ -79,7 +81,9 @@ export function measureLabel({ kind, text }: Pick<MapLabel, 'kind' | 'text'>): V
 
 /** The box of `label` when its coordinate is drawn at `x`, `y`. */
 export function computeLabelBox(label: MapLabel, { x, y }: ScreenPoint): ScreenBox {
-  const { width, height } = measureLabel(label);
-  const top = y + LABEL_METRICS[label.kind].offsetY - height / 2;
+  const { width, height: fullHeight } = measureLabel(label);
+  // A moved name leaves its mark behind, where the position's dot may cover it.
+  const height = label.nameOffset === undefined ? fullHeight : LINE_HEIGHT_POINTS;
+  const top = y + (label.nameOffset ?? LABEL_METRICS[label.kind].offsetY) - height / 2;
   return { left: x - width / 2, top, right: x + width / 2, bottom: top + height };
 }

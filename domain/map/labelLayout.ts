@@ -1,13 +1,7 @@
 import type { BoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Polygon } from '../geo/geometry';
 import { formatPlaceName } from '../search/placeNames';
-import {
-  computeViewBox,
-  projectToPoints,
-  unprojectFromPoints,
-  type MapCamera,
-  type ViewportSize,
-} from './camera';
+import { computeViewBox, projectToPoints, type MapCamera, type ViewportSize } from './camera';
 import { listLabelAnchors } from './labelAnchors';
 import {
   computeLabelBox,
@@ -32,16 +26,17 @@ const MAX_LABEL_COUNT = 60;
 const LANDMARK_TOWN_COUNT = 7;
 const PLACE_PRECEDENCE: PlaceLabelKind[][] = [['community'], ['peak', 'water'], ['landform']];
 const MARKED_PLACE_METERS = 10;
-const POSITION_DOT_SIZE = { width: 20, height: 20 };
-/** The lowest that a mark can be and still lie beneath the position's dot. */
-const HIDDEN_MARK_OFFSET_POINTS = 5;
+/** Around the position, the marks whose names its dot could cover. */
+const POSITION_SURROUNDINGS = { width: 100, height: 70 };
+/** Below the mark, above it, and below the dot. */
+const NAME_OFFSETS_POINTS = [12, -12, 18, 23];
 const COMMUNITY_ZOOM = 6;
 /** From this zoom, every place may be named. */
 const FEATURE_ZOOM = 8.5;
 
 interface LabelSources extends Pick<MapGeometry, 'areaShapes' | 'specialAreaShapes'> {
   places: LabelledPlaces;
-  /** The places under these two pins are named before anything else. */
+  /** The places at these two pins are named before anything else. */
   marker: Coordinate | null;
   position: Coordinate | null;
   /** What controls and symbols cover. */
@@ -61,6 +56,12 @@ function hasRoom(box: ScreenBox, gap: number, occupiedBoxes: ScreenBox[]): boole
 
 function isInViewport({ left, top, right, bottom }: ScreenBox, viewport: ViewportSize): boolean {
   return left >= 0 && top >= 0 && right <= viewport.width && bottom <= viewport.height;
+}
+
+/** The id has no coordinate, so a place that two imported files both list is named once. */
+function createPlaceLabel({ kind, name, lat, lon }: LabelledPlace): MapLabel {
+  const text = formatPlaceName(name);
+  return { id: `${kind}/${text}`, kind, text, coordinate: { lat, lon } };
 }
 
 /** The places in `viewBox` that `zoom` may name, most important first. A main town is listed twice. */
@@ -96,21 +97,19 @@ export function layOutLabels(
   const labelsById = new Map<string, MapLabel>();
   const occupiedBoxes: ScreenBox[] = [];
 
-  function addLabel(label: MapLabel): boolean {
+  function addLabel(label: MapLabel, gap = LABEL_METRICS[label.kind].gap): boolean {
     if (labelsById.size === MAX_LABEL_COUNT || labelsById.has(label.id)) return false;
     const { x, y } = projectToPoints(label.coordinate, camera.zoom);
     const box = computeLabelBox(label, { x: x - viewportLeft, y: y - viewportTop });
     if (!isInViewport(box, viewport)) return false;
-    if (!hasRoom(box, LABEL_METRICS[label.kind].gap, occupiedBoxes)) return false;
+    if (!hasRoom(box, gap, occupiedBoxes)) return false;
     labelsById.set(label.id, label);
     occupiedBoxes.push(box);
     return true;
   }
 
-  // The id has no coordinate, so a place that two imported files both list is named once.
-  function addPlaceLabel({ kind, name, lat, lon }: LabelledPlace): void {
-    const text = formatPlaceName(name);
-    addLabel({ id: `${kind}/${text}`, kind, text, coordinate: { lat, lon } });
+  function addPlaceLabel(place: LabelledPlace): void {
+    addLabel(createPlaceLabel(place));
   }
 
   function addAreaLabel(
@@ -127,22 +126,19 @@ export function layOutLabels(
     anchors.some((coordinate) => addLabel({ id, kind, text, coordinate }));
   }
 
-  /** The position's dot hides the mark of a place beneath it, and would hide its name too. */
-  function addLabelBelowPosition(coordinate: Coordinate): void {
-    const dotBox = computeViewBox({ center: coordinate, zoom: camera.zoom }, POSITION_DOT_SIZE);
-    const [place] = filterPlacesInBox(candidatePlaces, dotBox);
-    if (!place) return;
-    const { x, y } = projectToPoints(coordinate, camera.zoom);
-    addPlaceLabel({
-      ...place,
-      ...unprojectFromPoints({ x, y: y + HIDDEN_MARK_OFFSET_POINTS }, camera.zoom),
-    });
+  function addCommunityBeside(center: Coordinate): void {
+    const box = computeViewBox({ center, zoom: camera.zoom }, POSITION_SURROUNDINGS);
+    const [place] = filterPlacesInBox(candidatePlaces, box);
+    if (place?.kind !== 'community') return;
+    NAME_OFFSETS_POINTS.some((nameOffset) =>
+      addLabel({ ...createPlaceLabel(place), nameOffset }, 0),
+    );
   }
 
   const markedPlace = marker && findNearestPlace(places, marker, MARKED_PLACE_METERS)?.place;
   if (markedPlace) addPlaceLabel(markedPlace);
-  if (position) addLabelBelowPosition(position);
   occupiedBoxes.push(...coveredBoxes);
+  if (position) addCommunityBeside(position);
 
   places.mainTowns.slice(0, LANDMARK_TOWN_COUNT).forEach(addPlaceLabel);
   for (const { area, polygons } of areaShapes) {

@@ -11,8 +11,8 @@ import { createCellGrid, simplifyPolygon, type CellGrid } from './simplifyPolygo
 /** Below this zoom, an outline's error is smaller than the position's dot. */
 export const EXACT_BOUNDARY_ZOOM = 9.5;
 const FULL_DETAIL_ZOOM = 11;
-/** Below this zoom, special areas would bury the units. */
-const SPECIAL_AREA_ZOOM = 6.75;
+/** Below these zooms, special areas would bury the units. */
+const SPECIAL_AREA_ZOOMS = { closed: 6.5, restricted: 6.5, info: 7.75 };
 /** Below this zoom, lines are thin and downloads are tinted. From it, people read the ground. */
 const GROUND_ZOOM = 5;
 /** Leaves room below 10,000 for the position's accuracy ring. */
@@ -105,7 +105,7 @@ function traceSpecialAreas(
   grid: CellGrid,
 ): { shapes: AreaShape<SpecialArea>[]; lines: Record<Effect, Line[]> } {
   const shownAreas = specialAreas.filter(
-    ({ id }) => window.zoom >= SPECIAL_AREA_ZOOM || selectedIds.includes(id),
+    ({ id, effect }) => window.zoom >= SPECIAL_AREA_ZOOMS[effect] || selectedIds.includes(id),
   );
   const shapes = buildAreaShapes(shownAreas, window, grid);
   const traceBorders = createBorderTracer(window, grid);
@@ -175,15 +175,14 @@ export function prepareMapGeometry(sources: MapSources, window: DrawingWindow): 
   const { lines, areaShapes, specialAreaShapes } = prepareLines(sources, window, cellPoints);
 
   const areDownloadsTinted = window.zoom < GROUND_ZOOM && selectedIds.length === 0;
+  // Its tint could be taken for that of a restricted area.
+  const isSelectionTinted = window.zoom < SPECIAL_AREA_ZOOMS.restricted;
   const fills = {
     downloaded: listPolygons(
       areaShapes,
       ({ id }) => areDownloadsTinted && downloadedIds.includes(id),
     ),
-    selected: listPolygons(
-      areaShapes,
-      ({ id }) => window.zoom < SPECIAL_AREA_ZOOM && selectedIds.includes(id),
-    ),
+    selected: listPolygons(areaShapes, ({ id }) => isSelectionTinted && selectedIds.includes(id)),
     closed: listPolygons(specialAreaShapes, ({ effect }) => effect === 'closed'),
     restricted: listPolygons(specialAreaShapes, ({ effect }) => effect === 'restricted'),
   };
