@@ -49,6 +49,9 @@ function PositionSummary({
     text: describeNearbySpecialArea(nearbyArea),
     tone: SPECIAL_AREA_APPEARANCES[nearbyArea.specialArea.effect].tone,
   }));
+  if (specialAreas.status === 'loading') {
+    warnings.push({ text: 'Checking for closed areas', tone: 'supporting' });
+  }
   if (specialAreas.status === 'missing') {
     warnings.push({ text: 'Closed areas are not on this phone yet', tone: 'amber' });
   }
