@@ -8,6 +8,12 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/**
+ * For money that an order could not accept. `unverified` means that the order was cancelled while
+ * no processor was set, so its card may have been charged.
+ */
+export const REFUND_STATUSES = ['unverified', 'due', 'refunded'] as const;
+
 /** An order never leaves any other status. */
 export const OPEN_ORDER_STATUSES: OrderStatus[] = ['created', 'awaiting_payment', 'paid'];
 

@@ -1,5 +1,5 @@
 import type { CartItem, Declaration } from '@ptarmigan/domain/store/order';
-import { ORDER_STATUSES } from '@ptarmigan/domain/store/orderStatus';
+import { ORDER_STATUSES, REFUND_STATUSES } from '@ptarmigan/domain/store/orderStatus';
 import { sql } from 'drizzle-orm';
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -7,7 +7,7 @@ import { accounts } from '../accounts/tables';
 import { customers } from '../customers/tables';
 import { timestamptz } from '../database/columns';
 
-export const NEEDS_SWEEP = sql`status in ('awaiting_payment', 'paid') or refund_status = 'due'`;
+export const NEEDS_SWEEP = sql`status in ('awaiting_payment', 'paid') or refund_status in ('unverified', 'due')`;
 
 export const orders = pgTable(
   'orders',
@@ -30,16 +30,20 @@ export const orders = pgTable(
     paymentToken: text().notNull().unique('orders_payment_token_unique'),
     /** Null until the processor has a payment for the order. */
     paymentRef: text(),
-    /** Set if money arrived that the order could not accept. */
-    refundStatus: text({ enum: ['due', 'refunded'] }),
+    refundStatus: text({ enum: REFUND_STATUSES }),
     credentialIds: uuid().array().notNull(),
     createdAt: timestamptz().notNull(),
     paidAt: timestamptz(),
     sweptAt: timestamptz().notNull(),
+    /** When to send the receipt or the notice of a refund. Null if there is nothing to send. */
+    mailDueAt: timestamptz(),
   },
   (table) => [
     index('orders_customer_index').on(table.customerId),
     index('orders_sweep_index').on(table.sweptAt).where(NEEDS_SWEEP),
+    index('orders_mail_index')
+      .on(table.mailDueAt)
+      .where(sql`mail_due_at is not null`),
   ],
 );
 
