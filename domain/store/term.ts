@@ -29,6 +29,12 @@ export interface ValidityPeriod {
   validTo: CalendarDate | null;
 }
 
+/** From 1 November, the first day of next year's annual products. Null before then. */
+export function getAdvanceStartDate(today: CalendarDate): CalendarDate | null {
+  const year = getYear(today);
+  return today >= createCalendarDate(year, 11, 1) ? createCalendarDate(year + 1, 1, 1) : null;
+}
+
 /** The period of a product issued `today`. It never starts earlier, whatever `startDate` is. */
 export function getValidityPeriod(
   term: Term,
