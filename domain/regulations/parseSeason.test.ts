@@ -60,11 +60,11 @@ test.each([
   });
 });
 
-test('hard case 20: 29 February is kept in a leap year', () => {
+test('29 February is kept in a leap year', () => {
   expect(formatPeriods('Feb. 1-29', 2023)).toBe('2024-02-01/2024-02-29');
 });
 
-test('hard case 20: a season ending 29 February ends on the 28th in a common year', () => {
+test('a season ending 29 February ends on the 28th in a common year', () => {
   expect(formatPeriods('Feb. 1-29', 2026)).toBe('2027-02-01/2027-02-28');
 });
 
