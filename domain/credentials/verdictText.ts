@@ -1,3 +1,5 @@
+import { formatDate } from '../dates/calendarDate';
+import { isSingleUse } from '../harvests/harvest';
 import { CREDENTIAL_STATUS_LABELS } from './status';
 import type { Verification } from './verifyCode';
 
@@ -22,20 +24,21 @@ export const VERDICT_TEXTS: Record<Verification['verdict'], VerdictText> = {
   },
   used: {
     label: CREDENTIAL_STATUS_LABELS.used,
-    explanation: 'A harvest has been reported on it. It does not cover another animal.',
+    explanation: 'Its report has been filed. It does not cover another animal.',
   },
   revoked: {
     label: CREDENTIAL_STATUS_LABELS.revoked,
     explanation: 'The code is genuine, but the agency has revoked it.',
   },
   withdrawn: {
-    label: CREDENTIAL_STATUS_LABELS.revoked,
+    label: 'Replaced',
     explanation:
-      'The agency has replaced this code. Its rightful holder gets the new one by opening the app with a connection.',
+      'This code is no longer valid. Its rightful holder gets its replacement by opening the app with a connection.',
   },
   malformed: {
-    label: 'Not genuine',
-    explanation: 'This is not a licence code, or part of it is missing.',
+    label: 'Not a code',
+    explanation:
+      'This is not a licence code, or part of it is missing. A number cannot be looked up here: scan the code on the holder’s screen.',
   },
   badSignature: {
     label: 'Not genuine',
@@ -52,3 +55,24 @@ export const VERDICT_TEXTS: Record<Verification['verdict'], VerdictText> = {
       'This phone does not have the key for this code, which may still be genuine. Check again with a connection.',
   },
 };
+
+// A code gives a stamp the same kind as a hunt permit, so only the name distinguishes them.
+const STAMP_NAME_PATTERN = /\bstamp\b/i;
+
+/** Null if the credential is never validated, or if the list does not cover its code. */
+export function describeValidation(verification: Verification): VerdictText | null {
+  if (verification.fields === null) return null;
+  const { verdict, fields, validationDate } = verification;
+  if (validationDate !== null) {
+    return {
+      label: `Validated ${formatDate(validationDate)}`,
+      explanation: 'It covers the animal taken on that day, and no other.',
+    };
+  }
+  if (!isSingleUse(fields) || STAMP_NAME_PATTERN.test(fields.type)) return null;
+  if (verdict !== 'active' && verdict !== 'used') return null;
+  return {
+    label: 'No validation has reached the agency',
+    explanation: 'One may still be on the holder’s phone or paper.',
+  };
+}

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { timestampSchema } from '../api';
+import type { RevocationList } from './revocationList';
 
 const PUBLIC_KEY_TEXT_LENGTH = 43;
 
@@ -19,21 +19,8 @@ export const publicKeySetSchema = v.object({
 });
 export type PublicKeySet = v.InferOutput<typeof publicKeySetSchema>;
 
-/** The body of `GET /revocations`: hexadecimal serials of unexpired codes that are not valid. */
-export const revocationListSchema = v.object({
-  issuer: v.string(),
-  serverTime: timestampSchema,
-  revoked: v.array(v.string()),
-  used: v.array(v.string()),
-  /** Replaced by a code with another serial. */
-  withdrawn: v.array(v.string()),
-});
-export type RevocationList = v.InferOutput<typeof revocationListSchema>;
-export type Revocations = Omit<RevocationList, 'issuer'>;
-
 /** Everything that a verifier needs from the server to check codes offline. */
-export const verificationDataSchema = v.object({
-  keySet: publicKeySetSchema,
-  revocations: revocationListSchema,
-});
-export type VerificationData = v.InferOutput<typeof verificationDataSchema>;
+export interface VerificationData {
+  keySet: PublicKeySet;
+  revocations: RevocationList;
+}

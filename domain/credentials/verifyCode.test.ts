@@ -5,14 +5,18 @@ import { expect, test } from 'vitest';
 import storedCode from '@/test/fixtures/signed-code-v1.json';
 import { createTestKey, SAMPLE_FIELDS } from '@/test/support/signedCodes';
 
+import type { SerialGroup } from './revocationList';
 import { encodeSignedCode } from './signedCode';
-import { publicKeySetSchema, type PublicKeySet, type Revocations } from './verificationData';
+import { describeValidation } from './verdictText';
+import { publicKeySetSchema, type PublicKeySet } from './verificationData';
 import { verifyCode } from './verifyCode';
 
 const agencyKey = createTestKey();
 const CODE = await encodeSignedCode(SAMPLE_FIELDS, agencyKey.signer);
 
-interface Overrides extends Partial<Revocations> {
+interface Overrides {
+  serverTime?: string;
+  groups?: SerialGroup[];
   keySet?: PublicKeySet;
   isDataCurrent?: boolean;
   deviceTime?: string;
@@ -24,15 +28,17 @@ function checkCode(text: string, overrides: Overrides = {}) {
     isDataCurrent = false,
     deviceTime = '2027-07-01T20:00:00Z',
     serverTime = '2026-12-20T20:00:00Z',
-    revoked = [],
-    used = [],
-    withdrawn = [],
+    groups = [],
   } = overrides;
   return verifyCode(text, {
-    data: { keySet, revocations: { serverTime, revoked, used, withdrawn } },
+    data: { keySet, revocations: { serverTime, groups } },
     isDataCurrent,
     deviceTime: new Date(deviceTime),
   });
+}
+
+function listSampleSerial(status: SerialGroup['status'], validationDate: string | null = null) {
+  return [{ status, validationDate, validTo: null, serials: [SAMPLE_FIELDS.serial] }];
 }
 
 test('a code stored by release 1.0 verifies with its stored keys', () => {
@@ -57,8 +63,31 @@ test('a permanent code does not expire', async () => {
   expect(checkCode(code, { deviceTime: '2090-01-01T00:00:00Z' }).verdict).toBe('active');
 });
 
-test.each(['revoked', 'used', 'withdrawn'])('a serial listed as %s gets that verdict', (list) => {
-  expect(checkCode(CODE, { [list]: [SAMPLE_FIELDS.serial] }).verdict).toBe(list);
+test.each(['revoked', 'used', 'withdrawn', 'active'] as const)(
+  'a serial listed as %s gets that verdict',
+  (status) => {
+    expect(checkCode(CODE, { groups: listSampleSerial(status) }).verdict).toBe(status);
+  },
+);
+
+test.each([
+  ['harvestTicket', 'Moose harvest ticket', '2027-06-10', 'Validated Jun 10, 2027'],
+  ['harvestTicket', 'Moose harvest ticket', null, 'No validation has reached the agency'],
+  ['permit', 'RM049 moose registration permit', null, 'No validation has reached the agency'],
+  ['permit', 'Resident king salmon stamp', null, undefined],
+  ['hunting', 'Resident hunting licence', null, undefined],
+] as const)('a %s named "%s", validated on %s, reads %s', async (kind, type, date, expected) => {
+  const code = await encodeSignedCode({ ...SAMPLE_FIELDS, kind, type }, agencyKey.signer);
+  const groups = date === null ? [] : listSampleSerial('active', date);
+  expect(describeValidation(checkCode(code, { groups }))?.label).toBe(expected);
+});
+
+test('nothing is claimed about the validation of an expired ticket', async () => {
+  const code = await encodeSignedCode(
+    { ...SAMPLE_FIELDS, kind: 'harvestTicket' },
+    agencyKey.signer,
+  );
+  expect(describeValidation(checkCode(code, { deviceTime: '2028-02-01T00:00:00Z' }))).toBeNull();
 });
 
 test('a device clock behind the list does not revive an expired code', () => {

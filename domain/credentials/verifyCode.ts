@@ -3,20 +3,26 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import { base64urlnopad } from '@scure/base';
 
 import { getAlaskaDate } from '../dates/alaskaTime';
+import type { CalendarDate } from '../dates/calendarDate';
+import type { RevocationList } from './revocationList';
 import { decodeSignedCode, type SignedFields } from './signedCode';
 import { getCredentialStatus, type CredentialStatus } from './status';
-import type { PublicKeySet, Revocations } from './verificationData';
+import type { PublicKeySet } from './verificationData';
 
 /** Only a code with a correct signature has `fields`. */
 type Outcome =
-  | { verdict: CredentialStatus | 'withdrawn'; fields: SignedFields }
+  | {
+      verdict: CredentialStatus | 'withdrawn';
+      fields: SignedFields;
+      validationDate: CalendarDate | null;
+    }
   | { verdict: 'malformed' | 'badSignature' | 'unknownKey' | 'cannotCheck'; fields: null };
 
 export type Verification = Outcome & { checkedAt: Date };
 
 interface VerificationOptions {
   /** Null if it has never been downloaded. */
-  data: { keySet: PublicKeySet; revocations: Revocations } | null;
+  data: { keySet: PublicKeySet; revocations: Pick<RevocationList, 'serverTime' | 'groups'> } | null;
   /** True if `data` came from the server for this check, rather than from storage. */
   isDataCurrent: boolean;
   deviceTime: Date;
@@ -38,17 +44,6 @@ function getCheckTime({ data, isDataCurrent, deviceTime }: VerificationOptions):
   return isDataCurrent || deviceTime < serverTime ? serverTime : deviceTime;
 }
 
-function getGenuineVerdict(
-  fields: SignedFields,
-  revocations: Revocations,
-  checkedAt: Date,
-): CredentialStatus | 'withdrawn' {
-  if (revocations.revoked.includes(fields.serial)) return 'revoked';
-  if (revocations.withdrawn.includes(fields.serial)) return 'withdrawn';
-  const status = revocations.used.includes(fields.serial) ? 'used' : 'active';
-  return getCredentialStatus({ ...fields, status }, getAlaskaDate(checkedAt));
-}
-
 /** Checks the signature, revocation status and dates of scanned or pasted `text`. */
 export function verifyCode(text: string, options: VerificationOptions): Verification {
   const { data, isDataCurrent } = options;
@@ -66,5 +61,10 @@ export function verifyCode(text: string, options: VerificationOptions): Verifica
   }
 
   const { fields } = code;
-  return { verdict: getGenuineVerdict(fields, data.revocations, checkedAt), fields, checkedAt };
+  const group = data.revocations.groups.find(({ serials }) => serials.includes(fields.serial));
+  const status = group?.status ?? 'active';
+  const today = getAlaskaDate(checkedAt);
+  const verdict =
+    status === 'withdrawn' ? status : getCredentialStatus({ ...fields, status }, today);
+  return { verdict, fields, validationDate: group?.validationDate ?? null, checkedAt };
 }

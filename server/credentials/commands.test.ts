@@ -52,7 +52,7 @@ describe('verify', () => {
   test('exits with 1 for text that is not a code', async ({ backend }) => {
     expect(await backend.runAdmin('verify', 'PT1:HELLO')).toMatchObject({
       exitCode: 1,
-      stdout: expect.stringMatching(/^Not genuine\n/),
+      stdout: expect.stringMatching(/^Not a code\n/),
     });
   });
 });

@@ -1,13 +1,14 @@
 import { describeSignedFields } from '@ptarmigan/domain/credentials/describeFields';
-import { VERDICT_TEXTS } from '@ptarmigan/domain/credentials/verdictText';
+import { describeValidation, VERDICT_TEXTS } from '@ptarmigan/domain/credentials/verdictText';
 import { verifyCode } from '@ptarmigan/domain/credentials/verifyCode';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { CommanderError, type Command } from 'commander';
 
 import type { AdminContext } from '../admin/context';
 import { createReasonOption } from '../admin/reasonOption';
+import { listRevocations } from '../verify/revocationQueries';
 import { deleteOlderKeys, rotateSigningKey, signAllCredentials } from './keyRotation';
-import { listRevocations, revokeCredential } from './revocations';
+import { revokeCredential } from './revocations';
 import { listPublicKeys } from './signingKeys';
 
 interface RotateOptions {
@@ -50,7 +51,8 @@ async function runVerify(context: AdminContext, code: string): Promise<void> {
   const db = await context.getDatabase();
   const now = context.clock.getTime();
   const data = { keySet: await listPublicKeys(db), revocations: await listRevocations(db, now) };
-  const { verdict, fields } = verifyCode(code, { data, isDataCurrent: true, deviceTime: now });
+  const verification = verifyCode(code, { data, isDataCurrent: true, deviceTime: now });
+  const { verdict, fields } = verification;
 
   const { label, explanation } = VERDICT_TEXTS[verdict];
   context.printLine(`${label}\n${explanation}`);
@@ -60,6 +62,8 @@ async function runVerify(context: AdminContext, code: string): Promise<void> {
       context.printLine(`${field.label}: ${field.value}`);
     }
   }
+  const validation = describeValidation(verification);
+  if (validation) context.printLine(validation.label);
   // Sets the exit code and prints nothing more.
   if (verdict !== 'active') throw new CommanderError(1, 'verify.notValid', label);
 }

@@ -92,7 +92,7 @@ test.for<RowOverrides>([
   const replacement = await importLicence(backend, overrides);
 
   expect(replacement.id).toBe(original.id);
-  expect(await getVerdictLabel(backend, original.signedPayload)).toBe('Revoked');
+  expect(await getVerdictLabel(backend, original.signedPayload)).toBe('Replaced');
   expect(await getVerdictLabel(backend, replacement.signedPayload)).toBe('Valid');
 });
 

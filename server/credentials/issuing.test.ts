@@ -83,7 +83,7 @@ test('unlink withdraws the old code and signs a valid one', async ({ backend }) 
   await backend.runAdmin('unlink', account.email);
 
   const replacement = await loadCredential(backend, number);
-  expect(await getVerdictLabel(backend, signedPayload)).toBe('Revoked');
+  expect(await getVerdictLabel(backend, signedPayload)).toBe('Replaced');
   expect(await getVerdictLabel(backend, replacement.signedPayload)).toBe('Valid');
 });
 
@@ -98,6 +98,6 @@ test('a changed name withdraws the old code and signs the new name', async ({ ba
 
   const replacement = await loadCredential(backend, number);
   const { stdout } = await backend.runAdmin('verify', replacement.signedPayload);
-  expect(await getVerdictLabel(backend, signedPayload)).toBe('Revoked');
+  expect(await getVerdictLabel(backend, signedPayload)).toBe('Replaced');
   expect(stdout).toMatch(/^Valid\n.*Name: Ada Lindqvist\n/s);
 });

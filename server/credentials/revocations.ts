@@ -1,42 +1,16 @@
-import type { Revocations } from '@ptarmigan/domain/credentials/verificationData';
-import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
-import { and, eq, gte, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { customers } from '../customers/tables';
 import type { Database } from '../database/connection';
 import { OperatorError } from '../operatorError';
-import { credentials, withdrawnSerials } from './tables';
-
-type SerialLists = Pick<Revocations, 'revoked' | 'used' | 'withdrawn'>;
+import { credentials } from './tables';
 
 interface RevokedCredential {
   number: string;
   type: string;
   holderName: string;
   wasAlreadyRevoked: boolean;
-}
-
-/** Lists the serials of codes that are not valid although they have not expired at `now`. */
-export async function listRevocations(db: Database, now: Date): Promise<Revocations> {
-  const matchUnexpired = (validTo: Column): SQL | undefined =>
-    or(isNull(validTo), gte(validTo, getAlaskaDate(now)));
-
-  // One statement reads one snapshot, so a serial that moves between the tables is not missed.
-  const rows = await db
-    .select({ serial: credentials.serial, list: sql<keyof SerialLists>`${credentials.status}` })
-    .from(credentials)
-    .where(and(ne(credentials.status, 'active'), matchUnexpired(credentials.validTo)))
-    .unionAll(
-      db
-        .select({ serial: withdrawnSerials.serial, list: sql<keyof SerialLists>`'withdrawn'` })
-        .from(withdrawnSerials)
-        .where(matchUnexpired(withdrawnSerials.validTo)),
-    );
-
-  const lists: SerialLists = { revoked: [], used: [], withdrawn: [] };
-  for (const { serial, list } of rows) lists[list].push(serial);
-  return { serverTime: now.toISOString(), ...lists };
 }
 
 export async function revokeCredential(db: Database, number: string): Promise<RevokedCredential> {

@@ -43,3 +43,5 @@ WHEN ((OLD."serial", OLD."status", OLD."validations", OLD."accepted_report", OLD
 EXECUTE FUNCTION "record_revocation_change"();--> statement-breakpoint
 CREATE TRIGGER "withdrawn_serials_insert_trigger" AFTER INSERT ON "withdrawn_serials" FOR EACH ROW
 EXECUTE FUNCTION "record_revocation_change"();
+--> statement-breakpoint
+INSERT INTO "revocation_versions" DEFAULT VALUES;

@@ -1,36 +1,36 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import type { RevocationList } from '@ptarmigan/domain/credentials/verificationData';
+import type { RevocationUpdate } from '@ptarmigan/domain/credentials/revocationList';
 
-import { listRevocations } from '../credentials/revocations';
 import type { ServerDependencies } from '../dependencies';
 import { createPublishedFile, type PublishedFile } from '../packages/publishedFiles';
+import { listRevocations } from './revocationQueries';
 
 /** A shorter list is cheap enough to read for every request. */
 export const MIN_CACHED_SERIAL_COUNT = 1000;
 export const CACHE_LIFETIME_MS = 10_000;
 
 /**
- * Returns a function that resolves to the body of `GET /revocations`. The route is public and a
- * season's list exceeds 1 MB, so concurrent requests share one read, and a long list is cached.
+ * Returns a function that resolves to the whole list, as `buildBody` lays it out. The routes are
+ * public and a season's list exceeds 1 MB, so concurrent requests share one read, and a long list
+ * is cached.
  */
-export function createRevocationsLoader({
-  db,
-  clock,
-  agencyName,
-}: ServerDependencies): () => Promise<PublishedFile> {
+export function createRevocationsLoader(
+  { db, clock, agencyName }: ServerDependencies,
+  buildBody: (list: RevocationUpdate) => object = (list) => list,
+): () => Promise<PublishedFile> {
   let cached: { file: PublishedFile; expiryTime: number } | undefined;
   let pendingFile: Promise<PublishedFile> | undefined;
 
   async function buildFile(now: Date): Promise<PublishedFile> {
-    const list: RevocationList = { issuer: agencyName, ...(await listRevocations(db, now)) };
-    const content = Buffer.from(JSON.stringify(list));
+    const list = { issuer: agencyName, ...(await listRevocations(db, now)) };
+    const content = Buffer.from(JSON.stringify(buildBody(list)));
     const file = {
       ...createPublishedFile(content, 'application/json'),
       gzippedContent: await promisify(gzip)(content),
     };
-    const serialCount = list.revoked.length + list.used.length + list.withdrawn.length;
+    const serialCount = list.groups.reduce((count, { serials }) => count + serials.length, 0);
     if (serialCount >= MIN_CACHED_SERIAL_COUNT) {
       cached = { file, expiryTime: now.getTime() + CACHE_LIFETIME_MS };
     }

@@ -1,9 +1,18 @@
-import { revocationListSchema } from '@ptarmigan/domain/credentials/verificationData';
+import {
+  revocationUpdateSchema,
+  serialListsSchema,
+  type RevocationList,
+  type SerialGroup,
+  type SerialLists,
+} from '@ptarmigan/domain/credentials/revocationList';
+import { uuidSchema } from '@ptarmigan/domain/schemas';
+import * as v from 'valibot';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { sendFile } from '../packages/sendFile';
 import { PAGE_ASSETS } from './pageAssets';
+import { listRevocationChanges } from './revocationQueries';
 import { createRevocationsLoader } from './revocationsFile';
 
 // Replaces Helmet's policy, whose upgrade-insecure-requests breaks the page over plain HTTP.
@@ -24,19 +33,53 @@ const PAGE_HEADERS = {
   'cache-control': 'no-cache, no-transform',
 };
 
-export function registerVerifyRoutes(server: ApiServer, dependencies: ServerDependencies): void {
-  const loadRevocationsFile = createRevocationsLoader(dependencies);
+function convertToSerialLists({ issuer, serverTime, groups }: RevocationList): SerialLists {
+  const listSerials = (status: SerialGroup['status']): string[] =>
+    groups.filter((group) => group.status === status).flatMap(({ serials }) => serials);
+  return {
+    issuer,
+    serverTime,
+    revoked: listSerials('revoked'),
+    used: listSerials('used'),
+    withdrawn: listSerials('withdrawn'),
+  };
+}
+
+function registerRevocationRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  const { db, clock, agencyName } = dependencies;
+  const loadSerialLists = createRevocationsLoader(dependencies, convertToSerialLists);
+  const loadCompleteUpdate = createRevocationsLoader(dependencies);
+
   server.get(
     '/revocations',
     {
       schema: {
         summary: 'List the serials of unexpired codes that are revoked, used or withdrawn',
-        response: { 200: revocationListSchema },
+        response: { 200: serialListsSchema },
       },
     },
-    async (_request, reply) => sendFile(reply, await loadRevocationsFile(), 'no-store'),
+    async (_request, reply) => sendFile(reply, await loadSerialLists(), 'no-store'),
   );
 
+  server.get(
+    '/revocations/changes',
+    {
+      schema: {
+        summary: 'List the changes to the revocation list after a cursor, with validation dates',
+        querystring: v.object({ since: v.optional(uuidSchema) }),
+        response: { 200: revocationUpdateSchema },
+      },
+    },
+    async ({ query: { since } }, reply) => {
+      const changes = since && (await listRevocationChanges(db, clock.getTime(), since));
+      if (changes) return { issuer: agencyName, ...changes };
+      return sendFile(reply, await loadCompleteUpdate(), 'no-store');
+    },
+  );
+}
+
+export function registerVerifyRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  registerRevocationRoutes(server, dependencies);
   for (const { url, contentType, loadBody } of PAGE_ASSETS) {
     server.get(url, { schema: { hide: true } }, async (_request, reply) => {
       const body = await loadBody();

@@ -1,5 +1,12 @@
 import {
-  verificationDataSchema,
+  applyRevocationUpdate,
+  revocationListSchema,
+  revocationUpdateSchema,
+  serialListsSchema,
+  type RevocationList,
+} from '@ptarmigan/domain/credentials/revocationList';
+import {
+  publicKeySetSchema,
   type VerificationData,
 } from '@ptarmigan/domain/credentials/verificationData';
 import * as v from 'valibot';
@@ -7,22 +14,67 @@ import * as v from 'valibot';
 // Cache Storage, because a season's revocation list can exceed the localStorage quota.
 const CACHE_NAME = 'verify-data';
 const CACHE_KEY = '/verify/data-v1';
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+const STALL_TIMEOUT_MS = 15_000;
 
+/** The first release stored the body of `GET /revocations`, which has no cursor and no dates. */
+const firstReleaseListSchema = v.pipe(
+  serialListsSchema,
+  v.transform(({ issuer, serverTime, ...lists }): RevocationList => {
+    const groups = (['revoked', 'used', 'withdrawn'] as const).map((status) => ({
+      status,
+      validationDate: null,
+      validTo: null,
+      serials: lists[status],
+    }));
+    return { issuer, serverTime, groups };
+  }),
+);
+
+const storedDataSchema = v.object({
+  keySet: publicKeySetSchema,
+  revocations: v.union([revocationListSchema, firstReleaseListSchema]),
+});
+
+/** Times out only if nothing arrives, because a whole list takes minutes on a slow link. */
 async function fetchJson(url: string): Promise<unknown> {
-  const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
-  return response.json();
+  const controller = new AbortController();
+  const startTimer = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  let timer = startTimer();
+  const progressStream = new TransformStream<Uint8Array, Uint8Array>({
+    transform: (chunk, output) => {
+      clearTimeout(timer);
+      timer = startTimer();
+      output.enqueue(chunk);
+    },
+  });
+  try {
+    const response = await fetch(url, { signal: controller.signal });
+    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
+    return await new Response(response.body?.pipeThrough(progressStream)).json();
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
-/** Returns null if the server is unreachable or something else, such as a portal, answers. */
-export async function downloadData(): Promise<VerificationData | null> {
+/**
+ * Fetches the keys, and what has changed in the list of `heldData`. Returns null if the server is
+ * unreachable or something else, such as a portal, answers.
+ */
+export async function downloadData(
+  heldData: VerificationData | null,
+): Promise<VerificationData | null> {
+  const heldList = heldData?.revocations;
+  const query = heldList?.cursor === undefined ? '' : `?since=${heldList.cursor}`;
   try {
-    const [keySet, revocations] = await Promise.all([
+    const [keySet, update] = await Promise.all([
       fetchJson('/.well-known/jwks.json'),
-      fetchJson('/revocations'),
+      fetchJson(`/revocations/changes${query}`),
     ]);
-    return v.parse(verificationDataSchema, { keySet, revocations });
+    return {
+      keySet: v.parse(publicKeySetSchema, keySet),
+      revocations: applyRevocationUpdate(heldList, v.parse(revocationUpdateSchema, update)),
+    };
   } catch {
     return null;
   }
@@ -32,7 +84,7 @@ export async function downloadData(): Promise<VerificationData | null> {
 export async function readStoredData(): Promise<VerificationData | null> {
   try {
     const response = await caches.match(CACHE_KEY, { cacheName: CACHE_NAME });
-    return v.parse(verificationDataSchema, await response?.json());
+    return v.parse(storedDataSchema, await response?.json());
   } catch {
     return null;
   }

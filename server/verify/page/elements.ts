@@ -18,6 +18,9 @@ export const elements = {
   holder: getElement('holder', HTMLElement),
   holderName: getElement('holder-name', HTMLElement),
   credentialType: getElement('credential-type', HTMLElement),
+  validation: getElement('validation', HTMLElement),
+  validationLabel: getElement('validation-label', HTMLElement),
+  validationExplanation: getElement('validation-explanation', HTMLElement),
   fields: getElement('fields', HTMLElement),
   checkedAt: getElement('checked-at', HTMLElement),
   controls: getElement('controls', HTMLFieldSetElement),
@@ -28,6 +31,9 @@ export const elements = {
   pasteForm: getElement('paste-form', HTMLFormElement),
   pasteInput: getElement('paste-input', HTMLTextAreaElement),
   pasteError: getElement('paste-error', HTMLElement),
+  stop: getElement('stop', HTMLElement),
+  stopResults: getElement('stop-results', HTMLElement),
+  endStopButton: getElement('end-stop-button', HTMLButtonElement),
   dataStatus: getElement('data-status', HTMLElement),
   listAge: getElement('list-age', HTMLElement),
   offlineStatus: getElement('offline-status', HTMLElement),
@@ -42,4 +48,11 @@ export const elements = {
 export function setText(element: HTMLElement, text: string): void {
   element.hidden = text === '';
   if (element.textContent !== text) element.textContent = text;
+}
+
+/** Strings among `children` become text, never markup. */
+export function createElement(tagName: string, ...children: (Node | string)[]): HTMLElement {
+  const element = document.createElement(tagName);
+  element.append(...children);
+  return element;
 }

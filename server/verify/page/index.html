@@ -89,10 +89,14 @@
         </div>
         <!-- A browser's translation service would receive the holder's details. -->
         <div id="holder" translate="no">
-          <p id="result-warning" class="notice warning" hidden></p>
+          <p id="result-warning" class="notice" hidden></p>
           <div>
             <h3 id="holder-name"></h3>
             <p id="credential-type"></p>
+          </div>
+          <div id="validation" class="notice">
+            <p id="validation-label"></p>
+            <p id="validation-explanation"></p>
           </div>
           <dl id="fields"></dl>
         </div>
@@ -129,6 +133,13 @@
           <p id="paste-error" role="alert" hidden></p>
         </form>
       </fieldset>
+
+      <section id="stop" aria-labelledby="stop-title" hidden>
+        <h2 id="stop-title">This stop</h2>
+        <div id="stop-results" translate="no"></div>
+        <button id="end-stop-button" type="button">End stop</button>
+        <p id="stop-note">Results are never saved. They clear 30 minutes after the last check.</p>
+      </section>
     </main>
 
     <dialog id="camera-dialog" aria-labelledby="camera-title">

@@ -18,7 +18,7 @@ function bindCodeInputs(verifier: Verifier): void {
     scanController.abort();
     scanController = new AbortController();
     const { signal } = scanController;
-    verifier.clearCheck();
+    verifier.clearCurrentCheck();
     setText(elements.scanError, '');
     setText(elements.pasteError, '');
 
@@ -95,5 +95,10 @@ if ('serviceWorker' in navigator && navigator.serviceWorker.controller) preloadQ
 void createVerifier(renderPage).then((verifier) => {
   bindCodeInputs(verifier);
   bindUpdateTriggers(verifier);
+  elements.endStopButton.addEventListener('click', () => {
+    verifier.clearAllChecks();
+    elements.pasteInput.value = '';
+    window.scrollTo(0, 0);
+  });
   elements.controls.disabled = false;
 });

@@ -3,40 +3,21 @@ import {
   type LabelledValue,
 } from '@ptarmigan/domain/credentials/describeFields';
 import type { SignedFields } from '@ptarmigan/domain/credentials/signedCode';
-import { VERDICT_TEXTS } from '@ptarmigan/domain/credentials/verdictText';
-import type { Verification } from '@ptarmigan/domain/credentials/verifyCode';
+import { describeValidation } from '@ptarmigan/domain/credentials/verdictText';
 import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
 import { MILLISECONDS_PER_DAY } from '@ptarmigan/domain/dates/calendarDate';
 import { formatAge } from '@ptarmigan/domain/dates/formatAge';
 
-import { elements, setText } from './elements';
-import type { DataState, VerifierState } from './verifier';
+import { describeCheck } from './describeCheck';
+import { createElement, elements, setText } from './elements';
+import { renderStop } from './renderStop';
+import type { Check, DataState, VerifierState } from './verifier';
 
 const STALE_LIST_AGE_MS = MILLISECONDS_PER_DAY;
 const CLOCK_SKEW_TOLERANCE_MS = 5 * 60_000;
 
-/** `tone` selects colours in styles.css, and `icon` a symbol in index.html. */
-const APPEARANCES: Record<Verification['verdict'], { tone: string; icon: string }> = {
-  active: { tone: 'success', icon: 'check' },
-  notYetValid: { tone: 'warning', icon: 'clock' },
-  expired: { tone: 'danger', icon: 'clock' },
-  used: { tone: 'neutral', icon: 'minus' },
-  revoked: { tone: 'danger', icon: 'ban' },
-  withdrawn: { tone: 'danger', icon: 'ban' },
-  malformed: { tone: 'danger', icon: 'cross' },
-  badSignature: { tone: 'danger', icon: 'cross' },
-  unknownKey: { tone: 'danger', icon: 'cross' },
-  cannotCheck: { tone: 'warning', icon: 'question' },
-};
-
 function createField({ label, value }: LabelledValue): HTMLElement {
-  const term = document.createElement('dt');
-  term.textContent = label;
-  const description = document.createElement('dd');
-  description.textContent = value;
-  const field = document.createElement('div');
-  field.append(term, description);
-  return field;
+  return createElement('div', createElement('dt', label), createElement('dd', value));
 }
 
 function renderHolder(fields: SignedFields | null): void {
@@ -46,18 +27,21 @@ function renderHolder(fields: SignedFields | null): void {
   elements.fields.replaceChildren(...(fields ? describeSignedFields(fields) : []).map(createField));
 }
 
-function renderVerification(verification: Verification | null): void {
-  elements.result.hidden = verification === null;
-  renderHolder(verification?.fields ?? null);
-  const text = verification && VERDICT_TEXTS[verification.verdict];
-  setText(elements.verdictLabel, text?.label ?? '');
-  setText(elements.verdictExplanation, text?.explanation ?? '');
-  if (verification === null) return;
+function renderCheck(check: Check | null): void {
+  elements.result.hidden = check === null;
+  renderHolder(check?.verification.fields ?? null);
+  const description = check && describeCheck(check);
+  setText(elements.verdictLabel, description?.label ?? '');
+  setText(elements.verdictExplanation, description?.explanation ?? '');
+  if (!check || !description) return;
 
-  const { tone, icon } = APPEARANCES[verification.verdict];
-  elements.verdict.dataset.tone = tone;
-  elements.verdictIcon.setAttribute('href', `#icon-${icon}`);
-  setText(elements.checkedAt, `Checked ${formatAlaskaDateTime(verification.checkedAt)}`);
+  elements.verdict.dataset.tone = description.tone;
+  elements.verdictIcon.setAttribute('href', `#icon-${description.icon}`);
+  const validation = describeValidation(check.verification);
+  elements.validation.hidden = validation === null;
+  setText(elements.validationLabel, validation?.label ?? '');
+  setText(elements.validationExplanation, validation?.explanation ?? '');
+  setText(elements.checkedAt, `Checked ${formatAlaskaDateTime(check.verification.checkedAt)}`);
 }
 
 function describeOfflineStatus({ data, isStored, updateStatus }: DataState): string {
@@ -68,7 +52,7 @@ function describeOfflineStatus({ data, isStored, updateStatus }: DataState): str
   return updateStatus === 'failed' ? `No connection. ${readiness}` : readiness;
 }
 
-function renderDataStatus(state: DataState): void {
+function renderDataStatus(state: VerifierState): void {
   const { data, updateStatus } = state;
   const now = new Date();
   const ageMs = data ? now.getTime() - Date.parse(data.revocations.serverTime) : 0;
@@ -81,17 +65,22 @@ function renderDataStatus(state: DataState): void {
   setText(elements.offlineStatus, describeOfflineStatus(state));
   setText(
     elements.resultWarning,
-    isStale ? `The list is from ${age}. Anything revoked or used since then does not show.` : '',
+    state.currentCheck?.stage === 'final'
+      ? ''
+      : `The list is from ${age}. Anything revoked, validated or used since then does not show.`,
   );
+  elements.resultWarning.classList.toggle('warning', isStale);
   elements.clockWarning.hidden = ageMs >= -CLOCK_SKEW_TOLERANCE_MS;
   elements.dataStatus.classList.toggle('warning', isStale || isMissing);
   setText(elements.updateButton, updateStatus === 'pending' ? 'Updating' : 'Update');
 }
 
 export function renderPage(state: VerifierState): void {
-  const { verification } = state;
-  elements.introduction.hidden = verification !== null;
-  elements.progress.hidden = verification !== 'pending';
-  renderVerification(verification === 'pending' ? null : verification);
+  const { currentCheck, checks } = state;
+  const isWaiting = currentCheck?.stage === 'waiting';
+  elements.introduction.hidden = currentCheck !== null;
+  elements.progress.hidden = !isWaiting;
+  renderCheck(isWaiting ? null : currentCheck);
+  renderStop(checks.filter(({ stage }) => stage !== 'waiting'));
   renderDataStatus(state);
 }

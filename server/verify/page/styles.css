@@ -109,6 +109,7 @@ main {
 
 .notice {
   border-radius: var(--radius);
+  background: var(--panel);
   padding: 10px 12px;
   font-size: 0.9375rem;
   font-weight: 600;
@@ -168,20 +169,20 @@ main {
   text-wrap: balance;
 }
 
-#verdict[data-tone='success'] {
+[data-tone='success'] {
   background: var(--teal);
 }
 
-#verdict[data-tone='warning'] {
+[data-tone='warning'] {
   background: var(--amber);
 }
 
-#verdict[data-tone='neutral'] {
+[data-tone='neutral'] {
   background: var(--supporting);
   color: var(--page);
 }
 
-#verdict[data-tone='danger'] {
+[data-tone='danger'] {
   background: var(--red);
   color: var(--page);
 }
@@ -224,6 +225,16 @@ main {
   font-size: 1.125rem;
 }
 
+#validation-label {
+  font-size: 1.125rem;
+  font-weight: 700;
+}
+
+#validation-explanation {
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+
 #fields {
   display: grid;
   grid-template-columns: auto auto;
@@ -231,7 +242,8 @@ main {
 }
 
 dt,
-label {
+label,
+#stop-title {
   color: var(--supporting);
   font-size: 0.75rem;
   font-weight: 700;
@@ -331,6 +343,56 @@ button.primary .icon {
   color: var(--red);
   font-size: 0.9375rem;
   font-weight: 600;
+}
+
+#stop,
+#stop-results {
+  display: grid;
+  gap: 8px;
+}
+
+#stop {
+  margin-top: 12px;
+}
+
+#stop h3 {
+  font-size: 1rem;
+}
+
+#stop ul {
+  margin-bottom: 8px;
+  border: 1px solid var(--border);
+  border-radius: var(--radius);
+  padding: 0;
+}
+
+#stop li {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 10px 12px;
+  font-size: 0.875rem;
+}
+
+#stop li + li {
+  border-top: 1px solid var(--border);
+}
+
+#stop li p:first-child {
+  font-weight: 700;
+}
+
+#stop strong {
+  flex: none;
+  border-radius: 4px;
+  padding: 6px 10px;
+}
+
+#stop-note {
+  color: var(--supporting);
+  font-size: 0.8125rem;
+  text-align: center;
 }
 
 #camera-dialog[open] {

@@ -9,65 +9,88 @@ export interface DataState {
   updateStatus: 'pending' | 'succeeded' | 'failed';
 }
 
+export interface Check {
+  code: string;
+  verification: Verification;
+  /**
+   * "waiting": the verdict is withheld while the server is asked. "provisional": it comes from the
+   * stored list, and the server is still being asked. "offline": the server did not answer.
+   */
+  stage: 'waiting' | 'provisional' | 'offline' | 'final';
+}
+
 export interface VerifierState extends DataState {
-  /** Null if no code has been submitted. */
-  verification: Verification | 'pending' | null;
+  /** Null if no code has been submitted since the last scan began. */
+  currentCheck: Check | null;
+  /** The checks of this stop, oldest first. */
+  checks: Check[];
 }
 
 export interface Verifier {
   getState: () => VerifierState;
   updateData: () => Promise<void>;
   checkCode: (code: string) => Promise<void>;
-  clearCheck: () => void;
-}
-
-interface Check {
-  code: string;
-  isPending: boolean;
-  /** The verdict from data that arrived after the code was submitted. */
-  onlineVerification: Verification | null;
+  clearCurrentCheck: () => void;
+  clearAllChecks: () => void;
 }
 
 /** How long a check waits for the latest revocation list before it uses the stored one. */
 const UPDATE_WAIT_MS = 2000;
+/** A stop ends this long after its last check, so its results do not mix with the next stop's. */
+const STOP_TIMEOUT_MS = 30 * 60_000;
 
-/** Holds the keys, the revocation list and the code being checked. The code is never stored. */
+function getCheckKey({ code, verification }: Check): string {
+  return verification.fields?.serial ?? code;
+}
+
+/** Holds the keys, the revocation list and the checks of one stop. No code is ever stored. */
 export async function createVerifier(onChange: (state: VerifierState) => void): Promise<Verifier> {
   const storedData = await readStoredData();
-  const state: DataState = {
+  const state: VerifierState = {
     data: storedData,
     isStored: storedData !== null,
     updateStatus: 'pending',
+    currentCheck: null,
+    checks: [],
   };
-  let check: Check | null = null;
   let pendingUpdate: Promise<void> | null = null;
+  let lastCheckTimeMs = 0;
+
+  // The timeout is checked here, because timers do not run while the phone sleeps.
+  function getState(): VerifierState {
+    if (Date.now() - lastCheckTimeMs > STOP_TIMEOUT_MS) {
+      state.currentCheck = null;
+      state.checks = [];
+    }
+    return state;
+  }
+
+  function setState(changes: Partial<VerifierState>): void {
+    Object.assign(state, changes);
+    onChange(getState());
+  }
 
   function verifyWithData(code: string, isDataCurrent: boolean): Verification {
     return verifyCode(code, { data: state.data, isDataCurrent, deviceTime: new Date() });
   }
 
-  function getVerification(): VerifierState['verification'] {
-    if (check === null) return null;
-    if (check.onlineVerification) return check.onlineVerification;
-    return check.isPending ? 'pending' : verifyWithData(check.code, false);
-  }
-
-  function getState(): VerifierState {
-    return { ...state, verification: getVerification() };
-  }
-
   async function runUpdate(): Promise<void> {
-    state.updateStatus = 'pending';
-    onChange(getState());
-    const data = await downloadData();
+    // A response is current only for the checks that were submitted before its request.
+    const coveredChecks = state.checks;
+    setState({ updateStatus: 'pending' });
+    const data = await downloadData(state.data);
     if (data !== null) {
       state.isStored = await storeData(data);
       state.data = data;
-      if (check) check.onlineVerification = verifyWithData(check.code, true);
+      for (const check of state.checks) {
+        check.verification = verifyWithData(check.code, coveredChecks.includes(check));
+      }
     }
-    state.updateStatus = data === null ? 'failed' : 'succeeded';
+    for (const check of coveredChecks) {
+      if (check.stage !== 'final') check.stage = data === null ? 'offline' : 'final';
+    }
     pendingUpdate = null;
-    onChange(getState());
+    setState({ updateStatus: data === null ? 'failed' : 'succeeded' });
   }
 
   function updateData(): Promise<void> {
@@ -75,19 +98,30 @@ export async function createVerifier(onChange: (state: VerifierState) => void): 
   }
 
   async function checkCode(code: string): Promise<void> {
-    const newCheck: Check = { code, isPending: true, onlineVerification: null };
-    check = newCheck;
-    onChange(getState());
-    const timeout = new Promise((resolve) => setTimeout(resolve, UPDATE_WAIT_MS));
-    await Promise.race([updateData(), timeout]);
-    newCheck.isPending = false;
-    onChange(getState());
+    const check: Check = { code, verification: verifyWithData(code, false), stage: 'waiting' };
+    const otherChecks = getState().checks.filter(
+      (item) => getCheckKey(item) !== getCheckKey(check),
+    );
+    lastCheckTimeMs = Date.now();
+    if (check.verification.verdict === 'malformed') {
+      setState({ currentCheck: { ...check, stage: 'final' } });
+      return;
+    }
+
+    setState({ currentCheck: check, checks: [...otherChecks, check] });
+    setTimeout(() => {
+      if (check.stage === 'waiting') check.stage = 'provisional';
+      onChange(getState());
+    }, UPDATE_WAIT_MS);
+    await pendingUpdate;
+    await updateData();
   }
 
-  function clearCheck(): void {
-    check = null;
-    onChange(getState());
-  }
-
-  return { getState, updateData, checkCode, clearCheck };
+  return {
+    getState,
+    updateData,
+    checkCode,
+    clearCurrentCheck: () => setState({ currentCheck: null }),
+    clearAllChecks: () => setState({ currentCheck: null, checks: [] }),
+  };
 }
