@@ -46,6 +46,8 @@ export const credentialSchema = v.object({
   permanent: v.boolean(),
   /** The status when the server answered. Use `getCredentialStatus` for the status today. */
   status: v.picklist(['active', 'expired', 'revoked', 'used']),
+  /** Only on a revoked one. True if its holder may not order the product again for its term. */
+  barsProduct: v.optional(v.boolean()),
   /** A locking tag's own species, or else the only entry of `speciesCodes`, or else null. */
   speciesCode: v.nullable(v.string()),
   speciesCodes: v.array(v.string()),

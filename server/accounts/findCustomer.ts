@@ -1,15 +1,10 @@
 import type { LinkRequest } from '@ptarmigan/domain/accounts/requests';
-import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { credentials } from '../credentials/tables';
 import { customers, type Customer } from '../customers/tables';
 import type { QueryExecutor } from '../database/connection';
-
-/** People leave out leading zeros, so `51907` and `005-1907` have the same key. */
-export function getNumberKey(number: string): string {
-  return normalizeIdentifier(number).replace(/^0+(?=.)/, '');
-}
+import { getNumberKey } from '../database/numberKey';
 
 /**
  * Finds the customer born on `dob` with this customer, permanent ID or credential number. Returns

@@ -5,6 +5,7 @@ import { lockCustomer } from '../customers/lockCustomer';
 import type { Customer } from '../customers/tables';
 import type { QueryExecutor, Transaction } from '../database/connection';
 import { unwrapQueryError } from '../database/errors';
+import { getNumberKey } from '../database/numberKey';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { isCarrying } from './access';
@@ -12,7 +13,7 @@ import { limitWrongGuesses, type AttemptCounter } from './attemptLimits';
 import { findHolder, grantAccess, revokeAccess } from './carriers';
 import { getConsentPurpose, listApprovers, sendConsentCodes, type Applicant } from './consent';
 import { consumeCode, createCodeError, findCode, type EmailCode } from './emailCodes';
-import { findCustomer, getNumberKey } from './findCustomer';
+import { findCustomer } from './findCustomer';
 import { composeAccessNotice } from './messages';
 import { carriers } from './tables';
 

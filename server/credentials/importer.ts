@@ -195,9 +195,9 @@ async function saveChanges(
       };
     }
     withdrawnRows.push(replaced);
-    const { id, status, validations, acceptedReport } = replaced;
+    const { id, status, barsProduct, validations, acceptedReport } = replaced;
     const signature = replaced.customerId === row.customerId ? replaced.signature : null;
-    return { ...row, id, status, validations, acceptedReport, signature };
+    return { ...row, id, status, barsProduct, validations, acceptedReport, signature };
   });
   await withdrawSerials(transaction, withdrawnRows);
   await upsertRows(transaction, credentials, credentials.id, rows);

@@ -28,7 +28,7 @@ const WALLET_ROWS_JSON = sql<WalletRow[]>`(
       species_codes as "speciesCodes", valid_from as "validFrom", valid_to as "validTo",
       issue_date as "issueDate", signed_payload as "signedPayload", is_paper as "isPaper",
       report_due as "reportDue", validations, accepted_report as "acceptedReport", surcharge,
-      signature
+      signature, bars_product as "barsProduct"
     from ${credentials} where customer_id = any(${CARRIED_IDS})
   ) as wallet)`;
 
@@ -60,6 +60,7 @@ function serializeCredential(
     issueDate: row.issueDate,
     permanent: row.validTo === null,
     status: getCredentialStatus(row, today) === 'expired' ? 'expired' : row.status,
+    barsProduct: row.status === 'revoked' ? row.barsProduct : undefined,
     speciesCode: hasOwnSpecies ? (row.speciesCodes[0] ?? null) : null,
     speciesCodes: row.speciesCodes,
     isPaper: row.isPaper,

@@ -18,6 +18,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { customers } from '../customers/tables';
+import { selectNumberKey } from '../database/numberKey';
 
 /** The credentials that belong on the revocation list until they expire. */
 export const IS_LISTED = sql`(status <> 'active' or validations <> '[]')`;
@@ -46,6 +47,8 @@ export const credentials = pgTable(
     issueDate: date().notNull(),
     // "expired" is derived from validTo and never stored.
     status: text({ enum: ['active', 'revoked', 'used'] }).notNull(),
+    /** True while it is revoked, other than as a refund. */
+    barsProduct: boolean().notNull().default(false),
     // Copied from the accepted validations and report, so that a wallet is read without a join.
     validations: jsonb().$type<Credential['validations']>().notNull().default([]),
     acceptedReport: jsonb().$type<AcceptedReport>(),
@@ -54,6 +57,7 @@ export const credentials = pgTable(
   },
   (table) => [
     index('credentials_customer_index').on(table.customerId),
+    index('credentials_number_key_index').on(selectNumberKey(table.normalizedNumber)),
     index('credentials_listed_valid_to_index').on(table.validTo).where(IS_LISTED),
     index('credentials_listed_serial_index').on(table.serial).where(IS_LISTED),
   ],
@@ -62,8 +66,12 @@ export const credentials = pgTable(
 export type CredentialRow = typeof credentials.$inferSelect;
 
 /** The columns that change after issue without changing the signed code, as they start. */
-export const UNUSED_CREDENTIAL: Pick<CredentialRow, 'status' | 'validations' | 'acceptedReport'> = {
+export const UNUSED_CREDENTIAL: Pick<
+  CredentialRow,
+  'status' | 'barsProduct' | 'validations' | 'acceptedReport'
+> = {
   status: 'active',
+  barsProduct: false,
   validations: [],
   acceptedReport: null,
 };

@@ -1,6 +1,8 @@
 import { RESIDENCIES } from '@ptarmigan/domain/accounts/user';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
+import { selectNumberKey } from '../database/numberKey';
+
 export const customers = pgTable(
   'customers',
   {
@@ -19,7 +21,10 @@ export const customers = pgTable(
       .notNull()
       .default('imported'),
   },
-  (table) => [index('customers_dob_index').on(table.dob)],
+  (table) => [
+    index('customers_dob_index').on(table.dob),
+    index('customers_number_key_index').on(selectNumberKey(table.normalizedNumber)),
+  ],
 );
 
 export type Customer = typeof customers.$inferSelect;
