@@ -2,6 +2,7 @@ import { deleteExpiredRows } from './accounts/deleteExpiredRows';
 import { unwrapQueryError } from './database/errors';
 import type { ServerDependencies } from './dependencies';
 import type { ApiServer } from './http/apiServer';
+import { sendOrderMails } from './orders/sendOrderMails';
 import { sweepOrders } from './orders/sweepOrders';
 
 const MAINTENANCE_INTERVAL_MS = 30_000;
@@ -11,7 +12,7 @@ export function scheduleMaintenance(server: ApiServer, dependencies: ServerDepen
   let currentRun: Promise<void> | null = null;
 
   async function runJobs(): Promise<void> {
-    for (const runJob of [sweepOrders, deleteExpiredRows]) {
+    for (const runJob of [sweepOrders, sendOrderMails, deleteExpiredRows]) {
       try {
         await runJob(dependencies);
       } catch (error) {

@@ -1,15 +1,15 @@
-import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
-import { addDays } from '@ptarmigan/domain/dates/calendarDate';
 import { createCartItem } from '@ptarmigan/domain/store/order';
 import { products } from '@ptarmigan/server/catalogue/tables';
 import { orders as ordersTable } from '@ptarmigan/server/orders/tables';
-import { expect, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { describe, expect, vi } from 'vitest';
 
+import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 import { StorageError } from '@/services/storage/recordStore';
 import storedOrders from '@/test/fixtures/orders-v1.json' with { type: 'json' };
-import { createCredential } from '@/test/support/factories';
-import { fetchPaymentPage, submitCard } from '@/test/support/orderActions';
-import { test as storeTest } from '@/test/support/storeTest';
+import { createCarriedCustomer, createCredential } from '@/test/support/factories';
+import { blockCredentialInserts, fetchPaymentPage, submitCard } from '@/test/support/orderActions';
+import { sharedTest } from '@/test/support/storeTest';
 import type { TestBackend } from '@/test/support/testBackend';
 import { createTestPhone } from '@/test/support/testPhone';
 
@@ -23,30 +23,61 @@ const DECLARATION = {
   signature: 'Ada Sorensen',
 } as const;
 
-const test = storeTest.extend<{ phone: TestPhone; orders: OrdersStore }>({
-  phone: ({ backend }, provideFixture) => provideFixture(createTestPhone(backend.apiUrl)),
+const test = sharedTest.extend<{ phone: TestPhone; orders: OrdersStore; customerId: string }>({
+  customerId: ({ buyer }, provideFixture) => provideFixture(buyer.customer.id),
+  phone: async ({ backend }, provideFixture) => {
+    await provideFixture(createTestPhone(backend.apiUrl));
+    backend.faults.setFault({ kind: 'none' });
+    backend.processor.sendsNotices = true;
+  },
   orders: async ({ phone, buyer }, provideFixture) => {
-    const { orders } = (await phone.launchAndSignIn(buyer)).getAccount();
-    await orders.getState().fetchProducts();
-    await provideFixture(orders);
+    const account = (await phone.launchAndSignIn(buyer)).getAccount();
+    await account.orders.getState().fetchProducts();
+    await provideFixture(account.orders);
   },
 });
 
-function addProduct(orders: OrdersStore, productId: string, startDate: string | null = null) {
-  const product = orders.getState().products!.find(({ id }) => id === productId)!;
-  return orders.getState().addToCart([createCartItem(product, startDate)], DECLARATION);
+function buildCart(orders: OrdersStore, customerId: string, ...productIds: string[]) {
+  const items = productIds.map((productId) =>
+    createCartItem(
+      orders.getState().products!.find(({ id }) => id === productId)!,
+      null,
+    ),
+  );
+  return { customerId, items, declaration: DECLARATION };
 }
 
-function orderCart(orders: OrdersStore) {
-  return orders.getState().placeOrder(orders.getState().cartItems, DECLARATION);
+function addProducts(orders: OrdersStore, customerId: string, ...productIds: string[]) {
+  return orders.getState().addToCart(buildCart(orders, customerId, ...productIds));
 }
 
-async function buyProduct(backend: TestBackend, orders: OrdersStore, productId: string) {
-  await addProduct(orders, productId);
+function orderCart(orders: OrdersStore, cart = orders.getState().carts[0]) {
+  return orders.getState().placeOrder(cart);
+}
+
+function listCartIds(orders: OrdersStore) {
+  return orders.getState().carts.flatMap(({ items }) => items.map(({ id }) => id));
+}
+
+async function payForCart(backend: TestBackend, orders: OrdersStore, cardNumber?: string) {
   const order = await orderCart(orders);
   await fetchPaymentPage(backend, order);
-  await submitCard(backend, order.id);
+  await submitCard(backend, order.id, cardNumber);
   return order;
+}
+
+async function loseReply(backend: TestBackend, sendOrder: () => Promise<unknown>) {
+  backend.faults.setFault({ kind: 'droppedReply' });
+  await expect(sendOrder()).rejects.toThrow('No connection');
+  backend.faults.setFault({ kind: 'none' });
+}
+
+function listStoredOrders({ db }: TestBackend, customerId: string) {
+  return db
+    .select()
+    .from(ordersTable)
+    .where(eq(ordersTable.customerId, customerId))
+    .orderBy(ordersTable.createdAt);
 }
 
 async function relaunchAndSync(phone: TestPhone) {
@@ -55,195 +86,303 @@ async function relaunchAndSync(phone: TestPhone) {
   return account;
 }
 
-test('a version 1 record opens', async ({ phone, buyer, orders }) => {
+test('a version 1 record opens as that of the account holder', async ({
+  phone,
+  buyer,
+  orders,
+  customerId,
+}) => {
   phone.storage.items.set(`account/${buyer.id}/orders`, JSON.stringify(storedOrders));
+  const { cartItems, declaration, unconfirmedOrderId, unfinishedOrders } = storedOrders.data;
 
   await orders.getState().loadFromStorage();
 
-  expect(orders.getState()).toMatchObject(storedOrders.data);
-});
-
-test('the cart follows a change of price', async ({ backend, orders }) => {
-  await addProduct(orders, 'RES-FISH');
-  await backend.db.update(products).set({ price: 2900 });
-
-  await orders.getState().fetchProducts();
-
-  expect(orders.getState().cartItems).toMatchObject([{ id: 'RES-FISH', price: 2900 }]);
-});
-
-test('a start date that has passed in the cart is ordered as today', async ({
-  backend,
-  phone,
-  buyer,
-}) => {
-  backend.clock.setTime(new Date());
-  const app = await phone.launchAndSignIn(buyer);
-  const { orders } = app.getAccount();
-  const today = getAlaskaDate(backend.clock.getTime());
-  await orders.getState().fetchProducts();
-  await addProduct(orders, 'CREW-7', addDays(today, -1));
-
-  const order = await orderCart(orders);
-
-  expect(order.items).toMatchObject([{ startDate: today }]);
-});
-
-test('the cart survives a restart', async ({ phone, orders }) => {
-  await addProduct(orders, 'RES-FISH');
-
-  const account = await relaunchAndSync(phone);
-
-  expect(account.orders.getState().cartItems).toMatchObject([{ id: 'RES-FISH' }]);
-});
-
-test('a payment made while the app was closed reaches the wallet at launch', async ({
-  backend,
-  phone,
-  orders,
-}) => {
-  backend.processor.sendsNotices = false;
-  await buyProduct(backend, orders, 'RES-FISH');
-
-  const account = await relaunchAndSync(phone);
-
-  await expect
-    .poll(() => account.wallet.getState().credentials)
-    .toMatchObject([{ code: 'RES-FISH' }]);
-});
-
-test('a fulfilled order stays on the phone while the wallet cannot be fetched', async ({
-  backend,
-  phone,
-  orders,
-}) => {
-  const order = await buyProduct(backend, orders, 'RES-FISH');
-  backend.faults.setFault({ kind: 'serverError', pathPrefix: '/credentials' });
-  await orders.getState().refreshOrder(order.id);
-  backend.faults.setFault({ kind: 'serverError' });
-
-  const account = await relaunchAndSync(phone);
-
-  expect(account.orders.getState().ordersById.get(order.id)?.status).toBe('fulfilled');
-});
-
-test('a fulfilled order is removed once the wallet has its credentials', async ({
-  backend,
-  phone,
-  orders,
-}) => {
-  await buyProduct(backend, orders, 'RES-FISH');
-  const account = await relaunchAndSync(phone);
-
-  await account.syncWithServer();
-
-  expect(account.orders.getState()).toMatchObject({ cartItems: [], unfinishedOrders: [] });
-});
-
-test('an order whose reply was lost is found at launch', async ({ backend, phone, orders }) => {
-  await addProduct(orders, 'RES-FISH');
-  backend.faults.setFault({ kind: 'droppedReply' });
-  await expect(orderCart(orders)).rejects.toThrow('No connection');
-  backend.faults.setFault({ kind: 'none' });
-
-  const account = await relaunchAndSync(phone);
-
-  const [order] = await backend.db.select().from(ordersTable);
-  expect(account.orders.getState()).toMatchObject({
-    cartItems: [],
-    unfinishedOrders: [{ id: order.id }],
+  expect(orders.getState()).toMatchObject({
+    carts: [{ customerId, items: cartItems, declaration }],
+    unconfirmedOrder: { id: unconfirmedOrderId },
+    unfinishedOrders: [{ ...unfinishedOrders[0], customerId }],
   });
 });
 
-test('an order that never reached the server leaves the cart as it was', async ({
+describe('the cart', () => {
+  test('survives a restart', async ({ phone, orders, customerId }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+
+    expect(listCartIds((await relaunchAndSync(phone)).orders)).toEqual(['RES-FISH']);
+  });
+
+  test('replaces a licence with the combination that has it', async ({ orders, customerId }) => {
+    await addProducts(orders, customerId, 'RES-FISH', 'RES-KING');
+
+    await addProducts(orders, customerId, 'RES-HUNT-FISH');
+
+    expect(listCartIds(orders)).toEqual(['RES-KING', 'RES-HUNT-FISH']);
+  });
+
+  test('of another person stays when one is ordered', async ({
+    backend,
+    buyer,
+    orders,
+    customerId,
+  }) => {
+    const child = await createCarriedCustomer(backend, buyer.id);
+    await addProducts(orders, child.id, 'HT-MOOSE');
+    await addProducts(orders, customerId, 'RES-HUNT', 'HT-MOOSE');
+
+    expect(await orderCart(orders)).toMatchObject({ customerId: child.id });
+    expect(listCartIds(orders)).toEqual(['RES-HUNT', 'HT-MOOSE']);
+  });
+
+  test('is refused at an outdated price, and the phone learns the new one', async ({
+    backend,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await backend.db.update(products).set({ price: 2900 }).where(eq(products.code, 'RES-FISH'));
+
+    await expect(orderCart(orders)).rejects.toThrow('the total is now $29');
+
+    expect(orders.getState().products![0]).toMatchObject({ id: 'RES-FISH', price: 2900 });
+  });
+
+  test('gets a cancelled order’s items once, however often it is restored', async ({
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    const order = await orders.getState().cancelOrder((await orderCart(orders)).id);
+
+    await orders.getState().restoreCart(order);
+    await orders.getState().restoreCart(order);
+
+    expect(listCartIds(orders)).toEqual(['RES-FISH']);
+  });
+
+  test('is erased with its signature at sign-out', async ({ phone, orders, customerId }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+
+    await (await phone.launchApp()).session.getState().signOut();
+
+    expect([...phone.storage.items.values()].join()).not.toContain(DECLARATION.signature);
+  });
+});
+
+describe('an order', () => {
+  test('that was paid while the app was closed reaches the wallet at launch', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    backend.processor.sendsNotices = false;
+    await addProducts(orders, customerId, 'RES-FISH');
+    await payForCart(backend, orders);
+
+    const { wallet } = await relaunchAndSync(phone);
+
+    await expect.poll(() => wallet.getState().credentials).toMatchObject([{ code: 'RES-FISH' }]);
+  });
+
+  test('stays on the phone while its credentials cannot be fetched', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    const order = await payForCart(backend, orders);
+    backend.faults.setFault({ kind: 'serverError', pathPrefix: '/credentials' });
+    await orders.getState().refreshOrder(order.id);
+    backend.faults.setFault({ kind: 'serverError' });
+
+    const account = await relaunchAndSync(phone);
+
+    expect(account.orders.getState().ordersById.get(order.id)?.status).toBe('fulfilled');
+  });
+
+  test('is removed at launch once the wallet has its credentials', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await payForCart(backend, orders);
+    await relaunchAndSync(phone);
+
+    const account = await relaunchAndSync(phone);
+
+    expect(account.orders.getState().unfinishedOrders).toEqual([]);
+  });
+
+  test('is not sent if its id cannot be saved', async ({ backend, phone, orders, customerId }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    vi.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+
+    await expect(orderCart(orders)).rejects.toThrow(StorageError);
+
+    expect(await listStoredOrders(backend, customerId)).toEqual([]);
+  });
+
+  test('stays listed while the server is unreachable', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    const order = await orderCart(orders);
+    backend.faults.setFault({ kind: 'serverError' });
+
+    const account = await relaunchAndSync(phone);
+
+    expect(account.orders.getState().unfinishedOrders).toEqual([order]);
+  });
+
+  test('that was declined stays listed until the buyer has seen it', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await payForCart(backend, orders, TEST_CARDS.declined);
+
+    const { getState } = (await relaunchAndSync(phone)).orders;
+    expect(getState().unfinishedOrders).toMatchObject([{ status: 'failed' }]);
+
+    await getState().acknowledgeOrder(getState().unfinishedOrders[0]);
+    expect(getState().unfinishedOrders).toEqual([]);
+  });
+
+  test('that has closed costs a later sync no request', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await payForCart(backend, orders, TEST_CARDS.declined);
+    await relaunchAndSync(phone);
+    const sendRequest = vi.spyOn(phone.services.api, 'sendRequest');
+
+    await relaunchAndSync(phone);
+
+    expect(sendRequest).not.toHaveBeenCalled();
+  });
+
+  test('that is paid and pending is listed again after a sign-out', async ({
+    backend,
+    buyer,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    const unblockInserts = await blockCredentialInserts(backend, 'RES-FISH');
+    await addProducts(orders, customerId, 'RES-FISH');
+    const { id } = await payForCart(backend, orders);
+    await (await phone.launchApp()).session.getState().signOut();
+
+    const account = (await phone.launchAndSignIn(buyer)).getAccount();
+    await unblockInserts();
+
+    expect(account.orders.getState().unfinishedOrders).toMatchObject([{ id, status: 'paid' }]);
+  });
+});
+
+describe('after a lost reply', () => {
+  test('the order is found at launch', async ({ backend, phone, orders, customerId }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await loseReply(backend, () => orderCart(orders));
+
+    const account = await relaunchAndSync(phone);
+
+    const [{ id }] = await listStoredOrders(backend, customerId);
+    expect(account.orders.getState().unfinishedOrders).toMatchObject([{ id }]);
+  });
+
+  test('the items leave the cart when the buyer sees the order', async ({
+    backend,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await loseReply(backend, () => orderCart(orders));
+    await orders.getState().syncWithServer();
+
+    await orders.getState().acknowledgeOrder(orders.getState().unfinishedOrders[0]);
+
+    expect(listCartIds(orders)).toEqual([]);
+  });
+
+  test('a changed cart cancels the first order, and pays only for itself', async ({
+    backend,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-HUNT', 'RES-TAG-MUSKOX');
+    await loseReply(backend, () => orderCart(orders));
+    await orders.getState().removeFromCart(customerId, 1);
+
+    const { id } = await orderCart(orders);
+
+    expect(orders.getState().unfinishedOrders).toMatchObject([{ id }]);
+    expect(await listStoredOrders(backend, customerId)).toMatchObject([
+      { total: 54_500, status: 'cancelled' },
+      { total: 4500, id },
+    ]);
+  });
+
+  test.for([false, true])(
+    'a retry issues no more tickets (after a sync: %s)',
+    async (hasSynced, { backend, buyer, orders, customerId }) => {
+      await createCredential(backend, buyer.customer, { kind: 'hunting' });
+      const cart = buildCart(orders, customerId, 'HT-DEER', 'HT-DEER');
+      await loseReply(backend, () => orderCart(orders, cart));
+      if (hasSynced) await orders.getState().syncWithServer();
+
+      const { id } = await orderCart(orders, cart);
+
+      expect(await listStoredOrders(backend, customerId)).toMatchObject([{ id }]);
+    },
+  );
+
+  test('another product gets its own order', async ({ backend, buyer, orders, customerId }) => {
+    await createCredential(backend, buyer.customer, { kind: 'hunting' });
+    await loseReply(backend, () => orderCart(orders, buildCart(orders, customerId, 'HT-DEER')));
+
+    const order = await orderCart(orders, buildCart(orders, customerId, 'HT-MOOSE'));
+
+    expect(order).toMatchObject({ status: 'fulfilled', items: [{ id: 'HT-MOOSE' }] });
+  });
+
+  test('another person gets their own order', async ({ backend, buyer, orders, customerId }) => {
+    const child = await createCarriedCustomer(backend, buyer.id);
+    await createCredential(backend, buyer.customer, { kind: 'hunting' });
+    await loseReply(backend, () => orderCart(orders, buildCart(orders, customerId, 'HT-DEER')));
+
+    const order = await orderCart(orders, buildCart(orders, child.id, 'HT-DEER'));
+
+    expect(order).toMatchObject({ status: 'fulfilled', customerId: child.id });
+  });
+});
+
+test('an order that never arrived keeps its cart, and is asked for once', async ({
   backend,
   phone,
   orders,
+  customerId,
 }) => {
-  await addProduct(orders, 'RES-FISH');
+  await addProducts(orders, customerId, 'RES-FISH');
   backend.faults.setFault({ kind: 'htmlPage' });
   await expect(orderCart(orders)).rejects.toThrow('Wi-Fi');
   backend.faults.setFault({ kind: 'none' });
+  const sendRequest = vi.spyOn(phone.services.api, 'sendRequest');
 
-  const account = await relaunchAndSync(phone);
+  await orders.getState().syncWithServer();
+  await orders.getState().syncWithServer();
 
-  expect(account.orders.getState()).toMatchObject({
-    cartItems: [{ id: 'RES-FISH' }],
-    unconfirmedOrderId: null,
-  });
-});
-
-test('retrying after a lost reply does not issue a second ticket', async ({
-  backend,
-  buyer,
-  orders,
-}) => {
-  await createCredential(backend, buyer.customer, { kind: 'hunting' });
-  await addProduct(orders, 'HT-DEER');
-  backend.faults.setFault({ kind: 'droppedReply' });
-  await expect(orderCart(orders)).rejects.toThrow('No connection');
-  backend.faults.setFault({ kind: 'none' });
-
-  await orderCart(orders);
-
-  expect(await backend.db.$count(ordersTable)).toBe(1);
-});
-
-test('another product ordered after a lost reply gets its own order', async ({
-  backend,
-  buyer,
-  orders,
-}) => {
-  await createCredential(backend, buyer.customer, { kind: 'hunting' });
-  await addProduct(orders, 'HT-DEER');
-  backend.faults.setFault({ kind: 'droppedReply' });
-  await expect(orderCart(orders)).rejects.toThrow('No connection');
-  backend.faults.setFault({ kind: 'none' });
-  await orders.getState().setCartItems([]);
-  await addProduct(orders, 'HT-MOOSE');
-
-  const order = await orderCart(orders);
-
-  expect(order).toMatchObject({ status: 'fulfilled', items: [{ id: 'HT-MOOSE' }] });
-});
-
-test('no order is sent if its id cannot be saved', async ({ backend, phone, orders }) => {
-  await addProduct(orders, 'RES-FISH');
-  vi.spyOn(phone.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
-
-  await expect(orderCart(orders)).rejects.toThrow(StorageError);
-
-  expect(await backend.db.$count(ordersTable)).toBe(0);
-});
-
-test('an open order stays listed while the server is unreachable', async ({
-  backend,
-  phone,
-  orders,
-}) => {
-  await addProduct(orders, 'RES-FISH');
-  const order = await orderCart(orders);
-  backend.faults.setFault({ kind: 'serverError' });
-
-  const account = await relaunchAndSync(phone);
-
-  expect(account.orders.getState().unfinishedOrders).toEqual([order]);
-});
-
-test('restoring a cancelled order twice adds its items once', async ({ orders }) => {
-  await addProduct(orders, 'RES-FISH');
-  const order = await orders.getState().cancelOrder((await orderCart(orders)).id);
-
-  await orders.getState().restoreCart(order);
-  await orders.getState().restoreCart(order);
-
-  expect(orders.getState().cartItems).toMatchObject([{ id: 'RES-FISH' }]);
-});
-
-test('signing out erases the cart and the signature', async ({ phone, orders }) => {
-  await addProduct(orders, 'RES-FISH');
-
-  await (await phone.launchApp()).session.getState().signOut();
-
-  expect([...phone.storage.items.values()].join()).not.toContain(DECLARATION.signature);
+  expect(sendRequest).toHaveBeenCalledOnce();
+  expect(listCartIds(orders)).toEqual(['RES-FISH']);
 });

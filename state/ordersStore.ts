@@ -1,27 +1,26 @@
-import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { parseItems } from '@ptarmigan/domain/schemas';
+import { listKeptItems, omitItem } from '@ptarmigan/domain/store/cart';
 import {
-  createCartItem,
   eligibilityResponseSchema,
+  hasSameItems,
   mergeDeclarations,
   orderSchema,
-  type CartItem,
-  type Declaration,
+  rawOrdersResponseSchema,
+  type Cart,
   type Order,
   type Refusal,
 } from '@ptarmigan/domain/store/order';
-import { isOrderFinished } from '@ptarmigan/domain/store/orderStatus';
+import { isOrderAbandoned } from '@ptarmigan/domain/store/orderStatus';
+import { calculateTotal } from '@ptarmigan/domain/store/price';
 import {
   productSchema,
   rawProductsResponseSchema,
   type Product,
 } from '@ptarmigan/domain/store/product';
 import type { EligibilityRequest } from '@ptarmigan/domain/store/requests';
-import { getValidityPeriod } from '@ptarmigan/domain/store/term';
-import { compareText } from '@ptarmigan/domain/text/compareText';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ApiError } from '@/services/api/errors';
+import { hasErrorCode } from '@/services/api/errors';
 import { createTaskQueue } from '@/services/concurrency';
 import { classifyFailure } from '@/services/failure';
 import {
@@ -33,6 +32,16 @@ import {
 } from '@/services/storage/ordersStorage';
 
 import type { AccountStoreDependencies, AccountStoreLifecycle } from './lifecycle';
+import {
+  changeCartItems,
+  confirmOrder,
+  findCart,
+  listUnsettledIds,
+  mergeOrders,
+  omitOrder,
+  omitOrderedItems,
+  replaceCart,
+} from './orderChanges';
 import type { WalletStore } from './walletStore';
 
 /** Actions reject with the error to show. */
@@ -44,15 +53,18 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
   unknownProductCount: number;
   /** `unfinishedOrders`, and every order that the server has returned since launch. */
   ordersById: ReadonlyMap<string, Order>;
-  /** Also updates the cart's copies of the products. */
   fetchProducts: () => Promise<void>;
-  checkEligibility: (items: CartItem[], declaration: Declaration) => Promise<Refusal[]>;
-  addToCart: (items: CartItem[], declaration: Declaration) => Promise<void>;
-  setCartItems: (cartItems: CartItem[]) => Promise<void>;
-  /** Resolves to an earlier open order instead, if one has any of the same products. */
-  placeOrder: (items: CartItem[], declaration: Declaration) => Promise<Order>;
+  fetchOrders: () => Promise<void>;
+  checkEligibility: (cart: Cart) => Promise<Refusal[]>;
+  /** Adds to the same person's cart, and removes what the new items replace. */
+  addToCart: (addition: Cart) => Promise<void>;
+  removeFromCart: (customerId: string, itemIndex: number) => Promise<void>;
+  /** Resolves to the order of an earlier attempt instead, if that has bought any of `cart`. */
+  placeOrder: (cart: Cart) => Promise<Order>;
   refreshOrder: (orderId: string) => Promise<Order>;
   cancelOrder: (orderId: string) => Promise<Order>;
+  /** Records that the buyer has seen `order` in this state. */
+  acknowledgeOrder: (order: Order) => Promise<void>;
   /** Puts the items of a failed or cancelled order back in the cart. */
   restoreCart: (order: Order) => Promise<void>;
 }
@@ -60,38 +72,23 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
 export type OrdersStore = StoreApi<OrdersState>;
 
 export function isUnknownOrder(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'unknown_order';
+  return hasErrorCode(error, 'unknown_order');
 }
 
-function buildRequestBody(items: CartItem[], declaration: Declaration): EligibilityRequest {
+function buildRequestBody({ customerId, items, declaration }: Cart): EligibilityRequest {
   return {
     ...declaration,
+    customerId,
     items: items.map(({ id, startDate }) => ({ productId: id, startDate })),
   };
 }
 
-// A start date that has passed in the cart is shown as today, so it is also ordered as today.
-function updateStartDate(item: CartItem, today: CalendarDate): CartItem {
-  return createCartItem(item, getValidityPeriod(item.term, today, item.startDate).validFrom);
-}
-
-function omitOrderedItems(cartItems: CartItem[], order: Order): CartItem[] {
-  return cartItems.filter((cartItem) => !order.items.some(({ id }) => id === cartItem.id));
-}
-
-function getStoredChanges(
-  stored: StoredOrders,
-  requestedId: string,
-  order: Order,
-  isFinished: boolean,
-): Partial<StoredOrders> {
-  const otherOrders = stored.unfinishedOrders.filter(({ id }) => id !== order.id);
-  const unfinishedOrders = isFinished
-    ? otherOrders
-    : [...otherOrders, order].sort((left, right) => compareText(left.createdAt, right.createdAt));
-  if (stored.unconfirmedOrderId !== requestedId) return { unfinishedOrders };
-  const cartItems = omitOrderedItems(stored.cartItems, order);
-  return { unfinishedOrders, cartItems, unconfirmedOrderId: null };
+/** An unpaid order must be exactly `cart`. One that cannot be undone need only share a product. */
+function isOutcomeOf(order: Order, { customerId, items }: Cart): boolean {
+  if (order.customerId !== customerId || isOrderAbandoned(order)) return false;
+  return order.status === 'awaiting_payment'
+    ? hasSameItems(order.items, items) && order.total === calculateTotal(items)
+    : omitOrderedItems(items, order).length < items.length;
 }
 
 export function createOrdersStore(
@@ -108,7 +105,8 @@ export function createOrdersStore(
       getChanges: (stored: StoredOrders) => Partial<StoredOrders>,
     ): Promise<void> {
       return enqueueStorageTask(async () => {
-        const stored = await readOrders(services.records, accountId);
+        const accountHolder = wallet.getState().people.find(({ isOwn }) => isOwn);
+        const stored = await readOrders(services.records, accountId, accountHolder);
         const updated = { ...stored, ...getChanges(stored) };
         const hasChanged = JSON.stringify(updated) !== JSON.stringify(stored);
         if (hasChanged) await writeOrders(services.records, accountId, updated);
@@ -118,54 +116,81 @@ export function createOrdersStore(
       });
     }
 
+    function saveOrders(orders: Order[]): Promise<void> {
+      const entries = orders.map((order) => [order.id, order] as const);
+      set({ ordersById: new Map([...get().ordersById, ...entries]) });
+      return updateStored((stored) => mergeOrders(stored, orders, wallet.getState().credentials));
+    }
+
     async function requestOrder(
-      orderId: string,
-      request: { method: 'GET' | 'POST'; path: string; body?: unknown },
+      method: 'GET' | 'POST',
+      path: string,
+      body?: object,
     ): Promise<Order> {
-      const order = await api.sendRequest({ ...request, responseSchema: orderSchema });
+      const order = await api.sendRequest({ method, path, body, responseSchema: orderSchema });
       if (order.status === 'fulfilled') void wallet.getState().syncWithServer();
-      set({ ordersById: new Map(get().ordersById).set(order.id, order) });
-      const isFinished = isOrderFinished(order, wallet.getState().credentials);
-      await updateStored((stored) => getStoredChanges(stored, orderId, order, isFinished));
+      await saveOrders([order]);
       return order;
     }
 
-    async function sendOrder(
-      id: string,
-      items: CartItem[],
-      declaration: Declaration,
-    ): Promise<Order> {
-      await updateStored(() => ({ unconfirmedOrderId: id, declaration }));
-      const datedItems = items.map((item) => updateStartDate(item, clock.getState().today));
-      const body = { id, ...buildRequestBody(datedItems, declaration) };
-      return requestOrder(id, { method: 'POST', path: '/orders', body });
+    function cancelOrder(orderId: string): Promise<Order> {
+      return requestOrder('POST', `/orders/${orderId}/cancel`);
     }
 
-    async function placeOrder(items: CartItem[], declaration: Declaration): Promise<Order> {
-      const { unconfirmedOrderId } = get();
-      if (unconfirmedOrderId !== null) {
-        // Reusing the id of an unanswered request makes a retry idempotent. If that request was
-        // for other products and did arrive, the server returns its order, and `items` need a new id.
-        const order = await sendOrder(unconfirmedOrderId, items, declaration);
-        if (omitOrderedItems(items, order).length < items.length) return order;
+    // Reusing the id of an unconfirmed request makes a retry idempotent.
+    async function sendOrder(cart: Cart): Promise<Order> {
+      const id = get().unconfirmedOrder?.id ?? services.generateUuid();
+      await updateStored(() => ({ unconfirmedOrder: { id, wasNotFound: false } }));
+      try {
+        const body = { ...buildRequestBody(cart), id, expectedTotal: calculateTotal(cart.items) };
+        return await requestOrder('POST', '/orders', body);
+      } catch (error) {
+        if (classifyFailure(error).reason === 'refused') {
+          await updateStored(() => ({ unconfirmedOrder: null }));
+          // The cause may be a price or a credential that this phone does not know of yet.
+          await Promise.allSettled([get().fetchProducts(), wallet.getState().syncWithServer()]);
+        }
+        throw error;
       }
-      return sendOrder(services.generateUuid(), items, declaration);
+    }
+
+    async function placeOrder(cart: Cart): Promise<Order> {
+      let order = await sendOrder(cart);
+      // An earlier attempt did arrive, and the buyer has changed the cart since.
+      if (!isOutcomeOf(order, cart)) order = await cancelOrder(order.id);
+      if (!isOutcomeOf(order, cart)) {
+        await updateStored((stored) => confirmOrder(stored, order));
+        order = await sendOrder(cart);
+      }
+      await updateStored((stored) => confirmOrder(stored, order));
+      return order;
     }
 
     async function refreshOrder(orderId: string): Promise<Order> {
       try {
-        const path = `/orders/${encodeURIComponent(orderId)}`;
-        return await requestOrder(orderId, { method: 'GET', path });
+        return await requestOrder('GET', `/orders/${encodeURIComponent(orderId)}`);
       } catch (error) {
         if (isUnknownOrder(error)) {
-          await updateStored(({ unconfirmedOrderId, unfinishedOrders }) => ({
-            unconfirmedOrderId: unconfirmedOrderId === orderId ? null : unconfirmedOrderId,
-            unfinishedOrders: unfinishedOrders.filter(({ id }) => id !== orderId),
+          await updateStored((stored) => ({
+            unfinishedOrders: omitOrder(stored, orderId),
+            ...(stored.unconfirmedOrder?.id === orderId && {
+              unconfirmedOrder: { id: orderId, wasNotFound: true },
+            }),
           }));
           set({ ordersById: new Map([...get().ordersById].filter(([id]) => id !== orderId)) });
         }
         throw error;
       }
+    }
+
+    async function fetchOrders(): Promise<void> {
+      const { orders } = await api.sendRequest({
+        method: 'GET',
+        path: '/orders',
+        responseSchema: rawOrdersResponseSchema,
+      });
+      await saveOrders(parseItems(orderSchema, orders).items);
+      await updateStored(() => ({ hasFetchedOrders: true }));
     }
 
     return {
@@ -174,11 +199,13 @@ export function createOrdersStore(
       products: null,
       unknownProductCount: 0,
       ordersById: new Map(),
-      loadFromStorage: () => updateStored(() => ({})).catch(() => set({ loadStatus: 'failed' })),
+      loadFromStorage: () => saveOrders([]).catch(() => set({ loadStatus: 'failed' })),
       // An order that cannot be refreshed stays listed, and its screen shows the failure.
       syncWithServer: scheduler.addTask(async () => {
-        const orderIds = [get().unconfirmedOrderId, ...get().unfinishedOrders.map(({ id }) => id)];
-        const requests = orderIds.filter((id) => id !== null).map(get().refreshOrder);
+        const requests = [
+          ...listUnsettledIds(get(), wallet.getState().credentials).map(get().refreshOrder),
+          ...(get().hasFetchedOrders ? [] : [get().fetchOrders()]),
+        ];
         if (requests.length === 0) return 'skipped';
         const results = await Promise.allSettled(requests);
         const rejection = results.find((result) => result.status === 'rejected');
@@ -194,35 +221,48 @@ export function createOrdersStore(
         });
         const { items: products, unknownItems } = parseItems(productSchema, response.products);
         set({ products, unknownProductCount: unknownItems.length });
-        await updateStored(({ cartItems }) => ({
-          cartItems: cartItems.map((item) =>
-            createCartItem(products.find(({ id }) => id === item.id) ?? item, item.startDate),
-          ),
-        }));
       },
-      checkEligibility: async (items, declaration) => {
+      fetchOrders: () => enqueueRequest(fetchOrders),
+      checkEligibility: async (cart) => {
         const { refusals } = await api.sendRequest({
           method: 'POST',
           path: '/eligibility',
-          body: buildRequestBody(items, declaration),
+          body: buildRequestBody(cart),
           responseSchema: eligibilityResponseSchema,
         });
+        const namesCredential = refusals.some(({ credentialId }) => credentialId !== undefined);
+        if (namesCredential) await wallet.getState().syncWithServer();
         return refusals;
       },
-      addToCart: (items, declaration) =>
-        updateStored(({ cartItems }) => ({ cartItems: [...cartItems, ...items], declaration })),
-      setCartItems: (cartItems) => updateStored(() => ({ cartItems })),
-      placeOrder: (items, declaration) => enqueueRequest(() => placeOrder(items, declaration)),
-      refreshOrder: (orderId) => enqueueRequest(() => refreshOrder(orderId)),
-      cancelOrder: (orderId) =>
-        enqueueRequest(() =>
-          requestOrder(orderId, { method: 'POST', path: `/orders/${orderId}/cancel` }),
+      addToCart: (addition) =>
+        updateStored((stored) => {
+          const keptItems = addition.items.reduce(
+            (items, item) => listKeptItems(item, items, clock.getState().today),
+            findCart(stored, addition.customerId)?.items ?? [],
+          );
+          return replaceCart(stored, { ...addition, items: [...keptItems, ...addition.items] });
+        }),
+      removeFromCart: (customerId, itemIndex) =>
+        updateStored((stored) =>
+          changeCartItems(stored, customerId, (items) => omitItem(items, itemIndex)),
         ),
+      placeOrder: (cart) => enqueueRequest(() => placeOrder(cart)),
+      refreshOrder: (orderId) => enqueueRequest(() => refreshOrder(orderId)),
+      cancelOrder: (orderId) => enqueueRequest(() => cancelOrder(orderId)),
+      acknowledgeOrder: (order) =>
+        updateStored((stored) => {
+          if (order.id === stored.unconfirmedOrder?.id) return confirmOrder(stored, order);
+          return isOrderAbandoned(order) ? { unfinishedOrders: omitOrder(stored, order.id) } : {};
+        }),
       restoreCart: (order) =>
-        updateStored(({ cartItems, declaration }) => ({
-          cartItems: [...order.items, ...omitOrderedItems(cartItems, order)],
-          declaration: mergeDeclarations(declaration, order.declaration),
-        })),
+        updateStored((stored) => {
+          const cart = findCart(stored, order.customerId);
+          return replaceCart(stored, {
+            customerId: order.customerId,
+            items: [...order.items, ...omitOrderedItems(cart?.items ?? [], order)],
+            declaration: mergeDeclarations(cart?.declaration, order.declaration),
+          });
+        }),
     };
   });
 }

@@ -24,6 +24,11 @@ export function MoreScreen(): ReactNode {
             title="Family"
             onPress={() => router.navigate('/family')}
           />
+          <ListRow
+            icon="cart-outline"
+            title="Purchases"
+            onPress={() => router.navigate('/purchases')}
+          />
         </ListCard>
       )}
 

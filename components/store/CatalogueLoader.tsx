@@ -1,4 +1,3 @@
-import type { Product } from '@ptarmigan/domain/store/product';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
@@ -6,14 +5,28 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useBuyer } from '@/hooks/useBuyerCart';
 import { useOrders } from '@/hooks/useOrders';
+import { useWallet } from '@/hooks/useWallet';
 
-interface CatalogueLoaderProps {
-  renderProducts: (products: Product[]) => ReactNode;
+function MissingBuyer(): ReactNode {
+  const { isSyncing, syncFailure, syncWithServer } = useWallet((wallet) => wallet);
+  if (isSyncing) return <LoadingState message="Opening the store" />;
+  return (
+    <EmptyState
+      icon="account-outline"
+      tone="amber"
+      title="This record is not on your phone"
+      message={syncFailure?.message ?? 'To buy for someone, add them under More, then Family.'}
+    >
+      <Button label="Try again" onPress={syncWithServer} />
+    </EmptyState>
+  );
 }
 
-/** Fetches the products on mount, and shows the loading and failure states in their place. */
-export function CatalogueLoader({ renderProducts }: CatalogueLoaderProps): ReactNode {
+/** Fetches the products on mount. Renders `children` once they and the buyer are known. */
+export function CatalogueLoader({ children }: { children: ReactNode }): ReactNode {
+  const buyer = useBuyer();
   const products = useOrders((state) => state.products);
   const unknownProductCount = useOrders((state) => state.unknownProductCount);
   const { runAction, errorMessage } = useAsyncAction(useOrders((state) => state.fetchProducts));
@@ -37,7 +50,7 @@ export function CatalogueLoader({ renderProducts }: CatalogueLoaderProps): React
             message={`Update the app to see ${formatCount(unknownProductCount, 'more product')}.`}
           />
         )}
-        {renderProducts(products)}
+        {buyer ? children : <MissingBuyer />}
       </>
     );
   }

@@ -1,30 +1,22 @@
-import { RESIDENCY_LABELS } from '@ptarmigan/domain/accounts/user';
-import type { CartItem, Declaration } from '@ptarmigan/domain/store/order';
 import { calculateTotal } from '@ptarmigan/domain/store/price';
 import { openURL } from 'expo-linking';
 import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useBuyerCart, type BuyerCart } from '@/hooks/useBuyerCart';
 import { useOrders } from '@/hooks/useOrders';
-import { getErrorMessage } from '@/services/errorMessage';
 
+import { CartContents } from './CartContents';
+import { CatalogueLoader } from './CatalogueLoader';
 import { OpenOrderBanner } from './OpenOrderBanner';
-import { OrderSummary } from './OrderSummary';
 import { ignoreUnauthorized, RequestErrorBanner } from './RequestErrorBanner';
+import { getStoreLink } from './storeLinks';
 
-function openStore(): void {
-  router.dismissTo('/store');
-}
-
-function EmptyCart(): ReactNode {
+function EmptyCart({ customerId }: { customerId: string }): ReactNode {
   const { loadStatus, loadFromStorage } = useOrders((state) => state);
   if (loadStatus === 'loading') return <LoadingState message="Opening your cart" />;
   if (loadStatus === 'failed') {
@@ -45,89 +37,66 @@ function EmptyCart(): ReactNode {
       title="Your cart is empty"
       message="Choose a licence, tag or permit in the store."
     >
-      <Button label="Go to Store" onPress={openStore} />
+      <Button label="Go to Store" onPress={() => router.dismissTo(getStoreLink(customerId))} />
     </EmptyState>
   );
 }
 
-function CartContents({
-  items,
-  declaration,
-}: {
-  items: CartItem[];
-  declaration: Declaration;
-}): ReactNode {
-  const setCartItems = useOrders((state) => state.setCartItems);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+interface OrderButtonProps {
+  cart: BuyerCart;
+  /** Called with `cart` when ordering starts, and with null if it fails. */
+  onOrderingChange: (cart: BuyerCart | null) => void;
+}
 
-  function removeItem(itemIndex: number): void {
-    setCartItems(items.filter((_item, index) => index !== itemIndex)).then(
-      () => setErrorMessage(null),
-      (error: unknown) => setErrorMessage(getErrorMessage(error)),
-    );
-  }
+function OrderButton({ cart, onOrderingChange }: OrderButtonProps): ReactNode {
+  const { buyer, items, declaration } = cart;
+  const placeOrder = useOrders((state) => state.placeOrder);
+  const navigation = useNavigation();
+  const { runAction, isRunning, errorMessage } = useAsyncAction(async () => {
+    if (!declaration) return;
+    onOrderingChange(cart);
+    try {
+      const order = await placeOrder({ customerId: buyer.customerId, items, declaration });
+      if (!navigation.isFocused()) return;
+      router.replace(`/order/${order.id}`);
+      if (order.paymentUrl !== null) await openURL(order.paymentUrl);
+    } catch (error) {
+      onOrderingChange(null);
+      ignoreUnauthorized(error);
+    }
+  });
 
   return (
     <>
-      <ErrorBanner message={errorMessage} />
-      <OrderSummary items={items} onRemoveItem={removeItem} />
-      <Button label="Add another item" icon="plus" variant="secondary" onPress={openStore} />
-      <ListCard variant="soft">
-        <DetailRow label="Signed by" value={declaration.signature} />
-        <DetailRow label="Residency" value={RESIDENCY_LABELS[declaration.residency]} />
-      </ListCard>
-      {calculateTotal(items) > 0 && (
-        <Text variant="detail" color="supporting">
-          You pay by card in your browser, and then come back here.
-        </Text>
-      )}
+      <RequestErrorBanner message={errorMessage} />
+      <Button
+        label={calculateTotal(items) === 0 ? 'Confirm order' : 'Continue to payment'}
+        variant="prominent"
+        busy={isRunning}
+        onPress={runAction}
+      />
     </>
   );
 }
 
 export function CheckoutScreen(): ReactNode {
-  const { cartItems, declaration, placeOrder } = useOrders((state) => state);
-  const navigation = useNavigation();
+  const currentCart = useBuyerCart();
   // Placing an order empties the cart, but this screen shows its items until it has closed.
-  const [orderedItems, setOrderedItems] = useState<CartItem[] | null>(null);
-  const items = orderedItems ?? cartItems;
+  const [orderedCart, setOrderedCart] = useState<BuyerCart | null>(null);
+  const cart = orderedCart ?? currentCart;
+  const hasItems = cart !== null && cart.items.length > 0;
 
-  const checkout = useAsyncAction(async () => {
-    if (declaration === null) return;
-    setOrderedItems(cartItems);
-    try {
-      const order = await placeOrder(cartItems, declaration);
-      if (!navigation.isFocused()) return;
-      router.replace(`/order/${order.id}`);
-      if (order.paymentUrl !== null) await openURL(order.paymentUrl);
-    } catch (error) {
-      setOrderedItems(null);
-      ignoreUnauthorized(error);
-    }
-  });
-
-  if (items.length === 0 || declaration === null) {
-    return (
-      <StackScreen title="Checkout">
-        <OpenOrderBanner />
-        <EmptyCart />
-      </StackScreen>
-    );
-  }
-  const footer = (
-    <>
-      <RequestErrorBanner message={checkout.errorMessage} />
-      <Button
-        label={calculateTotal(items) === 0 ? 'Confirm order' : 'Continue to payment'}
-        variant="prominent"
-        busy={checkout.isRunning}
-        onPress={checkout.runAction}
-      />
-    </>
+  // The key discards the last attempt's error when an item is removed.
+  const footer = hasItems && (
+    <OrderButton key={cart.items.length} cart={cart} onOrderingChange={setOrderedCart} />
   );
   return (
     <StackScreen title="Checkout" footer={footer}>
-      <CartContents items={items} declaration={declaration} />
+      {!orderedCart && <OpenOrderBanner />}
+      <CatalogueLoader>
+        {hasItems && <CartContents cart={cart} isLocked={orderedCart !== null} />}
+        {cart && !hasItems && <EmptyCart customerId={cart.buyer.customerId} />}
+      </CatalogueLoader>
     </StackScreen>
   );
 }

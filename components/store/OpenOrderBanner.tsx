@@ -1,44 +1,41 @@
+import { summarizeItems } from '@ptarmigan/domain/store/describeOrder';
 import type { Order } from '@ptarmigan/domain/store/order';
-import { isOrderFinished } from '@ptarmigan/domain/store/orderStatus';
+import { isOrderAbandoned, isOrderFinished } from '@ptarmigan/domain/store/orderStatus';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useOrders } from '@/hooks/useOrders';
+import { usePerson } from '@/hooks/usePeople';
 import { usePolledOrder } from '@/hooks/usePolledOrder';
 import { useWallet } from '@/hooks/useWallet';
+import { needsAttention } from '@/state/orderChanges';
 
-export const LICENCE_PENDING_TITLE = 'Purchase received – licence pending';
-
-function summarizeItems({ items: [firstItem, ...otherItems] }: Order): string | undefined {
-  return otherItems.length > 0
-    ? `${firstItem?.name} and ${otherItems.length} more`
-    : firstItem?.name;
-}
-
-function getTitle({ status }: Order, isOverdue: boolean): string {
-  if (status === 'fulfilled') return 'Issued, but not on this phone yet';
-  if (status === 'paid') return isOverdue ? LICENCE_PENDING_TITLE : 'Payment received';
-  return 'Unfinished order';
-}
+import { describeOrderStatus } from './orderStatusText';
 
 function OrderBanner({ order }: { order: Order }): ReactNode {
   const { isOverdue } = usePolledOrder(order.id);
+  const isUndelivered = useWallet(
+    ({ credentials }) => order.status === 'fulfilled' && !isOrderFinished(order, credentials),
+  );
+  const person = usePerson(order.customerId);
+  if (!person) return null;
+  const { title } = describeOrderStatus(order, isOverdue);
   return (
     <Banner
-      kind="info"
-      title={getTitle(order, isOverdue)}
-      message={summarizeItems(order)}
+      kind={isOrderAbandoned(order) ? 'warning' : 'info'}
+      title={isUndelivered ? 'Issued, but not on this phone yet' : title}
+      message={`${summarizeItems(order.items)}, for ${person.name}`}
       action={{ label: 'View order', onPress: () => router.navigate(`/order/${order.id}`) }}
     />
   );
 }
 
-/** Links to each order that is open or has not reached the wallet, and polls the open ones. */
+/** Links to each order that is open or whose outcome the buyer has not seen, and polls open ones. */
 export function OpenOrderBanner(): ReactNode {
-  const orders = useOrders((state) => state.unfinishedOrders);
+  const orders = useOrders((state) => state);
   const credentials = useWallet((wallet) => wallet.credentials);
-  return orders
-    .filter((order) => !isOrderFinished(order, credentials))
+  return orders.unfinishedOrders
+    .filter((order) => needsAttention(orders, order, credentials))
     .map((order) => <OrderBanner key={order.id} order={order} />);
 }

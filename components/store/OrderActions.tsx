@@ -1,4 +1,5 @@
 import type { Order } from '@ptarmigan/domain/store/order';
+import { isOrderAbandoned } from '@ptarmigan/domain/store/orderStatus';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOrders } from '@/hooks/useOrders';
 
 import { ignoreUnauthorized } from './RequestErrorBanner';
+import { getCheckoutLink } from './storeLinks';
 
 function PaymentActions({
   orderId,
@@ -38,7 +40,7 @@ function RetryActions({ order }: { order: Order }): ReactNode {
   const restoreCart = useOrders((state) => state.restoreCart);
   const { runAction, errorMessage } = useAsyncAction(async () => {
     await restoreCart(order);
-    router.replace('/store/checkout');
+    router.replace(getCheckoutLink(order.customerId));
   });
   return (
     <>
@@ -52,9 +54,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   if (order.paymentUrl !== null) {
     return <PaymentActions orderId={order.id} paymentUrl={order.paymentUrl} />;
   }
-  if (order.status === 'failed' || order.status === 'cancelled') {
-    return <RetryActions order={order} />;
-  }
+  if (isOrderAbandoned(order)) return <RetryActions order={order} />;
   return (
     <Button label="Go to Licences" variant="secondary" onPress={() => router.dismissTo('/')} />
   );

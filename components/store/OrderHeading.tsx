@@ -1,24 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { spacing, type Tone } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
-interface OrderHeadingProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  message: string;
+import type { OrderStatusText } from './orderStatusText';
+
+interface OrderHeadingProps extends OrderStatusText {
+  customerName: string;
 }
 
-export function OrderHeading({ icon, tone, title, message }: OrderHeadingProps): ReactNode {
+export function OrderHeading({
+  icon,
+  tone,
+  title,
+  message,
+  customerName,
+}: OrderHeadingProps): ReactNode {
   return (
     <Column gap="sm" aria-live="polite" style={styles.heading}>
       <Icon name={icon} size={48} color={tone} />
       <Text variant="title" role="heading" centered>
         {title}
+      </Text>
+      <Text variant="rowTitle" centered>
+        For {customerName}
       </Text>
       <Text color="supporting" centered>
         {message}

@@ -1,9 +1,9 @@
 import type { Order } from '@ptarmigan/domain/store/order';
-import { isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
-import { formatCount } from '@ptarmigan/domain/text/formatCount';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { isOrderAbandoned, isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 
+import { AgencyContact } from '@/components/account/AgencyContact';
 import { SignInBanner } from '@/components/account/SignInBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,72 +16,26 @@ import { isUnauthorized } from '@/services/api/errors';
 import { getErrorMessage } from '@/services/errorMessage';
 import { isUnknownOrder } from '@/state/ordersStore';
 
-import { LICENCE_PENDING_TITLE } from './OpenOrderBanner';
+import { CartBanners } from './CartBanners';
 import { OrderActions } from './OrderActions';
 import { OrderConfirmation, OrderReceipt } from './OrderConfirmation';
 import { OrderHeading } from './OrderHeading';
-import { OrderSummary } from './OrderSummary';
-
-const WAITING_HEADING = {
-  icon: 'clock-outline',
-  tone: 'blue',
-  title: 'Waiting for payment',
-  message: 'Pay on the payment page. This screen updates by itself.',
-} as const;
-
-const HEADINGS = {
-  created: WAITING_HEADING,
-  awaiting_payment: WAITING_HEADING,
-  paid: {
-    icon: 'clock-outline',
-    tone: 'teal',
-    title: 'Payment received',
-    message: 'Your order is being issued. This screen updates by itself.',
-  },
-  overdue: {
-    icon: 'clock-outline',
-    tone: 'amber',
-    title: LICENCE_PENDING_TITLE,
-    message:
-      'Do not pay again. It will appear in your wallet once it is issued. ' +
-      'If you need it now, give the agency your order number.',
-  },
-  failed: {
-    icon: 'alert-circle-outline',
-    tone: 'red',
-    title: 'Payment declined',
-    message: 'The payment did not go through. You can try again with another card.',
-  },
-  cancelled: {
-    icon: 'cancel',
-    tone: 'supporting',
-    title: 'Order cancelled',
-    message: 'It was not paid for. Try again to put its items back in your cart.',
-  },
-} as const;
+import { describeOrderStatus } from './orderStatusText';
 
 function OrderDetails({ order, isOverdue }: { order: Order; isOverdue: boolean }): ReactNode {
+  const acknowledgeOrder = useOrders((state) => state.acknowledgeOrder);
+  // If this is not saved, the order's banner only stays.
+  useFocusEffect(
+    useCallback(() => void acknowledgeOrder(order).catch(() => {}), [acknowledgeOrder, order]),
+  );
+
   if (order.status === 'fulfilled') return <OrderConfirmation order={order} />;
   return (
     <>
-      <OrderHeading {...HEADINGS[isOverdue ? 'overdue' : order.status]} />
-      <OrderSummary items={order.items} />
-      {order.status === 'paid' && <OrderReceipt order={order} />}
+      <OrderHeading {...describeOrderStatus(order, isOverdue)} customerName={order.customerName} />
+      <OrderReceipt order={order} />
+      {(isOverdue || order.refundStatus !== null) && <AgencyContact />}
     </>
-  );
-}
-
-// The server answers a repeat with the earlier order, which may lack some of the cart's items.
-function RemainingCartBanner(): ReactNode {
-  const itemCount = useOrders((state) => state.cartItems.length);
-  if (itemCount === 0) return null;
-  return (
-    <Banner
-      kind="warning"
-      title={`${formatCount(itemCount, 'item')} still in your cart`}
-      message="Not part of this order."
-      action={{ label: 'Checkout', onPress: () => router.navigate('/store/checkout') }}
-    />
   );
 }
 
@@ -146,9 +100,7 @@ export function OrderScreen(): ReactNode {
           action={{ label: 'Retry', onPress: retry.runAction }}
         />
       )}
-      {order && order.status !== 'failed' && order.status !== 'cancelled' && (
-        <RemainingCartBanner />
-      )}
+      {order && !isOrderAbandoned(order) && <CartBanners />}
       {order ? (
         <OrderDetails order={order} isOverdue={isOverdue} />
       ) : (

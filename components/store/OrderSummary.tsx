@@ -1,6 +1,7 @@
+import type { CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
+import { describeItems } from '@ptarmigan/domain/store/describeOrder';
 import type { CartItem } from '@ptarmigan/domain/store/order';
-import { calculateTotal, formatPrice } from '@ptarmigan/domain/store/price';
-import { formatTerm } from '@ptarmigan/domain/store/term';
+import { calculateTotal } from '@ptarmigan/domain/store/price';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,28 +10,32 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { spacing, touchTargets } from '@/constants/theme';
-import { useToday } from '@/hooks/useClock';
 
 import { Price } from './Price';
 
 interface OrderSummaryProps {
   items: CartItem[];
+  issueDate: CalendarDate;
   onRemoveItem?: (itemIndex: number) => void;
 }
 
-export function OrderSummary({ items, onRemoveItem }: OrderSummaryProps): ReactNode {
-  const today = useToday();
+export function OrderSummary({ items, issueDate, onRemoveItem }: OrderSummaryProps): ReactNode {
   return (
     <ListCard variant="soft">
-      {items.map((item, itemIndex) => (
+      {describeItems(items, issueDate).map((item, itemIndex) => (
         <Row key={itemIndex} style={[styles.row, onRemoveItem && styles.removableRow]}>
           <Column gap="xs" fill>
             <Text variant="rowTitle">{item.name}</Text>
             <Text variant="caption" color="supporting">
-              {formatTerm(item.term, today, item.startDate)}
+              {item.term}
             </Text>
+            {item.change !== null && (
+              <Text variant="caption" color="amber">
+                {item.change}
+              </Text>
+            )}
           </Column>
-          <Text variant="rowTitle">{formatPrice(item.price)}</Text>
+          <Text variant="rowTitle">{item.price}</Text>
           {onRemoveItem && (
             <IconButton
               icon="close"

@@ -1,6 +1,6 @@
 import { formatPrice, calculateTotal } from '@ptarmigan/domain/store/price';
-import type { Product } from '@ptarmigan/domain/store/product';
 import { groupProducts, type StoreGroup } from '@ptarmigan/domain/store/storeGroups';
+import { checkNewItem, createListedItem } from '@ptarmigan/domain/store/suggestions';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -14,16 +14,19 @@ import { Column, Row } from '@/components/ui/Layout';
 import { StackScreen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { useEligibilityPreview } from '@/hooks/useEligibilityPreview';
-import { useOrders } from '@/hooks/useOrders';
+import { useBuyerCart, type BuyerCart } from '@/hooks/useBuyerCart';
 
+import { BuyerField } from './BuyerField';
+import { CartBanners } from './CartBanners';
 import { CatalogueLoader } from './CatalogueLoader';
 import { OpenOrderBanner } from './OpenOrderBanner';
 import { ProductRow } from './ProductRow';
+import { getCheckoutLink } from './storeLinks';
 
 const ALL_GROUPS = 'All';
 
-function ProductGroup({ title, matchingEntries, otherEntries }: StoreGroup): ReactNode {
+function ProductGroup({ group, cart }: { group: StoreGroup; cart: BuyerCart }): ReactNode {
+  const { title, matchingEntries, otherEntries } = group;
   const [isExpanded, setIsExpanded] = useState(false);
   const entries = isExpanded ? [...matchingEntries, ...otherEntries] : matchingEntries;
   const toggleLabel = isExpanded ? 'Show fewer' : `${otherEntries.length} more for other buyers`;
@@ -34,7 +37,7 @@ function ProductGroup({ title, matchingEntries, otherEntries }: StoreGroup): Rea
       {entries.length > 0 && (
         <ListCard>
           {entries.map((entry) => (
-            <ProductRow key={entry.product.id} {...entry} />
+            <ProductRow key={entry.product.id} {...entry} cart={cart} />
           ))}
         </ListCard>
       )}
@@ -51,9 +54,12 @@ function ProductGroup({ title, matchingEntries, otherEntries }: StoreGroup): Rea
   );
 }
 
-function Catalogue({ products }: { products: Product[] }): ReactNode {
+function Catalogue({ cart }: { cart: BuyerCart }): ReactNode {
   const params = useLocalSearchParams<{ group?: string }>();
-  const groups = groupProducts(products, useEligibilityPreview(products).predictRefusal);
+  const { buyer, items, context } = cart;
+  const groups = groupProducts(context.productsOnSale, (product) =>
+    checkNewItem(createListedItem(product, items, context), items, context),
+  );
   const selectedTitle = groups.find(({ title }) => title === params.group)?.title ?? ALL_GROUPS;
   if (groups.length === 0) {
     return (
@@ -67,6 +73,8 @@ function Catalogue({ products }: { products: Product[] }): ReactNode {
 
   return (
     <>
+      <BuyerField customerId={buyer.customerId} />
+      <CartBanners excludedCustomerId={buyer.customerId} />
       <Row wrap role="radiogroup" aria-label="Product group">
         {[ALL_GROUPS, ...groups.map(({ title }) => title)].map((title) => (
           <FilterChip
@@ -81,26 +89,26 @@ function Catalogue({ products }: { products: Product[] }): ReactNode {
       {groups
         .filter(({ title }) => selectedTitle === ALL_GROUPS || selectedTitle === title)
         .map((group) => (
-          <ProductGroup key={group.title} {...group} />
+          <ProductGroup key={group.title} group={group} cart={cart} />
         ))}
     </>
   );
 }
 
 export function StoreScreen(): ReactNode {
-  const cartItems = useOrders((state) => state.cartItems);
-  const cartSummary = cartItems.length > 0 && (
+  const cart = useBuyerCart();
+  const cartSummary = cart !== null && cart.items.length > 0 && (
     <Row>
       <Column gap="xs" fill>
         <Text variant="caption" color="supporting">
-          {formatCount(cartItems.length, 'item')} in your cart
+          {formatCount(cart.items.length, 'item')} for {cart.buyer.name}
         </Text>
-        <Text variant="heading">{formatPrice(calculateTotal(cartItems))}</Text>
+        <Text variant="heading">{formatPrice(calculateTotal(cart.items))}</Text>
       </Column>
       <Button
         label="Checkout"
         icon="cart-outline"
-        onPress={() => router.navigate('/store/checkout')}
+        onPress={() => router.navigate(getCheckoutLink(cart.buyer.customerId))}
       />
     </Row>
   );
@@ -109,7 +117,7 @@ export function StoreScreen(): ReactNode {
     <StackScreen title="Store" footer={cartSummary}>
       <SignInBanner message="You need to be signed in to buy. Your cart is kept." />
       <OpenOrderBanner />
-      <CatalogueLoader renderProducts={(products) => <Catalogue products={products} />} />
+      <CatalogueLoader>{cart && <Catalogue cart={cart} />}</CatalogueLoader>
     </StackScreen>
   );
 }

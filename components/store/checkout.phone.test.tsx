@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '@/hooks/useAccount';
 import { AppContext, type AppContextValue } from '@/hooks/useApp';
-import { NetworkError } from '@/services/api/errors';
+import { ApiError, NetworkError } from '@/services/api/errors';
 import { writeSession } from '@/services/storage/sessionStorage';
 import { createAppStores } from '@/state/createAppStores';
 import { buildCartItem } from '@/test/support/storeFixtures';
@@ -27,11 +27,24 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+const BUYER = {
+  customerId: 'customer-1',
+  customerNumber: '1',
+  name: 'Ada Sorensen',
+  dob: '1985-04-23',
+  residency: 'resident',
+  isOwn: true,
+  isStartedInApp: false,
+} as const;
+
 const ORDER: Order = {
   id: 'order-1',
   userId: 'account-1',
-  items: [buildCartItem('FISH', { name: 'Fishing licence' })],
-  total: 2000,
+  customerId: BUYER.customerId,
+  customerName: BUYER.name,
+  items: [buildCartItem('Licence', {}), buildCartItem('Tag', {})],
+  total: 4000,
+  refundStatus: null,
   status: 'awaiting_payment',
   paymentRef: null,
   paymentUrl: 'https://api.example.test/pay/token',
@@ -41,10 +54,14 @@ const ORDER: Order = {
   paidAt: null,
 };
 
-/** Renders for an account with a full cart, whose every request is answered with ORDER. */
+/** Renders for an account with a full cart, whose every order request is answered with ORDER. */
 async function renderScreen(element: ReactNode) {
   const { services, storage } = createTestPhone('');
-  const sendRequest = jest.spyOn(services.api, 'sendRequest').mockResolvedValue(ORDER);
+  const sendRequest = jest
+    .spyOn(services.api, 'sendRequest')
+    .mockImplementation(async ({ path }) =>
+      path === '/products' ? { products: ORDER.items } : ORDER,
+    );
   const fetchSnapshot = jest
     .spyOn(services.api, 'fetchSnapshot')
     .mockRejectedValue(new NetworkError('unreachable'));
@@ -53,7 +70,9 @@ async function renderScreen(element: ReactNode) {
   await stores.loadStartupState();
   const account = stores.session.getState().account!;
   await account.loadFromStorage();
-  await account.orders.getState().addToCart(ORDER.items, ORDER.declaration);
+  account.wallet.setState({ people: [BUYER] });
+  const { customerId, items, declaration } = ORDER;
+  await account.orders.getState().addToCart({ customerId, items, declaration });
 
   jest.useFakeTimers();
   render(
@@ -63,6 +82,11 @@ async function renderScreen(element: ReactNode) {
   );
   await act(async () => {});
   return { fetchSnapshot, sendRequest, storage };
+}
+
+async function pressButton(label: string) {
+  const button = screen.getByLabelText(label);
+  await act(async () => fireEvent.press(button));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -75,11 +99,30 @@ test('the order id is in storage when the payment page opens', async () => {
     return true;
   });
 
-  const button = screen.getByLabelText('Continue to payment');
-  await act(async () => fireEvent.press(button));
+  await pressButton('Continue to payment');
 
   expect(openURL).toHaveBeenCalledWith(ORDER.paymentUrl);
   expect(storedText).toContain(ORDER.id);
+});
+
+test('a double tap on Remove takes one item', async () => {
+  await renderScreen(<CheckoutScreen />);
+
+  await pressButton('Remove Licence');
+  await pressButton('Remove Tag');
+
+  expect(screen.getByLabelText('Remove Tag')).toBeOnTheScreen();
+});
+
+test('a refusal at checkout ends when an item is removed', async () => {
+  const { sendRequest } = await renderScreen(<CheckoutScreen />);
+  sendRequest.mockRejectedValueOnce(new ApiError(422, 'limit_reached', 'One tag is the limit.'));
+  await pressButton('Continue to payment');
+  expect(screen.getByText('One tag is the limit.')).toBeOnTheScreen();
+
+  await pressButton('Remove Tag');
+
+  expect(screen.queryByText('One tag is the limit.')).toBeNull();
 });
 
 test('an open order is polled at once and then every 3 s', async () => {
@@ -93,7 +136,7 @@ test('an open order is polled at once and then every 3 s', async () => {
 test('an order tells of the items that are still in the cart', async () => {
   await renderScreen(<OrderScreen />);
 
-  expect(screen.getByText('1 item still in your cart')).toBeOnTheScreen();
+  expect(screen.getByText('2 items not ordered yet')).toBeOnTheScreen();
 });
 
 test('polling stops when the order closes', async () => {
@@ -105,6 +148,15 @@ test('polling stops when the order closes', async () => {
 
   expect(screen.getByText('Payment declined')).toBeOnTheScreen();
   expect(sendRequest).toHaveBeenCalledTimes(2);
+});
+
+test('an order says that its payment was refunded', async () => {
+  const { sendRequest } = await renderScreen(<OrderScreen />);
+  sendRequest.mockResolvedValue({ ...ORDER, status: 'failed', refundStatus: 'refunded' });
+
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+
+  expect(screen.getByText('Payment refunded')).toBeOnTheScreen();
 });
 
 test('Retry fetches a licence that was issued but did not reach the phone', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { hasSameSurname, isSameName } from './names';
+import { hasSameSurname, isSameName, isSignatureOf } from './names';
 
 test.each([
   ['Ada Sorensen', 'ADA SORENSEN', true],
@@ -34,4 +34,18 @@ test.each([isSameName, hasSameSurname])('$name is symmetric', (compareNames) => 
       expect(compareNames(left, right)).toBe(compareNames(right, left));
     }),
   );
+});
+
+test.each([
+  ['ada sorensen', 'Ada Marie Sörensen', true],
+  ['Ada M. Sorensen', 'SORENSEN, Ada Marie', true],
+  ['Bo Lee', 'Bo Lee, Jr.', true],
+  ['Ann Mc Donald', 'Ann McDonald', true],
+  ['李 明', '李 明', true],
+  ['Erik Sorensen', 'Ada Sorensen', false],
+  ['E. Sorensen', 'Ada Sorensen', false],
+  ['Marie Sorensen', 'Ada Marie Sorensen', false],
+  ['Ada', 'Ada Sorensen', false],
+])('isSignatureOf(%j, %j) is %s', (signature, name, expected) => {
+  expect(isSignatureOf(signature, name)).toBe(expected);
 });

@@ -32,3 +32,21 @@ export function hasSameSurname(left: string, right: string): boolean {
     listWordsWithoutInitials(name).some((word) => word === getSurname(otherName));
   return hasSurnameOf(left, right) || hasSurnameOf(right, left);
 }
+
+/** The first word after any comma: "ann" for "Ann Lee", "LEE, Ann Marie" and "Ann Lee, Jr.". */
+function getFirstName(name: string): string | undefined {
+  const [beforeComma, ...afterComma] = name.split(',');
+  return listWordsWithoutInitials([...afterComma, beforeComma].join(' ')).find(
+    (word) => !NAME_SUFFIXES.includes(word),
+  );
+}
+
+/** Stricter than `isSameName`: a relative shares the surname, and often a middle name. */
+export function isSignatureOf(signature: string, name: string): boolean {
+  const letters = foldText(signature).replaceAll(' ', '');
+  return (
+    isSameName(signature, name) &&
+    getFirstName(signature) === getFirstName(name) &&
+    letters.includes(getSurname(name) ?? '')
+  );
+}

@@ -1,7 +1,9 @@
+import { isSignatureOf } from '../accounts/names';
+import { isAdult } from '../accounts/person';
 import { RESIDENCY_LABELS, type Residency } from '../accounts/user';
 import { calculateAge, type CalendarDate } from '../dates/calendarDate';
 import { formatCount } from '../text/formatCount';
-import { foldText, normalizeIdentifier } from '../text/normalize';
+import { normalizeIdentifier } from '../text/normalize';
 import type { Refusal } from './order';
 import type { Product } from './product';
 import type { EligibilityRequest } from './requests';
@@ -19,7 +21,7 @@ function checkResidency(residency: Residency, customer: CustomerRecord): Refusal
   return {
     code: 'residency_mismatch',
     message:
-      `Your record says ${RESIDENCY_LABELS[customer.residency].toLowerCase()}. ` +
+      `The record says ${RESIDENCY_LABELS[customer.residency].toLowerCase()}. ` +
       'If that has changed, ask the agency to update it before you buy.',
     field: 'residency',
   };
@@ -27,10 +29,18 @@ function checkResidency(residency: Residency, customer: CustomerRecord): Refusal
 
 function checkYears(years: number, items: Product[], age: number): Refusal | null {
   const requiredYears = Math.max(0, ...items.map((item) => item.requiresResidencyYears ?? 0));
-  if (requiredYears === 0 || Math.min(years, age) >= requiredYears) return null;
+  if (requiredYears === 0) return null;
+  if (years > age) {
+    return {
+      code: 'too_many_residency_years',
+      message: `Enter at most ${age}, the age on the record.`,
+      field: 'residencyYears',
+    };
+  }
+  if (years >= requiredYears) return null;
   return {
     code: 'too_few_residency_years',
-    message: `You must have lived in Alaska for at least ${formatCount(requiredYears, 'full year')}.`,
+    message: `This needs at least ${formatCount(requiredYears, 'full year')} of living in Alaska.`,
     field: 'residencyYears',
   };
 }
@@ -50,35 +60,52 @@ function checkPermanentId(
   return {
     code: 'permanent_id_mismatch',
     message:
-      `Your record has no permanent ${unproven.permanentType} card with that number. ` +
-      'Check your card, or apply to the agency for one.',
+      `The record has no permanent ${unproven.permanentType} card with that number. ` +
+      'Check the card, or apply to the agency for one.',
     field: 'permanentId',
   };
 }
 
-// One shared word is enough: people leave out middle names, and shorten or change the others.
-function checkSignature(signature: string, { name }: CustomerRecord): Refusal | null {
-  const nameWords = foldText(name).split(' ');
-  const signatureWords = foldText(signature).split(' ');
-  if (signatureWords.some((word) => nameWords.includes(word))) return null;
+/**
+ * An adult signs their own name, and the account's holder signs for a child. Undefined for a child
+ * if the account has no record of its own, and so no known name.
+ */
+export function getSignerName(
+  customer: Pick<CustomerRecord, 'name' | 'dob'>,
+  accountHolderName: string | undefined,
+  today: CalendarDate,
+): string | undefined {
+  return isAdult(customer.dob, today) ? customer.name : accountHolderName;
+}
+
+function checkSignature(
+  signature: string | undefined,
+  signerName: string | undefined,
+): Refusal | null {
+  if (!signature || !signerName || isSignatureOf(signature, signerName)) return null;
   return {
     code: 'signature_mismatch',
-    message: `Sign with the name on your record: ${name}.`,
+    message: `${signerName} must sign this, with first name and surname.`,
     field: 'signature',
   };
+}
+
+interface DeclarationContext {
+  customer: CustomerRecord;
+  accountHolderName: string | undefined;
+  today: CalendarDate;
 }
 
 /** Compares what the buyer typed with what `items` require and with the customer record. */
 export function checkDeclaration(
   { residency, residencyYears, permanentId, signature }: Omit<EligibilityRequest, 'items'>,
   items: Product[],
-  customer: CustomerRecord,
-  today: CalendarDate,
+  { customer, accountHolderName, today }: DeclarationContext,
 ): Refusal[] {
   return [
     checkResidency(residency, customer),
     checkYears(residencyYears ?? 0, items, calculateAge(customer.dob, today)),
     checkPermanentId(permanentId ?? '', items, customer),
-    signature === undefined ? null : checkSignature(signature, customer),
+    checkSignature(signature, getSignerName(customer, accountHolderName, today)),
   ].filter((refusal) => refusal !== null);
 }

@@ -7,16 +7,25 @@ import {
   checkOpenOrders,
   checkOverlap,
   convertItemToHolding,
+  sharesPrivilege,
   type Holding,
 } from './holdings';
-import type { CartItem, Refusal } from './order';
+import { createCartItem, type CartItem, type Refusal } from './order';
 import type { Product } from './product';
-import { getValidityPeriod, overlapsPeriod, type ValidityPeriod } from './term';
+import {
+  coversPeriod,
+  getAdvanceStartDate,
+  getValidityPeriod,
+  overlapsPeriod,
+  type ValidityPeriod,
+} from './term';
 
 /** `residency` and `dob` come from the customer record, never from a form. */
 export interface EligibilityContext {
   residency: Residency;
   dob: CalendarDate;
+  /** The permanent card on the record. Only the server knows it. */
+  permanentType?: Product['permanentType'];
   /** The customer's credentials, and the items of their open orders. */
   holdings: Holding[];
   productsOnSale: Product[];
@@ -31,12 +40,16 @@ function checkResidency({ residencies }: Product, residency: Residency): Refusal
     code: 'wrong_residency',
     message:
       `This is for ${formatResidencies(residencies)} only. ` +
-      `Your record says ${RESIDENCY_LABELS[residency].toLowerCase()}.`,
+      `The record says ${RESIDENCY_LABELS[residency].toLowerCase()}.`,
   };
 }
 
 function checkStartDate({ term, startDate }: CartItem, today: CalendarDate): Refusal | null {
-  if (term.type !== 'days') return null;
+  if (term.type !== 'days') {
+    if (startDate === null || startDate === getAdvanceStartDate(today)) return null;
+    const message = 'A year’s licences go on sale on November 1 of the year before.';
+    return { code: 'invalid_start_date', message, field: 'startDate' };
+  }
   const latestDate = addDays(today, MAX_DAYS_IN_ADVANCE);
   if (startDate !== null && startDate >= today && startDate <= latestDate) return null;
   return {
@@ -48,10 +61,10 @@ function checkStartDate({ term, startDate }: CartItem, today: CalendarDate): Ref
 
 function checkAge({ minAge, maxAge }: Product, age: number): Refusal | null {
   if (minAge !== null && age < minAge) {
-    return { code: 'wrong_age', message: `You must be ${minAge} or older for this.` };
+    return { code: 'wrong_age', message: `This is for ages ${minAge} and older.` };
   }
   if (maxAge !== null && age > maxAge) {
-    return { code: 'wrong_age', message: `You must be ${maxAge} or younger for this.` };
+    return { code: 'wrong_age', message: `This is for ages ${maxAge} and younger.` };
   }
   return null;
 }
@@ -79,8 +92,38 @@ function checkRevocation({ permanentType }: Product, holdings: Holding[]): Refus
   };
 }
 
+/** The free licence of `context.permanentType` with any of `privileges`, if it can be claimed. */
+export function findFreeLicence(
+  privileges: Product['privileges'],
+  otherItems: CartItem[],
+  context: EligibilityContext,
+): Product | undefined {
+  if (!context.permanentType) return undefined;
+  return context.productsOnSale.find(
+    (product) =>
+      product.price === 0 &&
+      product.permanentType === context.permanentType &&
+      sharesPrivilege(product, { privileges }) &&
+      checkItem(createCartItem(product, null), otherItems, context) === null,
+  );
+}
+
+function checkFreeLicence(
+  { price, privileges }: Product,
+  otherItems: CartItem[],
+  context: EligibilityContext,
+): Refusal | null {
+  const freeLicence = price > 0 && findFreeLicence(privileges, otherItems, context);
+  if (!freeLicence) return null;
+  return {
+    code: 'free_licence_unclaimed',
+    message: `The record has a permanent card, so “${freeLicence.name}” is free. Get that first.`,
+    productId: freeLicence.id,
+  };
+}
+
 function checkRequiredLicence(
-  { requiredPrivilege }: Product,
+  { requiredPrivilege, privileges }: Product,
   period: ValidityPeriod,
   holdings: Holding[],
   { residency, age }: { residency: Residency; age: number },
@@ -89,16 +132,23 @@ function checkRequiredLicence(
     return null;
   }
   // A licence in another order does not count, because that order may never be paid.
-  const hasLicence = holdings.some(
+  const licences = holdings.filter(
     (holding) =>
       holding.orderId === undefined &&
       holding.privileges.includes(requiredPrivilege) &&
       overlapsPeriod(holding, period),
   );
-  if (hasLicence) return null;
+  const licenceName = REQUIRED_DOCUMENT_NAMES[requiredPrivilege];
+  if (licences.length === 0) {
+    const message = `This needs a ${licenceName} for the same dates. Add one to the cart first.`;
+    return { code: 'licence_required', message };
+  }
+  // A ticket may outlast its licence, but a stamp's days without one are paid for and unusable.
+  const isStamp = privileges.length > 0;
+  if (!isStamp || coversPeriod(licences, period)) return null;
   return {
     code: 'licence_required',
-    message: `You need a ${REQUIRED_DOCUMENT_NAMES[requiredPrivilege]} for the same dates. Add one to your cart first.`,
+    message: `The ${licenceName} covers only some of these days. Choose a shorter stamp, other dates or a longer licence.`,
   };
 }
 
@@ -126,6 +176,7 @@ export function checkItem(
     checkOpenOrders(item, holdings) ??
     checkLimit(item, period, holdings) ??
     checkOverlap(item, period, holdings, alternatives) ??
+    checkFreeLicence(item, otherItems, context) ??
     checkRequiredLicence(item, period, holdings, { residency, age })
   );
 }

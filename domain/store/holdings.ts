@@ -1,11 +1,13 @@
 import type { Credential } from '../credentials/credential';
-import { formatDate, getYear, type CalendarDate } from '../dates/calendarDate';
+import { getYear, type CalendarDate } from '../dates/calendarDate';
 import { getLimitScope } from './describeProduct';
 import type { CartItem, Refusal } from './order';
+import { formatPrice } from './price';
 import { DEFAULT_PRIVILEGES, type Privilege, type Product } from './product';
 import {
   containsDate,
   containsPeriod,
+  formatPeriod,
   getValidityPeriod,
   overlapsPeriod,
   type ValidityPeriod,
@@ -54,14 +56,22 @@ export function convertItemToHolding(
   return { orderId, productId: id, kind, name, speciesCodes, privileges, ...period };
 }
 
+type Privileged = Pick<Product, 'privileges'>;
+
+export function sharesPrivilege(left: Privileged, right: Privileged): boolean {
+  return left.privileges.some((privilege) => right.privileges.includes(privilege));
+}
+
 function createDuplicateRefusal(item: Product, holding: Holding, advice = ''): Refusal {
   const { name, credentialId, orderId } = holding;
   if (orderId !== undefined) {
-    return { code: 'in_open_order', message: `You have an open order for “${name}”.`, orderId };
+    return { code: 'in_open_order', message: `“${name}” is in an open order.`, orderId };
   }
   const isSameProduct = holding.productId === item.id;
   const message =
-    credentialId === undefined ? `“${name}” is in your cart.` : `You already hold “${name}”.`;
+    credentialId === undefined
+      ? `“${name}” is in the cart.`
+      : `“${name}” is already in the wallet.`;
   const sameProductCode = credentialId === undefined ? 'in_cart' : 'already_held';
   return {
     code: isSameProduct ? sameProductCode : 'already_covered',
@@ -99,8 +109,23 @@ export function checkLimit(
   }
   return {
     code: 'limit_reached',
-    message: `The limit is ${item.limit} ${scope}, counting those in your wallet and your cart.`,
+    message: `The limit is ${item.limit} ${scope}, counting those in the wallet and the cart.`,
   };
+}
+
+/** The price of annual products that give exactly `privileges`. Infinity if there are none. */
+function calculateSeparatePrice(privileges: Privilege[], products: Product[]): number {
+  const [firstPrivilege] = privileges;
+  if (!firstPrivilege) return 0;
+  const prices = products
+    .filter(({ term, permanentType }) => term.type !== 'days' && permanentType === null)
+    .filter((product) => product.privileges.includes(firstPrivilege))
+    .filter((product) => product.privileges.every((privilege) => privileges.includes(privilege)))
+    .map((product) => {
+      const remaining = privileges.filter((privilege) => !product.privileges.includes(privilege));
+      return product.price + calculateSeparatePrice(remaining, products);
+    });
+  return Math.min(...prices);
 }
 
 /**
@@ -114,11 +139,15 @@ export function checkOverlap(
   alternatives: Product[],
 ): Refusal | null {
   const isShortTerm = item.term.type === 'days';
-  const overlapping = holdings.filter(
-    (holding) =>
-      holding.privileges.some((privilege) => item.privileges.includes(privilege)) &&
-      (isShortTerm ? containsDate(holding, period.validFrom) : containsPeriod(holding, period)),
-  );
+  // A short term whose first or last day is covered gives more days if it is moved.
+  const endDates = [period.validFrom, period.validTo ?? period.validFrom];
+  const overlapping = holdings
+    .filter((holding) => sharesPrivilege(holding, item))
+    .filter((holding) =>
+      isShortTerm
+        ? endDates.some((date) => containsDate(holding, date))
+        : containsPeriod(holding, period),
+    );
   const [holding] = overlapping;
   if (!holding) return null;
 
@@ -126,7 +155,7 @@ export function checkOverlap(
     (privilege) => !overlapping.some(({ privileges }) => privileges.includes(privilege)),
   );
   if (newPrivileges.length === 0 && isShortTerm) {
-    const advice = `It covers ${formatDate(period.validFrom)}, so choose another start date.`;
+    const advice = `Choose dates outside its term (${formatPeriod(holding)}).`;
     return { ...createDuplicateRefusal(item, holding, advice), field: 'startDate' };
   }
   if (newPrivileges.length === 0) {
@@ -134,35 +163,13 @@ export function checkOverlap(
     return createDuplicateRefusal(item, holding, advice);
   }
 
-  const separatePrivileges = alternatives
-    .filter(({ privileges }) => privileges.every((privilege) => newPrivileges.includes(privilege)))
-    .flatMap(({ privileges }) => privileges);
-  const isRestSoldSeparately = newPrivileges.every((privilege) =>
-    separatePrivileges.includes(privilege),
-  );
-  if (item.price === 0 || !isRestSoldSeparately) return null;
-  const advice = 'It covers part of this one, so buy only the part that you lack.';
+  const separatePrice = calculateSeparatePrice(newPrivileges, alternatives);
+  if (separatePrice >= item.price) return null;
+  const advice = `It covers part of this one. The rest is sold separately for ${formatPrice(separatePrice)}.`;
   return { ...createDuplicateRefusal(item, holding, advice), code: 'partly_covered' };
 }
 
 export function checkOpenOrders(item: Product, holdings: Holding[]): Refusal | null {
   const ordered = holdings.find(({ productId, orderId }) => productId === item.id && orderId);
   return ordered ? createDuplicateRefusal(item, ordered) : null;
-}
-
-/** The start of the buyer's next `product`, or of the licence that it needs. Otherwise `today`. */
-export function suggestStartDate(
-  { id, requiredPrivilege }: Product,
-  holdings: Holding[],
-  today: CalendarDate,
-): CalendarDate {
-  const [startDate = today] = holdings
-    .filter(({ isRevoked, validTo }) => !isRevoked && (validTo === null || validTo >= today))
-    .filter(
-      ({ productId, privileges }) =>
-        productId === id || (requiredPrivilege !== null && privileges.includes(requiredPrivilege)),
-    )
-    .map(({ validFrom }) => validFrom)
-    .sort();
-  return startDate > today ? startDate : today;
 }

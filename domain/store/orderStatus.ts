@@ -23,6 +23,11 @@ export function isOrderOpen({ status }: { status: OrderStatus }): boolean {
   return OPEN_ORDER_STATUSES.includes(status);
 }
 
+/** True if the order has closed without issuing anything. */
+export function isOrderAbandoned({ status }: { status: OrderStatus }): boolean {
+  return status === 'failed' || status === 'cancelled';
+}
+
 /** True once `order` is closed and `credentials` include all that it issued. */
 export function isOrderFinished(
   order: { status: OrderStatus; credentialIds: string[] },

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { identifierSchema, personNameSchema } from '../accounts/requests';
 import { residencySchema } from '../accounts/user';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { integerSchema, uuidSchema } from '../schemas';
 import type { Product } from './product';
 
 const MAX_ITEM_COUNT = 30;
@@ -23,12 +24,16 @@ const requestItemSchema = v.object({
 
 export const orderRequestSchema = v.object({
   id: v.pipe(v.string(), v.uuid('The order id must be a UUID.')),
+  /** Defaults to the account's own record. */
+  customerId: v.optional(uuidSchema),
   items: v.pipe(
     // Otherwise a list of thousands would get an issue for each item before its length is checked.
     v.config(v.array(requestItemSchema), { abortEarly: true }),
     v.minLength(1, 'Your cart is empty.'),
     v.maxLength(MAX_ITEM_COUNT, `An order can hold at most ${MAX_ITEM_COUNT} items.`),
   ),
+  /** The total in cents that the buyer was shown. An order for any other is refused. */
+  expectedTotal: v.optional(integerSchema),
   residency: residencySchema,
   residencyYears: v.nullish(residencyYearsSchema),
   permanentId: v.nullish(identifierSchema),

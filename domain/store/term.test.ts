@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays, countDaysBetween } from '../dates/calendarDate';
-import { containsDate, formatTerm, getValidityPeriod, overlapsPeriod, type Term } from './term';
+import {
+  containsDate,
+  coversPeriod,
+  formatTerm,
+  getValidityPeriod,
+  overlapsPeriod,
+  type Term,
+} from './term';
 
 const dates = fc.integer({ min: 0, max: 3000 }).map((offset) => addDays('2026-01-01', offset));
 const dayCounts = fc.integer({ min: 1, max: 14 });
@@ -37,11 +44,23 @@ test('a short term starts on the later of today and the chosen date', () => {
   );
 });
 
+const days = Array.from({ length: 40 }, (_element, index) => addDays('2028-02-15', index));
+const periods = fc
+  .tuple(fc.constantFrom(...days.slice(0, 20)), dayCounts)
+  .map(([start, dayCount]) => getValidityPeriod({ type: 'days', dayCount }, start));
+
+test('periods cover another exactly when they have each of its days', () => {
+  fc.assert(
+    fc.property(fc.array(periods, { maxLength: 4 }), periods, (outerPeriods, inner) => {
+      const hasEveryDay = days
+        .filter((day) => containsDate(inner, day))
+        .every((day) => outerPeriods.some((period) => containsDate(period, day)));
+      expect(coversPeriod(outerPeriods, inner)).toBe(hasEveryDay);
+    }),
+  );
+});
+
 test('two periods overlap exactly when they share a day', () => {
-  const days = Array.from({ length: 40 }, (_element, index) => addDays('2028-02-15', index));
-  const periods = fc
-    .tuple(fc.constantFrom(...days.slice(0, 20)), dayCounts)
-    .map(([start, dayCount]) => getValidityPeriod({ type: 'days', dayCount }, start));
   fc.assert(
     fc.property(periods, periods, (left, right) => {
       const hasSharedDay = days.some((day) => containsDate(left, day) && containsDate(right, day));
@@ -52,6 +71,7 @@ test('two periods overlap exactly when they share a day', () => {
 
 test.for<[string, Term, string | null]>([
   ['Until Dec 31, 2027', { type: 'calendarYear' }, null],
+  ['Jan 1 – Dec 31, 2028', { type: 'calendarYear' }, '2028-01-01'],
   ['No expiry', { type: 'permanent' }, null],
   ['7 days, you pick the start', { type: 'days', dayCount: 7 }, null],
   ['Jul 10 – Jul 16, 2027', { type: 'days', dayCount: 7 }, '2027-07-10'],

@@ -41,19 +41,18 @@ export function getValidityPeriod(
   today: CalendarDate,
   startDate: CalendarDate | null = null,
 ): ValidityPeriod {
+  const validFrom = startDate !== null && startDate > today ? startDate : today;
   switch (term.type) {
     case 'calendarYear':
-      return { validFrom: today, validTo: createCalendarDate(getYear(today), 12, 31) };
+      return { validFrom, validTo: createCalendarDate(getYear(validFrom), 12, 31) };
     case 'regulatoryYear':
       return { validFrom: today, validTo: getRegulatoryYearEnd(getRegulatoryYear(today)) };
     case 'trappingYear':
       return { validFrom: today, validTo: createCalendarDate(getYear(today) + 1, 9, 30) };
     case 'permanent':
       return { validFrom: today, validTo: null };
-    case 'days': {
-      const validFrom = startDate !== null && startDate > today ? startDate : today;
+    case 'days':
       return { validFrom, validTo: addDays(validFrom, term.dayCount - 1) };
-    }
   }
 }
 
@@ -70,16 +69,37 @@ export function overlapsPeriod(left: ValidityPeriod, right: ValidityPeriod): boo
   return containsDate(left, right.validFrom) || containsDate(right, left.validFrom);
 }
 
+/** True if each day of `inner` is in one of `periods`. */
+export function coversPeriod(periods: ValidityPeriod[], inner: ValidityPeriod): boolean {
+  // A gap can begin only on the first day, or on the day after one of `periods` ends.
+  const gapDates = periods.flatMap(({ validTo }) => (validTo === null ? [] : addDays(validTo, 1)));
+  return [inner.validFrom, ...gapDates]
+    .filter((date) => containsDate(inner, date))
+    .every((date) => periods.some((period) => containsDate(period, date)));
+}
+
+/** Examples: `Jul 10 – Jul 16, 2027`, `Jul 10, 2027`, `No expiry`. */
+export function formatPeriod({ validFrom, validTo }: ValidityPeriod): string {
+  if (validTo === null) return 'No expiry';
+  if (validFrom === validTo) return formatDate(validTo);
+  const formatStart = getYear(validFrom) === getYear(validTo) ? formatMonthDay : formatDate;
+  return `${formatStart(validFrom)} – ${formatDate(validTo)}`;
+}
+
 /** Examples: `Until Dec 31, 2027`, `7 days, you pick the start`, `Jul 10 – Jul 16, 2027`. */
 export function formatTerm(
   term: Term,
   today: CalendarDate,
   startDate: CalendarDate | null = null,
 ): string {
-  const { validFrom, validTo } = getValidityPeriod(term, today, startDate);
-  if (validTo === null) return 'No expiry';
-  if (term.type !== 'days') return `Until ${formatDate(validTo)}`;
-  if (startDate === null) return `${formatCount(term.dayCount, 'day')}, you pick the start`;
-  if (validFrom === validTo) return formatDate(validTo);
-  return `${formatMonthDay(validFrom)} – ${formatDate(validTo)}`;
+  const period = getValidityPeriod(term, today, startDate);
+  if (startDate !== null || period.validTo === null) return formatPeriod(period);
+  if (term.type === 'days') return `${formatCount(term.dayCount, 'day')}, you pick the start`;
+  return `Until ${formatDate(period.validTo)}`;
+}
+
+/** Every term that can be chosen. Example: `Until Dec 31, 2027, or all of 2028`. */
+export function formatOfferedTerms(term: Term, today: CalendarDate): string {
+  const isNextYearOffered = term.type === 'calendarYear' && getAdvanceStartDate(today) !== null;
+  return formatTerm(term, today) + (isNextYearOffered ? `, or all of ${getYear(today) + 1}` : '');
 }

@@ -9,7 +9,7 @@ import {
 } from '@ptarmigan/domain/store/holdings';
 import { createCartItem, type CartItem, type Refusal } from '@ptarmigan/domain/store/order';
 import { OPEN_ORDER_STATUSES } from '@ptarmigan/domain/store/orderStatus';
-import { calculateTotal } from '@ptarmigan/domain/store/price';
+import { calculateTotal, formatPrice } from '@ptarmigan/domain/store/price';
 import type { EligibilityRequest } from '@ptarmigan/domain/store/requests';
 import { and, eq, inArray } from 'drizzle-orm';
 
@@ -20,6 +20,14 @@ import { lockCustomer } from '../customers/lockCustomer';
 import type { Transaction } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
 import { orders, type OrderRow } from './tables';
+
+export interface Buyer {
+  accountId: string;
+  /** The name on the account's own record, if it has one. */
+  accountHolderName: string | undefined;
+  /** The person to buy for, whom the account carries. */
+  customerId: string;
+}
 
 interface Assessment {
   /** Empty if any requested product is not on sale. */
@@ -65,7 +73,7 @@ async function loadHoldings(
 export async function assessOrder(
   { clock, payments }: ServerDependencies,
   transaction: Transaction,
-  customerId: string,
+  { customerId, accountHolderName }: Buyer,
   request: EligibilityRequest,
 ): Promise<Assessment> {
   const today = getAlaskaDate(clock.getTime());
@@ -75,7 +83,7 @@ export async function assessOrder(
   for (const [itemIndex, { productId, startDate }] of request.items.entries()) {
     const product = productsOnSale.find(({ id }) => id === productId);
     if (!product) {
-      const message = `Item ${itemIndex + 1} in your cart is no longer on sale. Remove it to continue.`;
+      const message = `Item ${itemIndex + 1} in the cart is no longer on sale. Remove it to continue.`;
       return { items: [], total: 0, refusals: [{ code: 'not_on_sale', message, itemIndex }] };
     }
     items.push(createCartItem(product, startDate ?? null));
@@ -86,8 +94,12 @@ export async function assessOrder(
   const total = calculateTotal(items);
   const refusals = [
     ...checkCart(items, { ...customer, holdings, productsOnSale, today }),
-    ...checkDeclaration(request, items, customer, today),
+    ...checkDeclaration(request, items, { customer, accountHolderName, today }),
   ];
+  if (total !== (request.expectedTotal ?? total)) {
+    const message = `A price has changed, and the total is now ${formatPrice(total)}.`;
+    refusals.push({ code: 'price_changed', message });
+  }
   if (total > 0 && payments === null) refusals.push(PAYMENTS_UNAVAILABLE);
   return { items, total, refusals };
 }

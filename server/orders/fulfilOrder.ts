@@ -71,5 +71,9 @@ export async function fulfilOrder(
     const credential = await issueCredential(transaction, signer, customer, details);
     credentialIds.push(credential.id);
   }
-  return updateOrder(transaction, order, { status: 'fulfilled', credentialIds });
+  return updateOrder(transaction, order, {
+    status: 'fulfilled',
+    credentialIds,
+    mailDueAt: clock.getTime(),
+  });
 }

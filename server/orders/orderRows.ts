@@ -1,9 +1,25 @@
 import { isTransitionAllowed } from '@ptarmigan/domain/store/orderStatus';
-import { eq } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 
+import { selectCarriedIds } from '../accounts/access';
+import { customers } from '../customers/tables';
 import type { Database, Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import { orders, type OrderRow } from './tables';
+
+/** An order belongs to its customer, so every account that carries them has access to it. */
+export function isCarriedOrder(accountId: string): SQL {
+  return inArray(orders.customerId, selectCarriedIds(accountId));
+}
+
+export async function loadCustomerName(db: Database, customerId: string): Promise<string> {
+  const [customer] = await db
+    .select({ name: customers.name })
+    .from(customers)
+    .where(eq(customers.id, customerId));
+  if (!customer) throw new Error(`No customer has id ${customerId}.`);
+  return customer.name;
+}
 
 /** Every change to a customer's orders holds this lock, so changes never interleave. */
 export function lockCustomerOrders(transaction: Transaction, customerId: string): Promise<void> {

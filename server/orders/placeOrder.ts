@@ -1,18 +1,16 @@
 import { randomBytes } from 'node:crypto';
 
-import type { CartItem, Refusal } from '@ptarmigan/domain/store/order';
+import { hasSameItems, type CartItem, type Refusal } from '@ptarmigan/domain/store/order';
 import type { OrderRequest } from '@ptarmigan/domain/store/requests';
 import { and, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { assessOrder, listOpenOrders } from './assessOrder';
+import { assessOrder, listOpenOrders, type Buyer } from './assessOrder';
 import { fulfilOrder } from './fulfilOrder';
-import { lockCustomerOrders, updateOrder } from './orderRows';
+import { isCarriedOrder, lockCustomerOrders, updateOrder } from './orderRows';
 import { orders, type OrderRow } from './tables';
-
-type Buyer = Pick<OrderRow, 'accountId' | 'customerId'>;
 
 const PAYMENT_TOKEN_BYTE_COUNT = 32;
 
@@ -25,7 +23,7 @@ function createRefusalError(
   return new HttpError(422, code, item ? `${item.name}: ${message}` : message, { fields });
 }
 
-/** The account's order with the same id, or else its open order for any of the same products. */
+/** The account's order with the same id, or else its open order for exactly the same items. */
 async function findRepeatedOrder(
   transaction: Transaction,
   { accountId, customerId }: Buyer,
@@ -35,19 +33,17 @@ async function findRepeatedOrder(
     .select()
     .from(orders)
     .where(
-      and(
-        eq(orders.id, request.id),
-        eq(orders.accountId, accountId),
-        eq(orders.customerId, customerId),
-      ),
+      and(eq(orders.id, request.id), eq(orders.accountId, accountId), isCarriedOrder(accountId)),
     );
   if (sameIdOrder) return sameIdOrder;
 
-  const productIds = request.items.map(({ productId }) => productId);
+  const items = request.items.map(({ productId, startDate = null }) => ({
+    id: productId,
+    startDate,
+  }));
   const openOrders = await listOpenOrders(transaction, customerId);
   return openOrders.find(
-    (order) =>
-      order.accountId === accountId && order.items.some(({ id }) => productIds.includes(id)),
+    (order) => order.accountId === accountId && hasSameItems(order.items, items),
   );
 }
 
@@ -57,7 +53,7 @@ export function placeOrder(
   buyer: Buyer,
   request: OrderRequest,
 ): Promise<OrderRow> {
-  const { customerId } = buyer;
+  const { accountId, customerId } = buyer;
   const { id, residency, residencyYears, permanentId, signature } = request;
 
   return dependencies.db.transaction(async (transaction) => {
@@ -65,12 +61,7 @@ export function placeOrder(
     const repeatedOrder = await findRepeatedOrder(transaction, buyer, request);
     if (repeatedOrder) return repeatedOrder;
 
-    const { items, total, refusals } = await assessOrder(
-      dependencies,
-      transaction,
-      customerId,
-      request,
-    );
+    const { items, total, refusals } = await assessOrder(dependencies, transaction, buyer, request);
     if (refusals[0]) throw createRefusalError(refusals[0], items);
 
     const now = dependencies.clock.getTime();
@@ -78,7 +69,8 @@ export function placeOrder(
       .insert(orders)
       .values({
         id,
-        ...buyer,
+        accountId,
+        customerId,
         status: 'created',
         items,
         total,

@@ -1,21 +1,31 @@
 import { uuidSchema } from '@ptarmigan/domain/schemas';
-import { eligibilityResponseSchema, orderSchema, type Order } from '@ptarmigan/domain/store/order';
+import {
+  eligibilityResponseSchema,
+  orderSchema,
+  ordersResponseSchema,
+  type Order,
+} from '@ptarmigan/domain/store/order';
 import { eligibilityRequestSchema, orderRequestSchema } from '@ptarmigan/domain/store/requests';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { requireCarriedCustomer, selectCarriedIds } from '../accounts/access';
+import { requireCarriedCustomer } from '../accounts/access';
+import { recordAttempt } from '../accounts/attemptLimits';
 import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
+import { customers } from '../customers/tables';
 import { unwrapQueryError } from '../database/errors';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { HttpError } from '../http/httpError';
 import { ProcessorError } from '../payments/paymentProcessor';
-import { assessOrder } from './assessOrder';
+import { assessOrder, type Buyer } from './assessOrder';
+import { isCarriedOrder, loadCustomerName } from './orderRows';
 import { placeOrder } from './placeOrder';
 import { cancelOrder, fulfilIfPaid, queryPayment } from './settleOrder';
 import { orders, type OrderRow } from './tables';
+
+const MAX_LISTED_ORDERS = 200;
 
 const ORDER_ROUTE_SCHEMA = {
   security: SESSION_SECURITY,
@@ -23,13 +33,16 @@ const ORDER_ROUTE_SCHEMA = {
   response: { 200: orderSchema },
 };
 
-function serializeOrder(row: OrderRow, publicUrl: string): Order {
+function serializeOrder(row: OrderRow, customerName: string, publicUrl: string): Order {
   return {
     id: row.id,
     userId: row.accountId,
+    customerId: row.customerId,
+    customerName,
     items: row.items,
     total: row.total,
     status: row.status,
+    refundStatus: row.refundStatus,
     paymentRef: row.paymentRef,
     paymentUrl: row.status === 'awaiting_payment' ? `${publicUrl}/pay/${row.paymentToken}` : null,
     declaration: row.declaration,
@@ -43,12 +56,25 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
   const { db, publicUrl } = dependencies;
   const authenticateRequest = createAuthenticator(dependencies);
 
-  async function loadOwnOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
+  async function identifyBuyer(request: FastifyRequest, customerId?: string): Promise<Buyer> {
+    const principal = await authenticateRequest(request);
+    const ownId = principal.customerId;
+    return {
+      accountId: principal.accountId,
+      customerId: await requireCarriedCustomer(db, principal, customerId),
+      accountHolderName: ownId === null ? undefined : await loadCustomerName(db, ownId),
+    };
+  }
+
+  async function buildResponse(order: OrderRow): Promise<Order> {
+    return serializeOrder(order, await loadCustomerName(db, order.customerId), publicUrl);
+  }
+
+  async function loadCarriedOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
     const { accountId } = await authenticateRequest(request);
-    const isCarried = inArray(orders.customerId, selectCarriedIds(accountId));
-    const isOwnOrder = and(eq(orders.id, orderId), eq(orders.accountId, accountId), isCarried);
+    const isRequestedOrder = and(eq(orders.id, orderId), isCarriedOrder(accountId));
     const isUuid = v.is(uuidSchema, orderId);
-    const [order] = isUuid ? await db.select().from(orders).where(isOwnOrder) : [];
+    const [order] = isUuid ? await db.select().from(orders).where(isRequestedOrder) : [];
     if (!order) throw new HttpError(404, 'unknown_order', 'Your account has no such order.');
     return order;
   }
@@ -79,9 +105,9 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
       },
     },
     async (request) => {
-      const customerId = await requireCarriedCustomer(db, await authenticateRequest(request));
+      const buyer = await identifyBuyer(request, request.body.customerId);
       const { total, refusals } = await db.transaction((transaction) =>
-        assessOrder(dependencies, transaction, customerId, request.body),
+        assessOrder(dependencies, transaction, buyer, request.body),
       );
       return { eligible: refusals.length === 0, total, refusals };
     },
@@ -98,9 +124,31 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
       },
     },
     async (request) => {
-      const principal = await authenticateRequest(request);
-      const buyer = { ...principal, customerId: await requireCarriedCustomer(db, principal) };
-      return serializeOrder(await placeOrder(dependencies, buyer, request.body), publicUrl);
+      const buyer = await identifyBuyer(request, request.body.customerId);
+      await recordAttempt(dependencies, 'ordersByAccount', buyer.accountId);
+      return buildResponse(await placeOrder(dependencies, buyer, request.body));
+    },
+  );
+
+  server.get(
+    '/orders',
+    {
+      schema: {
+        summary: `List the latest ${MAX_LISTED_ORDERS} orders of everyone whom the account carries`,
+        security: SESSION_SECURITY,
+        response: { 200: ordersResponseSchema },
+      },
+    },
+    async (request) => {
+      const { accountId } = await authenticateRequest(request);
+      const rows = await db
+        .select({ order: orders, name: customers.name })
+        .from(orders)
+        .innerJoin(customers, eq(customers.id, orders.customerId))
+        .where(isCarriedOrder(accountId))
+        .orderBy(desc(orders.createdAt))
+        .limit(MAX_LISTED_ORDERS);
+      return { orders: rows.map(({ order, name }) => serializeOrder(order, name, publicUrl)) };
     },
   );
 
@@ -108,9 +156,9 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
     '/orders/:id',
     { schema: { summary: 'Get an order, and fulfil it if it is paid', ...ORDER_ROUTE_SCHEMA } },
     async (request) => {
-      const storedOrder = await loadOwnOrder(request, request.params.id);
+      const storedOrder = await loadCarriedOrder(request, request.params.id);
       const order = await attemptStep(request, queryPayment, storedOrder);
-      return serializeOrder(await attemptStep(request, fulfilIfPaid, order), publicUrl);
+      return buildResponse(await attemptStep(request, fulfilIfPaid, order));
     },
   );
 
@@ -118,14 +166,14 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
     '/orders/:id/cancel',
     { schema: { summary: 'Cancel an order unless it has been paid', ...ORDER_ROUTE_SCHEMA } },
     async (request) => {
-      const storedOrder = await loadOwnOrder(request, request.params.id);
+      const storedOrder = await loadCarriedOrder(request, request.params.id);
       const order = await cancelOrder(dependencies, storedOrder).catch((error: unknown) => {
         if (!(error instanceof ProcessorError)) throw error;
         request.log.error({ cause: error.message }, 'Cancellation failed');
         const message = 'We could not confirm that this order is unpaid. Try again soon.';
         throw new HttpError(503, 'processor_unavailable', message);
       });
-      return serializeOrder(await attemptStep(request, fulfilIfPaid, order), publicUrl);
+      return buildResponse(await attemptStep(request, fulfilIfPaid, order));
     },
   );
 }

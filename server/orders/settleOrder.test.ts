@@ -61,7 +61,7 @@ test('a declined order fails, and ordering again makes a new one', async ({ back
   expect((await placeOrder(backend, buyer, 'RES-FISH')).id).not.toBe(order.id);
 });
 
-test('S1: ordering again after paying returns the same order, which takes no second card', async ({
+test('ordering again after paying returns the same order, which takes no second card', async ({
   backend,
   buyer,
 }) => {
@@ -83,7 +83,7 @@ test.for([
   'return notice notice return',
   'return notice return notice',
   'return return notice notice',
-])('S2: "%s" gives one licence', async (events, { backend, buyer }) => {
+])('"%s" gives one licence', async (events, { backend, buyer }) => {
   backend.processor.sendsNotices = false;
   const { id } = await startPayment(backend, buyer, 'RES-FISH');
   await submitCard(backend, id);
@@ -126,7 +126,7 @@ test.for(['pending', 'declined', 'cancelled'] as const)(
   },
 );
 
-describe('S4: no licence is issued', () => {
+describe('no licence is issued', () => {
   test('for a return link that says paid', async ({ backend, buyer }) => {
     const { id } = await startPayment(backend, buyer, 'RES-FISH');
 

@@ -1,3 +1,5 @@
+import { isOrderAbandoned } from '@ptarmigan/domain/store/orderStatus';
+
 import type { ServerDependencies } from '../dependencies';
 import { ProcessorError, type Payment, type PaymentProcessor } from '../payments/paymentProcessor';
 import { fulfilOrder } from './fulfilOrder';
@@ -29,10 +31,14 @@ function getOrderChanges(order: OrderRow, payment: Payment, now: Date): Partial<
       ? { status: 'paid', paidAt: now }
       : { status: 'failed', refundStatus: 'due' };
   }
-  if (order.status === 'failed' || order.status === 'cancelled') {
+  if (isOrderAbandoned(order)) {
+    if (order.refundStatus === 'refunded') return {};
     // The buyer may have ordered again since, so late money is refunded, not fulfilled.
     if (payment.status === 'paid') return { refundStatus: 'due' };
-    if (payment.status === 'refunded') return { refundStatus: 'refunded' };
+    if (payment.status === 'refunded') return { refundStatus: 'refunded', mailDueAt: now };
+    if (payment.status !== 'pending' && order.refundStatus === 'unverified') {
+      return { refundStatus: null };
+    }
   }
   return {};
 }
@@ -69,21 +75,31 @@ export async function queryPayment(
   dependencies: ServerDependencies,
   order: OrderRow,
 ): Promise<OrderRow> {
-  if (order.status !== 'awaiting_payment' || order.paymentRef === null) return order;
-  const payment = await requireProcessor(dependencies).getPayment(order.id);
+  const { payments } = dependencies;
+  if (!payments || order.status !== 'awaiting_payment' || order.paymentRef === null) return order;
+  const payment = await payments.getPayment(order.id);
   return payment.status === 'pending' ? order : recordPayment(dependencies, order, payment);
 }
 
-/** The order becomes cancelled only if the processor confirms it. It may turn out to be paid. */
+async function cancelPayment(dependencies: ServerDependencies, order: OrderRow): Promise<OrderRow> {
+  // Without a payment to cancel, a page that is loading now could still create one.
+  await createPayment(dependencies, order);
+  const payment = await requireProcessor(dependencies).cancelPayment(order.id);
+  return recordPayment(dependencies, order, payment);
+}
+
+/** If a processor is set, the order is cancelled only when it confirms. It may turn out to be paid. */
 export async function cancelOrder(
   dependencies: ServerDependencies,
   order: OrderRow,
 ): Promise<OrderRow> {
   if (order.status !== 'awaiting_payment') return order;
-  // Without a payment to cancel, a page that is loading now could still create one.
-  await createPayment(dependencies, order);
-  const payment = await requireProcessor(dependencies).cancelPayment(order.id);
-  return recordPayment(dependencies, order, payment);
+  if (dependencies.payments) return cancelPayment(dependencies, order);
+  return runOrderTransaction(dependencies.db, order, async (transaction, lockedOrder) => {
+    if (lockedOrder.status !== 'awaiting_payment') return lockedOrder;
+    const refundStatus = lockedOrder.paymentRef === null ? null : 'unverified';
+    return updateOrder(transaction, lockedOrder, { status: 'cancelled', refundStatus });
+  });
 }
 
 export async function fulfilIfPaid(
@@ -100,8 +116,10 @@ export async function fulfilIfPaid(
 
 export async function refundIfDue(
   dependencies: ServerDependencies,
-  order: OrderRow,
+  storedOrder: OrderRow,
 ): Promise<OrderRow> {
+  const isUnverified = storedOrder.refundStatus === 'unverified';
+  const order = isUnverified ? await cancelPayment(dependencies, storedOrder) : storedOrder;
   if (order.refundStatus !== 'due') return order;
   const payment = await requireProcessor(dependencies).refundPayment(order.id);
   return recordPayment(dependencies, order, payment);

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 import { createAccount } from '@/test/support/factories';
@@ -27,7 +27,7 @@ const DISCONNECT_AT_THIRD_CREDENTIAL = sql`
   end $$;
   create trigger disconnect before insert on credentials for each row execute function disconnect()`;
 
-test('S3: a crash while fulfilling three items leaves exactly three after a restart', async ({
+test('a crash while fulfilling three items leaves exactly three after a restart', async ({
   backend,
   buyer,
 }) => {
@@ -99,6 +99,44 @@ test('money that arrives for a cancelled order is refunded', async ({ backend, b
   expect(await backend.db.select().from(orders)).toMatchObject([
     { status: 'cancelled', refundStatus: 'refunded', credentialIds: [] },
   ]);
+});
+
+describe('after the processor is unset', () => {
+  test('an unpaid order is cancelled at its timeout', async ({ backend, buyer }) => {
+    const { id } = await placeOrder(backend, buyer, 'RES-FISH');
+    backend.clock.advanceTime(PAYMENT_TIMEOUT_MS);
+
+    await sweepOrders({ ...backend.dependencies, payments: null });
+
+    expect(await fetchOrder(backend, buyer, id)).toMatchObject({
+      status: 'cancelled',
+      refundStatus: null,
+    });
+  });
+
+  test.for([
+    ['approved', 'refunded'],
+    ['declined', null],
+  ] as const)(
+    'a card that was %s is unverified until one is set, and then %s',
+    async ([card, refundStatus], { backend, buyer }) => {
+      backend.processor.sendsNotices = false;
+      const { id } = await startPayment(backend, buyer, 'RES-FISH');
+      await submitCard(backend, id, TEST_CARDS[card]);
+      backend.clock.advanceTime(PAYMENT_TIMEOUT_MS);
+
+      await expect(sweepOrders({ ...backend.dependencies, payments: null })).rejects.toThrow(
+        'PAYMENT_URL is unset',
+      );
+      expect(await fetchOrder(backend, buyer, id)).toMatchObject({
+        status: 'cancelled',
+        refundStatus: 'unverified',
+      });
+
+      await sweepOrders(backend.dependencies);
+      expect(await fetchOrder(backend, buyer, id)).toMatchObject({ refundStatus });
+    },
+  );
 });
 
 test('an order that cannot be fulfilled is reported and stops no other', async ({

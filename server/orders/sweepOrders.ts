@@ -32,13 +32,15 @@ async function sweepOrder(dependencies: ServerDependencies, order: OrderRow): Pr
   await refundIfDue(dependencies, updatedOrder);
 }
 
-/** Finishes what a closed app, a lost notice or a crash left. One failure stops no other order. */
-export async function sweepOrders(dependencies: ServerDependencies): Promise<void> {
-  const batch = await claimBatch(dependencies);
+/** Runs `processOrder` for all of `batch`, and then throws if any run failed. */
+export async function processOrders<Row extends OrderRow>(
+  batch: Row[],
+  processOrder: (order: Row) => Promise<void>,
+): Promise<void> {
   const failures: string[] = [];
   await Promise.all(
     batch.map((order) =>
-      sweepOrder(dependencies, order).catch((error: unknown) => {
+      processOrder(order).catch((error: unknown) => {
         failures.push(`Order ${order.id}: ${String(unwrapQueryError(error))}`);
       }),
     ),
@@ -46,4 +48,9 @@ export async function sweepOrders(dependencies: ServerDependencies): Promise<voi
   if (failures.length > 0) {
     throw new Error(`${failures.length} of ${batch.length} orders failed. ${failures[0]}`);
   }
+}
+
+/** Finishes what a closed app, a lost notice or a crash left. One failure stops no other order. */
+export async function sweepOrders(dependencies: ServerDependencies): Promise<void> {
+  await processOrders(await claimBatch(dependencies), (order) => sweepOrder(dependencies, order));
 }

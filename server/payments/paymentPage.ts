@@ -2,12 +2,13 @@ import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
+import { describeItems, REFUND_TEXTS } from '@ptarmigan/domain/store/describeOrder';
 import { formatPrice } from '@ptarmigan/domain/store/price';
-import { formatTerm } from '@ptarmigan/domain/store/term';
 import type { FastifyReply } from 'fastify';
 import Mustache from 'mustache';
 
 import type { ServerDependencies } from '../dependencies';
+import { loadCustomerName } from '../orders/orderRows';
 import { getReturnUrl } from '../orders/settleOrder';
 import type { OrderRow } from '../orders/tables';
 import type { Payment } from './paymentProcessor';
@@ -21,6 +22,7 @@ function describePage(
   hasForm: boolean,
 ): { title: string; message?: string } {
   if (hasForm) return { title: 'Pay by card' };
+  if (order?.refundStatus) return REFUND_TEXTS[order.refundStatus];
   switch (order?.status) {
     case undefined:
       return { title: 'Order not found', message: 'Open the order in the app and try again.' };
@@ -60,12 +62,12 @@ function buildCsp(formUrl: string | undefined, appUrl: string): string {
 }
 
 /** Sends the card form if `order` can be paid through `payment`, and otherwise the reason. */
-export function sendPaymentPage(
+export async function sendPaymentPage(
   reply: FastifyReply,
-  { agencyName, appUrl, clock }: ServerDependencies,
+  { agencyName, appUrl, clock, db }: ServerDependencies,
   order?: OrderRow,
   payment?: Payment,
-): FastifyReply {
+): Promise<FastifyReply> {
   const form = order?.status === 'awaiting_payment' ? payment : undefined;
   const html = Mustache.render(TEMPLATE, {
     ...describePage(order, form !== undefined),
@@ -74,11 +76,8 @@ export function sendPaymentPage(
     form,
     returnUrl: order ? getReturnUrl(appUrl, order) : appUrl,
     total: order && formatPrice(order.total),
-    items: order?.items.map(({ name, term, startDate, price }) => ({
-      name,
-      term: formatTerm(term, getAlaskaDate(order.paidAt ?? clock.getTime()), startDate),
-      price: formatPrice(price),
-    })),
+    customerName: order && (await loadCustomerName(db, order.customerId)),
+    items: order && describeItems(order.items, getAlaskaDate(order.paidAt ?? clock.getTime())),
   });
   return reply
     .header('content-security-policy', buildCsp(form?.formUrl, appUrl))

@@ -162,7 +162,7 @@ test('an open order resumes at launch, and polling finds its payment', async ({
   await expect(getButton(page, SHOW_FISHING_LICENCE)).toBeVisible();
 });
 
-test('S1: picking a licence again after paying and killing the app shows it', async ({
+test('picking a licence again after paying and killing the app shows it', async ({
   page,
   backend,
 }) => {
