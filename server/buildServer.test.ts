@@ -127,19 +127,22 @@ test('a page carries the security headers that data does without', async ({ back
   });
 });
 
-test('the rate limit counts each client behind a trusted proxy separately', async ({ backend }) => {
-  const server = await buildServer({
-    ...backend.dependencies,
-    requestsPerMinute: 1,
-    trustedProxies: '127.0.0.1',
-  });
-  const requestFrom = (address: string) =>
-    server.inject({ url: '/health', headers: { 'x-forwarded-for': address } });
+test.for([undefined, '127.0.0.1'])(
+  'with trustedProxies %s, each client behind the proxy has its own rate limit',
+  async (trustedProxies, { backend }) => {
+    const server = await buildServer({
+      ...backend.dependencies,
+      requestsPerMinute: 1,
+      trustedProxies,
+    });
+    const requestFrom = (address: string) =>
+      server.inject({ url: '/health', headers: { 'x-forwarded-for': address } });
 
-  await requestFrom('127.0.0.2');
-  expect((await requestFrom('127.0.0.2')).json().error.code).toBe('rate_limited');
-  expect((await requestFrom('127.0.0.3')).statusCode).toBe(200);
-});
+    await requestFrom('127.0.0.2');
+    expect((await requestFrom('127.0.0.2')).json().error.code).toBe('rate_limited');
+    expect((await requestFrom('127.0.0.3')).statusCode).toBe(200);
+  },
+);
 
 test('the log of a failed query holds no password, token or address', async ({ backend }) => {
   const { email, password, token } = await createAccount(backend);

@@ -25,6 +25,7 @@ import {
   convertRouteToOpenApi,
   type ValibotTypeProvider,
 } from './http/routeSchemas';
+import { isPrivatePeer } from './http/trustedProxy';
 import { registerOrderRoutes } from './orders/routes';
 import { registerPackageRoutes } from './packages/routes';
 import { registerPaymentRoutes } from './payments/routes';
@@ -49,7 +50,7 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   const server = Fastify({
     logger: logStream ? { stream: logStream } : false,
     logController: new RequestLogController(),
-    trustProxy: trustedProxies,
+    trustProxy: trustedProxies ?? isPrivatePeer,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
