@@ -14,8 +14,9 @@ import { readSettings, serverSettingsSchema } from './settings';
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const DATABASE_TIMEOUTS_MS = {
-  // Requests that wait for a long import's row locks must not occupy the pool until it ends.
   statement_timeout: 15_000,
+  // PostgreSQL answers within statement_timeout, so a connection that takes longer is dead.
+  socketTimeoutMs: 17_000,
   // Releases the locks of an instance whose host vanished without closing its connections.
   idle_in_transaction_session_timeout: 30_000,
 };

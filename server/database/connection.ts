@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
@@ -8,7 +10,13 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** For functions that work both inside and outside a transaction. */
 export type QueryExecutor = Database | Transaction;
 
+interface DatabaseOptions extends pg.PoolConfig {
+  /** Destroys a connection without traffic for this long. Must exceed `statement_timeout`. */
+  socketTimeoutMs?: number;
+}
+
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /**
@@ -28,14 +36,29 @@ function createDatabase(pool: pg.Pool): Database {
   return db;
 }
 
+/**
+ * pg's own `query_timeout` rejects a query but keeps its connection, which a transaction would then
+ * return to the pool. A `timeoutMs` of 0 sets no timeout.
+ */
+function createSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () =>
+    socket.destroy(new Error(`The database connection had no traffic for ${timeoutMs} ms.`)),
+  );
+}
+
 /** Opens a pool and checks that PostgreSQL accepts a connection. */
 export async function connectDatabase(
   databaseUrl: string,
-  poolConfig?: pg.PoolConfig,
+  { socketTimeoutMs = 0, ...poolConfig }: DatabaseOptions = {},
 ): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // An operator's query can run for minutes, so only TCP probes can tell that its host is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    stream: () => createSocket(socketTimeoutMs),
     ...poolConfig,
   });
   // An unhandled 'error' event ends the process. The query on a lost connection rejects by itself,
