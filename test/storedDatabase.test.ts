@@ -58,6 +58,15 @@ beforeAll(async () => {
   await db.$client
     .query(`insert into public.customers (number, normalized_number, name, dob, residency)
     values ('7K3M-9Q2X-WD4B', '7K3M9Q2XWD4B', 'Ravi Menon', '1990-02-03', 'resident')`);
+  await db.$client
+    .query(`insert into public.customers (number, normalized_number, name, dob, residency)
+    values ('9', '9', 'Bo Lee', '1950-02-03', 'resident');
+    insert into public.credentials (id, customer_id, number, normalized_number, product_code, kind,
+      type, species_codes, valid_from, valid_to, issue_date, status, serial, signed_payload)
+    select gen_random_uuid(), customers.id, code, code, code, 'combo', code, '{}', '2027-01-01',
+      valid_to, '2027-01-01', 'revoked', left(md5(code), 20), ''
+    from public.customers, (values ('ANNUAL', date '2027-12-31'), ('PERMANENT', null)) as term(code, valid_to)
+    where customers.number = '9'`);
   await db.$client.query("update hunts set bag_limit = 'Imported, but not published'");
   await closeDatabase(db);
 });
@@ -116,6 +125,13 @@ test('stored credentials verify under the stored key', async ({ backend }) => {
   }
 
   expect(verdictsByCode).toEqual({ 'RES-HUNT': 'Valid', 'RES-CREW': 'Valid', 'HT-MOOSE': 'Used' });
+});
+
+test('of the stored revocations, only a permanent licence’s bars its product', async ({
+  backend,
+}) => {
+  expect(await loadCredential(backend, 'PERMANENT')).toMatchObject({ barsProduct: true });
+  expect(await loadCredential(backend, 'ANNUAL')).toMatchObject({ barsProduct: false });
 });
 
 test('the stored private key signs new codes', async ({ backend }) => {

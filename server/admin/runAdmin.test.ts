@@ -13,6 +13,7 @@ test.for([
   'import',
   'publish',
   'revoke',
+  'reinstate',
   'carriers',
   'link',
   'unlink',

@@ -63,7 +63,10 @@ describe('revoke', () => {
 
     const { stdout } = await backend.runAdmin('revoke', 'ak 0012', '--reason', 'Court order');
 
-    expect(stdout).toBe('Revoked AK-0012 (Resident sport fishing licence, Ada Sorensen).\n');
+    expect(stdout).toBe(
+      'Revoked AK-0012 (Resident sport fishing licence, Ada Sorensen).\n' +
+        'The holder cannot order this product again for its term.\n',
+    );
     expect(await getVerdictLabel(backend, signedPayload)).toBe('Revoked');
   });
 

@@ -5,10 +5,12 @@ import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { CommanderError, type Command } from 'commander';
 
 import type { AdminContext } from '../admin/context';
+import { addExportCommand } from '../admin/exportCommand';
 import { createReasonOption } from '../admin/reasonOption';
 import { listRevocations } from '../verify/revocationQueries';
 import { deleteOlderKeys, rotateSigningKey, signAllCredentials } from './keyRotation';
-import { revokeCredential } from './revocations';
+import { reinstateCredential, revokeCredential } from './revocations';
+import { createSalesExport } from './salesExport';
 import { listPublicKeys } from './signingKeys';
 
 interface RotateOptions {
@@ -16,13 +18,28 @@ interface RotateOptions {
   newSecret?: boolean;
 }
 
-async function runRevoke(context: AdminContext, numberText: string): Promise<void> {
-  const revocation = await revokeCredential(await context.getDatabase(), numberText);
-  const description = `${revocation.number} (${revocation.type}, ${revocation.holderName})`;
+async function runRevoke(context: AdminContext, number: string, isRefund: boolean): Promise<void> {
+  const db = await context.getDatabase();
+  const { description, wasAlreadyRevoked } = await revokeCredential(db, number, {
+    barsProduct: !isRefund,
+  });
   context.printLine(
-    revocation.wasAlreadyRevoked
-      ? `${description} was already revoked.`
-      : `Revoked ${description}.`,
+    wasAlreadyRevoked ? `${description} was already revoked.` : `Revoked ${description}.`,
+  );
+  context.printLine(
+    isRefund
+      ? 'The holder can order this product again. Return any payment at the processor.'
+      : 'The holder cannot order this product again for its term.',
+  );
+}
+
+async function runReinstate(context: AdminContext, number: string): Promise<void> {
+  const db = await context.getDatabase();
+  const { description, duplicateNumbers } = await reinstateCredential(db, number);
+  context.printLine(`Reinstated ${description}.`);
+  if (duplicateNumbers.length === 0) return;
+  context.printLine(
+    `The holder also has this product for the same dates: ${duplicateNumbers.join(', ')}.`,
   );
 }
 
@@ -71,10 +88,24 @@ async function runVerify(context: AdminContext, code: string): Promise<void> {
 export function addCredentialCommands(program: Command, context: AdminContext): void {
   program
     .command('revoke')
-    .description('revoke a credential permanently; no import restores it')
+    .description('revoke a credential, and bar its holder from that product for its term')
     .argument('<number>', "the credential's number")
     .addOption(createReasonOption())
-    .action((number: string) => runRevoke(context, number));
+    .option('--refund', 'as a refund: the holder can order the product again')
+    .action((number: string, { refund = false }: { refund?: boolean }) =>
+      runRevoke(context, number, refund),
+    );
+
+  program
+    .command('reinstate')
+    .description('undo a revocation; the same code verifies again')
+    .argument('<number>', "the credential's number")
+    .addOption(createReasonOption())
+    .action((number: string) => runReinstate(context, number));
+
+  addExportCommand(program, context, 'credentials', createSalesExport).description(
+    'export every credential that the store has issued as CSV',
+  );
 
   program
     .command('keys')
