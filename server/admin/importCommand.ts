@@ -36,9 +36,9 @@ export function addImportCommand(program: Command, context: AdminContext): void 
     .command('import')
     .description('load files into the database; a bad file changes nothing')
     .addArgument(new Argument('<kind>', 'one of the kinds below').argParser(parseKind))
-    .argument('<files...>', 'the files to read')
+    .argument('<files...>', 'the files to read; an .xlsx workbook can replace any CSV file')
     .option('--dry-run', 'report what would change, and change nothing')
-    .option('--confirm', 'allow an import that removes many stored records')
+    .option('--confirm', 'allow an import that removes many records or withdraws many codes')
     .option('--year <year>', 'for hunts: the regulatory year, which starts on 1 July', parseYear)
     .addHelpText('after', `\nKinds:\n${kindLines.join('\n')}`)
     .action(

@@ -31,15 +31,16 @@ export const catalogueImporter: Importer = {
   description: 'products and their fees (CSV); adds or updates',
   importFiles: async ({ transaction, filePaths }) => {
     const summary = createSummary();
-    const assertUnique = await createDuplicateCheck(transaction, 'code', parseProductCode);
+    const assertUnique = await createDuplicateCheck(transaction, 'code');
     const storedRows = await transaction.select().from(products);
     const storedByCode = new Map(storedRows.map((stored) => [stored.code, stored]));
 
     const rows = await readCsvRows(filePaths, LAYOUT);
-    await assertUnique(rows);
+    await assertUnique(new Map(rows.map((row) => [row, parseProductCode(row)])));
 
     const changedProducts: ProductRow[] = [];
     for (const row of rows) {
+      row.assertNoLostLetters('name');
       const stored = storedByCode.get(parseProductCode(row));
       const product = parseProduct(row, stored, storedRows.length + summary.added);
       if (countChange(summary, stored, product)) changedProducts.push(product);

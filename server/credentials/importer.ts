@@ -1,23 +1,29 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { identifierSchema } from '@ptarmigan/domain/accounts/requests';
-import type { Signer } from '@ptarmigan/domain/credentials/signedCode';
+import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { resolveReportDue } from '@ptarmigan/domain/harvests/reportDue';
 import type { ValidityPeriod } from '@ptarmigan/domain/store/term';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 
 import { products, type ProductRow } from '../catalogue/tables';
-import { customers } from '../customers/tables';
-import { matchAny, upsertRows } from '../database/bulk';
+import { loadCustomerLookup, type CustomerLookup } from '../customers/customerLookup';
 import type { Transaction } from '../database/connection';
+import { createNumberLookup, matchNumberKeys } from '../database/numberKey';
 import type { CsvRow } from '../imports/csvRow';
 import { createDuplicateCheck } from '../imports/duplicateCheck';
 import type { Importer } from '../imports/importer';
 import { readCsvBatches, type CsvLayout } from '../imports/readCsv';
+import { createStagedChanges } from '../imports/stagedChanges';
 import { countChange, createSummary } from '../imports/summary';
-import { buildCredential, withdrawSerials, type CredentialDetails, type Holder } from './issuing';
-import { credentials, type CredentialRow } from './tables';
+import {
+  saveImportedCredentials,
+  type CredentialChange,
+  type ImportedFields,
+} from './saveImported';
+import { loadSigner } from './signingKeys';
+import { credentials } from './tables';
 
 const LAYOUT: CsvLayout = {
   requiredColumns: [
@@ -36,67 +42,51 @@ const LAYOUT: CsvLayout = {
 // Drawing hunts have codes such as DM422, or YM541 for a youth drawing.
 const DRAWING_PERMIT_CODE = /^([DY][A-Z]\d{3}$|DRAW)/;
 
-/** The part of a credential that an import decides. */
-type ImportedFields = Omit<CredentialDetails, 'signature'> & { customerId: string };
-
-interface CredentialChange {
-  fields: ImportedFields;
-  holder: Holder;
-  /** Only fields outside the signed code have changed, so the code on phones stays valid. */
-  keepsCode: boolean;
-}
-
-function getIdentifier(row: CsvRow, column: string): string {
-  return normalizeIdentifier(row.getOptionalText(column) ?? '');
-}
-
-function getRowKey(row: CsvRow): string {
-  return getIdentifier(row, 'number');
-}
-
-async function loadHolders(transaction: Transaction, rows: CsvRow[]): Promise<Map<string, Holder>> {
-  const { normalizedNumber, id, name, dob, residency } = customers;
-  const keys = rows.map((row) => getIdentifier(row, 'customer_number'));
-  const storedRows = await transaction
-    .select({ key: normalizedNumber, id, name, dob, residency })
-    .from(customers)
-    .where(matchAny(normalizedNumber, keys));
-  return new Map(storedRows.map(({ key, ...holder }) => [key, holder]));
-}
-
-async function loadStoredFields(
+/** Returns a function that finds the stored fields of the credential in any of `rows`. */
+async function loadCredentialLookup(
   transaction: Transaction,
   rows: CsvRow[],
-): Promise<Map<string, ImportedFields>> {
+): Promise<(row: CsvRow, customerId: string) => ImportedFields | undefined> {
+  const numbers = rows.map((row) => row.getOptionalText('number') ?? '');
   const storedRows = await transaction
     .select({
-      key: credentials.normalizedNumber,
-      customerId: credentials.customerId,
-      number: credentials.number,
-      productCode: credentials.productCode,
-      kind: credentials.kind,
-      type: credentials.type,
-      speciesCodes: credentials.speciesCodes,
-      reportDue: credentials.reportDue,
-      surcharge: credentials.surcharge,
-      isPaper: credentials.isPaper,
-      validFrom: credentials.validFrom,
-      validTo: credentials.validTo,
-      issueDate: credentials.issueDate,
+      normalizedNumber: credentials.normalizedNumber,
+      fields: {
+        customerId: credentials.customerId,
+        number: credentials.number,
+        productCode: credentials.productCode,
+        kind: credentials.kind,
+        type: credentials.type,
+        speciesCodes: credentials.speciesCodes,
+        reportDue: credentials.reportDue,
+        surcharge: credentials.surcharge,
+        isPaper: credentials.isPaper,
+        validFrom: credentials.validFrom,
+        validTo: credentials.validTo,
+        issueDate: credentials.issueDate,
+      },
     })
     .from(credentials)
-    .where(matchAny(credentials.normalizedNumber, rows.map(getRowKey)));
-  return new Map(storedRows.map(({ key, ...fields }) => [key, fields]));
+    .where(matchNumberKeys(credentials.normalizedNumber, numbers));
+  const listMatches = createNumberLookup(storedRows);
+
+  return (row, customerId) => {
+    const number = row.getText('number');
+    // Two series can differ in their leading zeros alone, so other digits need the same holder.
+    const matches = listMatches(number).filter(
+      ({ normalizedNumber, fields }) =>
+        fields.customerId === customerId || normalizedNumber === normalizeIdentifier(number),
+    );
+    if (matches.length <= 1) return matches[0]?.fields;
+    throw row.createError('number', `"${number}" is ambiguous; write it with its leading zeros`);
+  };
 }
 
-function getHolder(row: CsvRow, holdersByKey: Map<string, Holder>): Holder {
-  const holder = holdersByKey.get(getIdentifier(row, 'customer_number'));
-  if (holder) return holder;
+function getCustomerId(row: CsvRow, findCustomer: CustomerLookup): string {
+  const customer = findCustomer(row);
+  if (customer) return customer.id;
   const cause = `no customer has the number "${row.getText('customer_number')}"`;
-  throw row.createError(
-    'customer_number',
-    `${cause}; import customers first, and keep leading zeros`,
-  );
+  throw row.createError('customer_number', `${cause}; import customers first`);
 }
 
 /** Returns null for a drawing permit, whose paper tag the app does not replace. */
@@ -138,7 +128,7 @@ function hasSameSignedFields(stored: ImportedFields | undefined, fields: Importe
 function parseFields(
   row: CsvRow,
   product: ProductRow,
-  holder: Holder,
+  customerId: string,
   stored: ImportedFields | undefined,
 ): ImportedFields {
   // A credential keeps the product details that it was issued with.
@@ -148,8 +138,9 @@ function parseFields(
   const isSameIssue = stored?.productCode === product.code && stored.validFrom === period.validFrom;
   const sameIssue = isSameIssue ? stored : undefined;
   return {
-    customerId: holder.id,
-    number: row.parseCell('number', identifierSchema),
+    customerId,
+    // The number is signed, so another spelling of it must not withdraw the code.
+    number: stored?.number ?? row.parseCell('number', identifierSchema),
     productCode: product.code,
     kind,
     type,
@@ -162,62 +153,23 @@ function parseFields(
   };
 }
 
-async function saveChanges(
-  transaction: Transaction,
-  signer: Signer,
-  changes: CredentialChange[],
-): Promise<void> {
-  const signedRows = await Promise.all(
-    changes.map(({ fields, holder }) =>
-      buildCredential({ ...fields, signature: null }, holder, signer),
-    ),
-  );
-  const keys = signedRows.map((row) => row.normalizedNumber);
-  // Status and serial are read under a row lock, so a concurrent harvest or revocation is kept.
-  // Unchanged rows are never locked, and can take harvests throughout the import.
-  const replacedRows = await transaction
-    .select()
-    .from(credentials)
-    .where(matchAny(credentials.normalizedNumber, keys))
-    .for('update');
-  const replacedByKey = new Map(replacedRows.map((row) => [row.normalizedNumber, row]));
-
-  const withdrawnRows: CredentialRow[] = [];
-  const rows = signedRows.map((row, index): CredentialRow => {
-    const replaced = replacedByKey.get(row.normalizedNumber);
-    if (!replaced) return row;
-    if (changes[index]?.keepsCode) {
-      return {
-        ...replaced,
-        isPaper: row.isPaper,
-        reportDue: row.reportDue,
-        surcharge: row.surcharge,
-      };
-    }
-    withdrawnRows.push(replaced);
-    const { id, status, barsProduct, validations, acceptedReport } = replaced;
-    const signature = replaced.customerId === row.customerId ? replaced.signature : null;
-    return { ...row, id, status, barsProduct, validations, acceptedReport, signature };
-  });
-  await withdrawSerials(transaction, withdrawnRows);
-  await upsertRows(transaction, credentials, credentials.id, rows);
-}
-
 export const credentialsImporter: Importer = {
   kind: 'credentials',
   description: 'licences, tags and permits issued elsewhere (CSV); adds or updates',
-  importFiles: async ({ transaction, filePaths, getSigner, reportProgress }) => {
+  importFiles: async ({ transaction, filePaths, now, getSigningSecret, reportProgress }) => {
     const summary = createSummary();
-    const assertUnique = await createDuplicateCheck(transaction, 'number', getRowKey);
+    const today = getAlaskaDate(now);
+    const assertUnique = await createDuplicateCheck(transaction, 'number');
+    const stagedChanges = await createStagedChanges<CredentialChange>(transaction, reportProgress);
     const productRows = await transaction.select().from(products);
     const productsByCode = new Map(productRows.map((product) => [product.code, product]));
     let drawingPermitCount = 0;
 
     for await (const rows of readCsvBatches(filePaths, LAYOUT, reportProgress)) {
-      const holdersByKey = await loadHolders(transaction, rows);
-      const storedByKey = await loadStoredFields(transaction, rows);
+      const findCustomer = await loadCustomerLookup(transaction, rows);
+      const findCredential = await loadCredentialLookup(transaction, rows);
 
-      const importedRows: CsvRow[] = [];
+      const keysByRow = new Map<CsvRow, string>();
       const changes: CredentialChange[] = [];
       for (const row of rows) {
         const product = findProduct(row, productsByCode);
@@ -225,21 +177,30 @@ export const credentialsImporter: Importer = {
           drawingPermitCount += 1;
           continue;
         }
-        importedRows.push(row);
-        const holder = getHolder(row, holdersByKey);
-        const stored = storedByKey.get(getRowKey(row));
-        const fields = parseFields(row, product, holder, stored);
-        if (countChange(summary, stored, fields)) {
-          changes.push({ fields, holder, keepsCode: hasSameSignedFields(stored, fields) });
-        }
+        const customerId = getCustomerId(row, findCustomer);
+        const stored = findCredential(row, customerId);
+        const fields = parseFields(row, product, customerId, stored);
+        keysByRow.set(row, normalizeIdentifier(fields.number));
+        if (!countChange(summary, stored, fields)) continue;
+
+        const keepsCode = hasSameSignedFields(stored, fields);
+        if (stored && !keepsCode && (stored.validTo ?? today) >= today) summary.withdrawn += 1;
+        changes.push({ fields, keepsCode });
       }
-      await assertUnique(importedRows);
-      if (changes.length > 0) await saveChanges(transaction, await getSigner(), changes);
+      await assertUnique(keysByRow);
+      await stagedChanges.addChanges(changes);
     }
 
     if (drawingPermitCount > 0) {
       summary.notes.push(`${formatCount(drawingPermitCount, 'drawing permit')} skipped.`);
     }
-    return summary;
+    return {
+      ...summary,
+      saveChanges: (db) =>
+        stagedChanges.saveBatches(db, async (batchTransaction, changes) => {
+          const signer = await loadSigner(batchTransaction, getSigningSecret());
+          await saveImportedCredentials(batchTransaction, signer, changes);
+        }),
+    };
   },
 };

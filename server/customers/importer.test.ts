@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 
 import { test } from '@/test/support/backendTest';
+import { createCustomer } from '@/test/support/factories';
 
 import { customers } from './tables';
 
@@ -22,6 +23,36 @@ test('a changed row updates its customer and keeps leading zeros', async ({ back
   expect(await backend.db.select().from(customers)).toMatchObject([
     { number: '007', name: 'Ada Berg', residency: 'nonresident' },
   ]);
+});
+
+test.for([
+  ['007', '7'],
+  ['7', '007'],
+])('%s, then %s, is one customer with all of its digits', async (numbers, { backend }) => {
+  for (const number of numbers) {
+    await backend.importText('customers', `${HEADER}\n${number},Ada Sorensen,1985-04-23,resident`);
+  }
+  expect(await backend.db.select().from(customers)).toMatchObject([{ number: '007' }]);
+});
+
+test('stored customers that differ only in leading zeros need their exact digits', async ({
+  backend,
+}) => {
+  await createCustomer(backend, { number: '007' });
+  await createCustomer(backend, { number: '7', name: 'Bo Lee' });
+
+  const exactFile = `${HEADER}\n${ADA}\n7,Bo Lee,1985-04-23,resident`;
+  expect((await backend.importText('customers', exactFile)).stdout).toContain('2 unchanged');
+  const ambiguousFile = `${HEADER}\n07,Bo Lee,1985-04-23,resident`;
+  expect((await backend.importText('customers', ambiguousFile)).stderr).toContain(
+    '"07" could be customer 007 or 7',
+  );
+});
+
+test('a number with other leading zeros does not overwrite another person', async ({ backend }) => {
+  await createCustomer(backend, { number: '007' });
+  const { stderr } = await backend.importText('customers', `${HEADER}\n7,Bo Lee,1980-01-01,alien`);
+  expect(stderr).toContain('"7" differs only in leading zeros from customer 007');
 });
 
 test('a file without the email column keeps the stored address', async ({ backend }) => {
@@ -65,6 +96,8 @@ test.for([
   ],
   [`${HEADER}\n1,Bo Lee,2999-01-01,alien`, 'row 2, column dob: 2999-01-01 is in the future'],
   [`${HEADER}\n2.44174E+11,Bo Lee,1980-01-01,alien`, 'A spreadsheet has rounded this number'],
+  [`${HEADER}\n${ADA}\n7,Ada Sorensen,1985-04-23,resident`, '"7" repeats row 2'],
+  [`${HEADER}\n1,Bo A?a?uk,1980-01-01,alien`, 'column name: "Bo A?a?uk" has a question mark'],
   [`${HEADER}\n1,,1980-01-01,alien`, 'row 2, column name: the cell is empty'],
   [`${HEADER},permanent_id\n${ADA},P-1`, 'row 2, column permanent_type'],
 ])(

@@ -12,19 +12,18 @@ type KeyLocation = { key: string; fileIndex: number; rowNumber: number };
 export async function createDuplicateCheck(
   transaction: Transaction,
   column: string,
-  getKey: (row: CsvRow) => string,
-): Promise<(rows: CsvRow[]) => Promise<void>> {
+): Promise<(keysByRow: Map<CsvRow, string>) => Promise<void>> {
   await transaction.execute(sql`
     create temporary table import_keys (
       key text collate "C" primary key, file_index integer, row_number integer
     ) on commit drop`);
   const files: CsvFile[] = [];
 
-  async function insertNewKeys(rows: CsvRow[]): Promise<number | null> {
+  async function insertNewKeys(rows: CsvRow[], keys: string[]): Promise<number | null> {
     const { rowCount } = await transaction.execute(sql`
       insert into import_keys
       select * from unnest(
-        ${sql.param(rows.map(getKey))}::text[],
+        ${sql.param(keys)}::text[],
         ${sql.param(rows.map((row) => files.indexOf(row.file)))}::integer[],
         ${sql.param(rows.map((row) => row.rowNumber))}::integer[]
       )
@@ -32,20 +31,22 @@ export async function createDuplicateCheck(
     return rowCount;
   }
 
-  async function loadFirstLocations(rows: CsvRow[]): Promise<Map<string, KeyLocation>> {
+  async function loadFirstLocations(keys: string[]): Promise<Map<string, KeyLocation>> {
     const result = await transaction.execute<KeyLocation>(sql`
       select key, file_index as "fileIndex", row_number as "rowNumber"
-      from import_keys where key = any(${sql.param(rows.map(getKey))})`);
+      from import_keys where key = any(${sql.param(keys)})`);
     return new Map(result.rows.map((location) => [location.key, location]));
   }
 
-  return async (rows) => {
+  return async (keysByRow) => {
+    const rows = [...keysByRow.keys()];
+    const keys = [...keysByRow.values()];
     for (const { file } of rows) if (!files.includes(file)) files.push(file);
-    if ((await insertNewKeys(rows)) === rows.length) return;
+    if ((await insertNewKeys(rows, keys)) === rows.length) return;
 
-    const firstLocations = await loadFirstLocations(rows);
-    for (const row of rows) {
-      const first = firstLocations.get(getKey(row));
+    const firstLocations = await loadFirstLocations(keys);
+    for (const [row, key] of keysByRow) {
+      const first = firstLocations.get(key);
       const firstFile = first && files[first.fileIndex];
       if (!firstFile || (firstFile === row.file && first.rowNumber === row.rowNumber)) continue;
       const fileSuffix = firstFile === row.file ? '' : ` of ${firstFile.path}`;

@@ -1,6 +1,4 @@
-import type { Signer } from '@ptarmigan/domain/credentials/signedCode';
-
-import type { Transaction } from '../database/connection';
+import type { Database, Transaction } from '../database/connection';
 import type { ImportSummary } from './summary';
 
 export interface ImportContext {
@@ -9,9 +7,14 @@ export interface ImportContext {
   /** The value of `--year`. */
   year?: number;
   now: Date;
-  /** Needs SIGNING_SECRET, so call it only when there is something to sign. */
-  getSigner: () => Promise<Signer>;
+  /** Throws if SIGNING_SECRET is unset, so call it only when there is something to sign. */
+  getSigningSecret: () => string;
   reportProgress: (message: string) => void;
+}
+
+interface ImportResult extends ImportSummary {
+  /** Saves the changes that were staged. Not called for a dry run or an unconfirmed import. */
+  saveChanges?: (db: Database) => Promise<void>;
 }
 
 export interface Importer {
@@ -19,5 +22,5 @@ export interface Importer {
   kind: string;
   description: string;
   /** Throws an OperatorError for a bad file, which rolls the transaction back. */
-  importFiles: (context: ImportContext) => Promise<ImportSummary>;
+  importFiles: (context: ImportContext) => Promise<ImportResult>;
 }

@@ -1,12 +1,11 @@
-import { createReadStream } from 'node:fs';
-
 import { parseDateText, type DateOrder } from '@ptarmigan/domain/dates/parseDateText';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError } from 'csv-parse';
 import { LRUCache } from 'lru-cache';
 
 import { OperatorError } from '../operatorError';
 import { CsvRow, type CsvFile } from './csvRow';
-import { assertReadableFile, normalizeKey } from './inputFile';
+import { normalizeKey } from './inputFile';
+import { listSourcesBySheet, type RecordSource } from './recordSources';
 
 export interface CsvLayout {
   requiredColumns: string[];
@@ -18,58 +17,61 @@ export interface CsvLayout {
 }
 
 interface CsvHeader {
-  delimiter: string;
+  readRecords: RecordSource;
   rowNumber: number;
   /** The layout's name for each header cell; undefined where the layout does not know it. */
   columns: (string | undefined)[];
+  missingColumns: string[];
 }
 
-const MAX_FILE_MEGABYTES = 2000;
-const MAX_ROW_BYTES = 128_000;
 const MAX_HEADER_ROW_NUMBER = 20;
 const BATCH_ROW_COUNT = 2000;
 const MAX_CACHED_DATE_COUNT = 50_000;
-const DELIMITERS = [',', ';', '\t', '|'];
 
-function readRecords(filePath: string, delimiter: string): AsyncIterable<string[]> {
-  const source = createReadStream(filePath);
-  const parser = parse({
-    delimiter,
-    bom: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    ltrim: delimiter !== '\t',
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: MAX_ROW_BYTES,
-  });
-  source.on('error', (error) => parser.destroy(error));
-  parser.on('close', () => source.destroy());
-  return source.pipe(parser);
-}
-
-/** Finds the row and delimiter that give every required column, below any title rows. */
-async function findHeader(filePath: string, layout: CsvLayout): Promise<CsvHeader> {
+/** Finds the source and row with the most required columns, below any title rows. */
+async function findClosestHeader(
+  sources: RecordSource[],
+  layout: CsvLayout,
+): Promise<CsvHeader | undefined> {
   const { requiredColumns, optionalColumns = [], aliases = {} } = layout;
   const columnsByKey = new Map<string, string>();
   for (const name of [...requiredColumns, ...optionalColumns, ...Object.keys(aliases)]) {
     columnsByKey.set(normalizeKey(name), aliases[name] ?? name);
   }
 
-  let fewestMissingColumns = requiredColumns;
-  for (const delimiter of DELIMITERS) {
+  let closest: CsvHeader | undefined;
+  for (const readRecords of sources) {
     let rowNumber = 0;
-    for await (const cells of readRecords(filePath, delimiter)) {
+    for await (const cells of readRecords()) {
       rowNumber += 1;
       const columns = cells.map((cell) => columnsByKey.get(normalizeKey(cell)));
       const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
-      if (missingColumns.length === 0) return { delimiter, rowNumber, columns };
-      if (missingColumns.length < fewestMissingColumns.length)
-        fewestMissingColumns = missingColumns;
+      if (!closest || missingColumns.length < closest.missingColumns.length) {
+        closest = { readRecords, rowNumber, columns, missingColumns };
+      }
+      if (missingColumns.length === 0) return closest;
       if (rowNumber === MAX_HEADER_ROW_NUMBER) break;
     }
   }
-  const names = fewestMissingColumns.join(', ');
-  throw new OperatorError(`${filePath}: the header row lacks these columns: ${names}.`);
+  return closest;
+}
+
+/** Finds the header of the one sheet that has every required column. */
+async function findHeader(filePath: string, layout: CsvLayout): Promise<CsvHeader> {
+  const sheets = await listSourcesBySheet(filePath);
+  const headers = await Promise.all(sheets.map((sources) => findClosestHeader(sources, layout)));
+  const [header, nextHeader] = headers
+    .filter((candidate) => candidate !== undefined)
+    .sort((left, right) => left.missingColumns.length - right.missingColumns.length);
+
+  if (!header || header.missingColumns.length > 0) {
+    const names = (header?.missingColumns ?? layout.requiredColumns).join(', ');
+    throw new OperatorError(`${filePath}: the header row lacks these columns: ${names}.`);
+  }
+  if (nextHeader?.missingColumns.length === 0) {
+    throw new OperatorError(`${filePath}: several sheets have these columns; keep one in a file.`);
+  }
+  return header;
 }
 
 function indexColumns(filePath: string, header: CsvHeader): Map<string, number> {
@@ -91,11 +93,10 @@ function listOrderDependentDates(cells: string[], dateIndexes: number[]): string
 
 /** Reads until a date such as 04/23/1985 shows which order the file's dates are in. */
 async function detectDateOrder(
-  filePath: string,
   header: CsvHeader,
   dateIndexes: number[],
 ): Promise<DateOrder | null> {
-  for await (const cells of readRecords(filePath, header.delimiter)) {
+  for await (const cells of header.readRecords()) {
     for (const text of listOrderDependentDates(cells, dateIndexes)) {
       const isMonthFirstValid = parseDateText(text, 'monthFirst') !== null;
       const isDayFirstValid = parseDateText(text, 'dayFirst') !== null;
@@ -107,7 +108,6 @@ async function detectDateOrder(
 }
 
 async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerator<CsvRow> {
-  await assertReadableFile(filePath, MAX_FILE_MEGABYTES);
   const header = await findHeader(filePath, layout);
   const file: CsvFile = {
     path: filePath,
@@ -120,7 +120,7 @@ async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerato
 
   let rowNumber = 0;
   let hasDataRows = false;
-  for await (const cells of readRecords(filePath, header.delimiter)) {
+  for await (const cells of header.readRecords()) {
     rowNumber += 1;
     const cellCount = cells.findLastIndex((cell) => cell.trim() !== '') + 1;
     if (rowNumber <= header.rowNumber || cellCount === 0) continue;
@@ -131,7 +131,7 @@ async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerato
       );
     }
     if (!hasScannedDates && listOrderDependentDates(cells, dateIndexes).length > 0) {
-      file.dateOrder = await detectDateOrder(filePath, header, dateIndexes);
+      file.dateOrder = await detectDateOrder(header, dateIndexes);
       hasScannedDates = true;
     }
     hasDataRows = true;

@@ -1,7 +1,5 @@
-import type { Signer } from '@ptarmigan/domain/credentials/signedCode';
 import { TransactionRollbackError } from 'drizzle-orm';
 
-import { loadSigner } from '../credentials/signingKeys';
 import type { Database } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import { OperatorError } from '../operatorError';
@@ -12,7 +10,7 @@ interface ImportOptions {
   filePaths: string[];
   year?: number;
   dryRun?: boolean;
-  /** Allows a large removal. */
+  /** Allows a large removal or withdrawal. */
   confirm?: boolean;
   now: Date;
   getSigningSecret: () => string;
@@ -24,6 +22,7 @@ export const IMPORT_LOCK = 'import';
 
 const MAX_UNCONFIRMED_REMOVAL_COUNT = 2;
 const MAX_UNCONFIRMED_REMOVAL_SHARE = 0.05;
+const MAX_UNCONFIRMED_WITHDRAWAL_COUNT = 50;
 
 /** A file of corrections, given to an import that replaces a set, would remove all the rest. */
 function describeLargeRemoval({ removed, changed, unchanged }: ImportSummary): string | null {
@@ -39,29 +38,34 @@ function describeLargeRemoval({ removed, changed, unchanged }: ImportSummary): s
   );
 }
 
-/** Runs `importer` in one transaction, which a dry run rolls back. */
+function describeLargeWithdrawal({ withdrawn }: ImportSummary): string | null {
+  if (withdrawn <= MAX_UNCONFIRMED_WITHDRAWAL_COUNT) return null;
+  return (
+    `This import changes signed details, and would withdraw ${withdrawn} codes. Each fails an ` +
+    "officer's scan until its phone has synced. Correct the files, or give --confirm to withdraw them."
+  );
+}
+
+/** Runs `importer` in one transaction, which a dry run rolls back, then saves what it staged. */
 export async function runImport(
   db: Database,
   importer: Importer,
-  { dryRun, confirm, getSigningSecret, reportProgress = () => {}, ...options }: ImportOptions,
+  { dryRun, confirm, reportProgress = () => {}, ...options }: ImportOptions,
 ): Promise<ImportSummary> {
   let summary = createSummary();
   try {
     await db.transaction(async (transaction) => {
       await acquireLock(transaction, IMPORT_LOCK);
-      let signer: Promise<Signer> | undefined;
-      summary = await importer.importFiles({
-        ...options,
-        transaction,
-        reportProgress,
-        getSigner: () => (signer ??= loadSigner(transaction, getSigningSecret())),
-      });
-      const removalWarning = confirm ? null : describeLargeRemoval(summary);
-      if (removalWarning !== null) {
-        if (!dryRun) throw new OperatorError(removalWarning);
-        summary.notes.push(removalWarning);
+      const context = { ...options, transaction, reportProgress };
+      const { saveChanges, ...counts } = await importer.importFiles(context);
+      summary = counts;
+      const warning = describeLargeRemoval(summary) ?? describeLargeWithdrawal(summary);
+      if (warning !== null && !confirm) {
+        if (!dryRun) throw new OperatorError(warning);
+        summary.notes.push(warning);
       }
       if (dryRun) transaction.rollback();
+      await saveChanges?.(db);
     });
   } catch (error) {
     if (!(error instanceof TransactionRollbackError)) throw error;

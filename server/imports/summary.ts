@@ -1,16 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { formatCount } from '@ptarmigan/domain/text/formatCount';
+
 export interface ImportSummary {
   added: number;
   changed: number;
   removed: number;
   unchanged: number;
+  /** The unexpired codes that are replaced, and stop verifying on phones that have not synced. */
+  withdrawn: number;
   /** Further sentences for the operator. */
   notes: string[];
 }
 
 export function createSummary(): ImportSummary {
-  return { added: 0, changed: 0, removed: 0, unchanged: 0, notes: [] };
+  return { added: 0, changed: 0, removed: 0, unchanged: 0, withdrawn: 0, notes: [] };
 }
 
 /** Counts `imported` as added, changed or unchanged. Returns true if it must be written. */
@@ -32,8 +36,10 @@ export function formatSummary({
   changed,
   removed,
   unchanged,
+  withdrawn,
   notes,
 }: ImportSummary): string {
   const counts = `${added} added, ${changed} changed, ${removed} removed, ${unchanged} unchanged.`;
-  return [counts, ...notes].join('\n');
+  const withdrawals = withdrawn > 0 ? [`${formatCount(withdrawn, 'code')} withdrawn.`] : [];
+  return [counts, ...withdrawals, ...notes].join('\n');
 }
