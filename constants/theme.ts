@@ -29,7 +29,7 @@ export const colors = {
   auroraBlue: '#7DBEFF',
   auroraViolet: '#C5A8FF',
   // Marks on the light base map.
-  mapGround: '#EEF0E4',
+  mapGround: '#EDEFE1',
   mapHalo: 'rgba(255, 255, 255, 0.72)',
   mapBoundary: '#4A1D78',
   mapApproximate: 'rgba(74, 29, 120, 0.35)',

@@ -71,7 +71,7 @@ export function listTouchedAreaIds(circle: LocationFix, outlines: BoundarySet): 
 }
 
 /** Decides whether `candidates` name one area for certain, or the user has to confirm. */
-export function resolveArea(
+function resolveArea(
   { accuracyMeters }: LocationFix,
   unsortedCandidates: AreaCandidate[],
 ): AreaResolution {

@@ -4,7 +4,7 @@ import type { MultiPolygon, Polygon } from '../geo/geometry';
 import { isInWindow, type DrawingWindow } from './drawingWindow';
 import { simplifyPolygon, type CellGrid } from './simplifyPolygon';
 
-const MIN_RING_POINTS = 6;
+const MIN_RING_CELL_COUNT = 2;
 /** Real boundaries have thousands of islets, and on iOS each line is a native view. */
 const MAX_ISLAND_COUNT = 80;
 
@@ -66,7 +66,7 @@ export function buildAreaShapes<Area extends { geometry: MultiPolygon }>(
   window: DrawingWindow,
   grid: CellGrid,
 ): AreaShape<Area>[] {
-  const minSize = MIN_RING_POINTS * window.lonPerPoint;
+  const minSize = MIN_RING_CELL_COUNT / grid.columnsPerDegree;
   const visibleAreas = areas
     .map((area) => ({ area, polygons: listVisiblePolygons(area.geometry, window, minSize) }))
     .filter(({ polygons }) => polygons.length > 0);

@@ -53,8 +53,9 @@ function findCrossings(
   return crossingsByRow;
 }
 
+/** Sorts `crossings` in place. */
 function pairCrossings(row: number, crossings: number[], viewBox: BoundingBox): Span[] {
-  const longitudes = [...crossings].sort((left, right) => left - right);
+  const longitudes = crossings.sort((left, right) => left - right);
   const spans: Span[] = [];
   for (let index = 1; index < longitudes.length; index += 2) {
     const west = Math.max(longitudes[index - 1] ?? Infinity, viewBox.west);
@@ -108,8 +109,8 @@ export function listLabelAnchors(
       coordinate: { lat: row * latPerRow, lon: wrapLongitude(lon) },
       isClear: isRowClear(row, lon) && isRowClear(row - 1, lon) && isRowClear(row + 1, lon),
     }));
-  return [
-    ...anchors.filter(({ isClear }) => isClear),
-    ...anchors.filter(({ isClear }) => !isClear),
-  ].map(({ coordinate }) => coordinate);
+  return anchors
+    .filter(({ isClear }) => isClear)
+    .concat(anchors.filter(({ isClear }) => !isClear))
+    .map(({ coordinate }) => coordinate);
 }

@@ -50,6 +50,7 @@ export function listExactAreaIds(outlines: BoundarySet, window: DrawingWindow): 
 
 /** The cell size of the simplification. A drawn line is within one cell of its boundary. */
 export function getCellPoints(zoom: number): number {
+  if (zoom <= GROUND_ZOOM) return 5.5;
   if (zoom < EXACT_BOUNDARY_ZOOM) return 4;
   return zoom < FULL_DETAIL_ZOOM ? 2 : 1;
 }
