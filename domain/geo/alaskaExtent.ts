@@ -1,6 +1,25 @@
+import { isInBoundingBox, type BoundingBox } from './boundingBox';
 import type { Coordinate } from './geometry';
+import { createPlanarRuler } from './planarRuler';
 
-/** Whether `coordinate` is in a box around Alaska and its waters, which spans 180°. */
-export function isNearAlaska({ lat, lon }: Coordinate): boolean {
-  return lat >= 48 && lat <= 76 && Math.abs(lon) <= 180 && (lon <= -126 || lon >= 170);
+const ALASKA_BOXES: BoundingBox[] = [
+  // The mainland and its seas, as far as the Canadian border on the 141st meridian.
+  { west: -180, south: 50, east: -140.9, north: 73 },
+  // Southeast.
+  { west: -141, south: 54, east: -129.9, north: 60.4 },
+  // The Aleutians beyond the antimeridian.
+  { west: 171, south: 50, east: 180, north: 55 },
+];
+const NEAR_DISTANCE_METERS = 300_000;
+
+/** A coarse test that includes offshore waters, where a fish can be caught outside every unit. */
+export function isInAlaska(coordinate: Coordinate): boolean {
+  return ALASKA_BOXES.some((box) => isInBoundingBox(coordinate, box));
+}
+
+/** Also true across the border, where the gazetteer puts a river that flows into Canada. */
+export function isNearAlaska(coordinate: Coordinate): boolean {
+  if (Math.abs(coordinate.lon) > 180) return false;
+  const ruler = createPlanarRuler(coordinate);
+  return ALASKA_BOXES.some((box) => ruler.measureToBox(box) <= NEAR_DISTANCE_METERS);
 }

@@ -1,6 +1,7 @@
 import type { Residency } from '../accounts/user';
 import { getAlaskaDate } from '../dates/alaskaTime';
 import { formatDate, getYear, type CalendarDate } from '../dates/calendarDate';
+import { isInAlaska } from '../geo/alaskaExtent';
 import {
   getHuntRequirements,
   getSpeciesName,
@@ -9,7 +10,6 @@ import {
   type HuntRequirements,
 } from '../species/speciesTable';
 import { containsDate } from '../store/term';
-import { isInAlaska } from './alaskaExtent';
 import {
   canReportNoHarvest,
   coversOneAnimal,

@@ -50,9 +50,13 @@ test.each([
 test('a position is read back as the app prints it', () => {
   const degrees = (min: number, max: number) =>
     fc.integer({ min: min * 1e4, max: max * 1e4 }).map((value) => value / 1e4);
-  const lon = fc.oneof(degrees(-180, -130), degrees(172, 180));
+  const coordinateArbitrary = fc.oneof(
+    fc.record({ lat: degrees(51, 72), lon: degrees(-180, -141) }),
+    fc.record({ lat: degrees(54, 60), lon: degrees(-141, -130) }),
+    fc.record({ lat: degrees(51, 54), lon: degrees(172, 180) }),
+  );
   fc.assert(
-    fc.property(fc.record({ lat: degrees(51, 72), lon }), (coordinate) => {
+    fc.property(coordinateArbitrary, (coordinate) => {
       expect(parseCoordinates(formatCoordinate(coordinate, 4))).toEqual([{ ...coordinate }]);
     }),
   );
