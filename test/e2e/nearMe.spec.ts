@@ -12,7 +12,7 @@ const ATTU = { lat: 52.88, lon: 173 };
 const OFF_UTQIAGVIK = { lat: 71.5, lon: -156.8 };
 const SEATTLE = { lat: 47.6, lon: -122.3 };
 
-test('acceptance check 5: Near me opens the regulations of the subunit', async ({ page }) => {
+test('Near me opens the regulations of the subunit', async ({ page }) => {
   await setPosition(page, CHICKEN);
   await page.goto('/');
   await openTab(page, 'Regulations');

@@ -61,9 +61,7 @@ test.beforeEach(async ({ page, backend }) => {
   await page.clock.install({ time: backend.clock.getTime() });
 });
 
-test('acceptance check 12: Fishing shows "Coming later", even offline on a new install', async ({
-  page,
-}) => {
+test('Fishing shows "Coming later", even offline on a new install', async ({ page }) => {
   await coldStartOffline(page);
   await openTab(page, 'Regulations');
   await getButton(page, 'Fishing').click();
@@ -71,7 +69,7 @@ test('acceptance check 12: Fishing shows "Coming later", even offline on a new i
   await expect(getText(page, 'Coming later')).toBeVisible();
 });
 
-test('acceptance check 7: RC867 in 20E is read offline after a cold start', async ({ page }) => {
+test('RC867 in 20E is read offline after a cold start', async ({ page }) => {
   await downloadFromRegionPage(page);
   await coldStartOffline(page);
 

@@ -47,7 +47,7 @@ async function readStatuses(backend: TestBackend, time: string, areaId?: string)
   return hunts.map(({ status }) => (status.kind === 'opensLater' ? status.date : status.kind));
 }
 
-test('hard case 1: a season runs across New Year', async ({ backend }) => {
+test('a season runs across New Year', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ season_text: 'Oct. 27 - Mar. 31' }] });
 
   expect(await readStatuses(backend, '2026-12-31T23:59-09:00')).toEqual(['open']);
@@ -55,7 +55,7 @@ test('hard case 1: a season runs across New Year', async ({ backend }) => {
   expect(await readStatuses(backend, '2027-04-01T00:00-08:00')).toEqual(['closed']);
 });
 
-test('hard case 2: a hunt is not open between its two periods', async ({ backend }) => {
+test('a hunt is not open between its two periods', async ({ backend }) => {
   await publishRules(backend, {
     hunts: [{ season_text: 'Sept. 1-Nov. 15 and Dec. 15 thru Jan. 15' }],
   });
@@ -65,9 +65,7 @@ test('hard case 2: a hunt is not open between its two periods', async ({ backend
   expect(await readStatuses(backend, '2027-01-15T12:00-09:00')).toEqual(['open']);
 });
 
-test('hard case 3: a season that may be announced is open only during its order', async ({
-  backend,
-}) => {
+test('a season that may be announced is open only during its order', async ({ backend }) => {
   await publishRules(backend, {
     hunts: [{ hunt_code: 'RM844', season_text: 'Season may be announced' }],
   });
@@ -83,7 +81,7 @@ test('hard case 3: a season that may be announced is open only during its order'
   expect(await readStatuses(backend, '2027-02-01T00:00-09:00')).toEqual(['toBeAnnounced']);
 });
 
-test('hard case 4: a length within a window of dates is to be announced', async ({ backend }) => {
+test('a length within a window of dates is to be announced', async ({ backend }) => {
   await publishRules(backend, {
     hunts: [{ season_text: 'Up to a 14-day season may be announced Dec. 1 - Jan. 31' }],
   });
@@ -91,9 +89,7 @@ test('hard case 4: a length within a window of dates is to be announced', async 
   expect(await readStatuses(backend, '2026-12-15T12:00-09:00')).toEqual(['toBeAnnounced']);
 });
 
-test('hard case 5: one code is always open in one subunit and dated in another', async ({
-  backend,
-}) => {
+test('one code is always open in one subunit and dated in another', async ({ backend }) => {
   await publishRules(backend, {
     hunts: [
       { hunt_code: 'RB601', subunit: 'D', season_text: 'No closed season' },
@@ -105,16 +101,14 @@ test('hard case 5: one code is always open in one subunit and dated in another',
   expect(await readStatuses(backend, '2026-07-20T12:00-08:00', '20E')).toEqual(['2026-08-10']);
 });
 
-test('hard case 6: "No open season" is closed, and no data has no status', async ({ backend }) => {
+test('"No open season" is closed, and no data has no status', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ bag_limit: '', season_text: 'No open season' }] });
 
   expect(await readStatuses(backend, '2026-11-10T12:00-09:00', '20E')).toEqual(['closed']);
   expect(await readStatuses(backend, '2026-11-10T12:00-09:00', '20D')).toEqual([]);
 });
 
-test('hard cases 7 and 8: a subunit lists every hunt with its written area, in order', async ({
-  backend,
-}) => {
+test('a subunit lists every hunt with its written area, in order', async ({ backend }) => {
   const descriptions = ['West of the highway', 'Northern part of the remainder', 'Remainder'];
   await publishRules(backend, {
     hunts: descriptions.map((description) => ({ area_description: description })),
@@ -124,9 +118,7 @@ test('hard cases 7 and 8: a subunit lists every hunt with its written area, in o
   expect(hunts.map(({ entry }) => entry.areaDescription)).toEqual(descriptions);
 });
 
-test('hard case 9: a closure of a code reaches every subunit that the hunt spans', async ({
-  backend,
-}) => {
+test('a closure of a code reaches every subunit that the hunt spans', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ subunit: 'D' }, { subunit: 'E' }] });
   await importOrder(backend, { action: 'closure', huntCodes: ['rc867'], startsAt: '2026-11-05' });
 
@@ -134,7 +126,7 @@ test('hard case 9: a closure of a code reaches every subunit that the hunt spans
   expect(await readStatuses(backend, '2026-11-10T12:00-09:00', '20E')).toEqual(['closed']);
 });
 
-test('hard case 10: each zone of a hunt keeps its own dates', async ({ backend }) => {
+test('each zone of a hunt keeps its own dates', async ({ backend }) => {
   await publishRules(backend, {
     hunts: [
       { hunt_code: 'RM615', area_description: 'Zone 1', season_text: 'Sept. 1 - Sept. 8' },
@@ -145,7 +137,7 @@ test('hard case 10: each zone of a hunt keeps its own dates', async ({ backend }
   expect(await readStatuses(backend, '2026-09-09T12:00-08:00')).toEqual(['closed', 'open']);
 });
 
-test('hard case 11: a unit in two regions leads to its other part', async ({ backend }) => {
+test('a unit in two regions leads to its other part', async ({ backend }) => {
   await publishRules(backend, {});
 
   const { areas } = await fetchPackage(backend, 'statewide');
@@ -155,9 +147,7 @@ test('hard case 11: a unit in two regions leads to its other part', async ({ bac
   ]);
 });
 
-test('hard case 12: a region lists units without subunits, and newly drawn ones', async ({
-  backend,
-}) => {
+test('a region lists units without subunits, and newly drawn ones', async ({ backend }) => {
   const newSubunit = createAreaFeature(3, '19E', createSquareRing(-157, 61));
   await publishRules(backend, { areas: [...FIXTURE_AREAS, newSubunit] });
 
@@ -166,7 +156,7 @@ test('hard case 12: a region lists units without subunits, and newly drawn ones'
   expect(unitsByRegion).toEqual([['14C'], ['12', '19', '20'], ['14A']]);
 });
 
-test('hard case 12: a unit without subunits holds its own hunts', async ({ backend }) => {
+test('a unit without subunits holds its own hunts', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ unit: '12', subunit: '' }] });
 
   expect(await readStatuses(backend, '2026-11-10T12:00-09:00', '12')).toEqual(['open']);
@@ -175,17 +165,14 @@ test('hard case 12: a unit without subunits holds its own hunts', async ({ backe
 test.for([
   { regulatoryYear: 2026, lastDay: '2027-02-28', nextDay: '2027-03-01' },
   { regulatoryYear: 2027, lastDay: '2028-02-29', nextDay: '2028-03-01' },
-])(
-  'hard case 20: "Feb. 1-29" ends on $lastDay',
-  async ({ regulatoryYear, lastDay, nextDay }, { backend }) => {
-    await publishRules(backend, { hunts: [{ season_text: 'Feb. 1-29' }] }, regulatoryYear);
+])('"Feb. 1-29" ends on $lastDay', async ({ regulatoryYear, lastDay, nextDay }, { backend }) => {
+  await publishRules(backend, { hunts: [{ season_text: 'Feb. 1-29' }] }, regulatoryYear);
 
-    expect(await readStatuses(backend, `${lastDay}T23:59-09:00`)).toEqual(['open']);
-    expect(await readStatuses(backend, `${nextDay}T00:00-09:00`)).toEqual(['closed']);
-  },
-);
+  expect(await readStatuses(backend, `${lastDay}T23:59-09:00`)).toEqual(['open']);
+  expect(await readStatuses(backend, `${nextDay}T00:00-09:00`)).toEqual(['closed']);
+});
 
-test('hard cases 21 to 23: bag limits keep their wording', async ({ backend }) => {
+test('bag limits keep their wording', async ({ backend }) => {
   const bagLimits = [
     'Four deer; only bucks before Sept. 15',
     'No limit',
@@ -197,9 +184,7 @@ test('hard cases 21 to 23: bag limits keep their wording', async ({ backend }) =
   expect(hunts.map(({ entry }) => entry.bagLimit)).toEqual(bagLimits);
 });
 
-test('hard case 23: a conflicting date in the notes is kept and does not set the status', async ({
-  backend,
-}) => {
+test('a conflicting date in the notes is kept and does not set the status', async ({ backend }) => {
   const notes = 'The page header ends the season on Oct. 6.';
   await publishRules(backend, { hunts: [{ season_text: 'September 15 - October 15', notes }] });
 
@@ -208,7 +193,7 @@ test('hard case 23: a conflicting date in the notes is kept and does not set the
   ]);
 });
 
-test('hard case 24: an order reopens a hunt that has ended', async ({ backend }) => {
+test('an order reopens a hunt that has ended', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ hunt_code: 'RM841', season_text: 'Sept. 1-30' }] });
   await importOrder(backend, {
     action: 'opening',
@@ -222,7 +207,7 @@ test('hard case 24: an order reopens a hunt that has ended', async ({ backend })
   expect(await readStatuses(backend, '2026-10-07T00:00-08:00')).toEqual(['closed']);
 });
 
-test('hard case 25: a closure takes effect at 11:59 p.m. Alaska time', async ({ backend }) => {
+test('a closure takes effect at 11:59 p.m. Alaska time', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ hunt_code: 'RG869', season_text: 'Sept. 1-Oct. 31' }] });
   await importOrder(backend, {
     action: 'closure',
@@ -239,7 +224,7 @@ test.for([
   { closedCodes: 'RG340', expected: 'partlyClosed' },
   { closedCodes: 'RG331-RG352', expected: 'closed' },
 ])(
-  'hard case 28: a closure of $closedCodes gives RG331-RG352 the status $expected',
+  'a closure of $closedCodes gives RG331-RG352 the status $expected',
   async ({ closedCodes, expected }, { backend }) => {
     await publishRules(backend, {
       hunts: [{ hunt_code: 'RG331-RG352' }, { hunt_code: 'RG353', subunit: 'D' }],
