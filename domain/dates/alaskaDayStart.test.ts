@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { getAlaskaDayStart } from './alaskaDayStart';
+import { getAlaskaDayEnd, getAlaskaDayStart } from './alaskaDayStart';
 import { getAlaskaDate } from './alaskaTime';
 import { addDays } from './calendarDate';
 
@@ -17,4 +17,29 @@ test('a day starts at its first millisecond in Alaska', () => {
     }),
     { examples: CLOCK_CHANGE_DATES.map((date) => [date]) },
   );
+});
+
+function listDates(firstDate: string, length: number) {
+  return Array.from({ length }, (_, index) => addDays(firstDate, index));
+}
+
+test('every day of three years ends at the midnight that Intl gives', () => {
+  const formatter = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: 'America/Anchorage',
+    dateStyle: 'short',
+    timeStyle: 'medium',
+  });
+  const dayEnds = listDates('2026-01-01', 1096).map((date) =>
+    formatter.format(getAlaskaDayEnd(date)),
+  );
+  expect(dayEnds).toEqual(listDates('2026-01-02', 1096).map((date) => `${date} 00:00:00`));
+});
+
+test('the day starts of a whole year take at most 20 calls to Intl', () => {
+  const formatGetter = vi.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get');
+  listDates('2050-07-01', 365).forEach(getAlaskaDayStart);
+  const callCount = formatGetter.mock.calls.length;
+  formatGetter.mockRestore();
+  expect(callCount).toBeGreaterThan(0);
+  expect(callCount).toBeLessThanOrEqual(20);
 });

@@ -1,18 +1,19 @@
-import { getAlaskaDate } from './alaskaTime';
-import type { CalendarDate } from './calendarDate';
+import { millisecondsInHour } from 'date-fns/constants';
 
-// Each new date costs a call to Intl, and a statewide query asks for the same few many times.
-const timesByDate = new Map<CalendarDate, number>();
+import { getMidnightOffsetHours } from './alaskaTime';
+import { MILLISECONDS_PER_DAY, type CalendarDate } from './calendarDate';
 
-function computeDayStartTime(date: CalendarDate): number {
-  const daylightMidnight = new Date(`${date}T08:00:00Z`);
-  const standardMidnight = new Date(`${date}T09:00:00Z`);
-  return (getAlaskaDate(daylightMidnight) === date ? daylightMidnight : standardMidnight).getTime();
+function getMidnight(utcDayStart: number): Date {
+  const offsetHours = getMidnightOffsetHours(utcDayStart / MILLISECONDS_PER_DAY);
+  return new Date(utcDayStart + offsetHours * millisecondsInHour);
 }
 
 /** The instant of midnight in America/Anchorage at which `date` begins. */
 export function getAlaskaDayStart(date: CalendarDate): Date {
-  const time = timesByDate.get(date) ?? computeDayStartTime(date);
-  timesByDate.set(date, time);
-  return new Date(time);
+  return getMidnight(Date.parse(date));
+}
+
+/** The instant at which the day after `date` begins. */
+export function getAlaskaDayEnd(date: CalendarDate): Date {
+  return getMidnight(Date.parse(date) + MILLISECONDS_PER_DAY);
 }

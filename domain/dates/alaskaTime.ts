@@ -1,6 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { createCalendarDate, formatDate, type CalendarDate } from './calendarDate';
+import { memoize } from '../memoize';
+import {
+  createCalendarDate,
+  formatDate,
+  MILLISECONDS_PER_DAY,
+  type CalendarDate,
+} from './calendarDate';
 
 interface AlaskaTime {
   date: CalendarDate;
@@ -11,6 +17,8 @@ interface AlaskaTime {
 
 const STANDARD_OFFSET_HOURS = 9;
 const DAYLIGHT_OFFSET_HOURS = 8;
+/** A power of two that is less than the days between two clock changes. */
+const OFFSET_INTERVAL_DAYS = 64;
 
 let alaskaFormatter: Intl.DateTimeFormat | undefined;
 
@@ -38,16 +46,41 @@ function convertToAlaskaTime(instant: Date): AlaskaTime {
   };
 }
 
-function getDateAtOffset(instant: Date, offsetHours: number): CalendarDate {
-  return new Date(instant.getTime() - offsetHours * millisecondsInHour).toISOString().slice(0, 10);
+const readMidnightOffsetHours = memoize((epochDay: number): number => {
+  const time = epochDay * MILLISECONDS_PER_DAY + STANDARD_OFFSET_HOURS * millisecondsInHour;
+  const { zone } = convertToAlaskaTime(new Date(time));
+  return zone === 'AKDT' ? DAYLIGHT_OFFSET_HOURS : STANDARD_OFFSET_HOURS;
+});
+
+function findOffsetHours(epochDay: number, intervalDays: number): number {
+  const firstDay = Math.floor(epochDay / intervalDays) * intervalDays;
+  const offsetHours = readMidnightOffsetHours(firstDay);
+  return firstDay === epochDay || offsetHours === readMidnightOffsetHours(firstDay + intervalDays)
+    ? offsetHours
+    : findOffsetHours(epochDay, intervalDays / 2);
+}
+
+/**
+ * The hours that Alaska is behind UTC as `epochDay` (days since 1970) begins there. Intl is slow on
+ * a phone, so it is read at the ends of an interval, which is halved only around a clock change.
+ */
+export function getMidnightOffsetHours(epochDay: number): number {
+  return findOffsetHours(epochDay, OFFSET_INTERVAL_DAYS);
+}
+
+function getEpochDay(instant: Date, offsetHours: number): number {
+  return Math.floor((instant.getTime() - offsetHours * millisecondsInHour) / MILLISECONDS_PER_DAY);
 }
 
 /** The calendar date in America/Anchorage at `instant`, whatever the local time zone is. */
 export function getAlaskaDate(instant: Date): CalendarDate {
   // Intl is slow to start, and is needed only in the hour when the two offsets give different dates.
-  const standardDate = getDateAtOffset(instant, STANDARD_OFFSET_HOURS);
-  if (standardDate === getDateAtOffset(instant, DAYLIGHT_OFFSET_HOURS)) return standardDate;
-  return convertToAlaskaTime(instant).date;
+  const daylightDay = getEpochDay(instant, DAYLIGHT_OFFSET_HOURS);
+  const epochDay =
+    daylightDay === getEpochDay(instant, STANDARD_OFFSET_HOURS)
+      ? daylightDay
+      : getEpochDay(instant, getMidnightOffsetHours(daylightDay));
+  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
 /** Examples: `11:59 PM AKDT`, or `11:59:07 PM AKDT` with `includeSeconds`. */

@@ -65,21 +65,22 @@ function findAreaHunts(
   filter: HuntFilter,
   timeline: Timeline,
 ): FoundHunt[] {
-  return areaEntries
-    .filter((entry) => isCandidate(entry, filter, timeline.range))
-    .flatMap((entry) => {
-      const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
-      const residency = narrowResidency(entry, effects, filter.residency);
-      const residencies = listEntryResidencies({ residency });
-      const spans = listOpenSpans({ entry, effects, residencies }, timeline);
-      const firstSpan = spans[0];
-      if (!firstSpan) return [];
-      const bagLimit = getBagLimit({ entry, effects, residency }, firstSpan.start.instant);
-      return { entry, effects, residency, bagLimit, status: firstSpan.status, spans };
-    })
-    .map((hunt) => ({ hunt, rank: getSpeciesRank(hunt.entry.speciesCodes[0] ?? '') }))
-    .sort((left, right) => left.rank - right.rank)
-    .map(({ hunt }) => hunt);
+  // Indexed by species rank, which sorts the hunts without comparing them.
+  const huntsByRank: FoundHunt[][] = [];
+  areaEntries.forEach((entry) => {
+    if (!isCandidate(entry, filter, timeline.range)) return;
+    const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
+    const residency = narrowResidency(entry, effects, filter.residency);
+    const residencies = listEntryResidencies({ residency });
+    const spans = listOpenSpans({ entry, effects, residencies }, timeline);
+    const firstSpan = spans[0];
+    if (!firstSpan) return;
+    const bagLimit = getBagLimit({ entry, effects, residency }, firstSpan.start.instant);
+    const hunt = { entry, effects, residency, bagLimit, status: firstSpan.status, spans };
+    const rank = getSpeciesRank(entry.speciesCodes[0] ?? '');
+    (huntsByRank[rank] ??= []).push(hunt);
+  });
+  return huntsByRank.flat();
 }
 
 /** The hunts that match `filter` and may be open on any of its dates, by leaf area. */

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import type { RegEntry } from '../regulations/regulation';
 import { SPECIES_GROUPS } from '../species/speciesTable';
 import { compareText } from '../text/compareText';
@@ -12,20 +13,19 @@ const RANKED_CODES = [
 ];
 
 /** `goose` for `goose:emperor`. */
-export function getBaseSpeciesCode(speciesCode: string): string {
-  const separatorIndex = speciesCode.indexOf(':');
-  return separatorIndex === -1 ? speciesCode : speciesCode.slice(0, separatorIndex);
-}
+export const getBaseSpeciesCode = memoize((speciesCode: string): string =>
+  speciesCode.replace(/:.*/, ''),
+);
 
 export function isBigGame(speciesCode: string): boolean {
   return SPECIES_GROUPS['big-game'].includes(getBaseSpeciesCode(speciesCode));
 }
 
 /** Lowest for the most hunted big game, then other big game, small game, and the rest. */
-export function getSpeciesRank(speciesCode: string): number {
+export const getSpeciesRank = memoize((speciesCode: string): number => {
   const rank = RANKED_CODES.indexOf(getBaseSpeciesCode(speciesCode));
   return rank === -1 ? RANKED_CODES.length : rank;
-}
+});
 
 /** The base codes of the species of `entries`, by rank. */
 export function listSpeciesCodes(entries: readonly RegEntry[]): string[] {

@@ -1,6 +1,7 @@
 import { getAlaskaDayStart } from '../dates/alaskaDayStart';
 import { getAlaskaDate } from '../dates/alaskaTime';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
+import { memoize } from '../memoize';
 import { roundUpToMinute } from '../regulations/emergencyOrders';
 import { mayBeOpen } from '../regulations/huntStatus';
 import type { EmergencyOrder } from '../regulations/regulation';
@@ -31,11 +32,15 @@ export interface Timeline {
   end: Moment;
   /** When each order starts and ends, if that is between `start` and `end`. */
   orderChanges: Map<EmergencyOrder, Moment[]>;
+  /** Caches the spans of hunts that no order touches, by regulatory year and season text. */
+  spansBySeason: Map<string, StatusSpan[]>;
 }
 
-function createDayStart(date: CalendarDate): Moment {
-  return { date, instant: getAlaskaDayStart(date) };
-}
+const getDayStart = memoize((date: CalendarDate): Moment => ({
+  date,
+  instant: getAlaskaDayStart(date),
+}));
+const getDayEnd = memoize((date: CalendarDate): Moment => getDayStart(addDays(date, 1)));
 
 /** `range` must not start before the day of `now`. */
 export function createTimeline(
@@ -43,9 +48,9 @@ export function createTimeline(
   emergencyOrders: EmergencyOrder[],
   now: Date,
 ): Timeline {
-  const dayStart = createDayStart(range.start);
+  const dayStart = getDayStart(range.start);
   const start = dayStart.instant > now ? dayStart : { date: range.start, instant: now };
-  const end = createDayStart(addDays(range.end, 1));
+  const end = getDayEnd(range.end);
   const listChanges = ({ startsAt, endsAt }: EmergencyOrder): Moment[] =>
     [startsAt, endsAt]
       .filter((timestamp) => timestamp !== null)
@@ -53,27 +58,26 @@ export function createTimeline(
       .filter((instant) => start.instant < instant && instant < end.instant)
       .map((instant) => ({ instant, date: getAlaskaDate(instant) }));
   const orderChanges = new Map(emergencyOrders.map((order) => [order, listChanges(order)]));
-  return { range, start, end, orderChanges };
+  return { range, start, end, orderChanges, spansBySeason: new Map() };
 }
 
 /** The start of `timeline`, and each later moment at which the status may change, in order. */
 function listChanges({ entry, effects }: StatusQuery, timeline: Timeline): Moment[] {
   const { range, orderChanges } = timeline;
   const changes = [timeline.start];
-  for (const { start, end } of [
-    { start: entry.effectiveFrom, end: entry.effectiveTo },
-    ...entry.periods,
-  ]) {
-    if (range.start < start && start <= range.end) changes.push(createDayStart(start));
-    if (range.start <= end && end < range.end) changes.push(createDayStart(addDays(end, 1)));
-  }
-  for (const { emergencyOrder } of effects)
-    changes.push(...(orderChanges.get(emergencyOrder) ?? []));
+  const addPeriod = ({ start, end }: DateRange): void => {
+    if (range.start < start && start <= range.end) changes.push(getDayStart(start));
+    if (range.start <= end && end < range.end) changes.push(getDayEnd(end));
+  };
+  addPeriod({ start: entry.effectiveFrom, end: entry.effectiveTo });
+  entry.periods.forEach(addPeriod);
+  effects.forEach(({ emergencyOrder }) => {
+    orderChanges.get(emergencyOrder)?.forEach((moment) => changes.push(moment));
+  });
   return changes.sort((left, right) => left.instant.getTime() - right.instant.getTime());
 }
 
-/** The parts of `timeline` in which the hunt is open, open in part, or in doubt. */
-export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
+function computeOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
   const spans: StatusSpan[] = [];
   listChanges(query, timeline).forEach((start, index, changes) => {
     const status = getStatusInForce(query, start);
@@ -83,5 +87,17 @@ export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpa
     if (previous?.end === start && previous.status.kind === status.kind) previous.end = end;
     else spans.push({ status, start, end });
   });
+  return spans;
+}
+
+/** The parts of `timeline` in which the hunt is open, open in part, or in doubt. */
+export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
+  if (query.effects.length > 0) return computeOpenSpans(query, timeline);
+  const seasonKey = query.entry.effectiveFrom + query.entry.seasonText;
+  let spans = timeline.spansBySeason.get(seasonKey);
+  if (spans === undefined) {
+    spans = computeOpenSpans(query, timeline);
+    timeline.spansBySeason.set(seasonKey, spans);
+  }
   return spans;
 }

@@ -1,9 +1,10 @@
+import { memoize } from '../memoize';
 import type { RegArea } from './regulation';
 
 /** The unit number in a leaf area's id: "20" for "20E", and "12" for "12". */
-export function getUnitNumber(leafAreaId: string): string {
-  return leafAreaId.replace(/\D+$/, '');
-}
+export const getUnitNumber = memoize((leafAreaId: string): string =>
+  leafAreaId.replace(/\D+$/, ''),
+);
 
 export function getChildAreas(areas: RegArea[], parentId: string | null): RegArea[] {
   return areas.filter((area) => area.parentId === parentId);

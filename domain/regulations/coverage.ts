@@ -1,3 +1,5 @@
+import { getBaseSpeciesCode } from '../finder/huntSpecies';
+
 /** How much of a hunt a rule applies to. */
 export type Coverage = 'none' | 'part' | 'whole';
 
@@ -7,9 +9,9 @@ export function doesSpeciesCodeInclude(code: string, otherCode: string): boolean
 }
 
 function doSpeciesCodesOverlap(first: string, second: string): boolean {
-  const [firstSpecies, firstQualifier] = first.split(':');
-  const [secondSpecies, secondQualifier] = second.split(':');
-  if (firstSpecies !== secondSpecies) return false;
+  if (getBaseSpeciesCode(first) !== getBaseSpeciesCode(second)) return false;
+  const firstQualifier = first.split(':')[1];
+  const secondQualifier = second.split(':')[1];
   if (firstQualifier === undefined || secondQualifier === undefined) return true;
   return firstQualifier.split('-').some((word) => secondQualifier.split('-').includes(word));
 }
@@ -17,10 +19,10 @@ function doSpeciesCodesOverlap(first: string, second: string): boolean {
 /** How much of a hunt for `entryCodes` a rule for `ruleCodes` covers. No `ruleCodes` means all. */
 export function getSpeciesCoverage(ruleCodes: string[], entryCodes: string[]): Coverage {
   if (ruleCodes.length === 0) return 'whole';
-  const isIncluded = (entryCode: string): boolean =>
-    ruleCodes.some((code) => doesSpeciesCodeInclude(code, entryCode));
   const isOverlapped = (entryCode: string): boolean =>
     ruleCodes.some((code) => doSpeciesCodesOverlap(code, entryCode));
-  if (entryCodes.every(isIncluded)) return 'whole';
-  return entryCodes.some(isOverlapped) ? 'part' : 'none';
+  if (!entryCodes.some(isOverlapped)) return 'none';
+  const isIncluded = (entryCode: string): boolean =>
+    ruleCodes.some((code) => doesSpeciesCodeInclude(code, entryCode));
+  return entryCodes.every(isIncluded) ? 'whole' : 'part';
 }

@@ -1,5 +1,4 @@
-import { getAlaskaDayStart } from '../dates/alaskaDayStart';
-import { addDays } from '../dates/calendarDate';
+import { getAlaskaDayEnd, getAlaskaDayStart } from '../dates/alaskaDayStart';
 import { foldText } from '../text/normalize';
 import { getSpeciesCoverage, type Coverage } from './coverage';
 import { doesEmergencyOrderReachArea, formatZones } from './emergencyOrders';
@@ -66,7 +65,7 @@ function doesEmergencyOrderReachYear(
   entry: RegEntry,
 ): boolean {
   const yearStart = getAlaskaDayStart(entry.effectiveFrom).getTime();
-  const yearEnd = getAlaskaDayStart(addDays(entry.effectiveTo, 1)).getTime();
+  const yearEnd = getAlaskaDayEnd(entry.effectiveTo).getTime();
   if (Date.parse(startsAt) >= yearEnd) return false;
   if (endsAt !== null) return Date.parse(endsAt) > yearStart;
   // Until further notice: a closure carries into later regulatory years, and an opening does not.
@@ -76,9 +75,9 @@ function doesEmergencyOrderReachYear(
 export function doesEmergencyOrderMatch(emergencyOrder: EmergencyOrder, entry: RegEntry): boolean {
   const { residency, huntCodes, zones, permitKinds } = emergencyOrder;
   return (
-    doesEmergencyOrderReachArea(emergencyOrder, entry.areaId) &&
-    getOrderSpeciesCoverage(emergencyOrder, entry) !== 'none' &&
     getHuntCodeCoverage(huntCodes, entry) !== 'none' &&
+    getOrderSpeciesCoverage(emergencyOrder, entry) !== 'none' &&
+    doesEmergencyOrderReachArea(emergencyOrder, entry.areaId) &&
     getZoneCoverage(zones, entry) !== 'none' &&
     getPermitKindCoverage(permitKinds, entry) !== 'none' &&
     (residency === null || listEntryResidencies(entry).includes(residency)) &&

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { normalizeIdentifier } from '../text/normalize';
 
 /** A single code is a range whose `first` equals its `last`. */
@@ -28,31 +29,20 @@ function parseHuntCodeRanges(text: string): HuntCodeRange[] {
   });
 }
 
-/** A statewide query compares each order's codes with thousands of published ones. */
-function memoizeByText<Value>(compute: (text: string) => Value): (text: string) => Value {
-  const cache = new Map<string, Value>();
-  return (text) => {
-    let value = cache.get(text);
-    if (value === undefined) {
-      value = compute(text);
-      cache.set(text, value);
-    }
-    return value;
-  };
-}
-
-const getRanges = memoizeByText(parseHuntCodeRanges);
-const getIdentifier = memoizeByText(normalizeIdentifier);
+// A statewide query compares each order's codes with thousands of published ones.
+const getRanges = memoize(parseHuntCodeRanges);
+const getIdentifier = memoize(normalizeIdentifier);
 
 /**
  * Whether `first` and `second` have a hunt code in common. Each is a code ("RG340"), a range
  * ("RG331-RG352") or a list of these, in any case.
  */
 export function doHuntCodesOverlap(first: string, second: string): boolean {
-  if (getIdentifier(first) === getIdentifier(second)) return true;
+  const secondIdentifier = getIdentifier(second);
+  if (getIdentifier(first) === secondIdentifier) return true;
   return getRanges(first).some(
     (range) =>
-      getIdentifier(second).includes(range.prefix) &&
+      secondIdentifier.includes(range.prefix) &&
       getRanges(second).some(
         (other) =>
           other.prefix === range.prefix && other.first <= range.last && range.first <= other.last,
@@ -73,9 +63,9 @@ function isRangeCovered(range: HuntCodeRange, coveringRanges: HuntCodeRange[]): 
 
 /** Whether `coveringCodes` together include every code of `huntCode`, which may be a range. */
 export function isHuntCodeCovered(huntCode: string, coveringCodes: string[]): boolean {
-  const ranges = parseHuntCodeRanges(huntCode);
+  const ranges = getRanges(huntCode);
   // A code without a number, such as "HT", can only be equal to another.
   if (ranges.length === 0) return coveringCodes.some((code) => doHuntCodesOverlap(code, huntCode));
-  const coveringRanges = coveringCodes.flatMap(parseHuntCodeRanges);
+  const coveringRanges = coveringCodes.flatMap(getRanges);
   return ranges.every((range) => isRangeCovered(range, coveringRanges));
 }

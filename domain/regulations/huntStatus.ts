@@ -105,13 +105,13 @@ export function getBagLimit(
   { entry, effects, residency }: Pick<Hunt, 'entry' | 'effects' | 'residency'>,
   instant: Date,
 ): string {
-  const bagLimits = effects
-    .filter(({ part, isCertain }) => isCertain && part === null)
-    .map(({ emergencyOrder }) => emergencyOrder)
-    .filter((emergencyOrder) => (emergencyOrder.residency ?? residency) === residency)
-    .filter((emergencyOrder) => isEmergencyOrderInForce(emergencyOrder, instant))
-    .flatMap(({ bagLimit }) => bagLimit ?? []);
-  return bagLimits.at(-1) ?? entry.bagLimit;
+  return effects.reduce((bagLimit, { emergencyOrder, part, isCertain }) => {
+    if (emergencyOrder.bagLimit === null || part !== null || !isCertain) return bagLimit;
+    const isForReader = (emergencyOrder.residency ?? residency) === residency;
+    return isForReader && isEmergencyOrderInForce(emergencyOrder, instant)
+      ? emergencyOrder.bagLimit
+      : bagLimit;
+  }, entry.bagLimit);
 }
 
 /** Works out each entry's status at `now`. `areaEntries` are all the entries of one leaf area. */
