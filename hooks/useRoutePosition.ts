@@ -25,9 +25,16 @@ export function useRouteFix(): LocationFix | undefined {
   );
 }
 
-/** The special areas at the screen's position. Empty if it has none, or they are not loaded. */
-export function useSpecialAreaMatches(): SpecialAreaMatch[] {
+/**
+ * The special areas at the screen's position. Empty if it has none, and null if the phone does not
+ * hold the published ones.
+ */
+export function useSpecialAreaMatches(): SpecialAreaMatch[] | null {
   const fix = useRouteFix();
-  const specialAreas = useSpecialAreas().value;
-  return useMemo(() => (fix ? findSpecialAreaMatches(specialAreas, fix) : []), [specialAreas, fix]);
+  const { status, value: specialAreas } = useSpecialAreas();
+  return useMemo(() => {
+    if (!fix) return [];
+    if (status !== 'current' && specialAreas.length === 0) return null;
+    return findSpecialAreaMatches(specialAreas, fix);
+  }, [status, specialAreas, fix]);
 }

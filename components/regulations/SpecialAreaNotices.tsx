@@ -61,7 +61,7 @@ function SpecialAreaCard({ specialArea, isInside, isNearBoundary }: SpecialAreaM
 }
 
 function PositionNotices({ fix }: { fix: LocationFix }): ReactNode {
-  const matches = useSpecialAreaMatches();
+  const matches = useSpecialAreaMatches() ?? [];
   const accuracy = fix.accuracyMeters > 0 ? ` (±${formatDistance(fix.accuracyMeters)})` : '';
   const spot = `${formatCoordinate(fix, 3)}${accuracy}`;
   return (

@@ -81,7 +81,9 @@ export function explainHuntStatus(status: HuntStatus): string {
     case 'closedHere':
       return `This spot is in ${status.specialAreaName}, which is closed to this hunt.`;
     case 'mayBeClosedHere':
-      return `This spot is in or near ${status.specialAreaName}, which may be closed to this hunt.`;
+      return status.specialAreaName === null
+        ? 'This phone cannot tell yet whether this spot is in an area that is closed to this hunt.'
+        : `This spot is in or near ${status.specialAreaName}, which may be closed to this hunt.`;
     case 'opensLater':
       return `Not open now. It opens on ${formatDate(status.date)}.`;
     case 'toBeAnnounced':

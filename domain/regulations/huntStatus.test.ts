@@ -322,3 +322,11 @@ describe('a special area', () => {
     expect(hunt.status.kind).toBe(expectedKind);
   });
 });
+
+test.each([
+  [IN_SEASON, 'mayBeClosedHere'],
+  [AFTER_SEASON, 'closed'],
+])('at a position whose special areas are unknown, %s gives %s', (time, expectedKind) => {
+  const [hunt] = evaluateHunts([createEntry()], [], new Date(time), { specialAreaMatches: null });
+  expect(hunt.status.kind).toBe(expectedKind);
+});

@@ -20,8 +20,11 @@ export type HuntStatus =
   | SeasonStatus
   /** The position is inside a special area that is closed to the hunt. */
   | { kind: 'closedHere'; specialAreaName: string }
-  /** The position is within GPS error of such an area, or the area closes only some of its species. */
-  | { kind: 'mayBeClosedHere'; specialAreaName: string };
+  /**
+   * The position is within GPS error of such an area, or the area closes only some of its species.
+   * `specialAreaName` is null if the phone does not hold the published special areas.
+   */
+  | { kind: 'mayBeClosedHere'; specialAreaName: string | null };
 
 /** An entry as it stands at one instant. */
 export interface Hunt {
@@ -38,8 +41,8 @@ export interface Hunt {
 /** What is known about the reader. */
 interface Viewpoint {
   residency?: Residency | null;
-  /** The special areas at the reader's position. */
-  specialAreaMatches?: SpecialAreaMatch[];
+  /** The special areas at the reader's position. Null if there is one, and they are unknown. */
+  specialAreaMatches?: SpecialAreaMatch[] | null;
 }
 
 const STATUS_LABELS = {
@@ -75,10 +78,14 @@ export function mayBeOpen({ status }: Pick<Hunt, 'status'>): boolean {
 function applyClosedAreas(
   status: SeasonStatus,
   entry: RegEntry,
-  closedAreaMatches: SpecialAreaMatch[],
+  specialAreaMatches: SpecialAreaMatch[] | null,
 ): HuntStatus {
+  if (specialAreaMatches === null) {
+    return mayBeOpen({ status }) ? { kind: 'mayBeClosedHere', specialAreaName: null } : status;
+  }
   let doubtfulStatus: HuntStatus | undefined;
-  for (const { specialArea, isInside } of closedAreaMatches) {
+  for (const { specialArea, isInside } of specialAreaMatches) {
+    if (specialArea.effect !== 'closed') continue;
     const coverage = getSpeciesCoverage(specialArea.speciesCodes, entry.speciesCodes);
     const specialAreaName = specialArea.name;
     if (coverage === 'whole' && isInside) return { kind: 'closedHere', specialAreaName };
@@ -126,9 +133,6 @@ export function evaluateHunts(
     emergencyOrders.filter((emergencyOrder) => doesEmergencyOrderReachArea(emergencyOrder, areaId)),
     now,
   );
-  const closedAreaMatches = specialAreaMatches.filter(
-    ({ specialArea }) => specialArea.effect === 'closed',
-  );
   const moment = { instant: now, date: getAlaskaDate(now) };
 
   return areaEntries.map((entry) => {
@@ -140,7 +144,7 @@ export function evaluateHunts(
       entry,
       effects,
       residency,
-      status: applyClosedAreas(seasonStatus, entry, closedAreaMatches),
+      status: applyClosedAreas(seasonStatus, entry, specialAreaMatches),
       bagLimit: getBagLimit({ entry, effects, residency }, now),
     };
   });

@@ -30,6 +30,17 @@ test('offline in a national park, neither Near me nor a hunt’s page reads Open
   await expect(getText(page, 'State hunting seasons do not apply in the park.')).toBeVisible();
 });
 
+test('until the published special areas arrive, no hunt at a position reads Open', async ({
+  page,
+}) => {
+  await page.route('**/packages/bundles/*', (route) => route.abort());
+
+  await page.goto(`/area/20C?lat=${DENALI.lat}&lon=${DENALI.lon}&accuracy=15`);
+
+  await expect(getButton(page, /^Black bear, .*, May be closed here,/)).toBeVisible();
+  await expect(getText(page, 'Open')).toHaveCount(0);
+});
+
 test('with no special areas published, a position’s page says so', async ({ page, backend }) => {
   await publishFixture(backend);
 
