@@ -9,8 +9,8 @@ interface PressResult {
   areas: AreaSummary[];
   /** Whether the current boundaries at the press are not on the phone. */
   isUnavailable: boolean;
-  /** Absent if the press was beside the areas and not in one. */
-  fix?: LocationFix;
+  /** If the press was beside the areas, its circle is widened to reach them. */
+  fix: LocationFix;
 }
 
 interface AreaPress {
@@ -22,7 +22,7 @@ interface AreaPress {
 }
 
 /** Hit-tests a press on the map as Near me does a fix, and calls `onResolve` if one area matches. */
-export function useAreaPress(onResolve: (areaId: string, fix?: LocationFix) => void): AreaPress {
+export function useAreaPress(onResolve: (areaId: string, fix: LocationFix) => void): AreaPress {
   const lookUpArea = useAreaLookup();
   const [unresolvedPress, setUnresolvedPress] = useState<PressResult | null>(null);
   const pendingPressRef = useRef<LocationFix | null>(null);
@@ -39,6 +39,7 @@ export function useAreaPress(onResolve: (areaId: string, fix?: LocationFix) => v
     return {
       areas: result.status === 'found' ? [result.area] : candidates.map(({ area }) => area),
       isUnavailable: result.status === 'unavailable',
+      fix,
     };
   }
 
@@ -47,7 +48,7 @@ export function useAreaPress(onResolve: (areaId: string, fix?: LocationFix) => v
     const directResult = await findAreas(fix);
     const result =
       directResult.areas.length > 0 || directResult.isUnavailable
-        ? { ...directResult, fix }
+        ? directResult
         : await findAreas({ ...fix, accuracyMeters: slopMeters });
     if (pendingPressRef.current !== fix) return;
 

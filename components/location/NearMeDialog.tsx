@@ -72,7 +72,7 @@ export function NearMeDialog({
         dismissLabel="Close"
         onDismiss={onDismiss}
       >
-        <NearestUnits coordinate={state.fix} onSelect={(area) => onConfirm(area, state.fix)} />
+        <NearestUnits coordinate={state.fix} onSelect={onConfirm} />
         {searchLink}
       </Dialog>
     );

@@ -1,6 +1,6 @@
 import { findAreaCandidates, type AreaSummary } from '@ptarmigan/domain/geo/areaResolution';
 import { formatDistance } from '@ptarmigan/domain/geo/formatDistance';
-import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import type { Coordinate, LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/ui/Card';
@@ -14,7 +14,8 @@ const MAX_UNIT_COUNT = 3;
 interface NearestUnitsProps {
   /** A position that lies in no area, as on the water. */
   coordinate: Coordinate;
-  onSelect: (area: AreaSummary) => void;
+  /** The circle of `fix` reaches into `area`, so that a closed area on its shore applies. */
+  onSelect: (area: AreaSummary, fix: LocationFix) => void;
 }
 
 export function NearestUnits({ coordinate: { lat, lon }, onSelect }: NearestUnitsProps): ReactNode {
@@ -36,14 +37,17 @@ export function NearestUnits({ coordinate: { lat, lon }, onSelect }: NearestUnit
         Nearest units
       </Text>
       <ListCard>
-        {candidates.slice(0, MAX_UNIT_COUNT).map(({ area, distanceMeters }) => (
-          <ListRow
-            key={area.id}
-            title={area.name}
-            detail={`Within ${formatDistance(distanceMeters + outlines.outlineErrorMeters)}`}
-            onPress={() => onSelect(area)}
-          />
-        ))}
+        {candidates.slice(0, MAX_UNIT_COUNT).map(({ area, distanceMeters }) => {
+          const accuracyMeters = distanceMeters + outlines.outlineErrorMeters;
+          return (
+            <ListRow
+              key={area.id}
+              title={area.name}
+              detail={`Within ${formatDistance(accuracyMeters)}`}
+              onPress={() => onSelect(area, { lat, lon, accuracyMeters })}
+            />
+          );
+        })}
       </ListCard>
     </>
   );

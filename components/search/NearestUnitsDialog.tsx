@@ -3,10 +3,11 @@ import { formatPlaceName } from '@ptarmigan/domain/search/placeNames';
 import type { ReactNode } from 'react';
 
 import { NearestUnits } from '@/components/location/NearestUnits';
+import { openArea } from '@/components/regulations/regulationNavigation';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 
-import { openAreaAtPlace, returnToMapAtPlace } from './searchNavigation';
+import { returnToMapAtPlace } from './searchNavigation';
 
 interface NearestUnitsDialogProps {
   /** A place that lies in no area, such as a bay. */
@@ -24,9 +25,9 @@ export function NearestUnitsDialog({ place, onDismiss }: NearestUnitsDialogProps
     >
       <NearestUnits
         coordinate={place}
-        onSelect={(area) => {
+        onSelect={(area, fix) => {
           onDismiss();
-          openAreaAtPlace(area.id, place);
+          openArea(area.id, fix);
         }}
       />
       <Button

@@ -1,4 +1,9 @@
-import { CHICKEN, publishFixture } from '@/test/support/regulationFixtures';
+import {
+  CHICKEN,
+  createSquareRing,
+  importSpecialAreas,
+  publishFixture,
+} from '@/test/support/regulationFixtures';
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getHeading, getText } from './support/appActions';
