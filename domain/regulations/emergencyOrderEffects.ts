@@ -1,5 +1,6 @@
 import { getAlaskaDayEnd, getAlaskaDayStart } from '../dates/alaskaDayStart';
-import { foldText } from '../text/normalize';
+import { listPermitTypes } from '../finder/permitTypes';
+import { foldText, normalizeIdentifier } from '../text/normalize';
 import { getSpeciesCoverage, type Coverage } from './coverage';
 import { doesEmergencyOrderReachArea, formatZones } from './emergencyOrders';
 import { doHuntCodesOverlap, isHuntCodeCovered } from './huntCodes';
@@ -40,16 +41,20 @@ export function getZoneCoverage(zones: string[], entry: RegEntry): Coverage {
   return coveredZones.length === entry.zones.length ? 'whole' : 'part';
 }
 
-/** An entry's kind is free text: it may be blank, or "harvest ticket or registration". */
-export function getPermitKindCoverage(permitKinds: string[], { permitKind }: RegEntry): Coverage {
+/** An entry's kind is free text: blank, "general season", or "harvest ticket or registration". */
+export function getPermitKindCoverage(permitKinds: string[], entry: RegEntry): Coverage {
+  const { permitKind } = entry;
   if (permitKinds.length === 0) return 'whole';
   if (permitKind === null) return 'part';
   if (permitKinds.includes(permitKind)) return 'whole';
+  const permitTypes = listPermitTypes(entry).map(normalizeIdentifier);
   const hasWords = (text: string, words: string): boolean =>
     ` ${foldText(text)} `.includes(` ${foldText(words)} `);
-  return permitKinds.some((kind) => hasWords(kind, permitKind) || hasWords(permitKind, kind))
-    ? 'part'
-    : 'none';
+  const isRelated = (kind: string): boolean =>
+    hasWords(kind, permitKind) ||
+    hasWords(permitKind, kind) ||
+    permitTypes.includes(normalizeIdentifier(kind));
+  return permitKinds.some(isRelated) ? 'part' : 'none';
 }
 
 function getOrderSpeciesCoverage(emergencyOrder: EmergencyOrder, entry: RegEntry): Coverage {
@@ -148,10 +153,14 @@ function assessOpening(
   }
   const { huntCodes, species, permitKinds, zones, hasExactScope } = opening;
   if (huntCodes.length === 0 && species.length === 0) return 'uncertain';
+  // A herd's fall and winter hunts have the same zones.
+  const isZoneShared = candidates.some(
+    (other) => other.zones.length > 0 && other.huntCode !== entry.huntCode,
+  );
   const isEntryNamed =
     huntCodes.length > 0 ||
     (permitKinds.length > 0 && entry.permitKind !== null) ||
-    (zones.length > 0 && entry.zones.length > 0);
+    (zones.length > 0 && entry.zones.length > 0 && !isZoneShared);
   if (isEntryNamed && hasExactScope) return 'certain';
   return candidates.every((other) => isSameHunt(other, entry)) ? 'certain' : 'uncertain';
 }

@@ -108,6 +108,12 @@ describe('a closure', () => {
     [{ zones: ['1'] }, { zones: ['1', '2'] }, 'Zone 1'],
     [{}, { huntCode: 'RC860-RC870' }, 'RC867'],
     [{ permitKinds: ['drawing'] }, { permitKind: 'registration or drawing' }, 'drawing hunts'],
+    [{ permitKinds: ['drawing'] }, { permitKind: 'draw' }, 'drawing hunts'],
+    [
+      { huntCodes: [], areas: ['20E'], permitKinds: ['harvest ticket'] },
+      { huntCode: null, permitKind: 'general season' },
+      'harvest ticket hunts',
+    ],
   ])('of %j closes a named part of %j', (scope, overrides, part) => {
     const closure = createEmergencyOrder(scope);
     expect(evaluateHunts([createEntry(overrides)], [closure], new Date(IN_SEASON))).toMatchObject([
@@ -229,6 +235,19 @@ describe('an opening', () => {
       'partlyOpen',
       'partlyOpen',
     ]);
+  });
+
+  test.each([
+    ['RC867', ['open', 'open']],
+    ['RC860', ['seeOrder', 'seeOrder']],
+  ])('of a species in a zone that RC867 shares with %s gives %j', (huntCode, expectedKinds) => {
+    const zones = ['1'];
+    const entries = [
+      createEntry({ zones }),
+      createEntry({ zones, huntCode, seasonText: 'Aug. 11-30' }),
+    ];
+    const opening = createOpening({ huntCodes: [], areas: ['20E'], species: ['caribou'], zones });
+    expect(getStatusKinds(entries, AFTER_SEASON, opening)).toEqual(expectedKinds);
   });
 
   test('of the general season leaves the permit hunts closed', () => {
