@@ -246,6 +246,24 @@ test('an import updates by number and removes no order', async () => {
   expect(await fetchOrders()).toHaveLength(3);
 });
 
+describe('a rescinded order', () => {
+  beforeEach(async () => {
+    await importOrders(QUOTA_CLOSURE);
+    await importOrders({ ...QUOTA_CLOSURE, rescinded: true });
+  });
+
+  test('is not reinstated by its original file', async () => {
+    const { stderr } = await importOrders(QUOTA_CLOSURE);
+    expect(stderr).toContain('order "03-07-27" has been rescinded');
+    expect(await fetchOrders()).toEqual([]);
+  });
+
+  test('is reinstated by "rescinded": false', async () => {
+    await importOrders({ ...QUOTA_CLOSURE, rescinded: false });
+    expect(await fetchOrders()).toHaveLength(1);
+  });
+});
+
 test('the summary gives the times as they were read, and each hunt that is touched', async () => {
   const { stdout } = await importOrders({ areas: ['16'], residency: 'nonresident' });
   expect(stdout.trimEnd().split('\n').slice(1)).toEqual([

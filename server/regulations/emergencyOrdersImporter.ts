@@ -68,7 +68,7 @@ const itemSchema = v.strictObject({
   bagLimit: optionalTextSchema,
   startsAt: textSchema,
   endsAt: optionalTextSchema,
-  rescinded: v.nullish(v.boolean(), false),
+  rescinded: v.nullish(v.boolean(), null),
   text: v.pipe(textSchema, v.maxLength(MAX_TEXT_LENGTH)),
 });
 type Item = JsonItem<v.InferOutput<typeof itemSchema>>;
@@ -89,8 +89,15 @@ function parseTimes({ value, location }: Item): { startsAt: Date; endsAt: Date }
   };
 }
 
-function parseEmergencyOrder(item: Item): EmergencyOrderRow {
+function parseEmergencyOrder(item: Item, storedRow?: EmergencyOrderRow): EmergencyOrderRow {
   const { value, location } = item;
+  // The item may be from a file that is older than the rescission, or may be meant to undo it.
+  if (storedRow?.rescinded && value.rescinded === null) {
+    throw new OperatorError(
+      `${location}: order "${value.number}" has been rescinded. ` +
+        'Give "rescinded": true to leave it so, or "rescinded": false to reinstate it.',
+    );
+  }
   if (value.areas.length === 0 && value.huntCodes.length === 0) {
     throw new OperatorError(
       `${location}: an order needs areas or huntCodes. For the whole state, give "areas": ["statewide"].`,
@@ -110,6 +117,7 @@ function parseEmergencyOrder(item: Item): EmergencyOrderRow {
     speciesCodes: resolveSpeciesNames(value.species),
     zones: parseZones(value.zones.join()),
     residency: value.residency === 'both' ? null : value.residency,
+    rescinded: value.rescinded ?? false,
   };
 }
 
@@ -148,7 +156,7 @@ export const emergencyOrdersImporter: Importer = {
     const locationsByNumber = new Map<string, string>();
     const changedRows: EmergencyOrderRow[] = [];
     for (const item of await readJsonItems(filePaths, itemSchema)) {
-      const row = parseEmergencyOrder(item);
+      const row = parseEmergencyOrder(item, storedByNumber.get(item.value.number));
       const firstLocation = locationsByNumber.get(row.number);
       if (firstLocation) {
         const cause = `"${row.number}" repeats ${firstLocation}`;
