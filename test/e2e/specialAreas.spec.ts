@@ -46,6 +46,29 @@ test('until the published special areas arrive, no hunt at a position reads Open
   await expect(getText(page, 'Open')).toHaveCount(0);
 });
 
+test('on the water beside a park, the nearest unit’s hunts do not read Open', async ({
+  page,
+  backend,
+}) => {
+  await publishFixture(backend, { hunts: [{ season_text: 'No closed season' }] });
+  await importSpecialAreas(backend, [
+    {
+      type: 'Feature',
+      properties: { name: 'Shore Park', effect: 'closed', text: 'No hunting.' },
+      geometry: { type: 'Polygon', coordinates: [createSquareRing(-142.5, 64.5)] },
+    },
+  ]);
+  await backend.runAdmin('publish');
+  await setPosition(page, { lat: 65.53, lon: -142 });
+  await page.goto('/regulations');
+
+  await getButton(page, 'Near me').click();
+  await getButton(page, /^Unit 20E, Within/).click();
+
+  await expect(getHeading(page, 'Possibly in Shore Park')).toBeVisible();
+  await expect(getButton(page, /^Caribou, .*, May be closed here,/)).toBeVisible();
+});
+
 test('with no special areas published, a position’s page says so', async ({ page, backend }) => {
   await publishFixture(backend);
 
