@@ -45,6 +45,10 @@ interface HuntListProps {
   entries: RegEntry[];
 }
 
+function hasOwnArea({ areaDescription, zones }: RegEntry): boolean {
+  return areaDescription !== null || zones.length > 0;
+}
+
 function HuntListRow({ item, fix }: { item: HuntListItem; fix?: LocationFix }): ReactNode {
   return (
     <View style={styles.row}>
@@ -83,10 +87,11 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
             yearOptions={years}
           />
           <HuntStatusNotices regulatoryYear={year} />
-          <Text variant="caption" color="supporting">
-            Status on {formatDate(today)}. GPS finds the subunit, not the hunt: the written boundary
-            governs.
-          </Text>
+          {fix && visibleHunts.some(({ entry }) => hasOwnArea(entry)) && (
+            <Text variant="caption" color="supporting">
+              GPS finds the subunit, not each hunt’s area.
+            </Text>
+          )}
         </>
       )}
     </Column>
@@ -117,7 +122,8 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
       )}
       {visibleHunts.length > 0 && (
         <Text variant="caption" color="supporting">
-          For a species that is not listed, check the regulations booklet.
+          Status on {formatDate(today)}, for the area that heads each hunt. The written boundary
+          governs. For a species that is not listed, check the regulations booklet.
         </Text>
       )}
       <SpecialAreaList areaId={area.id} />

@@ -43,7 +43,7 @@ export function RegulationNotices({
           Last updated {lastUpdated}
         </Text>
       </Row>
-      {notice && <Banner kind="warning" title="May be outdated" {...notice} />}
+      {notice && <Banner compact kind="warning" title="May be outdated" {...notice} />}
       {!region && <MissingRulesNotice />}
     </Column>
   );

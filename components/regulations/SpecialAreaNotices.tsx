@@ -21,7 +21,8 @@ import { NoticeCard } from './NoticeCard';
 import { openSpecialArea } from './regulationNavigation';
 import { describeSpecialAreaEffect, SPECIAL_AREA_APPEARANCES } from './specialAreaText';
 
-const EXCERPT_LINE_COUNT = 5;
+/** A restriction changes no status, so only its text tells what it forbids. */
+const EXCERPT_LINE_COUNTS = { closed: 2, restricted: 5, info: 2 };
 
 function convertToPlainText(markdown: string): string {
   return parseMarkdown(markdown)
@@ -47,7 +48,7 @@ function SpecialAreaCard({ specialArea, isInside, isNearBoundary }: SpecialAreaM
         icon={icon}
         trailing={<Icon name="chevron-right" color={tone} />}
       >
-        <Text variant="detail" numberOfLines={EXCERPT_LINE_COUNT}>
+        <Text variant="detail" numberOfLines={EXCERPT_LINE_COUNTS[specialArea.effect]}>
           <Text variant="detailStrong">{effect}.</Text> {text}
         </Text>
         {doubt && (
@@ -80,7 +81,7 @@ function AreaNotice({ specialAreas }: { specialAreas: SpecialArea[] }): ReactNod
   const names = specialAreas.filter(({ effect }) => effect !== 'info').map(({ name }) => name);
   if (names.length === 0) return null;
   return (
-    <Text variant="caption" color="amber">
+    <Text variant="caption" color="amber" numberOfLines={3}>
       Hunting is closed or restricted in {[...new Set(names)].join(', ')}.
     </Text>
   );
@@ -102,7 +103,7 @@ export function SpecialAreaNotices({ areaId }: { areaId: string }): ReactNode {
         : ['Closed areas are not on this phone yet', 'Connect to get them.'];
     const risk = 'This spot may be in a park or another area where an open hunt is not allowed.';
     return fix ? (
-      <Banner kind="warning" title={title} message={`${risk} ${advice}`} />
+      <Banner compact kind="warning" title={title} message={`${risk} ${advice}`} />
     ) : (
       <Text variant="caption" color="amber">
         {title}. {advice}
@@ -114,6 +115,7 @@ export function SpecialAreaNotices({ areaId }: { areaId: string }): ReactNode {
     <>
       {status === 'outdated' && (
         <Banner
+          compact
           kind="warning"
           title="Closed areas have changed"
           message="This spot was checked against the older ones. Connect to get the new ones."

@@ -15,6 +15,8 @@ interface BannerProps {
   title?: string;
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** For a notice that stands above a list for days, as it does without a signal. */
+  compact?: boolean;
 }
 
 const APPEARANCES: Record<BannerKind, { tone: Tone; icon: IconName }> = {
@@ -24,7 +26,7 @@ const APPEARANCES: Record<BannerKind, { tone: Tone; icon: IconName }> = {
   error: { tone: 'red', icon: 'alert-circle-outline' },
 };
 
-export function Banner({ kind, title, message, action }: BannerProps): ReactNode {
+export function Banner({ kind, title, message, action, compact = false }: BannerProps): ReactNode {
   useErrorAnnouncement(kind === 'error' ? (title ?? message) : undefined);
   const { tone, icon } = APPEARANCES[kind];
   const tint = { backgroundColor: getTint(tone, 'notice'), borderColor: getTint(tone, 'border') };
@@ -35,7 +37,7 @@ export function Banner({ kind, title, message, action }: BannerProps): ReactNode
       collapsable={false}
       style={[styles.banner, tint]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, compact && styles.compactContent]}>
         <Icon name={icon} size={18} color={tone} />
         <View style={styles.text}>
           {title !== undefined && (
@@ -43,7 +45,7 @@ export function Banner({ kind, title, message, action }: BannerProps): ReactNode
               {title}
             </Text>
           )}
-          {message !== undefined && <Text variant="detail">{message}</Text>}
+          {message !== undefined && <Text variant={compact ? 'caption' : 'detail'}>{message}</Text>}
         </View>
       </View>
       {action && (
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
+  compactContent: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
   text: { flex: 1, gap: 2 },
   action: { justifyContent: 'center', paddingHorizontal: spacing.md },
 });
