@@ -1,6 +1,5 @@
 import { isInBoundingBox, type BoundingBox } from './boundingBox';
 import type { Coordinate } from './geometry';
-import { createPlanarRuler } from './planarRuler';
 
 const ALASKA_BOXES: BoundingBox[] = [
   // The mainland and its seas, as far as the Canadian border on the 141st meridian.
@@ -10,7 +9,14 @@ const ALASKA_BOXES: BoundingBox[] = [
   // The Aleutians beyond the antimeridian.
   { west: 171, south: 50, east: 180, north: 55 },
 ];
-const NEAR_DISTANCE_METERS = 300_000;
+
+const MARGIN_DEGREES = 3;
+const WIDENED_BOXES = ALASKA_BOXES.map(({ west, south, east, north }) => ({
+  west: Math.max(west - MARGIN_DEGREES, -180),
+  south: south - MARGIN_DEGREES,
+  east: Math.min(east + MARGIN_DEGREES, 180),
+  north: north + MARGIN_DEGREES,
+}));
 
 /** A coarse test that includes offshore waters, where a fish can be caught outside every unit. */
 export function isInAlaska(coordinate: Coordinate): boolean {
@@ -19,7 +25,5 @@ export function isInAlaska(coordinate: Coordinate): boolean {
 
 /** Also true across the border, where the gazetteer puts a river that flows into Canada. */
 export function isNearAlaska(coordinate: Coordinate): boolean {
-  if (Math.abs(coordinate.lon) > 180) return false;
-  const ruler = createPlanarRuler(coordinate);
-  return ALASKA_BOXES.some((box) => ruler.measureToBox(box) <= NEAR_DISTANCE_METERS);
+  return WIDENED_BOXES.some((box) => isInBoundingBox(coordinate, box));
 }
