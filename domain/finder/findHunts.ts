@@ -4,6 +4,7 @@ import type { Rules } from '../downloads/rules';
 import {
   getEmergencyOrderEffects,
   listEntryResidencies,
+  type EmergencyOrderEffect,
 } from '../regulations/emergencyOrderEffects';
 import {
   doesEmergencyOrderReachArea,
@@ -18,6 +19,7 @@ import { listPermitTypes } from './permitTypes';
 import {
   createTimeline,
   listOpenSpans,
+  listSeasonSpans,
   type DateRange,
   type StatusSpan,
   type Timeline,
@@ -59,6 +61,28 @@ function isCandidate(entry: RegEntry, filter: HuntFilter, { start, end }: DateRa
   );
 }
 
+/** Null if `entry` cannot be open at any time of `timeline`. */
+function evaluateEntry(
+  entry: RegEntry,
+  effects: EmergencyOrderEffect[],
+  filter: HuntFilter,
+  timeline: Timeline,
+): FoundHunt | null {
+  const hasEffects = effects.length > 0;
+  const residency = hasEffects
+    ? narrowResidency(entry, effects, filter.residency)
+    : entry.residency;
+  const spans = hasEffects
+    ? listOpenSpans({ entry, effects, residencies: listEntryResidencies({ residency }) }, timeline)
+    : listSeasonSpans(entry, timeline);
+  const firstSpan = spans[0];
+  if (!firstSpan) return null;
+  const bagLimit = hasEffects
+    ? getBagLimit({ entry, effects, residency }, firstSpan.start.instant)
+    : entry.bagLimit;
+  return { entry, effects, residency, bagLimit, status: firstSpan.status, spans };
+}
+
 function findAreaHunts(
   areaEntries: RegEntry[],
   areaOrders: EmergencyOrder[],
@@ -70,15 +94,8 @@ function findAreaHunts(
   areaEntries.forEach((entry) => {
     if (!isCandidate(entry, filter, timeline.range)) return;
     const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
-    const residency = narrowResidency(entry, effects, filter.residency);
-    const residencies = listEntryResidencies({ residency });
-    const spans = listOpenSpans({ entry, effects, residencies }, timeline);
-    const firstSpan = spans[0];
-    if (!firstSpan) return;
-    const bagLimit = getBagLimit({ entry, effects, residency }, firstSpan.start.instant);
-    const hunt = { entry, effects, residency, bagLimit, status: firstSpan.status, spans };
-    const rank = getSpeciesRank(entry.speciesCodes[0] ?? '');
-    (huntsByRank[rank] ??= []).push(hunt);
+    const hunt = evaluateEntry(entry, effects, filter, timeline);
+    if (hunt) (huntsByRank[getSpeciesRank(entry.speciesCodes[0] ?? '')] ??= []).push(hunt);
   });
   return huntsByRank.flat();
 }

@@ -4,7 +4,7 @@ import { addDays, type CalendarDate } from '../dates/calendarDate';
 import { memoize } from '../memoize';
 import { roundUpToMinute } from '../regulations/emergencyOrders';
 import { mayBeOpen } from '../regulations/huntStatus';
-import type { EmergencyOrder } from '../regulations/regulation';
+import type { EmergencyOrder, RegEntry } from '../regulations/regulation';
 import {
   getStatusInForce,
   type Moment,
@@ -32,7 +32,7 @@ export interface Timeline {
   end: Moment;
   /** When each order starts and ends, if that is between `start` and `end`. */
   orderChanges: Map<EmergencyOrder, Moment[]>;
-  /** Caches the spans of hunts that no order touches, by regulatory year and season text. */
+  /** The cache of `listSeasonSpans`, by regulatory year and season text. */
   spansBySeason: Map<string, StatusSpan[]>;
 }
 
@@ -77,7 +77,8 @@ function listChanges({ entry, effects }: StatusQuery, timeline: Timeline): Momen
   return changes.sort((left, right) => left.instant.getTime() - right.instant.getTime());
 }
 
-function computeOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
+/** The parts of `timeline` in which the hunt is open, open in part, or in doubt. */
+export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
   const spans: StatusSpan[] = [];
   listChanges(query, timeline).forEach((start, index, changes) => {
     const status = getStatusInForce(query, start);
@@ -90,13 +91,12 @@ function computeOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] 
   return spans;
 }
 
-/** The parts of `timeline` in which the hunt is open, open in part, or in doubt. */
-export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
-  if (query.effects.length > 0) return computeOpenSpans(query, timeline);
-  const seasonKey = query.entry.effectiveFrom + query.entry.seasonText;
+/** The open spans of an entry that no order touches, which all those with its season share. */
+export function listSeasonSpans(entry: RegEntry, timeline: Timeline): StatusSpan[] {
+  const seasonKey = entry.effectiveFrom + entry.seasonText;
   let spans = timeline.spansBySeason.get(seasonKey);
   if (spans === undefined) {
-    spans = computeOpenSpans(query, timeline);
+    spans = listOpenSpans({ entry, effects: [], residencies: [] }, timeline);
     timeline.spansBySeason.set(seasonKey, spans);
   }
   return spans;

@@ -171,14 +171,15 @@ export function getEmergencyOrderEffects(
   areaEntries: RegEntry[],
   emergencyOrders: EmergencyOrder[],
 ): EmergencyOrderEffect[] {
-  return emergencyOrders
-    .filter((emergencyOrder) => doesEmergencyOrderMatch(emergencyOrder, entry))
-    .flatMap((emergencyOrder) => {
-      const { action } = emergencyOrder;
-      const assessment =
-        action === 'opening' ? assessOpening(emergencyOrder, entry, areaEntries) : 'certain';
-      if (assessment === 'unrelated') return [];
-      const isCertain = assessment === 'certain' && action !== 'unknown';
-      return { emergencyOrder, part: describeCoveredPart(emergencyOrder, entry), isCertain };
-    });
+  const effects: EmergencyOrderEffect[] = [];
+  for (const emergencyOrder of emergencyOrders) {
+    if (!doesEmergencyOrderMatch(emergencyOrder, entry)) continue;
+    const { action } = emergencyOrder;
+    const assessment =
+      action === 'opening' ? assessOpening(emergencyOrder, entry, areaEntries) : 'certain';
+    if (assessment === 'unrelated') continue;
+    const isCertain = assessment === 'certain' && action !== 'unknown';
+    effects.push({ emergencyOrder, part: describeCoveredPart(emergencyOrder, entry), isCertain });
+  }
+  return effects;
 }

@@ -93,10 +93,13 @@ export function getStatusInForce(
   if (date < entry.effectiveFrom) return null;
   if (date > entry.effectiveTo) return { kind: 'rulesEnded' };
   const isInSeason = isDateInSeason(entry, date);
+  if (effects.length === 0) return applyOpenings(effects, isInSeason);
   const effectsInForce = effects.filter(({ emergencyOrder }) =>
     isEmergencyOrderInForce(emergencyOrder, instant),
   );
-  if (effectsInForce.length === 0) return applyOpenings([], isInSeason);
+  if (effectsInForce.every(({ emergencyOrder }) => emergencyOrder.residency === null)) {
+    return applyEffects(effectsInForce, isInSeason);
+  }
 
   const statuses = residencies.map((residency) =>
     applyEffects(
