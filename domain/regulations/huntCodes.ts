@@ -8,6 +8,7 @@ interface HuntCodeRange {
   last: number;
 }
 
+const SINGLE_CODE_PATTERN = /^[A-Z]{2}\d+$/;
 // Matches "RC867", "RC 867", "RG331-RG352" and "RG331-352".
 const RANGE_PATTERN = /([A-Z]+)[\s-]?(\d+)(?:\s*[-\u2010-\u2015]\s*(?:\1\s?)?(\d+))?/g;
 // Matches "DM827/829" and "DM827, 829 or 831", whose later codes leave out the prefix.
@@ -20,6 +21,11 @@ function restorePrefixes(text: string): string {
 }
 
 function parseHuntCodeRanges(text: string): HuntCodeRange[] {
+  // Nearly every published code is a single one, and `matchAll` is slow on Hermes.
+  if (SINGLE_CODE_PATTERN.test(text)) {
+    const number = Number(text.slice(2));
+    return [{ prefix: text.slice(0, 2), first: number, last: number }];
+  }
   const matches = [...restorePrefixes(text.toUpperCase()).matchAll(RANGE_PATTERN)];
   return matches.map(([, prefix = '', firstDigits = '', lastDigits = firstDigits]) => {
     // In "RG331-52", the last number omits the leading digits that it shares with the first.
