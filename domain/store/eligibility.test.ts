@@ -72,6 +72,8 @@ const CONTEXT: EligibilityContext = {
   today: TODAY,
 };
 
+const BARRED = { isRevoked: true, barsProduct: true };
+
 function createHolding(item: CartItem, overrides: Partial<Holding> = {}): Holding {
   return { ...convertItemToHolding(item, TODAY), credentialId: 'credential', ...overrides };
 }
@@ -175,8 +177,23 @@ describe('what the buyer holds', () => {
     );
   });
 
+  test.for<[string, string, Partial<Holding>]>([
+    ['a revoked ticket', 'revoked', {}],
+    ['a revoked ticket with another product code', 'revoked', { productId: 'imported' }],
+    ['a refunded ticket', 'eligible', { barsProduct: false }],
+    [
+      'last season’s revoked ticket',
+      'eligible',
+      { validFrom: '2026-07-01', validTo: '2027-06-30' },
+    ],
+    ['a revoked deer ticket', 'eligible', { productId: 'deer', speciesCodes: ['deer'] }],
+  ])('%s makes a moose ticket %s', ([, expected, overrides]) => {
+    const holdings = [createHolding(HUNTING), createHolding(MOOSE, { ...BARRED, ...overrides })];
+    expect(getResult(MOOSE, { holdings })).toBe(expected);
+  });
+
   test('a revoked permanent licence cannot be claimed again', () => {
-    const holdings = [createHolding(SENIOR, { isRevoked: true })];
+    const holdings = [createHolding(SENIOR, BARRED)];
     expect(getResult(SENIOR, { dob: '1960-01-01', holdings })).toBe('revoked');
   });
 

@@ -6,6 +6,7 @@ import {
   checkLimit,
   checkOpenOrders,
   checkOverlap,
+  checkRevocation,
   convertItemToHolding,
   sharesPrivilege,
   type Holding,
@@ -80,16 +81,6 @@ function checkExemption(
   );
   const [message] = exemptions;
   return message && !exemptions.includes(null) ? { code: 'not_needed', message } : null;
-}
-
-// A permanent licence is free, so claiming it again would undo its revocation.
-function checkRevocation({ permanentType }: Product, holdings: Holding[]): Refusal | null {
-  const hasRevokedCard = holdings.some(({ isRevoked, validTo }) => isRevoked && validTo === null);
-  if (permanentType === null || !hasRevokedCard) return null;
-  return {
-    code: 'revoked',
-    message: 'Your permanent licence was revoked. Contact the agency that issued it.',
-  };
 }
 
 /** The free licence of `context.permanentType` with any of `privileges`, if it can be claimed. */
@@ -172,7 +163,7 @@ export function checkItem(
   return (
     checkAge(item, age) ??
     checkExemption(item, period, context) ??
-    checkRevocation(item, context.holdings) ??
+    checkRevocation(item, period, context.holdings) ??
     checkOpenOrders(item, holdings) ??
     checkLimit(item, period, holdings) ??
     checkOverlap(item, period, holdings, alternatives) ??

@@ -20,17 +20,26 @@ export interface Holding
   credentialId?: string;
   orderId?: string;
   isRevoked?: boolean;
+  barsProduct?: boolean;
   isUsed?: boolean;
 }
 
 type HeldCredential = Pick<
   Credential,
-  'id' | 'code' | 'kind' | 'type' | 'speciesCodes' | 'validFrom' | 'validTo' | 'status'
+  | 'id'
+  | 'code'
+  | 'kind'
+  | 'type'
+  | 'speciesCodes'
+  | 'validFrom'
+  | 'validTo'
+  | 'status'
+  | 'barsProduct'
 >;
 
 /** `privileges` are those of the credential's product, if the caller knows that product. */
 export function convertCredentialToHolding(
-  { id, code, kind, type, speciesCodes, validFrom, validTo, status }: HeldCredential,
+  { id, code, kind, type, speciesCodes, validFrom, validTo, status, barsProduct }: HeldCredential,
   privileges: Privilege[] | null | undefined,
 ): Holding {
   return {
@@ -43,6 +52,7 @@ export function convertCredentialToHolding(
     validFrom,
     validTo,
     isRevoked: status === 'revoked',
+    barsProduct,
     isUsed: status === 'used',
   };
 }
@@ -80,15 +90,38 @@ function createDuplicateRefusal(item: Product, holding: Holding, advice = ''): R
   };
 }
 
-function countsTowardLimit(item: Product, period: ValidityPeriod, holding: Holding): boolean {
-  // A used tag may have gone on another species, or on last season's animal.
-  if (holding.kind === 'lockingTag' && holding.isUsed) return false;
+function holdsProduct(holding: Holding, item: Product): boolean {
   // An imported ticket or tag may have another product code. Its own species is its first.
   const isSameAnimal =
     (item.kind === 'harvestTicket' || item.kind === 'lockingTag') &&
     holding.kind === item.kind &&
     holding.speciesCodes[0] === item.speciesCodes[0];
-  if (holding.productId !== item.id && !isSameAnimal) return false;
+  return holding.productId === item.id || isSameAnimal;
+}
+
+/** Ordering a revoked product again, or another permanent licence, would undo the revocation. */
+export function checkRevocation(
+  item: Product,
+  period: ValidityPeriod,
+  holdings: Holding[],
+): Refusal | null {
+  const revoked = holdings
+    .filter((holding) => holding.barsProduct && overlapsPeriod(holding, period))
+    .find(
+      (holding) =>
+        holdsProduct(holding, item) || (item.permanentType !== null && holding.validTo === null),
+    );
+  if (!revoked) return null;
+  return {
+    code: 'revoked',
+    message: `“${revoked.name}” was revoked, and cannot be replaced during its term. Contact the agency that issued it.`,
+  };
+}
+
+function countsTowardLimit(item: Product, period: ValidityPeriod, holding: Holding): boolean {
+  // A used tag may have gone on another species, or on last season's animal.
+  if (holding.kind === 'lockingTag' && holding.isUsed) return false;
+  if (!holdsProduct(holding, item)) return false;
   return item.term.type === 'days'
     ? getYear(holding.validFrom) === getYear(period.validFrom)
     : overlapsPeriod(holding, period);

@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
 
+import { CATALOGUE_PATH } from '@/dev/seed/seedCatalogue';
 import { fetchCredential, postHarvest } from '@/test/support/harvestRequests';
 import { createHunter, createMooseTicket } from '@/test/support/harvestScenario';
+import { buildOrderRequest, postOrder } from '@/test/support/orderActions';
 import { test } from '@/test/support/sharedBackendTest';
 import { getVerdictLabel } from '@/test/support/signedCodes';
 
@@ -45,6 +47,22 @@ test('a credential that is not revoked cannot be reinstated', async ({ backend }
     stderr: expect.stringContaining('is not revoked'),
   });
 });
+
+test.for([
+  { flags: [], expected: { error: { code: 'revoked' } } },
+  { flags: ['--refund'], expected: { status: 'awaiting_payment' } },
+])(
+  'after revoke $flags, ordering the ticket again gives $expected',
+  async ({ flags, expected }, { backend }) => {
+    await backend.runAdmin('import', 'catalogue', CATALOGUE_PATH);
+    const { account, ticket } = await createHunter(backend);
+    await backend.runAdmin('revoke', ticket.number, ...flags, ...REASON);
+
+    const request = buildOrderRequest(account, 'RES-HUNT', 'HT-MOOSE');
+
+    expect((await postOrder(backend, account, request)).json()).toMatchObject(expected);
+  },
+);
 
 test('revoking again as a refund lifts the bar', async ({ backend }) => {
   const { account, ticket } = await createHunter(backend);
