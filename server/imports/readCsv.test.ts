@@ -16,6 +16,7 @@ async function readPeople(contents: string | Buffer) {
   await writeFile(filePath, contents);
   const rows = await readCsvRows([filePath], {
     requiredColumns: ['full_name', 'dob'],
+    optionalColumns: ['address'],
     dateColumns: ['dob'],
   });
   return rows.map((row) => [row.getText('full_name'), row.getDate('dob')]);
@@ -51,6 +52,10 @@ test.each([
   ['full_name,dob\nBo,4/23/85', 'four-digit year'],
   ['full_name,born\nBo,1990-01-02', 'lacks these columns: dob'],
   ['full_name,dob,DOB\nBo,1990-01-02,1991-01-02', 'column dob appears more than once'],
+  [
+    'full_name,dob,adress\nBo,1990-01-02,Tok',
+    '"adress" is not a known column. Rename it to address',
+  ],
   ['dob,full_name\n1990-01-02,Lee, Bo', 'row 2: the row has 3 cells but the header has 2'],
   ['full_name,dob\n"Bo,1990-01-02', 'row 2: Quote Not Closed'],
   ['full_name,dob\n', 'no rows below the header'],

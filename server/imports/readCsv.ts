@@ -6,6 +6,7 @@ import { OperatorError } from '../operatorError';
 import { CsvRow, type CsvFile } from './csvRow';
 import { normalizeKey } from './inputFile';
 import { listSourcesBySheet, type RecordSource } from './recordSources';
+import { isLikelyMisspelling } from './suggestName';
 
 export interface CsvLayout {
   requiredColumns: string[];
@@ -19,6 +20,7 @@ export interface CsvLayout {
 interface CsvHeader {
   readRecords: RecordSource;
   rowNumber: number;
+  cells: string[];
   /** The layout's name for each header cell; undefined where the layout does not know it. */
   columns: (string | undefined)[];
   missingColumns: string[];
@@ -47,7 +49,7 @@ async function findClosestHeader(
       const columns = cells.map((cell) => columnsByKey.get(normalizeKey(cell)));
       const missingColumns = requiredColumns.filter((column) => !columns.includes(column));
       if (!closest || missingColumns.length < closest.missingColumns.length) {
-        closest = { readRecords, rowNumber, columns, missingColumns };
+        closest = { readRecords, rowNumber, cells, columns, missingColumns };
       }
       if (missingColumns.length === 0) return closest;
       if (rowNumber === MAX_HEADER_ROW_NUMBER) break;
@@ -72,6 +74,19 @@ async function findHeader(filePath: string, layout: CsvLayout): Promise<CsvHeade
     throw new OperatorError(`${filePath}: several sheets have these columns; keep one in a file.`);
   }
   return header;
+}
+
+/** An unknown column is ignored, which would lose the values of a misspelled optional one. */
+function assertColumnSpelling(filePath: string, header: CsvHeader, layout: CsvLayout): void {
+  const unknownNames = header.cells.filter((_, index) => header.columns[index] === undefined);
+  for (const column of layout.optionalColumns ?? []) {
+    const name = unknownNames.find((unknownName) => isLikelyMisspelling(unknownName, column));
+    if (name === undefined || header.columns.includes(column)) continue;
+    throw new OperatorError(
+      `${filePath}, row ${header.rowNumber}: "${name}" is not a known column. ` +
+        `Rename it to ${column}, or remove it.`,
+    );
+  }
 }
 
 function indexColumns(filePath: string, header: CsvHeader): Map<string, number> {
@@ -109,6 +124,7 @@ async function detectDateOrder(
 
 async function* readFileRows(filePath: string, layout: CsvLayout): AsyncGenerator<CsvRow> {
   const header = await findHeader(filePath, layout);
+  assertColumnSpelling(filePath, header, layout);
   const file: CsvFile = {
     path: filePath,
     columnIndexes: indexColumns(filePath, header),

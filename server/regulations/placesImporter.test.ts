@@ -7,7 +7,8 @@ import { places } from './tables';
 test('files with different columns are imported as one set', async ({ backend }) => {
   const communities =
     'ID,Name,Alt_Name,Latitude,Longitude\n1,Utqiaġvik,Barrow / Ukpiaġvik,71.29,-156.79';
-  const features = 'name,kind,lat,lon\n"Drum, Mount",SUMMIT,62.12,-144.64';
+  const features =
+    'name,kind,lat,lon,alt_names\n"Drum, Mount",SUMMIT,62.12,-144.64,Drum | Hwdaandi';
   await backend.runAdmin(
     'import',
     'places',
@@ -16,7 +17,7 @@ test('files with different columns are imported as one set', async ({ backend })
   );
   expect(await backend.db.select().from(places).orderBy(places.sortIndex)).toMatchObject([
     { name: 'Utqiaġvik', altNames: ['Barrow', 'Ukpiaġvik'], kind: 'community', lat: 71.29 },
-    { name: 'Drum, Mount', altNames: [], kind: 'summit', lon: -144.64 },
+    { name: 'Drum, Mount', altNames: ['Drum', 'Hwdaandi'], kind: 'summit', lon: -144.64 },
   ]);
 });
 

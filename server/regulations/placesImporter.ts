@@ -17,6 +17,7 @@ const LAYOUT: CsvLayout = {
   requiredColumns: ['name', 'latitude', 'longitude'],
   optionalColumns: ['alt_name', 'kind', 'category', 'population', 'state_name'],
   aliases: {
+    alt_names: 'alt_name',
     lat: 'latitude',
     lon: 'longitude',
     lng: 'longitude',
@@ -72,7 +73,7 @@ function parseRecord(row: CsvRow, coordinate: Coordinate): PlaceRecord {
   row.assertNoLostLetters('name');
   row.assertNoLostLetters('alt_name');
   const name = row.getText('name').normalize();
-  const altNames = (row.getOptionalText('alt_name')?.split(' / ') ?? [])
+  const altNames = (row.getOptionalText('alt_name')?.split(/ \/ |[;|]/) ?? [])
     .map((altName) => altName.trim().normalize())
     .filter((altName) => altName !== '');
   // A population is whole, so "32,515", "32.515" and "32515.0" are the same number.
