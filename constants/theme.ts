@@ -60,6 +60,9 @@ export const radii = { tag: 4, panel: 8, field: 12, menu: 16, sheet: 24, capsule
 /** Minimum touch target sizes in points. */
 export const touchTargets = { regular: 44, gloved: 48 } as const;
 
+/** A second tap within this time is taken as part of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 500;
+
 // Each is a font's file name, which Android goes by, and its PostScript name, which iOS goes by.
 export const fontFamilies = {
   regular: 'Inter-Regular',

@@ -86,6 +86,40 @@ test('editing a stored field does not change what the wallet shows', async ({ ba
   expect(credentials.map(({ validTo }) => validTo)).not.toContain('2099-12-31');
 });
 
+test('damaged cached fields are decoded again from the code', async ({ backend }) => {
+  const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
+  const { items } = phone.storage;
+  expect(items.get(firstKey)).toContain('Ada Sorensen');
+  items.set(firstKey, items.get(firstKey)!.replace('Ada Sorensen', 'Eve Sorensen'));
+
+  const { credentials } = (await relaunchWallet()).getState();
+  expect(credentials.map(({ name }) => name)).toEqual(['Ada Sorensen', 'Ada Sorensen']);
+});
+
+test('a damaged code is not shown from its cached fields', async ({ backend }) => {
+  const { phone, relaunchWallet, firstKey } = await signInWithTwoCredentials(backend);
+  const { items } = phone.storage;
+  items.set(firstKey, items.get(firstKey)!.replace(/PT1:.../, 'PT1:000'));
+
+  expect((await relaunchWallet()).getState().credentials).toMatchObject([{ number: 'SECOND' }]);
+});
+
+test('a revocation is announced across launches until it is dismissed, also offline', async ({
+  backend,
+}) => {
+  const { wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  await backend.runAdmin('revoke', 'FIRST', '--reason', 'Court order');
+  await wallet.getState().syncWithServer();
+  await wallet.getState().syncWithServer();
+  backend.faults.setFault({ kind: 'droppedReply' });
+
+  const relaunchedWallet = (await relaunchWallet()).getState();
+  expect(relaunchedWallet.newlyRevokedIds).toHaveLength(1);
+  await relaunchedWallet.dismissRevocations();
+
+  expect((await relaunchWallet()).getState().newlyRevokedIds).toEqual([]);
+});
+
 test('a failed read is not taken for an empty wallet', async ({ backend }) => {
   const { phone, wallet } = await signInWithTwoCredentials(backend);
   vi.spyOn(phone.storage, 'multiGet').mockRejectedValue(new Error('Database is locked'));

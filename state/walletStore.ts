@@ -4,10 +4,12 @@ import {
   type WalletSnapshot,
 } from '@ptarmigan/domain/credentials/credential';
 import { listMissingCredentials } from '@ptarmigan/domain/credentials/missingCredentials';
+import { listNewlyRevokedIds } from '@ptarmigan/domain/credentials/newRevocations';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { NetworkError } from '@/services/api/errors';
 import { classifyFailure, type Failure } from '@/services/failure';
+import { addSignedFieldsCache } from '@/services/storage/signedFieldsCache';
 import {
   deleteWalletFiles,
   WALLET_CACHE_PATH,
@@ -17,6 +19,7 @@ import {
   convertToWallet,
   deleteWallet,
   readWallet,
+  writeLastSync,
   writeWallet,
   type Wallet,
 } from '@/services/storage/walletStorage';
@@ -29,7 +32,10 @@ export interface WalletState extends Wallet, AccountStoreLifecycle {
   /** Why the last synchronization failed, or null. */
   syncFailure: Failure | null;
   dismissMissingCredentials: () => Promise<void>;
+  dismissRevocations: () => Promise<void>;
 }
+
+type Notices = Pick<Wallet, 'missingCredentials' | 'newlyRevokedIds'>;
 
 export type WalletStore = StoreApi<WalletState>;
 
@@ -40,6 +46,7 @@ export function createWalletStore(
   const { accountId, api, scheduler, signal } = dependencies;
   const { records, files } = dependencies.services;
   let unsavedSnapshot: WalletSnapshot | null = null;
+  let hasUnsavedDismissal = false;
 
   return createStore<WalletState>((set, get) => {
     async function loadFromStorage(): Promise<void> {
@@ -57,19 +64,29 @@ export function createWalletStore(
         cachePath: WALLET_CACHE_PATH,
       });
       if (body.userId !== accountId) throw new NetworkError('invalidResponse');
-      const wallet = convertToWallet({ ...body, serverTime });
+      const credentials = body.credentials.map(addSignedFieldsCache);
+      unsavedSnapshot = { ...body, credentials, serverTime };
+      const wallet = convertToWallet(unsavedSnapshot);
       const knownCredentials = [...get().missingCredentials, ...get().credentials];
       const missingCredentials = listMissingCredentials(knownCredentials, wallet);
-      unsavedSnapshot = { ...body, serverTime, missingCredentials };
-      set({ ...wallet, missingCredentials, loadStatus: 'loaded' });
+      const newlyRevokedIds = listNewlyRevokedIds(get(), wallet.credentials);
+      set({ ...wallet, missingCredentials, newlyRevokedIds, loadStatus: 'loaded' });
     }
 
     // This also runs after a failed request, so an earlier response can still be saved offline.
     async function saveWallet(): Promise<void> {
-      if (!unsavedSnapshot) return;
-      await writeWallet(records, unsavedSnapshot);
-      await writeWalletBackup(files, unsavedSnapshot);
-      unsavedSnapshot = null;
+      const { lastSync, missingCredentials, newlyRevokedIds } = get();
+      const notices: Notices = { missingCredentials, newlyRevokedIds };
+      const isDismissal = hasUnsavedDismissal;
+      hasUnsavedDismissal = false;
+      if (unsavedSnapshot) {
+        const snapshot = { ...unsavedSnapshot, ...notices };
+        await writeWallet(records, snapshot);
+        await writeWalletBackup(files, snapshot);
+        unsavedSnapshot = null;
+      } else if (isDismissal && lastSync) {
+        await writeLastSync(records, accountId, { ...lastSync, ...notices });
+      }
     }
 
     const syncWithServer = scheduler.addTask(async () => {
@@ -82,11 +99,18 @@ export function createWalletStore(
       return syncFailure ?? 'succeeded';
     }, signal);
 
+    function dismissNotices(notices: Partial<Notices>): Promise<void> {
+      set(notices);
+      hasUnsavedDismissal = true;
+      return syncWithServer();
+    }
+
     return {
       people: [],
       credentials: [],
       unknownCredentials: [],
       missingCredentials: [],
+      newlyRevokedIds: [],
       damagedCount: 0,
       lastSync: null,
       loadStatus: 'loading',
@@ -94,10 +118,8 @@ export function createWalletStore(
       syncFailure: null,
       loadFromStorage,
       syncWithServer,
-      dismissMissingCredentials: () => {
-        set({ missingCredentials: [] });
-        return syncWithServer();
-      },
+      dismissMissingCredentials: () => dismissNotices({ missingCredentials: [] }),
+      dismissRevocations: () => dismissNotices({ newlyRevokedIds: [] }),
       eraseFromStorage: async () => {
         // Requests are cancelled by now, so this only waits for a write that is in progress.
         await syncWithServer();

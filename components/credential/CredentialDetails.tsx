@@ -1,36 +1,60 @@
-import { describeSignedFields } from '@ptarmigan/domain/credentials/describeFields';
-import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
+import type { LabelledValue } from '@ptarmigan/domain/credentials/describeFields';
+import { isHuntingLicence } from '@ptarmigan/domain/credentials/relatedCredentials';
+import {
+  formatAlaskaDateTime,
+  formatAlaskaTime,
+  getAlaskaDate,
+} from '@ptarmigan/domain/dates/alaskaTime';
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
+import { hasCatchRecord } from '@ptarmigan/domain/harvests/catchRecord';
+import { formatPrice } from '@ptarmigan/domain/store/price';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { ReportButton } from '@/components/harvest/ReportButton';
+import { describeReportStatus } from '@/components/harvest/reportStatusText';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { LOCKING_TAG_NOTE } from '@/components/wallet/kindAppearance';
-import { colors, spacing } from '@/constants/theme';
+import { useToday } from '@/hooks/useClock';
+import type { HeldCredential } from '@/hooks/useCredentials';
 import { useWallet } from '@/hooks/useWallet';
-import type { WalletCredential } from '@/services/storage/walletStorage';
 
-export function CredentialDetails({ credential }: { credential: WalletCredential }): ReactNode {
+import { CatchTable } from './CatchTable';
+import { FieldGrid } from './FieldGrid';
+import { TicketTable } from './TicketTable';
+
+function describePurchase({ signature, surcharge }: HeldCredential): LabelledValue[] {
+  const fields: LabelledValue[] = [];
+  if (signature) {
+    const signedAt = new Date(signature.signedAt);
+    fields.push(
+      { label: 'Signed by', value: signature.name },
+      {
+        label: 'Signed on',
+        value: `${formatDate(getAlaskaDate(signedAt))}\n${formatAlaskaTime(signedAt)}`,
+      },
+    );
+  }
+  if (surcharge) fields.push({ label: 'Surcharge included', value: formatPrice(surcharge) });
+  return fields;
+}
+
+/** What the document says beyond its signed fields. */
+export function CredentialDetails({ credential }: { credential: HeldCredential }): ReactNode {
   const issuer = useWallet((wallet) => wallet.lastSync?.issuer);
+  const reportStatus = describeReportStatus(credential, useToday());
+  const purchaseFields = describePurchase(credential);
   return (
     <Column>
-      {credential.kind === 'lockingTag' && (
+      {purchaseFields.length > 0 && <FieldGrid fields={purchaseFields} />}
+      {isHuntingLicence(credential) && <TicketTable licence={credential} />}
+      <ReportButton credential={credential} variant="primary" />
+      {reportStatus !== null && (
         <Text variant="detailStrong" color="lightText" centered>
-          {LOCKING_TAG_NOTE}
+          {reportStatus}
         </Text>
       )}
-      <View style={styles.grid}>
-        {describeSignedFields(credential).map(({ label, value }, index) => (
-          <View key={label} accessible style={index % 2 === 0 ? styles.leftCell : styles.rightCell}>
-            <Text variant="label" color="lightSupporting">
-              {label}
-            </Text>
-            <Text variant="rowTitle" color="lightText" style={styles.value}>
-              {value}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {hasCatchRecord(credential) && <CatchTable credential={credential} />}
       <View>
         {issuer !== undefined && (
           <Text variant="detailStrong" color="lightText" centered>
@@ -44,18 +68,3 @@ export function CredentialDetails({ credential }: { credential: WalletCredential
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.md,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.lightBorder,
-  },
-  leftCell: { width: '56%', gap: 2, paddingRight: spacing.sm },
-  rightCell: { width: '44%', gap: 2 },
-  value: { fontVariant: ['tabular-nums'] },
-});

@@ -31,7 +31,7 @@ function CredentialDisplay({ credential }: { credential: HeldCredential }): Reac
       <CredentialBody key={credential.id} credential={credential} />
       <View style={[styles.footer, { paddingBottom: bottom }]}>
         <LiveClock />
-        <CredentialSwitcher currentId={credential.id} />
+        <CredentialSwitcher current={credential} />
       </View>
     </View>
   );

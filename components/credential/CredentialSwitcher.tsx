@@ -1,7 +1,6 @@
-import { groupCredentials } from '@ptarmigan/domain/credentials/walletGroups';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -11,87 +10,96 @@ import { colors, radii, spacing, touchTargets } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useCredentials, type HeldCredential } from '@/hooks/useCredentials';
 
-interface SwitchButtonProps {
-  credential: HeldCredential;
-  label: string;
-  selected: boolean;
+import { findNextDocument } from './documentSections';
+import { DocumentSheet } from './DocumentSheet';
+
+const MAX_FONT_SCALE = 1.3;
+
+function showCredential(id: string): void {
+  router.setParams({ id });
 }
 
-const BUTTON_WIDTH = 136;
-const ITEM_WIDTH = BUTTON_WIDTH + spacing.sm;
-const VISIBLE_BUTTON_COUNT = 3;
-const NUMBER_SUFFIX_LENGTH = 4;
-
-/** The type, with the end of the number if another credential has the same type. */
-function getLabel({ id, type, number }: HeldCredential, credentials: HeldCredential[]): string {
-  const isTypeRepeated = credentials.some((other) => other.type === type && other.id !== id);
-  return isTypeRepeated ? `${type} …${number.slice(-NUMBER_SUFFIX_LENGTH)}` : type;
-}
-
-function SwitchButton({ credential, label, selected }: SwitchButtonProps): ReactNode {
-  const color = selected ? 'lightPage' : 'lightText';
+function NextButton({ current, next }: Record<'current' | 'next', HeldCredential>): ReactNode {
+  const detail = next.customerId === current.customerId ? next.number : next.name;
   return (
     <Touchable
-      accessibilityLabel={`${selected ? 'Showing' : 'Switch to'} ${label}`}
-      onPress={() => router.setParams({ id: credential.id })}
-      style={[styles.button, selected && styles.selectedButton]}
+      accessibilityLabel={`Switch to ${next.type}, ${detail}`}
+      onPress={() => showCredential(next.id)}
+      style={[styles.button, styles.fill]}
     >
-      <Icon name={KIND_APPEARANCES[credential.kind].icon} size={18} color={color} />
-      <Text
-        variant="chip"
-        color={color}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <Icon name={KIND_APPEARANCES[next.kind].icon} color="lightText" />
+      <View style={styles.fill}>
+        <Text
+          variant="chip"
+          color="lightText"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {next.type}
+        </Text>
+        <Text
+          variant="caption"
+          color="lightSupporting"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {detail}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={18} color="lightText" />
     </Touchable>
   );
 }
 
-/** The holder's valid credentials, in an order that does not change as they are switched. */
-export function CredentialSwitcher({ currentId }: { currentId: string }): ReactNode {
+/** The most closely related document is one tap away, and any other is two. */
+export function CredentialSwitcher({ current }: { current: HeldCredential }): ReactNode {
   const credentials = useCredentials();
-  const { valid } = groupCredentials(credentials, useToday());
-  if (valid.every(({ id }) => id === currentId)) return null;
+  const next = findNextDocument(current, credentials, useToday());
+  const [isListOpen, setIsListOpen] = useState(false);
+  if (credentials.length === 1) return null;
 
-  const currentIndex = valid.findIndex(({ id }) => id === currentId);
+  const listLabel = `All ${credentials.length}`;
   return (
-    <FlatList
-      horizontal
-      data={valid}
-      initialNumToRender={VISIBLE_BUTTON_COUNT}
-      initialScrollIndex={Math.max(0, currentIndex - 1)}
-      getItemLayout={(_data, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.list}
-      renderItem={({ item }) => (
-        <SwitchButton
-          credential={item}
-          label={getLabel(item, valid)}
-          selected={item.id === currentId}
+    <View style={styles.bar}>
+      {next && <NextButton current={current} next={next} />}
+      <Touchable
+        accessibilityLabel={`${listLabel} documents`}
+        onPress={() => setIsListOpen(true)}
+        style={[styles.button, styles.listButton, !next && styles.fill]}
+      >
+        <Icon name="format-list-bulleted" color="lightPage" />
+        <Text variant="button" color="lightPage" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {listLabel}
+        </Text>
+      </Touchable>
+      {isListOpen && (
+        <DocumentSheet
+          current={current}
+          onSelect={(id) => {
+            setIsListOpen(false);
+            showCredential(id);
+          }}
+          onDismiss={() => setIsListOpen(false)}
         />
       )}
-    />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingLeft: spacing.sm, paddingBottom: spacing.sm },
+  bar: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
+  fill: { flex: 1 },
   button: {
-    width: BUTTON_WIDTH,
-    minHeight: touchTargets.gloved,
+    minHeight: touchTargets.gloved + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    marginRight: spacing.sm,
+    justifyContent: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.panel,
     borderWidth: 1,
-    borderColor: colors.lightBorder,
+    borderColor: colors.lightText,
     backgroundColor: colors.lightPage,
   },
-  selectedButton: { borderColor: colors.lightText, backgroundColor: colors.lightText },
-  label: { flexShrink: 1 },
+  listButton: { backgroundColor: colors.lightText },
 });

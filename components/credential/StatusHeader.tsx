@@ -1,11 +1,11 @@
 import {
-  CHECK_DATE_LABEL,
   CREDENTIAL_STATUS_LABELS,
-  getDisplayedStatus,
-  type DisplayedStatus,
+  getHeldStatus,
+  isInForce,
+  type HeldStatus,
 } from '@ptarmigan/domain/credentials/status';
 import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
-import { formatMonthDay } from '@ptarmigan/domain/dates/calendarDate';
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +16,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { navigateBack } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing, touchTargets, type ColorName } from '@/constants/theme';
+import { getCarryNote } from '@/components/wallet/kindAppearance';
+import { colors, spacing, touchTargets, type ColorName, type TextVariant } from '@/constants/theme';
 import { useClock } from '@/hooks/useClock';
 import type { HeldCredential } from '@/hooks/useCredentials';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 
 import { HolographicBand } from './HolographicBand';
+import { useStatusLabel } from './useStatusLabel';
 
 interface Appearance {
   icon: IconName;
@@ -28,14 +31,19 @@ interface Appearance {
   foreground: 'lightText' | 'lightPage';
 }
 
-const LABELS = {
-  ...CREDENTIAL_STATUS_LABELS,
-  checkDate: CHECK_DATE_LABEL,
+/** Where an officer needs other words than the holder's card has. */
+const OFFICER_LABELS: Partial<Record<HeldStatus, string>> = {
+  active: CREDENTIAL_STATUS_LABELS.active,
+  notYetValid: CREDENTIAL_STATUS_LABELS.notYetValid,
 };
-const MAX_LARGE_LABEL_LENGTH = 8;
+// The longest labels that fit one line of a narrow phone.
+const MAX_FIGURE_LENGTH = 8;
+const MAX_TITLE_LENGTH = 16;
 
-const APPEARANCES: Record<DisplayedStatus, Appearance> = {
+const APPEARANCES: Record<HeldStatus, Appearance> = {
   active: { icon: 'check-decagram', background: 'auroraBlue', foreground: 'lightText' },
+  validated: { icon: 'check-all', background: 'auroraBlue', foreground: 'lightText' },
+  usedAndValidated: { icon: 'check-all', background: 'auroraBlue', foreground: 'lightText' },
   notYetValid: {
     icon: 'calendar-clock-outline',
     background: 'lightAmber',
@@ -43,49 +51,67 @@ const APPEARANCES: Record<DisplayedStatus, Appearance> = {
   },
   checkDate: { icon: 'alert-outline', background: 'lightAmber', foreground: 'lightText' },
   used: { icon: 'check-all', background: 'lightSupporting', foreground: 'lightPage' },
+  closed: { icon: 'check-all', background: 'lightSupporting', foreground: 'lightPage' },
   expired: { icon: 'calendar-remove-outline', background: 'lightRed', foreground: 'lightPage' },
   revoked: { icon: 'cancel', background: 'lightRed', foreground: 'lightPage' },
 };
 
-function getLabel(status: DisplayedStatus, { validation }: HeldCredential): string {
-  if (validation && status === 'active') return `Validated ${formatMonthDay(validation.date)}`;
-  if (validation && status === 'used') return `Used · validated ${formatMonthDay(validation.date)}`;
-  return LABELS[status];
+function getLabelVariant({ length }: string): TextVariant {
+  if (length <= MAX_FIGURE_LENGTH) return 'figure';
+  return length <= MAX_TITLE_LENGTH ? 'title' : 'heading';
+}
+
+function listNotes(credential: HeldCredential, status: HeldStatus): string[] {
+  const { validation } = credential;
+  return [
+    validation && !isInForce(status) && `Validated ${formatDate(validation.date)}`,
+    validation && `Recorded ${formatAlaskaDateTime(new Date(validation.validatedAt))}`,
+    isInForce(status) && getCarryNote(credential),
+  ].filter((note) => typeof note === 'string');
 }
 
 export function StatusHeader({ credential }: { credential: HeldCredential }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const status = useClock((clock) => getDisplayedStatus(credential, clock));
-  const { validation } = credential;
+  const status = useClock((clock) => getHeldStatus(credential, clock));
+  const cardLabel = useStatusLabel(credential);
   const { icon, background, foreground } = APPEARANCES[status];
-  const label = getLabel(status, credential);
-  const isLongLabel = label.length > MAX_LARGE_LABEL_LENGTH;
+  const label = OFFICER_LABELS[status] ?? cardLabel;
+  const labelVariant = getLabelVariant(label);
+  const notes = listNotes(credential, status);
+  const isCentered = labelVariant === 'figure' && notes.length === 0;
+  useErrorAnnouncement(status === 'revoked' ? `${credential.type} is revoked` : undefined);
 
   return (
     <View style={[styles.header, { paddingTop: top, backgroundColor: colors[background] }]}>
       <StatusBar style={foreground === 'lightText' ? 'dark' : 'light'} />
-      {status === 'active' && <HolographicBand />}
-      <View style={[styles.status, !isLongLabel && styles.centeredStatus]}>
+      {isInForce(status) && <HolographicBand />}
+      <View style={[styles.status, isCentered && styles.centeredStatus]}>
         <Row style={styles.labelRow}>
           <Icon name={icon} size={28} color={foreground} />
           <Text
             role="heading"
-            variant={isLongLabel ? 'title' : 'figure'}
+            variant={labelVariant}
             // A line break would leave "valid" standing alone.
             numberOfLines={status === 'notYetValid' ? 1 : undefined}
             adjustsFontSizeToFit
             color={foreground}
             maxFontSizeMultiplier={1.3}
-            style={styles.label}
+            style={[styles.label, labelVariant === 'figure' && styles.capitals]}
           >
             {label}
           </Text>
         </Row>
-        {validation && (
-          <Text variant="detailStrong" color={foreground} centered maxFontSizeMultiplier={1.3}>
-            Recorded {formatAlaskaDateTime(new Date(validation.validatedAt))}
+        {notes.map((note) => (
+          <Text
+            key={note}
+            variant="detailStrong"
+            color={foreground}
+            centered
+            maxFontSizeMultiplier={1.3}
+          >
+            {note}
           </Text>
-        )}
+        ))}
       </View>
       <IconButton
         icon="close"
@@ -110,5 +136,6 @@ const styles = StyleSheet.create({
   },
   centeredStatus: { paddingLeft: touchTargets.regular },
   labelRow: { maxWidth: '100%' },
-  label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 1 },
+  label: { flexShrink: 1 },
+  capitals: { textTransform: 'uppercase', letterSpacing: 1 },
 });

@@ -2,6 +2,7 @@ import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { DoubleTapGuard } from '@/components/credential/DoubleTapGuard';
 import { ErrorBoundary } from '@/components/ui/ErrorScreen';
 import { ToastHost } from '@/components/ui/Toast';
 import { colors } from '@/constants/theme';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactNode {
             options={{ gestureEnabled: false, animation: 'none' }}
           />
         </Stack>
+        {isAfterFirstFrame && <DoubleTapGuard />}
         {isAfterFirstFrame && <ToastHost />}
       </ThemeProvider>
     </AccountContext>

@@ -1,22 +1,13 @@
-import {
-  CHECK_DATE_LABEL,
-  getDisplayedStatus,
-  type DisplayedStatus,
-} from '@ptarmigan/domain/credentials/status';
-import { formatValidYears, isExpiringSoon } from '@ptarmigan/domain/credentials/walletGroups';
-import {
-  formatDate,
-  formatMonthDay,
-  type CalendarDate,
-} from '@ptarmigan/domain/dates/calendarDate';
+import { getHeldStatus, isInForce } from '@ptarmigan/domain/credentials/status';
+import { formatValidYears } from '@ptarmigan/domain/credentials/walletGroups';
+import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CredentialActions } from '@/components/harvest/CredentialActions';
 import { describeReportStatus } from '@/components/harvest/reportStatusText';
 import { Card } from '@/components/ui/Card';
-import { StatusChip, type StatusChipProps } from '@/components/ui/Chip';
+import { StatusChip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Layout';
@@ -26,51 +17,23 @@ import { colors, getTint, spacing } from '@/constants/theme';
 import { useClock, useToday } from '@/hooks/useClock';
 import type { HeldCredential } from '@/hooks/useCredentials';
 
-import { KIND_APPEARANCES, LOCKING_TAG_NOTE } from './kindAppearance';
+import { CardActions } from './CardActions';
+import { getCarryNote, KIND_APPEARANCES } from './kindAppearance';
+import { getStatusChip } from './statusChip';
 
-function getStatusChip(
-  credential: HeldCredential,
-  status: DisplayedStatus,
-  today: CalendarDate,
-): StatusChipProps {
-  const { validFrom, validTo, validation, isSpent } = credential;
-  switch (status) {
-    case 'checkDate':
-      return { label: CHECK_DATE_LABEL, tone: 'amber', icon: 'alert-outline' };
-    case 'revoked':
-      return { label: 'Revoked', tone: 'red', icon: 'cancel' };
-    case 'used':
-      return { label: 'Used', tone: 'supporting', icon: 'check-all' };
-    case 'expired':
-      return { label: 'Expired', tone: 'supporting', icon: 'calendar-remove-outline' };
-    case 'notYetValid':
-      return {
-        label: `Starts ${formatMonthDay(validFrom)}`,
-        tone: 'blue',
-        icon: 'calendar-clock-outline',
-      };
-    case 'active':
-      if (validation) {
-        return {
-          label: `Validated ${formatMonthDay(validation.date)}`,
-          tone: 'green',
-          icon: 'check-all',
-        };
-      }
-      if (isSpent) return { label: 'Closed', tone: 'supporting', icon: 'check-all' };
-      if (validTo !== null && isExpiringSoon(validTo, today)) {
-        const label = `Expires ${validTo === today ? 'today' : formatMonthDay(validTo)}`;
-        return { label, tone: 'amber', icon: 'clock-outline' };
-      }
-      return { label: 'Active', tone: 'green', icon: 'check-circle' };
-  }
+interface CredentialCardProps {
+  credential: HeldCredential;
+  showsHolder?: boolean;
 }
 
 /** The whole card opens the display, so a gloved thumb cannot miss Show. */
-export function CredentialCard({ credential }: { credential: HeldCredential }): ReactNode {
+export function CredentialCard({
+  credential,
+  showsHolder = false,
+}: CredentialCardProps): ReactNode {
   const today = useToday();
-  const status = useClock((clock) => getDisplayedStatus(credential, clock));
-  const isValid = status === 'active';
+  const status = useClock((clock) => getHeldStatus(credential, clock));
+  const isValid = isInForce(status);
   const { icon, tone: kindTone } = KIND_APPEARANCES[credential.kind];
   const tone = isValid ? kindTone : 'supporting';
   const showColor = isValid ? 'teal' : 'supporting';
@@ -80,26 +43,35 @@ export function CredentialCard({ credential }: { credential: HeldCredential }): 
   const notes = [
     credential.validTo === null && `Issued ${formatDate(credential.issueDate)}`,
     describeReportStatus(credential, today),
-    credential.kind === 'lockingTag' && isValid && LOCKING_TAG_NOTE,
+    isValid && getCarryNote(credential),
   ].filter((note) => typeof note === 'string');
+  const { type, name, number } = credential;
+  const visibleTexts = [`Show ${type}`, showsHolder && name, years, number, chip.label, ...notes];
 
   return (
     <Card flush edgeTone={tone}>
       <Touchable
-        accessibilityLabel={[`Show ${credential.type}`, years, chip.label, ...notes].join(', ')}
+        accessibilityLabel={visibleTexts.filter(Boolean).join(', ')}
         onPress={() => router.navigate(`/credential/${credential.id}`)}
         style={styles.card}
       >
+        <View style={[styles.show, isValid && styles.validShow]}>
+          <Icon name="qrcode" size={24} color={showColor} />
+          <Text variant="label" color={showColor} maxFontSizeMultiplier={1.3}>
+            Show
+          </Text>
+        </View>
         <View style={styles.summary}>
           <IconTile icon={icon} tone={tone} />
           <View style={styles.text}>
-            <Text variant="rowTitle">{credential.type}</Text>
+            <Text variant="rowTitle">{type}</Text>
+            {showsHolder && <Text variant="detail">{name}</Text>}
             <Row gap="xs" wrap>
               <Text variant="caption" color="supporting">
                 {years} ·
               </Text>
               <Text variant="caption" color="supporting">
-                {credential.number}
+                {number}
               </Text>
             </Row>
             <StatusChip {...chip} />
@@ -110,20 +82,15 @@ export function CredentialCard({ credential }: { credential: HeldCredential }): 
             ))}
           </View>
         </View>
-        <View style={[styles.show, isValid && styles.validShow]}>
-          <Icon name="qrcode" size={24} color={showColor} />
-          <Text variant="label" color={showColor} maxFontSizeMultiplier={1.3}>
-            Show
-          </Text>
-        </View>
       </Touchable>
-      <CredentialActions credential={credential} />
+      <CardActions credential={credential} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  // Show is read first, as in the accessible name, and drawn at the right.
+  card: { flexDirection: 'row-reverse' },
   summary: {
     flex: 1,
     flexDirection: 'row',

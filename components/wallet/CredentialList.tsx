@@ -17,22 +17,27 @@ import { CredentialCard } from './CredentialCard';
 
 interface CredentialsProps {
   credentials: HeldCredential[];
+  showsHolder?: boolean;
 }
 
 const FIRST_SCREEN_CARD_COUNT = 6;
 
-function CredentialGroup({ title, credentials }: CredentialsProps & { title?: string }): ReactNode {
+function CredentialGroup({
+  title,
+  credentials,
+  showsHolder,
+}: CredentialsProps & { title?: string }): ReactNode {
   return (
     <>
       {title !== undefined && credentials.length > 0 && <SectionLabel title={title} />}
       {credentials.map((credential) => (
-        <CredentialCard key={credential.id} credential={credential} />
+        <CredentialCard key={credential.id} credential={credential} showsHolder={showsHolder} />
       ))}
     </>
   );
 }
 
-function ExpiredGroup({ credentials }: CredentialsProps): ReactNode {
+function ExpiredGroup({ credentials, showsHolder }: CredentialsProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (credentials.length === 0) return null;
 
@@ -50,12 +55,13 @@ function ExpiredGroup({ credentials }: CredentialsProps): ReactNode {
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="supporting" />
       </Touchable>
-      {isExpanded && <CredentialGroup credentials={credentials} />}
+      {isExpanded && <CredentialGroup credentials={credentials} showsHolder={showsHolder} />}
     </>
   );
 }
 
-export function CredentialList({ credentials }: CredentialsProps): ReactNode {
+/** One person's credentials, by status. */
+export function CredentialList({ credentials, showsHolder }: CredentialsProps): ReactNode {
   const today = useToday();
   const { valid, upcoming, inactive, expired } = groupCredentials(credentials, today);
   const isDateInDoubt = useClock((clock) =>
@@ -66,16 +72,21 @@ export function CredentialList({ credentials }: CredentialsProps): ReactNode {
 
   return (
     <>
-      {valid.length === 0 && <Text color="supporting">Nothing in your wallet is valid today.</Text>}
+      {valid.length === 0 && <Text color="supporting">Nothing is valid today.</Text>}
       <CredentialGroup
         title={isDateInDoubt ? `Valid on ${formatDate(today)}` : 'Valid today'}
         credentials={isComplete ? valid : valid.slice(0, FIRST_SCREEN_CARD_COUNT)}
+        showsHolder={showsHolder}
       />
       {isComplete && (
         <>
-          <CredentialGroup title="Starts later" credentials={upcoming} />
-          <CredentialGroup title="Used or revoked" credentials={inactive} />
-          <ExpiredGroup credentials={expired} />
+          <CredentialGroup title="Starts later" credentials={upcoming} showsHolder={showsHolder} />
+          <CredentialGroup
+            title="Used or revoked"
+            credentials={inactive}
+            showsHolder={showsHolder}
+          />
+          <ExpiredGroup credentials={expired} showsHolder={showsHolder} />
         </>
       )}
     </>

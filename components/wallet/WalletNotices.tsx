@@ -10,6 +10,7 @@ import { useWallet } from '@/hooks/useWallet';
 import { selectNeedsSignIn } from '@/state/sessionStore';
 
 import { MissingCredentialsNotice } from './MissingCredentialsNotice';
+import { RevocationNotice } from './RevocationNotice';
 
 function useRetryAction(): { label: string; onPress: () => void } {
   const isSyncing = useWallet((wallet) => wallet.isSyncing);
@@ -17,8 +18,9 @@ function useRetryAction(): { label: string; onPress: () => void } {
   return { label: isSyncing ? 'Checking' : 'Retry', onPress };
 }
 
-/** Faults of the phone itself, shown above the credentials. */
+/** Revocations, and faults of the phone itself, shown above the credentials. */
 export function WalletNotices(): ReactNode {
+  const hasNewRevocation = useWallet((wallet) => wallet.newlyRevokedIds.length > 0);
   const damagedCount = useWallet((wallet) => wallet.damagedCount);
   const unknownCount = useWallet((wallet) => wallet.unknownCredentials.length);
   const isUnsaved = useWallet((wallet) => wallet.syncFailure?.reason === 'storageWrite');
@@ -28,6 +30,7 @@ export function WalletNotices(): ReactNode {
 
   return (
     <>
+      {hasNewRevocation && <RevocationNotice />}
       {isPhoneClockWrong && (
         <Banner
           kind="warning"

@@ -1,3 +1,4 @@
+import { MAX_PEOPLE } from '@ptarmigan/domain/accounts/person';
 import { formatAge } from '@ptarmigan/domain/dates/formatAge';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -20,10 +21,19 @@ import { selectNeedsSignIn } from '@/state/sessionStore';
 
 import { CredentialList } from './CredentialList';
 import { EmptyWallet } from './EmptyWallet';
+import { FamilyCredentials } from './FamilyCredentials';
 import { ConnectionNotice, WalletNotices } from './WalletNotices';
 
-export function WalletScreen(): ReactNode {
+function WalletContents(): ReactNode {
   const credentials = useCredentials();
+  const carriesOthers = useWallet(({ people }) => people.some(({ isOwn }) => !isOwn));
+  if (credentials.length === 0) return <EmptyWallet />;
+  if (carriesOthers) return <FamilyCredentials credentials={credentials} />;
+  return <CredentialList credentials={credentials} />;
+}
+
+export function WalletScreen(): ReactNode {
+  const canAddPerson = useWallet(({ people }) => people.length > 0 && people.length < MAX_PEOPLE);
   // A check from before the account had a record says nothing about its licences.
   const checkedAt = useWallet(({ people, lastSync }) =>
     people.length > 0 ? lastSync?.serverTime : undefined,
@@ -61,7 +71,15 @@ export function WalletScreen(): ReactNode {
     >
       <WalletNotices />
       {isAfterFirstFrame && <OpenOrderBanner />}
-      {credentials.length > 0 ? <CredentialList credentials={credentials} /> : <EmptyWallet />}
+      <WalletContents />
+      {isAfterFirstFrame && canAddPerson && (
+        <Button
+          label="Add a person"
+          icon="plus"
+          variant="link"
+          onPress={() => router.navigate('/family/add')}
+        />
+      )}
       <Banner
         kind="info"
         message="Drawing permits are not shown here. You still need to carry their paper tags."

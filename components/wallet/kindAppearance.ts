@@ -1,4 +1,4 @@
-import type { CredentialKind } from '@ptarmigan/domain/credentials/credential';
+import type { Credential, CredentialKind } from '@ptarmigan/domain/credentials/credential';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
@@ -16,3 +16,13 @@ export const KIND_APPEARANCES: Record<CredentialKind, { icon: IconName; tone: To
 };
 
 export const LOCKING_TAG_NOTE = 'Carry the metal tag too. This is only its record.';
+
+/** What must be carried besides the phone, or null if the phone is enough. */
+export function getCarryNote({
+  kind,
+  isPaper,
+}: Pick<Credential, 'kind' | 'isPaper'>): string | null {
+  const isTag = kind === 'lockingTag';
+  if (isPaper) return `Carry the paper${isTag ? ' and the metal tag' : ''}. This is only a record.`;
+  return isTag ? LOCKING_TAG_NOTE : null;
+}

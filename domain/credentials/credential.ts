@@ -101,5 +101,7 @@ export const walletSnapshotSchema = v.object({
   serverTime: timestampSchema,
   /** What earlier responses held and this one lacks, until the user dismisses it. */
   missingCredentials: v.optional(v.array(missingCredentialSchema)),
+  /** Credentials that were revoked while on this phone, until the user dismisses the notice. */
+  newlyRevokedIds: v.optional(v.array(v.string())),
 });
 export type WalletSnapshot = v.InferOutput<typeof walletSnapshotSchema>;

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { addDays } from '../dates/calendarDate';
 import { CREDENTIAL_KINDS } from './credential';
-import { getCredentialStatus } from './status';
+import { getCredentialStatus, getHeldStatus } from './status';
 import { formatValidYears, groupCredentials, isExpiringSoon } from './walletGroups';
 
 const dateArbitrary = fc.integer({ min: 0, max: 30 }).map((days) => addDays('2027-07-01', days));
@@ -62,6 +62,34 @@ test('the valid group holds exactly the active credentials', () => {
     }),
   );
 });
+
+const VALIDATION = { date: '2026-09-10', validatedAt: '2026-09-10T17:30:00Z', isSent: false };
+
+test.each([
+  ['active', VALIDATION, '2026-09-16', 'validated', 'valid'],
+  ['used', VALIDATION, '2026-09-16', 'usedAndValidated', 'valid'],
+  ['used', VALIDATION, '2027-09-16', 'used', 'expired'],
+  ['revoked', VALIDATION, '2026-09-16', 'revoked', 'inactive'],
+  ['active', null, '2026-09-16', 'closed', 'inactive'],
+  ['used', null, '2026-09-16', 'used', 'inactive'],
+] as const)(
+  'a spent ticket that is %s with validation %j is, on %s, %s and grouped as %s',
+  (status, validation, today, expectedStatus, expectedGroup) => {
+    const dates = { validFrom: '2026-07-01', validTo: '2027-06-30' };
+    const ticket = {
+      kind: 'harvestTicket',
+      type: 'Ticket',
+      number: '1',
+      ...dates,
+      status,
+      validation,
+      isSpent: true,
+    } as const;
+
+    expect(getHeldStatus(ticket, { today, latestDate: today })).toBe(expectedStatus);
+    expect(groupCredentials([ticket], today)[expectedGroup]).toEqual([ticket]);
+  },
+);
 
 test('the expiry warning starts 30 days before the last day', () => {
   expect(isExpiringSoon('2027-12-31', '2027-11-30')).toBe(false);

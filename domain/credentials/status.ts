@@ -1,4 +1,6 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import type { CredentialUse } from '../harvests/credentialUse';
+import { containsDate } from '../store/term';
 import type { Credential } from './credential';
 
 export type CredentialStatus = 'active' | 'notYetValid' | 'expired' | 'used' | 'revoked';
@@ -14,17 +16,44 @@ export function getCredentialStatus(
   return 'active';
 }
 
-export type DisplayedStatus = CredentialStatus | 'checkDate';
+type DisplayedStatus = CredentialStatus | 'checkDate';
+
+/** "closed" is spent with no validation, by a report that has not been accepted yet. */
+export type HeldStatus = DisplayedStatus | 'validated' | 'usedAndValidated' | 'closed';
+
+export type HeldStatusFields = Pick<Credential, 'validFrom' | 'validTo' | 'status'> &
+  Pick<CredentialUse, 'validation' | 'isSpent'>;
+
+interface ClockDates {
+  today: CalendarDate;
+  latestDate: CalendarDate;
+}
 
 export const CHECK_DATE_LABEL = 'Check the date';
 
 /** `checkDate` if the phone has seen `latestDate`, on which the status would not be today's. */
 export function getDisplayedStatus(
   credential: Pick<Credential, 'validFrom' | 'validTo' | 'status'>,
-  { today, latestDate }: { today: CalendarDate; latestDate: CalendarDate },
+  { today, latestDate }: ClockDates,
 ): DisplayedStatus {
   const status = getCredentialStatus(credential, today);
   return status === getCredentialStatus(credential, latestDate) ? status : 'checkDate';
+}
+
+/** The status that the holder's card and display show. */
+export function getHeldStatus(credential: HeldStatusFields, clock: ClockDates): HeldStatus {
+  const status = getDisplayedStatus(credential, clock);
+  const { validation, isSpent } = credential;
+  if (status === 'active' && isSpent) return validation ? 'validated' : 'closed';
+  if (status === 'used' && validation && containsDate(credential, clock.today)) {
+    return 'usedAndValidated';
+  }
+  return status;
+}
+
+/** A validated ticket counts even after its report, because it must accompany the animal. */
+export function isInForce(status: HeldStatus): boolean {
+  return status === 'active' || status === 'validated' || status === 'usedAndValidated';
 }
 
 /** The words that an officer reads, on the holder's screen and on the verification page. */

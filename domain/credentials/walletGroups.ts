@@ -1,20 +1,20 @@
 import { countDaysBetween, getYear, type CalendarDate } from '../dates/calendarDate';
 import { compareText } from '../text/compareText';
 import { CREDENTIAL_KINDS, type Credential } from './credential';
-import { getCredentialStatus } from './status';
+import { getHeldStatus, isInForce, type HeldStatusFields } from './status';
 
 export type WalletGroup = 'valid' | 'upcoming' | 'inactive' | 'expired';
 
 type Dates = Pick<Credential, 'validFrom' | 'validTo'>;
-type Groupable = Dates & Pick<Credential, 'status' | 'kind' | 'type' | 'number'>;
+type Groupable = HeldStatusFields & Pick<Credential, 'kind' | 'type' | 'number'>;
 
 const EXPIRY_WARNING_DAYS = 30;
 
 function getWalletGroup(credential: Groupable, today: CalendarDate): WalletGroup {
   // Used and revoked credentials also move out of the way once their dates have passed.
   if (credential.validTo !== null && today > credential.validTo) return 'expired';
-  const status = getCredentialStatus(credential, today);
-  if (status === 'active') return 'valid';
+  const status = getHeldStatus(credential, { today, latestDate: today });
+  if (isInForce(status)) return 'valid';
   return status === 'notYetValid' ? 'upcoming' : 'inactive';
 }
 

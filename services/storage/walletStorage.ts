@@ -10,21 +10,23 @@ import {
   type RawCredential,
   type WalletSnapshot,
 } from '@ptarmigan/domain/credentials/credential';
-import { decodeSignedCode, type SignedFields } from '@ptarmigan/domain/credentials/signedCode';
+import type { SignedFields } from '@ptarmigan/domain/credentials/signedCode';
 import { integerSchema, parseItems } from '@ptarmigan/domain/schemas';
 import * as v from 'valibot';
 
 import { getAccountKey } from './accountKeys';
 import type { RecordFormat, RecordStore } from './recordStore';
+import { readSignedFields, signedFieldsCacheSchema } from './signedFieldsCache';
 
 /** A credential whose signed fields come from its code, so screen and code cannot disagree. */
 export type WalletCredential = Credential & SignedFields;
 
 const walletCredentialSchema = v.pipe(
-  credentialSchema,
+  v.object({ ...credentialSchema.entries, signedFieldsCache: signedFieldsCacheSchema }),
   v.rawTransform(({ dataset: { value }, addIssue, NEVER }): WalletCredential => {
-    const code = decodeSignedCode(value.signedPayload);
-    if (code) return { ...value, ...code.fields };
+    const { signedFieldsCache, ...credential } = value;
+    const fields = readSignedFields(credential.signedPayload, signedFieldsCache);
+    if (fields) return { ...credential, ...fields };
     addIssue({ message: 'signedPayload is not a signed code of a known format.' });
     return NEVER;
   }),
@@ -37,6 +39,7 @@ const lastSyncSchema = v.object({
   credentialCount: integerSchema,
   people: walletSnapshotSchema.entries.people,
   missingCredentials: walletSnapshotSchema.entries.missingCredentials,
+  newlyRevokedIds: walletSnapshotSchema.entries.newlyRevokedIds,
 });
 type LastSync = v.InferOutput<typeof lastSyncSchema>;
 
@@ -48,6 +51,8 @@ export interface Wallet {
   unknownCredentials: RawCredential[];
   /** Those that the server once listed, and has lost. */
   missingCredentials: MissingCredential[];
+  /** Those whose revocation the user has not yet dismissed. */
+  newlyRevokedIds: string[];
   /** How many credentials are corrupt or missing in storage. */
   damagedCount: number;
   /** Null if the wallet has never been fetched on this phone. */
@@ -107,6 +112,7 @@ function buildWallet(
     credentials: items,
     unknownCredentials: unknownItems,
     missingCredentials: lastSync?.missingCredentials ?? [],
+    newlyRevokedIds: lastSync?.newlyRevokedIds ?? [],
     damagedCount: expectedCount - credentials.length,
     lastSync,
   };
@@ -120,6 +126,7 @@ function getLastSync(snapshot: WalletSnapshot): LastSync {
     serverTime,
     people,
     missingCredentials,
+    newlyRevokedIds: snapshot.newlyRevokedIds,
     credentialCount: credentials.length,
   };
 }
@@ -150,6 +157,14 @@ export async function readWallet(
   );
 }
 
+export function writeLastSync(
+  records: RecordStore,
+  accountId: string,
+  lastSync: LastSync,
+): Promise<void> {
+  return records.writeRecord(getLastSyncKey(accountId), LAST_SYNC_FORMAT, lastSync);
+}
+
 /** Writes the sync time last, so an interrupted write never claims to be current. */
 export async function writeWallet(records: RecordStore, snapshot: WalletSnapshot): Promise<void> {
   const prefix = getCredentialPrefix(snapshot.userId);
@@ -159,11 +174,7 @@ export async function writeWallet(records: RecordStore, snapshot: WalletSnapshot
   await records.writeRecords([...credentialsByKey], CREDENTIAL_FORMAT);
   const storedKeys = await records.listKeys(prefix);
   await records.deleteRecords(storedKeys.filter((key) => !credentialsByKey.has(key)));
-  await records.writeRecord(
-    getLastSyncKey(snapshot.userId),
-    LAST_SYNC_FORMAT,
-    getLastSync(snapshot),
-  );
+  await writeLastSync(records, snapshot.userId, getLastSync(snapshot));
 }
 
 export async function deleteWallet(records: RecordStore, accountId: string): Promise<void> {

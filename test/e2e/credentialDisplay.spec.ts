@@ -10,7 +10,7 @@ import { credentials } from '@ptarmigan/server/credentials/tables';
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
-import { createAccount, createCredential } from '@/test/support/factories';
+import { createAccount, createCarriedCustomer, createCredential } from '@/test/support/factories';
 import type { TestBackend } from '@/test/support/testBackend';
 
 import { expectAccessible } from './support/accessibility';
@@ -106,7 +106,7 @@ test('independent libraries read and verify a screenshot of the code', async ({
   expect(Buffer.from(message.payload).toString()).toContain('Paul Iñuŋŋuaq');
 });
 
-test('W8: a long name leaves the status, name and code in view at 320 × 568', async ({
+test('a long name leaves the status, name and code in view at 320 × 568', async ({
   page,
   backend,
 }) => {
@@ -115,7 +115,25 @@ test('W8: a long name leaves the status, name and code in view at 320 × 568', a
   await expectEssentialsInView(page);
 });
 
-test('W8: 200% text leaves the status, name and code in view', async ({ page, backend }) => {
+for (const viewport of [
+  { width: 375, height: 667 },
+  { width: 360, height: 740 },
+]) {
+  test(`number, dates and residency fit at ${viewport.width} × ${viewport.height}`, async ({
+    page,
+    backend,
+  }) => {
+    await page.setViewportSize(viewport);
+    const { number, signedPayload } = await openDisplay(page, backend, LONG_NAME);
+
+    for (const text of [number, 'Valid to', 'Resident']) {
+      await expect(getText(page, text)).toBeInViewport({ ratio: 0.99 });
+    }
+    expect(await decodeQrCode(await page.screenshot())).toBe(signedPayload);
+  });
+}
+
+test('200% text leaves the status, name and code in view', async ({ page, backend }) => {
   await openDisplay(page, backend, LONG_NAME);
   // The browser has no system text size, so this doubles each text as a phone would.
   await page.locator('[dir=auto]:not([aria-hidden])').evaluateAll((elements) => {
@@ -128,7 +146,7 @@ test('W8: 200% text leaves the status, name and code in view', async ({ page, ba
   await expectEssentialsInView(page);
 });
 
-test('W9: a half-size, blurred, washed-out screenshot still decodes', async ({ page, backend }) => {
+test('a half-size, blurred, washed-out screenshot still decodes', async ({ page, backend }) => {
   const { signedPayload } = await openDisplay(page, backend, LONG_NAME);
   const degradedImage = await sharp(await page.screenshot())
     .resize(390)
@@ -173,17 +191,52 @@ for (const [expectedWord, status, dates] of [
   });
 }
 
-test('another credential is one tap away, and Close returns to the wallet', async ({
+test('another credential is one tap away, and a double tap on Close stops at the wallet', async ({
   page,
   backend,
 }) => {
-  const { number } = await openDisplay(page, backend);
-  await getButton(page, 'Switch to Moose ticket').click();
-  await expect(getButton(page, 'Showing Moose ticket')).toBeVisible();
-  await expect(getText(page, number)).toBeHidden();
+  await openDisplay(page, backend);
+  await getButton(page, /^Switch to Moose ticket/).click();
+  await expect(getButton(page, /^Switch to Resident hunting/)).toBeVisible();
 
-  await getButton(page, 'Close').click();
-  await expect(getText(page, 'Valid today')).toBeVisible();
+  const { x, y } = (await getButton(page, 'Close').boundingBox())!;
+  await page.mouse.dblclick(x + 10, y + 22, { delay: 80 });
+
+  await getButton(page, 'Store').click({ trial: true });
+  await expect(page).toHaveURL('/');
+});
+
+test('a hunting licence shows its signature, its surcharge and its holder’s tickets', async ({
+  page,
+  backend,
+}) => {
+  const account = await createAccount(backend);
+  const child = await createCarriedCustomer(backend, account.id);
+  await createCredential(backend, account.customer, {
+    kind: 'hunting',
+    type: 'Hunting licence',
+    surcharge: 1000,
+    signature: { name: 'Ada M. Sorensen', signedAt: '2026-03-02T18:05:00.000Z' },
+  });
+  for (const [holder, number] of [
+    [account.customer, 'OWN-1'],
+    [account.customer, 'OWN-2'],
+    [child, 'CHILD-1'],
+  ] as const) {
+    await createCredential(backend, holder, {
+      kind: 'harvestTicket',
+      speciesCodes: ['moose'],
+      number,
+    });
+  }
+  await signIn(page, account);
+
+  await getButton(page, /^Show Hunting licence/).click();
+
+  for (const text of ['Ada M. Sorensen', 'Mar 2, 2026 9:05 AM AKST', '$10', 'OWN-2']) {
+    await expect(getText(page, text)).toBeVisible();
+  }
+  await expect(getText(page, 'CHILD-1')).toBeHidden();
 });
 
 test('the display is accessible, with a text contrast of 7:1', async ({ page, backend }) => {
@@ -191,7 +244,7 @@ test('the display is accessible, with a text contrast of 7:1', async ({ page, ba
   await expectAccessible(page);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .withRules('color-contrast-enhanced')
+    .withRules(['color-contrast-enhanced', 'label-content-name-mismatch'])
     .analyze();
   expect(violations).toEqual([]);
 });

@@ -100,7 +100,9 @@ test('a nonresident’s moose tag can be used up on an elk', async ({ page }) =>
   await submitForm(page);
 
   await openTab(page, 'Licences');
-  await expect(getButton(page, /^Show Nonresident moose locking tag.*Used$/)).toBeVisible();
+  await expect(
+    getButton(page, /^Show Nonresident moose locking tag.*Used · validated/),
+  ).toBeVisible();
 });
 
 test('an unreadable record is listed with Delete', async ({ page, backend }) => {

@@ -30,7 +30,7 @@ test('an offline harvest is Pending, then Submitted with its ticket used', async
 
   await expect(getText(page, 'Submitted')).toBeVisible();
   await openTab(page, 'Licences');
-  await expect(getButton(page, /^Show Moose harvest ticket.*Used$/)).toBeVisible();
+  await expect(getButton(page, /^Show Moose harvest ticket.*Used · validated/)).toBeVisible();
 });
 
 test('the wallet and the display tell of a pending harvest', async ({ page, backend }) => {

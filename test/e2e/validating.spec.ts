@@ -3,7 +3,14 @@ import { harvests, validations } from '@ptarmigan/server/harvests/tables';
 import { createAccount, createCarriedCustomer, createCredential } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
-import { coldStartOffline, getButton, getText, openTab, signIn } from './support/appActions';
+import {
+  coldStartOffline,
+  getButton,
+  getHeading,
+  getText,
+  openTab,
+  signIn,
+} from './support/appActions';
 import { expect, test } from './support/fixtures';
 import { getField, signInWithTicket, submitForm, TICKET_TYPE } from './support/harvestActions';
 
@@ -40,10 +47,15 @@ test('a parent validates a child’s ticket offline, reports it six days later, 
   await expect(getText(page, 'This draft can wait · Report due Sep 25, 2026')).toBeVisible();
 
   await setTime('2026-09-16T15:00:00-08:00');
-  await coldStartOffline(page, `/credential/${licence.id}`);
-  await expect(getText(page, 'Ada Sorensen').first()).toBeVisible();
-  await coldStartOffline(page, `/credential/${ticket.id}`);
-  await expect(page.getByRole('heading', { name: 'Validated Sep 10' })).toBeVisible();
+  await coldStartOffline(page);
+  await getButton(page, /^Show Resident hunting licence, Ada Sorensen/).click();
+  await expect(getText(page, licence.number)).toBeVisible();
+  await getButton(page, 'All 2 documents').click();
+  await expectAccessible(page);
+  await getButton(page, /^Moose harvest ticket.*Validated Sep 10, Kai Sorensen$/).click();
+  await expect(getHeading(page, 'Validated Sep 10')).toBeVisible();
+  await expect(getText(page, /^Recorded Sep 10, 2026, 9:3\d AM AKDT$/)).toBeVisible();
+  await expect(getText(page, 'Kai Sorensen')).toBeVisible();
   await coldStartOffline(page);
   await getButton(page, /^Finish report/).click();
   await submitForm(page);
@@ -56,6 +68,12 @@ test('a parent validates a child’s ticket offline, reports it six days later, 
   const expected = [{ customerId: child.id, credentialId: ticket.id, date: '2026-09-10' }];
   expect(await backend.db.select().from(validations)).toMatchObject(expected);
   expect(await backend.db.select().from(harvests)).toMatchObject(expected);
+
+  await openTab(page, 'Licences');
+  await getButton(page, /^Show Resident hunting licence/).click();
+  await getButton(page, `Switch to ${TICKET_TYPE}, Kai Sorensen`).click();
+  await expect(getHeading(page, 'Used · validated Sep 10')).toBeVisible();
+  await expect(page.getByTestId('holographic-band')).toBeVisible();
 });
 
 test('"Took nothing" is queued offline and sent later', async ({ page, context, backend }) => {
@@ -70,17 +88,24 @@ test('"Took nothing" is queued offline and sent later', async ({ page, context, 
   await expect(getText(page, 'Took nothing · reported')).toBeVisible();
 });
 
-test('Record fish reports a catch on its permit, with the water’s name', async ({
+test('a fish recorded offline shows on its permit, and is reported with its water', async ({
   page,
+  context,
   backend,
 }) => {
   await signIn(page, 'resident');
+  await coldStartOffline(page);
+  await getButton(page, /^Show Upper Cook Inlet/).click();
+  await expect(getText(page, 'No fish recorded')).toBeVisible();
   await getButton(page, /^Record fish, Upper Cook Inlet/).click();
   await getField(page, 'Species').selectOption('sockeye-salmon');
   await getField(page, 'Water').fill('Kenai River');
 
   await submitForm(page);
 
+  await expect(getText(page, /· Kenai River · Not sent yet$/)).toBeVisible();
+  await expect(getText(page, 'Sockeye salmon, total')).toBeVisible();
+  await context.setOffline(false);
   await expect
     .poll(() => backend.db.select().from(harvests))
     .toMatchObject([{ type: 'pu_fish', water: 'Kenai River', method: '' }]);

@@ -34,12 +34,18 @@ test('each card has the status that its dates give', async ({ page, backend }) =
   });
   await signIn(page, account);
 
-  await expect(getButton(page, 'Show July licence, 2027, Expires Jul 16')).toBeVisible();
+  await expect(getButton(page, /^Show July licence, 2027, .*Expires Jul 16$/)).toBeVisible();
   await expect(getButton(page, /^Show Later/)).toContainText('Starts Aug 1');
-  await expect(getButton(page, 'Show Senior, No expiry, Active, Issued Mar 6, 2014')).toBeVisible();
+  await expect(
+    getButton(page, /^Show Senior, No expiry, .*Active, Issued Mar 6, 2014$/),
+  ).toBeVisible();
 });
 
-test('the wallet refreshes on reconnect', async ({ page, context, backend }) => {
+test('on reconnect, the wallet refreshes and announces a revocation', async ({
+  page,
+  context,
+  backend,
+}) => {
   const account = await createAccount(backend);
   const { number } = await createCredential(backend, account.customer);
   await signIn(page, account);
@@ -49,6 +55,7 @@ test('the wallet refreshes on reconnect', async ({ page, context, backend }) => 
 
   await context.setOffline(false);
   await expect(getButton(page, /^Show /)).toContainText('Revoked');
+  await expect(page.getByRole('alert')).toContainText(`${number} is no longer valid`);
   await expect(getText(page, 'May be outdated')).toBeHidden();
 });
 
@@ -61,7 +68,7 @@ test('the wallet refreshes on foreground', async ({ page, backend }) => {
   await expect(getButton(page, /^Show /)).toBeVisible();
 });
 
-test('W1: the wallet shows while the token is expired and every request hangs', async ({
+test('the wallet shows while the token is expired and every request hangs', async ({
   page,
   backend,
 }) => {
@@ -77,7 +84,7 @@ test('W1: the wallet shows while the token is expired and every request hangs', 
   await expect(getText(page, /May be outdated|Sign in again/)).toHaveCount(0);
 });
 
-test('W2: "No licences yet" never shows while signing in again over a slow link', async ({
+test('"No licences yet" never shows while signing in again over a slow link', async ({
   page,
   backend,
 }) => {
@@ -102,7 +109,7 @@ test('W2: "No licences yet" never shows while signing in again over a slow link'
   expect(await page.evaluate(() => sessionStorage.getItem('sawEmpty'))).toBeNull();
 });
 
-test('W4: statuses change at Alaska midnight on New Year, offline', async ({ page, backend }) => {
+test('statuses change at Alaska midnight on New Year, offline', async ({ page, backend }) => {
   backend.clock.setTime('2028-01-01T08:50:00Z');
   await page.clock.install({ time: backend.clock.getTime() });
   const account = await createAccount(backend);
@@ -129,10 +136,7 @@ for (const timezoneId of ['America/New_York', 'America/Anchorage', 'Pacific/Auck
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('W5: dates and validity do not depend on the phone’s time zone', async ({
-      page,
-      backend,
-    }) => {
+    test('dates and validity do not depend on the phone’s time zone', async ({ page, backend }) => {
       backend.clock.setTime('2027-07-16T23:30:00-08:00');
       await page.clock.install({ time: backend.clock.getTime() });
       const account = await createAccount(backend, { dob: '1975-01-01' });
@@ -149,7 +153,7 @@ for (const timezoneId of ['America/New_York', 'America/Anchorage', 'Pacific/Auck
   });
 }
 
-test('W6: setting the clock back does not revive a licence', async ({ page, backend }) => {
+test('setting the clock back does not revive a licence', async ({ page, backend }) => {
   backend.clock.setTime('2027-07-18T20:00:00Z');
   await page.clock.install({ time: backend.clock.getTime() });
   const account = await createAccount(backend);
@@ -170,7 +174,7 @@ test('a clock that is ahead of the server gets a warning, and expires nothing', 
   await page.clock.install({ time: Date.now() + 365 * DAY_MS });
   await signIn(page, 'resident');
   await expect(getText(page, 'This phone’s clock may be wrong')).toBeVisible();
-  await expect(getButton(page, /^Show .*, \d{4}, (Active|Expires)/).first()).toBeVisible();
+  await expect(getButton(page, /^Show .*, \d{4}, .*(Active|Expires)/).first()).toBeVisible();
 });
 
 test('unreadable storage at launch is reported, and Try again opens the wallet', async ({

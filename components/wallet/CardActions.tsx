@@ -1,20 +1,24 @@
 import { canReportNoHarvest, canValidate } from '@ptarmigan/domain/harvests/credentialUse';
+import { canRenew } from '@ptarmigan/domain/store/renewal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { NoHarvestButtons } from '@/components/harvest/NoHarvestButtons';
+import { getReportLabel, ReportButton } from '@/components/harvest/ReportButton';
+import { ValidateButton } from '@/components/harvest/ValidateButton';
+import { RenewButton } from '@/components/store/RenewButton';
 import { Column } from '@/components/ui/Layout';
 import { colors, spacing } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import type { HeldCredential } from '@/hooks/useCredentials';
+import { useWallet } from '@/hooks/useWallet';
 
-import { NoHarvestButtons } from './NoHarvestButtons';
-import { getReportLabel, ReportButton } from './ReportButton';
-import { ValidateButton } from './ValidateButton';
-
-/** The footer of a wallet card: whatever can be validated or reported on `credential` today. */
-export function CredentialActions({ credential }: { credential: HeldCredential }): ReactNode {
+/** The footer of a wallet card: whatever can be validated, reported or renewed today. */
+export function CardActions({ credential }: { credential: HeldCredential }): ReactNode {
   const today = useToday();
+  const isRenewable = useWallet(({ credentials }) => canRenew(credential, credentials, today));
   const hasAction =
+    isRenewable ||
     canValidate(credential, today) ||
     canReportNoHarvest(credential, today) ||
     getReportLabel(credential, today) !== null;
@@ -25,6 +29,7 @@ export function CredentialActions({ credential }: { credential: HeldCredential }
       <ValidateButton credential={credential} />
       <ReportButton credential={credential} />
       <NoHarvestButtons credential={credential} />
+      {isRenewable && <RenewButton credential={credential} />}
     </Column>
   );
 }
