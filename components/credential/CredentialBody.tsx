@@ -13,7 +13,7 @@ import type { HeldCredential } from '@/hooks/useCredentials';
 import { CredentialDetails } from './CredentialDetails';
 import { FieldGrid } from './FieldGrid';
 
-const MIN_CODE_SIZE = 200;
+const MIN_CODE_SIZE = 180;
 const MAX_CODE_SIZE = 288;
 // Four modules of a version 7 symbol. Every signed code needs a higher version, whose modules are
 // smaller, so its margin is at least the four that scanners require.
@@ -79,6 +79,6 @@ export function CredentialBody({ credential }: { credential: HeldCredential }): 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.md },
   heading: { gap: spacing.xs, paddingTop: spacing.md },
-  fields: { gap: spacing.sm, paddingBottom: spacing.sm },
+  fields: { gap: spacing.md, paddingBottom: spacing.md },
   code: { alignSelf: 'center' },
 });

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
   fill: { flex: 1 },
   button: {
-    minHeight: touchTargets.gloved + spacing.xs,
+    minHeight: touchTargets.gloved + spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -244,7 +244,23 @@ test('the display is accessible, with a text contrast of 7:1', async ({ page, ba
   await expectAccessible(page);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .withRules(['color-contrast-enhanced', 'label-content-name-mismatch'])
+    .withRules('color-contrast-enhanced')
     .analyze();
   expect(violations).toEqual([]);
+});
+
+test('the name of each button contains its visible text', async ({ page, backend }) => {
+  const normalizeText = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '');
+  await openDisplay(page, backend);
+  await getButton(page, 'All 2 documents').click();
+  await expect(getButton(page, /^Moose ticket/)).toBeVisible();
+
+  // This includes the wallet's buttons, which stay in the document beneath the display.
+  const buttons = await page
+    .locator('button')
+    .evaluateAll((elements) =>
+      elements.map((element) => [element.ariaLabel!, element.textContent]),
+    );
+
+  for (const [name, text] of buttons) expect(normalizeText(name)).toContain(normalizeText(text));
 });

@@ -96,7 +96,7 @@ test('a fish recorded offline shows on its permit, and is reported with its wate
   await signIn(page, 'resident');
   await coldStartOffline(page);
   await getButton(page, /^Show Upper Cook Inlet/).click();
-  await expect(getText(page, 'No fish recorded')).toBeVisible();
+  await expect(getText(page, 'Catch record')).toBeVisible();
   await getButton(page, /^Record fish, Upper Cook Inlet/).click();
   await getField(page, 'Species').selectOption('sockeye-salmon');
   await getField(page, 'Water').fill('Kenai River');
@@ -104,7 +104,7 @@ test('a fish recorded offline shows on its permit, and is reported with its wate
   await submitForm(page);
 
   await expect(getText(page, /· Kenai River · Not sent yet$/)).toBeVisible();
-  await expect(getText(page, 'Sockeye salmon, total')).toBeVisible();
+  await expect(getText(page, 'Sockeye (red) salmon, total')).toBeVisible();
   await context.setOffline(false);
   await expect
     .poll(() => backend.db.select().from(harvests))

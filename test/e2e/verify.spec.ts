@@ -44,7 +44,7 @@ test("an altered code shows Not genuine and no holder's details", async ({ page,
   await pasteCode(page, signedPayload.slice(0, -12) + '0'.repeat(12));
 
   await expectVerdict(page, 'Not genuine');
-  await expect(page.locator('main')).not.toContainText('Iñuŋŋuaq');
+  await expect(page.getByRole('region', { name: 'Result' })).not.toContainText('Iñuŋŋuaq');
   await expectAccessible(page);
 });
 

@@ -65,9 +65,9 @@ function renderDataStatus(state: VerifierState): void {
   setText(elements.offlineStatus, describeOfflineStatus(state));
   setText(
     elements.resultWarning,
-    state.currentCheck?.stage === 'final'
-      ? ''
-      : `The list is from ${age}. Anything revoked, validated or used since then does not show.`,
+    state.currentCheck?.stage === 'offline'
+      ? `The list is from ${age}. Anything revoked, validated or used since then does not show.`
+      : '',
   );
   elements.resultWarning.classList.toggle('warning', isStale);
   elements.clockWarning.hidden = ageMs >= -CLOCK_SKEW_TOLERANCE_MS;
