@@ -1,6 +1,6 @@
 import { groupCredentials } from '@ptarmigan/domain/credentials/walletGroups';
 import { coversOneAnimal } from '@ptarmigan/domain/harvests/credentialUse';
-import { containsDate } from '@ptarmigan/domain/store/term';
+import { overlapsPeriod } from '@ptarmigan/domain/store/term';
 import type { ReactNode } from 'react';
 
 import { useToday } from '@/hooks/useClock';
@@ -17,9 +17,7 @@ function TicketRow({ ticket }: { ticket: HeldCredential }): ReactNode {
 export function TicketTable({ licence }: { licence: HeldCredential }): ReactNode {
   const overlapping = useCredentials()
     .filter((item) => item.customerId === licence.customerId && coversOneAnimal(item))
-    .filter(
-      (item) => containsDate(licence, item.validFrom) || containsDate(item, licence.validFrom),
-    );
+    .filter((item) => overlapsPeriod(item, licence));
   const { valid, upcoming, inactive } = groupCredentials(overlapping, useToday());
   const tickets = [...valid, ...upcoming, ...inactive];
   if (tickets.length === 0) return null;

@@ -69,6 +69,7 @@ test.each([
   ['active', VALIDATION, '2026-09-16', 'validated', 'valid'],
   ['used', VALIDATION, '2026-09-16', 'usedAndValidated', 'valid'],
   ['used', VALIDATION, '2027-09-16', 'used', 'expired'],
+  ['active', VALIDATION, '2027-07-01', 'expired', 'inactive'],
   ['revoked', VALIDATION, '2026-09-16', 'revoked', 'inactive'],
   ['active', null, '2026-09-16', 'closed', 'inactive'],
   ['used', null, '2026-09-16', 'used', 'inactive'],
@@ -83,6 +84,7 @@ test.each([
       ...dates,
       status,
       validation,
+      report: status === 'used' ? { outcome: 'harvested', isSent: true } : null,
       isSpent: true,
     } as const;
 

@@ -1,4 +1,5 @@
 import { countDaysBetween, getYear, type CalendarDate } from '../dates/calendarDate';
+import type { CredentialUse } from '../harvests/credentialUse';
 import { compareText } from '../text/compareText';
 import { CREDENTIAL_KINDS, type Credential } from './credential';
 import { getHeldStatus, isInForce, type HeldStatusFields } from './status';
@@ -6,13 +7,18 @@ import { getHeldStatus, isInForce, type HeldStatusFields } from './status';
 export type WalletGroup = 'valid' | 'upcoming' | 'inactive' | 'expired';
 
 type Dates = Pick<Credential, 'validFrom' | 'validTo'>;
-type Groupable = HeldStatusFields & Pick<Credential, 'kind' | 'type' | 'number'>;
+type Groupable = HeldStatusFields &
+  Pick<Credential, 'kind' | 'type' | 'number'> &
+  Pick<CredentialUse, 'report'>;
 
 const EXPIRY_WARNING_DAYS = 30;
 
 function getWalletGroup(credential: Groupable, today: CalendarDate): WalletGroup {
   // Used and revoked credentials also move out of the way once their dates have passed.
-  if (credential.validTo !== null && today > credential.validTo) return 'expired';
+  if (credential.validTo !== null && today > credential.validTo) {
+    const hasUnreportedKill = credential.validation && !credential.report;
+    return hasUnreportedKill ? 'inactive' : 'expired';
+  }
   const status = getHeldStatus(credential, { today, latestDate: today });
   if (isInForce(status)) return 'valid';
   return status === 'notYetValid' ? 'upcoming' : 'inactive';

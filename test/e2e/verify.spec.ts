@@ -218,7 +218,7 @@ test('a stop lists each document once, by holder, until it is ended', async ({ p
   await expect(stop.getByRole('heading', { level: 3 })).toHaveText([/^Paul/, /^Kai/]);
   await expect(stop.getByRole('listitem')).toHaveText([
     /licence.*Valid$/,
-    /Validated Sep 10, 2026/,
+    /Validated Sep 10, 2026.*Validated$/,
   ]);
   await getButton(page, 'End stop').click();
   await expect(page.locator('main')).not.toContainText('Kai Sorensen');

@@ -27,12 +27,24 @@ const APPEARANCES: Record<Verification['verdict'], Appearance> = {
   cannotCheck: { tone: 'warning', icon: 'question' },
 };
 
-export function describeCheck({ verification: { verdict }, stage }: Check): CheckDescription {
-  const description = { ...VERDICT_TEXTS[verdict], ...APPEARANCES[verdict] };
+/** Not the green Valid, which would let a second animal pass at a glance. */
+const VALIDATED_DESCRIPTION: CheckDescription = {
+  label: 'Validated',
+  explanation: 'A kill has been recorded on it. Compare the date with the animal.',
+  tone: 'neutral',
+  icon: 'check',
+};
+
+export function describeCheck({ verification, stage }: Check): CheckDescription {
+  const { verdict } = verification;
+  const isValidated = verification.verdict === 'active' && verification.validationDate !== null;
+  const description = isValidated
+    ? VALIDATED_DESCRIPTION
+    : { ...VERDICT_TEXTS[verdict], ...APPEARANCES[verdict] };
   if (stage === 'final' || stage === 'offline') return description;
 
   const explanation = 'Still checking with the agency. This result may change.';
-  return verdict === 'active'
+  return description.tone === 'success'
     ? { label: 'Valid so far', explanation, tone: 'warning', icon: 'clock' }
     : { ...description, explanation };
 }

@@ -18,6 +18,7 @@ function createRow(check: Check): HTMLElement {
     fields?.type ?? 'Unverified code',
     fields?.number,
     describeValidation(check.verification)?.label,
+    check.stage === 'offline' ? 'By the stored list, which may be outdated' : undefined,
   ].filter((line) => line !== undefined);
   const summary = createElement('div', ...lines.map((line) => createElement('p', line)));
   return createElement('li', summary, badge);
