@@ -1,5 +1,5 @@
 import { MAX_PEOPLE, type AccessRole, type Carrier } from '@ptarmigan/domain/accounts/person';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { customers } from '../customers/tables';
 import type { QueryExecutor, Transaction } from '../database/connection';
@@ -47,6 +47,18 @@ export async function revokeAccess(
     .set({ customerId: null, linkedAt: null })
     .where(and(eq(accounts.id, change.accountId), eq(accounts.customerId, change.customerId)));
   await saveCarrier(transaction, { ...change, status });
+}
+
+/** Removes the active carriers of `customerId` that match `condition`. */
+export async function removeCarriers(
+  db: QueryExecutor,
+  { customerId, updatedAt }: Omit<AccessChange, 'accountId'>,
+  condition: SQL,
+): Promise<void> {
+  await db
+    .update(carriers)
+    .set({ status: 'removed', updatedAt })
+    .where(and(eq(carriers.customerId, customerId), eq(carriers.status, 'active'), condition));
 }
 
 async function setHolder(

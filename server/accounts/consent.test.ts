@@ -180,6 +180,24 @@ describe('linking a record that another account has', () => {
     });
   });
 
+  test('with the address on the record removes the carriers that the holder approved', async ({
+    backend,
+  }) => {
+    const { customer, second } = await createTakenRecord(backend);
+    const carrier = await createCarrier(backend, customer.id);
+    await requestWithConsent(backend, '/auth/link', second, customer, customer.email!);
+
+    expect(await isCarrying(backend.db, carrier.id, customer.id)).toBe(false);
+  });
+
+  test("with the holder's code keeps the carriers", async ({ backend }) => {
+    const { customer, first, second } = await createTakenRecord(backend);
+    const carrier = await createCarrier(backend, customer.id);
+    await requestWithConsent(backend, '/auth/link', second, customer, first.email);
+
+    expect(await isCarrying(backend.db, carrier.id, customer.id)).toBe(true);
+  });
+
   test("succeeds although the holder's mailbox refuses mail", async ({ backend }) => {
     const { customer, first, second } = await createTakenRecord(backend);
     const { sendMail } = backend.inbox;

@@ -1,5 +1,5 @@
 import type { LinkRequest } from '@ptarmigan/domain/accounts/requests';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import { lockCustomer } from '../customers/lockCustomer';
 import type { Customer } from '../customers/tables';
@@ -10,7 +10,7 @@ import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { isCarrying } from './access';
 import { limitWrongGuesses, type AttemptCounter } from './attemptLimits';
-import { findHolder, grantAccess, revokeAccess } from './carriers';
+import { findHolder, grantAccess, removeCarriers, revokeAccess } from './carriers';
 import { getConsentPurpose, listApprovers, sendConsentCodes, type Applicant } from './consent';
 import { consumeCode, createCodeError, findCode, type EmailCode } from './emailCodes';
 import { findCustomer } from './findCustomer';
@@ -123,6 +123,10 @@ async function settleClaim(
   if (formerHolder) {
     const change = { accountId: formerHolder.id, customerId, updatedAt };
     await revokeAccess(transaction, change, 'removed');
+    // A holder who did not agree may be an impostor, so the consents that it gave end too.
+    if (formerHolder.linkedAt && code?.email !== formerHolder.email) {
+      await removeCarriers(transaction, change, gte(carriers.updatedAt, formerHolder.linkedAt));
+    }
   }
   await grantAccess(transaction, { accountId, customerId, updatedAt }, role);
   return { status: 'granted', formerHolderEmail: formerHolder?.email };

@@ -6,14 +6,14 @@ import {
 } from '@ptarmigan/domain/accounts/requests';
 import { userResponseSchema, type User } from '@ptarmigan/domain/accounts/user';
 import { uuidSchema } from '@ptarmigan/domain/schemas';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { requireCarriedCustomer } from './access';
-import { listCarriers } from './carriers';
+import { listCarriers, removeCarriers } from './carriers';
 import type { Applicant } from './consent';
 import { MAIL_RATE_LIMIT } from './emailCodes';
 import { linkExistingCustomer } from './linking';
@@ -139,16 +139,8 @@ export function registerPeopleRoutes(server: ApiServer, dependencies: ServerDepe
     },
     async (request) => {
       const customerId = requireCustomerId(await authenticateRequest(request));
-      await db
-        .update(carriers)
-        .set({ status: 'removed', updatedAt: clock.getTime() })
-        .where(
-          and(
-            eq(carriers.customerId, customerId),
-            eq(carriers.accountId, request.params.accountId),
-            eq(carriers.status, 'active'),
-          ),
-        );
+      const isRequestedCarrier = eq(carriers.accountId, request.params.accountId);
+      await removeCarriers(db, { customerId, updatedAt: clock.getTime() }, isRequestedCarrier);
       return { carriers: await listCarriers(db, customerId) };
     },
   );
