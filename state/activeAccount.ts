@@ -58,7 +58,13 @@ export function createActiveAccount(
   const controller = new AbortController();
   const { signal } = controller;
   const api = createAccountApi(storeDependencies.services.api, tokens, signal);
-  const dependencies: AccountStoreDependencies = { ...storeDependencies, accountId, api, signal };
+  const dependencies: AccountStoreDependencies = {
+    ...storeDependencies,
+    accountId,
+    storedUser,
+    api,
+    signal,
+  };
   const wallet = createWalletStore(dependencies, storedUser);
   const harvests = createHarvestsStore(dependencies, wallet);
   const getOrders = createOnDemand(() => createOrdersStore(dependencies, wallet));

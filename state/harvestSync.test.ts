@@ -1,3 +1,4 @@
+import { carriers } from '@ptarmigan/server/accounts/tables';
 import { credentials, UNUSED_CREDENTIAL } from '@ptarmigan/server/credentials/tables';
 import { harvests, validations } from '@ptarmigan/server/harvests/tables';
 import { sql } from 'drizzle-orm';
@@ -6,7 +7,7 @@ import { expect } from 'vitest';
 import { test } from '@/test/support/backendTest';
 import { buildFields } from '@/test/support/harvestFixtures';
 import { postHarvest } from '@/test/support/harvestRequests';
-import { HarvestApp, signInHunter } from '@/test/support/harvestScenario';
+import { HarvestApp, signInHunter, signInParent } from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
 
 /** Leaves the database as a dump from before the first report has it, sequences included. */
@@ -130,4 +131,31 @@ test('a lost ticket is no longer named once the agency has it again', async ({ b
   await app.syncFully();
 
   expect(app.wallet.missingCredentials).toEqual([]);
+});
+
+async function loseChildInRestore(backend: TestBackend) {
+  const parent = await signInParent(backend);
+  const id = await parent.app.submitAndSync(parent.mooseFields);
+  await parent.app.syncFully();
+  await restoreEarlierDump(backend);
+  await backend.db.delete(carriers);
+  await parent.app.syncFully();
+  return { ...parent, id, app: await parent.app.restartApp() };
+}
+
+test('the records of a person lost in a restore are kept as rejected', async ({ backend }) => {
+  const { app } = await loseChildInRestore(backend);
+
+  const expected = [{ state: 'rejected' }];
+  expect(app.harvests).toMatchObject({ localHarvests: expected, validations: expected });
+});
+
+test('adding a lost person again resends their report and validation', async ({ backend }) => {
+  const { app, child, id } = await loseChildInRestore(backend);
+
+  await app.session.linkRecord('carrier', child);
+  await app.syncFully();
+
+  expect(await backend.db.select().from(harvests)).toMatchObject([{ id, customerId: child.id }]);
+  expect(await backend.db.$count(validations)).toBe(1);
 });

@@ -1,4 +1,8 @@
-import { isAccepted, type Harvest } from '@ptarmigan/domain/harvests/harvest';
+import {
+  isAccepted,
+  isRejectedAsNotCarried,
+  type Harvest,
+} from '@ptarmigan/domain/harvests/harvest';
 import type { Validation } from '@ptarmigan/domain/harvests/validation';
 
 import { postHarvest, postValidation } from '@/services/harvests/harvestApi';
@@ -18,9 +22,13 @@ interface HarvestSync {
   deleteHistory: () => Promise<void>;
 }
 
+function markPending<Item extends Harvest | Validation>(record: Item): Item {
+  return { ...record, state: 'pending', error: null, errorCode: undefined };
+}
+
 /** Sends the queue, fetches the history, and queues again whatever the server turns out to lack. */
 export function createHarvestSync(
-  { accountId, api, scheduler, services, signal }: AccountStoreDependencies,
+  { accountId, storedUser, api, scheduler, services, signal }: AccountStoreDependencies,
   { getState, setState }: HarvestsStore,
   records: HarvestRecords,
   wallet: WalletStore,
@@ -29,6 +37,7 @@ export function createHarvestSync(
     files: services.files,
     api,
     accountId,
+    storedUser,
     onChange: (history) => setState({ history }),
     onHarvestsLost: requeueHarvests,
   });
@@ -68,7 +77,9 @@ export function createHarvestSync(
   async function requeueHarvests(lostHarvests: Harvest[]): Promise<void> {
     for (const harvest of lostHarvests) {
       await records.updateHarvest(harvest.id, (current) =>
-        !current || isAccepted(current) ? { ...harvest, state: 'pending' } : undefined,
+        !current || isAccepted(current) || isRejectedAsNotCarried(current)
+          ? markPending(harvest)
+          : undefined,
       );
     }
     if (lostHarvests.length > 0) void sendPendingRecords();
@@ -89,16 +100,21 @@ export function createHarvestSync(
     const acceptedHarvests = getState().localHarvests.filter(isAccepted);
     const acceptedValidations = getState().validations.filter(isAccepted);
     if (acceptedHarvests.length > 0) await historyCache.loadHistory();
-    const carriedIds = new Set<string | null>(await historyCache.updateHistory());
+    const { checksums, removedIds } = await historyCache.updateHistory();
 
     for (const { id, customerId } of [...acceptedHarvests, ...acceptedValidations]) {
-      if (!carriedIds.has(customerId)) await records.deleteRecord(id);
+      if (removedIds.has(customerId)) await records.deleteRecord(id);
     }
     const localIds = new Set(getState().localHarvests.map(({ id }) => id));
     const listedHarvests = getState().history?.harvests.filter(({ id }) => localIds.has(id)) ?? [];
     const listedIds = new Set(listedHarvests.map(({ id }) => id));
+    const unblockedHarvests = getState().localHarvests.filter(
+      (harvest) => isRejectedAsNotCarried(harvest) && checksums.has(harvest.customerId ?? ''),
+    );
     await requeueHarvests(
-      acceptedHarvests.filter(({ id }) => localIds.has(id) && !listedIds.has(id)),
+      [...acceptedHarvests, ...unblockedHarvests].filter(
+        ({ id }) => localIds.has(id) && !listedIds.has(id),
+      ),
     );
     await removeHarvestsInHistory(listedHarvests);
   }
@@ -110,24 +126,31 @@ export function createHarvestSync(
     return 'succeeded';
   }, signal);
 
-  /** The wallet lacks a validation that was voided or lost. Sending it again tells which. */
-  async function requeueValidations(acceptedValidations: Validation[]): Promise<void> {
-    const listedIds = wallet
-      .getState()
-      .credentials.flatMap(({ validations }) => validations.map(({ id }) => id));
-    const missingValidations = acceptedValidations.filter(({ id }) => !listedIds.includes(id));
+  /**
+   * The wallet lacks an accepted validation that was voided or lost, and sending it again tells
+   * which. One whose customer was not carried is sent again once its credential is back.
+   */
+  async function requeueValidations(localValidations: Validation[]): Promise<void> {
+    const { credentials } = wallet.getState();
+    const listedIds = credentials.flatMap(({ validations }) => validations.map(({ id }) => id));
+    const missingValidations = localValidations.filter((validation) =>
+      isAccepted(validation)
+        ? !listedIds.includes(validation.id)
+        : isRejectedAsNotCarried(validation) &&
+          credentials.some(({ id }) => id === validation.credentialId),
+    );
     for (const { id } of missingValidations) {
-      await records.updateValidation(id, (current) => current && { ...current, state: 'pending' });
+      await records.updateValidation(id, (current) => current && markPending(current));
     }
     if (missingValidations.length > 0) await sendPendingRecords();
   }
 
-  let acceptedBeforeWalletSync: Validation[] = [];
+  let validationsBeforeSync: Validation[] = [];
   wallet.subscribe(({ isSyncing, syncFailure }, previous) => {
     if (isSyncing === previous.isSyncing) return;
-    if (isSyncing) acceptedBeforeWalletSync = getState().validations.filter(isAccepted);
+    if (isSyncing) validationsBeforeSync = getState().validations;
     // If the write fails, the next synchronization finds the same validations missing.
-    else if (syncFailure === null) requeueValidations(acceptedBeforeWalletSync).catch(() => {});
+    else if (syncFailure === null) requeueValidations(validationsBeforeSync).catch(() => {});
   });
 
   return {

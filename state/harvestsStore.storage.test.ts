@@ -33,10 +33,10 @@ function restartWithHistoryFile(app: HarvestApp, text: string) {
   return app.restartApp();
 }
 
-async function restartWithVersion1History(app: HarvestApp) {
+async function restartWithVersion1History(app: HarvestApp, history: object = storedHistory) {
   const directory = `harvests/${app.session.account?.id}/history`;
   await app.phone.files.deletePath(directory);
-  await app.phone.files.writeFile(`${directory}/1.json`, JSON.stringify(storedHistory));
+  await app.phone.files.writeFile(`${directory}/1.json`, JSON.stringify(history));
   return app.restartApp();
 }
 
@@ -77,7 +77,26 @@ test('a version 1 history file opens without a signal', async ({ backend }) => {
   expect(app.findHarvest(ID)).toMatchObject(storedHistory.data.harvests[0]);
 });
 
-test('the first sync replaces a version 1 history, and resends none of it', async ({ backend }) => {
+test('the first sync resends a version 1 report that the server has lost', async ({ backend }) => {
+  const firstApp = await signInWithHistory(backend);
+  const { linkedAt: updatedAt, customerId } = firstApp.session.user!;
+  const [{ id, serverId }] = storedHistory.data.harvests;
+  const harvest = {
+    ...buildHarvest({ id, serverId, state: 'submitted' }),
+    customerId: undefined,
+    updatedAt,
+  };
+  const data = { ...storedHistory.data, harvests: [harvest] };
+  const app = await restartWithVersion1History(firstApp, { version: 1, data });
+
+  await app.syncFully();
+
+  expect(app.harvests.history?.harvests).toMatchObject([{ id, serverId, customerId }]);
+});
+
+test('the first sync drops a version 1 report that predates the account’s link', async ({
+  backend,
+}) => {
   const app = await restartWithVersion1History(await signInWithHistory(backend, 2));
 
   await app.syncFully();

@@ -3,17 +3,9 @@ import { expect, vi } from 'vitest';
 
 import { StorageError } from '@/services/storage/recordStore';
 import { test } from '@/test/support/backendTest';
-import { createAccount, createCarriedCustomer, setCarrierStatus } from '@/test/support/factories';
+import { setCarrierStatus } from '@/test/support/factories';
 import { buildNoHarvestFields } from '@/test/support/harvestFixtures';
-import { createMooseTicket, HarvestApp, signInHunter } from '@/test/support/harvestScenario';
-import type { TestBackend } from '@/test/support/testBackend';
-
-async function signInParent(backend: TestBackend) {
-  const account = await createAccount(backend);
-  const child = await createCarriedCustomer(backend, account.id);
-  const hunt = await createMooseTicket(backend, child);
-  return { ...hunt, account, child, app: await HarvestApp.signIn(backend, account) };
-}
+import { signInHunter, signInParent } from '@/test/support/harvestScenario';
 
 test('an unsent validation outlives a restart and the loss of its key', async ({ backend }) => {
   const { app, ticket } = await signInHunter(backend);

@@ -1,3 +1,5 @@
+import type { User } from '@ptarmigan/domain/accounts/user';
+
 import type { ApiClient } from '@/services/api/apiClient';
 import type { Services } from '@/services/services';
 import type { SyncScheduler } from '@/services/syncScheduler';
@@ -13,6 +15,8 @@ export interface StoreDependencies {
 /** Account stores are created at sign-in and discarded at sign-out, so accounts never share one. */
 export interface AccountStoreDependencies extends StoreDependencies {
   accountId: string;
+  /** As of launch or sign-in. It tells whose the records of release 1 are. */
+  storedUser: User | null;
   /** Sends the account's token. Rejects with a 401 ApiError while the account needs a sign-in. */
   api: ApiClient;
   /** Aborted at sign-out, after which `api` rejects every request. */

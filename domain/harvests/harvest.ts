@@ -59,6 +59,7 @@ export const harvestSchema = v.object({
   serverId: v.nullable(v.string()),
   /** The server's reason for a rejection. */
   error: v.nullable(v.string()),
+  errorCode: v.optional(v.string()),
   updatedAt: timestampSchema,
 });
 export type Harvest = v.InferOutput<typeof harvestSchema>;
@@ -99,6 +100,8 @@ export const historyChecksumsSchema = v.object({
   userId: v.string(),
   /** One for each carried customer. `checksum` is that of the last page. */
   histories: v.array(v.object({ customerId: uuidSchema, checksum: v.string() })),
+  /** A customer who is in neither list was lost in a database restore. */
+  removedCustomerIds: v.array(uuidSchema),
 });
 export type HistoryChecksums = v.InferOutput<typeof historyChecksumsSchema>;
 
@@ -119,6 +122,11 @@ type RecordStatus = Pick<Harvest, 'state' | 'disposition'>;
 
 export function isAccepted({ state, disposition }: RecordStatus): boolean {
   return state === 'submitted' && disposition === 'accepted';
+}
+
+/** Whether the server rejected a harvest or validation only because the account lacks its customer. */
+export function isRejectedAsNotCarried(record: Pick<Harvest, 'state' | 'errorCode'>): boolean {
+  return record.state === 'rejected' && record.errorCode === 'not_carried';
 }
 
 /** Whether a harvest or validation is queued, or was accepted and has not been voided. */

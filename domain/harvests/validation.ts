@@ -32,5 +32,6 @@ export const validationSchema = v.object({
   state: v.picklist(['pending', 'submitted', 'rejected']),
   /** The server's reason for a rejection. */
   error: v.nullable(v.string()),
+  errorCode: v.optional(v.string()),
 });
 export type Validation = v.InferOutput<typeof validationSchema>;

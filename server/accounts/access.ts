@@ -23,6 +23,12 @@ export function selectCarriedIds(accountId: string | SQLWrapper): SQL {
     select customer_id from ${carriers} where account_id = ${accountId} and status = 'active')`;
 }
 
+/** An array of the ids of the records that the account once carried or held, and no longer does. */
+export function selectRemovedIds(accountId: string | SQLWrapper): SQL<string[]> {
+  return sql`array(select customer_id::text from ${carriers}
+    where account_id = ${accountId} and status <> 'active' order by 1)`;
+}
+
 export async function isCarrying(
   db: QueryExecutor,
   accountId: string,

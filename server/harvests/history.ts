@@ -3,7 +3,8 @@ import { hash } from 'node:crypto';
 import type { HistoryChecksums } from '@ptarmigan/domain/harvests/harvest';
 import { and, eq, gt, inArray, lte, ne } from 'drizzle-orm';
 
-import { selectCarriedIds } from '../accounts/access';
+import { selectCarriedIds, selectRemovedIds } from '../accounts/access';
+import { accounts } from '../accounts/tables';
 import { customers } from '../customers/tables';
 import type { Database } from '../database/connection';
 import { harvests, type HarvestRow } from './tables';
@@ -60,7 +61,7 @@ export async function loadHistoryPage(
   };
 }
 
-export async function listHistoryChecksums(
+async function listHistoryChecksums(
   db: Database,
   accountId: string,
 ): Promise<HistoryChecksums['histories']> {
@@ -77,4 +78,17 @@ export async function listHistoryChecksums(
       checksum: computeChecksum(customerRows.flatMap(({ harvest }) => harvest ?? [])),
     };
   });
+}
+
+export async function loadHistoryChecksums(
+  db: Database,
+  accountId: string,
+): Promise<HistoryChecksums> {
+  const histories = await listHistoryChecksums(db, accountId);
+  // Read second, so that a customer who is removed meanwhile is not absent from both lists.
+  const [account] = await db
+    .select({ removedIds: selectRemovedIds(accountId) })
+    .from(accounts)
+    .where(eq(accounts.id, accountId));
+  return { userId: accountId, histories, removedCustomerIds: account?.removedIds ?? [] };
 }

@@ -23,7 +23,7 @@ import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
 import { acceptHarvest } from './acceptHarvest';
 import { acceptValidation } from './acceptValidation';
-import { listHistoryChecksums, loadHistoryPage } from './history';
+import { loadHistoryChecksums, loadHistoryPage } from './history';
 import type { HarvestRow } from './tables';
 
 const pageQuerySchema = v.object({
@@ -100,7 +100,7 @@ export function registerHarvestRoutes(server: ApiServer, dependencies: ServerDep
     },
     async (request): Promise<HistoryChecksums> => {
       const { accountId } = await authenticateRequest(request);
-      return { userId: accountId, histories: await listHistoryChecksums(db, accountId) };
+      return loadHistoryChecksums(db, accountId);
     },
   );
 

@@ -34,7 +34,7 @@ async function awaitAnswer<Item extends Harvest | Validation>(
     return { ...record, ...stored, state: 'submitted', error: null };
   } catch (error) {
     if (!isRejection(error)) throw error;
-    return { ...record, state: 'rejected', error: error.message };
+    return { ...record, state: 'rejected', error: error.message, errorCode: error.code };
   }
 }
 
@@ -59,19 +59,28 @@ export function postValidation(api: ApiClient, validation: Validation): Promise<
   return awaitAnswer(validation, response);
 }
 
-/** The checksum of each carried customer's whole history, by customer id. */
+export interface CustomerHistories {
+  /** The checksum of each carried customer's whole history, by customer id. */
+  checksums: Map<string, string>;
+  /** The customers who were taken off the account. */
+  removedIds: Set<string | null>;
+}
+
 export async function fetchHistoryChecksums(
   api: ApiClient,
   accountId: string,
   cachePath: string,
-): Promise<Map<string, string>> {
+): Promise<CustomerHistories> {
   const { body } = await api.fetchSnapshot({
     path: '/harvests/checksums',
     responseSchema: historyChecksumsSchema,
     cachePath,
   });
   if (body.userId !== accountId) throw new NetworkError('invalidResponse');
-  return new Map(body.histories.map(({ customerId, checksum }) => [customerId, checksum]));
+  return {
+    checksums: new Map(body.histories.map(({ customerId, checksum }) => [customerId, checksum])),
+    removedIds: new Set(body.removedCustomerIds),
+  };
 }
 
 export async function fetchHarvestPage(

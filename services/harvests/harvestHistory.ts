@@ -1,10 +1,11 @@
+import type { User } from '@ptarmigan/domain/accounts/user';
 import type { SubmittedHarvest } from '@ptarmigan/domain/harvests/harvest';
 
 import type { FileStore } from '@/device/fileStore';
 
 import type { ApiClient } from '../api/apiClient';
 import { NetworkError } from '../api/errors';
-import { fetchHarvestPage, fetchHistoryChecksums } from './harvestApi';
+import { fetchHarvestPage, fetchHistoryChecksums, type CustomerHistories } from './harvestApi';
 import {
   appendPage,
   listSegmentNames,
@@ -28,6 +29,7 @@ interface HistoryCacheOptions {
   files: FileStore;
   api: ApiClient;
   accountId: string;
+  storedUser: User | null;
   onChange: (history: HarvestHistory) => void;
   /** Must store `harvests`, which the server no longer has, before they leave the history. */
   onHarvestsLost: (harvests: SubmittedHarvest[]) => Promise<void>;
@@ -36,8 +38,8 @@ interface HistoryCacheOptions {
 interface HistoryCache {
   /** Reads the files the first time. An unreadable file gives an incomplete history. */
   loadHistory: () => Promise<void>;
-  /** Fetches what has changed, and returns the carried customers' ids. Must not run twice at once. */
-  updateHistory: () => Promise<string[]>;
+  /** Fetches what has changed. Must not run twice at once. */
+  updateHistory: () => Promise<CustomerHistories>;
   deleteHistory: () => Promise<void>;
 }
 
@@ -45,16 +47,23 @@ function listHarvests(segments: Segment[]): SubmittedHarvest[] {
   return segments.flatMap(({ items }) => items);
 }
 
-function listLostHarvests(stored: Segment[], fetched: Segment[]): SubmittedHarvest[] {
+function listLostHarvests(stored: SubmittedHarvest[], fetched: Segment[]): SubmittedHarvest[] {
   const fetchedIds = new Set(listHarvests(fetched).map(({ id }) => id));
-  return listHarvests(stored).filter(
-    ({ id, disposition }) => disposition === 'accepted' && !fetchedIds.has(id),
-  );
+  return stored.filter(({ id, disposition }) => disposition === 'accepted' && !fetchedIds.has(id));
+}
+
+/** Release 1 stored no customer, so only a harvest accepted since `linkedAt` has a known one. */
+function listLinkedHarvests(harvests: SubmittedHarvest[], user: User | null): SubmittedHarvest[] {
+  if (!user?.linkedAt) return [];
+  const { customerId, linkedAt } = user;
+  return harvests
+    .filter(({ updatedAt }) => updatedAt >= linkedAt)
+    .map((harvest) => ({ ...harvest, customerId }));
 }
 
 /** Keeps each customer's history in a directory, outside AsyncStorage's 6 MB limit on Android. */
 export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
-  const { files, api, accountId, onChange, onHarvestsLost } = options;
+  const { files, api, accountId, storedUser, onChange, onHarvestsLost } = options;
   const directory = `harvests/${accountId}/history`;
   const checksumsPath = `harvests/${accountId}/checksums.json`;
   const segmentsByCustomerId = new Map<string, Segment[]>();
@@ -71,6 +80,10 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
       isComplete:
         histories.length > 0 && histories.every((segments) => segments.at(-1)?.isComplete),
     });
+  }
+
+  function getSegments(customerId: string): Segment[] {
+    return segmentsByCustomerId.get(customerId) ?? [];
   }
 
   function listEntries(): Promise<string[]> {
@@ -96,8 +109,7 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
   }
 
   async function saveSegments(customerId: string, segments: Segment[]): Promise<void> {
-    const storedSegments = segmentsByCustomerId.get(customerId) ?? [];
-    await writeSegments(files, `${directory}/${customerId}`, segments, storedSegments);
+    await writeSegments(files, `${directory}/${customerId}`, segments, getSegments(customerId));
     segmentsByCustomerId.set(customerId, segments);
     publishHistory();
   }
@@ -120,7 +132,7 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
   }
 
   async function updateCustomer(customerId: string, checksum: string): Promise<void> {
-    const stored = segmentsByCustomerId.get(customerId) ?? [];
+    const stored = getSegments(customerId);
     const last = stored.at(-1);
     if (last?.checksum === checksum && last.isComplete) return;
     const savePage = (segments: Segment[]): Promise<void> => saveSegments(customerId, segments);
@@ -129,7 +141,7 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
     // A report was voided, or the database restored. Only the whole history shows what it lacks.
     const fetched = await fetchRemainingPages(customerId, []);
     if (!fetched) throw new NetworkError('invalidResponse');
-    await onHarvestsLost(listLostHarvests(segmentsByCustomerId.get(customerId) ?? [], fetched));
+    await onHarvestsLost(listLostHarvests(listHarvests(getSegments(customerId)), fetched));
     await saveSegments(customerId, fetched);
   }
 
@@ -142,10 +154,23 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
     return true;
   }
 
-  async function deleteOtherEntries(customerIds: string[]): Promise<void> {
+  /** Deletes release 1's file, and the history of each customer whom the account no longer carries. */
+  async function deleteOtherEntries({ checksums, removedIds }: CustomerHistories): Promise<void> {
     const names = new Set([...(await listEntries()), ...segmentsByCustomerId.keys()]);
-    const otherNames = [...names].filter((name) => !customerIds.includes(name));
+    const otherNames = [...names].filter((name) => !checksums.has(name));
     if (otherNames.length === 0) return;
+
+    // A restore that lost the account's access to a customer also lost what it sent for them.
+    const lostSegments = otherNames.filter((name) => !removedIds.has(name)).flatMap(getSegments);
+    const sentHarvests = [
+      ...listLinkedHarvests(accountFileHarvests, storedUser).filter(
+        ({ customerId }) => !removedIds.has(customerId),
+      ),
+      ...listHarvests(lostSegments).filter(({ userId }) => userId === accountId),
+    ];
+    const fetchedSegments = [...checksums.keys()].flatMap(getSegments);
+    await onHarvestsLost(listLostHarvests(sentHarvests, fetchedSegments));
+
     for (const name of otherNames) {
       await files.deletePath(`${directory}/${name}`);
       segmentsByCustomerId.delete(name);
@@ -154,17 +179,17 @@ export function createHistoryCache(options: HistoryCacheOptions): HistoryCache {
     publishHistory();
   }
 
-  async function updateHistory(): Promise<string[]> {
-    const checksums = await fetchHistoryChecksums(api, accountId, checksumsPath);
-    const customerIds = [...checksums.keys()];
-    if (!loading && (await areFilesCurrent(checksums))) return customerIds;
+  async function updateHistory(): Promise<CustomerHistories> {
+    const histories = await fetchHistoryChecksums(api, accountId, checksumsPath);
+    const { checksums } = histories;
+    if (!loading && (await areFilesCurrent(checksums))) return histories;
 
     await loadHistory();
     // An empty entry keeps the history incomplete until that customer's pages have arrived.
-    for (const id of customerIds) segmentsByCustomerId.set(id, segmentsByCustomerId.get(id) ?? []);
+    for (const id of checksums.keys()) segmentsByCustomerId.set(id, getSegments(id));
     for (const [customerId, checksum] of checksums) await updateCustomer(customerId, checksum);
-    await deleteOtherEntries(customerIds);
-    return customerIds;
+    await deleteOtherEntries(histories);
+    return histories;
   }
 
   async function deleteHistory(): Promise<void> {

@@ -8,7 +8,7 @@ import { onTestFinished } from 'vitest';
 
 import { selectHarvest } from '@/state/harvestSelectors';
 
-import { createAccount, createCredential } from './factories';
+import { createAccount, createCarriedCustomer, createCredential } from './factories';
 import { buildMooseFields } from './harvestFixtures';
 import type { TestBackend } from './testBackend';
 import { createTestPhone } from './testPhone';
@@ -37,6 +37,13 @@ export async function createHunter(backend: TestBackend, overrides: Partial<Cust
 export async function signInHunter(backend: TestBackend) {
   const hunter = await createHunter(backend);
   return { ...hunter, app: await HarvestApp.signIn(backend, hunter.account) };
+}
+
+export async function signInParent(backend: TestBackend) {
+  const account = await createAccount(backend);
+  const child = await createCarriedCustomer(backend, account.id);
+  const hunt = await createMooseTicket(backend, child);
+  return { ...hunt, account, child, app: await HarvestApp.signIn(backend, account) };
 }
 
 /** One launch of the app on a test phone. */
