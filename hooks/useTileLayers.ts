@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { MapTileLayer } from '@/device/mapView';
-import { TILE_DIRECTORY } from '@/services/packages/tileStore';
+import { TILE_DIRECTORY } from '@/services/packages/partStore';
 
 import { useApp } from './useApp';
 import { usePackages } from './usePackages';

@@ -1,4 +1,4 @@
-import { getDownloadTarget } from '@ptarmigan/domain/downloads/download';
+import { getDownloadTarget, OVERVIEW_ID } from '@ptarmigan/domain/downloads/download';
 import {
   listDocumentParts,
   listMovedLeafIds,
@@ -19,25 +19,38 @@ import {
 } from '@/services/packages/packageRecords';
 import { createPartStore, TEMPORARY_DIRECTORY } from '@/services/packages/partStore';
 import { addStorageErrors } from '@/services/packages/storageErrors';
-import { createTileStore } from '@/services/packages/tileStore';
 import { transferEach } from '@/services/packages/transfers';
 
 import type { StoreDependencies, StoreLifecycle } from './lifecycle';
 import { createBoundaryLoader, type BoundaryLoader } from './packages/boundaryLoader';
 import { createDocumentLoader } from './packages/documentLoader';
-import { createDownloader, type DownloadCommands } from './packages/downloader';
-import { createInventory, type Inventory } from './packages/inventory';
-import { INITIAL_PACKAGES_DATA, type PackagesData, type StepName } from './packages/packagesData';
+import * as commands from './packages/downloadCommands';
+import { runDownloads } from './packages/downloader';
+import { checkFiles, deleteUnusedParts, measureInventory } from './packages/inventory';
+import {
+  INITIAL_PACKAGES_DATA,
+  type PackagesContext,
+  type PackagesData,
+  type StepName,
+  type TaskContext,
+} from './packages/packagesData';
 import { fetchVersions, installPackages, loadPublication, setVersions } from './packages/rulesSync';
 
 /** Only `checkFiles` rejects. A command for a download resolves when no download is running. */
-export interface PackagesState extends PackagesData, DownloadCommands, StoreLifecycle {
+export interface PackagesState extends PackagesData, StoreLifecycle {
   /** Fetches the emergency orders and any new rules, without waiting for what follows them. */
   checkVersions: () => Promise<void>;
   loadDocument: (name: DocumentName) => Promise<void>;
   retainBoundaries: BoundaryLoader['retainBoundaries'];
   lookUpArea: (fix: LocationFix) => Promise<AreaLookupResult>;
-  checkFiles: Inventory['checkFiles'];
+  /** Starts, resumes, updates or repairs a download: each fetches what the phone lacks. */
+  startDownload: (areaId: string, options?: { ignoresFreeSpace: boolean }) => Promise<void>;
+  pauseDownload: (areaId: string) => Promise<void>;
+  /** Deletes a download that never finished. An update stops, and keeps what it has replaced. */
+  cancelDownload: (areaId: string) => Promise<void>;
+  deleteDownload: (areaId: string) => Promise<void>;
+  /** Lists the stored files again. With `onProgress`, also reads each one and checks its hash. */
+  checkFiles: (onProgress?: (fraction: number) => void) => Promise<void>;
 }
 
 export type PackagesStore = StoreApi<PackagesState>;
@@ -46,7 +59,7 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
   const files = addStorageErrors(dependencies.services.files);
   const services = { ...dependencies.services, files };
 
-  return createStore<PackagesState>((setState, getState) => {
+  return createStore<PackagesState>((setState, getState, store) => {
     function setFailure(name: StepName, failure: Failure | undefined): void {
       const { failures } = getState();
       if (failures[name] !== failure) setState({ failures: { ...failures, [name]: failure } });
@@ -69,10 +82,6 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       }),
     );
 
-    const moveOldTiles = coalesceCalls(async () => {
-      if (await moveFormat1Tiles(services)) setState({ tileRevision: getState().tileRevision + 1 });
-    });
-
     const loadFromStorage = coalesceCalls(() =>
       runStep('load', async () => {
         if (getState().isLoaded) return;
@@ -81,43 +90,53 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
         await files.deletePath(TEMPORARY_DIRECTORY).catch(() => {});
         await parts.refreshIndex();
         const manifest = await readManifest(services);
-        setState({ manifest: manifest ?? (await convertFormat1Packages(services, parts)) });
+        setState({ manifest: manifest ?? (await convertFormat1Packages(context)) });
         await loadPublication(context);
-        await tiles.refreshIndex();
-        await inventory.refreshInventory();
+        if (commands.findRecord(context, OVERVIEW_ID)?.state === 'failed') {
+          await commands.requestDownload(context, OVERVIEW_ID);
+        }
+        await context.refreshInventory();
         setState({ isLoaded: true });
         saved = getState();
-        // If this fails, the downloads task repeats it and reports why.
-        moveOldTiles().catch(() => {});
       }),
     );
 
     const parts = createPartStore(services, () => void syncDocuments());
-    const tiles = createTileStore(services);
-    const context = { services, parts, tiles, getState, setState, loadFromStorage, saveRecords };
-    const inventory = createInventory(context);
-    const downloader = createDownloader(context, inventory);
+    const context: PackagesContext = {
+      ...services,
+      ...store,
+      parts,
+      loadFromStorage,
+      saveRecords,
+      refreshInventory: coalesceCalls(() => measureInventory(context)),
+      updateManifest: async (changes) => {
+        setState({ manifest: { ...getState().manifest, ...changes } });
+        await Promise.all([saveRecords(), context.refreshInventory()]);
+      },
+      invalidateTiles: () => setState({ tileRevision: getState().tileRevision + 1 }),
+    };
     const loadDocuments = createDocumentLoader(context);
     const { retainBoundaries, loadBoundaries } = createBoundaryLoader(context);
 
-    /** `step` calls `onProgress` whenever the server has answered. */
     function addTask(
       name: StepName,
-      step: (onProgress: () => void) => Promise<void>,
+      step: (context: TaskContext) => Promise<void>,
     ): () => Promise<void> {
       const runTask = dependencies.scheduler.addTask(async () => {
-        await loadFromStorage();
         let hasProgressed = false;
-        await runStep(name, () =>
-          step(() => {
-            hasProgressed = true;
-            setFailure(name, undefined);
-          }),
-        );
+        function reportProgress(): Promise<void> {
+          hasProgressed = true;
+          setFailure(name, undefined);
+          return context.refreshInventory();
+        }
+
+        await loadFromStorage();
+        await runStep(name, () => step({ ...context, reportProgress }));
         const failure = getState().failures.load ?? getState().failures[name];
         const wasCutOff = failure?.reason === 'unreachable' || failure?.reason === 'timeout';
-        if (!hasProgressed) return failure ?? 'skipped';
-        if (name === 'rules' || !wasCutOff) return failure ?? 'succeeded';
+        // Only the rules task makes a request when nothing is missing.
+        if (!hasProgressed) return failure ?? (name === 'rules' ? 'succeeded' : 'skipped');
+        if (!wasCutOff) return failure ?? 'succeeded';
         // A connection that works between its cuts must not lengthen the backoff.
         void runTask();
         return 'succeeded';
@@ -125,50 +144,55 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       return runTask;
     }
 
-    const syncRules = addTask('rules', async (onProgress) => {
-      const { failures } = getState();
+    const syncRules = addTask('rules', async (taskContext) => {
       setState({ isCheckingRules: true });
       try {
-        const packages = await fetchVersions(context);
-        onProgress();
-        if (failures.rules) setState({ tileRevision: getState().tileRevision + 1 });
-        if (!getState().isLoaded || !(await installPackages(context, packages))) return;
+        await fetchVersions(context);
+        if (getState().failures.rules) context.invalidateTiles();
+        setFailure('rules', undefined);
+        if (!getState().isLoaded || !(await installPackages(taskContext))) return;
       } finally {
         setState({ isCheckingRules: false });
       }
       await loadDocuments();
-      await inventory.refreshInventory();
-      downloader.abortTransfers();
+      await context.refreshInventory();
       void syncDocuments();
     });
 
-    const syncDocuments = addTask('documents', async (onProgress) => {
+    const syncDocuments = addTask('documents', async ({ reportProgress }) => {
       const { isLoaded, publication, manifest } = getState();
       if (!isLoaded || !publication) return;
       const downloadedParts = manifest.downloads
         .filter(({ tileLists }) => tileLists !== null)
         .flatMap((record) => getDownloadTarget(publication, record).parts);
-      const missingParts = parts.filterMissing([
-        ...listDocumentParts(publication),
-        ...downloadedParts,
-      ]);
-      await transferEach(missingParts, async (part) => {
+      const requiredParts = [...listDocumentParts(publication), ...downloadedParts];
+      await transferEach(parts.filterMissing(requiredParts), async (part) => {
         await parts.downloadPart(part);
-        onProgress();
+        await reportProgress();
         await loadDocuments();
-      }).finally(inventory.refreshInventory);
-      await inventory.deleteUnusedParts();
+      }).finally(context.refreshInventory);
+      await deleteUnusedParts(context);
       // After a failure, the scheduler decides when the downloads try again.
       if (!getState().failures.downloads) void syncDownloads();
     });
 
-    const syncDownloads = addTask('downloads', async (onProgress) => {
+    const syncDownloads = addTask('downloads', async (taskContext) => {
       if (!getState().isLoaded) return;
-      await moveOldTiles();
-      await downloader.runDownloads(onProgress);
+      if (await moveFormat1Tiles(services)) context.invalidateTiles();
+      await runDownloads(taskContext);
     });
 
     const syncContent = (): Promise<void> => syncRules().then(syncDocuments);
+
+    /** Resolves as soon as the outlines are held, or else when the attempt to get them ends. */
+    function waitForOutlines(): Promise<void> {
+      return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(({ documents }) => {
+          if (documents.outlines.status !== 'missing') resolve();
+        });
+        void syncContent().then(unsubscribe).then(resolve);
+      });
+    }
 
     async function runCommand(command: () => Promise<void>): Promise<void> {
       await runStep('downloads', command);
@@ -184,7 +208,7 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       retainBoundaries,
       lookUpArea: async (fix) => {
         await loadDocuments('outlines');
-        if (getState().documents.outlines.status === 'missing') await syncContent();
+        if (getState().documents.outlines.status === 'missing') await waitForOutlines();
         const { publication, documents } = getState();
         const movedLeafIds = publication ? listMovedLeafIds(publication, parts.hasParts) : [];
         const outlines = documents.outlines.value;
@@ -193,12 +217,13 @@ export function createPackagesStore(dependencies: StoreDependencies): PackagesSt
       startDownload: (areaId, options) => {
         // A download waits for the rules, so its repair starts with theirs.
         if (!getState().hasRulesAndDocuments) void syncContent();
-        return runCommand(() => downloader.startDownload(areaId, options));
+        return runCommand(() => commands.requestDownload(context, areaId, options));
       },
-      pauseDownload: (areaId) => runCommand(() => downloader.pauseDownload(areaId)),
-      cancelDownload: (areaId) => runCommand(() => downloader.cancelDownload(areaId)),
-      deleteDownload: (areaId) => runCommand(() => downloader.deleteDownload(areaId)),
-      checkFiles: inventory.checkFiles,
+      pauseDownload: (areaId) =>
+        runCommand(() => commands.updateRecord(context, areaId, { state: 'paused' })),
+      cancelDownload: (areaId) => runCommand(() => commands.cancelDownload(context, areaId)),
+      deleteDownload: (areaId) => runCommand(() => commands.deleteDownload(context, areaId)),
+      checkFiles: (onProgress) => checkFiles(context, onProgress),
     };
   });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
 
+import { evaluateHunts } from '@ptarmigan/domain/regulations/huntStatus';
 import { afterEach, expect, vi } from 'vitest';
 
 import { selectHarvest } from '@/state/harvestSelectors';
@@ -71,6 +72,24 @@ test('an open app learns that its account was unlinked', async ({ backend, buyer
   await advanceMinutes(app, 5);
 
   await vi.waitFor(() => expect(app.session.getState().user?.customerId).toBeNull(), 10_000);
+});
+
+test('online with the phone 30 days ahead, a February hunt is not open in January', async ({
+  backend,
+}) => {
+  backend.clock.setTime(new Date('2027-01-15T20:00:00Z'));
+  await publishFixture(backend, { hunts: [{ season_text: 'Feb. 1 - Feb. 28' }] });
+  vi.setSystemTime('2027-02-14T20:00:00Z');
+  // The backend shares this process's clock.
+  backend.clock.setTime(new Date('2027-01-15T20:00:00Z'));
+  const { stores, clock } = await createTestPhone(backend.apiUrl).launchApp();
+
+  await stores.packages.getState().syncWithServer();
+
+  const { entries } = stores.packages.getState().publication!.rules;
+  expect(evaluateHunts(entries, [], new Date(clock.getState().timeMs))).toMatchObject([
+    { status: { kind: 'opensLater', date: '2027-02-01' } },
+  ]);
 });
 
 test('a failed check is retried, which ends its notice', async ({ backend, buyer }) => {

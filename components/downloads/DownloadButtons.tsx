@@ -17,7 +17,7 @@ interface ButtonRowProps {
 }
 
 function ButtonRow({ summary, isRunning }: ButtonRowProps): ReactNode {
-  const { areaId, name, isLowOnSpace } = summary;
+  const { areaId, name, failure } = summary;
   const startDownload = usePackages((packages) => packages.startDownload);
   const pauseDownload = usePackages((packages) => packages.pauseDownload);
   const cancelDownload = usePackages((packages) => packages.cancelDownload);
@@ -48,7 +48,7 @@ function ButtonRow({ summary, isRunning }: ButtonRowProps): ReactNode {
           onPress={() => void cancelDownload(areaId)}
         />
       )}
-      {isLowOnSpace && (
+      {failure?.isLowOnSpace && (
         // iOS leaves the space that it can purge out of the free space that it reports.
         <Button
           {...commonProps}

@@ -1,4 +1,3 @@
-import type { Readiness, ReadinessItem } from '@ptarmigan/domain/downloads/readiness';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -16,12 +15,11 @@ import { colors, spacing, touchTargets, type Tone } from '@/constants/theme';
 import { useFileCheck, type FileCheck } from '@/hooks/useFileCheck';
 import { usePackages } from '@/hooks/usePackages';
 import { useReadiness } from '@/hooks/useReadiness';
-import { useSession } from '@/hooks/useSession';
-import { selectNeedsSignIn } from '@/state/sessionStore';
+import { getWorstLevel, type ReadinessItem } from '@/state/packages/readiness';
 
 import { ReadinessRow } from './ReadinessRow';
 
-type Verdict = Readiness['level'] | 'checking' | 'unreadable';
+type Verdict = ReadinessItem['level'] | 'checking' | 'unreadable';
 
 const VERDICTS: Record<Verdict, { title: string; detail: string; tone: Tone; icon: IconName }> = {
   checking: {
@@ -86,15 +84,15 @@ function FullCheck({ check, isReady }: { check: FileCheck; isReady: boolean }): 
 
 export function ReadinessPanel(): ReactNode {
   const check = useFileCheck();
-  const { level, items, errorMessages } = useReadiness();
+  const items = useReadiness();
+  const level = getWorstLevel(items);
   const startDownload = usePackages((packages) => packages.startDownload);
-  const needsSignIn = useSession(selectNeedsSignIn);
   const openAuthScreen = useOpenAuthScreen();
 
-  function applyFix({ subject, areaId, fix }: ReadinessItem): void {
+  function applyFix({ areaId, fix }: ReadinessItem): void {
     if (areaId !== undefined) void startDownload(areaId);
     else if (fix === 'openWallet') router.dismissTo('/');
-    else if (fix === 'signIn' || (subject === 'wallet' && needsSignIn)) openAuthScreen('/sign-in');
+    else if (fix === 'signIn') openAuthScreen('/sign-in');
     else check.checkAgain();
   }
 
@@ -125,13 +123,8 @@ export function ReadinessPanel(): ReactNode {
         )}
       </Row>
       {hasItems &&
-        items.map((item) => (
-          <ReadinessRow
-            key={item.areaId ?? item.title}
-            item={item}
-            errorMessage={errorMessages[item.subject]}
-            onFix={() => applyFix(item)}
-          />
+        items.map((item, index) => (
+          <ReadinessRow key={index} item={item} onFix={() => applyFix(item)} />
         ))}
       {hasItems && <FullCheck check={check} isReady={level === 'ready'} />}
     </ListCard>

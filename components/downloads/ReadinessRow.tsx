@@ -1,4 +1,3 @@
-import type { ReadinessItem } from '@ptarmigan/domain/downloads/readiness';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, type Tone } from '@/constants/theme';
 import { useDownloadSummary } from '@/hooks/useDownloads';
+import type { ReadinessItem } from '@/state/packages/readiness';
 
 interface ReadinessRowProps {
   item: ReadinessItem;
-  /** Why the last attempt to get the item failed. */
-  errorMessage: string | undefined;
   onFix: () => void;
 }
 
@@ -30,8 +28,8 @@ const FIX_LABELS: Record<NonNullable<ReadinessItem['fix']>, string> = {
   update: 'Update',
 };
 
-export function ReadinessRow({ item, errorMessage, onFix }: ReadinessRowProps): ReactNode {
-  const { level, title, detail, areaId = '' } = item;
+export function ReadinessRow({ item, onFix }: ReadinessRowProps): ReactNode {
+  const { level, title, detail, errorMessage, areaId = '' } = item;
   const download = useDownloadSummary(areaId);
   const isRunning = download?.status === 'downloading' || download?.status === 'queued';
   const fix = isRunning ? undefined : item.fix;

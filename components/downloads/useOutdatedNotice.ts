@@ -1,6 +1,6 @@
 import { formatAge } from '@ptarmigan/domain/dates/formatAge';
 import { OVERVIEW_ID } from '@ptarmigan/domain/downloads/download';
-import { getOutdatedReason } from '@ptarmigan/domain/downloads/outdated';
+import { isBehindServer, isRecentlyConfirmed } from '@ptarmigan/domain/downloads/outdated';
 import { formatBytes } from '@ptarmigan/domain/text/formatBytes';
 
 import { useCurrentMinute } from '@/hooks/useClock';
@@ -25,9 +25,9 @@ export function useOutdatedNotice(): Notice | null {
   const syncWithServer = usePackages((packages) => packages.syncWithServer);
   const now = useCurrentMinute();
 
-  const reason = installed && getOutdatedReason(installed, { versions, hasCheckFailed }, now);
-  if (!reason && !hasOutdatedDocument) return null;
-  const isBehind = reason === 'behind' || hasOutdatedDocument;
+  if (!installed) return null;
+  const isBehind = isBehindServer(installed, versions) || hasOutdatedDocument;
+  if (!isBehind && !hasCheckFailed && isRecentlyConfirmed(versions, now)) return null;
   const lastCheck = versions ? `Last checked ${formatAge(versions.serverTime, now)}.` : '';
   const cause = failure?.reason === 'unreachable' ? 'Cannot connect.' : failure?.message;
   const sentences = isBehind ? ['A newer version has been published.', cause] : [cause, lastCheck];

@@ -19,6 +19,16 @@ export function GuideGate({ children }: GuideGateProps): ReactNode {
   }, [loadGuide]);
 
   if (guide && guide.species.length > 0) return children(guide.species);
+  if (guide?.unknownCount) {
+    return (
+      <EmptyState
+        icon="update"
+        tone="amber"
+        title="Update the app"
+        message="This version of the app cannot show the guide."
+      />
+    );
+  }
   if (!hasReadStorage || (!guide && !failure)) {
     return (
       <LoadingState

@@ -10,12 +10,17 @@ import { GuideGate } from './GuideGate';
 import { SpeciesDetails } from './SpeciesDetails';
 
 function SpeciesNotFound(): ReactNode {
+  const hasUnknownSpecies = useSpecies(({ guide }) => Boolean(guide?.unknownCount));
   return (
     <EmptyState
       icon="fish-off"
       tone="supporting"
       title="Not in the guide"
-      message="The guide has no page for this species."
+      message={
+        hasUnknownSpecies
+          ? 'Some species need a newer app. Update the app to see them.'
+          : 'The guide has no page for this species.'
+      }
     >
       <Button label="See all species" onPress={() => router.dismissTo('/species')} />
     </EmptyState>

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { TILE_DIRECTORY } from '@/services/packages/tileStore';
+import { TILE_DIRECTORY } from '@/services/packages/partStore';
 import { createAppStores } from '@/state/createAppStores';
 import storedPhone from '@/test/fixtures/phone-regions-v1.json';
 import { createTestPhone } from '@/test/support/testPhone';

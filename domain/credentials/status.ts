@@ -16,7 +16,7 @@ export function getCredentialStatus(
   return 'active';
 }
 
-type DisplayedStatus = CredentialStatus | 'checkDate';
+export type DisplayedStatus = CredentialStatus | 'checkDate';
 
 /** "closed" is spent with no validation, by a report that has not been accepted yet. */
 export type HeldStatus = DisplayedStatus | 'validated' | 'usedAndValidated' | 'closed';

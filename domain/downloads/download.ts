@@ -44,18 +44,15 @@ export interface DownloadTarget {
   totalBytes: number;
 }
 
-export function createDownloadRecord(areaId: string, name: string): DownloadRecord {
-  return {
-    areaId,
-    name,
-    state: 'requested',
-    failure: null,
-    ignoresFreeSpace: false,
-    leafIds: [],
-    tileLists: null,
-    unlistedTileBytes: 0,
-  };
-}
+export const NEW_RECORD: Omit<DownloadRecord, 'areaId' | 'name'> = {
+  state: 'requested',
+  failure: null,
+  ignoresFreeSpace: false,
+  leafIds: [],
+  tileLists: null,
+  unlistedTileBytes: 0,
+};
+export const OVERVIEW_RECORD = { ...NEW_RECORD, areaId: OVERVIEW_ID, name: 'Overview map' };
 
 function findTileLists({ statewide, regions }: Publication, areaId: string): TileList[] {
   if (areaId === OVERVIEW_ID) return statewide.overviewTiles ? [statewide.overviewTiles] : [];

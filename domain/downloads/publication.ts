@@ -80,10 +80,10 @@ export function inheritDocuments(
 ): Pick<PublicationRecord, 'previousDocuments' | 'movedLeafIds'> {
   if (!previous) return { previousDocuments: {}, movedLeafIds: [] };
   const next = { ...previous, regions };
-  const changedLeafIds = previous.regions
-    .flatMap(({ boundaries }) => Object.entries(boundaries))
-    .filter(([id, boundary]) => getPartsKey(boundary) !== getPartsKey(findBoundary(next, id)))
-    .map(([id]) => id);
+  // A leaf whose file was not held counts as changed, since its outline cannot be confirmed.
+  const hasChanged = (id: string): boolean =>
+    getPartsKey(findBoundary(previous, id)) !== getPartsKey(findBoundary(next, id));
+  const changedLeafIds = previous.rules.areas.map(({ id }) => id).filter(hasChanged);
   return {
     previousDocuments: Object.fromEntries(
       DOCUMENT_NAMES.map((name) => [name, chooseDocuments(previous, name, hasParts).value]),
@@ -92,18 +92,14 @@ export function inheritDocuments(
   };
 }
 
-/** Every part that the publication names or still uses, apart from tile bundles. */
+/** Every part that the publication names or still uses, apart from tile lists and bundles. */
 export function listPublicationParts(publication: Publication, hasParts: HasParts): Part[] {
-  const { packages, regionFiles, regions, statewide } = publication;
+  const { packages, regionFiles, regions } = publication;
   return [
     ...packages,
     ...regionFiles,
     ...listDocumentParts(publication),
     ...DOCUMENT_NAMES.flatMap((name) => chooseDocuments(publication, name, hasParts).value.flat()),
-    ...(statewide.overviewTiles?.bundles ?? []),
-    ...regions.flatMap(({ boundaries, tileLists }) => [
-      ...Object.values(boundaries).flat(),
-      ...Object.values(tileLists).flatMap(({ bundles }) => bundles),
-    ]),
+    ...regions.flatMap(({ boundaries }) => Object.values(boundaries).flat()),
   ];
 }

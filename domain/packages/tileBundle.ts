@@ -4,6 +4,9 @@ import type { TileAddress } from '../map/tileGrid';
 import { integerSchema } from '../schemas';
 import { partSchema, sha256Schema } from './parts';
 
+/** Every block lies within one cell of a fixed grid, which is this many tiles wide and high. */
+export const MAX_BLOCK_SIZE = 8;
+
 /** A rectangle of one zoom's grid. `x` and `y` address its northwest tile. */
 const tileBlockSchema = v.object({
   z: integerSchema,
@@ -39,5 +42,26 @@ export function doBlocksOverlap(left: TileBlock, right: TileBlock): boolean {
     right.x < left.x + left.width &&
     left.y < right.y + right.height &&
     right.y < left.y + left.height
+  );
+}
+
+function getCellKey({ z, x, y }: TileBlock): string {
+  return `${z}/${Math.floor(x / MAX_BLOCK_SIZE)}/${Math.floor(y / MAX_BLOCK_SIZE)}`;
+}
+
+/** Those of `bundles` that overlap none of `heldBundles`. Runs in linear time. */
+export function filterUncoveredBundles(
+  bundles: TileBundle[],
+  heldBundles: TileBundle[],
+): TileBundle[] {
+  if (bundles.length === 0) return [];
+  const blocksByCell = new Map<string, TileBlock[]>();
+  for (const { block } of heldBundles) {
+    const key = getCellKey(block);
+    blocksByCell.set(key, [...(blocksByCell.get(key) ?? []), block]);
+  }
+  return bundles.filter(
+    ({ block }) =>
+      !blocksByCell.get(getCellKey(block))?.some((held) => doBlocksOverlap(held, block)),
   );
 }

@@ -1,4 +1,5 @@
-import type { Credential, CredentialKind } from '../credentials/credential';
+import type { Credential } from '../credentials/credential';
+import { LICENCE_KINDS } from '../credentials/licenceKinds';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
 import { containsDate, getAdvanceStartDate } from './term';
 
@@ -6,8 +7,6 @@ export type RenewableCredential = Pick<
   Credential,
   'customerId' | 'code' | 'kind' | 'validFrom' | 'validTo' | 'status'
 >;
-
-const LICENCE_KINDS: CredentialKind[] = ['hunting', 'fishing', 'trapping', 'combo', 'crewmember'];
 
 /** True from 1 November for a licence that ends with the year, until its holder has next year's. */
 export function canRenew(

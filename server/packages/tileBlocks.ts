@@ -1,6 +1,10 @@
 import { formatTilePath } from '@ptarmigan/domain/map/tileGrid';
 import { MAX_PART_BYTES } from '@ptarmigan/domain/packages/parts';
-import { listBlockTiles, type TileBlock } from '@ptarmigan/domain/packages/tileBundle';
+import {
+  listBlockTiles,
+  MAX_BLOCK_SIZE,
+  type TileBlock,
+} from '@ptarmigan/domain/packages/tileBundle';
 
 import type { TileRow } from './tables';
 
@@ -10,7 +14,6 @@ export interface TileGroup {
   tiles: TileRow[];
 }
 
-const MAX_BLOCK_SIZE = 8;
 const ZIP_FOOTER_BYTES = 22;
 /** The local header and the central directory record, each of which also holds the entry's name. */
 const ZIP_ENTRY_HEADER_BYTES = 30 + 46;

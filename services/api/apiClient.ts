@@ -36,7 +36,6 @@ interface BytesRequest {
   /** The exact size after decompression. */
   sizeBytes: number;
   signal?: AbortSignal;
-  onProgress?: (receivedBytes: number) => void;
 }
 
 /** Requests time out after 15 s, and reject with an ApiError or a NetworkError. */
@@ -117,16 +116,13 @@ export function createApiClient(options: ApiClientOptions): PublicApiClient {
         if (isModified) await files.writeFile(cachePath, text).catch(() => {});
         return { body, serverTime };
       }),
-    fetchBytes: ({ path, sizeBytes, signal: callerSignal, onProgress }) =>
+    fetchBytes: ({ path, sizeBytes, signal: callerSignal }) =>
       runWithTimeout(callerSignal, async (signal, restartTimer) => {
         // A native cache must not answer a retry with its copy of a damaged response.
         const headers = { 'cache-control': 'no-cache, no-store' };
         const response = await fetch(apiUrl + path, { headers, signal });
         await assertSuccess(response);
-        return readBytes(response, sizeBytes, (receivedBytes) => {
-          restartTimer();
-          onProgress?.(receivedBytes);
-        });
+        return readBytes(response, sizeBytes, restartTimer);
       }),
     setServerTimeListener: (listener) => {
       onServerTime = listener;

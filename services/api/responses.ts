@@ -61,7 +61,7 @@ export function parseBody<Body>(
 export async function readBytes(
   response: Response,
   sizeBytes: number,
-  onProgress: (receivedBytes: number) => void,
+  onChunk: () => void,
 ): Promise<Uint8Array<ArrayBuffer>> {
   if (!response.body) throw new NetworkError('invalidResponse');
   const reader = response.body.getReader();
@@ -71,7 +71,7 @@ export async function readBytes(
     if (receivedBytes + chunk.value.length > sizeBytes) throw new NetworkError('damaged');
     bytes.set(chunk.value, receivedBytes);
     receivedBytes += chunk.value.length;
-    onProgress(receivedBytes);
+    onChunk();
   }
   if (receivedBytes === sizeBytes) return bytes;
 

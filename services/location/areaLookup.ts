@@ -31,9 +31,9 @@ export async function lookUpArea(
   const exactAreas = await loadBoundaries(leafIds, { canFetch });
 
   const resolution = resolveFix(fix, outlines, exactAreas);
-  // A leaf that has moved away from the fix has left it to one that these outlines do not show.
-  const isUnknown = movedIds.some(
-    (movedId) => resolution.status === 'outside' || exactAreas.every(({ id }) => id !== movedId),
-  );
+  // A leaf that has moved or been divided may have left the fix to one that these outlines lack.
+  const isUnknown =
+    (resolution.status === 'outside' && movedLeafIds.length > 0) ||
+    movedIds.some((movedId) => exactAreas.every(({ id }) => id !== movedId));
   return isUnknown ? { status: 'unavailable' } : resolution;
 }

@@ -1,4 +1,8 @@
-import { createDownloadRecord, type DownloadRecord } from '@ptarmigan/domain/downloads/download';
+import {
+  NEW_RECORD,
+  OVERVIEW_RECORD,
+  type DownloadRecord,
+} from '@ptarmigan/domain/downloads/download';
 import {
   convertFormat1Package,
   format1PackageSchema,
@@ -16,9 +20,9 @@ import * as v from 'valibot';
 import type { FileStore } from '@/device/fileStore';
 
 import type { Services } from '../services';
-import { OVERVIEW_RECORD, writeManifest, type Manifest } from './packageRecords';
-import type { PartStore } from './partStore';
-import { TILE_DIRECTORY } from './tileStore';
+import { writeManifest, type Manifest } from './packageRecords';
+import { TILE_DIRECTORY } from './partStore';
+import type { PackageServices } from './tileFiles';
 
 const POINTER_PREFIX = 'packages/installed/';
 const POINTER_FORMAT = {
@@ -50,14 +54,15 @@ async function readStoredPackage({ records }: Services, id: string): Promise<Sto
   const version = installed?.isDownloaded ? installed : unfinished?.target;
   if (!version) return { installed, download: null };
 
+  const { name, tileBytes, tileSetSha256 } = version;
   const isOverview = id === STATEWIDE_PACKAGE_ID;
   const record: DownloadRecord = {
-    ...(isOverview ? OVERVIEW_RECORD : createDownloadRecord(`region-${id}`, version.name)),
+    ...(isOverview ? OVERVIEW_RECORD : { ...NEW_RECORD, areaId: `region-${id}`, name }),
     state: unfinished?.isPaused ? 'paused' : 'requested',
     ...(version === installed && { state: 'finished', tileLists: [] }),
-    unlistedTileBytes: version.tileBytes,
+    unlistedTileBytes: tileBytes,
   };
-  const tileDirectory = `packages/${id}/tiles/${version.tileSetSha256}`;
+  const tileDirectory = `packages/${id}/tiles/${tileSetSha256}`;
   return { installed, download: { record, tileDirectory } };
 }
 
@@ -75,13 +80,10 @@ async function convertPackage(
 }
 
 /** Builds and saves a manifest from what is stored in format 1, if anything. Deletes nothing. */
-export async function convertFormat1Packages(
-  services: Services,
-  parts: PartStore,
-): Promise<Manifest> {
+export async function convertFormat1Packages(services: PackageServices): Promise<Manifest> {
   const savePart: SavePart = async (bytes) => {
     const part = { sha256: await services.computeSha256(bytes), sizeBytes: bytes.length };
-    if (!parts.hasParts([part])) await parts.writePart(part, bytes);
+    if (!services.parts.hasParts([part])) await services.parts.writePart(part, bytes);
     return part;
   };
   const downloads = new Map([[OVERVIEW_RECORD.areaId, OVERVIEW_RECORD]]);

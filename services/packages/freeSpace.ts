@@ -9,18 +9,16 @@ import { TEMPORARY_DIRECTORY } from './partStore';
 const RESERVED_BYTES = 20_000_000;
 const RESERVE_PATH = `${TEMPORARY_DIRECTORY}/reserve`;
 
-export class LowSpaceError extends FailureError {
-  constructor(shortfallBytes: number) {
-    super('storageWrite', {
-      message: `Not enough space. Free ${formatBytes(shortfallBytes)} on this phone and try again.`,
-    });
-  }
-}
+export class LowSpaceError extends FailureError {}
 
 /** Rejects with a LowSpaceError unless `requiredBytes` fit beside the reserve. */
 export async function checkFreeSpace(files: FileStore, requiredBytes: number): Promise<void> {
   const shortfallBytes = requiredBytes + RESERVED_BYTES - (await files.getFreeBytes());
-  if (shortfallBytes > 0) throw new LowSpaceError(shortfallBytes);
+  if (shortfallBytes <= 0) return;
+  const message =
+    `Not enough space. Free ${formatBytes(shortfallBytes)} on this phone and try again. ` +
+    `A download leaves ${RESERVED_BYTES / 1e6} MB free for your licences and reports.`;
+  throw new LowSpaceError('storageWrite', { message });
 }
 
 /** Occupies the reserve with a file while `task` runs, so that `task` may fill the disk. */

@@ -1,8 +1,4 @@
-import {
-  createDownloadRecord,
-  downloadRecordSchema,
-  OVERVIEW_ID,
-} from '@ptarmigan/domain/downloads/download';
+import { downloadRecordSchema, OVERVIEW_RECORD } from '@ptarmigan/domain/downloads/download';
 import { versionsSchema, type Versions } from '@ptarmigan/domain/downloads/outdated';
 import { publicationRecordSchema } from '@ptarmigan/domain/downloads/publication';
 import { format1VersionSchema } from '@ptarmigan/domain/packages/format1';
@@ -21,7 +17,6 @@ const manifestSchema = v.object({
 /** What the phone is meant to hold. What it does hold is read from the names of its files. */
 export type Manifest = v.InferOutput<typeof manifestSchema>;
 
-export const OVERVIEW_RECORD = createDownloadRecord(OVERVIEW_ID, 'Overview map');
 export const INITIAL_MANIFEST: Manifest = {
   publication: null,
   downloads: [OVERVIEW_RECORD],

@@ -33,15 +33,28 @@ export function fetchPart(
   });
 }
 
-/** After a failure it starts no further transfer, and rejects once those in progress have ended. */
+/**
+ * Repeats the transfers that time out, once and one at a time. After any other failure it starts no
+ * further transfer, and rejects once those in progress have ended.
+ */
 export async function transferEach<Item>(
   items: Item[],
   transfer: (item: Item) => Promise<void>,
   concurrency = CONCURRENT_TRANSFER_COUNT,
 ): Promise<void> {
   const errors: unknown[] = [];
-  await pLimit(concurrency).map(items, async (item) => {
-    if (errors.length === 0) await transfer(item).catch((error: unknown) => errors.push(error));
-  });
+  const enqueueRetry = pLimit(1);
+
+  async function attemptTransfer(item: Item, isRetry: boolean): Promise<void> {
+    try {
+      if (errors.length === 0) await transfer(item);
+    } catch (error) {
+      // After a silent cut, the timeout leaves too little time for three parts before the next.
+      if (isRetry || classifyFailure(error).reason !== 'timeout') errors.push(error);
+      else await enqueueRetry(() => attemptTransfer(item, true));
+    }
+  }
+
+  await pLimit(concurrency).map(items, (item) => attemptTransfer(item, false));
   if (errors.length > 0) throw errors[0];
 }

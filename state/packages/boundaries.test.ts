@@ -27,11 +27,19 @@ test('a fix far from any line fetches no boundary', async ({ backend, phone, pro
   expect(proxy.requestKinds).toEqual([]);
 });
 
-test('on a first launch, a lookup waits for the outlines', async ({ backend, phone }) => {
+test('on a first launch, a lookup waits for the outlines and no other document', async ({
+  backend,
+  phone,
+  proxy,
+}) => {
   await publishRegion(backend);
+  proxy.interceptFiles('document', ({ body, response }) => {
+    if (body.includes('errorMeters')) response.end(body);
+  });
   const app = await phone.launchApp();
 
   expect(await app.getState().lookUpArea(FIX_IN_20D)).toMatchObject({ area: { id: '20D' } });
+  expect(app.getState().failures.documents).toBeUndefined();
 });
 
 test('online, a fix near a line is settled by fetching the exact boundaries', async ({
@@ -117,6 +125,27 @@ test('until the new outlines arrive, the old ones never open a unit that has mov
     area: { id: '12' },
   });
   expect(app.getState().documents.outlines.status).toBe('outdated');
+});
+
+test('until the new outlines arrive, a fix in a divided unit is not outside the state', async ({
+  backend,
+  phone,
+  proxy,
+}) => {
+  const { app } = await installRegion(backend, phone);
+  const areas = [
+    ...FIXTURE_AREAS.filter(({ properties }) => properties.SubLabel !== '12'),
+    createAreaFeature(3, '12A', createRectangleRing(-144, 61.5, -143, 63.5)),
+    createAreaFeature(3, '12B', createRectangleRing(-143, 61.5, -142, 63.5)),
+  ];
+  await publishRegion(backend, { areas });
+  proxy.interceptFiles('document', ({ response }) => response.destroy());
+
+  await app.getState().syncWithServer();
+
+  expect(await app.getState().lookUpArea({ ...FIX_IN_20D, lat: 62.5 })).toEqual({
+    status: 'unavailable',
+  });
 });
 
 test.for([REGION_ID, 'region-3-unit-20', '20E'])(

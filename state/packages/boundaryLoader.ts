@@ -3,18 +3,13 @@ import type { MultiPolygon } from '@ptarmigan/domain/geo/geometry';
 import { findArea } from '@ptarmigan/domain/regulations/areaTree';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
 
-import { coalesceCalls } from '@/services/concurrency';
+import { coalesceCalls, createTaskQueue } from '@/services/concurrency';
 import { transferEach } from '@/services/packages/transfers';
 
 import type { PackagesContext } from './packagesData';
 
 /** After this, Near me and a tap ask the user instead of waiting for the server. */
 const FETCH_TIMEOUT_MS = 3000;
-
-interface BoundaryRequest {
-  leafIds: string[];
-  canFetch: boolean;
-}
 
 /** Keeps `boundaries` to the leaves in use. One that cannot be read or fetched is left out. */
 export interface BoundaryLoader {
@@ -25,7 +20,8 @@ export interface BoundaryLoader {
 
 export function createBoundaryLoader(context: PackagesContext): BoundaryLoader {
   const { parts, getState, setState } = context;
-  const requests = new Set<BoundaryRequest>();
+  const requests = new Set<string[]>();
+  const enqueueFetch = createTaskQueue();
 
   async function readBoundary(leafId: string): Promise<void> {
     const { publication, boundaries } = getState();
@@ -38,42 +34,36 @@ export function createBoundaryLoader(context: PackagesContext): BoundaryLoader {
   }
 
   const readBoundaries = coalesceCalls(async () => {
-    const leafIds = [...requests].flatMap((request) => request.leafIds);
-    const keptEntries = Object.entries(getState().boundaries).filter(([id]) =>
-      leafIds.includes(id),
-    );
-    setState({ boundaries: Object.fromEntries(keptEntries) });
+    const leafIds = [...requests].flat();
+    const entries = Object.entries(getState().boundaries).filter(([id]) => leafIds.includes(id));
+    setState({ boundaries: Object.fromEntries(entries) });
     for (const leafId of leafIds) await readBoundary(leafId).catch(() => {});
   });
 
-  const fetchBoundaries = coalesceCalls(async () => {
-    for (const request of requests) {
-      for (const leafId of request.canFetch ? request.leafIds : []) {
-        const { publication, failures } = getState();
-        if (!publication || failures.rules || !requests.has(request)) break;
-        await transferEach(findBoundary(publication, leafId), parts.downloadPart);
-        await readBoundaries();
-      }
+  async function fetchBoundaries(leafIds: string[]): Promise<void> {
+    for (const leafId of leafIds) {
+      const { publication, failures } = getState();
+      if (!publication || failures.rules || !requests.has(leafIds)) return;
+      await enqueueFetch(() => transferEach(findBoundary(publication, leafId), parts.downloadPart));
+      await readBoundaries();
     }
-  });
+  }
 
   return {
     retainBoundaries: (leafIds) => {
-      const request = { leafIds, canFetch: true };
-      requests.add(request);
+      requests.add(leafIds);
       void readBoundaries();
-      fetchBoundaries().catch(() => {});
-      return () => requests.delete(request);
+      fetchBoundaries(leafIds).catch(() => {});
+      return () => requests.delete(leafIds);
     },
     loadBoundaries: async (leafIds, { canFetch }) => {
-      const request = { leafIds, canFetch };
-      requests.add(request);
+      requests.add(leafIds);
       await readBoundaries();
       if (canFetch && !leafIds.every((id) => id in getState().boundaries)) {
         const timeout = new Promise((resolve) => setTimeout(resolve, FETCH_TIMEOUT_MS));
-        await Promise.race([fetchBoundaries().catch(() => {}), timeout]);
+        await Promise.race([fetchBoundaries(leafIds).catch(() => {}), timeout]);
       }
-      requests.delete(request);
+      requests.delete(leafIds);
       return leafIds.flatMap((id) => getState().boundaries[id] ?? []);
     },
   };

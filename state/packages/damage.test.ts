@@ -18,6 +18,7 @@ import { selectReadiness } from './readiness';
 
 const REGION_FILE_TEXT = '"id":"3","source"';
 const TILE_PATH = 'tiles/18/';
+const OTHER_TITLES = ['Licences', 'Emergency orders', 'Species guide'];
 
 function findPartPath({ files, listPaths }: PackagesPhone, text: string) {
   return listPaths('packages/parts/').find((path) => files.contents.get(path)!.includes(text))!;
@@ -40,9 +41,8 @@ function checkEveryFile(app: PackagesApp) {
 /** The rules and downloads that the readiness panel does not list as ready. */
 function listProblems({ getState, stores }: PackagesApp) {
   const sources = { packages: getState(), species: stores.species.getState() };
-  const { items } = selectReadiness({ ...sources, wallet: null }, new Date());
-  return items
-    .filter(({ subject, level }) => ['rules', 'download'].includes(subject) && level !== 'ready')
+  return selectReadiness({ ...sources, wallet: null, clock: stores.clock.getState() }, new Date())
+    .filter(({ title, level }) => !OTHER_TITLES.includes(title) && level !== 'ready')
     .map(({ title }) => title);
 }
 

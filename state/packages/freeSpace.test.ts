@@ -28,10 +28,23 @@ test('a download that does not fit beside the reserve is refused with the amount
 
   expect(app.getSummary()).toMatchObject({
     status: 'failed',
-    isLowOnSpace: true,
-    errorMessage: 'Not enough space. Free 1.5 MB on this phone and try again.',
+    failure: { isLowOnSpace: true },
+    errorMessage:
+      'Not enough space. Free 1.5 MB on this phone and try again. ' +
+      'A download leaves 20 MB free for your licences and reports.',
   });
   expect(phone.listPaths('tiles/18/')).toEqual([]);
+});
+
+test('an update needs no space for the tiles that it replaces', async ({ backend, phone }) => {
+  const { app } = await installRegion(backend, phone, TWO_MEGABYTES);
+  const update = await publishRegion(backend, { ...TWO_MEGABYTES, tileRevision: 2 });
+  await app.getState().syncWithServer();
+  limitFreeSpace(phone, 20.5e6);
+
+  await app.getState().startDownload(REGION_ID);
+
+  expectDownloaded(phone, app, update);
 });
 
 test('a download stops short of the reserve if the phone fills up meanwhile', async ({
@@ -77,7 +90,7 @@ test('"Try anyway" on a disk that is really full names it, and leaves the reserv
 
   expect(app.getSummary()).toMatchObject({
     status: 'failed',
-    isLowOnSpace: false,
+    failure: { isLowOnSpace: false },
     errorMessage: 'Could not save on this phone. Free some space and try again.',
   });
   expect(await phone.files.getFreeBytes()).toBeGreaterThan(19.9e6);

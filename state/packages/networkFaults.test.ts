@@ -6,6 +6,8 @@ import { REGION_ID } from '@/test/support/packagesPhone';
 import {
   expectDownloaded,
   installRegion,
+  listSeasons,
+  ORIGINAL_SEASON,
   publishRegion,
   test,
   UPDATED_SEASON,
@@ -61,7 +63,25 @@ test('a map published after a kill is not mixed with the first', async ({
   expectDownloaded(phone, await phone.launchAndSync(), update);
 });
 
-test('15 s without a byte interrupts the download, and Resume finishes it', async ({
+test('package files that stall silently are requested again after 15 s', async ({
+  backend,
+  phone,
+  proxy,
+}) => {
+  await publishRegion(backend);
+  const app = await phone.launchApp();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  const check = app.getState().checkVersions();
+  await proxy.stallFiles('package');
+  proxy.sendFile = sendWholeFile;
+
+  vi.advanceTimersByTime(15_000);
+  await check;
+
+  expect(listSeasons(app)).toEqual([ORIGINAL_SEASON, ORIGINAL_SEASON]);
+});
+
+test('a second timeout of a part interrupts the download, and Resume finishes it', async ({
   backend,
   phone,
   proxy,
@@ -69,10 +89,14 @@ test('15 s without a byte interrupts the download, and Resume finishes it', asyn
   const published = await publishRegion(backend);
   const app = await phone.launchAndSync();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  proxy.requestKinds = [];
   const download = app.getState().startDownload(REGION_ID);
-  const { releaseFiles } = await proxy.stallFiles('bundle');
+  await proxy.stallFiles('bundle');
+  await vi.waitFor(() => expect(proxy.countRequests('bundle')).toBe(3), 10_000);
 
-  await vi.advanceTimersByTimeAsync(15_000);
+  vi.advanceTimersByTime(15_000);
+  const { releaseFiles } = await proxy.stallFiles('bundle');
+  vi.advanceTimersByTime(15_000);
   await download;
 
   expect(app.getSummary()).toMatchObject({

@@ -3,12 +3,11 @@ import type { Versions } from '@ptarmigan/domain/downloads/outdated';
 import type { DocumentName, Publication } from '@ptarmigan/domain/downloads/publication';
 import type { DocumentValues, HeldDocument } from '@ptarmigan/domain/downloads/rules';
 import type { EmergencyOrder, LeafArea } from '@ptarmigan/domain/regulations/regulation';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { Failure } from '@/services/failure';
 import { INITIAL_MANIFEST, type Manifest } from '@/services/packages/packageRecords';
-import type { PartStore } from '@/services/packages/partStore';
-import type { TileStore } from '@/services/packages/tileStore';
-import type { Services } from '@/services/services';
+import type { PackageServices } from '@/services/packages/tileFiles';
 
 /** The last three are tasks of the scheduler, and each of those starts the next. */
 export type StepName = 'load' | 'save' | 'rules' | 'documents' | 'downloads';
@@ -27,7 +26,7 @@ export interface PackagesData {
   documents: { [Name in DocumentName]: HeldDocument<DocumentValues[Name]> };
   /** The exact boundaries in use, by leaf id. */
   boundaries: Record<string, LeafArea>;
-  /** These three are derived from `manifest` and the files on disk. */
+  /** `refreshInventory` derives these three from `manifest` and the files on disk. */
   downloads: Download[];
   hasRulesAndDocuments: boolean;
   usedBytes: number;
@@ -36,16 +35,17 @@ export interface PackagesData {
 }
 
 /** What the parts of the store share. */
-export interface PackagesContext {
-  services: Services;
-  parts: PartStore;
-  tiles: TileStore;
-  getState: () => PackagesData;
-  setState: (changes: Partial<PackagesData>) => void;
+export interface PackagesContext extends PackageServices, StoreApi<PackagesData> {
   loadFromStorage: () => Promise<void>;
   /** Saves `versions` and `manifest` if they have changed. A failure goes to `failures.save`. */
   saveRecords: () => Promise<void>;
+  refreshInventory: () => Promise<void>;
+  updateManifest: (changes: Partial<Manifest>) => Promise<void>;
+  invalidateTiles: () => void;
 }
+
+/** A task calls `reportProgress` after each part that it has stored. */
+export type TaskContext = PackagesContext & { reportProgress: () => Promise<void> };
 
 export const INITIAL_PACKAGES_DATA: PackagesData = {
   isLoaded: false,

@@ -16,7 +16,7 @@ import * as v from 'valibot';
 import { FailureError } from '@/services/failure';
 import { retryTransfer, transferEach } from '@/services/packages/transfers';
 
-import type { PackagesContext } from './packagesData';
+import type { PackagesContext, TaskContext } from './packagesData';
 
 // Both lists are read item by item, so that a newer package cannot hide a closure.
 const rawVersionsSchema = v.object({
@@ -54,9 +54,9 @@ export async function loadPublication(context: PackagesContext): Promise<void> {
 }
 
 /** Stores the emergency orders even if it then rejects, because the packages need a newer app. */
-export async function fetchVersions(context: PackagesContext): Promise<PackageVersion[]> {
+export async function fetchVersions(context: PackagesContext): Promise<void> {
   const { body, serverTime } = await retryTransfer(() =>
-    context.services.api.fetchSnapshot({
+    context.api.fetchSnapshot({
       path: '/packages/versions',
       responseSchema: rawVersionsSchema,
       cachePath: 'packages/versions.json',
@@ -68,36 +68,33 @@ export async function fetchVersions(context: PackagesContext): Promise<PackageVe
   if (unknownItems.length > 0 || packages.some(({ format }) => format !== PACKAGE_FORMAT)) {
     throw new FailureError('unsupported');
   }
-  return packages;
-}
-
-function downloadFile({ parts }: PackagesContext, file: PackageVersion): Promise<void> {
-  // With the hash in the query, the server refuses the request instead of sending a newer file.
-  return parts.downloadPart(file, { path: `/regions/${file.id}/package?sha256=${file.sha256}` });
 }
 
 async function readNewFile(context: PackagesContext, listed: PackageVersion): Promise<PackageFile> {
-  if (!(await context.parts.verifyPart(listed))) await downloadFile(context, listed);
-  const json = await context.parts.readDocument([listed]);
-  const file = parseOrNull(packageFileSchema, json);
+  const file = parseOrNull(packageFileSchema, await context.parts.readDocument([listed]));
   if (file?.id === listed.id && file.version === listed.version) return file;
   throw new FailureError('unsupported');
 }
 
 /** Fetches the package files that are not held, and switches to them. False if nothing changed. */
-export async function installPackages(
-  context: PackagesContext,
-  packages: PackageVersion[],
-): Promise<boolean> {
+export async function installPackages(context: TaskContext): Promise<boolean> {
   const { parts, getState } = context;
   const { publication, versions } = getState();
+  const packages = versions?.packages ?? [];
   const isInstalled =
     publication?.rules.missingLeafIds.length === 0 &&
     !isBehindServer(publication.packages, versions) &&
     parts.hasParts(packages);
   if (isInstalled || packages.length === 0) return false;
 
-  await transferEach(packages, (file) => downloadFile(context, file), packages.length);
+  async function downloadFile(file: PackageVersion): Promise<void> {
+    if (await parts.verifyPart(file)) return;
+    // With the hash in the query, the server refuses the request instead of sending a newer file.
+    await parts.downloadPart(file, { path: `/regions/${file.id}/package?sha256=${file.sha256}` });
+    await context.reportProgress();
+  }
+
+  await transferEach(packages, downloadFile, packages.length);
   const files: PackageFile[] = [];
   for (const listed of packages) files.push(await readNewFile(context, listed));
 

@@ -1,8 +1,9 @@
 import {
-  createDownloadRecord,
   getDownloadTarget,
+  NEW_RECORD,
   OVERVIEW_ID,
   type Download,
+  type DownloadRecord,
 } from '@ptarmigan/domain/downloads/download';
 import type { Publication } from '@ptarmigan/domain/downloads/publication';
 import { PACKAGE_FORMAT } from '@ptarmigan/domain/packages/packageFile';
@@ -24,14 +25,9 @@ export type DownloadStatus =
   | 'damaged';
 
 /** What a download control shows. `areaId` may be that of a larger area that includes it. */
-export interface DownloadSummary {
-  areaId: string;
-  name: string;
-  totalBytes: number;
-  missingBytes: number;
+export interface DownloadSummary extends Download {
   status: DownloadStatus;
   errorMessage: string | null;
-  isLowOnSpace: boolean;
 }
 
 /** Null while the rules are still those of format 1, which name no tile lists. */
@@ -42,6 +38,10 @@ function selectListedPublication({ publication }: PackagesData): Publication | n
 /** Null until the rules and their documents are held: they have the connection to themselves. */
 export function selectDownloadablePublication(data: PackagesData): Publication | null {
   return data.hasRulesAndDocuments ? selectListedPublication(data) : null;
+}
+
+export function selectRunningRecord({ manifest }: PackagesData): DownloadRecord | undefined {
+  return manifest.downloads.find(({ state }) => state === 'requested');
 }
 
 /** Why the rules or their documents are not arriving. */
@@ -58,7 +58,7 @@ export function selectIsFetchingEssentials(data: PackagesData): boolean {
 }
 
 function summarizeDownload(data: PackagesData, download: Download): DownloadSummary {
-  const { areaId, name, totalBytes, missingBytes, state, failure, isUsable } = download;
+  const { areaId, missingBytes, state, failure, isUsable } = download;
   const canRun = selectDownloadablePublication(data) !== null;
   const obstacle = canRun ? data.failures.downloads : selectRulesFailure(data);
 
@@ -67,19 +67,11 @@ function summarizeDownload(data: PackagesData, download: Download): DownloadSumm
     if (state === 'finished') return missingBytes > 0 ? 'stale' : 'ready';
     if (state !== 'requested') return state;
     if (obstacle) return 'interrupted';
-    const isFirst = data.downloads.find((other) => other.state === 'requested') === download;
-    return canRun && isFirst ? 'downloading' : 'queued';
+    return canRun && selectRunningRecord(data)?.areaId === areaId ? 'downloading' : 'queued';
   }
 
-  return {
-    areaId,
-    name,
-    totalBytes,
-    missingBytes,
-    status: getStatus(),
-    errorMessage: (state === 'requested' ? obstacle : failure)?.message ?? null,
-    isLowOnSpace: failure?.isLowOnSpace ?? false,
-  };
+  const errorMessage = (state === 'requested' ? obstacle : failure)?.message ?? null;
+  return { ...download, status: getStatus(), errorMessage };
 }
 
 /** The area's own download, or one that covers it, or else the offer. Null if its size is unknown. */
@@ -96,8 +88,8 @@ export function selectDownloadSummary(data: PackagesData, areaId: string): Downl
 
   const publication = data.isLoaded ? selectListedPublication(data) : null;
   if (!area || !publication) return null;
-  const { totalBytes } = getDownloadTarget(publication, createDownloadRecord(areaId, area.name));
+  const offer = { ...NEW_RECORD, areaId, name: area.name, isUsable: false };
+  const { totalBytes } = getDownloadTarget(publication, offer);
   if (totalBytes === 0) return null;
-  const offer = { status: 'none', errorMessage: null, isLowOnSpace: false } as const;
-  return { ...offer, areaId, name: area.name, totalBytes, missingBytes: totalBytes };
+  return { ...offer, totalBytes, missingBytes: totalBytes, status: 'none', errorMessage: null };
 }

@@ -2,7 +2,7 @@ import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import { unzipSync } from 'fflate';
 import { test as baseTest, expect } from 'vitest';
 
-import { TILE_DIRECTORY } from '@/services/packages/tileStore';
+import { TILE_DIRECTORY } from '@/services/packages/partStore';
 
 import { startDownloadProxy, type DownloadProxy } from './downloadProxy';
 import {

@@ -5,7 +5,8 @@ import { expect, test } from 'vitest';
 
 import { createTestPhone } from '@/test/support/testPhone';
 
-import { createTileStore } from './tileStore';
+import { createPartStore } from './partStore';
+import { downloadBundle } from './tileFiles';
 
 const BLOCK = { z: 7, x: 8, y: 16, width: 2, height: 1 };
 const TILE = new Uint8Array(100);
@@ -13,18 +14,18 @@ const TILE = new Uint8Array(100);
 /** A store whose `receiveBundle` downloads a zip of `entries`, without a request. */
 function createStore() {
   const { services, files } = createTestPhone('');
-  const store = createTileStore(services);
+  const parts = createPartStore(services, () => {});
 
   function receiveBundle(entries: Record<string, Uint8Array>, { level = 0, block = BLOCK } = {}) {
     const zip = zipSync(entries, { level });
     services.api.fetchBytes = async () => zip;
     const tilesSha256 = hash('sha256', Buffer.concat(Object.values(entries)));
     const bundle = { sha256: hash('sha256', zip), sizeBytes: zip.length, block, tilesSha256 };
-    return store.downloadBundle(bundle, new AbortController().signal);
+    return downloadBundle({ ...services, parts }, bundle, new AbortController().signal);
   }
 
   const listTiles = () => [...files.contents.keys()].filter((path) => !path.includes('markers'));
-  return { ...store, receiveBundle, listTiles };
+  return { ...parts, receiveBundle, listTiles };
 }
 
 test.for(['../../harvests/1.png', '/7/9/16.png', '7/9/16.json', '7/10/16.png'])(
@@ -64,4 +65,16 @@ test('a bundle for half of a block leaves the tiles of the other half', async ()
   await store.receiveBundle({ '7/8/16.png': TILE }, { block: { ...BLOCK, width: 1 } });
 
   expect(store.listTiles()).toContain('packages/tiles/7/9/16.png');
+});
+
+test('a block is covered by any held bundle that overlaps it, and by no neighbour', async () => {
+  const store = createStore();
+  await store.receiveBundle({ '7/8/16.png': TILE, '7/9/16.png': TILE });
+  const [half, neighbour] = [9, 10].map((x) => ({
+    ...store.listBundles()[0],
+    sha256: String(x),
+    block: { ...BLOCK, x, width: 1 },
+  }));
+
+  expect(store.filterUncovered([half, neighbour])).toEqual([neighbour]);
 });

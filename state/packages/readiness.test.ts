@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { assessReadiness, type ReadinessInput } from './readiness';
+import { createPackageVersion } from '@/test/support/packageFactories';
+
+import { getWorstLevel, selectReadiness } from './readiness';
 
 const NOW = new Date('2026-09-10T20:00:00Z');
 const INES = {
@@ -16,7 +18,8 @@ const LICENCE = {
   validTo: '2026-12-31',
   status: 'active',
 } as const;
-const WALLET = { people: [INES], credentials: [LICENCE], damagedCount: 0, isSaved: true };
+const WALLET = { people: [INES], credentials: [LICENCE], damagedCount: 0, lastSync: {} };
+const VERSIONS = { serverTime: NOW.toISOString(), packages: [createPackageVersion()] };
 const REGION = {
   areaId: 'region-3',
   name: 'Interior',
@@ -26,15 +29,28 @@ const REGION = {
 } as const;
 const OVERVIEW = { ...REGION, areaId: 'statewide', name: 'Overview map' };
 
-function assessPhone(overrides: Partial<ReadinessInput>) {
-  const input: ReadinessInput = {
-    wallet: WALLET,
-    rules: 'current',
+function assessPhone({
+  wallet = WALLET,
+  guide = { hasAllImages: true },
+  latestDate = '2026-09-10',
+  ...overrides
+}: Record<string, unknown>) {
+  const packages = {
+    publication: { packages: VERSIONS.packages },
+    versions: VERSIONS,
+    hasRulesAndDocuments: true,
+    failures: {},
     downloads: [OVERVIEW, REGION],
-    ordersConfirmedAt: NOW.toISOString(),
-    guide: { hasAllImages: true },
+    ...overrides,
   };
-  return assessReadiness({ ...input, ...overrides }, NOW);
+  const sources = {
+    packages,
+    wallet,
+    species: { guide },
+    clock: { today: '2026-09-10', latestDate },
+  };
+  const items = selectReadiness(sources as never, NOW);
+  return { level: getWorstLevel(items), items };
 }
 
 test('a valid licence, the rules, one download and the guide are ready', () => {
@@ -50,9 +66,9 @@ test('a valid licence, the rules, one download and the guide are ready', () => {
   ]);
 });
 
-test.for<[string, Partial<ReadinessInput>, title: string, fix: string | undefined]>([
+test.for<[string, Record<string, unknown>, title: string, fix: string | undefined]>([
   ['being signed out', { wallet: null }, 'Licences', 'signIn'],
-  ['an unsaved wallet', { wallet: { ...WALLET, isSaved: false } }, 'Licences', 'synchronize'],
+  ['an unsaved wallet', { wallet: { ...WALLET, lastSync: null } }, 'Licences', 'synchronize'],
   ['a corrupt credential', { wallet: { ...WALLET, damagedCount: 1 } }, 'Licences', 'synchronize'],
   [
     'a wallet of expired licences',
@@ -81,7 +97,19 @@ test.for<[string, Partial<ReadinessInput>, title: string, fix: string | undefine
     'Licences of Tom',
     'openWallet',
   ],
-  ['a lost package file', { rules: 'missing' }, 'Rules', 'synchronize'],
+  [
+    'a licence that is valid only by a clock set back',
+    { latestDate: '2027-01-02' },
+    'Licences',
+    'openWallet',
+  ],
+  [
+    'a corrupt credential after the session has ended',
+    { wallet: { ...WALLET, damagedCount: 1, syncFailure: { reason: 'unauthorized' } } },
+    'Licences',
+    'signIn',
+  ],
+  ['a lost package file', { hasRulesAndDocuments: false }, 'Rules', 'synchronize'],
   ['having no download', { downloads: [OVERVIEW] }, 'Maps', undefined],
   ['a damaged tile', { downloads: [{ ...REGION, isUsable: false }] }, 'Interior', 'repair'],
   [
@@ -90,7 +118,7 @@ test.for<[string, Partial<ReadinessInput>, title: string, fix: string | undefine
     'Interior',
     'resume',
   ],
-  ['an unsaved emergency order', { ordersConfirmedAt: null }, 'Emergency orders', 'synchronize'],
+  ['a lost list of emergency orders', { versions: null }, 'Emergency orders', 'synchronize'],
   ['a missing species guide', { guide: null }, 'Species guide', 'synchronize'],
   ['a guide without pictures', { guide: { hasAllImages: false } }, 'Species guide', 'synchronize'],
 ])('%s is the one thing reported as missing', ([, overrides, title, fix]) => {
@@ -101,16 +129,28 @@ test.for<[string, Partial<ReadinessInput>, title: string, fix: string | undefine
   expect(problems.map((item) => [item.title, item.fix])).toEqual([[title, fix]]);
 });
 
-test('a resident child needs no licence to be ready', () => {
-  const child = { ...INES, customerId: 'ada', name: 'Ada', dob: '2014-05-01' };
+test('rules and orders that could not be saved are missing, with the cause', () => {
+  const { items } = assessPhone({ failures: { save: { message: 'Disk full.' } } });
+
+  expect(items.filter(({ level }) => level === 'missing')).toMatchObject([
+    { title: 'Rules', errorMessage: 'Disk full.' },
+    { title: 'Emergency orders', errorMessage: 'Disk full.' },
+  ]);
+});
+
+test.for(['resident', 'nonresident'])('a %s child needs no licence to be ready', (residency) => {
+  const child = { customerId: 'ada', name: 'Ada', dob: '2014-05-01', residency };
   expect(assessPhone({ wallet: { ...WALLET, people: [INES, child] } }).level).toBe('ready');
 });
 
-test.for<[string, Partial<ReadinessInput>]>([
-  ['rules that are behind the server', { rules: 'outdated' }],
+test.for<[string, Record<string, unknown>]>([
+  ['rules that are behind the server', { publication: { packages: [] } }],
   ['a download with a newer map', { downloads: [{ ...REGION, missingBytes: 1000 }] }],
   ['an unfinished update', { downloads: [{ ...REGION, state: 'paused' }] }],
-  ['a check that is over 7 days old', { ordersConfirmedAt: '2026-09-01T20:00:00.000Z' }],
+  [
+    'a check that is over 7 days old',
+    { versions: { ...VERSIONS, serverTime: '2026-09-01T20:00:00.000Z' } },
+  ],
 ])('%s: outdated, not missing', ([, overrides]) => {
   expect(assessPhone(overrides).level).toBe('outdated');
 });
