@@ -65,7 +65,7 @@ export function createActiveAccount(
     api,
     signal,
   };
-  const wallet = createWalletStore(dependencies, storedUser);
+  const wallet = createWalletStore(dependencies);
   const harvests = createHarvestsStore(dependencies, wallet);
   const getOrders = createOnDemand(() => createOrdersStore(dependencies, wallet));
 

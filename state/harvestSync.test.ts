@@ -159,3 +159,12 @@ test('adding a lost person again resends their report and validation', async ({ 
   expect(await backend.db.select().from(harvests)).toMatchObject([{ id, customerId: child.id }]);
   expect(await backend.db.$count(validations)).toBe(1);
 });
+
+test('the wallet tells a person lost in a restore from a removed one', async ({ backend }) => {
+  const { app, child, ticket } = await loseChildInRestore(backend);
+
+  expect(app.wallet).toMatchObject({
+    formerPeople: [{ name: child.name, isRemoved: false }],
+    missingCredentials: [{ number: ticket.number }],
+  });
+});

@@ -44,7 +44,11 @@ export function createPeopleActions(
     linkRecord: (role, request) => changeRecords(LINK_PATHS[role].existing, request),
     startRecord: (role, request) => changeRecords(LINK_PATHS[role].new, request),
     correctRecord: (customerId, request) => changeRecords(`/people/${customerId}`, request),
-    removeRecord: (customerId) => changeRecords(`/people/${customerId}/remove`),
+    removeRecord: async (customerId) => {
+      await changeRecords(`/people/${customerId}/remove`);
+      // Only the account's other phones need the notice.
+      await getAccount().wallet.getState().dismissFormerPerson(customerId);
+    },
     fetchCarriers: () => requestCarriers('GET', '/carriers'),
     removeCarrier: (accountId) => requestCarriers('POST', `/carriers/${accountId}/remove`),
   };

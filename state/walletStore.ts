@@ -1,4 +1,4 @@
-import type { User } from '@ptarmigan/domain/accounts/user';
+import { listFormerPeople } from '@ptarmigan/domain/accounts/formerPeople';
 import {
   rawCredentialsResponseSchema,
   type WalletSnapshot,
@@ -33,17 +33,15 @@ export interface WalletState extends Wallet, AccountStoreLifecycle {
   syncFailure: Failure | null;
   dismissMissingCredentials: () => Promise<void>;
   dismissRevocations: () => Promise<void>;
+  dismissFormerPerson: (customerId: string) => Promise<void>;
 }
 
-type Notices = Pick<Wallet, 'missingCredentials' | 'newlyRevokedIds'>;
+type Notices = Pick<Wallet, 'missingCredentials' | 'newlyRevokedIds' | 'formerPeople'>;
 
 export type WalletStore = StoreApi<WalletState>;
 
-export function createWalletStore(
-  dependencies: AccountStoreDependencies,
-  storedUser: User | null,
-): WalletStore {
-  const { accountId, api, scheduler, signal } = dependencies;
+export function createWalletStore(dependencies: AccountStoreDependencies): WalletStore {
+  const { accountId, storedUser, api, scheduler, signal } = dependencies;
   const { records, files } = dependencies.services;
   let unsavedSnapshot: WalletSnapshot | null = null;
   let hasUnsavedDismissal = false;
@@ -67,16 +65,19 @@ export function createWalletStore(
       const credentials = body.credentials.map(addSignedFieldsCache);
       unsavedSnapshot = { ...body, credentials, serverTime };
       const wallet = convertToWallet(unsavedSnapshot);
+      const removedIds = body.removedCustomerIds;
+      const knownPeople = [...get().formerPeople, ...get().people];
+      const formerPeople = listFormerPeople(knownPeople, wallet.people, removedIds);
       const knownCredentials = [...get().missingCredentials, ...get().credentials];
-      const missingCredentials = listMissingCredentials(knownCredentials, wallet);
+      const missingCredentials = listMissingCredentials(knownCredentials, wallet, removedIds);
       const newlyRevokedIds = listNewlyRevokedIds(get(), wallet.credentials);
-      set({ ...wallet, missingCredentials, newlyRevokedIds, loadStatus: 'loaded' });
+      set({ ...wallet, missingCredentials, newlyRevokedIds, formerPeople, loadStatus: 'loaded' });
     }
 
     // This also runs after a failed request, so an earlier response can still be saved offline.
     async function saveWallet(): Promise<void> {
-      const { lastSync, missingCredentials, newlyRevokedIds } = get();
-      const notices: Notices = { missingCredentials, newlyRevokedIds };
+      const { lastSync, missingCredentials, newlyRevokedIds, formerPeople } = get();
+      const notices: Notices = { missingCredentials, newlyRevokedIds, formerPeople };
       const isDismissal = hasUnsavedDismissal;
       hasUnsavedDismissal = false;
       if (unsavedSnapshot) {
@@ -111,6 +112,7 @@ export function createWalletStore(
       unknownCredentials: [],
       missingCredentials: [],
       newlyRevokedIds: [],
+      formerPeople: [],
       damagedCount: 0,
       lastSync: null,
       loadStatus: 'loading',
@@ -120,6 +122,10 @@ export function createWalletStore(
       syncWithServer,
       dismissMissingCredentials: () => dismissNotices({ missingCredentials: [] }),
       dismissRevocations: () => dismissNotices({ newlyRevokedIds: [] }),
+      dismissFormerPerson: (customerId) =>
+        dismissNotices({
+          formerPeople: get().formerPeople.filter((person) => person.customerId !== customerId),
+        }),
       eraseFromStorage: async () => {
         // Requests are cancelled by now, so this only waits for a write that is in progress.
         await syncWithServer();

@@ -13,6 +13,7 @@ import { selectIsUnlinked } from '@/state/sessionStore';
 
 import { useOpenAuthScreen } from './authNavigation';
 import { BrandHeader } from './BrandHeader';
+import { FormerPeopleNotices } from './FormerPeopleNotices';
 import { LinkCustomer } from './LinkCustomer';
 
 interface AccountGateProps {
@@ -60,6 +61,7 @@ function LinkGate(props: AccountGateProps): ReactNode {
 
   return (
     <PromptScreen {...props}>
+      <FormerPeopleNotices />
       <LinkCustomer role="holder" />
     </PromptScreen>
   );

@@ -3,10 +3,15 @@ import type { ReactNode } from 'react';
 
 import { AgencyContact } from '@/components/account/AgencyContact';
 import { Banner } from '@/components/ui/Banner';
+import { usePeople } from '@/hooks/usePeople';
 import { useWallet } from '@/hooks/useWallet';
 
 export function MissingCredentialsNotice(): ReactNode {
-  const missingCredentials = useWallet((wallet) => wallet.missingCredentials);
+  const carriedIds = usePeople().map(({ customerId }) => customerId);
+  // The server may still have the credentials of a person who is not on the account.
+  const missingCredentials = useWallet((wallet) => wallet.missingCredentials).filter(
+    ({ customerId }) => carriedIds.includes(customerId),
+  );
   const dismissMissingCredentials = useWallet((wallet) => wallet.dismissMissingCredentials);
   if (missingCredentials.length === 0) return null;
 

@@ -2,6 +2,7 @@ import { formatDate } from '@ptarmigan/domain/dates/calendarDate';
 import { formatCount } from '@ptarmigan/domain/text/formatCount';
 import type { ReactNode } from 'react';
 
+import { FormerPeopleNotices } from '@/components/account/FormerPeopleNotices';
 import { SignInBanner } from '@/components/account/SignInBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useClock, useToday } from '@/hooks/useClock';
@@ -18,7 +19,7 @@ function useRetryAction(): { label: string; onPress: () => void } {
   return { label: isSyncing ? 'Checking' : 'Retry', onPress };
 }
 
-/** Revocations, and faults of the phone itself, shown above the credentials. */
+/** Revocations, removals, and faults of the phone itself, shown above the credentials. */
 export function WalletNotices(): ReactNode {
   const hasNewRevocation = useWallet((wallet) => wallet.newlyRevokedIds.length > 0);
   const damagedCount = useWallet((wallet) => wallet.damagedCount);
@@ -31,6 +32,7 @@ export function WalletNotices(): ReactNode {
   return (
     <>
       {hasNewRevocation && <RevocationNotice />}
+      <FormerPeopleNotices />
       {isPhoneClockWrong && (
         <Banner
           kind="warning"

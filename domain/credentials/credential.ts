@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { formerPersonSchema } from '../accounts/formerPeople';
 import { personSchema } from '../accounts/person';
 import { timestampSchema } from '../api';
 import { calendarDateSchema } from '../dates/calendarDate';
@@ -77,6 +78,8 @@ export const credentialsResponseSchema = v.object({
   issuer: v.string(),
   /** Everyone whom the account carries: its own record, then the others from the eldest. */
   people: v.array(personSchema),
+  /** The records that were taken off the account. */
+  removedCustomerIds: v.optional(v.array(v.string()), () => []),
   credentials: v.array(v.omit(credentialSchema, ['fetchedAt'])),
 });
 export type CredentialsResponse = v.InferOutput<typeof credentialsResponseSchema>;
@@ -103,5 +106,7 @@ export const walletSnapshotSchema = v.object({
   missingCredentials: v.optional(v.array(missingCredentialSchema)),
   /** Credentials that were revoked while on this phone, until the user dismisses the notice. */
   newlyRevokedIds: v.optional(v.array(v.string())),
+  /** People who have left the account, until the user dismisses the notice. */
+  formerPeople: v.optional(v.array(formerPersonSchema)),
 });
 export type WalletSnapshot = v.InferOutput<typeof walletSnapshotSchema>;

@@ -9,7 +9,7 @@ import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { getYear, type CalendarDate } from '@ptarmigan/domain/dates/calendarDate';
 import { sql } from 'drizzle-orm';
 
-import { selectCarriedIds } from '../accounts/access';
+import { selectCarriedIds, selectRemovedIds } from '../accounts/access';
 import { executeAuthenticated, principalSubquery, SESSION_SECURITY } from '../accounts/sessions';
 import { customers } from '../customers/tables';
 import type { ServerDependencies } from '../dependencies';
@@ -83,6 +83,7 @@ export function registerCredentialRoutes(
       accountId: principalSubquery.accountId,
       customerId: principalSubquery.customerId,
       people: PEOPLE_JSON,
+      removedCustomerIds: selectRemovedIds(sql`principal.account_id`),
       rows: WALLET_ROWS_JSON,
     })
     .from(principalSubquery)
@@ -99,17 +100,15 @@ export function registerCredentialRoutes(
     },
     async (request): Promise<CredentialsResponse> => {
       const now = clock.getTime();
-      const { accountId, customerId, people, rows } = await executeAuthenticated(
-        walletQuery,
-        request,
-        now,
-      );
+      const { accountId, customerId, people, removedCustomerIds, rows } =
+        await executeAuthenticated(walletQuery, request, now);
       const today = getAlaskaDate(now);
       return {
         userId: accountId,
         customerId,
         issuer: agencyName,
         people,
+        removedCustomerIds,
         credentials: rows.map((row) => serializeCredential(row, accountId, today)),
       };
     },

@@ -1,3 +1,4 @@
+import type { FormerPerson } from '@ptarmigan/domain/accounts/formerPeople';
 import { personSchema, type Person } from '@ptarmigan/domain/accounts/person';
 import type { User } from '@ptarmigan/domain/accounts/user';
 import { timestampSchema } from '@ptarmigan/domain/api';
@@ -40,6 +41,7 @@ const lastSyncSchema = v.object({
   people: walletSnapshotSchema.entries.people,
   missingCredentials: walletSnapshotSchema.entries.missingCredentials,
   newlyRevokedIds: walletSnapshotSchema.entries.newlyRevokedIds,
+  formerPeople: walletSnapshotSchema.entries.formerPeople,
 });
 type LastSync = v.InferOutput<typeof lastSyncSchema>;
 
@@ -53,6 +55,8 @@ export interface Wallet {
   missingCredentials: MissingCredential[];
   /** Those whose revocation the user has not yet dismissed. */
   newlyRevokedIds: string[];
+  /** Those who have left the account, and whose notice the user has not yet dismissed. */
+  formerPeople: FormerPerson[];
   /** How many credentials are corrupt or missing in storage. */
   damagedCount: number;
   /** Null if the wallet has never been fetched on this phone. */
@@ -113,6 +117,7 @@ function buildWallet(
     unknownCredentials: unknownItems,
     missingCredentials: lastSync?.missingCredentials ?? [],
     newlyRevokedIds: lastSync?.newlyRevokedIds ?? [],
+    formerPeople: lastSync?.formerPeople ?? [],
     damagedCount: expectedCount - credentials.length,
     lastSync,
   };
@@ -127,6 +132,7 @@ function getLastSync(snapshot: WalletSnapshot): LastSync {
     people,
     missingCredentials,
     newlyRevokedIds: snapshot.newlyRevokedIds,
+    formerPeople: snapshot.formerPeople,
     credentialCount: credentials.length,
   };
 }
