@@ -17,6 +17,7 @@ import type { Importer } from '../imports/importer';
 import { readCsvBatches, type CsvLayout } from '../imports/readCsv';
 import { createStagedChanges } from '../imports/stagedChanges';
 import { countChange, createSummary } from '../imports/summary';
+import { parseRestoreData } from './restoreData';
 import {
   saveImportedCredentials,
   type CredentialChange,
@@ -34,7 +35,7 @@ const LAYOUT: CsvLayout = {
     'valid_to',
     'issue_date',
   ],
-  optionalColumns: ['paper'],
+  optionalColumns: ['paper', 'restore_data'],
   dateColumns: ['valid_from', 'valid_to', 'issue_date'],
   aliases: { licence_number: 'number', license_number: 'number' },
 };
@@ -185,7 +186,8 @@ export const credentialsImporter: Importer = {
 
         const keepsCode = hasSameSignedFields(stored, fields);
         if (stored && !keepsCode && (stored.validTo ?? today) >= today) summary.withdrawn += 1;
-        changes.push({ fields, keepsCode });
+        const restoreData = stored ? undefined : parseRestoreData(row, fields.number);
+        changes.push({ fields, keepsCode, restoreData });
       }
       await assertUnique(keysByRow);
       await stagedChanges.addChanges(changes);

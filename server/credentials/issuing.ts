@@ -8,6 +8,7 @@ import { v7 as generateOrderedUuid } from 'uuid';
 import { customers, type Customer } from '../customers/tables';
 import { matchAny, upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
+import type { RestoreData } from './restoreData';
 import { credentials, UNUSED_CREDENTIAL, withdrawnSerials, type CredentialRow } from './tables';
 
 export type Holder = Pick<Customer, 'id' | 'name' | 'dob' | 'residency'>;
@@ -45,6 +46,7 @@ export function buildCredential(
   details: CredentialDetails,
   holder: Holder,
   signer: Signer,
+  restoreData?: RestoreData,
 ): Promise<CredentialRow> {
   const identity = {
     // Random ids would make a large import write to every page of the primary key's index.
@@ -52,7 +54,8 @@ export function buildCredential(
     customerId: holder.id,
     normalizedNumber: normalizeIdentifier(details.number),
   };
-  return signCredential({ ...details, ...identity, ...UNUSED_CREDENTIAL }, holder, signer);
+  const credential = { ...details, ...identity, ...UNUSED_CREDENTIAL, ...restoreData };
+  return signCredential(credential, holder, signer, restoreData?.serial);
 }
 
 export async function issueCredential(

@@ -4,9 +4,10 @@ import type { CsvExport } from '../admin/exportCommand';
 import { customers } from '../customers/tables';
 import type { Transaction } from '../database/connection';
 import { orders } from '../orders/tables';
+import { RESTORE_DATA_SQL } from './restoreData';
 import { credentials } from './tables';
 
-// The first seven columns are those of `import credentials`.
+// The first seven columns and the last are those of `import credentials`.
 const COLUMNS = {
   customer_number: customers.number,
   number: credentials.number,
@@ -23,6 +24,7 @@ const COLUMNS = {
   price: sql`round((${orders.items} -> (item_number::integer - 1) ->> 'price')::numeric / 100, 2)`,
   order_id: orders.id,
   payment_reference: orders.paymentRef,
+  restore_data: RESTORE_DATA_SQL,
 };
 
 async function* readSales(transaction: Transaction): AsyncGenerator<object> {

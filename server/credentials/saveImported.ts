@@ -6,6 +6,7 @@ import { customers } from '../customers/tables';
 import { matchAny, upsertRows } from '../database/bulk';
 import type { Transaction } from '../database/connection';
 import { buildCredential, withdrawSerials, type CredentialDetails } from './issuing';
+import type { RestoreData } from './restoreData';
 import { credentials, type CredentialRow } from './tables';
 
 /** The part of a credential that an import decides. */
@@ -15,6 +16,7 @@ export interface CredentialChange {
   fields: ImportedFields;
   /** Only fields outside the signed code have changed, so the code on phones stays valid. */
   keepsCode: boolean;
+  restoreData?: RestoreData;
 }
 
 async function signChanges(
@@ -32,10 +34,10 @@ async function signChanges(
     .for('key share');
   const holdersById = new Map(holders.map((holder) => [holder.id, holder]));
   return Promise.all(
-    changes.map(({ fields }) => {
+    changes.map(({ fields, restoreData }) => {
       const holder = holdersById.get(fields.customerId);
       assert(holder, `Customer ${fields.customerId} does not exist.`);
-      return buildCredential({ ...fields, signature: null }, holder, signer);
+      return buildCredential({ ...fields, signature: null }, holder, signer, restoreData);
     }),
   );
 }
