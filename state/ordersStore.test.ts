@@ -1,5 +1,7 @@
 import { createCartItem } from '@ptarmigan/domain/store/order';
 import { products } from '@ptarmigan/server/catalogue/tables';
+import { customers } from '@ptarmigan/server/customers/tables';
+import { PAYMENT_TIMEOUT_MS, sweepOrders } from '@ptarmigan/server/orders/sweepOrders';
 import { orders as ordersTable } from '@ptarmigan/server/orders/tables';
 import { eq } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
@@ -256,6 +258,24 @@ describe('an order', () => {
     expect(getState().unfinishedOrders).toEqual([]);
   });
 
+  test('that timed out while the app was closed is listed with its items', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    await addProducts(orders, customerId, 'RES-FISH');
+    await orderCart(orders);
+    backend.clock.advanceTime(PAYMENT_TIMEOUT_MS);
+    await sweepOrders(backend.dependencies);
+
+    const account = await relaunchAndSync(phone);
+
+    expect(account.orders.getState().unfinishedOrders).toMatchObject([
+      { status: 'cancelled', items: [{ id: 'RES-FISH' }] },
+    ]);
+  });
+
   test('that has closed costs a later sync no request', async ({
     backend,
     phone,
@@ -347,6 +367,31 @@ describe('after a lost reply', () => {
       expect(await listStoredOrders(backend, customerId)).toMatchObject([{ id }]);
     },
   );
+
+  test('a retry puts a permanent licence in the wallet', async ({
+    backend,
+    phone,
+    orders,
+    customerId,
+  }) => {
+    const permanentId = 'P-730114';
+    await backend.db
+      .update(customers)
+      .set({ permanentId, permanentType: 'veteran', permanentIssueDate: '2020-03-04' })
+      .where(eq(customers.id, customerId));
+    const cart = {
+      ...buildCart(orders, customerId, 'PERM-VETERAN'),
+      declaration: { ...DECLARATION, permanentId },
+    };
+    const account = await relaunchAndSync(phone);
+    await loseReply(backend, () => orderCart(account.orders, cart));
+
+    await orderCart(account.orders, cart);
+
+    await expect
+      .poll(() => account.wallet.getState().credentials, { timeout: 30_000 })
+      .toMatchObject([{ number: permanentId }]);
+  });
 
   test('another product gets its own order', async ({ backend, buyer, orders, customerId }) => {
     await createCredential(backend, buyer.customer, { kind: 'hunting' });
