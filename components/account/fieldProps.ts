@@ -12,6 +12,7 @@ export const BIRTH_DATE_FIELD: TextFieldProps = {
 export const CODE_FIELD: TextFieldProps = {
   label: 'Code',
   placeholder: 'XXXX-XXXX-XXXX',
+  hint: 'Dashes and capitals are optional.',
   autoComplete: 'one-time-code',
   autoCapitalize: 'characters',
   autoCorrect: false,

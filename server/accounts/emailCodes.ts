@@ -7,7 +7,7 @@ import type { Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { generateReferenceNumber } from '../referenceNumber';
+import { generateReferenceNumber, replaceLookAlikes } from '../referenceNumber';
 import { CODE_LIFETIME_MINUTES, type MailContent } from './messages';
 import { computeMac } from './secrets';
 import { emailCodes } from './tables';
@@ -31,7 +31,8 @@ export function createCodeError(
 }
 
 function hashCode(signingSecret: string, purpose: string, code: string): string {
-  return computeMac(signingSecret, 'email-code', purpose, normalizeIdentifier(code));
+  const normalizedCode = replaceLookAlikes(normalizeIdentifier(code));
+  return computeMac(signingSecret, 'email-code', purpose, normalizedCode);
 }
 
 /** Mails a new code. Earlier codes keep working, and a mail that fails leaves no trace. */
@@ -72,7 +73,7 @@ export async function sendCode(
 
 /**
  * Finds an unexpired code, used or not. Guesses are not counted, because a stranger could use up a
- * count; the code's 57 bits protect it instead.
+ * count; the code's 55 bits protect it instead.
  */
 export async function findCode(
   { db, clock, signingSecret }: ServerDependencies,

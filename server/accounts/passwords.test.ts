@@ -7,6 +7,7 @@ import { createAccount } from '@/test/support/factories';
 import { test } from '@/test/support/sharedBackendTest';
 import type { TestBackend } from '@/test/support/testBackend';
 
+import * as referenceNumber from '../referenceNumber';
 import { emailCodes } from './tables';
 import { findAccount } from './users';
 
@@ -51,6 +52,13 @@ test('a code works in lower case and with spaces for its dashes', async ({ backe
   const { code } = await requestCode(backend, 'register', email);
   const typedCode = code!.toLowerCase().replaceAll('-', ' ');
   expect((await confirmCode(backend, 'register', email, typedCode)).statusCode).toBe(200);
+});
+
+test('a code works with the letters that resemble its characters', async ({ backend }) => {
+  vi.spyOn(referenceNumber, 'generateReferenceNumber').mockReturnValueOnce('2568-VCDF-HJKM');
+  const email = generateEmail();
+  await requestCode(backend, 'register', email);
+  expect((await confirmCode(backend, 'register', email, 'ZsGB-UCDF-HJKM')).statusCode).toBe(200);
 });
 
 test('the database does not hold the code', async ({ backend }) => {
