@@ -22,7 +22,9 @@ const ATTEMPT_LIMITS = {
   linkByAccount: { maxAttempts: 5, windowMinutes: 60 },
   linkByNumberAndAccount: { maxAttempts: 5, windowMinutes: 24 * 60 },
   linkByNumber: { maxAttempts: 10, windowMinutes: 24 * 60 },
+  // The refusal of a duplicate record confirms a birth date, so each attempt is also a guess.
   newRecordsByAccount: { maxAttempts: 30, windowMinutes: 24 * 60 },
+  newRecordsByClient: { maxAttempts: 300, windowMinutes: 60 },
   // Harvest reports and validations together. Eight people back from ten days send fewer.
   reportsByAccount: { maxAttempts: 1000, windowMinutes: 24 * 60 },
   ordersByAccount: { maxAttempts: 100, windowMinutes: 24 * 60 },

@@ -78,7 +78,7 @@ function registerLinkRoutes(
     },
     (request) =>
       answerLinkRequest(request, ({ accountId }) =>
-        startRecord(dependencies, accountId, role, request.body),
+        startRecord(dependencies, { accountId, clientAddress: request.ip }, role, request.body),
       ),
   );
 }
@@ -102,7 +102,8 @@ export function registerPeopleRoutes(server: ApiServer, dependencies: ServerDepe
     async (request) => {
       const principal = await authenticateRequest(request);
       const customerId = await requireCarriedCustomer(db, principal, request.params.customerId);
-      await correctRecord(dependencies, principal.accountId, customerId, request.body);
+      const requester = { accountId: principal.accountId, clientAddress: request.ip };
+      await correctRecord(dependencies, requester, customerId, request.body);
       return { user: await loadUser(db, principal.accountId) };
     },
   );

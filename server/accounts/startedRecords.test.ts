@@ -14,6 +14,7 @@ import { test } from '@/test/support/sharedBackendTest';
 import type { TestBackend } from '@/test/support/testBackend';
 
 import { customers } from '../customers/tables';
+import { recordAttempt, type AttemptCounter } from './attemptLimits';
 
 // Each test has its own birth date, so that its records do not duplicate another test's.
 let dob = '1980-01-01';
@@ -29,6 +30,10 @@ function postDetails(backend: TestBackend, path: string, token: string, details:
 async function startOwnRecord(backend: TestBackend, details: object) {
   const { token } = await createUnlinkedAccount(backend);
   return { token, ...(await postDetails(backend, '/auth/customer', token, details)).json() };
+}
+
+function recordAttempts({ dependencies }: TestBackend, counter: AttemptCounter, count: number) {
+  return Promise.all(Array.from({ length: count }, () => recordAttempt(dependencies, ...counter)));
 }
 
 test('a new record is linked with tidied details', async ({ backend }) => {
@@ -62,6 +67,31 @@ test('a twin goes on after the warning', async ({ backend }) => {
   await createCustomer(backend, { dob });
   const { user } = await startOwnRecord(backend, { dob, isDifferentPerson: true });
   expect(user.name).toBe('Eva Sorensen');
+});
+
+test("an account's 31st attempt in a day does not confirm a birth date", async ({ backend }) => {
+  await createCustomer(backend, { dob });
+  const { id, token } = await createUnlinkedAccount(backend);
+  await recordAttempts(backend, ['newRecordsByAccount', id], 30);
+
+  expect((await postDetails(backend, '/auth/customer', token, { dob })).statusCode).toBe(429);
+});
+
+test('a new account gives a client address no more than its 300 attempts', async ({ backend }) => {
+  const { name, residency } = await createCustomer(backend, { dob });
+  const { token } = await createUnlinkedAccount(backend);
+  const remoteAddress = '192.0.2.1';
+  await recordAttempts(backend, ['newRecordsByClient', remoteAddress], 300);
+
+  const response = await backend.apiServer.inject({
+    method: 'POST',
+    url: '/auth/customer',
+    headers: { authorization: `Bearer ${token}` },
+    body: { name, dob, residency },
+    remoteAddress,
+  });
+
+  expect(response.statusCode).toBe(429);
 });
 
 test('a birth date in the future is refused', async ({ backend }) => {

@@ -21,6 +21,11 @@ import { recordAttempt } from './attemptLimits';
 import { findHolder, grantAccess, listCarriers, revokeAccess } from './carriers';
 import type { Principal } from './sessions';
 
+interface Requester {
+  accountId: string;
+  clientAddress: string;
+}
+
 function createInUseError({ agencyName }: ServerDependencies): HttpError {
   const message = `This record has a licence, an open order, a report or another account, so only ${agencyName} can change it.`;
   return new HttpError(409, 'record_in_use', message);
@@ -29,7 +34,7 @@ function createInUseError({ agencyName }: ServerDependencies): HttpError {
 /** Runs `saveRecord` in a transaction that no other record with this birth date can enter. */
 async function saveDetails(
   dependencies: ServerDependencies,
-  accountId: string,
+  { accountId, clientAddress }: Requester,
   { dob }: NewCustomerRequest,
   saveRecord: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
@@ -38,6 +43,7 @@ async function saveDetails(
     throw new HttpError(422, 'invalid_birth_date', message, { fields: { dob: message } });
   }
   await recordAttempt(dependencies, 'newRecordsByAccount', accountId);
+  await recordAttempt(dependencies, 'newRecordsByClient', clientAddress);
   await dependencies.db.transaction(async (transaction) => {
     await acquireLock(transaction, `new-customer:${dob}`);
     await saveRecord(transaction);
@@ -84,12 +90,13 @@ async function isEmptyRecord(transaction: Transaction, customerId: string): Prom
 
 export function startRecord(
   dependencies: ServerDependencies,
-  accountId: string,
+  requester: Requester,
   role: AccessRole,
   request: NewCustomerRequest,
 ): Promise<void> {
+  const { accountId } = requester;
   const { name, dob, residency } = request;
-  return saveDetails(dependencies, accountId, request, async (transaction) => {
+  return saveDetails(dependencies, requester, request, async (transaction) => {
     const isRepeat = and(
       inArray(customers.id, selectCarriedIds(accountId)),
       eq(customers.name, name),
@@ -114,12 +121,12 @@ export function startRecord(
 /** Replaces the details of an empty record, which the account must carry. */
 export function correctRecord(
   dependencies: ServerDependencies,
-  accountId: string,
+  requester: Requester,
   customerId: string,
   request: NewCustomerRequest,
 ): Promise<void> {
   const { name, dob, residency } = request;
-  return saveDetails(dependencies, accountId, request, async (transaction) => {
+  return saveDetails(dependencies, requester, request, async (transaction) => {
     if (!(await isEmptyRecord(transaction, customerId))) throw createInUseError(dependencies);
     await assertNoDuplicate(dependencies, transaction, customerId, request);
     await transaction
