@@ -63,6 +63,6 @@ export interface MapViewProps {
   onDrag: () => void;
   /** Called when a movement ends. */
   onCameraChange: (camera: MapCamera) => void;
-  /** Longitudes are from -180 to 180. A press on a symbol may report the symbol's coordinate. */
+  /** Longitudes are from -180 to 180. A press on a symbol reports the symbol's coordinate. */
   onPress: (coordinate: Coordinate) => void;
 }

@@ -102,7 +102,6 @@ export function PhoneMapView(props: MapViewProps): ReactNode {
       onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
         reportCamera({ center: convertFromLngLat(center), zoom: zoom + ZOOM_OFFSET })
       }
-      // A press on a marker bubbles to here, with the coordinate that was pressed.
       onPress={({ nativeEvent }) => onPress(convertFromLngLat(nativeEvent.lngLat))}
     >
       <Camera
@@ -119,8 +118,17 @@ export function PhoneMapView(props: MapViewProps): ReactNode {
       {props.lineLayers.map((layer) => (
         <LineLayer key={layer.id} {...layer} />
       ))}
-      {props.symbols.map(({ id, coordinate, zIndex, content }) => (
-        <Marker key={id} lngLat={[coordinate.lon, coordinate.lat]} style={{ zIndex }}>
+      {props.symbols.map(({ id, coordinate: { lat, lon }, zIndex, content }) => (
+        <Marker
+          key={id}
+          lngLat={[lon, lat]}
+          style={{ zIndex }}
+          onPress={(event) => {
+            // The map would report the ground under the finger, which can be in another unit.
+            event.stopPropagation();
+            onPress({ lat, lon });
+          }}
+        >
           {content}
         </Marker>
       ))}

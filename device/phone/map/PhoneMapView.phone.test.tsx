@@ -238,6 +238,17 @@ if (Platform.OS === 'android') {
     expect(onDrag).not.toHaveBeenCalled();
   });
 
+  test('a press on the edge of a label reports only the label’s coordinate', () => {
+    const symbols = [{ id: 'area/12', coordinate: TOK, zIndex: 1, content: <View /> }];
+    const { onPress } = renderMap({ symbols });
+    const event = { nativeEvent: { lngLat: [-144, 63.5] }, stopPropagation: jest.fn() };
+
+    listProps('Marker')[0].onPress(event);
+
+    expect(onPress).toHaveBeenCalledWith(TOK);
+    expect(event.stopPropagation).toHaveBeenCalled();
+  });
+
   test('a press beyond 180° reports a wrapped longitude', () => {
     const { onPress } = renderMap();
     fireMapEvent(['onPress', { nativeEvent: { lngLat: [-187, 53] } }]);
