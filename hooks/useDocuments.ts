@@ -3,6 +3,7 @@ import type { DocumentValues, HeldDocument, Outlines } from '@ptarmigan/domain/d
 import type { Place, RegSection } from '@ptarmigan/domain/regulations/regulation';
 import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { usePackages } from './usePackages';
 
@@ -16,6 +17,15 @@ export function useDocument<Name extends DocumentName>(
 
 export function useOutlines(): HeldDocument<Outlines> {
   return useDocument('outlines');
+}
+
+/** The leaves that `useOutlines` draws in the wrong place. */
+export function useMovedLeafIds(): string[] {
+  return usePackages(
+    useShallow(({ publication, documents }) =>
+      publication && documents.outlines.status === 'outdated' ? publication.movedLeafIds : [],
+    ),
+  );
 }
 
 export function useSections(): HeldDocument<RegSection[]> {

@@ -4,12 +4,13 @@ import {
   listMovedLeafIds,
   type DocumentName,
 } from '@ptarmigan/domain/downloads/publication';
+import type { AreaLookupResult } from '@ptarmigan/domain/geo/areaResolution';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '@/services/concurrency';
 import { classifyFailure, type Failure } from '@/services/failure';
-import { lookUpArea, type AreaLookupResult } from '@/services/location/areaLookup';
+import { lookUpArea } from '@/services/location/areaLookup';
 import { convertFormat1Packages, moveFormat1Tiles } from '@/services/packages/format1Upgrade';
 import {
   readManifest,

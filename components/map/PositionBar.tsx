@@ -1,7 +1,10 @@
 import { formatCoordinate } from '@ptarmigan/domain/geo/formatCoordinate';
-import { METERS_PER_MILE } from '@ptarmigan/domain/geo/formatDistance';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
-import { findNearestPlace, getLabelledPlaces } from '@ptarmigan/domain/map/labelledPlaces';
+import {
+  getLabelledPlaces,
+  listNearbyPlaces,
+  PLACE_RANGE_METERS,
+} from '@ptarmigan/domain/map/labelledPlaces';
 import { determinePositionStatus, listAreaIdsInRange } from '@ptarmigan/domain/map/positionStatus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
-import { useOutlines, usePlaces, useSpecialAreas } from '@/hooks/useDocuments';
+import { useMovedLeafIds, useOutlines, usePlaces, useSpecialAreas } from '@/hooks/useDocuments';
 import { useExactBoundaries } from '@/hooks/useExactBoundaries';
 import { useLocationAccess } from '@/hooks/useLocation';
 
@@ -19,7 +22,6 @@ import { MAX_TEXT_SCALE } from './MapFooter';
 import { describeNearbySpecialArea, describeNearestPlace, describePosition } from './positionText';
 
 const COORDINATE_DECIMAL_COUNT = 4;
-const PLACE_RANGE_METERS = 10 * METERS_PER_MILE;
 /** That of two lines, so that the first fix does not resize the map. */
 const MIN_HEIGHT = 50;
 
@@ -36,10 +38,11 @@ function PositionSummary({
   const specialAreas = useSpecialAreas();
   const places = getLabelledPlaces(usePlaces().value);
   const exactAreas = useExactBoundaries(listAreaIdsInRange(position, outlines));
-  const status = determinePositionStatus(position, outlines, exactAreas, specialAreas.value);
-  const nearestPlace = findNearestPlace(places, position, PLACE_RANGE_METERS);
+  const boundaries = { outlines, exactAreas, movedLeafIds: useMovedLeafIds() };
+  const status = determinePositionStatus(position, boundaries, specialAreas.value);
+  const [nearestPlace] = listNearbyPlaces(places, position, PLACE_RANGE_METERS);
 
-  const isUncertain = status.resolution.status === 'uncertain';
+  const isUncertain = ['uncertain', 'unavailable'].includes(status.resolution.status);
   const summary = describePosition(status, position);
   const coordinate = formatCoordinate(position, COORDINATE_DECIMAL_COUNT);
   const location = nearestPlace

@@ -31,6 +31,7 @@ const PLACE_COLORS: Record<PlaceLabelKind, ColorName> = {
   landform: 'mapLandform',
 };
 
+const LEFT_ARROW_BEARING_DEGREES = 270;
 const PLACE_MARK_SIZE = 7;
 /** At this offset, a name touches its mark. */
 const MIN_NAME_OFFSET = (PLACE_MARK_SIZE + LINE_HEIGHT_POINTS) / 2;
@@ -99,8 +100,26 @@ const SpecialAreaLabel = memo(function SpecialAreaLabel({
   );
 });
 
+function PointerLabel({
+  text,
+  bearingDegrees = 0,
+}: Pick<MapLabel, 'text' | 'bearingDegrees'>): ReactNode {
+  return (
+    <View style={styles.pointer}>
+      <View
+        style={{ transform: [{ rotate: `${bearingDegrees - LEFT_ARROW_BEARING_DEGREES}deg` }] }}
+      >
+        <Icon name="arrow-left" size={LINE_HEIGHT_POINTS} color="lightText" />
+      </View>
+      <Text variant="tabLabel" color="lightText" allowFontScaling={false} numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function createLabelSymbol(
-  { id, kind, text, coordinate, nameOffset }: MapLabel,
+  { id, kind, text, coordinate, nameOffset, bearingDegrees }: MapLabel,
   selectedIds: string[],
   downloadedIds: string[],
 ): MapSymbol {
@@ -111,6 +130,8 @@ export function createLabelSymbol(
         return (
           <AreaLabel text={text} emphasis={downloadedIds.includes(text) ? 'downloaded' : 'plain'} />
         );
+      case 'pointer':
+        return <PointerLabel text={text} bearingDegrees={bearingDegrees} />;
       case 'closed':
       case 'restricted':
       case 'info':
@@ -119,7 +140,8 @@ export function createLabelSymbol(
         return <PlaceLabel kind={kind} text={text} nameOffset={nameOffset} />;
     }
   }
-  return { id, coordinate, zIndex: 1, content: renderContent() };
+  // An iOS marker never shrinks, so a label whose name moves needs a new marker to stay centred.
+  return { id: `${id}/${nameOffset}`, coordinate, zIndex: 1, content: renderContent() };
 }
 
 const styles = StyleSheet.create({
@@ -128,6 +150,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     borderWidth: 1,
     borderColor: colors.mapBoundary,
+  },
+  pointer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.lightPage,
   },
   specialArea: { alignItems: 'center', maxWidth: MAX_LABEL_WIDTH_POINTS },
   place: { alignItems: 'center' },

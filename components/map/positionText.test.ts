@@ -1,5 +1,5 @@
 import { computeBoundingBox } from '@ptarmigan/domain/geo/boundingBox';
-import { findNearestPlace, getLabelledPlaces } from '@ptarmigan/domain/map/labelledPlaces';
+import { getLabelledPlaces, listNearbyPlaces } from '@ptarmigan/domain/map/labelledPlaces';
 import { determinePositionStatus } from '@ptarmigan/domain/map/positionStatus';
 import { expect, test } from 'vitest';
 
@@ -21,6 +21,7 @@ function createNeighbours(borderLat: number) {
 const EXACT_AREAS = createNeighbours(65);
 /** The outlines' border is 300 m north of the exact one. */
 const OUTLINES = { areas: createNeighbours(65.0027), outlineErrorMeters: 500 };
+const BOUNDARIES = { outlines: OUTLINES, exactAreas: [], movedLeafIds: [] };
 const { geometry } = EXACT_AREAS[0]!;
 const PARK = createSpecialArea({
   name: 'Birch Park',
@@ -52,15 +53,39 @@ test.each([
   (northMeters, accuracyMeters, heldIds, expectedText) => {
     const fix = createFix(northMeters, accuracyMeters);
     const exactAreas = EXACT_AREAS.filter(({ id }) => heldIds.includes(id));
-    const status = determinePositionStatus(fix, OUTLINES, exactAreas, []);
+    const status = determinePositionStatus(fix, { ...BOUNDARIES, exactAreas }, []);
     expect(normalizeSpaces(describePosition(status, fix))).toBe(expectedText);
   },
 );
 
+test.each([
+  ['', 'Cannot tell which unit · GPS ±5 yd'],
+  ['20B', 'Cannot tell which unit · GPS ±5 yd'],
+  ['20B 20F', 'In 20F · GPS ±5 yd'],
+])(
+  'in a part of 20B that has moved to 20F, holding "%s", it reads "%s"',
+  (heldIds, expectedText) => {
+    const fix = createFix(20_000, 5);
+    const exactAreas = createNeighbours(65.5).filter(({ id }) => heldIds.includes(id));
+    const boundaries = { outlines: OUTLINES, exactAreas, movedLeafIds: ['20B', '20F'] };
+    const status = determinePositionStatus(fix, boundaries, []);
+    expect(normalizeSpaces(describePosition(status, fix))).toBe(expectedText);
+  },
+);
+
+test('no range is given to an outdated outline', () => {
+  const exactAreas = createNeighbours(64.5).filter(({ id }) => id === '20B');
+  const boundaries = { outlines: OUTLINES, exactAreas, movedLeafIds: ['20B', '20F'] };
+  expect(determinePositionStatus(createFix(3500, 5), boundaries, [])).toMatchObject({
+    resolution: { area: { id: '20B' } },
+    neighbour: null,
+  });
+});
+
 test('a unit without subunits is named with the word "Unit"', () => {
   const fix = createFix(-20_000, 5);
   const outlines = { ...OUTLINES, areas: [createLeafArea('8', geometry.coordinates)] };
-  const status = determinePositionStatus(fix, outlines, [], []);
+  const status = determinePositionStatus(fix, { ...BOUNDARIES, outlines }, []);
   expect(normalizeSpaces(describePosition(status, fix))).toBe('In Unit 8 · GPS ±5 yd');
 });
 
@@ -71,12 +96,7 @@ test.each([
   [395, ['430 yd from Birch Park · Closed to hunting']],
   [2000, []],
 ])('%d m north of a closed area, ±10 m, reads %j', (northMeters, expectedTexts) => {
-  const { specialAreas } = determinePositionStatus(
-    createFix(northMeters, 10),
-    OUTLINES,
-    [],
-    [PARK],
-  );
+  const { specialAreas } = determinePositionStatus(createFix(northMeters, 10), BOUNDARIES, [PARK]);
   expect(specialAreas.map(describeNearbySpecialArea).map(normalizeSpaces)).toEqual(expectedTexts);
 });
 
@@ -90,6 +110,6 @@ test.each([
     { ...place, name: 'Far Lake', kind: 'lake', lat: 65.1 },
     { ...place, name: 'Ryan, Mount', kind: 'summit', lat: 65 },
   ]);
-  const nearestPlace = findNearestPlace(places, coordinate, 16_000)!;
+  const [nearestPlace] = listNearbyPlaces(places, coordinate, 16_000);
   expect(normalizeSpaces(describeNearestPlace(nearestPlace))).toBe(expectedText);
 });

@@ -1,7 +1,7 @@
 import type { AreaSummary, UncertainResolution } from '@ptarmigan/domain/geo/areaResolution';
 import { formatRange } from '@ptarmigan/domain/geo/formatDistance';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
-import type { NearestPlace } from '@ptarmigan/domain/map/labelledPlaces';
+import type { NearbyPlace } from '@ptarmigan/domain/map/labelledPlaces';
 import type { NearbySpecialArea, PositionStatus } from '@ptarmigan/domain/map/positionStatus';
 import { formatPlaceName } from '@ptarmigan/domain/search/placeNames';
 
@@ -30,6 +30,7 @@ function describeUncertainty({ reason, candidates }: UncertainResolution): strin
 }
 
 function describeArea({ resolution, neighbour }: PositionStatus): string[] {
+  if (resolution.status === 'unavailable') return ['Cannot tell which unit'];
   if (resolution.status === 'outside') return ['Not in a hunting unit'];
   if (resolution.status === 'uncertain') return describeUncertainty(resolution);
   if (!neighbour) return [`In ${formatAreaId(resolution.area)}`];
@@ -58,7 +59,7 @@ export function describeNearestPlace({
   place,
   distanceMeters,
   bearingDegrees,
-}: NearestPlace): string {
+}: NearbyPlace): string {
   const direction = COMPASS_POINTS.at(Math.round((bearingDegrees * COMPASS_POINTS.length) / 360));
   return `${formatRange(distanceMeters)} ${direction} of ${formatPlaceName(place.name)}`;
 }

@@ -28,10 +28,20 @@ export interface UncertainResolution {
 export type AreaResolution =
   { status: 'found'; area: AreaSummary } | UncertainResolution | { status: 'outside' };
 
+/** "unavailable" means that the current boundaries at the fix are not on the phone. */
+export type AreaLookupResult = AreaResolution | { status: 'unavailable' };
+
 /** Outlines, or exact boundaries with an error of 0. */
 export interface BoundarySet {
   areas: LeafArea[];
   outlineErrorMeters: number;
+}
+
+export interface HeldBoundaries {
+  outlines: BoundarySet;
+  exactAreas: LeafArea[];
+  /** The leaves whose boundaries have moved since `outlines` were drawn. */
+  movedLeafIds: string[];
 }
 
 // An index lives only as long as the package that it was built from.
@@ -106,4 +116,19 @@ export function resolveFix(
     exactAreas.every(({ id }) => id !== area.id),
   );
   return resolveArea(fix, [...exactCandidates, ...outlineCandidates]);
+}
+
+/** Like `resolveFix`, but it gives no answer that depends on an outdated or missing outline. */
+export function resolveCurrentFix(
+  fix: LocationFix,
+  { outlines, exactAreas, movedLeafIds }: HeldBoundaries,
+): AreaLookupResult {
+  const resolution = resolveFix(fix, outlines, exactAreas);
+  // A leaf that has moved or been divided may have left the fix to one that these outlines lack.
+  const mayLackLeaf =
+    resolution.status === 'outside' && (movedLeafIds.length > 0 || outlines.areas.length === 0);
+  const usesOutdatedOutline = findAreaCandidates(fix, outlines).some(
+    ({ area }) => movedLeafIds.includes(area.id) && exactAreas.every(({ id }) => id !== area.id),
+  );
+  return mayLackLeaf || usesOutdatedOutline ? { status: 'unavailable' } : resolution;
 }

@@ -9,11 +9,13 @@ export const LINE_HEIGHT_POINTS = 14;
 
 export interface MapLabel {
   id: string;
-  kind: 'area' | PlaceLabelKind | SpecialArea['effect'];
+  kind: 'area' | 'pointer' | PlaceLabelKind | SpecialArea['effect'];
   text: string;
   coordinate: Coordinate;
   /** From a place's mark down to the centre of its name, in points, if the name has been moved. */
   nameOffset?: number;
+  /** A pointer's direction, clockwise from north. */
+  bearingDegrees?: number;
 }
 
 /** In points from the viewport's top left corner. */
@@ -63,6 +65,7 @@ export const LABEL_METRICS: Record<MapLabel['kind'], LabelMetrics> = {
     offsetY: 0,
     gap: 9,
   },
+  pointer: { ...FEATURE_METRICS, extraWidth: 26, extraHeight: 4, offsetY: 0, gap: 4 },
   community: PLACE_METRICS,
   peak: FEATURE_METRICS,
   water: FEATURE_METRICS,
@@ -86,4 +89,11 @@ export function computeLabelBox(label: MapLabel, { x, y }: ScreenPoint): ScreenB
   const height = label.nameOffset === undefined ? fullHeight : LINE_HEIGHT_POINTS;
   const top = y + (label.nameOffset ?? LABEL_METRICS[label.kind].offsetY) - height / 2;
   return { left: x - width / 2, top, right: x + width / 2, bottom: top + height };
+}
+
+export function isInViewport(
+  { left, top, right, bottom }: ScreenBox,
+  viewport: ViewportSize,
+): boolean {
+  return left >= 0 && top >= 0 && right <= viewport.width && bottom <= viewport.height;
 }

@@ -126,7 +126,7 @@ test('an island beyond 180° is labelled from a camera on the other side', () =>
   ]);
 });
 
-test('at the scale of the state, only main towns are named', () => {
+test('at the scale of the state, a minor community is not named', () => {
   expect(listPlaceNames(4, [createPlace('Anchorage')])).toEqual(['Anchorage']);
   expect(listPlaceNames(4, [createPlace('Abbott Loop')])).toEqual([]);
 });
@@ -149,6 +149,42 @@ test('at the scale of a unit, features are named from a short list but not from 
   const peak = createPlace('Flattop Mountain', 'summit');
   expect(listPlaceNames(7, [peak])).toEqual(['Flattop Mountain']);
   expect(listPlaceNames(7, [peak, ...GAZETTEER])).toEqual([]);
+});
+
+test.each([4, 7])('at zoom %i, a best-known peak is named from a gazetteer', (zoom) => {
+  const peak = createPlace('Hayes, Mount', 'summit');
+  expect(listPlaceNames(zoom, [peak, ...GAZETTEER])).toEqual(['Mount Hayes']);
+});
+
+test('at the closest zoom, the nearest place in each direction is pointed to', () => {
+  const places = [
+    { ...createPlace('Far Lake', 'lake'), lat: 61.3 },
+    { ...createPlace('Otter Lake', 'lake'), lat: 61.25 },
+    { ...createPlace('Gordon Lyon, Mount', 'summit'), lon: -149.6 },
+  ];
+
+  const labels = listLabels(
+    { center: ANCHORAGE, zoom: 15 },
+    { areas: [], places, position: ANCHORAGE },
+  );
+
+  expect(labels).toMatchObject([
+    { text: 'Otter Lake 2.1\u00a0mi', bearingDegrees: 360, box: { top: expect.closeTo(6) } },
+    {
+      text: 'Mount Gordon Lyon 10\u00a0mi',
+      bearingDegrees: 90,
+      box: { right: expect.closeTo(VIEWPORT.width - 6) },
+    },
+  ]);
+});
+
+test('no place is pointed to from a position that is out of view', () => {
+  const sources = {
+    areas: [],
+    places: [{ ...createPlace('Otter Lake', 'lake'), lat: 61.25 }],
+    position: { ...ANCHORAGE, lat: 61.2 },
+  };
+  expect(listLabels({ center: ANCHORAGE, zoom: 15 }, sources)).toEqual([]);
 });
 
 test('a marked place keeps its name, although its pin covers the spot', () => {

@@ -1,10 +1,10 @@
-import type { BoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Polygon } from '../geo/geometry';
 import { formatPlaceName } from '../search/placeNames';
 import { computeViewBox, projectToPoints, type MapCamera, type ViewportSize } from './camera';
 import { listLabelAnchors } from './labelAnchors';
 import {
   computeLabelBox,
+  isInViewport,
   LABEL_METRICS,
   measureLabel,
   type MapLabel,
@@ -12,27 +12,25 @@ import {
 } from './labelBox';
 import {
   filterPlacesInBox,
-  findNearestPlace,
-  listPlacesInBox,
+  listCandidatePlaces,
+  listNearbyPlaces,
   type LabelledPlace,
   type LabelledPlaces,
-  type PlaceLabelKind,
 } from './labelledPlaces';
 import type { MapGeometry } from './mapGeometry';
+import { listPlacePointers } from './placePointers';
 
 /** Each label is a native view. */
 const MAX_LABEL_COUNT = 60;
 /** The most important main towns, which take precedence over the units. */
 const LANDMARK_TOWN_COUNT = 7;
-const PLACE_PRECEDENCE: PlaceLabelKind[][] = [['community'], ['peak', 'water'], ['landform']];
 const MARKED_PLACE_METERS = 10;
 /** Around the position, the marks whose names its dot could cover. */
 const POSITION_SURROUNDINGS = { width: 100, height: 70 };
 /** Below the mark, above it, and below the dot. */
 const NAME_OFFSETS_POINTS = [12, -12, 18, 23];
-const COMMUNITY_ZOOM = 6;
-/** From this zoom, every place may be named. */
-const FEATURE_ZOOM = 8.5;
+/** A view with fewer places than this also points to places outside it. */
+const MIN_VISIBLE_PLACE_COUNT = 4;
 
 interface LabelSources extends Pick<MapGeometry, 'areaShapes' | 'specialAreaShapes'> {
   places: LabelledPlaces;
@@ -54,35 +52,15 @@ function hasRoom(box: ScreenBox, gap: number, occupiedBoxes: ScreenBox[]): boole
   );
 }
 
-function isInViewport({ left, top, right, bottom }: ScreenBox, viewport: ViewportSize): boolean {
-  return left >= 0 && top >= 0 && right <= viewport.width && bottom <= viewport.height;
-}
-
 /** The id has no coordinate, so a place that two imported files both list is named once. */
 function createPlaceLabel({ kind, name, lat, lon }: LabelledPlace): MapLabel {
   const text = formatPlaceName(name);
   return { id: `${kind}/${text}`, kind, text, coordinate: { lat, lon } };
 }
 
-/** The places in `viewBox` that `zoom` may name, most important first. A main town is listed twice. */
-function listCandidatePlaces(
-  places: LabelledPlaces,
-  zoom: number,
-  viewBox: BoundingBox,
-): LabelledPlace[] {
-  if (zoom < COMMUNITY_ZOOM) return places.mainTowns;
-  const visiblePlaces =
-    zoom < FEATURE_ZOOM
-      ? filterPlacesInBox(places.overviewPlaces, viewBox)
-      : listPlacesInBox(places, viewBox);
-  return places.mainTowns.concat(
-    ...PLACE_PRECEDENCE.map((kinds) => visiblePlaces.filter(({ kind }) => kinds.includes(kind))),
-  );
-}
-
 /**
- * Chooses labels that fit the viewport without touching: the largest towns, one label for each unit
- * and special area, the other communities, and then peaks, creeks, lakes and other features.
+ * Chooses labels that fit the viewport without touching: the largest towns and peak, one label for
+ * each unit and special area, the other communities, and then peaks, creeks, lakes and other features.
  */
 export function layOutLabels(
   { areaShapes, specialAreaShapes, places, marker, position, coveredBoxes }: LabelSources,
@@ -128,19 +106,21 @@ export function layOutLabels(
 
   function addCommunityBeside(center: Coordinate): void {
     const box = computeViewBox({ center, zoom: camera.zoom }, POSITION_SURROUNDINGS);
-    const [place] = filterPlacesInBox(candidatePlaces, box);
-    if (place?.kind !== 'community') return;
+    const place = filterPlacesInBox(candidatePlaces, box).find(({ kind }) => kind === 'community');
+    if (!place) return;
     NAME_OFFSETS_POINTS.some((nameOffset) =>
       addLabel({ ...createPlaceLabel(place), nameOffset }, 0),
     );
   }
 
-  const markedPlace = marker && findNearestPlace(places, marker, MARKED_PLACE_METERS)?.place;
+  const markedPlace = marker && listNearbyPlaces(places, marker, MARKED_PLACE_METERS)[0]?.place;
   if (markedPlace) addPlaceLabel(markedPlace);
   occupiedBoxes.push(...coveredBoxes);
   if (position) addCommunityBeside(position);
 
   places.mainTowns.slice(0, LANDMARK_TOWN_COUNT).forEach(addPlaceLabel);
+  const [highestPeak] = places.mainPeaks;
+  if (highestPeak) addLabel(createPlaceLabel(highestPeak), LABEL_METRICS.community.gap);
   for (const { area, polygons } of areaShapes) {
     addAreaLabel({ id: `area/${area.id}`, kind: 'area', text: area.id }, polygons);
   }
@@ -149,5 +129,8 @@ export function layOutLabels(
     addAreaLabel({ id: `special/${area.id}`, kind: area.effect, text: area.name }, polygons);
   }
   candidatePlaces.forEach(addPlaceLabel);
+  if (position && candidatePlaces.length < MIN_VISIBLE_PLACE_COUNT) {
+    for (const pointer of listPlacePointers(places, position, camera, viewport)) addLabel(pointer);
+  }
   return [...labelsById.values()];
 }

@@ -1,9 +1,12 @@
 import CheapRuler from 'cheap-ruler';
 
 import type { BoundingBox } from '../geo/boundingBox';
+import { METERS_PER_MILE } from '../geo/formatDistance';
 import type { Coordinate, Position } from '../geo/geometry';
 import type { Place } from '../regulations/regulation';
+import { formatPlaceName } from '../search/placeNames';
 import { unwrapLongitude } from './camera';
+import { MAIN_PEAK_NAMES } from './mainPeaks';
 import { MAIN_TOWNS } from './mainTowns';
 
 export type PlaceLabelKind = 'community' | 'peak' | 'water' | 'landform';
@@ -23,6 +26,14 @@ const LABEL_KINDS = new Map<string, PlaceLabelKind>([
 /** A gazetteer ranks nothing. Only a list this short is taken for a choice of landmarks. */
 const MAX_LANDMARK_COUNT = 500;
 const BANDS_PER_DEGREE = 4;
+const PLACE_PRECEDENCE: PlaceLabelKind[][] = [['community'], ['peak', 'water'], ['landform']];
+const COMMUNITY_ZOOM = 6;
+/** From this zoom, every place may be named. */
+const FEATURE_ZOOM = 8.5;
+/** A position is described from places within this distance. */
+export const PLACE_RANGE_METERS = 15 * METERS_PER_MILE;
+
+export type NamedPlace = Pick<Place, 'name' | 'kind' | 'lat' | 'lon'>;
 
 export interface LabelledPlace extends Coordinate {
   name: string;
@@ -30,8 +41,9 @@ export interface LabelledPlace extends Coordinate {
 }
 
 export interface LabelledPlaces {
-  /** Most important first. */
+  /** Both are sorted with the most important first. */
   mainTowns: LabelledPlace[];
+  mainPeaks: LabelledPlace[];
   /** The communities, and the other features too if they are few. */
   overviewPlaces: LabelledPlace[];
   /** Every labelled place, in bands of latitude, so that a view reads only a few of them. */
@@ -42,7 +54,7 @@ function getBand(lat: number): number {
   return Math.floor(lat * BANDS_PER_DEGREE);
 }
 
-function indexPlaces(places: Place[]): LabelledPlaces {
+function indexPlaces(places: NamedPlace[]): LabelledPlaces {
   const communities: LabelledPlace[] = [];
   const features: LabelledPlace[] = [];
   const placesByBand = new Map<number, LabelledPlace[]>();
@@ -55,18 +67,24 @@ function indexPlaces(places: Place[]): LabelledPlaces {
     if (band) band.push(place);
     else placesByBand.set(getBand(lat), [place]);
   }
+  const peaksByName = new Map(
+    features
+      .filter(({ kind }) => kind === 'peak')
+      .map((peak) => [formatPlaceName(peak.name), peak]),
+  );
   return {
     mainTowns: MAIN_TOWNS.flatMap((town) => communities.filter(({ name }) => name === town.name)),
+    mainPeaks: MAIN_PEAK_NAMES.flatMap((name) => peaksByName.get(name) ?? []),
     overviewPlaces:
       features.length > MAX_LANDMARK_COUNT ? communities : communities.concat(features),
     placesByBand,
   };
 }
 
-const indexCache = new WeakMap<Place[], LabelledPlaces>();
+const indexCache = new WeakMap<NamedPlace[], LabelledPlaces>();
 
 /** Those of `places` that the map can name, indexed on first use. */
-export function getLabelledPlaces(places: Place[]): LabelledPlaces {
+export function getLabelledPlaces(places: NamedPlace[]): LabelledPlaces {
   const index = indexCache.get(places) ?? indexPlaces(places);
   indexCache.set(places, index);
   return index;
@@ -81,37 +99,52 @@ export function filterPlacesInBox(places: LabelledPlace[], box: BoundingBox): La
   });
 }
 
-export function listPlacesInBox(
-  { placesByBand }: LabelledPlaces,
-  box: BoundingBox,
-): LabelledPlace[] {
+function listPlacesInBox({ placesByBand }: LabelledPlaces, box: BoundingBox): LabelledPlace[] {
   const firstBand = getBand(box.south);
   return Array.from({ length: getBand(box.north) - firstBand + 1 }, (_, index) =>
     filterPlacesInBox(placesByBand.get(firstBand + index) ?? [], box),
   ).flat();
 }
 
-export interface NearestPlace {
+/** The places that `zoom` may name in `viewBox`, most important first. A main one can be listed twice. */
+export function listCandidatePlaces(
+  places: LabelledPlaces,
+  zoom: number,
+  viewBox: BoundingBox,
+): LabelledPlace[] {
+  const mainPlaces = filterPlacesInBox([...places.mainTowns, ...places.mainPeaks], viewBox);
+  if (zoom < COMMUNITY_ZOOM) return mainPlaces;
+  const visiblePlaces =
+    zoom < FEATURE_ZOOM
+      ? filterPlacesInBox(places.overviewPlaces, viewBox)
+      : listPlacesInBox(places, viewBox);
+  return mainPlaces.concat(
+    ...PLACE_PRECEDENCE.map((kinds) => visiblePlaces.filter(({ kind }) => kinds.includes(kind))),
+  );
+}
+
+export interface NearbyPlace {
   place: LabelledPlace;
   distanceMeters: number;
   /** From the place to the coordinate, clockwise from true north. */
   bearingDegrees: number;
 }
 
-export function findNearestPlace(
+/** Nearest first. */
+export function listNearbyPlaces(
   places: LabelledPlaces,
   { lat, lon }: Coordinate,
   maxMeters: number,
-): NearestPlace | null {
+): NearbyPlace[] {
   const ruler = new CheapRuler(lat, 'meters');
   const position: Position = [unwrapLongitude(lon), lat];
   const [west, south, east, north] = ruler.bufferPoint(position, maxMeters);
-  const [nearest] = listPlacesInBox(places, { west, south, east, north })
+  return listPlacesInBox(places, { west, south, east, north })
     .map((place) => ({
       place,
       distanceMeters: ruler.distance([place.lon, place.lat], position),
       bearingDegrees: ruler.bearing([place.lon, place.lat], position),
     }))
+    .filter(({ distanceMeters }) => distanceMeters <= maxMeters)
     .sort((left, right) => left.distanceMeters - right.distanceMeters);
-  return nearest && nearest.distanceMeters <= maxMeters ? nearest : null;
 }

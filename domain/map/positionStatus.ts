@@ -2,14 +2,14 @@ import { createAreaIndex } from '../geo/areaIndex';
 import {
   getAreaIndex,
   listTouchedAreaIds,
-  resolveFix,
+  resolveCurrentFix,
   type AreaCandidate,
-  type AreaResolution,
+  type AreaLookupResult,
   type BoundarySet,
+  type HeldBoundaries,
 } from '../geo/areaResolution';
 import { METERS_PER_MILE } from '../geo/formatDistance';
 import type { LocationFix } from '../geo/geometry';
-import type { LeafArea } from '../regulations/regulation';
 import { findSpecialAreaMatches, type SpecialArea } from '../regulations/specialArea';
 
 const NEIGHBOUR_RANGE_METERS = 5 * METERS_PER_MILE;
@@ -25,7 +25,7 @@ export interface NearbySpecialArea {
 
 export interface PositionStatus {
   /** What Near me concludes from the same fix. */
-  resolution: AreaResolution;
+  resolution: AreaLookupResult;
   /** The nearest other area, if the resolution is "found" and one is in range. */
   neighbour: AreaCandidate | null;
   /** The most restrictive first. */
@@ -40,14 +40,14 @@ export function listAreaIdsInRange(fix: LocationFix, outlines: BoundarySet): str
 function findNeighbour(
   fix: LocationFix,
   areaId: string,
-  outlines: BoundarySet,
-  exactAreas: LeafArea[],
+  { outlines, exactAreas, movedLeafIds }: HeldBoundaries,
 ): AreaCandidate | null {
   const exact = getAreaIndex(exactAreas).findNearbyBoundaries(fix, NEIGHBOUR_RANGE_METERS);
   const ownMeters = exact.find(({ area }) => area.id === areaId)?.distanceMeters ?? Infinity;
   const approximate = getAreaIndex(outlines.areas)
     .findNearbyBoundaries(fix, NEIGHBOUR_RANGE_METERS)
     .filter(({ area }) => exactAreas.every(({ id }) => id !== area.id))
+    .filter(({ area }) => !movedLeafIds.includes(area.id))
     .map(({ area, distanceMeters }) => {
       // The fix's own exact boundary is the better measure of a border that the two share.
       const isSharedBorder = Math.abs(distanceMeters - ownMeters) <= outlines.outlineErrorMeters;
@@ -80,17 +80,14 @@ function findNearbySpecialAreas(
 /** Which side of each nearby line `fix` is on, and how far from it. */
 export function determinePositionStatus(
   fix: LocationFix,
-  outlines: BoundarySet,
-  exactAreas: LeafArea[],
+  boundaries: HeldBoundaries,
   specialAreas: SpecialArea[],
 ): PositionStatus {
-  const resolution = resolveFix(fix, outlines, exactAreas);
+  const resolution = resolveCurrentFix(fix, boundaries);
   return {
     resolution,
     neighbour:
-      resolution.status === 'found'
-        ? findNeighbour(fix, resolution.area.id, outlines, exactAreas)
-        : null,
+      resolution.status === 'found' ? findNeighbour(fix, resolution.area.id, boundaries) : null,
     specialAreas: findNearbySpecialAreas(specialAreas, fix),
   };
 }

@@ -1,14 +1,12 @@
 import type { Outlines } from '@ptarmigan/domain/downloads/rules';
 import {
   findAreaCandidates,
+  resolveCurrentFix,
   resolveFix,
-  type AreaResolution,
+  type AreaLookupResult,
 } from '@ptarmigan/domain/geo/areaResolution';
 import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import type { LeafArea } from '@ptarmigan/domain/regulations/regulation';
-
-/** "unavailable" means that the current boundaries at the fix are not on the phone. */
-export type AreaLookupResult = AreaResolution | { status: 'unavailable' };
 
 interface BoundarySource {
   outlines: Outlines;
@@ -23,17 +21,10 @@ export async function lookUpArea(
   fix: LocationFix,
   { outlines, movedLeafIds, loadBoundaries }: BoundarySource,
 ): Promise<AreaLookupResult> {
-  if (outlines.areas.length === 0) return { status: 'unavailable' };
   // The outlines' error is bounded, so no other leaf can be near the fix.
   const leafIds = findAreaCandidates(fix, outlines).map(({ area }) => area.id);
-  const movedIds = leafIds.filter((id) => movedLeafIds.includes(id));
-  const canFetch = movedIds.length > 0 || resolveFix(fix, outlines, []).status === 'uncertain';
+  const hasMovedLeaf = leafIds.some((id) => movedLeafIds.includes(id));
+  const canFetch = hasMovedLeaf || resolveFix(fix, outlines, []).status === 'uncertain';
   const exactAreas = await loadBoundaries(leafIds, { canFetch });
-
-  const resolution = resolveFix(fix, outlines, exactAreas);
-  // A leaf that has moved or been divided may have left the fix to one that these outlines lack.
-  const isUnknown =
-    (resolution.status === 'outside' && movedLeafIds.length > 0) ||
-    movedIds.some((movedId) => exactAreas.every(({ id }) => id !== movedId));
-  return isUnknown ? { status: 'unavailable' } : resolution;
+  return resolveCurrentFix(fix, { outlines, exactAreas, movedLeafIds });
 }

@@ -39,9 +39,10 @@ const LONGITUDE_SCALE = 0.5;
 const PLACE_RADIUS_DEGREES = 0.03;
 const DISC_VERTEX_COUNT = 10;
 
+/** The places that have an `area`. The others are only names for the map and for search. */
 export function readSamplePlaces(): SamplePlace[] {
   const rows = parse(readFileSync(SAMPLE_PLACES_PATH), { columns: true });
-  return v.parse(v.array(samplePlaceSchema), rows);
+  return v.parse(v.array(samplePlaceSchema), rows).filter(({ area }) => area !== '');
 }
 
 function getPosition({ lon, lat }: SamplePlace): Position {

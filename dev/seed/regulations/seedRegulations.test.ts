@@ -55,7 +55,10 @@ test('at least 300 places are published, each in the subunit that labels it', as
   const fetchPlaces = (id: string) => fetchPackageDocument(backend, id, 'places');
   const published = (await Promise.all(packageIds.map(fetchPlaces))).flat();
   expect(published.length).toBeGreaterThanOrEqual(300);
-  expect(published.map(({ areaId, name }) => `${areaId} ${name}`).sort()).toEqual(
+  const labelled = published.filter(({ name }) =>
+    samplePlaces.some((place) => place.name === name),
+  );
+  expect(labelled.map(({ areaId, name }) => `${areaId} ${name}`).sort()).toEqual(
     samplePlaces.map(({ area, name }) => `${area} ${name}`).sort(),
   );
 });
