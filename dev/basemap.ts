@@ -1,6 +1,15 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  copyFile,
+  mkdir,
+  mkdtemp,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 import { MIN_ZOOM, PAN_LIMITS } from '@ptarmigan/domain/map/camera';
@@ -11,6 +20,7 @@ import { renderBasemap } from '../scripts/basemap/renderBasemap';
 import { PROJECT_DIRECTORY } from './expoCli';
 import { buildSampleRivers } from './sampleMap/sampleRivers';
 import { buildSampleRoads } from './sampleMap/sampleRoads';
+import { SAMPLE_PLACES_PATH } from './seed/regulations/sampleAreas';
 
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache/basemap');
 const SOURCE_DIRECTORIES = ['scripts/basemap', 'dev/sampleMap'];
@@ -22,6 +32,7 @@ const PROGRESS_INTERVAL_METATILES = 40;
 async function hashRenderer(): Promise<string> {
   const settings = [SAMPLE_OPTIONS, MIN_ZOOM, OVERVIEW_MAX_ZOOM, PAN_LIMITS, MAIN_TOWNS];
   const hash = createHash('sha256').update(JSON.stringify(settings));
+  hash.update(await readFile(SAMPLE_PLACES_PATH));
   for (const directory of SOURCE_DIRECTORIES.map((name) => path.join(PROJECT_DIRECTORY, name))) {
     const fileNames = await readdir(directory, { recursive: true });
     for (const fileName of fileNames.filter((name) => SOURCE_FILE_NAME.test(name)).sort()) {
@@ -31,13 +42,14 @@ async function hashRenderer(): Promise<string> {
   return hash.digest('hex').slice(0, 16);
 }
 
-/** Writes the sample's roads and rivers as the files that `--data` takes. */
+/** Writes the sample's roads, rivers and places as the files that `--data` takes. */
 export async function writeSampleLayers(directory: string): Promise<void> {
   const layers = { roads: buildSampleRoads(), rivers: buildSampleRivers() };
   for (const [name, features] of Object.entries(layers)) {
     const content = JSON.stringify({ type: 'FeatureCollection', features });
     await writeFile(path.join(directory, `${name}.geojson`), content);
   }
+  await copyFile(SAMPLE_PLACES_PATH, path.join(directory, 'places.csv'));
 }
 
 /** Resolves to the directory of the sample base map, which is rendered if it is not cached. */

@@ -1,4 +1,5 @@
-import { TILE_POINTS, type ScreenPoint } from '@ptarmigan/domain/map/camera';
+import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { projectToPoints, TILE_POINTS, type ScreenPoint } from '@ptarmigan/domain/map/camera';
 import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 
 /** A metatile covers the same ground as one tile this many zooms lower. */
@@ -33,4 +34,11 @@ export function getMetatileOrigin({ zoom, column, row }: Metatile): ScreenPoint 
   const columnCount = 2 ** (zoom - METATILE_ZOOM_OFFSET);
   const unwrappedColumn = column < columnCount / 2 ? column : column - columnCount;
   return { x: unwrappedColumn * METATILE_POINTS, y: row * METATILE_POINTS };
+}
+
+/** Where `coordinate` is drawn, in points from the metatile's top left corner. */
+export function projectToMetatile(coordinate: Coordinate, metatile: Metatile): ScreenPoint {
+  const { x, y } = projectToPoints(coordinate, metatile.zoom);
+  const origin = getMetatileOrigin(metatile);
+  return { x: x - origin.x, y: y - origin.y };
 }

@@ -1,13 +1,15 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { MIN_ZOOM } from '@ptarmigan/domain/map/camera';
+import { getLabelledPlaces } from '@ptarmigan/domain/map/labelledPlaces';
 import { OperatorError } from '@ptarmigan/server/operatorError';
 import { Piscina } from 'piscina';
 
 import { groupIntoMetatiles, type Metatile } from './metatiles';
 import type { BasemapOptions } from './options';
+import { listPlaceBoxes } from './placeBoxes';
 import type { MetatileTask } from './renderMetatile';
 import { indexFeatures } from './sources/layers';
 import { readDataDirectory } from './sources/readDataDirectory';
@@ -28,15 +30,16 @@ interface RenderOptions extends BasemapOptions {
 /** Reads every source, and returns a function that builds the task for a metatile. */
 async function loadSources(options: RenderOptions): Promise<(metatile: Metatile) => MetatileTask> {
   const { outputDirectory, dataDirectory, maxZoom, printLine } = options;
-  const { elevationFiles, features } =
+  const { elevationFiles, features, places } =
     dataDirectory === undefined
-      ? { elevationFiles: [], features: [] }
+      ? { elevationFiles: [], features: [], places: [] }
       : await readDataDirectory(dataDirectory, maxZoom, printLine);
   const water = await readWater(maxZoom);
   const getFeatures = indexFeatures(trimRiverLines([...water, ...features]), maxZoom);
   return (metatile) => ({
     metatile,
     features: getFeatures(metatile),
+    placeBoxes: listPlaceBoxes(getLabelledPlaces(places), metatile),
     elevationFiles,
     outputDirectory,
   });
@@ -46,6 +49,11 @@ async function loadSources(options: RenderOptions): Promise<(metatile: Metatile)
 export async function renderBasemap(options: RenderOptions): Promise<number> {
   const { outputDirectory, maxZoom, credits, reportProgress } = options;
   const createTask = await loadSources(options);
+  const metadataPath = path.join(outputDirectory, 'metadata.json');
+  await mkdir(outputDirectory, { recursive: true });
+  // If the process is interrupted, this makes `publish --tiles` refuse the directory.
+  await writeFile(metadataPath, JSON.stringify({ incomplete: true }));
+
   const zooms = Array.from({ length: maxZoom - MIN_ZOOM + 1 }, (_, index) => MIN_ZOOM + index);
   const tiles = zooms.flatMap(listTiles);
   const metatileQueue = groupIntoMetatiles(tiles).values();
@@ -78,6 +86,6 @@ export async function renderBasemap(options: RenderOptions): Promise<number> {
     await pool.destroy();
   }
   const metadata = JSON.stringify({ attribution: [...credits, WATER_CREDIT].join(' · ') });
-  await writeFile(path.join(outputDirectory, 'metadata.json'), metadata);
+  await writeFile(metadataPath, metadata);
   return tiles.length;
 }

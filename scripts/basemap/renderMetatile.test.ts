@@ -21,7 +21,13 @@ async function renderTerrain(directory: string, getHeight: (lon: number, lat: nu
   await writeElevationFile(filePath, { ...bounds, cellsPerDegree: 200, getHeight });
   const elevationFiles = [await inspectElevationFile(filePath)];
   for (const metatile of groupIntoMetatiles([{ ...WEST_TILE, x: 94 }, WEST_TILE, EAST_TILE])) {
-    await renderMetatile({ metatile, features: [], elevationFiles, outputDirectory: directory });
+    await renderMetatile({
+      metatile,
+      features: [],
+      placeBoxes: [],
+      elevationFiles,
+      outputDirectory: directory,
+    });
   }
 }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import sharp from 'sharp';
 
-import { drawMetatile } from './drawing/drawMetatile';
+import { drawMetatile, type MetatileContent } from './drawing/drawMetatile';
 import {
   getMetatileOrigin,
   METATILE_POINTS,
@@ -13,7 +13,6 @@ import {
 } from './metatiles';
 import type { ElevationFile } from './sources/elevationFile';
 import { readElevationGrid, type GridFrame } from './sources/elevationGrid';
-import type { MetatileFeature } from './sources/layers';
 import { TILE_PIXELS } from './style';
 
 const BYTES_PER_PIXEL = 4;
@@ -25,9 +24,7 @@ const MIN_DENSE_CONTOUR_ZOOM = 9;
 const JPEG_OPTIONS = { quality: 56, quantisationTable: 3, trellisQuantisation: true };
 const PNG_OPTIONS = { palette: true, dither: 0, effort: 1 };
 
-export interface MetatileTask {
-  metatile: Metatile;
-  features: MetatileFeature[];
+export interface MetatileTask extends MetatileContent {
   elevationFiles: ElevationFile[];
   outputDirectory: string;
 }
@@ -95,10 +92,10 @@ async function encodeTile(pixels: Buffer, hasElevation: boolean): Promise<Encode
 
 /** Draws a metatile and writes its tiles. */
 export async function renderMetatile(task: MetatileTask): Promise<void> {
-  const { metatile, features, elevationFiles, outputDirectory } = task;
+  const { metatile, elevationFiles, outputDirectory } = task;
   const frame = getGridFrame(metatile, getSampleCount(metatile.zoom, elevationFiles));
   const grid = await readElevationGrid(elevationFiles, frame);
-  const pixels = drawMetatile(metatile, features, grid);
+  const pixels = drawMetatile(task, grid);
   for (const tile of metatile.tiles) {
     const { extension, content } = await encodeTile(cropTile(pixels, tile), grid !== null);
     const directory = path.join(outputDirectory, `${tile.z}/${tile.x}`);

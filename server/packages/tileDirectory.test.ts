@@ -58,6 +58,11 @@ test('a map of Europe is refused, although its zoom 0 shows Alaska', async ({ di
   await expect(readTileDirectory(directory)).rejects.toThrow('no tile of the highest zoom shows');
 });
 
+test('the tiles of an interrupted render are refused', async ({ directory }) => {
+  await writeFiles(directory, { '3/0/2.png': '', 'metadata.json': '{ "incomplete": true }' });
+  await expect(readTileDirectory(directory)).rejects.toThrow('has not finished these tiles');
+});
+
 test.for([
   { fileName: 'map.mbtiles', expected: /an MBTiles file.*mb-util/ },
   { fileName: 'tiles.zip', expected: /this is a file.*Unpack it/ },

@@ -25,7 +25,12 @@ export const MAX_TILE_ZOOM = 22;
 
 const TILE_PATH = /^(\d+)\/(\d+)\/(\d+)\.(png|jpe?g)$/i;
 
-const metadataSchema = v.object({ attribution: optionalTextSchema, scheme: optionalTextSchema });
+const metadataSchema = v.object({
+  attribution: optionalTextSchema,
+  scheme: optionalTextSchema,
+  /** `npm run basemap` sets this until it has written every tile. */
+  incomplete: v.nullish(v.boolean()),
+});
 
 async function assertNotFile(directory: string): Promise<void> {
   const stats = await stat(directory).catch(() => null);
@@ -88,7 +93,12 @@ export async function readTileDirectory(directory: string): Promise<TileDirector
     throw new OperatorError(`${directory}: there are no tiles named z/x/y.png or z/x/y.jpg.`);
   }
   const tmsFiles = xyzFiles.map(flipRow);
-  const { attribution, scheme } = await readMetadata(directory);
+  const { attribution, scheme, incomplete } = await readMetadata(directory);
+  if (incomplete) {
+    throw new OperatorError(
+      `${directory}: "npm run basemap" has not finished these tiles. If it has stopped, delete the directory and run it again.`,
+    );
+  }
   const declaresTms =
     scheme?.toLowerCase() === 'tms' || existsSync(path.join(directory, 'tilemapresource.xml'));
   // Converters copy a declaration unchanged, so it decides only if both readings show Alaska.

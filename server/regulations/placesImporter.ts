@@ -92,25 +92,32 @@ function describeSkippedRows(rows: CsvRow[]): string {
   return `Skipped ${formatCount(rows.length, 'row')} without a position in Alaska: ${names.join(', ')}.`;
 }
 
+export async function readPlaceRecords(
+  filePaths: string[],
+  reportProgress: (message: string) => void,
+): Promise<{ records: PlaceRecord[]; skippedRows: CsvRow[] }> {
+  const records: PlaceRecord[] = [];
+  const skippedRows: CsvRow[] = [];
+  for await (const rows of readCsvBatches(filePaths, LAYOUT, reportProgress)) {
+    for (const row of rows) {
+      const coordinate = parseCoordinate(row);
+      if (isNearAlaska(coordinate)) records.push(parseRecord(row, coordinate));
+      else if (isUnlocatedGazetteerRow(row, coordinate)) skippedRows.push(row);
+      else throw createOutsideError(row);
+    }
+  }
+  // Another state's gazetteer must not replace the stored places.
+  if (skippedRows[0] && skippedRows.length > records.length) {
+    throw createOutsideError(skippedRows[0]);
+  }
+  return { records, skippedRows };
+}
+
 export const placesImporter: Importer = {
   kind: 'places',
   description: 'place names (CSV); replaces all, then needs publish',
   importFiles: async ({ transaction, filePaths, reportProgress }) => {
-    const records: PlaceRecord[] = [];
-    const skippedRows: CsvRow[] = [];
-    for await (const rows of readCsvBatches(filePaths, LAYOUT, reportProgress)) {
-      for (const row of rows) {
-        const coordinate = parseCoordinate(row);
-        if (isNearAlaska(coordinate)) records.push(parseRecord(row, coordinate));
-        else if (isUnlocatedGazetteerRow(row, coordinate)) skippedRows.push(row);
-        else throw createOutsideError(row);
-      }
-    }
-    // Another state's gazetteer must not replace the stored places.
-    if (skippedRows[0] && skippedRows.length > records.length) {
-      throw createOutsideError(skippedRows[0]);
-    }
-
+    const { records, skippedRows } = await readPlaceRecords(filePaths, reportProgress);
     const contents = mergePlaces(records);
     const summary = await replaceRows(transaction, {
       table: places,

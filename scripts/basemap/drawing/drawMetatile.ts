@@ -1,23 +1,23 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-import { getMetatileOrigin, METATILE_POINTS, type Metatile } from '../metatiles';
+import { getMetatileOrigin, METATILE_POINTS } from '../metatiles';
 import type { ElevationGrid } from '../sources/elevationGrid';
-import type { MetatileFeature } from '../sources/layers';
 import { BASEMAP_COLORS, PIXEL_RATIO } from '../style';
 import { drawGlaciers, drawTerrain } from './drawTerrain';
 import { drawTransport } from './drawTransport';
 import { drawWater } from './drawWater';
 import { drawLabel } from './labelText';
 import { selectParts, tracePath } from './paths';
-import { placeLabels } from './placeLabels';
+import { placeLabels, type LabelSources } from './placeLabels';
 import { traceContours } from './traceContours';
+
+export type MetatileContent = Pick<LabelSources, 'metatile' | 'features' | 'placeBoxes'>;
 
 const canvas = createCanvas(METATILE_POINTS * PIXEL_RATIO, METATILE_POINTS * PIXEL_RATIO);
 
 /** Returns the metatile's RGBA pixels, which are valid until the next call. */
 export function drawMetatile(
-  metatile: Metatile,
-  features: MetatileFeature[],
+  { metatile, features, placeBoxes }: MetatileContent,
   grid: ElevationGrid | null,
 ): Buffer {
   const context = canvas.getContext('2d');
@@ -28,6 +28,7 @@ export function drawMetatile(
   const labels = placeLabels({
     metatile,
     features,
+    placeBoxes,
     contours,
     isOnWater: ({ x, y }) => context.isPointInPath(water, x, y),
   });

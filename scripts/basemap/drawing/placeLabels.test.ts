@@ -1,8 +1,10 @@
+import { getLabelledPlaces } from '@ptarmigan/domain/map/labelledPlaces';
 import fc from 'fast-check';
 import polygonClipping from 'polygon-clipping';
 import { expect, test } from 'vitest';
 
-import { groupIntoMetatiles, METATILE_POINTS } from '../metatiles';
+import { groupIntoMetatiles, METATILE_POINTS, projectToMetatile } from '../metatiles';
+import { listPlaceBoxes } from '../placeBoxes';
 import { listTiles } from '../tileCoverage';
 import { listCorners, sampleLine } from './labelGeometry';
 import { placeLabels } from './placeLabels';
@@ -23,6 +25,7 @@ function placeWith(changes) {
   const sources = {
     metatile: DENALI_HIGHWAY_METATILE,
     features: [],
+    placeBoxes: [],
     contours: [],
     isOnWater: () => false,
   };
@@ -92,6 +95,37 @@ test("a highway is named at least once in a phone's width", () => {
   const positions = placeWith({ features: [ROAD] }).map(({ x }) => x);
   const edges = [0, ...positions.sort((left, right) => left - right), METATILE_POINTS];
   expect(Math.max(...edges.slice(1).map((x, index) => x - edges[index]))).toBeLessThan(320);
+});
+
+/** The labels of a road that runs south from 55 points north of a place, and the place's box. */
+function placeBesidePlace(metatile, placeKind: string, roadKind: string, roadPoints: number) {
+  const place = { name: 'Tangle Lakes', kind: placeKind, lat: 63.4, lon: -145.1 };
+  const { x, y } = projectToMetatile(place, metatile);
+  const parts = [Float32Array.of(x, y - 55, x, y - 55 + roadPoints)];
+  const placeBoxes = listPlaceBoxes(getLabelledPlaces([place]), metatile);
+  const labels = placeWith({
+    metatile,
+    features: [{ ...ROAD, kind: roadKind, parts }],
+    placeBoxes,
+  });
+  return { labels: labels.filter(({ text }) => text === ROAD.name), placeBoxes };
+}
+
+test.each([
+  { kind: 'community', metatile: { zoom: 7, column: 3, row: 8 } },
+  { kind: 'lake', metatile: DENALI_HIGHWAY_METATILE },
+])("a highway's name keeps clear of the app's name for a $kind", ({ kind, metatile }) => {
+  const { labels, placeBoxes } = placeBesidePlace(metatile, kind, 'highway', 200);
+  expect([labels.length, placeBoxes.length]).toEqual([1, 1]);
+  expect(listOverlaps([...labels, ...placeBoxes])).toEqual([]);
+});
+
+test.each([
+  { kind: 'highway', expectedCount: 1 },
+  { kind: 'majorRoad', expectedCount: 0 },
+])('a $kind with no clear section gets $expectedCount labels', ({ kind, expectedCount }) => {
+  const { labels } = placeBesidePlace(DENALI_HIGHWAY_METATILE, 'lake', kind, 110);
+  expect(labels).toHaveLength(expectedCount);
 });
 
 test('the zoom that the app enlarges has no text', () => {

@@ -1,9 +1,8 @@
-import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
-import { projectToPoints, type ScreenPoint } from '@ptarmigan/domain/map/camera';
+import type { ScreenPoint } from '@ptarmigan/domain/map/camera';
 import { MAIN_TOWNS } from '@ptarmigan/domain/map/mainTowns';
 import { OVERVIEW_MAX_ZOOM } from '@ptarmigan/domain/map/tileGrid';
 
-import { getMetatileOrigin, METATILE_POINTS, type Metatile } from '../metatiles';
+import { METATILE_POINTS, projectToMetatile, type Metatile } from '../metatiles';
 import type { FeatureKind, MetatileFeature } from '../sources/layers';
 import { AIRSTRIP_POINTS, listAirstrips } from './drawTransport';
 import {
@@ -21,9 +20,10 @@ import { selectParts } from './paths';
 import { REGION_NAMES } from './regionNames';
 import type { Contour } from './traceContours';
 
+const MIN_HIGHWAY_NAME_ZOOM = 7;
 /** In order of priority. */
 const NAMED_LINES: { kind: FeatureKind; styleName: TextStyleName; minZoom: number }[] = [
-  { kind: 'highway', styleName: 'highway', minZoom: 7 },
+  { kind: 'highway', styleName: 'highway', minZoom: MIN_HIGHWAY_NAME_ZOOM },
   { kind: 'majorRiver', styleName: 'river', minZoom: 7 },
   { kind: 'riverBank', styleName: 'river', minZoom: 7 },
   { kind: 'river', styleName: 'river', minZoom: 7 },
@@ -37,6 +37,8 @@ const AIRSTRIP_BOX = { width: AIRSTRIP_POINTS, height: AIRSTRIP_POINTS, angle: 0
 const EDGE_GAP_POINTS = 24;
 const NAME_GAP_POINTS = 4;
 const NAME_LIMITS = { maxBendPoints: 18, repeatPoints: 210 };
+/** This far from its other labels, a highway is named even where a place's name may cover it. */
+const MAX_UNNAMED_HIGHWAY_POINTS = 400;
 const CONTOUR_LIMITS = { maxBendPoints: 2, repeatPoints: 160 };
 /** The least distance from any other contour label. Intermediate ones only fill empty ground. */
 const CONTOUR_SPACING_POINTS = { index: 55, intermediate: 90 };
@@ -46,6 +48,7 @@ const MIN_CONTOUR_VERTEX_COUNT = 40;
 interface LabelLayout {
   labels: Label[];
   occupiedCells: Set<number>;
+  placeCells: Set<number>;
 }
 
 interface LineLabelRequest {
@@ -62,6 +65,8 @@ interface LineLabelRequest {
 export interface LabelSources {
   metatile: Metatile;
   features: MetatileFeature[];
+  /** Where the app may draw the names of places. */
+  placeBoxes: LabelBox[];
   contours: Contour[];
   isOnWater: (point: ScreenPoint) => boolean;
 }
@@ -72,12 +77,6 @@ function isWithin(left: ScreenPoint, right: ScreenPoint, distance: number): bool
 
 function isInMetatile({ x, y }: ScreenPoint, margin: number): boolean {
   return Math.min(x, y) >= -margin && Math.max(x, y) <= METATILE_POINTS + margin;
-}
-
-function projectToMetatile(coordinate: Coordinate, metatile: Metatile): ScreenPoint {
-  const { x, y } = projectToPoints(coordinate, metatile.zoom);
-  const origin = getMetatileOrigin(metatile);
-  return { x: x - origin.x, y: y - origin.y };
 }
 
 function reserveBox(layout: LabelLayout, box: LabelBox): void {
@@ -118,7 +117,7 @@ function addLineLabels(layout: LabelLayout, request: LineLabelRequest): void {
   const getBend = ({ above, below }: Chord): number => above + below;
   const isFree = (box: LabelBox): boolean =>
     listCorners(box).every((corner) => isInMetatile(corner, -EDGE_GAP_POINTS)) &&
-    !listCellKeys(box).some((key) => layout.occupiedCells.has(key));
+    !listCellKeys(box).some((key) => layout.occupiedCells.has(key) || layout.placeCells.has(key));
   const chords = lines
     .flatMap((line) => listChords(line, size.width))
     .filter((chord) => getBend(chord) <= maxBendPoints)
@@ -161,6 +160,21 @@ function addLineNames(layout: LabelLayout, { metatile, features }: LabelSources)
   }
 }
 
+function addMissingHighwayNames(layout: LabelLayout, { metatile, features }: LabelSources): void {
+  if (metatile.zoom < MIN_HIGHWAY_NAME_ZOOM) return;
+  for (const { kind, name: text, parts: lines } of features) {
+    if (kind !== 'highway' || !text) continue;
+    addLineLabels(layout, {
+      text,
+      styleName: 'highway',
+      lines,
+      ...NAME_LIMITS,
+      repeatPoints: MAX_UNNAMED_HIGHWAY_POINTS,
+      listCenters: listCentersBeside,
+    });
+  }
+}
+
 function addContourHeights(layout: LabelLayout, { contours, isOnWater }: LabelSources): void {
   const indexFirst = [...contours].sort(
     (left, right) => Number(right.isIndex) - Number(left.isIndex),
@@ -184,10 +198,14 @@ function addContourHeights(layout: LabelLayout, { contours, isOnWater }: LabelSo
 export function placeLabels(sources: LabelSources): Label[] {
   // The app enlarges this zoom outside downloaded regions, where text would be huge and blurred.
   if (sources.metatile.zoom === OVERVIEW_MAX_ZOOM) return [];
-  const layout: LabelLayout = { labels: [], occupiedCells: new Set() };
+  const layout: LabelLayout = { labels: [], occupiedCells: new Set(), placeCells: new Set() };
+  for (const box of sources.placeBoxes) {
+    for (const key of listCellKeys(box)) layout.placeCells.add(key);
+  }
   addRegionNames(layout, sources.metatile);
   reserveObstacles(layout, sources);
   addLineNames(layout, sources);
+  addMissingHighwayNames({ ...layout, placeCells: new Set() }, sources);
   addContourHeights(layout, sources);
   return layout.labels;
 }

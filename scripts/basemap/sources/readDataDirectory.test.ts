@@ -83,6 +83,13 @@ test('a file that matches no layer is named', async ({ directory }) => {
   expect(printLine).toHaveBeenCalledExactlyOnceWith(expect.stringContaining('dem.tif'));
 });
 
+test('a places file is read in the layout that the importer takes', async ({ directory }) => {
+  await writeFile(path.join(directory, 'roads.geojson'), '{ "features": [] }');
+  await writeFile(path.join(directory, 'places.csv'), 'name,lat,lon\nPaxson,63.03,-145.5\n');
+  const { places } = await readDataDirectory(directory, 10, () => {});
+  expect(places).toMatchObject([{ name: 'Paxson', kind: 'community', lat: 63.03, lon: -145.5 }]);
+});
+
 test('a directory without layers is refused', async ({ directory }) => {
   await expect(readDataDirectory(directory, 10, () => {})).rejects.toThrow(
     'has none of elevation*',
