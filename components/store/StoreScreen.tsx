@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { SignInBanner } from '@/components/account/SignInBanner';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
-import { FilterChip } from '@/components/ui/Chip';
+import { ChoiceField } from '@/components/ui/ChoiceField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
 import { StackScreen } from '@/components/ui/Screen';
@@ -60,7 +60,8 @@ function Catalogue({ cart }: { cart: BuyerCart }): ReactNode {
   const groups = groupProducts(context.productsOnSale, (product) =>
     checkNewItem(createListedItem(product, items, context), items, context),
   );
-  const selectedTitle = groups.find(({ title }) => title === params.group)?.title ?? ALL_GROUPS;
+  const titles = [ALL_GROUPS, ...groups.map(({ title }) => title)];
+  const selectedTitle = titles.find((title) => title === params.group) ?? ALL_GROUPS;
   if (groups.length === 0) {
     return (
       <EmptyState
@@ -75,17 +76,12 @@ function Catalogue({ cart }: { cart: BuyerCart }): ReactNode {
     <>
       <BuyerField customerId={buyer.customerId} />
       <CartBanners excludedCustomerId={buyer.customerId} />
-      <Row wrap role="radiogroup" aria-label="Product group">
-        {[ALL_GROUPS, ...groups.map(({ title }) => title)].map((title) => (
-          <FilterChip
-            key={title}
-            role="radio"
-            label={title}
-            selected={title === selectedTitle}
-            onPress={() => router.setParams({ group: title })}
-          />
-        ))}
-      </Row>
+      <ChoiceField
+        label="Product group"
+        options={titles.map((title) => ({ value: title, label: title }))}
+        value={selectedTitle}
+        onChange={(group) => router.setParams({ group })}
+      />
       {groups
         .filter(({ title }) => selectedTitle === ALL_GROUPS || selectedTitle === title)
         .map((group) => (
