@@ -1,9 +1,9 @@
-import type { Order } from '@ptarmigan/domain/store/order';
 import { isFulfilmentOverdue, isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { coalesceCalls } from '@/services/concurrency';
+import type { KnownOrder } from '@/services/storage/ordersStorage';
 import { isUnknownOrder } from '@/state/ordersStore';
 
 import { useClock } from './useClock';
@@ -11,7 +11,7 @@ import { useOrders } from './useOrders';
 
 interface PolledOrder {
   /** Undefined until the server has returned the order. */
-  order: Order | undefined;
+  order: KnownOrder | undefined;
   isOverdue: boolean;
   /** Why the last request failed, or null. */
   error: unknown;
@@ -26,7 +26,7 @@ export function usePolledOrder(orderId: string): PolledOrder {
   const order = useOrders((state) => state.ordersById.get(orderId));
   const refreshOrder = useOrders((state) => state.refreshOrder);
   const isOverdue = useClock(
-    ({ timeMs }) => order !== undefined && isFulfilmentOverdue(order, timeMs),
+    ({ timeMs }) => order !== undefined && !order.isLost && isFulfilmentOverdue(order, timeMs),
   );
   const [error, setError] = useState<unknown>(null);
   // The scheduler also refreshes the order, and any newer copy ends the failure.
@@ -35,7 +35,8 @@ export function usePolledOrder(orderId: string): PolledOrder {
     setPreviousOrder(order);
     if (order) setError(null);
   }
-  const isPolling = (!order || isOrderOpen(order)) && !isOverdue && !isUnknownOrder(error);
+  const canChange = !order || (isOrderOpen(order) && !order.isLost);
+  const isPolling = canChange && !isOverdue && !isUnknownOrder(error);
 
   const pollOrder = useCallback(
     () => refreshOrder(orderId).then(() => setError(null), setError),

@@ -73,12 +73,27 @@ export function confirmOrder(stored: StoredOrders, order: Order): Partial<Stored
   return { ...changes, unconfirmedOrder: null };
 }
 
+/** Drops an order that the server does not have, unless it is the buyer's proof of a payment. */
+export function recordUnknownOrder(
+  { unconfirmedOrder, unfinishedOrders }: StoredOrders,
+  orderId: string,
+): Partial<StoredOrders> {
+  return {
+    unconfirmedOrder:
+      unconfirmedOrder?.id === orderId ? { id: orderId, wasNotFound: true } : unconfirmedOrder,
+    unfinishedOrders: unfinishedOrders
+      .filter(({ id, paidAt }) => id !== orderId || paidAt !== null)
+      .map((order) => (order.id === orderId ? { ...order, isLost: true } : order)),
+  };
+}
+
 /** The orders whose state on the server may differ from the stored one. */
 export function listUnsettledIds(
   { unconfirmedOrder, unfinishedOrders }: StoredOrders,
   credentials: HeldCredentials,
 ): string[] {
   const orderIds = unfinishedOrders
+    .filter(({ isLost }) => !isLost)
     .filter((order) => !isOrderFinished(order, credentials) || order.refundStatus === 'due')
     .map(({ id }) => id);
   const isUnanswered =

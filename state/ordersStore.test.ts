@@ -9,7 +9,11 @@ import { describe, expect, vi } from 'vitest';
 import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 import { StorageError } from '@/services/storage/recordStore';
 import storedOrders from '@/test/fixtures/orders-v1.json' with { type: 'json' };
-import { createCarriedCustomer, createCredential } from '@/test/support/factories';
+import {
+  createCarriedCustomer,
+  createCredential,
+  setCarrierStatus,
+} from '@/test/support/factories';
 import { blockCredentialInserts, fetchPaymentPage, submitCard } from '@/test/support/orderActions';
 import { sharedTest } from '@/test/support/storeTest';
 import type { TestBackend } from '@/test/support/testBackend';
@@ -430,4 +434,39 @@ test('an order that never arrived keeps its cart, and is asked for once', async 
 
   expect(sendRequest).toHaveBeenCalledOnce();
   expect(listCartIds(orders)).toEqual(['RES-FISH']);
+});
+
+test('a removed person’s cart and orders are erased at the next sync', async ({
+  backend,
+  buyer,
+  phone,
+}) => {
+  const child = await createCarriedCustomer(backend, buyer.id);
+  const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
+  await orders.getState().fetchProducts();
+  await addProducts(orders, child.id, 'RES-CREW');
+  await orders.getState().cancelOrder((await orderCart(orders)).id);
+  await setCarrierStatus(backend, buyer.id, child.id, 'removed');
+
+  await wallet.getState().syncWithServer();
+
+  await expect.poll(() => orders.getState().ordersById.size).toBe(0);
+  expect(phone.storage.items.get(`account/${buyer.id}/orders`)).not.toContain(child.id);
+});
+
+test('a paid order that the server has lost stays on the phone', async ({
+  backend,
+  orders,
+  customerId,
+}) => {
+  const unblockInserts = await blockCredentialInserts(backend, 'RES-FISH');
+  await addProducts(orders, customerId, 'RES-FISH');
+  const { id } = await payForCart(backend, orders);
+  await orders.getState().syncWithServer();
+  await backend.db.delete(ordersTable).where(eq(ordersTable.id, id));
+  await unblockInserts();
+
+  await orders.getState().syncWithServer();
+
+  expect(orders.getState().ordersById.get(id)).toMatchObject({ status: 'paid', isLost: true });
 });

@@ -28,6 +28,7 @@ import {
   NO_STORED_ORDERS,
   readOrders,
   writeOrders,
+  type KnownOrder,
   type StoredOrders,
 } from '@/services/storage/ordersStorage';
 
@@ -40,6 +41,7 @@ import {
   mergeOrders,
   omitOrder,
   omitOrderedItems,
+  recordUnknownOrder,
   replaceCart,
 } from './orderChanges';
 import type { WalletStore } from './walletStore';
@@ -52,7 +54,7 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
   /** How many more products are on sale that only a newer version of the app can read. */
   unknownProductCount: number;
   /** `unfinishedOrders`, and every order that the server has returned since launch. */
-  ordersById: ReadonlyMap<string, Order>;
+  ordersById: ReadonlyMap<string, KnownOrder>;
   fetchProducts: () => Promise<void>;
   fetchOrders: () => Promise<void>;
   checkEligibility: (cart: Cart) => Promise<Refusal[]>;
@@ -65,6 +67,8 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
   cancelOrder: (orderId: string) => Promise<Order>;
   /** Records that the buyer has seen `order` in this state. */
   acknowledgeOrder: (order: Order) => Promise<void>;
+  /** Removes a lost order from the phone. */
+  dismissOrder: (orderId: string) => Promise<void>;
   /** Puts the items of a failed or cancelled order back in the cart. */
   restoreCart: (order: Order) => Promise<void>;
 }
@@ -122,6 +126,27 @@ export function createOrdersStore(
       return updateStored((stored) => mergeOrders(stored, orders, wallet.getState().credentials));
     }
 
+    function filterOrdersInMemory(isKept: (order: Order) => boolean): void {
+      set({ ordersById: new Map([...get().ordersById].filter(([, order]) => isKept(order))) });
+    }
+
+    async function erasePerson(removedId: string): Promise<void> {
+      const isKept = ({ customerId }: Cart | Order): boolean => customerId !== removedId;
+      await updateStored(({ carts, unfinishedOrders }) => ({
+        carts: carts.filter(isKept),
+        unfinishedOrders: unfinishedOrders.filter(isKept),
+      }));
+      filterOrdersInMemory(isKept);
+    }
+
+    wallet.subscribe(({ people }, previous) => {
+      for (const { customerId } of previous.people) {
+        const isCarried = people.some((person) => person.customerId === customerId);
+        // If the write fails, screens still leave the person out, and signing out erases them.
+        if (!isCarried) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
+      }
+    });
+
     async function requestOrder(
       method: 'GET' | 'POST',
       path: string,
@@ -171,13 +196,8 @@ export function createOrdersStore(
         return await requestOrder('GET', `/orders/${encodeURIComponent(orderId)}`);
       } catch (error) {
         if (isUnknownOrder(error)) {
-          await updateStored((stored) => ({
-            unfinishedOrders: omitOrder(stored, orderId),
-            ...(stored.unconfirmedOrder?.id === orderId && {
-              unconfirmedOrder: { id: orderId, wasNotFound: true },
-            }),
-          }));
-          set({ ordersById: new Map([...get().ordersById].filter(([id]) => id !== orderId)) });
+          filterOrdersInMemory(({ id }) => id !== orderId);
+          await updateStored((stored) => recordUnknownOrder(stored, orderId));
         }
         throw error;
       }
@@ -254,6 +274,8 @@ export function createOrdersStore(
           if (order.id === stored.unconfirmedOrder?.id) return confirmOrder(stored, order);
           return isOrderAbandoned(order) ? { unfinishedOrders: omitOrder(stored, order.id) } : {};
         }),
+      dismissOrder: (orderId) =>
+        updateStored((stored) => ({ unfinishedOrders: omitOrder(stored, orderId) })),
       restoreCart: (order) =>
         updateStored((stored) => {
           const cart = findCart(stored, order.customerId);

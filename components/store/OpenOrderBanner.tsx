@@ -1,5 +1,4 @@
 import { summarizeItems } from '@ptarmigan/domain/store/describeOrder';
-import type { Order } from '@ptarmigan/domain/store/order';
 import { isOrderAbandoned, isOrderFinished } from '@ptarmigan/domain/store/orderStatus';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,11 +8,12 @@ import { useOrders } from '@/hooks/useOrders';
 import { usePerson } from '@/hooks/usePeople';
 import { usePolledOrder } from '@/hooks/usePolledOrder';
 import { useWallet } from '@/hooks/useWallet';
+import type { KnownOrder } from '@/services/storage/ordersStorage';
 import { needsAttention } from '@/state/orderChanges';
 
 import { describeOrderStatus } from './orderStatusText';
 
-function OrderBanner({ order }: { order: Order }): ReactNode {
+function OrderBanner({ order }: { order: KnownOrder }): ReactNode {
   const { isOverdue } = usePolledOrder(order.id);
   const isUndelivered = useWallet(
     ({ credentials }) => order.status === 'fulfilled' && !isOrderFinished(order, credentials),
@@ -24,7 +24,7 @@ function OrderBanner({ order }: { order: Order }): ReactNode {
   return (
     <Banner
       kind={isOrderAbandoned(order) ? 'warning' : 'info'}
-      title={isUndelivered ? 'Issued, but not on this phone yet' : title}
+      title={isUndelivered && !order.isLost ? 'Issued, but not on this phone yet' : title}
       message={`${summarizeItems(order.items)}, for ${person.name}`}
       action={{ label: 'View order', onPress: () => router.navigate(`/order/${order.id}`) }}
     />

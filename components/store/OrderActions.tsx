@@ -1,4 +1,3 @@
-import type { Order } from '@ptarmigan/domain/store/order';
 import { isOrderAbandoned } from '@ptarmigan/domain/store/orderStatus';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
@@ -8,6 +7,7 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOrders } from '@/hooks/useOrders';
+import type { KnownOrder } from '@/services/storage/ordersStorage';
 
 import { ignoreUnauthorized } from './RequestErrorBanner';
 import { getCheckoutLink } from './storeLinks';
@@ -36,7 +36,7 @@ function PaymentActions({
   );
 }
 
-function RetryActions({ order }: { order: Order }): ReactNode {
+function RetryActions({ order }: { order: KnownOrder }): ReactNode {
   const restoreCart = useOrders((state) => state.restoreCart);
   const { runAction, errorMessage } = useAsyncAction(async () => {
     await restoreCart(order);
@@ -50,7 +50,22 @@ function RetryActions({ order }: { order: Order }): ReactNode {
   );
 }
 
-export function OrderActions({ order }: { order: Order }): ReactNode {
+function LostOrderActions({ orderId }: { orderId: string }): ReactNode {
+  const dismissOrder = useOrders((state) => state.dismissOrder);
+  const { runAction, errorMessage } = useAsyncAction(async () => {
+    await dismissOrder(orderId);
+    router.dismissTo('/');
+  });
+  return (
+    <>
+      <ErrorBanner message={errorMessage} />
+      <Button label="Remove from this phone" variant="secondary" onPress={runAction} />
+    </>
+  );
+}
+
+export function OrderActions({ order }: { order: KnownOrder }): ReactNode {
+  if (order.isLost) return <LostOrderActions orderId={order.id} />;
   if (order.paymentUrl !== null) {
     return <PaymentActions orderId={order.id} paymentUrl={order.paymentUrl} />;
   }

@@ -1,4 +1,3 @@
-import type { Order } from '@ptarmigan/domain/store/order';
 import { isOrderAbandoned, isOrderOpen } from '@ptarmigan/domain/store/orderStatus';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { useOrders } from '@/hooks/useOrders';
 import { usePolledOrder } from '@/hooks/usePolledOrder';
 import { isUnauthorized } from '@/services/api/errors';
 import { getErrorMessage } from '@/services/errorMessage';
+import type { KnownOrder } from '@/services/storage/ordersStorage';
 import { isUnknownOrder } from '@/state/ordersStore';
 
 import { CartBanners } from './CartBanners';
@@ -22,19 +22,19 @@ import { OrderConfirmation, OrderReceipt } from './OrderConfirmation';
 import { OrderHeading } from './OrderHeading';
 import { describeOrderStatus } from './orderStatusText';
 
-function OrderDetails({ order, isOverdue }: { order: Order; isOverdue: boolean }): ReactNode {
+function OrderDetails({ order, isOverdue }: { order: KnownOrder; isOverdue: boolean }): ReactNode {
   const acknowledgeOrder = useOrders((state) => state.acknowledgeOrder);
   // If this is not saved, the order's banner only stays.
   useFocusEffect(
     useCallback(() => void acknowledgeOrder(order).catch(() => {}), [acknowledgeOrder, order]),
   );
 
-  if (order.status === 'fulfilled') return <OrderConfirmation order={order} />;
+  if (order.status === 'fulfilled' && !order.isLost) return <OrderConfirmation order={order} />;
   return (
     <>
       <OrderHeading {...describeOrderStatus(order, isOverdue)} customerName={order.customerName} />
       <OrderReceipt order={order} />
-      {(isOverdue || order.refundStatus !== null) && <AgencyContact />}
+      {(isOverdue || order.refundStatus !== null || order.isLost) && <AgencyContact />}
     </>
   );
 }
@@ -78,7 +78,8 @@ export function OrderScreen(): ReactNode {
   const retryButton = (
     <Button label="Check again" busy={retry.isRunning} onPress={retry.runAction} />
   );
-  const isOutdated = order && isOrderOpen(order) && error !== null && !isUnauthorized(error);
+  const isOutdated =
+    order && isOrderOpen(order) && !order.isLost && error !== null && !isUnauthorized(error);
 
   const footer = order && (
     <>

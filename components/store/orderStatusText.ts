@@ -1,9 +1,9 @@
 import { REFUND_TEXTS } from '@ptarmigan/domain/store/describeOrder';
-import type { Order } from '@ptarmigan/domain/store/order';
 import type { OrderStatus } from '@ptarmigan/domain/store/orderStatus';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
+import type { KnownOrder } from '@/services/storage/ordersStorage';
 
 export interface OrderStatusText {
   icon: IconName;
@@ -19,7 +19,7 @@ const WAITING_TEXT: OrderStatusText = {
   message: 'Pay on the payment page. This screen updates by itself.',
 };
 
-const STATUS_TEXTS: Record<OrderStatus | 'overdue', OrderStatusText> = {
+const STATUS_TEXTS: Record<OrderStatus | 'overdue' | 'lost', OrderStatusText> = {
   created: WAITING_TEXT,
   awaiting_payment: WAITING_TEXT,
   paid: {
@@ -35,6 +35,13 @@ const STATUS_TEXTS: Record<OrderStatus | 'overdue', OrderStatusText> = {
     message:
       'Do not pay again. It will appear in your wallet once it is issued. ' +
       'If you need it now, give the agency your order number.',
+  },
+  lost: {
+    icon: 'alert-outline',
+    tone: 'amber',
+    title: 'Paid, but missing at the agency',
+    message:
+      'The server no longer has this order. Give the agency its number before you pay again.',
   },
   fulfilled: {
     icon: 'check-circle',
@@ -57,9 +64,10 @@ const STATUS_TEXTS: Record<OrderStatus | 'overdue', OrderStatusText> = {
 };
 
 export function describeOrderStatus(
-  { status, refundStatus }: Order,
+  { status, refundStatus, isLost }: KnownOrder,
   isOverdue = false,
 ): OrderStatusText {
+  if (isLost) return STATUS_TEXTS.lost;
   if (refundStatus) return { icon: 'alert-outline', tone: 'amber', ...REFUND_TEXTS[refundStatus] };
   return STATUS_TEXTS[isOverdue ? 'overdue' : status];
 }

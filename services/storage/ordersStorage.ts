@@ -5,6 +5,13 @@ import * as v from 'valibot';
 import { getAccountKey } from './accountKeys';
 import type { RecordFormat, RecordStore } from './recordStore';
 
+const knownOrderSchema = v.object({
+  ...orderSchema.entries,
+  /** It was paid, and the server no longer has it. */
+  isLost: v.optional(v.boolean()),
+});
+export type KnownOrder = v.InferOutput<typeof knownOrderSchema>;
+
 const storedOrdersSchema = v.object({
   /** One for each person. An emptied cart stays, so that its answers can be offered again. */
   carts: v.array(cartSchema),
@@ -14,7 +21,7 @@ const storedOrdersSchema = v.object({
    */
   unconfirmedOrder: v.nullable(v.object({ id: v.string(), wasNotFound: v.boolean() })),
   /** As last answered, until its credentials arrive or the buyer has seen that it failed. */
-  unfinishedOrders: v.array(orderSchema),
+  unfinishedOrders: v.array(knownOrderSchema),
   /** False until the orders from before this sign-in have been fetched. */
   hasFetchedOrders: v.boolean(),
 });
