@@ -7,8 +7,10 @@ import { PhoneDateInput } from './PhoneDateInput';
 export const phoneDevice: Device = {
   files: phoneFileStore,
   brightness: createPhoneBrightness(),
-  DateInput: PhoneDateInput,
-  // A getter, so that the map library is evaluated when a screen needs it and not at launch.
+  // Getters, so that these libraries are evaluated when a screen needs them and not at launch.
+  get DateInput() {
+    return PhoneDateInput;
+  },
   get MapView() {
     return PhoneMapView;
   },
