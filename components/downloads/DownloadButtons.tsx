@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/theme';
 import { usePackages } from '@/hooks/usePackages';
 import type { DownloadSummary } from '@/state/packages/selectors';
 
 import { isUnfinished } from './statusChips';
-
-const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 interface ButtonRowProps {
   summary: DownloadSummary;
@@ -24,7 +23,7 @@ function ButtonRow({ summary, isRunning }: ButtonRowProps): ReactNode {
   // These buttons appear under the finger that pressed the previous ones.
   const [disabled, setDisabled] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setDisabled(false), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setDisabled(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, []);
 
