@@ -44,7 +44,7 @@ async function readScreen() {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('W7: open, background, return and close give 1.0, 0.3, 1.0 and 0.3', async () => {
+test('open, background, return and close give 1.0, 0.3, 1.0 and 0.3', async () => {
   const display = openDisplay();
   expect(await readScreen()).toEqual(PRESENTING);
   changeAppState('background');
@@ -55,7 +55,7 @@ test('W7: open, background, return and close give 1.0, 0.3, 1.0 and 0.3', async 
   expect(await readScreen()).toEqual(RESTORED);
 });
 
-test('W7: opening twice at once still restores the original brightness', async () => {
+test('opening twice at once still restores the original brightness', async () => {
   const displays = [openDisplay(), openDisplay()];
   expect(await readScreen()).toEqual(PRESENTING);
   for (const display of displays) display.unmount();

@@ -67,7 +67,7 @@ test('a cold receiver has more than a minute for its first fix', async () => {
   expect(await result).toMatchObject({ status: 'found' });
 });
 
-test('D9: without any fix, the request times out', async () => {
+test('without any fix, the request times out', async () => {
   const { result } = await startFixRequest();
   await jest.advanceTimersByTimeAsync(FIX_TIMEOUT_MS);
   expect(await result).toEqual({ status: 'noFix' });

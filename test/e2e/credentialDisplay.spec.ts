@@ -59,10 +59,7 @@ async function expectBandToMove(page: Page) {
   await expect.poll(async () => firstFrame.equals(await band.screenshot())).toBe(false);
 }
 
-test('acceptance check 4: offline, the display has its fields, code, band and clock', async ({
-  page,
-  backend,
-}) => {
+test('offline, the display has its fields, code, band and clock', async ({ page, backend }) => {
   const account = await createAccount(backend);
   const credential = await createCredential(backend, account.customer, {
     validFrom: '2020-01-01',

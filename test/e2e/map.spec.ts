@@ -38,9 +38,7 @@ const ALEUTIAN_ISLANDS = [
 
 test.use({ deviceScaleFactor: 2 });
 
-test('acceptance check 6: with location denied, a banner explains it and search works', async ({
-  page,
-}) => {
+test('with location denied, a banner explains it and search works', async ({ page }) => {
   await page.goto('/');
   await openTab(page, 'Map');
   await expect(getText(page, 'Location permission denied')).toBeVisible();
@@ -55,10 +53,7 @@ test('acceptance check 6: with location denied, a banner explains it and search 
   await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
 });
 
-test('acceptance check 7: a downloaded region’s regulations and tiles load offline', async ({
-  page,
-  backend,
-}) => {
+test('a downloaded region’s regulations and tiles load offline', async ({ page, backend }) => {
   await openDownloads(page);
   await downloadRegion(page, 'Interior and Northeast');
 

@@ -20,7 +20,7 @@ function decodePicture(page: Page, label: string) {
   });
 }
 
-test('acceptance check 11: a species shows its images and description after an offline cold start', async ({
+test('a species shows its images and description after an offline cold start', async ({
   page,
   backend,
 }) => {
@@ -85,10 +85,7 @@ test('a first launch offline loads the guide when the signal returns', async ({ 
   await expect(getButton(page, /^Chinook salmon/)).toBeVisible();
 });
 
-test('W10: a first launch behind a Wi-Fi sign-in page can be retried', async ({
-  page,
-  backend,
-}) => {
+test('a first launch behind a Wi-Fi sign-in page can be retried', async ({ page, backend }) => {
   backend.faults.setFault({ kind: 'htmlPage' });
   // The launch's own synchronization must have failed too, or it could fetch the guide first.
   await page.goto('/species', { waitUntil: 'networkidle' });
