@@ -28,7 +28,7 @@ export function describeMovedStart(from: CalendarDate, to: CalendarDate): string
   return `The start date has moved from ${formatDate(from)} to ${formatDate(to)}.`;
 }
 
-export interface ItemDescription {
+interface ItemDescription {
   name: string;
   term: string;
   price: string;
