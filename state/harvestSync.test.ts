@@ -133,6 +133,18 @@ test('a lost ticket is no longer named once the agency has it again', async ({ b
   expect(app.wallet.missingCredentials).toEqual([]);
 });
 
+test('a lost ticket’s report and validation are resent once the agency has it again', async ({
+  backend,
+}) => {
+  const { app, ticket, id } = await loseTicketInRestore(backend);
+  await backend.db.insert(credentials).values(ticket);
+
+  await app.syncFully();
+
+  expect(await backend.db.select().from(harvests)).toMatchObject([{ id }]);
+  expect(await backend.db.$count(validations)).toBe(1);
+});
+
 async function loseChildInRestore(backend: TestBackend) {
   const parent = await signInParent(backend);
   const id = await parent.app.submitAndSync(parent.mooseFields);

@@ -1,13 +1,11 @@
-import {
-  isAccepted,
-  isRejectedAsNotCarried,
-  type Harvest,
-} from '@ptarmigan/domain/harvests/harvest';
+import { isAccepted, type Harvest } from '@ptarmigan/domain/harvests/harvest';
+import { canResendRejected } from '@ptarmigan/domain/harvests/transitions';
 import type { Validation } from '@ptarmigan/domain/harvests/validation';
 
 import { postHarvest, postValidation } from '@/services/harvests/harvestApi';
 import { createHistoryCache } from '@/services/harvests/harvestHistory';
 import { listPendingRecords, sendRecords } from '@/services/harvests/harvestQueue';
+import { NO_LOCAL_HARVESTS, type LocalHarvests } from '@/services/harvests/harvestStorage';
 
 import type { HarvestRecords } from './harvestRecords';
 import type { HarvestsStore } from './harvestsStore';
@@ -77,9 +75,7 @@ export function createHarvestSync(
   async function requeueHarvests(lostHarvests: Harvest[]): Promise<void> {
     for (const harvest of lostHarvests) {
       await records.updateHarvest(harvest.id, (current) =>
-        !current || isAccepted(current) || isRejectedAsNotCarried(current)
-          ? markPending(harvest)
-          : undefined,
+        !current || isAccepted(current) ? markPending(harvest) : undefined,
       );
     }
     if (lostHarvests.length > 0) void sendPendingRecords();
@@ -100,7 +96,7 @@ export function createHarvestSync(
     const acceptedHarvests = getState().localHarvests.filter(isAccepted);
     const acceptedValidations = getState().validations.filter(isAccepted);
     if (acceptedHarvests.length > 0) await historyCache.loadHistory();
-    const { checksums, removedIds } = await historyCache.updateHistory();
+    const { removedIds } = await historyCache.updateHistory();
 
     for (const { id, customerId } of [...acceptedHarvests, ...acceptedValidations]) {
       if (removedIds.has(customerId)) await records.deleteRecord(id);
@@ -108,13 +104,8 @@ export function createHarvestSync(
     const localIds = new Set(getState().localHarvests.map(({ id }) => id));
     const listedHarvests = getState().history?.harvests.filter(({ id }) => localIds.has(id)) ?? [];
     const listedIds = new Set(listedHarvests.map(({ id }) => id));
-    const unblockedHarvests = getState().localHarvests.filter(
-      (harvest) => isRejectedAsNotCarried(harvest) && checksums.has(harvest.customerId ?? ''),
-    );
     await requeueHarvests(
-      [...acceptedHarvests, ...unblockedHarvests].filter(
-        ({ id }) => localIds.has(id) && !listedIds.has(id),
-      ),
+      acceptedHarvests.filter(({ id }) => localIds.has(id) && !listedIds.has(id)),
     );
     await removeHarvestsInHistory(listedHarvests);
   }
@@ -126,31 +117,38 @@ export function createHarvestSync(
     return 'succeeded';
   }, signal);
 
-  /**
-   * The wallet lacks an accepted validation that was voided or lost, and sending it again tells
-   * which. One whose customer was not carried is sent again once its credential is back.
-   */
-  async function requeueValidations(localValidations: Validation[]): Promise<void> {
-    const { credentials } = wallet.getState();
-    const listedIds = credentials.flatMap(({ validations }) => validations.map(({ id }) => id));
-    const missingValidations = localValidations.filter((validation) =>
+  /** `localHarvests` and `validations` are as they were before the wallet was fetched. */
+  async function reconcileWithWallet({ localHarvests, validations }: LocalHarvests): Promise<void> {
+    const walletState = wallet.getState();
+    const listedIds = walletState.credentials.flatMap((credential) =>
+      credential.validations.map(({ id }) => id),
+    );
+    // The wallet lacks an accepted validation that was voided or lost. Sending it again tells which.
+    const missingValidations = validations.filter((validation) =>
       isAccepted(validation)
         ? !listedIds.includes(validation.id)
-        : isRejectedAsNotCarried(validation) &&
-          credentials.some(({ id }) => id === validation.credentialId),
+        : canResendRejected(validation, walletState),
     );
     for (const { id } of missingValidations) {
       await records.updateValidation(id, (current) => current && markPending(current));
     }
-    if (missingValidations.length > 0) await sendPendingRecords();
+    const rejectedHarvests = localHarvests.filter((harvest) =>
+      canResendRejected(harvest, walletState),
+    );
+    for (const { id } of rejectedHarvests) {
+      await records.updateHarvest(id, (current) =>
+        current?.state === 'rejected' ? markPending(current) : undefined,
+      );
+    }
+    if (missingValidations.length + rejectedHarvests.length > 0) await sendPendingRecords();
   }
 
-  let validationsBeforeSync: Validation[] = [];
+  let recordsBeforeSync = NO_LOCAL_HARVESTS;
   wallet.subscribe(({ isSyncing, syncFailure }, previous) => {
     if (isSyncing === previous.isSyncing) return;
-    if (isSyncing) validationsBeforeSync = getState().validations;
-    // If the write fails, the next synchronization finds the same validations missing.
-    else if (syncFailure === null) requeueValidations(validationsBeforeSync).catch(() => {});
+    if (isSyncing) recordsBeforeSync = getState();
+    // If a write fails, the next synchronization finds the same records.
+    else if (syncFailure === null) reconcileWithWallet(recordsBeforeSync).catch(() => {});
   });
 
   return {

@@ -124,11 +124,6 @@ export function isAccepted({ state, disposition }: RecordStatus): boolean {
   return state === 'submitted' && disposition === 'accepted';
 }
 
-/** Whether the server rejected a harvest or validation only because the account lacks its customer. */
-export function isRejectedAsNotCarried(record: Pick<Harvest, 'state' | 'errorCode'>): boolean {
-  return record.state === 'rejected' && record.errorCode === 'not_carried';
-}
-
 /** Whether a harvest or validation is queued, or was accepted and has not been voided. */
 export function isInEffect(record: RecordStatus): boolean {
   return record.state === 'pending' || isAccepted(record);

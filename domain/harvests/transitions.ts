@@ -1,4 +1,10 @@
 import type { Harvest, HarvestState } from './harvest';
+import type { Validation } from './validation';
+
+interface WalletContents {
+  people: { customerId: string }[];
+  credentials: { id: string; customerId: string }[];
+}
 
 const NEXT_STATES: Record<HarvestState, HarvestState[]> = {
   draft: ['draft', 'pending'],
@@ -6,6 +12,9 @@ const NEXT_STATES: Record<HarvestState, HarvestState[]> = {
   rejected: ['draft', 'pending'],
   submitted: [],
 };
+
+// The server lacked the record's customer or credential, as it can after a database restore.
+const RECOVERABLE_ERROR_CODES = ['not_carried', 'unknown_credential'];
 
 export function canTransition(state: HarvestState, nextState: HarvestState): boolean {
   return NEXT_STATES[state].includes(nextState);
@@ -21,4 +30,18 @@ export function isDeletable({
   disposition,
 }: Pick<Harvest, 'state' | 'disposition'>): boolean {
   return isEditable(state) || disposition === 'review';
+}
+
+/** Whether `record` was rejected for lack of a customer or credential that `wallet` has again. */
+export function canResendRejected(record: Harvest | Validation, wallet: WalletContents): boolean {
+  const { state, errorCode = '', customerId, credentialId } = record;
+  if (state !== 'rejected' || !RECOVERABLE_ERROR_CODES.includes(errorCode)) return false;
+  const heldIds = wallet.credentials
+    .filter((credential) => credential.customerId === customerId)
+    .map(({ id }) => id);
+  const namedIds = [credentialId, 'lockingTagId' in record ? record.lockingTagId : null];
+  return (
+    wallet.people.some((person) => person.customerId === customerId) &&
+    namedIds.every((id) => id === null || heldIds.includes(id))
+  );
 }

@@ -3,7 +3,11 @@ import assert from 'node:assert';
 import type { AcceptedReport } from '@ptarmigan/domain/credentials/credential';
 import { tracksReport } from '@ptarmigan/domain/harvests/credentialUse';
 import { isSingleUse, type HarvestRequest } from '@ptarmigan/domain/harvests/harvest';
-import { validateHarvest, type HarvestContext } from '@ptarmigan/domain/harvests/validateHarvest';
+import {
+  findCredential,
+  validateHarvest,
+  type HarvestContext,
+} from '@ptarmigan/domain/harvests/validateHarvest';
 import { and, eq } from 'drizzle-orm';
 
 import type { Principal } from '../accounts/sessions';
@@ -75,7 +79,11 @@ export function acceptHarvest(
     const errors = validateHarvest(request, { ...context, areaIds });
     const messages = Object.values(errors);
     if (messages.length > 0) {
-      throw new HttpError(422, 'harvest_rejected', messages.join(' '), { fields: errors });
+      const lacksCredential = [credentialId, lockingTagId].some(
+        (id) => id !== null && !findCredential(context, id),
+      );
+      const code = lacksCredential ? 'unknown_credential' : 'harvest_rejected';
+      throw new HttpError(422, code, messages.join(' '), { fields: errors });
     }
     assert(date !== null && count !== null, 'validateHarvest accepted a null date or count.');
 

@@ -11,10 +11,9 @@ import { HttpError } from '../http/httpError';
 import { assertMayRead, beginFiling, lockHarvestContext } from './filing';
 import { validations, type ValidationRow } from './tables';
 
-const UNKNOWN_CREDENTIAL_MESSAGE = 'The agency has no record of this ticket, tag or permit.';
-
-function createRejection(message: string): HttpError {
-  return new HttpError(422, 'validation_rejected', message);
+function createUnknownCredentialError(): HttpError {
+  const message = 'The agency has no record of this ticket, tag or permit.';
+  return new HttpError(422, 'unknown_credential', message);
 }
 
 /**
@@ -33,7 +32,7 @@ export function acceptValidation(
       .select({ id: credentials.customerId })
       .from(credentials)
       .where(eq(credentials.id, credentialId));
-    if (!holder) throw createRejection(UNKNOWN_CREDENTIAL_MESSAGE);
+    if (!holder) throw createUnknownCredentialError();
 
     const filing = await beginFiling(transaction, principal, holder.id, now);
     const [existingRow] = await transaction
@@ -48,9 +47,9 @@ export function acceptValidation(
     const context = await lockHarvestContext(transaction, filing, [credentialId]);
     // An import may have moved the credential to another customer before it was locked.
     const [credential] = context.credentials;
-    if (!credential) throw createRejection(UNKNOWN_CREDENTIAL_MESSAGE);
+    if (!credential) throw createUnknownCredentialError();
     const message = checkValidation(request, credential, context.today);
-    if (message !== undefined) throw createRejection(message);
+    if (message !== undefined) throw new HttpError(422, 'validation_rejected', message);
 
     const validatedAt = new Date(request.validatedAt);
     const [row] = await transaction
