@@ -107,6 +107,25 @@ test('close up at a boundary, the areas on both sides are labelled', () => {
   expect(labels.map(({ text }) => text).sort()).toEqual(['10A', '11A']);
 });
 
+test('close up, the labels of a unit and a special area leave room for a town', () => {
+  const position = { lat: 64.1, lon: -141.936 };
+  const camera = { center: position, zoom: 10 };
+  const unit = createLeafArea('20E', [createBoxPolygon(-143, 63.5, 2, 2)]);
+  const shape = { area: unit, polygons: unit.geometry.coordinates };
+  const sources = {
+    areaShapes: [shape],
+    specialAreaShapes: [{ ...shape, area: { id: 'park', name: 'Birch Park', effect: 'closed' } }],
+    places: getLabelledPlaces([{ ...createPlace('Chicken'), ...position, lat: 64.073 }]),
+    marker: null,
+    position,
+    coveredBoxes: [{ left: 185, top: 320, right: 205, bottom: 340 }],
+  };
+
+  const labels = layOutLabels(sources, camera, VIEWPORT);
+
+  expect(labels.map(({ text }) => text)).toEqual(['20E', 'Birch Park', 'Chicken']);
+});
+
 test('a label avoids its area’s hole', () => {
   const areas = [
     createLeafArea('13A', [

@@ -17,13 +17,15 @@ import {
   type LabelledPlace,
   type LabelledPlaces,
 } from './labelledPlaces';
-import type { MapGeometry } from './mapGeometry';
+import { EXACT_BOUNDARY_ZOOM, type MapGeometry } from './mapGeometry';
 import { listPlacePointers } from './placePointers';
 
 /** Each label is a native view. */
 const MAX_LABEL_COUNT = 60;
 /** The most important main towns, which take precedence over the units. */
 const LANDMARK_TOWN_COUNT = 7;
+/** Close up, an area's label moves aside for this many of the most important places, if it can. */
+const AVOIDED_PLACE_COUNT = 6;
 const MARKED_PLACE_METERS = 10;
 /** Around the position, the marks whose names its dot could cover. */
 const POSITION_SURROUNDINGS = { width: 100, height: 70 };
@@ -74,11 +76,25 @@ export function layOutLabels(
   const viewportTop = centerPoint.y - viewport.height / 2;
   const labelsById = new Map<string, MapLabel>();
   const occupiedBoxes: ScreenBox[] = [];
+  const avoidedBoxes = candidatePlaces
+    .slice(0, camera.zoom < EXACT_BOUNDARY_ZOOM ? 0 : AVOIDED_PLACE_COUNT)
+    .map((place) => computeScreenBox(createPlaceLabel(place)));
+
+  function computeScreenBox(label: MapLabel): ScreenBox {
+    const { x, y } = projectToPoints(label.coordinate, camera.zoom);
+    return computeLabelBox(label, { x: x - viewportLeft, y: y - viewportTop });
+  }
+
+  function displacesPlace(label: MapLabel): boolean {
+    return (
+      avoidedBoxes.length > 0 &&
+      !hasRoom(computeScreenBox(label), LABEL_METRICS.peak.gap, avoidedBoxes)
+    );
+  }
 
   function addLabel(label: MapLabel, gap = LABEL_METRICS[label.kind].gap): boolean {
     if (labelsById.size === MAX_LABEL_COUNT || labelsById.has(label.id)) return false;
-    const { x, y } = projectToPoints(label.coordinate, camera.zoom);
-    const box = computeLabelBox(label, { x: x - viewportLeft, y: y - viewportTop });
+    const box = computeScreenBox(label);
     if (!isInViewport(box, viewport)) return false;
     if (!hasRoom(box, gap, occupiedBoxes)) return false;
     labelsById.set(label.id, label);
@@ -101,7 +117,9 @@ export function layOutLabels(
       viewBox,
       viewport,
     );
-    anchors.some((coordinate) => addLabel({ id, kind, text, coordinate }));
+    const labels = anchors.map((coordinate) => ({ id, kind, text, coordinate }));
+    const isAdded = labels.some((label) => !displacesPlace(label) && addLabel(label));
+    if (!isAdded) labels.some((label) => displacesPlace(label) && addLabel(label));
   }
 
   function addCommunityBeside(center: Coordinate): void {
