@@ -121,7 +121,7 @@ test('concurrent repeats store one record with one number', async ({ backend }) 
 });
 
 test('another customer’s ticket is refused', async ({ backend }) => {
-  const { ticket, mooseFields } = await createHunter(backend);
+  const { account, ticket, mooseFields } = await createHunter(backend);
 
   const response = await postHarvest(backend, await createAccount(backend), {
     ...mooseFields,
