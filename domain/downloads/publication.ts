@@ -9,7 +9,7 @@ import { documentSchema, partSchema, type PackageDocument, type Part } from '../
 import type { HeldDocument, Rules } from './rules';
 
 /** In the order in which they are fetched. */
-export const DOCUMENT_NAMES = ['outlines', 'specialAreas', 'sections', 'places'] as const;
+const DOCUMENT_NAMES = ['outlines', 'specialAreas', 'sections', 'places'] as const;
 export type DocumentName = (typeof DOCUMENT_NAMES)[number];
 
 /** Names the package files in use. Replacing it switches all of them at once. */

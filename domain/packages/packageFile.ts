@@ -47,14 +47,14 @@ const baseMapSchema = v.object({
 export type BaseMap = v.InferOutput<typeof baseMapSchema>;
 
 /** Neighbours have identical vertices along the border that they share. */
-export const outlinesSchema = v.object({
+const outlinesSchema = v.object({
   /** The farthest that an outline lies from its exact boundary. */
   errorMeters: finiteNumberSchema,
   areas: v.array(v.object({ id: v.string(), geometry: multiPolygonSchema })),
 });
 export type Outlines = v.InferOutput<typeof outlinesSchema>;
 
-export const regionPackageSchema = v.object({
+const regionPackageSchema = v.object({
   format: v.literal(PACKAGE_FORMAT),
   id: regionIdSchema,
   ...editionEntries,

@@ -8,7 +8,7 @@ import { ORDER_STATUSES, REFUND_STATUSES } from './orderStatus';
 import { productSchema, type Product } from './product';
 
 /** What the buyer stated and signed. requests.ts validates it as input. */
-export const declarationSchema = v.object({
+const declarationSchema = v.object({
   residency: residencySchema,
   residencyYears: v.nullish(finiteNumberSchema),
   permanentId: v.nullish(v.string()),
@@ -29,7 +29,7 @@ export function mergeDeclarations(
 }
 
 /** `startDate` is null, except for a short term and for next year's annual product. */
-export const cartItemSchema = v.object({
+const cartItemSchema = v.object({
   ...productSchema.entries,
   startDate: v.nullable(calendarDateSchema),
 });

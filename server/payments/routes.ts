@@ -13,7 +13,7 @@ import {
   NOTICE_PATH,
   recordPayment,
 } from '../orders/settleOrder';
-import { orders, type OrderRow } from '../orders/tables';
+import { orders } from '../orders/tables';
 import { sendPaymentPage } from './paymentPage';
 import { ProcessorError } from './paymentProcessor';
 

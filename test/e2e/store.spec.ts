@@ -55,10 +55,7 @@ async function payByCard(page: Page, cardNumber = TEST_CARDS.approved) {
   await getButton(page, /^Pay \$/).click();
 }
 
-test('acceptance check 2: a paid resident fishing licence appears in the wallet', async ({
-  page,
-  backend,
-}) => {
+test('a paid resident fishing licence appears in the wallet', async ({ page, backend }) => {
   await addFishingLicenceToCart(page);
 
   await payByCard(page);
@@ -72,10 +69,7 @@ test('acceptance check 2: a paid resident fishing licence appears in the wallet'
   ]);
 });
 
-test('acceptance check 3: a permanent licence needs no payment and keeps its issue date', async ({
-  page,
-  backend,
-}) => {
+test('a permanent licence needs no payment and keeps its issue date', async ({ page, backend }) => {
   await signIn(page, 'senior');
   await openProduct(page, 'Permanent senior licence');
   await fillResidentDetails(page, 'Walter Brandvold');
