@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { AppStores } from '@/state/createAppStores';
+
 import { useApp } from './useApp';
 import { usePackages } from './usePackages';
 
@@ -13,22 +15,33 @@ export interface FileCheck {
   checkEveryFile: () => void;
 }
 
+type ProgressListener = (fraction: number) => void;
+
+async function checkStoredFiles(
+  { packages, species }: AppStores,
+  onProgress?: ProgressListener,
+): Promise<FileCheck['status']> {
+  try {
+    await packages.getState().checkFiles(onProgress);
+    await species.getState().checkGuide({ verifiesImages: onProgress !== undefined });
+    return onProgress ? 'verified' : 'listed';
+  } catch {
+    return 'unreadable';
+  }
+}
+
 /** Lists the stored files on mount. Each check ends with a sync, which fetches what it found lost. */
 export function useFileCheck(): FileCheck {
   const { stores } = useApp();
   const [status, setStatus] = useState<FileCheck['status']>('checking');
   const [percent, setPercent] = useState<number | null>(null);
 
-  async function runCheck(onProgress?: (fraction: number) => void): Promise<void> {
-    try {
-      await stores.packages.getState().checkFiles(onProgress);
-      await stores.species.getState().checkGuide({ verifiesImages: onProgress !== undefined });
-      setStatus(onProgress ? 'verified' : 'listed');
-    } catch {
-      setStatus('unreadable');
-    }
-    setPercent(null);
-    await stores.syncStores();
+  function runCheck(onProgress?: ProgressListener): Promise<void> {
+    return checkStoredFiles(stores, onProgress).then((result) => {
+      setStatus(result);
+      setPercent(null);
+      return stores.syncStores();
+    });
   }
 
   const checkOnMount = useEffectEvent(runCheck);
