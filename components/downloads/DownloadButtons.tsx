@@ -1,10 +1,10 @@
 import { OVERVIEW_ID } from '@ptarmigan/domain/downloads/download';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/theme';
+import { useDoubleTapTimer } from '@/hooks/useDoubleTapTimer';
 import { usePackages } from '@/hooks/usePackages';
 import type { DownloadSummary } from '@/state/packages/selectors';
 
@@ -21,13 +21,9 @@ function ButtonRow({ summary, isRunning }: ButtonRowProps): ReactNode {
   const pauseDownload = usePackages((packages) => packages.pauseDownload);
   const cancelDownload = usePackages((packages) => packages.cancelDownload);
   // These buttons appear under the finger that pressed the previous ones.
-  const [disabled, setDisabled] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setDisabled(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const doubleTapTimer = useDoubleTapTimer({ startsOnMount: true });
 
-  const commonProps = { disabled, style: styles.button };
+  const commonProps = { disabled: doubleTapTimer.isRunning, style: styles.button };
   return (
     <Row wrap>
       <Button

@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/theme';
+import { useDoubleTapTimer } from '@/hooks/useDoubleTapTimer';
 
 interface ConfirmButtonProps {
   label: string;
@@ -15,13 +15,8 @@ interface ConfirmButtonProps {
  * opened the dialog cannot confirm it unread.
  */
 export function ConfirmButton(props: ConfirmButtonProps): ReactNode {
-  const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return <Button {...props} variant="prominent" disabled={!isEnabled} style={styles.button} />;
+  const { isRunning } = useDoubleTapTimer({ startsOnMount: true });
+  return <Button {...props} variant="prominent" disabled={isRunning} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import type { Refusal } from '@ptarmigan/domain/store/order';
 import { calculateTotal } from '@ptarmigan/domain/store/price';
 import { suggestCheaperProduct } from '@ptarmigan/domain/store/suggestions';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,7 @@ import { ListCard } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Text } from '@/components/ui/Text';
 import type { BuyerCart } from '@/hooks/useBuyerCart';
+import { useDoubleTapTimer } from '@/hooks/useDoubleTapTimer';
 import { useOrders } from '@/hooks/useOrders';
 import { getErrorMessage } from '@/services/errorMessage';
 
@@ -18,8 +19,6 @@ import { OrderSummary } from './OrderSummary';
 import { RefusalBanner } from './RefusalNotice';
 import { StampLink } from './StampLink';
 import { getStoreLink } from './storeLinks';
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 function CartNotices({ cart: { buyer, lines, items, context } }: { cart: BuyerCart }): ReactNode {
   // Several of one product share their notices.
@@ -51,12 +50,12 @@ export function CartContents({ cart, isLocked }: CartContentsProps): ReactNode {
   const { buyer, items, declaration, context } = cart;
   const removeFromCart = useOrders((state) => state.removeFromCart);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const lastRemovalTimeMs = useRef(-Infinity);
+  const doubleTapTimer = useDoubleTapTimer({ startsOnMount: false });
 
   function removeItem(itemIndex: number): void {
     // The next row moves under the finger, and would take the second half of a double tap.
-    if (performance.now() - lastRemovalTimeMs.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastRemovalTimeMs.current = performance.now();
+    if (doubleTapTimer.isRunning) return;
+    doubleTapTimer.startTimer();
     removeFromCart(buyer.customerId, itemIndex).then(
       () => setErrorMessage(null),
       (error: unknown) => setErrorMessage(getErrorMessage(error)),
