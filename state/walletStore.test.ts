@@ -120,6 +120,19 @@ test('a revocation is announced across launches until it is dismissed, also offl
   expect((await relaunchWallet()).getState().newlyRevokedIds).toEqual([]);
 });
 
+test('a dismissal is saved while its sync request is pending', async ({ backend }) => {
+  const { wallet, relaunchWallet } = await signInWithTwoCredentials(backend);
+  await backend.runAdmin('revoke', 'FIRST', '--reason', 'Court order');
+  await wallet.getState().syncWithServer();
+  expect((await relaunchWallet()).getState().newlyRevokedIds).toHaveLength(1);
+  vi.spyOn(globalThis, 'fetch').mockReturnValueOnce(new Promise(() => {}));
+
+  void wallet.getState().dismissRevocations();
+
+  await expect.poll(async () => (await relaunchWallet()).getState().newlyRevokedIds).toEqual([]);
+  expect(wallet.getState().isSyncing).toBe(true);
+});
+
 test('a failed read is not taken for an empty wallet', async ({ backend }) => {
   const { phone, wallet } = await signInWithTwoCredentials(backend);
   vi.spyOn(phone.storage, 'multiGet').mockRejectedValue(new Error('Database is locked'));

@@ -8,6 +8,7 @@ import { listNewlyRevokedIds } from '@ptarmigan/domain/credentials/newRevocation
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { NetworkError } from '@/services/api/errors';
+import { coalesceCalls } from '@/services/concurrency';
 import { classifyFailure, type Failure } from '@/services/failure';
 import { addSignedFieldsCache } from '@/services/storage/signedFieldsCache';
 import {
@@ -44,7 +45,7 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
   const { accountId, storedUser, api, scheduler, signal } = dependencies;
   const { records, files } = dependencies.services;
   let unsavedSnapshot: WalletSnapshot | null = null;
-  let hasUnsavedDismissal = false;
+  let unsavedDismissal: Partial<Notices> | null = null;
 
   return createStore<WalletState>((set, get) => {
     async function loadFromStorage(): Promise<void> {
@@ -75,20 +76,21 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
     }
 
     // This also runs after a failed request, so an earlier response can still be saved offline.
-    async function saveWallet(): Promise<void> {
+    const saveWallet = coalesceCalls(async () => {
       const { lastSync, missingCredentials, newlyRevokedIds, formerPeople } = get();
       const notices: Notices = { missingCredentials, newlyRevokedIds, formerPeople };
-      const isDismissal = hasUnsavedDismissal;
-      hasUnsavedDismissal = false;
-      if (unsavedSnapshot) {
-        const snapshot = { ...unsavedSnapshot, ...notices };
-        await writeWallet(records, snapshot);
-        await writeWalletBackup(files, snapshot);
-        unsavedSnapshot = null;
-      } else if (isDismissal && lastSync) {
+      const snapshot = unsavedSnapshot;
+      const dismissal = unsavedDismissal;
+      if (snapshot) {
+        await writeWallet(records, { ...snapshot, ...notices });
+        await writeWalletBackup(files, { ...snapshot, ...notices });
+      } else if (dismissal && lastSync) {
         await writeLastSync(records, accountId, { ...lastSync, ...notices });
       }
-    }
+      // A response or dismissal that arrived during the write is left for the next run.
+      if (unsavedSnapshot === snapshot) unsavedSnapshot = null;
+      if (unsavedDismissal === dismissal) unsavedDismissal = null;
+    });
 
     const syncWithServer = scheduler.addTask(async () => {
       set({ isSyncing: true });
@@ -100,10 +102,11 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
       return syncFailure ?? 'succeeded';
     }, signal);
 
-    function dismissNotices(notices: Partial<Notices>): Promise<void> {
+    async function dismissNotices(notices: Partial<Notices>): Promise<void> {
       set(notices);
-      hasUnsavedDismissal = true;
-      return syncWithServer();
+      unsavedDismissal = notices;
+      // The sync rewrites the backup, and retries and reports a save that fails.
+      await Promise.allSettled([saveWallet(), syncWithServer()]);
     }
 
     return {
