@@ -82,7 +82,14 @@ function checkSignature(
   signature: string | undefined,
   signerName: string | undefined,
 ): Refusal | null {
-  if (!signature || !signerName || isSignatureOf(signature, signerName)) return null;
+  if (signerName === undefined) {
+    return {
+      code: 'signer_unknown',
+      message: 'Link your own record in Family before you sign for a child.',
+      field: 'signature',
+    };
+  }
+  if (!signature || isSignatureOf(signature, signerName)) return null;
   return {
     code: 'signature_mismatch',
     message: `${signerName} must sign this, with first name and surname.`,

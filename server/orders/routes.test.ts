@@ -51,6 +51,18 @@ describe('buying for another person', () => {
     },
   );
 
+  test('is refused for a child if the account has no record of its own', async ({
+    backend,
+    buyer,
+  }) => {
+    const child = await createCarriedCustomer(backend, buyer.id);
+    await backend.runAdmin('unlink', buyer.email);
+
+    const response = await orderFor(backend, buyer, child, { signature: 'Any Name' });
+
+    expect(response.json().error?.code).toBe('signer_unknown');
+  });
+
   test('issues the credential to that person', async ({ backend, buyer }) => {
     const child = await createCarriedCustomer(backend, buyer.id);
 
