@@ -2,9 +2,12 @@ import type { EmergencyOrder } from '@ptarmigan/domain/regulations/regulation';
 
 import { usePackages } from './usePackages';
 
-/** The cached orders. While `confirmedAt` is null they are unknown, which is not the same as none. */
-export function useEmergencyOrders(): { orders: EmergencyOrder[]; confirmedAt: string | null } {
-  const orders = usePackages((packages) => packages.emergencyOrders);
+/** While `confirmedAt` is null the emergency orders are unknown, which is not the same as none. */
+export function useEmergencyOrders(): {
+  emergencyOrders: EmergencyOrder[];
+  confirmedAt: string | null;
+} {
+  const emergencyOrders = usePackages((packages) => packages.emergencyOrders);
   const confirmedAt = usePackages(({ versions }) => versions?.serverTime ?? null);
-  return { orders, confirmedAt };
+  return { emergencyOrders, confirmedAt };
 }

@@ -10,7 +10,7 @@ import { useSpecialAreaMatches } from './useRoutePosition';
 
 /** The emergency orders in force or still to come, as of this minute. */
 export function useUnexpiredEmergencyOrders(): EmergencyOrder[] {
-  return getUnexpiredEmergencyOrders(useEmergencyOrders().orders, useCurrentMinute());
+  return getUnexpiredEmergencyOrders(useEmergencyOrders().emergencyOrders, useCurrentMinute());
 }
 
 /**
@@ -18,7 +18,7 @@ export function useUnexpiredEmergencyOrders(): EmergencyOrder[] {
  * hunter of `residency`, and at the screen's position if it has one.
  */
 export function useHunts(areaEntries: RegEntry[], residency: Residency | null): Hunt[] {
-  const emergencyOrders = useEmergencyOrders().orders;
+  const { emergencyOrders } = useEmergencyOrders();
   const specialAreaMatches = useSpecialAreaMatches();
   const now = useCurrentMinute();
   return useMemo(

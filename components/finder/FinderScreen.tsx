@@ -19,13 +19,13 @@ import { formatSpeciesName } from './finderText';
 
 export function FinderScreen(): ReactNode {
   const rules = useOptionalRules();
-  const { orders } = useEmergencyOrders();
+  const { emergencyOrders } = useEmergencyOrders();
   const { filter } = useHuntFilter();
   const now = useCurrentMinute();
   const range = getDateRange(filter, useToday());
   const results = useMemo(
-    () => (rules ? findHunts(rules, orders, filter, now) : []),
-    [rules, orders, filter, now],
+    () => (rules ? findHunts(rules, emergencyOrders, filter, now) : []),
+    [rules, emergencyOrders, filter, now],
   );
 
   const areaIds = results.map(({ area }) => area.id);

@@ -4,7 +4,7 @@ import type { LocationFix } from '@ptarmigan/domain/geo/geometry';
 import {
   buildHuntList,
   filterHunts,
-  findUnmatchedOrders,
+  findUnmatchedEmergencyOrders,
   getHuntsOfYear,
   listReadableYears,
   type HuntListItem,
@@ -134,7 +134,10 @@ export function HuntList({ area, entries }: HuntListProps): ReactNode {
 
   return (
     <FlashList
-      data={buildHuntList(visibleHunts, findUnmatchedOrders(emergencyOrders, area.id, hunts))}
+      data={buildHuntList(
+        visibleHunts,
+        findUnmatchedEmergencyOrders(emergencyOrders, area.id, hunts),
+      )}
       renderItem={({ item }) => <HuntListRow item={item} fix={fix} />}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

@@ -14,7 +14,7 @@ import { useEmergencyOrders } from '@/hooks/useEmergencyOrders';
 export function HuntStatusNotices({ regulatoryYear }: { regulatoryYear: number }): ReactNode {
   const today = useToday();
   const isPhoneClockWrong = useClock((clock) => clock.isPhoneClockWrong);
-  const areOrdersKnown = useEmergencyOrders().confirmedAt !== null;
+  const areEmergencyOrdersKnown = useEmergencyOrders().confirmedAt !== null;
   const currentYear = getRegulatoryYear(today);
   return (
     <>
@@ -32,7 +32,7 @@ export function HuntStatusNotices({ regulatoryYear }: { regulatoryYear: number }
           message="They do not say what is open today."
         />
       )}
-      {!areOrdersKnown && (
+      {!areEmergencyOrdersKnown && (
         <Banner
           kind="warning"
           title="Emergency orders are not on this phone"

@@ -17,7 +17,7 @@ export function snapToDayBoundary(instant: Date): Date {
 }
 
 /** Like `snapToDayBoundary`, but a closure keeps every minute that its wording gives it. */
-export function snapOrderTime(
+export function snapEmergencyOrderTime(
   instant: Date,
   boundary: 'start' | 'end',
   action: EmergencyOrder['action'],

@@ -3,7 +3,12 @@ import { describe, expect, test } from 'vitest';
 import { createEmergencyOrder, createEntry } from '@/test/support/regulationFactories';
 
 import { EMPTY_HUNT_FILTER, type HuntFilter } from '../finder/huntFilter';
-import { buildHuntList, filterHunts, findUnmatchedOrders, listReadableYears } from './huntList';
+import {
+  buildHuntList,
+  filterHunts,
+  findUnmatchedEmergencyOrders,
+  listReadableYears,
+} from './huntList';
 import { evaluateHunts } from './huntStatus';
 import { entrySchema, type EmergencyOrder, type RegEntry } from './regulation';
 
@@ -20,7 +25,9 @@ function filterEntries(
 
 function listItemKeys(entries: RegEntry[], ...orders: EmergencyOrder[]) {
   const hunts = evaluateHunts(entries, orders, NOW);
-  return buildHuntList(hunts, findUnmatchedOrders(orders, '20E', hunts)).map(({ key }) => key);
+  return buildHuntList(hunts, findUnmatchedEmergencyOrders(orders, '20E', hunts)).map(
+    ({ key }) => key,
+  );
 }
 
 test.each([

@@ -47,7 +47,7 @@ function listOrders(hunts: Hunt[]): EmergencyOrder[] {
  * The orders that concern the leaf area `areaId` but touch none of its `hunts`, such as a closure
  * of a species that has no published hunt there.
  */
-export function findUnmatchedOrders(
+export function findUnmatchedEmergencyOrders(
   emergencyOrders: EmergencyOrder[],
   areaId: string,
   hunts: Hunt[],
@@ -81,7 +81,10 @@ function compareSpeciesHunts(left: Hunt[], right: Hunt[]): number {
  * it touches several species. Hunts keep their published order within a species, because
  * "remainder" refers to the entries before it.
  */
-export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]): HuntListItem[] {
+export function buildHuntList(
+  hunts: Hunt[],
+  unmatchedEmergencyOrders: EmergencyOrder[],
+): HuntListItem[] {
   const groups = listSpecies(hunts)
     .map((species) => {
       const speciesHunts = hunts.filter(({ entry }) => entry.species === species);
@@ -92,7 +95,7 @@ export function buildHuntList(hunts: Hunt[], unmatchedOrders: EmergencyOrder[]):
     (order) => groups.filter(({ orders }) => orders.includes(order)).length > 1,
   );
 
-  const items = [...sharedOrders, ...unmatchedOrders].map(createOrderItem);
+  const items = [...sharedOrders, ...unmatchedEmergencyOrders].map(createOrderItem);
   const listedOrders = [...sharedOrders];
   for (const { species, hunts: speciesHunts } of groups) {
     items.push({

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { resolveSpeciesName, resolveSpeciesNames } from '../species/resolveSpeciesName';
-import { snapOrderTime } from './emergencyOrders';
+import { snapEmergencyOrderTime } from './emergencyOrders';
 import {
   emergencyOrderSchema,
   entrySchema,
@@ -39,7 +39,7 @@ export function upgradeEmergencyOrder(
     part: null,
     bagLimit: null,
     hasExactScope: false,
-    startsAt: snapOrderTime(new Date(startsAt), 'start', action).toISOString(),
-    endsAt: endsAt && snapOrderTime(new Date(endsAt), 'end', action).toISOString(),
+    startsAt: snapEmergencyOrderTime(new Date(startsAt), 'start', action).toISOString(),
+    endsAt: endsAt && snapEmergencyOrderTime(new Date(endsAt), 'end', action).toISOString(),
   };
 }

@@ -3,7 +3,7 @@ import { getRegulatoryYear, getRegulatoryYearEnd } from '@ptarmigan/domain/dates
 import {
   hasEmergencyOrderEnded,
   roundUpToMinute,
-  snapOrderTime,
+  snapEmergencyOrderTime,
   snapToDayBoundary,
 } from '@ptarmigan/domain/regulations/emergencyOrders';
 import { STATEWIDE_AREA } from '@ptarmigan/domain/regulations/regulation';
@@ -32,7 +32,7 @@ import {
   termSchema,
   textSchema,
 } from './fieldSchemas';
-import { parseOrderTime } from './parseOrderTime';
+import { parseEmergencyOrderTime } from './parseEmergencyOrderTime';
 import { emergencyOrders, type EmergencyOrderRow } from './tables';
 
 // Every phone fetches the unexpired orders whenever one of them changes.
@@ -75,17 +75,21 @@ type Item = JsonItem<v.InferOutput<typeof itemSchema>>;
 
 /** Without `endsAt`, an order ends with the regulatory year in which it starts. */
 function parseTimes({ value, location }: Item): { startsAt: Date; endsAt: Date } {
-  const startsAt = parseOrderTime(value.startsAt, 'start', `${location}, property startsAt`);
+  const startsAt = parseEmergencyOrderTime(
+    value.startsAt,
+    'start',
+    `${location}, property startsAt`,
+  );
   const firstDay = getAlaskaDate(roundUpToMinute(snapToDayBoundary(startsAt).toISOString()));
   const endText = value.endsAt ?? getRegulatoryYearEnd(getRegulatoryYear(firstDay));
   const endLocation = `${location}, property endsAt`;
-  const endsAt = parseOrderTime(endText, 'end', endLocation);
+  const endsAt = parseEmergencyOrderTime(endText, 'end', endLocation);
   if (endsAt <= startsAt) {
     throw new OperatorError(`${endLocation}: "${endText}" is not after "${value.startsAt}".`);
   }
   return {
-    startsAt: snapOrderTime(startsAt, 'start', value.action),
-    endsAt: snapOrderTime(endsAt, 'end', value.action),
+    startsAt: snapEmergencyOrderTime(startsAt, 'start', value.action),
+    endsAt: snapEmergencyOrderTime(endsAt, 'end', value.action),
   };
 }
 

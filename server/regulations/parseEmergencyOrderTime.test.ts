@@ -2,7 +2,7 @@ import { formatAlaskaDateTime } from '@ptarmigan/domain/dates/alaskaTime';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { parseOrderTime } from './parseOrderTime';
+import { parseEmergencyOrderTime } from './parseEmergencyOrderTime';
 
 test.each([
   ['2026-10-02T23:59', '2026-10-03T07:59:00.000Z'],
@@ -12,7 +12,7 @@ test.each([
   ['2026-10-02 12:00 PM', '2026-10-02T20:00:00.000Z'],
   ['2026-10-02', '2026-10-02T08:00:00.000Z'],
 ])('%j has no zone, so it is Alaska time', (text, expectedTime) => {
-  expect(parseOrderTime(text, 'start', 'item 1').toISOString()).toBe(expectedTime);
+  expect(parseEmergencyOrderTime(text, 'start', 'item 1').toISOString()).toBe(expectedTime);
 });
 
 test.each([
@@ -21,11 +21,11 @@ test.each([
   ['2026-10-02T23:59:00-0800', '2026-10-03T07:59:00.000Z'],
   ['2026-11-01 1:30 AM AKST', '2026-11-01T10:30:00.000Z'],
 ])('%j keeps its zone', (text, expectedTime) => {
-  expect(parseOrderTime(text, 'start', 'item 1').toISOString()).toBe(expectedTime);
+  expect(parseEmergencyOrderTime(text, 'start', 'item 1').toISOString()).toBe(expectedTime);
 });
 
 test('an end date without a time counts in full', () => {
-  expect(parseOrderTime('2026-10-06', 'end', 'item 1').toISOString()).toBe(
+  expect(parseEmergencyOrderTime('2026-10-06', 'end', 'item 1').toISOString()).toBe(
     '2026-10-07T07:59:59.999Z',
   );
 });
@@ -41,7 +41,7 @@ test.each([
   ['2026-10-02 6 pm', 'is not a time'],
   ['2026-02-30', 'is not a time'],
 ])('%j is refused with the cause', (text, expectedCause) => {
-  expect(() => parseOrderTime(text, 'start', 'item 1')).toThrow(expectedCause);
+  expect(() => parseEmergencyOrderTime(text, 'start', 'item 1')).toThrow(expectedCause);
 });
 
 test('any time that the app displays parses back to the same minute', () => {
@@ -50,7 +50,9 @@ test('any time that the app displays parses back to the same minute', () => {
     .map((minutes) => new Date(minutes * 60_000));
   fc.assert(
     fc.property(instants, (instant) => {
-      expect(parseOrderTime(formatAlaskaDateTime(instant), 'end', 'item 1')).toEqual(instant);
+      expect(parseEmergencyOrderTime(formatAlaskaDateTime(instant), 'end', 'item 1')).toEqual(
+        instant,
+      );
     }),
   );
 });

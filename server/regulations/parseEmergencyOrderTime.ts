@@ -46,7 +46,11 @@ function parseHour(hourText: string, meridiem: string | undefined, location: str
  * Reads the start or end of an emergency order. A time without a zone is Alaska time, and a date
  * without a time counts in full. `location` starts the error message.
  */
-export function parseOrderTime(text: string, boundary: 'start' | 'end', location: string): Date {
+export function parseEmergencyOrderTime(
+  text: string,
+  boundary: 'start' | 'end',
+  location: string,
+): Date {
   const normalizedText = text.toUpperCase().replace(/\s+/g, ' ');
   const match = TIME_SUFFIX.exec(normalizedText);
   if (!match) {
