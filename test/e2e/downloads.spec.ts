@@ -5,6 +5,7 @@ import { getTileAt, writeTileDirectory } from '@/test/support/regulationFixtures
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, signIn } from './support/appActions';
 import {
+  checkEveryFile,
   deleteStoredPath,
   downloadRegion,
   expectPackageStatus,
@@ -58,7 +59,7 @@ test('a wallet and a region are "Ready for offline" after an offline cold start'
   await coldStartOffline(page, '/downloads');
   await expect(getText(page, `Overview map, ${REGION}`)).toBeVisible();
   await expect(getText(page, 'Every saved file was checked')).toBeHidden();
-  await getButton(page, 'Check every file').click();
+  await checkEveryFile(page);
 
   await expect(getText(page, 'Every saved file was checked')).toBeVisible();
   await expect(getText(page, 'Ready for offline')).toBeVisible();
@@ -133,7 +134,7 @@ test('lost tiles stay reported after a restart, and a repair says why it waits',
   await openDownloads(page);
   await downloadRegion(page, REGION);
   await deleteStoredPath(page, 'packages/tiles/7');
-  await getButton(page, 'Check every file').click();
+  await checkEveryFile(page);
   await expect(getText(page, 'Part of it is damaged')).toBeVisible();
 
   await coldStartOffline(page, '/area/region-1');

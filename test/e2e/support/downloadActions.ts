@@ -2,13 +2,16 @@ import { expect, type Page, type Route } from '@playwright/test';
 
 import { getButton } from './appActions';
 
+// The browser's file system takes several milliseconds for each tile.
+const TILES_TIMEOUT_MS = 90_000;
+
 export function getPackageCard(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });
 }
 
 export async function expectPackageStatus(page: Page, name: string, status: string) {
   const chip = getPackageCard(page, name).getByText(status, { exact: true });
-  await expect(chip).toBeVisible({ timeout: 90_000 });
+  await expect(chip).toBeVisible({ timeout: TILES_TIMEOUT_MS });
 }
 
 /** Opens the Offline downloads screen, and waits for what every phone holds. */
@@ -20,6 +23,12 @@ export async function openDownloads(page: Page) {
 export async function downloadRegion(page: Page, name: string) {
   await getButton(page, `Download ${name}`).click();
   await expectPackageStatus(page, name, 'Downloaded');
+}
+
+export async function checkEveryFile(page: Page) {
+  await getButton(page, 'Check every file').click();
+  const progressBar = page.getByRole('progressbar', { name: 'Checking every file' });
+  await expect(progressBar).toBeHidden({ timeout: TILES_TIMEOUT_MS });
 }
 
 /** Starts a download and stalls its requests after the fourth. Resolves to a function that ends that. */
