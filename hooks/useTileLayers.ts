@@ -1,3 +1,4 @@
+import { indexTextBoxes, type TextBoxIndex } from '@ptarmigan/domain/map/textBoxes';
 import type { BaseMap } from '@ptarmigan/domain/packages/packageFile';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,11 +7,19 @@ import type { MapTileLayer } from '@/device/mapView';
 import { TILE_DIRECTORY } from '@/services/packages/partStore';
 
 import { useApp } from './useApp';
+import { useDocument } from './useDocuments';
 import { usePackages } from './usePackages';
 
 /** Null if no base map is published. */
 export function useBaseMap(): BaseMap | null {
   return usePackages(useShallow(({ publication }) => publication?.statewide.baseMap ?? null));
+}
+
+/** Where the tiles have names. Empty until that document is held, or if none is published. */
+export function useTextBoxIndex(): TextBoxIndex {
+  const boxes = useDocument('textBoxes').value;
+  const maxZoom = useBaseMap()?.maxZoom ?? 0;
+  return useMemo(() => indexTextBoxes(boxes, maxZoom), [boxes, maxZoom]);
 }
 
 /** Rises when tiles that the map found missing may have become available, or the reverse. */

@@ -17,6 +17,7 @@ import type { MapViewProps } from '@/device/mapView';
 import { useOutlines, usePlaces, useSpecialAreas } from '@/hooks/useDocuments';
 import { useDownloadedLeafIds } from '@/hooks/useDownloads';
 import { useExactBoundaries } from '@/hooks/useExactBoundaries';
+import { useTextBoxIndex } from '@/hooks/useTileLayers';
 
 import { createLabelSymbol } from './labelSymbols';
 import { FILL_COLORS, FILL_KINDS, LINE_KINDS, STROKES } from './mapStyles';
@@ -65,6 +66,7 @@ export function useMapFeatures(
 ): Pick<MapViewProps, 'fillLayers' | 'lineLayers' | 'symbols'> {
   const { camera, size, target, position, marker, controlBoxes } = options;
   const places = getLabelledPlaces(usePlaces().value);
+  const textBoxes = useTextBoxIndex();
   const downloadedIds = useDownloadedLeafIds();
   const selectedIds = useMemo(
     () => (target?.kind === 'areas' ? target.areas.map(({ id }) => id) : []),
@@ -74,10 +76,22 @@ export function useMapFeatures(
 
   const labelSymbols = useMemo(() => {
     const coveredBoxes = [...controlBoxes, ...computePinBoxes(position, marker, camera, size)];
-    return layOutLabels({ ...geometry, places, marker, position, coveredBoxes }, camera, size).map(
-      (label) => createLabelSymbol(label, selectedIds, downloadedIds),
+    const sources = { ...geometry, places, textBoxes, marker, position, coveredBoxes };
+    return layOutLabels(sources, camera, size).map((label) =>
+      createLabelSymbol(label, selectedIds, downloadedIds),
     );
-  }, [geometry, places, controlBoxes, position, marker, camera, size, selectedIds, downloadedIds]);
+  }, [
+    geometry,
+    places,
+    textBoxes,
+    controlBoxes,
+    position,
+    marker,
+    camera,
+    size,
+    selectedIds,
+    downloadedIds,
+  ]);
   const accuracyRings = position ? [createAccuracyRing(position)] : [];
 
   return {

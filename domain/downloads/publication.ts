@@ -9,7 +9,7 @@ import { documentSchema, partSchema, type PackageDocument, type Part } from '../
 import type { HeldDocument, Rules } from './rules';
 
 /** In the order in which they are fetched. */
-const DOCUMENT_NAMES = ['outlines', 'specialAreas', 'sections', 'places'] as const;
+const DOCUMENT_NAMES = ['outlines', 'specialAreas', 'sections', 'places', 'textBoxes'] as const;
 export type DocumentName = (typeof DOCUMENT_NAMES)[number];
 
 /** Names the package files in use. Replacing it switches all of them at once. */
@@ -94,12 +94,11 @@ export function inheritDocuments(
 
 /** Every part that the publication names or still uses, apart from tile lists and bundles. */
 export function listPublicationParts(publication: Publication, hasParts: HasParts): Part[] {
-  const { packages, regionFiles, regions } = publication;
   return [
-    ...packages,
-    ...regionFiles,
+    ...publication.packages,
+    ...publication.regionFiles,
     ...listDocumentParts(publication),
     ...DOCUMENT_NAMES.flatMap((name) => chooseDocuments(publication, name, hasParts).value.flat()),
-    ...regions.flatMap(({ boundaries }) => Object.values(boundaries).flat()),
+    ...publication.regions.flatMap(({ boundaries }) => Object.values(boundaries).flat()),
   ];
 }

@@ -1,3 +1,4 @@
+import type { TextBox } from '../map/textBoxes';
 import type {
   Outlines as OutlinesDocument,
   PackageSource,
@@ -31,6 +32,7 @@ export interface DocumentValues {
   specialAreas: SpecialArea[];
   sections: RegSection[];
   places: Place[];
+  textBoxes: TextBox[];
 }
 
 /**

@@ -114,3 +114,22 @@ export function listLabelAnchors(
     .concat(anchors.filter(({ isClear }) => !isClear))
     .map(({ coordinate }) => coordinate);
 }
+
+/** The anchors of the visible parts of `polygons` that lie west, and then east, of `coordinate`. */
+export function listAnchorsBeside(
+  coordinate: Coordinate,
+  polygons: Polygon[],
+  labelWidth: number,
+  viewBox: BoundingBox,
+  viewport: ViewportSize,
+): Coordinate[] {
+  const lon = unwrapLongitude(coordinate.lon);
+  const pointsPerLon = viewport.width / (viewBox.east - viewBox.west);
+  return [
+    { ...viewBox, east: lon },
+    { ...viewBox, west: lon },
+  ].flatMap((box) => {
+    const width = (box.east - box.west) * pointsPerLon;
+    return listLabelAnchors(polygons, labelWidth, box, { ...viewport, width });
+  });
+}

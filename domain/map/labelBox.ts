@@ -93,7 +93,8 @@ export function computeLabelBox(label: MapLabel, { x, y }: ScreenPoint): ScreenB
 
 export function isInViewport(
   { left, top, right, bottom }: ScreenBox,
-  viewport: ViewportSize,
+  { width, height }: ViewportSize,
+  margin = 0,
 ): boolean {
-  return left >= 0 && top >= 0 && right <= viewport.width && bottom <= viewport.height;
+  return left >= margin && top >= margin && right <= width - margin && bottom <= height - margin;
 }

@@ -11,10 +11,11 @@ import {
 
 import { createAreaIndex } from '../geo/areaIndex';
 import type { Place } from '../regulations/regulation';
-import { projectToViewport, type MapCamera } from './camera';
+import { projectToPoints, projectToViewport, type MapCamera } from './camera';
 import { computeLabelBox, type ScreenBox } from './labelBox';
 import { layOutLabels } from './labelLayout';
 import { getLabelledPlaces } from './labelledPlaces';
+import { indexTextBoxes, listTextObstacles, overlapsText, type TextBox } from './textBoxes';
 
 const GRID_LIMITS = { west: -160, south: 60, east: -144, north: 68 };
 const GRID_AREAS = Array.from({ length: 64 }, (_, index) =>
@@ -23,6 +24,7 @@ const GRID_AREAS = Array.from({ length: 64 }, (_, index) =>
   ]),
 );
 const ANCHORAGE = { lat: 61.22, lon: -149.9 };
+const MAX_TILE_ZOOM = 10;
 
 function createPlace(name: string, kind = 'community'): Place {
   return { name, altNames: [], kind, ...ANCHORAGE, areaId: null };
@@ -40,6 +42,8 @@ function listLabels(
   {
     areas = GRID_AREAS,
     places = [] as Place[],
+    specialAreaShapes = [],
+    textBoxes = [] as TextBox[],
     marker = null,
     position = null,
     coveredBoxes = [] as ScreenBox[],
@@ -48,7 +52,9 @@ function listLabels(
   const geometry = prepareView({ outlines: { areas, outlineErrorMeters: 500 } }, camera);
   const sources = {
     ...geometry,
+    specialAreaShapes,
     places: getLabelledPlaces(places),
+    textBoxes: indexTextBoxes(textBoxes, MAX_TILE_ZOOM),
     marker,
     position,
     coveredBoxes,
@@ -66,6 +72,20 @@ function doBoxesOverlap(first: ScreenBox, second: ScreenBox) {
     first.top < second.bottom &&
     second.top < first.bottom
   );
+}
+
+function createTextBox(
+  center,
+  zoom: number,
+  { width = 90, height = 9, degrees = 0 } = {},
+): TextBox {
+  const { x, y } = projectToPoints(center, zoom);
+  return [zoom, x, y, width, height, degrees];
+}
+
+function coversText(box: ScreenBox, textBoxes: TextBox[], camera: MapCamera) {
+  const obstacles = listTextObstacles(indexTextBoxes(textBoxes, MAX_TILE_ZOOM), camera, VIEWPORT);
+  return obstacles.some((text) => overlapsText(box, text));
 }
 
 function listPlaceNames(zoom: number, places: Place[]) {
@@ -116,6 +136,7 @@ test('close up, the labels of a unit and a special area leave room for a town', 
     areaShapes: [shape],
     specialAreaShapes: [{ ...shape, area: { id: 'park', name: 'Birch Park', effect: 'closed' } }],
     places: getLabelledPlaces([{ ...createPlace('Chicken'), ...position, lat: 64.073 }]),
+    textBoxes: indexTextBoxes([], MAX_TILE_ZOOM),
     marker: null,
     position,
     coveredBoxes: [{ left: 185, top: 320, right: 205, bottom: 340 }],
@@ -240,4 +261,54 @@ test('a place that is listed twice is named once', () => {
 
 test('a census area has no label', () => {
   expect(listPlaceNames(11, [createPlace('Anchorage Census Area', 'census')])).toEqual([]);
+});
+
+test('the labels of a unit and a special area move off a tile’s name, at any angle and scale', () => {
+  const polygons = [createBoxPolygon(-152, 60, 4, 2.5)];
+  const areas = [createLeafArea('14C', polygons)];
+  const specialAreaShapes = [{ area: { id: 'park', name: 'Park', effect: 'closed' }, polygons }];
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 10, max: 13 }),
+      fc.integer({ min: -90, max: 90 }),
+      (zoom, degrees) => {
+        const camera = { center: ANCHORAGE, zoom };
+        const textBoxes = [createTextBox(ANCHORAGE, MAX_TILE_ZOOM, { degrees })];
+        const labels = listLabels(camera, { areas, specialAreaShapes, textBoxes });
+        expect(labels.map(({ box }) => coversText(box, textBoxes, camera))).toEqual([false, false]);
+      },
+    ),
+  );
+});
+
+test('a unit that lies wholly under a tile’s name is still labelled', () => {
+  const areas = [createLeafArea('14C', [createBoxPolygon(-150.1, 61.12, 0.4, 0.2)])];
+  const textBoxes = [createTextBox(ANCHORAGE, 7, { height: 40 })];
+  expect(listLabels({ center: ANCHORAGE, zoom: 7 }, { areas, textBoxes })).toMatchObject([
+    { text: '14C' },
+  ]);
+});
+
+test('a unit that barely enters the view yields to a tile’s name', () => {
+  const areas = [createLeafArea('6D', [createBoxPolygon(-148.08, 61.12, 1, 0.2)])];
+  const camera = { center: ANCHORAGE, zoom: 7 };
+  const [label] = listLabels(camera, { areas });
+  const textBoxes = [createTextBox(label.coordinate, 7, { height: 60 })];
+  expect(listLabels(camera, { areas, textBoxes })).toEqual([]);
+});
+
+test.each([
+  { name: 'High Valley', kind: 'valley', expectedCount: 0 },
+  { name: 'Anchorage', kind: 'community', expectedCount: 1 },
+])('on a tile’s name, $name gets $expectedCount labels', ({ name, kind, expectedCount }) => {
+  const textBoxes = [createTextBox(ANCHORAGE, MAX_TILE_ZOOM)];
+  const sources = { areas: [], places: [createPlace(name, kind)], textBoxes };
+  expect(listLabels({ center: ANCHORAGE, zoom: 11 }, sources)).toHaveLength(expectedCount);
+});
+
+test('the name of the town at the position moves off a tile’s name', () => {
+  const camera = { center: ANCHORAGE, zoom: 10 };
+  const textBoxes = [createTextBox({ ...ANCHORAGE, lat: 61.21 }, 10)];
+  const sources = { areas: [], places: [createPlace('Spenard')], position: ANCHORAGE, textBoxes };
+  expect(listLabels(camera, sources)).toMatchObject([{ text: 'Spenard', nameOffset: -12 }]);
 });

@@ -1,7 +1,7 @@
 import type { Coordinate, Polygon } from '../geo/geometry';
 import { formatPlaceName } from '../search/placeNames';
 import { computeViewBox, projectToPoints, type MapCamera, type ViewportSize } from './camera';
-import { listLabelAnchors } from './labelAnchors';
+import { listAnchorsBeside, listLabelAnchors } from './labelAnchors';
 import {
   computeLabelBox,
   isInViewport,
@@ -19,6 +19,7 @@ import {
 } from './labelledPlaces';
 import { EXACT_BOUNDARY_ZOOM, type MapGeometry } from './mapGeometry';
 import { listPlacePointers } from './placePointers';
+import { listTextObstacles, overlapsText, type TextBoxIndex } from './textBoxes';
 
 /** Each label is a native view. */
 const MAX_LABEL_COUNT = 60;
@@ -26,21 +27,33 @@ const MAX_LABEL_COUNT = 60;
 const LANDMARK_TOWN_COUNT = 7;
 /** Close up, an area's label moves aside for this many of the most important places, if it can. */
 const AVOIDED_PLACE_COUNT = 6;
+/** A unit whose label is this near the viewport's edge is barely in view, and yields to text. */
+const EDGE_POINTS = 8;
 const MARKED_PLACE_METERS = 10;
 /** Around the position, the marks whose names its dot could cover. */
 const POSITION_SURROUNDINGS = { width: 100, height: 70 };
-/** Below the mark, above it, and below the dot. */
-const NAME_OFFSETS_POINTS = [12, -12, 18, 23];
+/** Below the mark, above it, below the dot, and above the dot. */
+const NAME_OFFSETS_POINTS = [12, -12, 18, 23, -18, -23];
 /** A view with fewer places than this also points to places outside it. */
 const MIN_VISIBLE_PLACE_COUNT = 4;
 
 interface LabelSources extends Pick<MapGeometry, 'areaShapes' | 'specialAreaShapes'> {
   places: LabelledPlaces;
+  /** The names that are part of the tiles. */
+  textBoxes: TextBoxIndex;
   /** The places at these two pins are named before anything else. */
   marker: Coordinate | null;
   position: Coordinate | null;
   /** What controls and symbols cover. */
   coveredBoxes: ScreenBox[];
+}
+
+type AreaName = Pick<MapLabel, 'id' | 'kind' | 'text'>;
+
+interface LabelOptions {
+  /** By default, that of the label's kind. */
+  gap?: number;
+  mayCoverText?: boolean;
 }
 
 function hasRoom(box: ScreenBox, gap: number, occupiedBoxes: ScreenBox[]): boolean {
@@ -65,12 +78,21 @@ function createPlaceLabel({ kind, name, lat, lon }: LabelledPlace): MapLabel {
  * each unit and special area, the other communities, and then peaks, creeks, lakes and other features.
  */
 export function layOutLabels(
-  { areaShapes, specialAreaShapes, places, marker, position, coveredBoxes }: LabelSources,
+  {
+    areaShapes,
+    specialAreaShapes,
+    places,
+    textBoxes,
+    marker,
+    position,
+    coveredBoxes,
+  }: LabelSources,
   camera: MapCamera,
   viewport: ViewportSize,
 ): MapLabel[] {
   const viewBox = computeViewBox(camera, viewport);
   const candidatePlaces = listCandidatePlaces(places, camera.zoom, viewBox);
+  const textObstacles = listTextObstacles(textBoxes, camera, viewport);
   const centerPoint = projectToPoints(camera.center, camera.zoom);
   const viewportLeft = centerPoint.x - viewport.width / 2;
   const viewportTop = centerPoint.y - viewport.height / 2;
@@ -85,68 +107,84 @@ export function layOutLabels(
     return computeLabelBox(label, { x: x - viewportLeft, y: y - viewportTop });
   }
 
-  function displacesPlace(label: MapLabel): boolean {
-    return (
-      avoidedBoxes.length > 0 &&
-      !hasRoom(computeScreenBox(label), LABEL_METRICS.peak.gap, avoidedBoxes)
-    );
+  function isFree(box: ScreenBox, gap: number): boolean {
+    return isInViewport(box, viewport) && hasRoom(box, gap, occupiedBoxes);
   }
 
-  function addLabel(label: MapLabel, gap = LABEL_METRICS[label.kind].gap): boolean {
+  function coversText(box: ScreenBox): boolean {
+    return textObstacles.some((text) => overlapsText(box, text));
+  }
+
+  function addLabel(label: MapLabel, options?: LabelOptions): boolean {
     if (labelsById.size === MAX_LABEL_COUNT || labelsById.has(label.id)) return false;
     const box = computeScreenBox(label);
-    if (!isInViewport(box, viewport)) return false;
-    if (!hasRoom(box, gap, occupiedBoxes)) return false;
+    if (!isFree(box, options?.gap ?? LABEL_METRICS[label.kind].gap)) return false;
+    if (!options?.mayCoverText && coversText(box)) return false;
     labelsById.set(label.id, label);
     occupiedBoxes.push(box);
     return true;
   }
 
-  function addPlaceLabel(place: LabelledPlace): void {
-    addLabel(createPlaceLabel(place));
+  function addMajorPlaceLabel(place: LabelledPlace): void {
+    addLabel(createPlaceLabel(place), { mayCoverText: true });
   }
 
-  function addAreaLabel(
-    { id, kind, text }: Omit<MapLabel, 'coordinate'>,
-    polygons: Polygon[],
-  ): void {
+  /** Among the free anchors, prefers one that covers no text, and then one that displaces no place. */
+  function chooseAreaLabel({ id, kind, text }: AreaName, anchors: Coordinate[]): MapLabel | null {
+    let clearLabel: MapLabel | null = null;
+    let coveringLabel: MapLabel | null = null;
+    for (const coordinate of anchors) {
+      const label = { id, kind, text, coordinate };
+      const box = computeScreenBox(label);
+      if (!isFree(box, LABEL_METRICS[kind].gap)) continue;
+      if (coversText(box)) coveringLabel ??= label;
+      else if (hasRoom(box, LABEL_METRICS.peak.gap, avoidedBoxes)) return label;
+      else clearLabel ??= label;
+    }
+    return clearLabel ?? coveringLabel;
+  }
+
+  function addAreaLabel(name: AreaName, polygons: Polygon[]): void {
     if (labelsById.size === MAX_LABEL_COUNT) return;
-    const anchors = listLabelAnchors(
-      polygons,
-      measureLabel({ kind, text }).width,
-      viewBox,
-      viewport,
-    );
-    const labels = anchors.map((coordinate) => ({ id, kind, text, coordinate }));
-    const isAdded = labels.some((label) => !displacesPlace(label) && addLabel(label));
-    if (!isAdded) labels.some((label) => displacesPlace(label) && addLabel(label));
+    const { width } = measureLabel(name);
+    const label = chooseAreaLabel(name, listLabelAnchors(polygons, width, viewBox, viewport));
+    if (!label || addLabel(label)) return;
+    const sideAnchors = listAnchorsBeside(label.coordinate, polygons, width, viewBox, viewport);
+    const sideLabel = chooseAreaLabel(name, sideAnchors);
+    if (sideLabel && addLabel(sideLabel)) return;
+    if (name.kind === 'area' && isInViewport(computeScreenBox(label), viewport, EDGE_POINTS)) {
+      addLabel(label, { mayCoverText: true });
+    }
   }
 
   function addCommunityBeside(center: Coordinate): void {
     const box = computeViewBox({ center, zoom: camera.zoom }, POSITION_SURROUNDINGS);
     const place = filterPlacesInBox(candidatePlaces, box).find(({ kind }) => kind === 'community');
     if (!place) return;
-    NAME_OFFSETS_POINTS.some((nameOffset) =>
-      addLabel({ ...createPlaceLabel(place), nameOffset }, 0),
-    );
+    const labels = NAME_OFFSETS_POINTS.map((nameOffset) => ({
+      ...createPlaceLabel(place),
+      nameOffset,
+    }));
+    const isAdded = labels.some((label) => addLabel(label, { gap: 0 }));
+    if (!isAdded) labels.some((label) => addLabel(label, { gap: 0, mayCoverText: true }));
   }
 
   const markedPlace = marker && listNearbyPlaces(places, marker, MARKED_PLACE_METERS)[0]?.place;
-  if (markedPlace) addPlaceLabel(markedPlace);
+  if (markedPlace) addMajorPlaceLabel(markedPlace);
   occupiedBoxes.push(...coveredBoxes);
   if (position) addCommunityBeside(position);
 
-  places.mainTowns.slice(0, LANDMARK_TOWN_COUNT).forEach(addPlaceLabel);
+  places.mainTowns.slice(0, LANDMARK_TOWN_COUNT).forEach(addMajorPlaceLabel);
   const [highestPeak] = places.mainPeaks;
-  if (highestPeak) addLabel(createPlaceLabel(highestPeak), LABEL_METRICS.community.gap);
+  if (highestPeak) addLabel(createPlaceLabel(highestPeak), { gap: LABEL_METRICS.community.gap });
   for (const { area, polygons } of areaShapes) {
     addAreaLabel({ id: `area/${area.id}`, kind: 'area', text: area.id }, polygons);
   }
-  places.mainTowns.forEach(addPlaceLabel);
+  places.mainTowns.forEach(addMajorPlaceLabel);
   for (const { area, polygons } of specialAreaShapes) {
     addAreaLabel({ id: `special/${area.id}`, kind: area.effect, text: area.name }, polygons);
   }
-  candidatePlaces.forEach(addPlaceLabel);
+  candidatePlaces.forEach((place) => addLabel(createPlaceLabel(place)));
   if (position && candidatePlaces.length < MIN_VISIBLE_PLACE_COUNT) {
     for (const pointer of listPlacePointers(places, position, camera, viewport)) addLabel(pointer);
   }

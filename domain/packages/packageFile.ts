@@ -85,6 +85,8 @@ export const statewidePackageSchema = v.object({
   /** Both are null if no tiles were ever published. */
   baseMap: v.nullable(baseMapSchema),
   overviewTiles: v.nullable(tileListSchema),
+  /** `TextBox[]`: where the tiles have names. Absent if the tiles came without that list. */
+  textBoxes: v.optional(documentSchema),
 });
 export type StatewidePackage = v.InferOutput<typeof statewidePackageSchema>;
 

@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { indexTextBoxes, listTextObstacles } from '@ptarmigan/domain/map/textBoxes';
 import { formatTilePath, projectCoordinate } from '@ptarmigan/domain/map/tileGrid';
+import { readTileDirectory } from '@ptarmigan/server/packages/tileDirectory';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -56,4 +58,14 @@ test('the sample draws the Denali Highway in red', async () => {
 test('the metadata says that the map is a sample, and credits OpenStreetMap', async () => {
   const metadata = JSON.parse(await readFile(path.join(tileDirectory, 'metadata.json'), 'utf8'));
   expect(metadata.attribution).toMatch(/^Sample map.* · © OpenStreetMap contributors$/);
+});
+
+test('the app finds the name of the Chugach Mountains where it is drawn', async () => {
+  const { textBoxes } = await readTileDirectory(tileDirectory);
+  const camera = { center: { lat: 61.48, lon: -147 }, zoom: 7 };
+  const obstacles = listTextObstacles(indexTextBoxes(textBoxes!, 8), camera, {
+    width: 1,
+    height: 1,
+  });
+  expect(obstacles).toHaveLength(1);
 });

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { MIN_ZOOM } from '@ptarmigan/domain/map/camera';
 import { getLabelledPlaces } from '@ptarmigan/domain/map/labelledPlaces';
+import type { TextBox } from '@ptarmigan/domain/map/textBoxes';
 import { OperatorError } from '@ptarmigan/server/operatorError';
 import { Piscina } from 'piscina';
 
@@ -15,6 +16,7 @@ import { indexFeatures } from './sources/layers';
 import { readDataDirectory } from './sources/readDataDirectory';
 import { readWater } from './sources/readWater';
 import { trimRiverLines } from './sources/trimRiverLines';
+import { writeTextBoxFile } from './textBoxFile';
 import { listTiles } from './tileCoverage';
 
 const WATER_CREDIT = '© OpenStreetMap contributors';
@@ -45,7 +47,7 @@ async function loadSources(options: RenderOptions): Promise<(metatile: Metatile)
   });
 }
 
-/** Writes z/x/y tiles and metadata.json, and resolves to the number of tiles. */
+/** Writes z/x/y tiles, text-boxes.json and metadata.json, and resolves to the number of tiles. */
 export async function renderBasemap(options: RenderOptions): Promise<number> {
   const { outputDirectory, maxZoom, credits, reportProgress } = options;
   const createTask = await loadSources(options);
@@ -58,7 +60,7 @@ export async function renderBasemap(options: RenderOptions): Promise<number> {
   const tiles = zooms.flatMap(listTiles);
   const metatileQueue = groupIntoMetatiles(tiles).values();
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
-  const pool = new Piscina<MetatileTask, void>({
+  const pool = new Piscina<MetatileTask, TextBox[]>({
     filename: new URL('worker.js', import.meta.url).href,
     execArgv: [],
     // geotiff imports web-worker, which throws in a thread that has no workerData.
@@ -67,14 +69,16 @@ export async function renderBasemap(options: RenderOptions): Promise<number> {
     maxThreads: threadCount,
     resourceLimits: THREAD_HEAP_LIMITS,
   });
+  const textBoxes: TextBox[] = [];
   let renderedCount = 0;
 
   async function renderQueuedMetatiles(): Promise<void> {
     for (const metatile of metatileQueue) {
-      await pool.run(createTask(metatile)).catch((error: Error) => {
+      const metatileBoxes = await pool.run(createTask(metatile)).catch((error: Error) => {
         // An error loses its class when it leaves a thread.
         throw new OperatorError(`Rendering stopped at zoom ${metatile.zoom}. ${error.message}`);
       });
+      textBoxes.push(...metatileBoxes);
       renderedCount += metatile.tiles.length;
       reportProgress(`Rendered ${renderedCount} of ${tiles.length} tiles (zoom ${metatile.zoom}).`);
     }
@@ -85,6 +89,7 @@ export async function renderBasemap(options: RenderOptions): Promise<number> {
   } finally {
     await pool.destroy();
   }
+  await writeTextBoxFile(outputDirectory, textBoxes);
   const metadata = JSON.stringify({ attribution: [...credits, WATER_CREDIT].join(' · ') });
   await writeFile(metadataPath, metadata);
   return tiles.length;

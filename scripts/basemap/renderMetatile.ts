@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { TextBox } from '@ptarmigan/domain/map/textBoxes';
 import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import sharp from 'sharp';
 
@@ -14,6 +15,7 @@ import {
 import type { ElevationFile } from './sources/elevationFile';
 import { readElevationGrid, type GridFrame } from './sources/elevationGrid';
 import { TILE_PIXELS } from './style';
+import { listTextBoxes } from './textBoxFile';
 
 const BYTES_PER_PIXEL = 4;
 /** Samples beyond each edge, so that shading and contours continue into the next metatile. */
@@ -90,16 +92,17 @@ async function encodeTile(pixels: Buffer, hasElevation: boolean): Promise<Encode
   return encodedTile;
 }
 
-/** Draws a metatile and writes its tiles. */
-export async function renderMetatile(task: MetatileTask): Promise<void> {
+/** Draws a metatile, writes its tiles, and resolves to the boxes of its names. */
+export async function renderMetatile(task: MetatileTask): Promise<TextBox[]> {
   const { metatile, elevationFiles, outputDirectory } = task;
   const frame = getGridFrame(metatile, getSampleCount(metatile.zoom, elevationFiles));
   const grid = await readElevationGrid(elevationFiles, frame);
-  const pixels = drawMetatile(task, grid);
+  const { labels, pixels } = drawMetatile(task, grid);
   for (const tile of metatile.tiles) {
     const { extension, content } = await encodeTile(cropTile(pixels, tile), grid !== null);
     const directory = path.join(outputDirectory, `${tile.z}/${tile.x}`);
     await mkdir(directory, { recursive: true });
     await writeFile(path.join(directory, `${tile.y}.${extension}`), content);
   }
+  return listTextBoxes(labels, metatile);
 }

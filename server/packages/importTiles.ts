@@ -57,7 +57,7 @@ export async function importTiles(
   directory: string,
   reportProgress: (message: string) => void,
 ): Promise<void> {
-  const { tileFiles, attribution } = await readTileDirectory(directory);
+  const { tileFiles, attribution, textBoxes } = await readTileDirectory(directory);
   const firstImage = await readTileImage(tileFiles[0]);
   const zooms = new Set(tileFiles.map(({ address }) => address.z));
   await transaction.delete(tileSource);
@@ -66,6 +66,7 @@ export async function importTiles(
     minZoom: Math.min(...zooms),
     maxZoom: Math.max(...zooms),
     attribution,
+    textBoxes,
   });
 
   await transaction.delete(tiles);

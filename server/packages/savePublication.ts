@@ -117,6 +117,7 @@ async function buildStatewideDraft(
     places: await writeDocument(places.filter(isStatewidePlace)),
     baseMap: map?.baseMap ?? null,
     overviewTiles: map && (await writeTileList(map.overviewBundles)),
+    textBoxes: map?.textBoxes ? await writeDocument(map.textBoxes) : undefined,
   } as const;
   const tileBytes = content.overviewTiles?.tileBytes ?? 0;
   return { name: 'Statewide', content, partSha256s: [...partSha256s], tileBytes };

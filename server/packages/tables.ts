@@ -1,3 +1,4 @@
+import type { TextBox } from '@ptarmigan/domain/map/textBoxes';
 import type { TileBundle } from '@ptarmigan/domain/packages/tileBundle';
 import { bigint, boolean, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
@@ -52,6 +53,8 @@ export const tileSource = pgTable('tile_source', {
   minZoom: integer().notNull(),
   maxZoom: integer().notNull(),
   attribution: text().notNull(),
+  /** Null if the tile directory had no text-boxes.json. */
+  textBoxes: jsonb().$type<TextBox[]>(),
   /** Null until `publish` has packed the tiles. */
   bundles: jsonb().$type<TileBundle[]>(),
 });

@@ -1,4 +1,5 @@
 import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
+import type { TextBox } from '@ptarmigan/domain/map/textBoxes';
 import { formatTilePath, OVERVIEW_MAX_ZOOM } from '@ptarmigan/domain/map/tileGrid';
 import type { BaseMap, Outlines } from '@ptarmigan/domain/packages/packageFile';
 import { tileBundleSchema, type TileBundle } from '@ptarmigan/domain/packages/tileBundle';
@@ -14,6 +15,7 @@ import { listCoveredAreaIds } from './tileCoverage';
 
 export interface BundledMap {
   baseMap: BaseMap;
+  textBoxes: TextBox[] | null;
   overviewBundles: TileBundle[];
   /** The bundles above the overview that cover any of the leaf areas. */
   listAreaBundles: (leafIds: string[]) => TileBundle[];
@@ -73,12 +75,13 @@ export async function bundleTiles(
   const bundles = [...areaIdsByBundle.keys()];
   await transaction.update(tileSource).set({ bundles });
 
-  const { tileSize, minZoom, maxZoom, attribution } = source;
+  const { tileSize, minZoom, maxZoom, attribution, textBoxes } = source;
   const overviewBundles = bundles.filter(({ block }) => block.z <= OVERVIEW_MAX_ZOOM);
   const detailBundles = bundles.filter(({ block }) => block.z > OVERVIEW_MAX_ZOOM);
   const overviewMaxZoom = overviewBundles.at(-1)?.block.z ?? OVERVIEW_MAX_ZOOM;
   return {
     baseMap: { tileSize, minZoom, overviewMaxZoom, maxZoom, attribution },
+    textBoxes,
     overviewBundles,
     listAreaBundles: (leafIds) =>
       detailBundles.filter((bundle) => leafIds.some((id) => areaIdsByBundle.get(bundle)?.has(id))),

@@ -70,3 +70,13 @@ test.for([
   await writeFiles(directory, { [fileName]: '' });
   await expect(readTileDirectory(path.join(directory, fileName))).rejects.toThrow(expected);
 });
+
+test.for([
+  { name: 'an object', content: '{}', expected: 'text-boxes.json: expected a list of [zoom' },
+  { name: 'a short item', content: '[[7,1,2,80,9,0],[7,1]]', expected: 'item 2: expected a list' },
+  { name: 'a huge box', content: '[[7,1,2,80,9000,0]]', expected: '<=1024 but received 9000' },
+  { name: 'over 2 MB', content: ' '.repeat(2_000_001), expected: 'larger than 2 MB' },
+])('a text-boxes.json with $name is refused', async ({ content, expected }, { directory }) => {
+  await writeFiles(directory, { '3/0/2.png': '', 'text-boxes.json': content });
+  await expect(readTileDirectory(directory)).rejects.toThrow(expected);
+});

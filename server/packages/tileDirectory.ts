@@ -3,9 +3,11 @@ import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { PAN_LIMITS } from '@ptarmigan/domain/map/camera';
+import { textBoxSchema, type TextBox } from '@ptarmigan/domain/map/textBoxes';
 import { formatTilePath, unprojectPoint, type TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import * as v from 'valibot';
 
+import { assertReadableFile } from '../imports/inputFile';
 import { parseJsonObject, readJsonFile } from '../imports/readJson';
 import { OperatorError } from '../operatorError';
 import { optionalTextSchema } from '../regulations/fieldSchemas';
@@ -19,10 +21,13 @@ interface TileDirectory {
   /** With y counted from the north, whichever way the directory counts it. */
   tileFiles: [TileFile, ...TileFile[]];
   attribution: string;
+  textBoxes: TextBox[] | null;
 }
 
 export const MAX_TILE_ZOOM = 22;
 
+/** About 75,000 names. Every phone holds them all. */
+const MAX_TEXT_BOX_MEGABYTES = 2;
 const TILE_PATH = /^(\d+)\/(\d+)\/(\d+)\.(png|jpe?g)$/i;
 
 const metadataSchema = v.object({
@@ -68,6 +73,20 @@ async function readMetadata(directory: string): Promise<v.InferOutput<typeof met
   return parseJsonObject(metadata, metadataSchema, filePath);
 }
 
+async function readTextBoxes(directory: string): Promise<TextBox[] | null> {
+  const filePath = path.join(directory, 'text-boxes.json');
+  if (!existsSync(filePath)) return null;
+  await assertReadableFile(filePath, MAX_TEXT_BOX_MEGABYTES);
+  const content = await readJsonFile(filePath);
+  const result = v.safeParse(v.array(textBoxSchema), content, { abortEarly: true });
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  const location = issue.path ? `${filePath}, item ${Number(issue.path[0].key) + 1}` : filePath;
+  throw new OperatorError(
+    `${location}: expected a list of [zoom, x, y, width, height, degrees] in whole numbers. ${issue.message}.`,
+  );
+}
+
 function flipRow({ address, filePath }: TileFile): TileFile {
   return { address: { ...address, y: 2 ** address.z - 1 - address.y }, filePath };
 }
@@ -109,5 +128,9 @@ export async function readTileDirectory(directory: string): Promise<TileDirector
       `${directory}: no tile of the highest zoom shows Alaska, with y counted from the north or from the south. Tiles must be Web Mercator, and named z/x/y rather than z/y/x.`,
     );
   }
-  return { tileFiles: [firstFile, ...otherFiles], attribution: attribution ?? '' };
+  return {
+    tileFiles: [firstFile, ...otherFiles],
+    attribution: attribution ?? '',
+    textBoxes: await readTextBoxes(directory),
+  };
 }

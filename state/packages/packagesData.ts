@@ -60,6 +60,7 @@ export const INITIAL_PACKAGES_DATA: PackagesData = {
     specialAreas: { status: 'loading', value: [] },
     sections: { status: 'loading', value: [] },
     places: { status: 'loading', value: [] },
+    textBoxes: { status: 'loading', value: [] },
   },
   boundaries: {},
   downloads: [],

@@ -6,7 +6,7 @@ import { BASEMAP_COLORS, PIXEL_RATIO } from '../style';
 import { drawGlaciers, drawTerrain } from './drawTerrain';
 import { drawTransport } from './drawTransport';
 import { drawWater } from './drawWater';
-import { drawLabel } from './labelText';
+import { drawLabel, type Label } from './labelText';
 import { selectParts, tracePath } from './paths';
 import { placeLabels, type LabelSources } from './placeLabels';
 import { traceContours } from './traceContours';
@@ -15,11 +15,11 @@ export type MetatileContent = Pick<LabelSources, 'metatile' | 'features' | 'plac
 
 const canvas = createCanvas(METATILE_POINTS * PIXEL_RATIO, METATILE_POINTS * PIXEL_RATIO);
 
-/** Returns the metatile's RGBA pixels, which are valid until the next call. */
+/** Returns the metatile's labels, and its RGBA pixels, which are valid until the next call. */
 export function drawMetatile(
   { metatile, features, placeBoxes }: MetatileContent,
   grid: ElevationGrid | null,
-): Buffer {
+): { labels: Label[]; pixels: Buffer } {
   const context = canvas.getContext('2d');
   context.reset();
   const origin = getMetatileOrigin(metatile);
@@ -43,5 +43,5 @@ export function drawMetatile(
   drawWater(context, metatile, features);
   drawTransport(context, metatile.zoom, features);
   for (const label of labels) drawLabel(context, label);
-  return canvas.data();
+  return { labels, pixels: canvas.data() };
 }

@@ -30,14 +30,14 @@ const NAMED_LINES: { kind: FeatureKind; styleName: TextStyleName; minZoom: numbe
   { kind: 'majorRoad', styleName: 'road', minZoom: 8 },
   { kind: 'localRoad', styleName: 'road', minZoom: 11 },
 ];
-/** The app draws each main town's name in this space. */
-const TOWN_BOX = { width: 90, height: 40, angle: 0 };
+/** The app draws each main town's name in this space, also when it shrinks the tile by √2. */
+const TOWN_BOX = { width: 110, height: 54, angle: 0 };
 const AIRSTRIP_BOX = { width: AIRSTRIP_POINTS, height: AIRSTRIP_POINTS, angle: 0 };
 /** Keeps apart the labels of neighbouring metatiles, which are placed independently. */
 const EDGE_GAP_POINTS = 24;
 const NAME_GAP_POINTS = 4;
 const NAME_LIMITS = { maxBendPoints: 18, repeatPoints: 210 };
-/** This far from its other labels, a highway is named even where a place's name may cover it. */
+/** This far from its other labels, a highway is named even where it displaces a place's name. */
 const MAX_UNNAMED_HIGHWAY_POINTS = 400;
 const CONTOUR_LIMITS = { maxBendPoints: 2, repeatPoints: 160 };
 /** The least distance from any other contour label. Intermediate ones only fill empty ground. */

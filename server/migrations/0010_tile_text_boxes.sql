@@ -1,0 +1,1 @@
+ALTER TABLE "tile_source" ADD COLUMN "text_boxes" jsonb;
