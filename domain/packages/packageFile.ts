@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
+import type { MultiPolygon } from '../geo/geometry';
 import {
   areaSchema,
   emergencyOrderSchema,
   entrySchema,
-  multiPolygonSchema,
   sectionSchema,
 } from '../regulations/regulation';
-import { finiteNumberSchema, integerSchema } from '../schemas';
+import { integerSchema } from '../schemas';
 import { documentSchema, sha256Schema } from './parts';
 
 export const STATEWIDE_PACKAGE_ID = 'statewide';
@@ -47,12 +47,11 @@ const baseMapSchema = v.object({
 export type BaseMap = v.InferOutput<typeof baseMapSchema>;
 
 /** Neighbours have identical vertices along the border that they share. */
-const outlinesSchema = v.object({
+export interface Outlines {
   /** The farthest that an outline lies from its exact boundary. */
-  errorMeters: finiteNumberSchema,
-  areas: v.array(v.object({ id: v.string(), geometry: multiPolygonSchema })),
-});
-export type Outlines = v.InferOutput<typeof outlinesSchema>;
+  errorMeters: number;
+  areas: { id: string; geometry: MultiPolygon }[];
+}
 
 const regionPackageSchema = v.object({
   format: v.literal(PACKAGE_FORMAT),
