@@ -191,6 +191,7 @@ test('a map pick gives a harvest its coordinate', async ({ page, backend }) => {
   await getButton(page, 'Pick on map').click();
   await page.getByRole('application', { name: 'Map' }).click();
   await getButton(page, 'Use this location').click();
+  await expect(page.getByText(/^Unit \d+[A-Z]?\b/)).toBeVisible();
 
   const rows = await submitAndReadRows(page, backend);
   expect(rows).toMatchObject([{ lat: expect.any(Number), lon: expect.any(Number) }]);

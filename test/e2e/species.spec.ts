@@ -5,12 +5,13 @@ import { createPicture, fetchGuide, importSpecies } from '@/test/support/species
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
+import { openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 
 /** Launches the app and waits, without opening the guide, until it is on the phone. */
 async function cacheGuide(page: Page) {
-  await page.goto('/');
-  await page.waitForFunction(() => localStorage.getItem('species/pointer') !== null);
+  await openDownloads(page);
+  await expect(getText(page, 'Saved on this phone')).toBeVisible();
 }
 
 function decodePicture(page: Page, label: string) {
@@ -89,7 +90,7 @@ test('a first launch behind a Wi-Fi sign-in page can be retried', async ({ page,
   backend.faults.setFault({ kind: 'htmlPage' });
   // The launch's own synchronization must have failed too, or it could fetch the guide first.
   await page.goto('/species', { waitUntil: 'networkidle' });
-  await expect(getText(page, /it may need a sign-in/)).toBeVisible();
+  await expect(getText(page, /^This Wi-Fi needs a sign-in/)).toBeVisible();
 
   backend.faults.setFault({ kind: 'none' });
   await getButton(page, 'Try again').click();
