@@ -34,6 +34,8 @@ test('GET /credentials returns every field of a credential', async ({ backend })
       permanent: false,
       isPaper: false,
       reportDue: null,
+      signature: null,
+      surcharge: null,
       validations: [],
       acceptedReport: null,
       status: 'active',
