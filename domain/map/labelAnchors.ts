@@ -65,6 +65,19 @@ function pairCrossings(row: number, crossings: number[], viewBox: BoundingBox): 
   return spans;
 }
 
+function computeCentroid(spans: Span[]): { meanLon: number; meanRow: number } {
+  let totalWidth = 0;
+  let lonSum = 0;
+  let rowSum = 0;
+  for (const { row, west, east } of spans) {
+    const width = east - west;
+    totalWidth += width;
+    lonSum += (width * (west + east)) / 2;
+    rowSum += width * row;
+  }
+  return { meanLon: lonSum / totalWidth, meanRow: rowSum / totalWidth };
+}
+
 /**
  * Coordinates inside the visible part of `polygons` (largest first), best first: those where a label `labelWidth`
  * points wide touches no boundary, then the others, each by distance from the part's centre.
@@ -84,11 +97,7 @@ export function listLabelAnchors(
     (crossings, row) => spansByRow.set(row, pairCrossings(row, crossings, viewBox)),
   );
   const spans = [...spansByRow.values()].flat();
-  const sumOverSpans = (getValue: (span: Span) => number): number =>
-    spans.reduce((sum, span) => sum + getValue(span) * (span.east - span.west), 0);
-  const totalWidth = sumOverSpans(() => 1);
-  const meanLon = sumOverSpans(({ west, east }) => (west + east) / 2) / totalWidth;
-  const meanRow = sumOverSpans(({ row }) => row) / totalWidth;
+  const { meanLon, meanRow } = computeCentroid(spans);
 
   function isRowClear(row: number, lon: number): boolean {
     const rowSpans = spansByRow.get(row) ?? [];

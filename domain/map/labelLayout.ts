@@ -57,14 +57,19 @@ interface LabelOptions {
 }
 
 function hasRoom(box: ScreenBox, gap: number, occupiedBoxes: ScreenBox[]): boolean {
-  const { left, top, right, bottom } = box;
-  return occupiedBoxes.every(
-    (other) =>
-      other.top >= bottom + gap ||
-      other.bottom <= top - gap ||
-      other.left >= right + gap ||
-      other.right <= left - gap,
-  );
+  const left = box.left - gap;
+  const top = box.top - gap;
+  const right = box.right + gap;
+  const bottom = box.bottom + gap;
+  // Newest first, because neighbours are labelled in turn. A callback for each box is slow on Hermes.
+  for (let index = occupiedBoxes.length - 1; index >= 0; index--) {
+    const other = occupiedBoxes[index];
+    if (!other) break;
+    if (other.top < bottom && other.bottom > top && other.left < right && other.right > left) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** The id has no coordinate, so a place that two imported files both list is named once. */
