@@ -89,14 +89,18 @@ function findAreaHunts(
   filter: HuntFilter,
   timeline: Timeline,
 ): FoundHunt[] {
+  const mayOpenAnyHunt = areaOrders.some(
+    ({ action }) => action === 'opening' || action === 'unknown',
+  );
   // Indexed by species rank, which sorts the hunts without comparing them.
   const huntsByRank: FoundHunt[][] = [];
-  areaEntries.forEach((entry) => {
-    if (!isCandidate(entry, filter, timeline.range)) return;
+  for (const entry of areaEntries) {
+    if (!isCandidate(entry, filter, timeline.range)) continue;
+    if (!mayOpenAnyHunt && listSeasonSpans(entry, timeline).length === 0) continue;
     const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
     const hunt = evaluateEntry(entry, effects, filter, timeline);
     if (hunt) (huntsByRank[getSpeciesRank(entry.speciesCodes[0] ?? '')] ??= []).push(hunt);
-  });
+  }
   return huntsByRank.flat();
 }
 

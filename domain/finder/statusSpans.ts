@@ -33,7 +33,7 @@ export interface Timeline {
   /** When each order starts and ends, if that is between `start` and `end`. */
   orderChanges: Map<EmergencyOrder, Moment[]>;
   /** The cache of `listSeasonSpans`, by regulatory year and season text. */
-  spansBySeason: Map<string, StatusSpan[]>;
+  getSpanCache: (effectiveFrom: CalendarDate) => Map<string, StatusSpan[]>;
 }
 
 const getDayStart = memoize((date: CalendarDate): Moment => ({
@@ -58,7 +58,8 @@ export function createTimeline(
       .filter((instant) => start.instant < instant && instant < end.instant)
       .map((instant) => ({ instant, date: getAlaskaDate(instant) }));
   const orderChanges = new Map(emergencyOrders.map((order) => [order, listChanges(order)]));
-  return { range, start, end, orderChanges, spansBySeason: new Map() };
+  const getSpanCache = memoize<CalendarDate, Map<string, StatusSpan[]>>(() => new Map());
+  return { range, start, end, orderChanges, getSpanCache };
 }
 
 /** The start of `timeline`, and each later moment at which the status may change, in order. */
@@ -93,11 +94,11 @@ export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpa
 
 /** The open spans of an entry that no order touches, which all those with its season share. */
 export function listSeasonSpans(entry: RegEntry, timeline: Timeline): StatusSpan[] {
-  const seasonKey = entry.effectiveFrom + entry.seasonText;
-  let spans = timeline.spansBySeason.get(seasonKey);
+  const spanCache = timeline.getSpanCache(entry.effectiveFrom);
+  let spans = spanCache.get(entry.seasonText);
   if (spans === undefined) {
     spans = listOpenSpans({ entry, effects: [], residencies: [] }, timeline);
-    timeline.spansBySeason.set(seasonKey, spans);
+    spanCache.set(entry.seasonText, spans);
   }
   return spans;
 }

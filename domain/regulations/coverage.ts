@@ -16,12 +16,18 @@ function doSpeciesCodesOverlap(first: string, second: string): boolean {
   return firstQualifier.split('-').some((word) => secondQualifier.split('-').includes(word));
 }
 
+// A statewide query calls this for every entry, and on Hermes `some` costs three times a loop.
+function doSpeciesListsOverlap(firstCodes: string[], secondCodes: string[]): boolean {
+  for (const first of firstCodes) {
+    for (const second of secondCodes) if (doSpeciesCodesOverlap(first, second)) return true;
+  }
+  return false;
+}
+
 /** How much of a hunt for `entryCodes` a rule for `ruleCodes` covers. No `ruleCodes` means all. */
 export function getSpeciesCoverage(ruleCodes: string[], entryCodes: string[]): Coverage {
   if (ruleCodes.length === 0) return 'whole';
-  const isOverlapped = (entryCode: string): boolean =>
-    ruleCodes.some((code) => doSpeciesCodesOverlap(code, entryCode));
-  if (!entryCodes.some(isOverlapped)) return 'none';
+  if (!doSpeciesListsOverlap(ruleCodes, entryCodes)) return 'none';
   const isIncluded = (entryCode: string): boolean =>
     ruleCodes.some((code) => doesSpeciesCodeInclude(code, entryCode));
   return entryCodes.every(isIncluded) ? 'whole' : 'part';

@@ -25,10 +25,12 @@ export function listEntryResidencies({
 
 export function getHuntCodeCoverage(huntCodes: string[], { huntCode }: RegEntry): Coverage {
   if (huntCodes.length === 0) return 'whole';
-  if (huntCode === null || !huntCodes.some((code) => doHuntCodesOverlap(code, huntCode))) {
-    return 'none';
+  if (huntCode === null) return 'none';
+  for (const code of huntCodes) {
+    if (!doHuntCodesOverlap(code, huntCode)) continue;
+    return isHuntCodeCovered(huntCode, huntCodes) ? 'whole' : 'part';
   }
-  return isHuntCodeCovered(huntCode, huntCodes) ? 'whole' : 'part';
+  return 'none';
 }
 
 /** An entry without zones may include any of them. */

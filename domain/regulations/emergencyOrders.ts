@@ -64,12 +64,10 @@ export function getUnexpiredEmergencyOrders(
 
 /** Whether the order names the leaf area `areaId`, its unit, the whole state, or no area at all. */
 export function doesEmergencyOrderReachArea({ areas }: EmergencyOrder, areaId: string): boolean {
-  return (
-    areas.length === 0 ||
-    areas.includes(areaId) ||
-    areas.includes(STATEWIDE_AREA) ||
-    areas.includes(getUnitNumber(areaId))
-  );
+  for (const area of areas) {
+    if (area === areaId || area === STATEWIDE_AREA || area === getUnitNumber(areaId)) return true;
+  }
+  return areas.length === 0;
 }
 
 /** Examples: `Zone 1`, `Zones 1, 4`. */

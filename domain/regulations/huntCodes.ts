@@ -39,6 +39,10 @@ function parseHuntCodeRanges(text: string): HuntCodeRange[] {
 const getRanges = memoize(parseHuntCodeRanges);
 const getIdentifier = memoize(normalizeIdentifier);
 
+function doRangesOverlap(left: HuntCodeRange, right: HuntCodeRange): boolean {
+  return left.prefix === right.prefix && left.first <= right.last && right.first <= left.last;
+}
+
 /**
  * Whether `first` and `second` have a hunt code in common. Each is a code ("RG340"), a range
  * ("RG331-RG352") or a list of these, in any case.
@@ -46,14 +50,11 @@ const getIdentifier = memoize(normalizeIdentifier);
 export function doHuntCodesOverlap(first: string, second: string): boolean {
   const secondIdentifier = getIdentifier(second);
   if (getIdentifier(first) === secondIdentifier) return true;
-  return getRanges(first).some(
-    (range) =>
-      secondIdentifier.includes(range.prefix) &&
-      getRanges(second).some(
-        (other) =>
-          other.prefix === range.prefix && other.first <= range.last && range.first <= other.last,
-      ),
-  );
+  for (const range of getRanges(first)) {
+    if (!secondIdentifier.includes(range.prefix)) continue;
+    if (getRanges(second).some((other) => doRangesOverlap(range, other))) return true;
+  }
+  return false;
 }
 
 function isRangeCovered(range: HuntCodeRange, coveringRanges: HuntCodeRange[]): boolean {

@@ -8,7 +8,7 @@ import {
   roundUpToMinute,
 } from './emergencyOrders';
 import { mentionsAnnouncement } from './parseSeason';
-import type { EmergencyOrder, HunterResidency, RegEntry } from './regulation';
+import type { HunterResidency, RegEntry } from './regulation';
 
 /** What the published season and the emergency orders say, wherever the hunter stands. */
 export type SeasonStatus =
@@ -42,13 +42,6 @@ function isOpenInAnyPart(status: SeasonStatus | null): boolean {
   return status !== null && ['open', 'partlyOpen', 'partlyClosed'].includes(status.kind);
 }
 
-function filterByAction(
-  effects: EmergencyOrderEffect[],
-  action: EmergencyOrder['action'],
-): EmergencyOrderEffect[] {
-  return effects.filter(({ emergencyOrder }) => emergencyOrder.action === action);
-}
-
 function applyOpenings(openings: EmergencyOrderEffect[], isInSeason: boolean): SeasonStatus | null {
   if (isInSeason) return { kind: 'open', reason: 'season' };
   if (openings.length === 0) return null;
@@ -61,9 +54,14 @@ function applyOpenings(openings: EmergencyOrderEffect[], isInSeason: boolean): S
 
 /** `effects` are those in force for one residency. Null means out of season, and not opened. */
 function applyEffects(effects: EmergencyOrderEffect[], isInSeason: boolean): SeasonStatus | null {
-  if (filterByAction(effects, 'unknown').length > 0) return { kind: 'seeOrder' };
-  const openings = filterByAction(effects, 'opening');
-  const closures = filterByAction(effects, 'closure');
+  const openings: EmergencyOrderEffect[] = [];
+  const closures: EmergencyOrderEffect[] = [];
+  for (const effect of effects) {
+    const { action } = effect.emergencyOrder;
+    if (action === 'unknown') return { kind: 'seeOrder' };
+    if (action === 'opening') openings.push(effect);
+    if (action === 'closure') closures.push(effect);
+  }
   const statusWithoutClosures = applyOpenings(openings, isInSeason);
   if (closures.length === 0) return statusWithoutClosures;
 
