@@ -1,6 +1,7 @@
 import { getIndexedGeometry, type IndexedPolygon } from '../geo/areaIndex';
 import type { BoundingBox } from '../geo/boundingBox';
 import type { MultiPolygon, Polygon } from '../geo/geometry';
+import type { RingTree } from '../geo/ringTree';
 import { isInWindow, type DrawingWindow } from './drawingWindow';
 import { simplifyPolygon, type CellGrid } from './simplifyPolygon';
 
@@ -53,8 +54,10 @@ function listVisiblePolygons(
 ): SizedPolygon[] {
   if (!isInWindow(getIndexedGeometry(geometry).box, window)) return [];
   const polygons: SizedPolygon[] = [];
-  for (const polygon of getSizedPolygons(geometry)) {
-    if (polygon.size < minSize) break;
+  const sizedPolygons = getSizedPolygons(geometry);
+  for (let index = 0; index < sizedPolygons.length; index++) {
+    const polygon = sizedPolygons[index];
+    if (!polygon || polygon.size < minSize) break;
     if (isInWindow(polygon.box, window)) polygons.push(polygon);
   }
   return polygons;
@@ -77,14 +80,15 @@ export function buildAreaShapes<Area extends { geometry: MultiPolygon }>(
       .slice(0, MAX_ISLAND_COUNT),
   );
 
+  // The outer ring is known to be visible.
+  const isRingVisible = ({ root: { box } }: RingTree, index: number): boolean =>
+    index === 0 || (isInWindow(box, window) && measureBox(box) >= minSize);
+
   return visibleAreas.map(({ area, polygons }) => ({
     area,
     polygons: polygons
       .filter((polygon, index) => index === 0 || drawnIslands.has(polygon))
-      .map(({ rings }) =>
-        rings.filter(({ root: { box } }) => isInWindow(box, window) && measureBox(box) >= minSize),
-      )
-      .map((rings) => simplifyPolygon(rings, window, grid))
+      .map(({ rings }) => simplifyPolygon(rings.filter(isRingVisible), window, grid))
       .filter((rings) => rings.length > 0),
   }));
 }

@@ -13,55 +13,77 @@ const GRID_BITS = 13;
 const GRID_MASK = 2 ** GRID_BITS - 1;
 const CELL_COUNT = 2 ** (2 * GRID_BITS);
 
-function traceRing(
+/** A power of two, and several times the segment count of a view. */
+const SLOT_COUNT = 2 ** 14;
+const SLOT_MASK = SLOT_COUNT - 1;
+/** Fibonacci hashing. */
+const HASH_MULTIPLIER = (SLOT_COUNT * (Math.sqrt(5) - 1)) / 2;
+
+/** A set of segment keys. A `Set` is slow on Hermes, so it holds only the hash collisions. */
+interface SegmentSet {
+  /** 0 marks an empty slot. */
+  slots: Float64Array;
+  collidedKeys: Set<number>;
+}
+
+function appendRingBorders(
+  lines: Line[],
   ring: Ring,
   window: DrawingWindow,
   { columnsPerDegree, rowsPerDegree }: CellGrid,
-  tracedSegments: Set<number>,
-): Line[] {
+  { slots, collidedKeys }: SegmentSet,
+): void {
   let start = ring[0];
-  if (!start) return [];
+  if (!start) return;
   const windowBox = getWindowBox(window, start[0]);
   const { west, south, east, north } = windowBox;
-  const lines: Line[] = [];
+  const vertexCount = ring.length;
   let startCell = 0;
   let lineStartIndex = 0;
 
   // Runs once per vertex, on an interpreter, so it avoids iterators and most calls.
-  for (let index = 0; index < ring.length; index++) {
+  for (let index = 0; index < vertexCount; index++) {
     const end: Position = ring[index] ?? start;
     const lon = end[0];
     const lat = end[1];
     const endCell =
       (((lon * columnsPerDegree) & GRID_MASK) << GRID_BITS) | ((lat * rowsPerDegree) & GRID_MASK);
-    // A neighbour may list the same segment in the opposite direction.
-    const segmentKey =
-      startCell < endCell ? startCell * CELL_COUNT + endCell : endCell * CELL_COUNT + startCell;
-    const isEndOutside = lon < west || lon > east || lat < south || lat > north;
-    const isSkipped =
-      index === 0 ||
-      (isEndOutside && isSegmentOutside(start, end, windowBox)) ||
-      ((lon === 180 || lon === -180) && isAntimeridianCut(start, end)) ||
-      tracedSegments.has(segmentKey);
+    let isSkipped = index === 0;
+    if (lon < west || lon > east || lat < south || lat > north) {
+      isSkipped ||= isSegmentOutside(start, end, windowBox);
+    }
+    if (lon === 180 || lon === -180) isSkipped ||= isAntimeridianCut(start, end);
+    if (!isSkipped) {
+      // A neighbour may list the same segment in the opposite direction.
+      const key =
+        1 +
+        (startCell < endCell ? startCell * CELL_COUNT + endCell : endCell * CELL_COUNT + startCell);
+      const slotIndex = ((startCell + endCell) * HASH_MULTIPLIER) & SLOT_MASK;
+      const slotKey = slots[slotIndex];
+      if (slotKey === 0) slots[slotIndex] = key;
+      else if (slotKey === key || collidedKeys.has(key)) isSkipped = true;
+      else collidedKeys.add(key);
+    }
 
     if (isSkipped) {
       if (index - lineStartIndex > 1) lines.push(ring.slice(lineStartIndex, index));
       lineStartIndex = index;
-    } else {
-      tracedSegments.add(segmentKey);
     }
     start = end;
     startCell = endCell;
   }
-  if (ring.length - lineStartIndex > 1) lines.push(ring.slice(lineStartIndex));
-  return lines;
+  if (lineStartIndex === 0) lines.push(ring);
+  else if (vertexCount - lineStartIndex > 1) lines.push(ring.slice(lineStartIndex));
 }
 
 /** `grid` must be the one that the shapes were simplified with. */
 export function createBorderTracer(window: DrawingWindow, grid: CellGrid): BorderTracer {
-  const tracedSegments = new Set<number>();
-  return (shapes) =>
-    shapes
-      .flatMap(({ polygons }) => polygons.flat())
-      .flatMap((ring) => traceRing(ring, window, grid, tracedSegments));
+  const tracedSegments = { slots: new Float64Array(SLOT_COUNT), collidedKeys: new Set<number>() };
+  return (shapes) => {
+    const lines: Line[] = [];
+    const traceRing = (ring: Ring): void =>
+      appendRingBorders(lines, ring, window, grid, tracedSegments);
+    shapes.forEach(({ polygons }) => polygons.forEach((rings) => rings.forEach(traceRing)));
+    return lines;
+  };
 }

@@ -78,8 +78,9 @@ export const LABEL_METRICS: Record<MapLabel['kind'], LabelMetrics> = {
 export function measureLabel({ kind, text }: Pick<MapLabel, 'kind' | 'text'>): ViewportSize {
   const { characterWidth, maxWidth, extraWidth, extraHeight } = LABEL_METRICS[kind];
   const lineWidth = text.length * characterWidth + extraWidth;
-  const width = Math.min(lineWidth, maxWidth);
-  return { width, height: Math.ceil(lineWidth / width) * LINE_HEIGHT_POINTS + extraHeight };
+  if (lineWidth <= maxWidth) return { width: lineWidth, height: LINE_HEIGHT_POINTS + extraHeight };
+  const lineCount = Math.ceil(lineWidth / maxWidth);
+  return { width: maxWidth, height: lineCount * LINE_HEIGHT_POINTS + extraHeight };
 }
 
 /** The box of `label` when its coordinate is drawn at `x`, `y`. */

@@ -121,9 +121,10 @@ export function layOutLabels(
   }
 
   function addLabel(label: MapLabel, options?: LabelOptions): boolean {
-    if (labelsById.size === MAX_LABEL_COUNT || labelsById.has(label.id)) return false;
+    if (labelsById.size === MAX_LABEL_COUNT) return false;
     const box = computeScreenBox(label);
     if (!isFree(box, options?.gap ?? LABEL_METRICS[label.kind].gap)) return false;
+    if (labelsById.has(label.id)) return false;
     if (!options?.mayCoverText && coversText(box)) return false;
     labelsById.set(label.id, label);
     occupiedBoxes.push(box);

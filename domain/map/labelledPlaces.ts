@@ -93,10 +93,18 @@ export function getLabelledPlaces(places: NamedPlace[]): LabelledPlaces {
 /** `box` is in unwrapped longitudes. */
 export function filterPlacesInBox(places: LabelledPlace[], box: BoundingBox): LabelledPlace[] {
   const { west, south, east, north } = box;
-  return places.filter(({ lat, lon }) => {
-    const unwrappedLon = lon > 0 ? lon - 360 : lon;
-    return unwrappedLon >= west && unwrappedLon <= east && lat >= south && lat <= north;
-  });
+  const placesInBox: LabelledPlace[] = [];
+  const placeCount = places.length;
+  // Reads thousands of places per view, on an interpreter, so it avoids iterators and calls.
+  for (let index = 0; index < placeCount; index++) {
+    const place = places[index];
+    if (!place) break;
+    const lon = place.lon > 0 ? place.lon - 360 : place.lon;
+    if (lon >= west && lon <= east && place.lat >= south && place.lat <= north) {
+      placesInBox.push(place);
+    }
+  }
+  return placesInBox;
 }
 
 function listPlacesInBox({ placesByBand }: LabelledPlaces, box: BoundingBox): LabelledPlace[] {

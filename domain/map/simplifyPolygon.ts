@@ -62,11 +62,13 @@ function appendCellEntries(
   for (let index = firstIndex; index <= lastIndex; index++) {
     const position = ring[index];
     if (!position) break;
-    const columnStep = ((position[0] * columnsPerDegree) | 0) - lastColumn;
-    const rowStep = ((position[1] * rowsPerDegree) | 0) - lastRow;
-    if (columnStep === 0 && rowStep === 0) continue;
-    lastColumn += columnStep;
-    lastRow += rowStep;
+    const column = (position[0] * columnsPerDegree) | 0;
+    const row = (position[1] * rowsPerDegree) | 0;
+    if (column === lastColumn && row === lastRow) continue;
+    const columnStep = column - lastColumn;
+    const rowStep = row - lastRow;
+    lastColumn = column;
+    lastRow = row;
     if (index === firstIndex) continue;
 
     const squaredStep = columnStep * columnStep + rowStep * rowStep;
@@ -74,7 +76,7 @@ function appendCellEntries(
       const start = ring[index - 1] ?? position;
       output.push(...divideSegment(start, position, Math.sqrt(squaredStep), windowBox));
     }
-    output.push(position);
+    output[output.length] = position;
   }
 }
 

@@ -78,12 +78,15 @@ export function overlapsText(box: ScreenBox, text: TextObstacle): boolean {
   const halfHeight = (box.bottom - box.top) / 2;
   const deltaX = box.left + halfWidth - text.x;
   const deltaY = box.top + halfHeight - text.y;
+  const cosine = text.cosine < 0 ? -text.cosine : text.cosine;
+  const sine = text.sine < 0 ? -text.sine : text.sine;
+  const maxDeltaY = halfHeight + text.halfWidth * sine + text.halfHeight * cosine;
+  // Most pairs are separated on this axis, so it is tested without a call.
+  if (deltaY >= maxDeltaY || deltaY <= -maxDeltaY) return false;
+
   const deltaAlong = deltaX * text.cosine + deltaY * text.sine;
   const deltaAcross = deltaY * text.cosine - deltaX * text.sine;
-  const cosine = Math.abs(text.cosine);
-  const sine = Math.abs(text.sine);
   return (
-    Math.abs(deltaY) < halfHeight + text.halfWidth * sine + text.halfHeight * cosine &&
     Math.abs(deltaX) < halfWidth + text.halfWidth * cosine + text.halfHeight * sine &&
     Math.abs(deltaAlong) < text.halfWidth + halfWidth * cosine + halfHeight * sine &&
     Math.abs(deltaAcross) < text.halfHeight + halfWidth * sine + halfHeight * cosine
@@ -102,12 +105,13 @@ export function listTextObstacles(
     const scale = 2 ** (camera.zoom - tileZoom);
     if (scale > MAX_LEGIBLE_SCALE) return [];
     const center = projectToPoints(camera.center, tileZoom);
-    const boxes = listRowKeys(tileZoom, center.y, viewport.height / scale)
-      .flatMap((key) => boxesByRow.get(key) ?? [])
-      .filter(
-        ([, x, , width, height]) =>
-          2 * Math.abs(x - center.x) < viewport.width / scale + width + height,
-      );
+    const viewWidth = viewport.width / scale;
+    // Destructuring each of a row's boxes is slow on Hermes.
+    const mayReachView = (box: TextBox): boolean =>
+      2 * Math.abs(box[1] - center.x) < viewWidth + box[3] + box[4];
+    const boxes = listRowKeys(tileZoom, center.y, viewport.height / scale).flatMap(
+      (key) => boxesByRow.get(key)?.filter(mayReachView) ?? [],
+    );
     return [...new Set(boxes)]
       .map(([, x, y, width, height, degrees]) => ({
         x: (x - center.x) * scale + viewport.width / 2,

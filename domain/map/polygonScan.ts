@@ -1,0 +1,107 @@
+import type { BoundingBox } from '../geo/boundingBox';
+import type { Polygon, Position, Ring } from '../geo/geometry';
+
+/** A linked list from west to east. On Hermes, it is much cheaper than a sorted array per row. */
+interface Crossing {
+  /** Unwrapped, and clamped to the view. */
+  lon: number;
+  next: Crossing | null;
+}
+
+/** Where rings cross the parallels of a view. A row's latitude is `row * latPerRow`. */
+interface PolygonScan {
+  firstRow: number;
+  lastRow: number;
+  /** Indexed by `row - firstRow`. */
+  crossingsByRow: (Crossing | null)[];
+}
+
+/** The part of a parallel that is inside an area, in unwrapped longitudes. */
+export interface Span {
+  row: number;
+  west: number;
+  east: number;
+}
+
+/** Returns the list's new head. */
+function insertCrossing(head: Crossing | null, lon: number): Crossing {
+  if (!head || lon <= head.lon) return { lon, next: head };
+  let previous = head;
+  while (previous.next && previous.next.lon < lon) previous = previous.next;
+  previous.next = { lon, next: previous.next };
+  return head;
+}
+
+function scanRing(
+  { firstRow, lastRow, crossingsByRow }: PolygonScan,
+  ring: Ring,
+  { west, east }: BoundingBox,
+  latPerRow: number,
+): void {
+  const vertexCount = ring.length;
+  let endRow = 0;
+  // Runs once per vertex, on an interpreter, so it avoids iterators and most calls.
+  for (let index = 0; index < vertexCount; index++) {
+    const end = ring[index];
+    if (!end) break;
+    const endLat = end[1];
+    const startRow = endRow;
+    endRow = (endLat / latPerRow) | 0;
+    if (endRow === startRow || index === 0) continue;
+
+    let lowRow = (startRow < endRow ? startRow : endRow) + 1;
+    let highRow = startRow < endRow ? endRow : startRow;
+    if (lowRow < firstRow) lowRow = firstRow;
+    if (highRow > lastRow) highRow = lastRow;
+    if (lowRow > highRow) continue;
+
+    const start: Position = ring[index - 1] ?? end;
+    const startLon = start[0];
+    const startLat = start[1];
+    const lonPerLat = (end[0] - startLon) / (endLat - startLat);
+    for (let row = lowRow; row <= highRow; row++) {
+      let lon = startLon + lonPerLat * (row * latPerRow - startLat);
+      if (lon > 0) lon -= 360;
+      if (lon < west) lon = west;
+      if (lon > east) lon = east;
+      crossingsByRow[row - firstRow] = insertCrossing(crossingsByRow[row - firstRow] ?? null, lon);
+    }
+  }
+}
+
+export function scanPolygons(
+  polygons: Polygon[],
+  viewBox: BoundingBox,
+  latPerRow: number,
+): PolygonScan {
+  const firstRow = Math.ceil(viewBox.south / latPerRow);
+  const lastRow = Math.floor(viewBox.north / latPerRow);
+  const rowCount = lastRow >= firstRow ? lastRow - firstRow + 1 : 0;
+  const scan = { firstRow, lastRow, crossingsByRow: Array<Crossing | null>(rowCount).fill(null) };
+  polygons.forEach((rings) => rings.forEach((ring) => scanRing(scan, ring, viewBox, latPerRow)));
+  return scan;
+}
+
+/** From south to north. */
+export function listSpans({ firstRow, lastRow, crossingsByRow }: PolygonScan): Span[] {
+  const spans: Span[] = [];
+  for (let row = firstRow; row <= lastRow; row++) {
+    for (let entry = crossingsByRow[row - firstRow]; entry?.next; entry = entry.next.next) {
+      if (entry.lon < entry.next.lon) spans.push({ row, west: entry.lon, east: entry.next.lon });
+    }
+  }
+  return spans;
+}
+
+/** Whether one span of `row` covers the longitudes from `west` to `east`. */
+export function isRangeInside(
+  { firstRow, crossingsByRow }: PolygonScan,
+  row: number,
+  west: number,
+  east: number,
+): boolean {
+  for (let entry = crossingsByRow[row - firstRow]; entry?.next; entry = entry.next.next) {
+    if (entry.lon <= west && entry.next.lon >= east) return true;
+  }
+  return false;
+}
