@@ -1,6 +1,7 @@
 import type { Place } from '../regulations/regulation';
 import { isMainTown } from './mainCommunities';
 import { COMMUNITY_KIND, getKindRank, listNameWords, listSpellings } from './placeNames';
+import { getUnitLabel, type UnitLabel } from './unitLabel';
 import { addToWordIndex, appendToGroup, createWordIndex, type WordIndex } from './wordIndex';
 
 /** How many places a phone can index within one frame. */
@@ -17,6 +18,7 @@ const MAIN_TOWN_SCORE = -100;
 /** One spelling of one name of a place. */
 export interface IndexedName {
   place: Place;
+  unit: UnitLabel | null;
   /** Null for the place's main name. */
   altName: string | null;
   /** The part of the score that does not depend on the query. */
@@ -32,12 +34,13 @@ export interface WordBucket {
   namesByBaseScore: Map<number, IndexedName[]>;
 }
 
-/** Both maps are keyed by every prefix of up to MAX_PREFIX_LENGTH characters. */
+/** The prefix maps are keyed by every prefix of up to MAX_PREFIX_LENGTH characters. */
 export interface PlaceIndex {
   byNamePrefix: Map<string, IndexedName[]>;
   byWordPrefix: Map<string, WordBucket>;
   /** For misspelled queries. */
   words: WordIndex<IndexedName>;
+  communitiesByInitial: Map<string, IndexedName[]>;
 }
 
 function addToWordBucket({ byWordPrefix }: PlaceIndex, prefix: string, name: IndexedName): void {
@@ -52,21 +55,29 @@ function addToWordBucket({ byWordPrefix }: PlaceIndex, prefix: string, name: Ind
 
 function addName(index: PlaceIndex, place: Place, altName: string | null): void {
   const rankScore = getKindRank(place) * KIND_RANK_WEIGHT + (altName === null ? 0 : ALT_NAME_SCORE);
+  const unit = getUnitLabel(place.areaId);
+  const isCommunity = place.kind === COMMUNITY_KIND;
   for (const spelling of listSpellings(altName ?? place.name)) {
     const words = listNameWords(spelling);
     const compactText = words.join('');
     const baseScore = rankScore + (isMainTown(place) ? MAIN_TOWN_SCORE : 0) + compactText.length;
-    const name = { place, altName, baseScore, compactText, spacedText: ` ${words.join(' ')}` };
+    const name = {
+      place,
+      unit,
+      altName,
+      baseScore,
+      compactText,
+      spacedText: ` ${words.join(' ')}`,
+    };
 
     for (let length = 1; length <= MAX_PREFIX_LENGTH; length++) {
       appendToGroup(index.byNamePrefix, compactText.slice(0, length), name);
       for (const word of words) addToWordBucket(index, word.slice(0, length), name);
     }
-    addToWordIndex(index.words, name, words);
+    if (isCommunity) appendToGroup(index.communitiesByInitial, compactText.charAt(0), name);
     // "Northpoll" is North Pole.
-    if (place.kind === COMMUNITY_KIND && words.length > 1) {
-      addToWordIndex(index.words, name, [compactText]);
-    }
+    const hasJoinedForm = isCommunity && words.length > 1;
+    addToWordIndex(index.words, name, hasJoinedForm ? [...words, compactText] : words);
   }
 }
 
@@ -83,6 +94,7 @@ export function buildPlaceIndex(places: readonly Place[]): PlaceIndex {
     byNamePrefix: new Map(),
     byWordPrefix: new Map(),
     words: createWordIndex(),
+    communitiesByInitial: new Map(),
   };
   addPlacesToIndex(index, places);
   return index;

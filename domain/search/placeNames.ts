@@ -56,7 +56,9 @@ export function formatPlaceKind(kind: string): string {
 
 /** The words of `foldedText`, with `mt` as `mount`, `st` as `saint` and so on. */
 export function splitAndExpandWords(foldedText: string): string[] {
-  return foldedText.split(' ').map((word) => ABBREVIATIONS.get(word) ?? word);
+  const words: string[] = [];
+  for (const word of foldedText.split(' ')) words.push(ABBREVIATIONS.get(word) ?? word);
+  return words;
 }
 
 export function listNameWords(name: string): string[] {
@@ -65,9 +67,8 @@ export function listNameWords(name: string): string[] {
 
 /** The ways in which a user may type `name`. */
 export function listSpellings(name: string): string[] {
-  const spellings = [formatPlaceName(name)];
   const nameWithoutGeneric = matchInvertedName(name)?.[1];
-  if (nameWithoutGeneric) spellings.push(nameWithoutGeneric);
+  const spellings = nameWithoutGeneric ? [formatPlaceName(name), nameWithoutGeneric] : [name];
   // "ŋ" folds to "ng", as it sounds, but is as often typed as it looks.
   if (name.includes('ŋ')) spellings.push(name.replace(/ŋ/g, 'n'));
   return spellings;

@@ -1,8 +1,7 @@
-import type { Place } from '../regulations/regulation';
 import { foldText } from '../text/normalize';
 import { splitAndExpandWords } from './placeNames';
 import { parseNameQuery } from './queryText';
-import { isWithinUnit, parseUnitLabel, type UnitLabel } from './unitLabel';
+import type { UnitLabel } from './unitLabel';
 
 /** One interpretation of what the user typed. */
 export interface PlaceQuery {
@@ -11,22 +10,8 @@ export interface PlaceQuery {
   /** The words between spaces: " bear creek ". */
   spacedText: string;
   compactText: string;
-  /** False if the query names a unit that `place` is not in. */
-  isInScope: (place: Place) => boolean;
-}
-
-/** Tests whether a place or hunt is in `unit`. Everything passes if `unit` is null. */
-export function createUnitFilter(unit: UnitLabel | null): (item: Pick<Place, 'areaId'>) => boolean {
-  if (!unit) return () => true;
-  const resultsByAreaId = new Map<string | null, boolean>();
-  return ({ areaId }) => {
-    let isInUnit = resultsByAreaId.get(areaId);
-    if (isInUnit === undefined) {
-      isInUnit = isWithinUnit(parseUnitLabel(foldText(areaId ?? '')), unit);
-      resultsByAreaId.set(areaId, isInUnit);
-    }
-    return isInUnit;
-  };
+  /** The unit that a place must be in, or null for any. */
+  unit: UnitLabel | null;
 }
 
 function createQuery(words: string[], unit: UnitLabel | null): PlaceQuery {
@@ -34,7 +19,7 @@ function createQuery(words: string[], unit: UnitLabel | null): PlaceQuery {
     spacedWords: [...new Set(words)].map((word) => ` ${word}`),
     spacedText: ` ${words.join(' ')} `,
     compactText: words.join(''),
-    isInScope: createUnitFilter(unit),
+    unit,
   };
 }
 

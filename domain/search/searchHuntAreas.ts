@@ -3,10 +3,9 @@ import { getSpeciesCoverage } from '../regulations/coverage';
 import type { RegEntry } from '../regulations/regulation';
 import { compareText } from '../text/compareText';
 import { listNameWords } from './placeNames';
-import { createUnitFilter } from './placeQuery';
 import { excludeEndedEntries } from './searchHunts';
 import type { SpeciesQuery } from './speciesQuery';
-import type { UnitLabel } from './unitLabel';
+import { getUnitLabel, isWithinUnit, type UnitLabel } from './unitLabel';
 import {
   appendToGroup,
   buildWordIndex,
@@ -45,7 +44,7 @@ export function searchHuntAreas(
   if (otherWords.join('').length < MIN_QUERY_LENGTH) return [];
   const entries = findItems(index, otherWords, mode)
     .flat()
-    .filter(createUnitFilter(unit))
+    .filter(({ areaId }) => isWithinUnit(getUnitLabel(areaId), unit))
     .filter((entry) => getSpeciesCoverage(speciesCodes, entry.speciesCodes) !== 'none');
   return excludeEndedEntries(entries, today)
     .slice(0, limit)

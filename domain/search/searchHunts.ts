@@ -13,7 +13,11 @@ interface IndexedHuntCode {
   entries: RegEntry[];
 }
 
-export type HuntIndex = IndexedHuntCode[];
+export interface HuntIndex {
+  codes: IndexedHuntCode[];
+  /** Every normalized code, so that one search rules out a query that is part of none. */
+  joinedCodes: string;
+}
 
 const CODE_DIGIT_COUNT = 3;
 const SINGLE_CODE_PATTERN = /^[a-z]*[\s-]?\d*$/i;
@@ -34,14 +38,20 @@ export function buildHuntIndex(entries: readonly RegEntry[]): HuntIndex {
     indexedCode.entries.push(entry);
     codes.set(huntCode, indexedCode);
   }
-  return [...codes.values()];
+  const indexedCodes = [...codes.values()];
+  const joinedCodes = indexedCodes.map(({ normalizedCode }) => normalizedCode).join();
+  return { codes: indexedCodes, joinedCodes };
 }
 
-/** Null if `text` is too short to be the start of a code: one letter, or a unit's number. */
-function createCodeMatcher(text: string): ((code: IndexedHuntCode) => boolean) | null {
+/** Null if `text` starts no code: one letter, a unit's number, or letters that no code has. */
+function createCodeMatcher(
+  { joinedCodes }: HuntIndex,
+  text: string,
+): ((code: IndexedHuntCode) => boolean) | null {
   const [, letters = '', digits = '', rest = ''] =
     QUERY_PATTERN.exec(normalizeIdentifier(text)) ?? [];
   if (letters.length < 2 && digits.length < CODE_DIGIT_COUNT) return null;
+  if (!joinedCodes.includes(letters)) return null;
 
   const typedCode = letters + digits + rest;
   // An unfinished "RG34" stands for RG340-349.
@@ -69,10 +79,10 @@ export function searchHunts(
   today: CalendarDate,
   limit: number,
 ): RegEntry[] {
-  const isMatch = createCodeMatcher(text);
+  const isMatch = createCodeMatcher(index, text);
   if (!isMatch) return [];
 
-  return index
+  return index.codes
     .filter(isMatch)
     .flatMap(({ entries }) => excludeEndedEntries(entries, today))
     .sort(

@@ -9,7 +9,7 @@ import {
 } from './placeIndex';
 import { getPlaceKey } from './placeNames';
 import { parsePlaceQueries, type PlaceQuery } from './placeQuery';
-import { compareAreaIds } from './unitLabel';
+import { compareAreaIds, isWithinUnit } from './unitLabel';
 import { appendToGroup } from './wordIndex';
 
 export interface PlaceMatch {
@@ -42,7 +42,7 @@ function scorePrefixMatch({ spacedText, compactText }: IndexedName, query: Place
 function findPrefixMatches(index: PlaceIndex, query: PlaceQuery): MatchSource {
   const namesByScore = new Map<number, IndexedName[]>();
   for (const name of index.byNamePrefix.get(query.compactText.slice(0, MAX_PREFIX_LENGTH)) ?? []) {
-    if (name.compactText.startsWith(query.compactText) && query.isInScope(name.place)) {
+    if (name.compactText.startsWith(query.compactText) && isWithinUnit(name.unit, query.unit)) {
       appendToGroup(namesByScore, name.baseScore + scorePrefixMatch(name, query), name);
     }
   }
@@ -50,18 +50,33 @@ function findPrefixMatches(index: PlaceIndex, query: PlaceQuery): MatchSource {
 }
 
 /** Thousands of names contain "creek", so a name is tested only when its score is asked for. */
-function findWordMatches(index: PlaceIndex, { spacedWords, isInScope }: PlaceQuery): MatchSource {
+function findWordMatches(index: PlaceIndex, { spacedWords, unit }: PlaceQuery): MatchSource {
   const { namesByBaseScore } = spacedWords
     .map((word) => index.byWordPrefix.get(word.trim().slice(0, MAX_PREFIX_LENGTH)) ?? EMPTY_BUCKET)
     .reduce((smallest, bucket) => (bucket.nameCount < smallest.nameCount ? bucket : smallest));
-  const isMatch = ({ place, spacedText }: IndexedName): boolean =>
-    isInScope(place) && spacedWords.every((word) => spacedText.includes(word));
+  // Most names fail on this word alone, which saves a slow call of `every`.
+  const longestWord = spacedWords.reduce((longest, word) =>
+    word.length > longest.length ? word : longest,
+  );
+  const hasAllWords = ({ spacedText }: IndexedName): boolean =>
+    spacedWords.every((word) => spacedText.includes(word));
 
-  return {
-    scores: [...namesByBaseScore.keys()].map((baseScore) => baseScore + MATCH_SCORES.anyWords),
-    listMatches: (score) =>
-      namesByBaseScore.get(score - MATCH_SCORES.anyWords)?.filter(isMatch) ?? [],
-  };
+  function listMatches(score: number): IndexedName[] {
+    const names: IndexedName[] = [];
+    for (const name of namesByBaseScore.get(score - MATCH_SCORES.anyWords) ?? []) {
+      if (
+        isWithinUnit(name.unit, unit) &&
+        name.spacedText.includes(longestWord) &&
+        hasAllWords(name)
+      ) {
+        names.push(name);
+      }
+    }
+    return names;
+  }
+
+  const scores = [...namesByBaseScore.keys()].map((baseScore) => baseScore + MATCH_SCORES.anyWords);
+  return { scores, listMatches };
 }
 
 function compareNames(left: IndexedName, right: IndexedName): number {
@@ -77,7 +92,8 @@ export function collectMatches(sources: MatchSource[], limit: number): PlaceMatc
 
   const matchesByKey = new Map<string, PlaceMatch>();
   for (const score of scores.sort((left, right) => left - right)) {
-    const names = sources.flatMap(({ listMatches }) => listMatches(score));
+    let names: IndexedName[] = [];
+    for (const { listMatches } of sources) names = names.concat(listMatches(score));
     for (const { place, altName } of names.sort(compareNames)) {
       const placeKey = getPlaceKey(place);
       if (!matchesByKey.has(placeKey)) matchesByKey.set(placeKey, { place, altName });

@@ -1,9 +1,9 @@
 import type { IndexedName, PlaceIndex } from './placeIndex';
 import { COMMUNITY_KIND } from './placeNames';
-import { createUnitFilter } from './placeQuery';
 import type { NameQuery } from './queryText';
 import { collectMatches, createMatchSource, type PlaceMatch } from './searchPlaces';
 import { ERROR_COST, measureSpellingCost } from './spellingCost';
+import { isWithinUnit } from './unitLabel';
 import { appendToGroup, findItemCosts, listWordJoinings } from './wordIndex';
 
 /** Larger than any base score, which therefore only orders names of equal cost. */
@@ -20,12 +20,11 @@ export function searchSimilarPlaces(
   { words, unit }: NameQuery,
   limit: number,
 ): PlaceMatch[] {
-  const isInScope = createUnitFilter(unit);
   const namesByScore = new Map<number, IndexedName[]>();
   // "Glen Allen" is Glennallen. Joining later words as well would cost more than a frame.
   for (const typedWords of listWordJoinings(words).slice(0, 2)) {
     findItemCosts(index.words, typedWords, 'fuzzy').forEach((cost, name) => {
-      if (!isInScope(name.place)) return;
+      if (!isWithinUnit(name.unit, unit)) return;
       const kindCost = name.place.kind === COMMUNITY_KIND ? 0 : ERROR_COST;
       appendToGroup(namesByScore, (cost + kindCost) * COST_WEIGHT + name.baseScore, name);
     });
@@ -40,10 +39,8 @@ export function searchSimilarCommunities(
 ): PlaceMatch[] {
   const typedText = words.join('');
   if (typedText.length < MIN_SUGGESTION_LENGTH || unit !== null) return [];
-  const names = (index.byNamePrefix.get(typedText.charAt(0)) ?? []).filter(
-    ({ place, compactText }) =>
-      place.kind === COMMUNITY_KIND &&
-      measureSpellingCost(typedText, compactText, 1) === ERROR_COST,
+  const names = (index.communitiesByInitial.get(typedText.charAt(0)) ?? []).filter(
+    ({ compactText }) => measureSpellingCost(typedText, compactText, 1) === ERROR_COST,
   );
   return collectMatches([createMatchSource(new Map([[0, names]]))], MAX_SUGGESTION_COUNT);
 }

@@ -5,11 +5,58 @@ const UNFINISHED_COST = 1;
 
 const MIN_LENGTH_FOR_ONE_ERROR = 4;
 const MIN_LENGTH_FOR_TWO_ERRORS = 7;
+/** The bits of a non-negative 32-bit integer. */
+const MASK_BIT_COUNT = 31;
 
 /** A short word or a number with one error is more likely another word or number. */
 export function getMaxErrorCount(typedWord: string): number {
   if (typedWord.length < MIN_LENGTH_FOR_ONE_ERROR || /\d/.test(typedWord)) return 0;
   return typedWord.length < MIN_LENGTH_FOR_TWO_ERRORS ? 1 : 2;
+}
+
+/** One bit for each distinct letter of `word`. */
+export function createLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = 0; index < word.length; index++) {
+    mask |= 1 << (word.charCodeAt(index) % MASK_BIT_COUNT);
+  }
+  return mask;
+}
+
+export function hasAtMostBits(mask: number, maxBitCount: number): boolean {
+  let remainingMask = mask;
+  for (let count = 0; count < maxBitCount; count++) remainingMask &= remainingMask - 1;
+  return remainingMask === 0;
+}
+
+/**
+ * A quick test that passes every word with a finite `measureSpellingCost`, and few others. Each
+ * typed letter outside the longest common subsequence (LCS) of the two words is an error.
+ */
+export function createSpellingFilter(
+  typedWord: string,
+  maxErrorCount: number,
+): (word: string) => boolean {
+  if (maxErrorCount === 0) return () => true;
+  const positionMasks = new Array<number>(MASK_BIT_COUNT).fill(0);
+  let typedMask = 0;
+  for (let index = 0; index < typedWord.length && index < MASK_BIT_COUNT; index++) {
+    const letter = typedWord.charCodeAt(index) % MASK_BIT_COUNT;
+    positionMasks[letter] = (positionMasks[letter] ?? 0) | (1 << index);
+    typedMask |= 1 << index;
+  }
+
+  return (word) => {
+    // The bit-parallel LCS recurrence, which clears one bit for each letter of the LCS.
+    let unmatchedMask = typedMask;
+    const { length } = word;
+    for (let index = 0; index < length; index++) {
+      const matchMask =
+        unmatchedMask & (positionMasks[word.charCodeAt(index) % MASK_BIT_COUNT] ?? 0);
+      unmatchedMask = ((unmatchedMask + matchMask) | (unmatchedMask - matchMask)) & typedMask;
+    }
+    return hasAtMostBits(unmatchedMask, maxErrorCount);
+  };
 }
 
 /**

@@ -1,4 +1,6 @@
+import { memoize } from '../memoize';
 import { compareText } from '../text/compareText';
+import { foldText } from '../text/normalize';
 
 /** "13A" is `{ number: 13, letter: 'a' }`. A whole unit has an empty letter. */
 export interface UnitLabel {
@@ -20,8 +22,14 @@ export function parseUnitLabel(foldedText: string): UnitLabel | null {
   return { number: Number(digits), letter: letter === 'z' ? '' : letter };
 }
 
-/** Whether `label` is `outerLabel` or one of its subunits. */
-export function isWithinUnit(label: UnitLabel | null, outerLabel: UnitLabel): boolean {
+/** The label of a leaf area. */
+export const getUnitLabel = memoize((areaId: string | null): UnitLabel | null =>
+  parseUnitLabel(foldText(areaId ?? '')),
+);
+
+/** Whether `label` is `outerLabel` or one of its subunits. A null `outerLabel` is the state. */
+export function isWithinUnit(label: UnitLabel | null, outerLabel: UnitLabel | null): boolean {
+  if (outerLabel === null) return true;
   return label?.number === outerLabel.number && label.letter.startsWith(outerLabel.letter);
 }
 

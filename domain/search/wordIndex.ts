@@ -1,23 +1,32 @@
-import { getMaxErrorCount, measureSpellingCost } from './spellingCost';
+import {
+  createLetterMask,
+  createSpellingFilter,
+  getMaxErrorCount,
+  hasAtMostBits,
+  measureSpellingCost,
+} from './spellingCost';
 
-interface IndexedWord<Item> {
+interface IndexedWord {
   text: string;
   letterMask: number;
-  items: Item[];
+  itemIds: number[];
 }
 
 /** Finds items by their words. Each distinct word is compared once, however many items have it. */
 export interface WordIndex<Item> {
-  wordsByText: Map<string, IndexedWord<Item>>;
-  wordsByInitial: Map<string, IndexedWord<Item>[]>;
+  /** An item's id is its index in this array. */
+  items: Item[];
+  wordsByText: Map<string, IndexedWord>;
+  wordsByInitial: Map<string, IndexedWord[]>;
 }
 
 /** Whether typed words may contain spelling errors. They may be unfinished in both modes. */
 export type MatchMode = 'exact' | 'fuzzy';
 
-interface WordMatch<Item> {
-  items: Item[];
-  cost: number;
+/** The indexed words that one typed word may stand for. */
+interface WordMatches {
+  words: { itemIds: number[]; cost: number }[];
+  itemCount: number;
 }
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -28,24 +37,19 @@ export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, v
   else groups.set(key, [value]);
 }
 
-/** One bit for each distinct letter of `word`. */
-function createLetterMask(word: string): number {
-  let mask = 0;
-  for (let index = 0; index < word.length; index++) mask |= 1 << (word.charCodeAt(index) % 31);
-  return mask;
-}
-
 export function createWordIndex<Item>(): WordIndex<Item> {
-  return { wordsByText: new Map(), wordsByInitial: new Map() };
+  return { items: [], wordsByText: new Map(), wordsByInitial: new Map() };
 }
 
 export function addToWordIndex<Item>(index: WordIndex<Item>, item: Item, words: string[]): void {
+  const itemId = index.items.length;
+  index.items.push(item);
   for (const text of words) {
     const indexedWord = index.wordsByText.get(text);
     if (indexedWord) {
-      indexedWord.items.push(item);
+      indexedWord.itemIds.push(itemId);
     } else {
-      const newWord = { text, letterMask: createLetterMask(text), items: [item] };
+      const newWord = { text, letterMask: createLetterMask(text), itemIds: [itemId] };
       index.wordsByText.set(text, newWord);
       appendToGroup(index.wordsByInitial, text.charAt(0), newWord);
     }
@@ -61,42 +65,39 @@ export function buildWordIndex<Item>(
   return index;
 }
 
-/** The words that differ from `typedWord` by one error in the first letter. */
-function listInitialCorrections(typedWord: string): string[] {
+/** The indexed words that differ from `typedWord` by one error in the first letter. */
+function findInitialCorrections(index: WordIndex<unknown>, typedWord: string): IndexedWord[] {
   const rest = typedWord.slice(1);
-  return [
-    rest,
-    rest.charAt(0) + typedWord.charAt(0) + rest.slice(1),
-    ...ALPHABET.flatMap((letter) => [letter + rest, letter + typedWord]),
-  ];
+  const texts = [rest, rest.charAt(0) + typedWord.charAt(0) + rest.slice(1)];
+  for (const letter of ALPHABET) {
+    if (index.wordsByInitial.has(letter)) texts.push(letter + rest, letter + typedWord);
+  }
+  return texts.map((text) => index.wordsByText.get(text)).filter((word) => word !== undefined);
 }
 
-function findWordMatches<Item>(
-  index: WordIndex<Item>,
+function findWordMatches(
+  index: WordIndex<unknown>,
   typedWord: string,
   mode: MatchMode,
-): WordMatch<Item>[] {
+): WordMatches {
   const maxErrorCount = mode === 'fuzzy' ? getMaxErrorCount(typedWord) : 0;
-  const corrections = maxErrorCount > 0 ? listInitialCorrections(typedWord) : [];
-  const candidates = corrections
-    .flatMap((text) => index.wordsByText.get(text) ?? [])
-    .concat(index.wordsByInitial.get(typedWord.charAt(0)) ?? []);
+  const corrections = maxErrorCount > 0 ? findInitialCorrections(index, typedWord) : [];
+  const candidates = corrections.concat(index.wordsByInitial.get(typedWord.charAt(0)) ?? []);
 
   const typedMask = createLetterMask(typedWord);
-  const matches: WordMatch<Item>[] = [];
-  for (const { text, letterMask, items } of candidates) {
+  const mayMatch = createSpellingFilter(typedWord, maxErrorCount);
+  const matches: WordMatches = { words: [], itemCount: 0 };
+  for (const word of candidates) {
     // Each typed letter that the word lacks is an error, which rules most words out cheaply.
-    let missingMask = typedMask & ~letterMask;
-    for (let count = 0; count < maxErrorCount; count++) missingMask &= missingMask - 1;
-    if (missingMask !== 0) continue;
+    if (!hasAtMostBits(typedMask & ~word.letterMask, maxErrorCount)) continue;
+    const { text, itemIds } = word;
+    if (!mayMatch(text)) continue;
     const cost = measureSpellingCost(typedWord, text, maxErrorCount);
-    if (cost < Infinity) matches.push({ items, cost });
+    if (cost === Infinity) continue;
+    matches.words.push({ itemIds, cost });
+    matches.itemCount += itemIds.length;
   }
   return matches;
-}
-
-function countItems<Item>(matches: WordMatch<Item>[]): number {
-  return matches.reduce((count, { items }) => count + items.length, 0);
 }
 
 /** The items that have a word for each of `typedWords`, with their total spelling cost. */
@@ -105,25 +106,34 @@ export function findItemCosts<Item>(
   typedWords: string[],
   mode: MatchMode,
 ): Map<Item, number> {
+  const matchLists: WordMatches[] = [];
+  for (const typedWord of typedWords) {
+    const matches = findWordMatches(index, typedWord, mode);
+    if (matches.itemCount === 0) return new Map();
+    matchLists.push(matches);
+  }
   // The rarest word goes first, so that the maps stay small.
-  const matchLists = typedWords
-    .map((typedWord) => findWordMatches(index, typedWord, mode))
-    .sort((left, right) => countItems(left) - countItems(right));
+  matchLists.sort((left, right) => left.itemCount - right.itemCount);
 
-  let costs: Map<Item, number> | null = null;
-  for (const matches of matchLists) {
-    if (costs?.size === 0) break;
+  // By item id. Thousands of names contain "creek", and an array rejects them faster than a Map.
+  const matchedWordCounts = new Uint16Array(index.items.length);
+  let costs = new Map<Item, number>();
+  matchLists.forEach(({ words }, previousWordCount) => {
     const nextCosts = new Map<Item, number>();
-    for (const { items, cost } of matches) {
-      for (const item of items) {
-        const previousCost: number | undefined = costs ? costs.get(item) : 0;
-        if (previousCost === undefined) continue;
-        nextCosts.set(item, Math.min(previousCost + cost, nextCosts.get(item) ?? Infinity));
+    for (const { itemIds, cost } of words) {
+      for (const itemId of itemIds) {
+        if ((matchedWordCounts[itemId] ?? 0) < previousWordCount) continue;
+        matchedWordCounts[itemId] = previousWordCount + 1;
+        const item = index.items[itemId] as Item;
+        nextCosts.set(
+          item,
+          Math.min((costs.get(item) ?? 0) + cost, nextCosts.get(item) ?? Infinity),
+        );
       }
     }
     costs = nextCosts;
-  }
-  return costs ?? new Map<Item, number>();
+  });
+  return costs;
 }
 
 /** The items that have a word for each of `typedWords`, the closest spelling first. */

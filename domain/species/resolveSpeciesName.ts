@@ -55,7 +55,8 @@ function buildKnownNames(): KnownName[] {
 }
 
 function includesAll(words: string[], expectedWords: string[]): boolean {
-  return expectedWords.every((word) => words.includes(word));
+  for (const word of expectedWords) if (!words.includes(word)) return false;
+  return true;
 }
 
 /** The known names in `words`, without those that are part of a longer one: "bear" in "black bear". */
