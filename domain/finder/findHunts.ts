@@ -2,6 +2,7 @@ import { getAlaskaDate } from '../dates/alaskaTime';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Rules } from '../downloads/rules';
 import {
+  createEntryFilter,
   getEmergencyOrderEffects,
   listEntryResidencies,
   type EmergencyOrderEffect,
@@ -12,15 +13,17 @@ import {
 } from '../regulations/emergencyOrders';
 import { getBagLimit, narrowResidency, type Hunt } from '../regulations/huntStatus';
 import type { EmergencyOrder, RegArea, RegEntry } from '../regulations/regulation';
+import { mayOpenOutOfSeason } from '../regulations/seasonStatus';
 import { compareAreaIds } from '../search/unitLabel';
 import { matchesSpeciesAndResidency, type HuntFilter } from './huntFilter';
 import { getSpeciesRank } from './huntSpecies';
 import { listPermitTypes } from './permitTypes';
 import {
   createTimeline,
+  getSeason,
   listOpenSpans,
-  listSeasonSpans,
   type DateRange,
+  type Season,
   type StatusSpan,
   type Timeline,
 } from './statusSpans';
@@ -64,6 +67,7 @@ function isCandidate(entry: RegEntry, filter: HuntFilter, { start, end }: DateRa
 /** Null if `entry` cannot be open at any time of `timeline`. */
 function evaluateEntry(
   entry: RegEntry,
+  season: Season,
   effects: EmergencyOrderEffect[],
   filter: HuntFilter,
   timeline: Timeline,
@@ -73,8 +77,12 @@ function evaluateEntry(
     ? narrowResidency(entry, effects, filter.residency)
     : entry.residency;
   const spans = hasEffects
-    ? listOpenSpans({ entry, effects, residencies: listEntryResidencies({ residency }) }, timeline)
-    : listSeasonSpans(entry, timeline);
+    ? listOpenSpans(
+        { entry, effects, residencies: listEntryResidencies({ residency }) },
+        season,
+        timeline,
+      )
+    : season.openSpans;
   const firstSpan = spans[0];
   if (!firstSpan) return null;
   const bagLimit = hasEffects
@@ -89,19 +97,22 @@ function findAreaHunts(
   filter: HuntFilter,
   timeline: Timeline,
 ): FoundHunt[] {
-  const mayOpenAnyHunt = areaOrders.some(
-    ({ action }) => action === 'opening' || action === 'unknown',
-  );
+  const mayOpenAnyHunt = areaOrders.some(mayOpenOutOfSeason);
+  const mayHaveEffects = createEntryFilter(areaOrders);
   // Indexed by species rank, which sorts the hunts without comparing them.
   const huntsByRank: FoundHunt[][] = [];
   for (const entry of areaEntries) {
     if (!isCandidate(entry, filter, timeline.range)) continue;
-    if (!mayOpenAnyHunt && listSeasonSpans(entry, timeline).length === 0) continue;
-    const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
-    const hunt = evaluateEntry(entry, effects, filter, timeline);
+    const season = getSeason(entry, timeline);
+    if (!mayOpenAnyHunt && season.openSpans.length === 0) continue;
+    const effects = mayHaveEffects(entry)
+      ? getEmergencyOrderEffects(entry, areaEntries, areaOrders)
+      : [];
+    const hunt = evaluateEntry(entry, season, effects, filter, timeline);
     if (hunt) (huntsByRank[getSpeciesRank(entry.speciesCodes[0] ?? '')] ??= []).push(hunt);
   }
-  return huntsByRank.flat();
+  // `flat` is slower on Hermes.
+  return huntsByRank.reduce((allHunts, hunts) => allHunts.concat(hunts), []);
 }
 
 /** The hunts that match `filter` and may be open on any of its dates, by leaf area. */

@@ -7,6 +7,7 @@ import { mayBeOpen } from '../regulations/huntStatus';
 import type { EmergencyOrder, RegEntry } from '../regulations/regulation';
 import {
   getStatusInForce,
+  mayOpenOutOfSeason,
   type Moment,
   type SeasonStatus,
   type StatusQuery,
@@ -18,11 +19,22 @@ export interface DateRange {
   end: CalendarDate;
 }
 
-/** A time during which a hunt has one status, from `start`, inclusive, to `end`, exclusive. */
-export interface StatusSpan {
-  status: SeasonStatus;
+/** From `start`, inclusive, to `end`, exclusive. */
+interface Interval {
   start: Moment;
   end: Moment;
+}
+
+/** A time during which a hunt has one status. */
+export interface StatusSpan extends Interval {
+  status: SeasonStatus;
+}
+
+/** A published season on a timeline, before any order is applied. */
+export interface Season {
+  /** The whole timeline, split wherever the regulatory year or a period starts or ends. */
+  intervals: Interval[];
+  openSpans: StatusSpan[];
 }
 
 /** The time that is searched, with what every hunt's evaluation shares. */
@@ -32,8 +44,8 @@ export interface Timeline {
   end: Moment;
   /** When each order starts and ends, if that is between `start` and `end`. */
   orderChanges: Map<EmergencyOrder, Moment[]>;
-  /** The cache of `listSeasonSpans`, by regulatory year and season text. */
-  getSpanCache: (effectiveFrom: CalendarDate) => Map<string, StatusSpan[]>;
+  /** The cache of `getSeason`, by regulatory year and season text. */
+  getSeasonCache: (effectiveFrom: CalendarDate) => Map<string, Season>;
 }
 
 const getDayStart = memoize((date: CalendarDate): Moment => ({
@@ -58,47 +70,79 @@ export function createTimeline(
       .filter((instant) => start.instant < instant && instant < end.instant)
       .map((instant) => ({ instant, date: getAlaskaDate(instant) }));
   const orderChanges = new Map(emergencyOrders.map((order) => [order, listChanges(order)]));
-  const getSpanCache = memoize<CalendarDate, Map<string, StatusSpan[]>>(() => new Map());
-  return { range, start, end, orderChanges, getSpanCache };
+  const getSeasonCache = memoize<CalendarDate, Map<string, Season>>(() => new Map());
+  return { range, start, end, orderChanges, getSeasonCache };
 }
 
-/** The start of `timeline`, and each later moment at which the status may change, in order. */
-function listChanges({ entry, effects }: StatusQuery, timeline: Timeline): Moment[] {
-  const { range, orderChanges } = timeline;
+function compareMoments(left: Moment, right: Moment): number {
+  return left.instant.getTime() - right.instant.getTime();
+}
+
+function listSeasonIntervals(entry: RegEntry, timeline: Timeline): Interval[] {
+  const { range } = timeline;
   const changes = [timeline.start];
   const addPeriod = ({ start, end }: DateRange): void => {
     if (range.start < start && start <= range.end) changes.push(getDayStart(start));
     if (range.start <= end && end < range.end) changes.push(getDayEnd(end));
   };
   addPeriod({ start: entry.effectiveFrom, end: entry.effectiveTo });
-  entry.periods.forEach(addPeriod);
-  effects.forEach(({ emergencyOrder }) => {
-    orderChanges.get(emergencyOrder)?.forEach((moment) => changes.push(moment));
-  });
-  return changes.sort((left, right) => left.instant.getTime() - right.instant.getTime());
+  for (const period of entry.periods) addPeriod(period);
+  return changes
+    .sort(compareMoments)
+    .map((start, index) => ({ start, end: changes[index + 1] ?? timeline.end }));
+}
+
+/** Evaluates `query` at the start of each interval, and at each of the sorted `changes` in it. */
+function collectOpenSpans(
+  query: StatusQuery,
+  intervals: Interval[],
+  changes: Moment[],
+): StatusSpan[] {
+  const spans: StatusSpan[] = [];
+  const addSpanIfOpen = (start: Moment, end: Moment): void => {
+    const status = getStatusInForce(query, start);
+    if (status === null || !mayBeOpen({ status })) return;
+    const previous = spans.length > 0 ? spans[spans.length - 1] : undefined;
+    if (previous?.end === start && previous.status.kind === status.kind) previous.end = end;
+    else spans.push({ status, start, end });
+  };
+  for (const interval of intervals) {
+    let { start } = interval;
+    for (const change of changes) {
+      if (compareMoments(change, start) <= 0 || compareMoments(change, interval.end) >= 0) continue;
+      addSpanIfOpen(start, change);
+      start = change;
+    }
+    addSpanIfOpen(start, interval.end);
+  }
+  return spans;
+}
+
+/** All the entries of a regulatory year that have one season text share the result. */
+export function getSeason(entry: RegEntry, timeline: Timeline): Season {
+  const seasonCache = timeline.getSeasonCache(entry.effectiveFrom);
+  let season = seasonCache.get(entry.seasonText);
+  if (season === undefined) {
+    const intervals = listSeasonIntervals(entry, timeline);
+    const openSpans = collectOpenSpans({ entry, effects: [], residencies: [] }, intervals, []);
+    season = { intervals, openSpans };
+    seasonCache.set(entry.seasonText, season);
+  }
+  return season;
 }
 
 /** The parts of `timeline` in which the hunt is open, open in part, or in doubt. */
-export function listOpenSpans(query: StatusQuery, timeline: Timeline): StatusSpan[] {
-  const spans: StatusSpan[] = [];
-  listChanges(query, timeline).forEach((start, index, changes) => {
-    const status = getStatusInForce(query, start);
-    if (status === null || !mayBeOpen({ status })) return;
-    const end = changes[index + 1] ?? timeline.end;
-    const previous = spans[spans.length - 1];
-    if (previous?.end === start && previous.status.kind === status.kind) previous.end = end;
-    else spans.push({ status, start, end });
-  });
-  return spans;
-}
-
-/** The open spans of an entry that no order touches, which all those with its season share. */
-export function listSeasonSpans(entry: RegEntry, timeline: Timeline): StatusSpan[] {
-  const spanCache = timeline.getSpanCache(entry.effectiveFrom);
-  let spans = spanCache.get(entry.seasonText);
-  if (spans === undefined) {
-    spans = listOpenSpans({ entry, effects: [], residencies: [] }, timeline);
-    spanCache.set(entry.seasonText, spans);
+export function listOpenSpans(
+  query: StatusQuery,
+  season: Season,
+  timeline: Timeline,
+): StatusSpan[] {
+  let intervals: Interval[] = season.openSpans;
+  const changes: Moment[] = [];
+  for (const { emergencyOrder } of query.effects) {
+    if (mayOpenOutOfSeason(emergencyOrder)) intervals = season.intervals;
+    for (const change of timeline.orderChanges.get(emergencyOrder) ?? []) changes.push(change);
   }
-  return spans;
+  if (query.effects.length > 1) changes.sort(compareMoments);
+  return collectOpenSpans(query, intervals, changes);
 }

@@ -9,7 +9,10 @@ export function doesSpeciesCodeInclude(code: string, otherCode: string): boolean
 }
 
 function doSpeciesCodesOverlap(first: string, second: string): boolean {
-  if (getBaseSpeciesCode(first) !== getBaseSpeciesCode(second)) return false;
+  if (first === second) return true;
+  // The initials tell most species apart, at a fraction of the cost.
+  if (first[0] !== second[0] || getBaseSpeciesCode(first) !== getBaseSpeciesCode(second))
+    return false;
   const firstQualifier = first.split(':')[1];
   const secondQualifier = second.split(':')[1];
   if (firstQualifier === undefined || secondQualifier === undefined) return true;
@@ -17,10 +20,15 @@ function doSpeciesCodesOverlap(first: string, second: string): boolean {
 }
 
 // A statewide query calls this for every entry, and on Hermes `some` costs three times a loop.
-function doSpeciesListsOverlap(firstCodes: string[], secondCodes: string[]): boolean {
+export function doSpeciesListsOverlap(firstCodes: string[], secondCodes: string[]): boolean {
   for (const first of firstCodes) {
     for (const second of secondCodes) if (doSpeciesCodesOverlap(first, second)) return true;
   }
+  return false;
+}
+
+function doesSpeciesListInclude(codes: string[], otherCode: string): boolean {
+  for (const code of codes) if (doesSpeciesCodeInclude(code, otherCode)) return true;
   return false;
 }
 
@@ -28,7 +36,8 @@ function doSpeciesListsOverlap(firstCodes: string[], secondCodes: string[]): boo
 export function getSpeciesCoverage(ruleCodes: string[], entryCodes: string[]): Coverage {
   if (ruleCodes.length === 0) return 'whole';
   if (!doSpeciesListsOverlap(ruleCodes, entryCodes)) return 'none';
-  const isIncluded = (entryCode: string): boolean =>
-    ruleCodes.some((code) => doesSpeciesCodeInclude(code, entryCode));
-  return entryCodes.every(isIncluded) ? 'whole' : 'part';
+  for (const entryCode of entryCodes) {
+    if (!doesSpeciesListInclude(ruleCodes, entryCode)) return 'part';
+  }
+  return 'whole';
 }

@@ -1,9 +1,11 @@
 import { getAlaskaDayEnd, getAlaskaDayStart } from '../dates/alaskaDayStart';
+import type { CalendarDate } from '../dates/calendarDate';
 import { listPermitTypes } from '../finder/permitTypes';
+import { memoize } from '../memoize';
 import { foldText, normalizeIdentifier } from '../text/normalize';
-import { getSpeciesCoverage, type Coverage } from './coverage';
+import { doSpeciesListsOverlap, getSpeciesCoverage, type Coverage } from './coverage';
 import { doesEmergencyOrderReachArea, formatZones } from './emergencyOrders';
-import { doHuntCodesOverlap, isHuntCodeCovered } from './huntCodes';
+import { createOverlapTest, doHuntCodesOverlap, isHuntCodeCovered } from './huntCodes';
 import type { EmergencyOrder, HunterResidency, RegEntry } from './regulation';
 
 /** An emergency order as it bears on one entry. */
@@ -67,12 +69,15 @@ function getOrderSpeciesCoverage(emergencyOrder: EmergencyOrder, entry: RegEntry
   return /\d/.test(entry.huntCode ?? '') ? 'whole' : 'none';
 }
 
+const getDayStartMs = memoize((date: CalendarDate): number => getAlaskaDayStart(date).getTime());
+const getDayEndMs = memoize((date: CalendarDate): number => getAlaskaDayEnd(date).getTime());
+
 function doesEmergencyOrderReachYear(
   { action, startsAt, endsAt }: EmergencyOrder,
   entry: RegEntry,
 ): boolean {
-  const yearStart = getAlaskaDayStart(entry.effectiveFrom).getTime();
-  const yearEnd = getAlaskaDayEnd(entry.effectiveTo).getTime();
+  const yearStart = getDayStartMs(entry.effectiveFrom);
+  const yearEnd = getDayEndMs(entry.effectiveTo);
   if (Date.parse(startsAt) >= yearEnd) return false;
   if (endsAt !== null) return Date.parse(endsAt) > yearStart;
   // Until further notice: a closure carries into later regulatory years, and an opening does not.
@@ -92,15 +97,31 @@ export function doesEmergencyOrderMatch(emergencyOrder: EmergencyOrder, entry: R
   );
 }
 
+/** A quick test that passes every entry that any of `emergencyOrders` matches, and few others. */
+export function createEntryFilter(emergencyOrders: EmergencyOrder[]): (entry: RegEntry) => boolean {
+  const overlapTests = emergencyOrders.flatMap(({ huntCodes }) => huntCodes.map(createOverlapTest));
+  const uncodedOrders = emergencyOrders.filter(({ huntCodes }) => huntCodes.length === 0);
+  if (uncodedOrders.some(({ speciesCodes }) => speciesCodes.length === 0)) return () => true;
+  const orderSpeciesCodes = uncodedOrders.flatMap(({ speciesCodes }) => speciesCodes);
+
+  return ({ huntCode, speciesCodes }) => {
+    if (doSpeciesListsOverlap(orderSpeciesCodes, speciesCodes)) return true;
+    if (huntCode === null) return false;
+    for (const doesOverlap of overlapTests) if (doesOverlap(huntCode)) return true;
+    return false;
+  };
+}
+
 function describeCoveredPart(emergencyOrder: EmergencyOrder, entry: RegEntry): string | null {
   const { part, zones, huntCodes, permitKinds, species } = emergencyOrder;
-  const limits = [
-    getOrderSpeciesCoverage(emergencyOrder, entry) === 'part' && species.join(', '),
-    getHuntCodeCoverage(huntCodes, entry) === 'part' && huntCodes.join(', '),
-    getPermitKindCoverage(permitKinds, entry) === 'part' && `${permitKinds.join(', ')} hunts`,
-    getZoneCoverage(zones, entry) === 'part' && formatZones(zones),
-    part,
-  ].filter((limit) => typeof limit === 'string');
+  const limits: string[] = [];
+  if (getOrderSpeciesCoverage(emergencyOrder, entry) === 'part') limits.push(species.join(', '));
+  if (getHuntCodeCoverage(huntCodes, entry) === 'part') limits.push(huntCodes.join(', '));
+  if (getPermitKindCoverage(permitKinds, entry) === 'part') {
+    limits.push(`${permitKinds.join(', ')} hunts`);
+  }
+  if (getZoneCoverage(zones, entry) === 'part') limits.push(formatZones(zones));
+  if (part !== null) limits.push(part);
   return limits.length > 0 ? limits.join(', ') : null;
 }
 

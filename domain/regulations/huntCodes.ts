@@ -43,18 +43,27 @@ function doRangesOverlap(left: HuntCodeRange, right: HuntCodeRange): boolean {
   return left.prefix === right.prefix && left.first <= right.last && right.first <= left.last;
 }
 
+/** `doHuntCodesOverlap` with a fixed `first`, for comparing it with many codes. */
+export function createOverlapTest(first: string): (second: string) => boolean {
+  const firstIdentifier = getIdentifier(first);
+  const firstRanges = getRanges(first);
+  return (second) => {
+    const secondIdentifier = getIdentifier(second);
+    if (firstIdentifier === secondIdentifier) return true;
+    for (const range of firstRanges) {
+      if (!secondIdentifier.includes(range.prefix)) continue;
+      for (const other of getRanges(second)) if (doRangesOverlap(range, other)) return true;
+    }
+    return false;
+  };
+}
+
 /**
  * Whether `first` and `second` have a hunt code in common. Each is a code ("RG340"), a range
  * ("RG331-RG352") or a list of these, in any case.
  */
 export function doHuntCodesOverlap(first: string, second: string): boolean {
-  const secondIdentifier = getIdentifier(second);
-  if (getIdentifier(first) === secondIdentifier) return true;
-  for (const range of getRanges(first)) {
-    if (!secondIdentifier.includes(range.prefix)) continue;
-    if (getRanges(second).some((other) => doRangesOverlap(range, other))) return true;
-  }
-  return false;
+  return createOverlapTest(first)(second);
 }
 
 function isRangeCovered(range: HuntCodeRange, coveringRanges: HuntCodeRange[]): boolean {

@@ -8,7 +8,7 @@ import {
   roundUpToMinute,
 } from './emergencyOrders';
 import { mentionsAnnouncement } from './parseSeason';
-import type { HunterResidency, RegEntry } from './regulation';
+import type { EmergencyOrder, HunterResidency, RegEntry } from './regulation';
 
 /** What the published season and the emergency orders say, wherever the hunter stands. */
 export type SeasonStatus =
@@ -42,6 +42,11 @@ function isOpenInAnyPart(status: SeasonStatus | null): boolean {
   return status !== null && ['open', 'partlyOpen', 'partlyClosed'].includes(status.kind);
 }
 
+/** Whether the order can make a hunt open, or put it in doubt, outside its published season. */
+export function mayOpenOutOfSeason({ action }: EmergencyOrder): boolean {
+  return action === 'opening' || action === 'unknown';
+}
+
 function applyOpenings(openings: EmergencyOrderEffect[], isInSeason: boolean): SeasonStatus | null {
   if (isInSeason) return { kind: 'open', reason: 'season' };
   if (openings.length === 0) return null;
@@ -50,6 +55,13 @@ function applyOpenings(openings: EmergencyOrderEffect[], isInSeason: boolean): S
   return certainOpenings.some(({ part }) => part === null)
     ? { kind: 'open', reason: 'order' }
     : { kind: 'partlyOpen' };
+}
+
+function hasLaterOpening(closure: EmergencyOrderEffect, openings: EmergencyOrderEffect[]): boolean {
+  for (const { emergencyOrder } of openings) {
+    if (compareEmergencyOrderStarts(emergencyOrder, closure.emergencyOrder) > 0) return true;
+  }
+  return false;
 }
 
 /** `effects` are those in force for one residency. Null means out of season, and not opened. */
@@ -66,21 +78,21 @@ function applyEffects(effects: EmergencyOrderEffect[], isInSeason: boolean): Sea
   if (closures.length === 0) return statusWithoutClosures;
 
   // An opening that starts during a closure may replace it, or may have been cancelled by it.
-  const finalClosures = closures.filter((closure) =>
-    openings.every(
-      (opening) => compareEmergencyOrderStarts(opening.emergencyOrder, closure.emergencyOrder) <= 0,
-    ),
-  );
-  if (finalClosures.some(({ part }) => part === null)) return { kind: 'closed', reason: 'order' };
+  let isEveryClosureFinal = true;
+  for (const closure of closures) {
+    if (hasLaterOpening(closure, openings)) isEveryClosureFinal = false;
+    else if (closure.part === null) return { kind: 'closed', reason: 'order' };
+  }
   if (statusWithoutClosures === null) return null;
-  return statusWithoutClosures.kind === 'open' && finalClosures.length === closures.length
+  return statusWithoutClosures.kind === 'open' && isEveryClosureFinal
     ? { kind: 'partlyClosed' }
     : { kind: 'seeOrder' };
 }
 
 function isDateInSeason(entry: RegEntry, date: CalendarDate): boolean {
   if (entry.seasonKind === 'alwaysOpen') return true;
-  return entry.periods.some(({ start, end }) => start <= date && date <= end);
+  for (const { start, end } of entry.periods) if (start <= date && date <= end) return true;
+  return false;
 }
 
 /** Returns null if the entry is out of season and no order says otherwise. */
@@ -92,12 +104,14 @@ export function getStatusInForce(
   if (date > entry.effectiveTo) return { kind: 'rulesEnded' };
   const isInSeason = isDateInSeason(entry, date);
   if (effects.length === 0) return applyOpenings(effects, isInSeason);
-  const effectsInForce = effects.filter(({ emergencyOrder }) =>
-    isEmergencyOrderInForce(emergencyOrder, instant),
-  );
-  if (effectsInForce.every(({ emergencyOrder }) => emergencyOrder.residency === null)) {
-    return applyEffects(effectsInForce, isInSeason);
+  const effectsInForce: EmergencyOrderEffect[] = [];
+  let dependsOnResidency = false;
+  for (const effect of effects) {
+    if (!isEmergencyOrderInForce(effect.emergencyOrder, instant)) continue;
+    effectsInForce.push(effect);
+    dependsOnResidency ||= effect.emergencyOrder.residency !== null;
   }
+  if (!dependsOnResidency) return applyEffects(effectsInForce, isInSeason);
 
   const statuses = residencies.map((residency) =>
     applyEffects(
