@@ -169,24 +169,27 @@ test('walking from a unit boundary into a closed area, the map follows and says 
   await expect(getButton(page, /RC867.*Closed here|Closed here.*RC867/).first()).toBeVisible();
 });
 
+/** Drawn only when the view is as close as one subunit. */
+const LABEL_IN_20E = 'Glacier Mountain Controlled Use Area';
+
 test('a search for an area frames it again after the user has moved the map', async ({ page }) => {
   await page.goto('/map?area=20E');
-  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+  await expect(getMapLabel(page, LABEL_IN_20E)).toBeInViewport();
   await getButton(page, 'Zoom out').click();
   await getButton(page, 'Zoom out').click();
-  await expect(getMapLabel(page, 'Chicken')).toBeHidden();
+  await expect(getMapLabel(page, LABEL_IN_20E)).toBeHidden();
 
   await getButton(page, 'Search places, units, hunts').click();
   await page.getByRole('textbox').fill('20e');
   await getButton(page, /^Unit 20E/).click();
 
-  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+  await expect(getMapLabel(page, LABEL_IN_20E)).toBeInViewport();
 });
 
 test('Back from a subunit’s map returns to the subunit', async ({ page }) => {
   await page.goto('/area/20E');
   await getButton(page, 'Show Unit 20E on the map').click();
-  await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
+  await expect(getMapLabel(page, LABEL_IN_20E)).toBeInViewport();
 
   await getButton(page, 'Back').click();
 
