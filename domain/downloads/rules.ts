@@ -62,10 +62,10 @@ export function buildRules({ areas, source }: StatewidePackage, regions: RegionP
 }
 
 export function joinOutlines({ areas, errorMeters }: OutlinesDocument, tree: RegArea[]): Outlines {
-  const geometries = new Map(areas.map(({ id, geometry }) => [id, geometry]));
+  const outlinesById = new Map(areas.map((outline) => [outline.id, outline]));
   const leaves = tree.flatMap((area) => {
-    const geometry = geometries.get(area.id);
-    return geometry ? [{ ...area, geometry }] : [];
+    const outline = outlinesById.get(area.id);
+    return outline ? [{ ...area, ...outline }] : [];
   });
   return { areas: leaves, outlineErrorMeters: errorMeters };
 }

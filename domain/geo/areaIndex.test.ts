@@ -115,3 +115,13 @@ test('an area on the opposite meridian is not nearby', () => {
   const index = createAreaIndex([createArea('13A', [createRectangleRing(-151, 60, -149, 61)])]);
   expect(index.findNearbyBoundaries({ lat: 60, lon: 30 }, 100_000)).toEqual([]);
 });
+
+test('a boundary is found by a radius that barely reaches it', () => {
+  fc.assert(
+    fc.property(areaWithHole, nearbyCoordinate, (area, coordinate) => {
+      const { findNearbyBoundaries } = createAreaIndex([area]);
+      const [nearest] = findNearbyBoundaries(coordinate, Infinity);
+      expect(findNearbyBoundaries(coordinate, nearest.distanceMeters + 0.01)).toHaveLength(1);
+    }),
+  );
+});

@@ -5,6 +5,9 @@ import type { Coordinate, MultiPolygon } from './geometry';
 import { createPlanarRuler, type PlanarRuler } from './planarRuler';
 import { buildRingTree, measureRingDistance, reduceRingAround, type RingTree } from './ringTree';
 
+/** Less than any degree of latitude, so it gives a lower bound on a distance. */
+const MIN_METERS_PER_DEGREE_LATITUDE = 110_000;
+
 export interface NearbyBoundary<Area> {
   area: Area;
   /** To the area's nearest ring, whether the coordinate is inside the area or outside. */
@@ -51,11 +54,20 @@ function isInPolygon(coordinate: Coordinate, polygon: IndexedPolygon): boolean {
   return booleanPointInPolygon([coordinate.lon, coordinate.lat], { type: 'Polygon', coordinates });
 }
 
-function measureNearestRing(rings: RingTree[], ruler: PlanarRuler, maxMeters: number): number {
+function measureNearestRing(
+  rings: RingTree[],
+  lat: number,
+  ruler: PlanarRuler,
+  maxMeters: number,
+): number {
   let nearestMeters = Infinity;
   for (const ring of rings) {
-    const ringMeters = measureRingDistance(ring, ruler, Math.min(nearestMeters, maxMeters));
-    nearestMeters = Math.min(nearestMeters, ringMeters);
+    const limitMeters = nearestMeters < maxMeters ? nearestMeters : maxMeters;
+    const limitDegrees = limitMeters / MIN_METERS_PER_DEGREE_LATITUDE;
+    const { south, north } = ring.root.box;
+    // A coastal area has hundreds of islets, and latitude alone excludes most of them.
+    if (south - lat > limitDegrees || lat - north > limitDegrees) continue;
+    nearestMeters = Math.min(nearestMeters, measureRingDistance(ring, ruler, limitMeters));
   }
   return nearestMeters;
 }
@@ -83,7 +95,7 @@ export function createAreaIndex<Area extends { geometry: MultiPolygon }>(
         .filter(({ box }) => ruler.measureToBox(box) <= radiusMeters)
         .map(({ area, rings }) => ({
           area,
-          distanceMeters: measureNearestRing(rings, ruler, radiusMeters),
+          distanceMeters: measureNearestRing(rings, coordinate.lat, ruler, radiusMeters),
         }))
         .filter(({ distanceMeters }) => Number.isFinite(distanceMeters))
         .sort((left, right) => left.distanceMeters - right.distanceMeters);

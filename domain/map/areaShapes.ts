@@ -15,6 +15,13 @@ export interface AreaShape<Area> {
   polygons: Polygon[];
 }
 
+interface DrawableArea {
+  geometry: MultiPolygon;
+  coarseGeometry?: MultiPolygon;
+}
+
+type GeometryDetail = 'full' | 'coarse';
+
 interface SizedPolygon {
   rings: IndexedPolygon;
   box: BoundingBox;
@@ -63,15 +70,23 @@ function listVisiblePolygons(
   return polygons;
 }
 
+function selectGeometry(area: DrawableArea, detail: GeometryDetail): MultiPolygon {
+  return detail === 'coarse' ? (area.coarseGeometry ?? area.geometry) : area.geometry;
+}
+
 /** Simplifies each area's largest polygon in `window`, and the largest of the other polygons. */
-export function buildAreaShapes<Area extends { geometry: MultiPolygon }>(
+export function buildAreaShapes<Area extends DrawableArea>(
   areas: Area[],
+  detail: GeometryDetail,
   window: DrawingWindow,
   grid: CellGrid,
 ): AreaShape<Area>[] {
   const minSize = MIN_RING_CELL_COUNT / grid.columnsPerDegree;
   const visibleAreas = areas
-    .map((area) => ({ area, polygons: listVisiblePolygons(area.geometry, window, minSize) }))
+    .map((area) => ({
+      area,
+      polygons: listVisiblePolygons(selectGeometry(area, detail), window, minSize),
+    }))
     .filter(({ polygons }) => polygons.length > 0);
   const drawnIslands = new Set(
     visibleAreas

@@ -1,4 +1,4 @@
-import { doBoxesIntersect, type BoundingBox } from '../geo/boundingBox';
+import type { BoundingBox } from '../geo/boundingBox';
 import {
   computeViewBox,
   getMetersPerPoint,
@@ -69,6 +69,10 @@ export function getWindowBox(window: DrawingWindow, lon: number): BoundingBox {
   return lon > 0 ? window.easternBox : window.westernBox;
 }
 
-export function isInWindow(box: BoundingBox, window: DrawingWindow): boolean {
-  return doBoxesIntersect(box, window.westernBox) || doBoxesIntersect(box, window.easternBox);
+export function isInWindow(box: BoundingBox, { westernBox, easternBox }: DrawingWindow): boolean {
+  if (box.south > westernBox.north || box.north < westernBox.south) return false;
+  return (
+    (box.west <= westernBox.east && box.east >= westernBox.west) ||
+    (box.west <= easternBox.east && box.east >= easternBox.west)
+  );
 }

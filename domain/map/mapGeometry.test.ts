@@ -198,3 +198,36 @@ test('a downloaded area is tinted at the scale of the state, but not of a unit',
       .fills.downloaded.length;
   expect([countTints(4), countTints(7)]).toEqual([1, 0]);
 });
+
+/** The west side is at 148° W, and at 148.004° W in the coarse geometry. */
+const GEOMETRIES = {
+  geometry: { type: 'MultiPolygon', coordinates: [createBoxPolygon(-148, 65, 9, 1)] },
+  coarseGeometry: { type: 'MultiPolygon', coordinates: [createBoxPolygon(-148.004, 65, 9, 1)] },
+};
+
+test.each([
+  { zoom: 7, expectedLon: -148.004 },
+  { zoom: 7.25, expectedLon: -148 },
+])(
+  'at zoom $zoom, a leaf with a coarse geometry is drawn at $expectedLon',
+  ({ zoom, expectedLon }) => {
+    const outlines = {
+      areas: [{ ...createLeafArea('20B', []), ...GEOMETRIES }],
+      outlineErrorMeters: 500,
+    };
+    const { lines } = prepareView({ outlines }, { center: BORDER_POINT, zoom });
+    expect(listCrossings(lines.boundary, 65.501)).toEqual([expectedLon]);
+  },
+);
+
+test.each([
+  { zoom: 9.25, expectedLon: -148.004 },
+  { zoom: EXACT_BOUNDARY_ZOOM, expectedLon: -148 },
+])(
+  'at zoom $zoom, a special area with a coarse geometry is drawn at $expectedLon',
+  ({ zoom, expectedLon }) => {
+    const specialAreas = [createSpecialArea(GEOMETRIES)];
+    const { lines } = prepareView({ specialAreas }, { center: BORDER_POINT, zoom });
+    expect(listCrossings(lines.closed, 65.501)).toEqual([expectedLon]);
+  },
+);

@@ -10,7 +10,10 @@ import { createCellGrid, simplifyPolygon, type CellGrid } from './simplifyPolygo
 
 /** Below this zoom, an outline's error is smaller than the position's dot. */
 export const EXACT_BOUNDARY_ZOOM = 9.5;
+const HALF_DETAIL_ZOOM = 10;
 const FULL_DETAIL_ZOOM = 11;
+/** Below this zoom, a leaf's coarse geometry is within one cell of its outline. */
+const OUTLINE_ZOOM = 7.25;
 /** Below these zooms, special areas would bury the units. */
 const SPECIAL_AREA_ZOOMS = { closed: 6.5, restricted: 6.5, info: 7.75 };
 /** Below this zoom, lines are thin and downloads are tinted. From it, people read the ground. */
@@ -52,6 +55,7 @@ export function listExactAreaIds(outlines: BoundarySet, window: DrawingWindow): 
 export function getCellPoints(zoom: number): number {
   if (zoom <= GROUND_ZOOM) return 5.5;
   if (zoom < EXACT_BOUNDARY_ZOOM) return 4;
+  if (zoom < HALF_DETAIL_ZOOM) return 3;
   return zoom < FULL_DETAIL_ZOOM ? 2 : 1;
 }
 
@@ -76,7 +80,8 @@ function traceUnits(
   const exactAreas = isClose ? sources.exactAreas : [];
   const exactIds = new Set(exactAreas.map(({ id }) => id));
   const remainingOutlines = outlines.areas.filter(({ id }) => !exactIds.has(id));
-  const shapes = buildAreaShapes([...exactAreas, ...remainingOutlines], window, grid);
+  const detail = window.zoom < OUTLINE_ZOOM ? 'coarse' : 'full';
+  const shapes = buildAreaShapes([...exactAreas, ...remainingOutlines], detail, window, grid);
   const isErrorVisible = isClose && outlines.outlineErrorMeters > 0;
   const sharpShapes = filterShapes(shapes, ({ id }) => !isErrorVisible || exactIds.has(id));
 
@@ -95,7 +100,7 @@ function traceUnits(
 
   // An outline shares its line with the neighbour's outline, which an exact boundary has replaced.
   const replacedOutlines = outlines.areas.filter(({ id }) => exactIds.has(id));
-  traceBorders(buildAreaShapes(replacedOutlines, window, grid));
+  traceBorders(buildAreaShapes(replacedOutlines, detail, window, grid));
   const approximate = traceBorders(filterShapes(shapes, ({ id }) => !exactIds.has(id)));
   return { shapes, lines: { ...lines, approximate } };
 }
@@ -108,7 +113,8 @@ function traceSpecialAreas(
   const shownAreas = specialAreas.filter(
     ({ id, effect }) => window.zoom >= SPECIAL_AREA_ZOOMS[effect] || selectedIds.includes(id),
   );
-  const shapes = buildAreaShapes(shownAreas, window, grid);
+  const detail = window.zoom < EXACT_BOUNDARY_ZOOM ? 'coarse' : 'full';
+  const shapes = buildAreaShapes(shownAreas, detail, window, grid);
   const traceBorders = createBorderTracer(window, grid);
   // A shared border takes the more restrictive effect.
   const closed = traceBorders(filterShapes(shapes, ({ effect }) => effect === 'closed'));

@@ -5,15 +5,18 @@ import type { Polygon, Position, Ring } from '../geo/geometry';
 interface Crossing {
   /** Unwrapped, and clamped to the view. */
   lon: number;
-  next: Crossing | null;
+  next: Crossing | undefined;
 }
 
 /** Where rings cross the parallels of a view. A row's latitude is `row * latPerRow`. */
 interface PolygonScan {
   firstRow: number;
   lastRow: number;
+  /** The range of the rows that have crossings. */
+  firstCrossedRow: number;
+  lastCrossedRow: number;
   /** Indexed by `row - firstRow`. */
-  crossingsByRow: (Crossing | null)[];
+  crossingsByRow: (Crossing | undefined)[];
 }
 
 /** The part of a parallel that is inside an area, in unwrapped longitudes. */
@@ -24,7 +27,7 @@ export interface Span {
 }
 
 /** Returns the list's new head. */
-function insertCrossing(head: Crossing | null, lon: number): Crossing {
+function insertCrossing(head: Crossing | undefined, lon: number): Crossing {
   if (!head || lon <= head.lon) return { lon, next: head };
   let previous = head;
   while (previous.next && previous.next.lon < lon) previous = previous.next;
@@ -33,11 +36,12 @@ function insertCrossing(head: Crossing | null, lon: number): Crossing {
 }
 
 function scanRing(
-  { firstRow, lastRow, crossingsByRow }: PolygonScan,
+  scan: PolygonScan,
   ring: Ring,
   { west, east }: BoundingBox,
   latPerRow: number,
 ): void {
+  const { firstRow, lastRow, crossingsByRow } = scan;
   const vertexCount = ring.length;
   let endRow = 0;
   // Runs once per vertex, on an interpreter, so it avoids iterators and most calls.
@@ -54,6 +58,8 @@ function scanRing(
     if (lowRow < firstRow) lowRow = firstRow;
     if (highRow > lastRow) highRow = lastRow;
     if (lowRow > highRow) continue;
+    if (lowRow < scan.firstCrossedRow) scan.firstCrossedRow = lowRow;
+    if (highRow > scan.lastCrossedRow) scan.lastCrossedRow = highRow;
 
     const start: Position = ring[index - 1] ?? end;
     const startLon = start[0];
@@ -64,7 +70,7 @@ function scanRing(
       if (lon > 0) lon -= 360;
       if (lon < west) lon = west;
       if (lon > east) lon = east;
-      crossingsByRow[row - firstRow] = insertCrossing(crossingsByRow[row - firstRow] ?? null, lon);
+      crossingsByRow[row - firstRow] = insertCrossing(crossingsByRow[row - firstRow], lon);
     }
   }
 }
@@ -77,15 +83,22 @@ export function scanPolygons(
   const firstRow = Math.ceil(viewBox.south / latPerRow);
   const lastRow = Math.floor(viewBox.north / latPerRow);
   const rowCount = lastRow >= firstRow ? lastRow - firstRow + 1 : 0;
-  const scan = { firstRow, lastRow, crossingsByRow: Array<Crossing | null>(rowCount).fill(null) };
+  const scan = {
+    firstRow,
+    lastRow,
+    firstCrossedRow: Infinity,
+    lastCrossedRow: -Infinity,
+    crossingsByRow: Array<Crossing | undefined>(rowCount),
+  };
   polygons.forEach((rings) => rings.forEach((ring) => scanRing(scan, ring, viewBox, latPerRow)));
   return scan;
 }
 
 /** From south to north. */
-export function listSpans({ firstRow, lastRow, crossingsByRow }: PolygonScan): Span[] {
+export function listSpans(scan: PolygonScan): Span[] {
+  const { firstRow, firstCrossedRow, lastCrossedRow, crossingsByRow } = scan;
   const spans: Span[] = [];
-  for (let row = firstRow; row <= lastRow; row++) {
+  for (let row = firstCrossedRow; row <= lastCrossedRow; row++) {
     for (let entry = crossingsByRow[row - firstRow]; entry?.next; entry = entry.next.next) {
       if (entry.lon < entry.next.lon) spans.push({ row, west: entry.lon, east: entry.next.lon });
     }

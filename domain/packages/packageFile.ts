@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import { timestampSchema } from '../api';
-import type { MultiPolygon } from '../geo/geometry';
 import {
   areaSchema,
   emergencyOrderSchema,
   entrySchema,
   sectionSchema,
+  type LeafArea,
 } from '../regulations/regulation';
 import { integerSchema } from '../schemas';
 import { documentSchema, sha256Schema } from './parts';
@@ -50,7 +50,7 @@ export type BaseMap = v.InferOutput<typeof baseMapSchema>;
 export interface Outlines {
   /** The farthest that an outline lies from its exact boundary. */
   errorMeters: number;
-  areas: { id: string; geometry: MultiPolygon }[];
+  areas: Pick<LeafArea, 'id' | 'geometry' | 'coarseGeometry'>[];
 }
 
 const regionPackageSchema = v.object({

@@ -30,7 +30,11 @@ export const areaSchema = v.object({
   packageId: v.string(),
 });
 export type RegArea = v.InferOutput<typeof areaSchema>;
-export type LeafArea = RegArea & { geometry: MultiPolygon };
+export type LeafArea = RegArea & {
+  geometry: MultiPolygon;
+  /** An outline's copy with fewer vertices, which the map draws when zoomed out. */
+  coarseGeometry?: MultiPolygon;
+};
 
 /** One hunt in one leaf area for one regulatory year. */
 export const entrySchema = v.object({

@@ -20,6 +20,8 @@ export const specialAreaSchema = v.object({
   /** Around `geometry`, so that a lookup reads the vertices of nearby areas only. */
   box: v.object(v.entriesFromList(['west', 'south', 'east', 'north'], finiteNumberSchema)),
   geometry: multiPolygonSchema,
+  /** A copy with fewer vertices, which the map draws when zoomed out. */
+  coarseGeometry: v.optional(multiPolygonSchema),
 });
 export type SpecialArea = v.InferOutput<typeof specialAreaSchema>;
 

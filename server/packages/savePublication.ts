@@ -20,7 +20,7 @@ import type { Transaction } from '../database/connection';
 import type { AreaTree } from './areaTree';
 import { DOCUMENT_CONTENT_TYPE, saveTextFile } from './publishedFiles';
 import { savePackage, type PackageDraft, type SavedPackage } from './savePackage';
-import { simplifyOutlines } from './simplifyOutlines';
+import { addSpecialAreaOutlines, simplifyOutlines } from './simplifyOutlines';
 import { packages } from './tables';
 import { bundleTiles, type BundledMap } from './tileBundles';
 
@@ -112,7 +112,8 @@ async function buildStatewideDraft(
     source,
     areas,
     outlines: await writeDocument(outlines),
-    specialAreas: specialAreas.length > 0 ? await writeDocument(specialAreas) : null,
+    specialAreas:
+      specialAreas.length > 0 ? await writeDocument(addSpecialAreaOutlines(specialAreas)) : null,
     sections: await writeDocument(sections),
     places: await writeDocument(places.filter(isStatewidePlace)),
     baseMap: map?.baseMap ?? null,

@@ -3,9 +3,10 @@ import type { MultiPolygon, Ring } from '@ptarmigan/domain/geo/geometry';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { createSpecialArea } from '@/test/support/regulationFactories';
 import { createSquareRing } from '@/test/support/regulationFixtures';
 
-import { simplifyOutlines } from './simplifyOutlines';
+import { addSpecialAreaOutlines, simplifyOutlines } from './simplifyOutlines';
 
 const OUTLINE_ERROR_METERS = simplifyOutlines([]).errorMeters;
 
@@ -24,6 +25,24 @@ function createRadialRing(centerLat: number, radii: number[]): Ring {
     return [-150 + 2 * radius * Math.cos(angle), centerLat + radius * Math.sin(angle)];
   });
   return [...ring, ring[0]];
+}
+
+/** From 62° N to 63° N. Each offset is east of 150° W, in ten-thousandths of a degree. */
+function createBorder(offsets: number[]): Ring {
+  return offsets.map((offset, index) => [
+    -150 + offset / 10_000,
+    62 + index / (offsets.length - 1),
+  ]);
+}
+
+function createNeighbours(border: Ring) {
+  return [
+    { id: 'west', geometry: createGeometry([...border, [-151, 63], [-151, 62], border[0]]) },
+    {
+      id: 'east',
+      geometry: createGeometry([[-149, 62], [-149, 63], ...[...border].reverse(), [-149, 62]]),
+    },
+  ];
 }
 
 test('every vertex of a boundary is within OUTLINE_ERROR_METERS of its outline', () => {
@@ -51,17 +70,8 @@ test('every vertex of a boundary is within OUTLINE_ERROR_METERS of its outline',
 test('a point near a shared border is in exactly one of the two outlines', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(200), { minLength: 100, maxLength: 100 }), (offsets) => {
-      const border: Ring = offsets.map((offset, index) => [
-        -150 + offset / 10_000,
-        62 + index / 99,
-      ]);
-      const { areas } = simplifyOutlines([
-        { id: 'west', geometry: createGeometry([...border, [-151, 63], [-151, 62], border[0]]) },
-        {
-          id: 'east',
-          geometry: createGeometry([[-149, 62], [-149, 63], ...[...border].reverse(), [-149, 62]]),
-        },
-      ]);
+      const border = createBorder(offsets);
+      const { areas } = simplifyOutlines(createNeighbours(border));
       const indexes = areas.map((area) => createAreaIndex([area]));
       const containingCounts = border
         .slice(1, -1)
@@ -83,4 +93,35 @@ test('an island smaller than the error stays a closed ring', () => {
   const [[ring]] = simplifyOutline(createGeometry(createSquareRing(-170, 57, 0.001))).coordinates;
   expect(ring.length).toBeGreaterThanOrEqual(4);
   expect(ring.at(-1)).toEqual(ring[0]);
+});
+
+test('the coarse geometries of two neighbours keep the same vertices of their border', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(1000), { minLength: 100, maxLength: 100 }), (offsets) => {
+      const border = createBorder(offsets);
+      const [west, east] = simplifyOutlines(createNeighbours(border)).areas.map(
+        ({ coarseGeometry }) => coarseGeometry.coordinates.flat(2).map(String),
+      );
+      const borderKeys = border.map(String);
+      expect(borderKeys.filter((key) => west.includes(key))).toEqual(
+        borderKeys.filter((key) => east.includes(key)),
+      );
+    }),
+  );
+});
+
+test('a coarse geometry leaves out an islet, and keeps an island 10 km wide', () => {
+  const geometry = createGeometry(
+    createSquareRing(-170, 57, 0.001),
+    createSquareRing(-171, 57, 0.1),
+  );
+  const [{ coarseGeometry }] = simplifyOutlines([{ id: '10', geometry }]).areas;
+  expect(coarseGeometry.coordinates).toEqual([[expect.arrayContaining([[-171, 57]])]]);
+});
+
+test('a special area keeps its exact geometry beside a much smaller coarse one', () => {
+  const geometry = createGeometry(createRadialRing(62, Array(10_000).fill(0.5)));
+  const [specialArea] = addSpecialAreaOutlines([{ ...createSpecialArea(), geometry }]);
+  expect(specialArea.geometry.coordinates.flat(2)).toHaveLength(10_001);
+  expect(specialArea.coarseGeometry.coordinates.flat(2).length).toBeLessThan(100);
 });
