@@ -2,10 +2,10 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { TextBox } from '@ptarmigan/domain/map/textBoxes';
-import type { TileAddress } from '@ptarmigan/domain/map/tileGrid';
 import sharp from 'sharp';
 
 import { drawMetatile, type MetatileContent } from './drawing/drawMetatile';
+import { blendTileEdges, BYTES_PER_PIXEL, cropTile } from './metatilePixels';
 import {
   getMetatileOrigin,
   METATILE_POINTS,
@@ -17,7 +17,6 @@ import { readElevationGrid, type GridFrame } from './sources/elevationGrid';
 import { TILE_PIXELS } from './style';
 import { listTextBoxes } from './textBoxFile';
 
-const BYTES_PER_PIXEL = 4;
 /** Samples beyond each edge, so that shading and contours continue into the next metatile. */
 const GRID_MARGIN_SAMPLES = 4;
 const MIN_SAMPLE_COUNT = 256;
@@ -63,16 +62,6 @@ function getGridFrame(metatile: Metatile, sampleCount: number): GridFrame {
   };
 }
 
-function cropTile(metatilePixels: Buffer, { x, y }: TileAddress): Buffer {
-  const rowBytes = TILE_PIXELS * BYTES_PER_PIXEL;
-  const rows = Array.from({ length: TILE_PIXELS }, (_, row) => {
-    const metatileRow = (y % METATILE_SIDE_TILES) * TILE_PIXELS + row;
-    const start = (metatileRow * METATILE_SIDE_TILES + (x % METATILE_SIDE_TILES)) * rowBytes;
-    return metatilePixels.subarray(start, start + rowBytes);
-  });
-  return Buffer.concat(rows);
-}
-
 /** Shading is smallest as JPEG, and flat colours are smallest as PNG. */
 async function encodeImage(pixels: Buffer, isShaded: boolean): Promise<EncodedTile> {
   const image = sharp(pixels, {
@@ -98,6 +87,7 @@ export async function renderMetatile(task: MetatileTask): Promise<TextBox[]> {
   const frame = getGridFrame(metatile, getSampleCount(metatile.zoom, elevationFiles));
   const grid = await readElevationGrid(elevationFiles, frame);
   const { labels, pixels } = drawMetatile(task, grid);
+  blendTileEdges(pixels);
   for (const tile of metatile.tiles) {
     const { extension, content } = await encodeTile(cropTile(pixels, tile), grid !== null);
     const directory = path.join(outputDirectory, `${tile.z}/${tile.x}`);

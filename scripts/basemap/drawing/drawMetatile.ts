@@ -1,6 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas';
 
-import { getMetatileOrigin, METATILE_POINTS } from '../metatiles';
+import { CANVAS_PIXELS, MARGIN_PIXELS } from '../metatilePixels';
+import { getMetatileOrigin } from '../metatiles';
 import type { ElevationGrid } from '../sources/elevationGrid';
 import { BASEMAP_COLORS, PIXEL_RATIO } from '../style';
 import { drawGlaciers, drawTerrain } from './drawTerrain';
@@ -13,7 +14,7 @@ import { traceContours } from './traceContours';
 
 export type MetatileContent = Pick<LabelSources, 'metatile' | 'features' | 'placeBoxes'>;
 
-const canvas = createCanvas(METATILE_POINTS * PIXEL_RATIO, METATILE_POINTS * PIXEL_RATIO);
+const canvas = createCanvas(CANVAS_PIXELS, CANVAS_PIXELS);
 
 /** Returns the metatile's labels, and its RGBA pixels, which are valid until the next call. */
 export function drawMetatile(
@@ -33,11 +34,12 @@ export function drawMetatile(
     isOnWater: ({ x, y }) => context.isPointInPath(water, x, y),
   });
 
+  context.fillStyle = BASEMAP_COLORS.land;
+  context.fillRect(0, 0, CANVAS_PIXELS, CANVAS_PIXELS);
+  context.translate(MARGIN_PIXELS, MARGIN_PIXELS);
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
   context.lineJoin = 'round';
   context.lineCap = 'round';
-  context.fillStyle = BASEMAP_COLORS.land;
-  context.fillRect(0, 0, METATILE_POINTS, METATILE_POINTS);
   if (grid) drawTerrain(context, { grid, origin, contours, labels });
   drawGlaciers(context, tracePath(selectParts(features, 'glacier')), metatile.zoom);
   drawWater(context, metatile, features);
