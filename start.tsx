@@ -7,13 +7,13 @@ import { getApiUrl } from './constants/config';
 import type { Device } from './device/device';
 import { AppContext, type AppContextValue } from './hooks/useApp';
 import { routes } from './routes';
-import { createServices } from './services/createServices';
+import { createNativeServices } from './services/createNativeServices';
 import { createAppStores } from './state/createAppStores';
 import { createLocationStore } from './state/locationStore';
 
 /** Mounts the routes with `device`. */
 export function start(device: Device): void {
-  const services = createServices(device, getApiUrl());
+  const services = createNativeServices(device, getApiUrl());
   const stores = createAppStores(services, () => createLocationStore());
   const contextValue: AppContextValue = { device, services, stores };
 

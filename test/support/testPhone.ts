@@ -1,8 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { createApiClient } from '@/services/api/apiClient';
-import type { Services } from '@/services/services';
-import { createRecordStore } from '@/services/storage/recordStore';
+import { createServices } from '@/services/services';
 import { createAppStores } from '@/state/createAppStores';
 
 import { createMemoryFileStore } from './memoryFileStore';
@@ -12,15 +10,13 @@ import { createMemoryStorage } from './memoryStorage';
 export function createTestPhone(apiUrl: string) {
   const storage = createMemoryStorage();
   const files = createMemoryFileStore();
-  const computeSha256 = async (bytes: Uint8Array) => hash('sha256', bytes);
-  const services: Services = {
+  const services = createServices({
     apiUrl,
-    api: createApiClient({ apiUrl, files, computeSha256 }),
-    records: createRecordStore(storage),
+    storage,
     files,
     generateUuid: randomUUID,
-    computeSha256,
-  };
+    computeSha256: async (bytes) => hash('sha256', bytes),
+  });
 
   /** A cold start: builds new stores and loads them from storage. Makes no request. */
   async function launchApp() {
