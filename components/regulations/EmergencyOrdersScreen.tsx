@@ -23,7 +23,7 @@ import { openArea } from './regulationNavigation';
 import { RegulationNotices } from './RegulationNotices';
 
 /** Links to the order's areas. Without areas, search lists the subunits that have its hunt codes. */
-function OrderLinks({ emergencyOrder }: { emergencyOrder: EmergencyOrder }): ReactNode {
+function EmergencyOrderLinks({ emergencyOrder }: { emergencyOrder: EmergencyOrder }): ReactNode {
   const { areas } = useRules();
   const namedAreas = emergencyOrder.areas.flatMap((label) => findAreaByLabel(areas, label) ?? []);
   const huntCodes = namedAreas.length > 0 ? [] : emergencyOrder.huntCodes;
@@ -66,7 +66,7 @@ export function EmergencyOrdersScreen(): ReactNode {
         )}
         {emergencyOrders.map((emergencyOrder) => (
           <EmergencyOrderCard key={emergencyOrder.number} emergencyOrder={emergencyOrder}>
-            <OrderLinks emergencyOrder={emergencyOrder} />
+            <EmergencyOrderLinks emergencyOrder={emergencyOrder} />
           </EmergencyOrderCard>
         ))}
         <Button

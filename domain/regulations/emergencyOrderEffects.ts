@@ -61,7 +61,10 @@ export function getPermitKindCoverage(permitKinds: string[], entry: RegEntry): C
   return permitKinds.some(isRelated) ? 'part' : 'none';
 }
 
-function getOrderSpeciesCoverage(emergencyOrder: EmergencyOrder, entry: RegEntry): Coverage {
+function getEmergencyOrderSpeciesCoverage(
+  emergencyOrder: EmergencyOrder,
+  entry: RegEntry,
+): Coverage {
   const { action, huntCodes, speciesCodes } = emergencyOrder;
   const coverage = getSpeciesCoverage(speciesCodes, entry.speciesCodes);
   if (coverage !== 'none' || action !== 'closure' || huntCodes.length === 0) return coverage;
@@ -88,7 +91,7 @@ export function doesEmergencyOrderMatch(emergencyOrder: EmergencyOrder, entry: R
   const { residency, huntCodes, zones, permitKinds } = emergencyOrder;
   return (
     getHuntCodeCoverage(huntCodes, entry) !== 'none' &&
-    getOrderSpeciesCoverage(emergencyOrder, entry) !== 'none' &&
+    getEmergencyOrderSpeciesCoverage(emergencyOrder, entry) !== 'none' &&
     doesEmergencyOrderReachArea(emergencyOrder, entry.areaId) &&
     getZoneCoverage(zones, entry) !== 'none' &&
     getPermitKindCoverage(permitKinds, entry) !== 'none' &&
@@ -115,7 +118,8 @@ export function createEntryFilter(emergencyOrders: EmergencyOrder[]): (entry: Re
 function describeCoveredPart(emergencyOrder: EmergencyOrder, entry: RegEntry): string | null {
   const { part, zones, huntCodes, permitKinds, species } = emergencyOrder;
   const limits: string[] = [];
-  if (getOrderSpeciesCoverage(emergencyOrder, entry) === 'part') limits.push(species.join(', '));
+  if (getEmergencyOrderSpeciesCoverage(emergencyOrder, entry) === 'part')
+    limits.push(species.join(', '));
   if (getHuntCodeCoverage(huntCodes, entry) === 'part') limits.push(huntCodes.join(', '));
   if (getPermitKindCoverage(permitKinds, entry) === 'part') {
     limits.push(`${permitKinds.join(', ')} hunts`);

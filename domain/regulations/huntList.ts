@@ -37,7 +37,7 @@ function listSpecies(hunts: Hunt[]): string[] {
   return [...new Set(hunts.map(({ entry }) => entry.species))].sort();
 }
 
-function listOrders(hunts: Hunt[]): EmergencyOrder[] {
+function listEmergencyOrders(hunts: Hunt[]): EmergencyOrder[] {
   return [
     ...new Set(hunts.flatMap(({ effects }) => effects.map(({ emergencyOrder }) => emergencyOrder))),
   ];
@@ -52,7 +52,7 @@ export function findUnmatchedEmergencyOrders(
   areaId: string,
   hunts: Hunt[],
 ): EmergencyOrder[] {
-  const matchedOrders = listOrders(hunts);
+  const matchedOrders = listEmergencyOrders(hunts);
   return emergencyOrders.filter((emergencyOrder) => {
     if (matchedOrders.includes(emergencyOrder)) return false;
     const { areas, huntCodes, species } = emergencyOrder;
@@ -88,14 +88,14 @@ export function buildHuntList(
   const groups = listSpecies(hunts)
     .map((species) => {
       const speciesHunts = hunts.filter(({ entry }) => entry.species === species);
-      return { species, hunts: speciesHunts, orders: listOrders(speciesHunts) };
+      return { species, hunts: speciesHunts, orders: listEmergencyOrders(speciesHunts) };
     })
     .sort((left, right) => compareSpeciesHunts(left.hunts, right.hunts));
-  const sharedOrders = listOrders(hunts).filter(
+  const sharedOrders = listEmergencyOrders(hunts).filter(
     (order) => groups.filter(({ orders }) => orders.includes(order)).length > 1,
   );
 
-  const items = [...sharedOrders, ...unmatchedEmergencyOrders].map(createOrderItem);
+  const items = [...sharedOrders, ...unmatchedEmergencyOrders].map(createEmergencyOrderItem);
   const listedOrders = [...sharedOrders];
   for (const { species, hunts: speciesHunts } of groups) {
     items.push({
@@ -105,9 +105,11 @@ export function buildHuntList(
       huntCount: speciesHunts.length,
     });
     for (const hunt of speciesHunts) {
-      const newOrders = listOrders([hunt]).filter((order) => !listedOrders.includes(order));
+      const newOrders = listEmergencyOrders([hunt]).filter(
+        (order) => !listedOrders.includes(order),
+      );
       listedOrders.push(...newOrders);
-      items.push(...newOrders.map(createOrderItem), {
+      items.push(...newOrders.map(createEmergencyOrderItem), {
         type: 'hunt',
         key: `hunt:${hunt.entry.id}`,
         hunt,
@@ -117,6 +119,6 @@ export function buildHuntList(
   return items;
 }
 
-function createOrderItem(emergencyOrder: EmergencyOrder): HuntListItem {
+function createEmergencyOrderItem(emergencyOrder: EmergencyOrder): HuntListItem {
   return { type: 'order', key: `order:${emergencyOrder.number}`, emergencyOrder };
 }

@@ -7,13 +7,13 @@ import { emergencyOrderV1Schema, upgradeEmergencyOrder } from './version1';
 const { entries } = emergencyOrderSchema;
 
 // Strict, because a property that a newer server has added may limit whom the order is for.
-const knownOrderSchema = v.union([
+const knownEmergencyOrderSchema = v.union([
   v.strictObject(entries),
   v.pipe(v.strictObject(emergencyOrderV1Schema.entries), v.transform(upgradeEmergencyOrder)),
 ]);
 
 /** An unreadable property falls back to the value that touches the most hunts. */
-const unknownOrderSchema = v.object({
+const unknownEmergencyOrderSchema = v.object({
   number: v.fallback(v.nullable(entries.number), null),
   areas: v.fallback(v.array(v.pipe(v.string(), v.regex(/^\d+[A-Z]?$/))), []),
   huntCodes: v.fallback(entries.huntCodes, []),
@@ -28,14 +28,14 @@ const unknownOrderSchema = v.object({
   text: v.fallback(entries.text, ''),
 });
 
-function readUnknownOrder(input: unknown, index: number): EmergencyOrder {
-  const fields = v.parse(unknownOrderSchema, Object(input));
+function readUnknownEmergencyOrder(input: unknown, index: number): EmergencyOrder {
+  const fields = v.parse(unknownEmergencyOrderSchema, Object(input));
   const number = fields.number ?? `#${index + 1}`;
   return { ...fields, number, action: 'unknown', bagLimit: null, hasExactScope: false };
 }
 
 /** Reads the emergency orders of any server version. None is dropped, since it may be a closure. */
 export function readEmergencyOrders(inputs: readonly unknown[]): EmergencyOrder[] {
-  const { items, unknownItems } = parseItems(knownOrderSchema, inputs);
-  return [...items, ...unknownItems.map(readUnknownOrder)];
+  const { items, unknownItems } = parseItems(knownEmergencyOrderSchema, inputs);
+  return [...items, ...unknownItems.map(readUnknownEmergencyOrder)];
 }

@@ -38,7 +38,7 @@ import { emergencyOrders, type EmergencyOrderRow } from './tables';
 // Every phone fetches the unexpired orders whenever one of them changes.
 const MAX_TEXT_LENGTH = 20_000;
 
-function parseOrderArea(text: string): string | null {
+function parseEmergencyOrderArea(text: string): string | null {
   if (normalizeKey(text) === STATEWIDE_AREA) return STATEWIDE_AREA;
   const label = parseAreaLabel(text);
   return label && formatAreaLabel(label);
@@ -57,7 +57,10 @@ const itemSchema = v.strictObject({
   number: textSchema,
   action: v.pipe(termSchema, v.picklist(emergencyOrders.action.enumValues)),
   areas: createListSchema(
-    createParsedTextSchema(parseOrderArea, 'a unit or subunit such as 7 or 20E, or "statewide"'),
+    createParsedTextSchema(
+      parseEmergencyOrderArea,
+      'a unit or subunit such as 7 or 20E, or "statewide"',
+    ),
   ),
   huntCodes: createListSchema(v.pipe(textSchema, v.transform(normalizeHuntCode))),
   species: createListSchema(termSchema),
@@ -126,7 +129,7 @@ function parseEmergencyOrder(item: Item, storedRow?: EmergencyOrderRow): Emergen
 }
 
 /** Refuses an order that would not do what its author expects. */
-function assertOrderTakesEffect(
+function assertEmergencyOrderTakesEffect(
   row: EmergencyOrderRow,
   location: string,
   { rules, storedNumbers, now }: { rules: KnownRules; storedNumbers: string[]; now: Date },
@@ -168,7 +171,7 @@ export const emergencyOrdersImporter: Importer = {
       }
       locationsByNumber.set(row.number, item.location);
       if (!countChange(summary, storedByNumber.get(row.number), row)) continue;
-      assertOrderTakesEffect(row, item.location, { rules, storedNumbers, now });
+      assertEmergencyOrderTakesEffect(row, item.location, { rules, storedNumbers, now });
       changedRows.push(row);
     }
     await upsertRows(transaction, emergencyOrders, emergencyOrders.number, changedRows);

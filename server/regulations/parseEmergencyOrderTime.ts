@@ -10,7 +10,7 @@ const OFFSETS_BY_ZONE: Record<string, string> = { ...ALASKA_OFFSETS, UTC: 'Z' };
 const TIME_SUFFIX =
   /(?:T|,? (?:AT )?)(\d\d?):([0-5]\d)(:[0-5]\d(?:\.\d+)?)? ?(?:([AP])\.?M\.?)? ?(Z|UTC|AK[SD]T|[+-](?:0\d|1[0-4]):?[0-5]\d)?$/;
 
-function parseOrderDate(text: string, location: string): CalendarDate {
+function parseEmergencyOrderDate(text: string, location: string): CalendarDate {
   // parseDateText ignores a trailing time, which here is one that TIME_SUFFIX rejected.
   const date = text.includes(':') ? null : parseDateText(text, 'monthFirst');
   if (date === null) {
@@ -55,11 +55,11 @@ export function parseEmergencyOrderTime(
   const match = TIME_SUFFIX.exec(normalizedText);
   if (!match) {
     const time = boundary === 'start' ? '00:00' : '23:59:59.999';
-    return convertFromAlaskaTime(`${parseOrderDate(text, location)}T${time}`, location);
+    return convertFromAlaskaTime(`${parseEmergencyOrderDate(text, location)}T${time}`, location);
   }
 
   const [, hourText = '', minutes, seconds = '', meridiem, zone] = match;
-  const date = parseOrderDate(normalizedText.slice(0, match.index), location);
+  const date = parseEmergencyOrderDate(normalizedText.slice(0, match.index), location);
   const localTime = `${date}T${parseHour(hourText, meridiem, location)}:${minutes}${seconds}`;
   if (zone === undefined) return convertFromAlaskaTime(localTime, location);
   return new Date(`${localTime}${OFFSETS_BY_ZONE[zone] ?? zone}`);
