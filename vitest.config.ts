@@ -8,6 +8,8 @@ export default defineConfig({
     exclude: ['**/node_modules/**', '.cache/**', '**/*.phone.test.ts'],
     globalSetup: ['test/support/createTemplateDatabase.ts'],
     setupFiles: ['test/support/configurePropertyTests.ts'],
+    // Most tests wait for PostgreSQL, so the default leaves a core idle.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

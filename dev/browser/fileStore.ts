@@ -1,64 +1,56 @@
+import { openDB, type DBSchema } from 'idb';
+
 import type { FileStore } from '@/device/fileStore';
 
-function splitPath(path: string): { directoryPath: string; name: string } {
-  const index = path.lastIndexOf('/');
-  return { directoryPath: path.slice(0, Math.max(index, 0)), name: path.slice(index + 1) };
+interface FileDatabase extends DBSchema {
+  files: { key: string; value: Uint8Array<ArrayBuffer> };
 }
 
-async function openDirectory(path: string, create = false): Promise<FileSystemDirectoryHandle> {
-  let directory = await navigator.storage.getDirectory();
-  for (const name of path.split('/').filter(Boolean)) {
-    directory = await directory.getDirectoryHandle(name, { create });
-  }
-  return directory;
+const database = openDB<FileDatabase>('documents', 1, {
+  upgrade: (emptyDatabase) => emptyDatabase.createObjectStore('files'),
+});
+
+function getDescendantRange(directoryPath: string): IDBKeyRange {
+  return IDBKeyRange.bound(`${directoryPath}/`, `${directoryPath}/\uffff`);
 }
 
-// Walking down to each tile takes six lookups. A handle only names a path, so it cannot go stale.
-const directoriesByPath = new Map<string, FileSystemDirectoryHandle>();
-
-async function readFile(path: string): Promise<File> {
-  const { directoryPath, name } = splitPath(path);
-  const directory = directoriesByPath.get(directoryPath) ?? (await openDirectory(directoryPath));
-  directoriesByPath.set(directoryPath, directory);
-  return (await directory.getFileHandle(name)).getFile();
+async function readBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = await (await database).get('files', path);
+  if (!bytes) throw new Error(`No file at path "${path}".`);
+  return bytes;
 }
 
-async function writeStream(path: string, stream: ReadableStream<Uint8Array>): Promise<void> {
-  const { directoryPath, name } = splitPath(path);
-  const directory = await openDirectory(directoryPath, true);
-  const file = await directory.getFileHandle(name, { create: true });
-  await stream.pipeTo(await file.createWritable());
-}
-
-function ignoreMissing(error: unknown): null {
-  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-  throw error;
+async function writeFile(path: string, contents: Uint8Array | string): Promise<void> {
+  // IndexedDB would store the whole buffer beneath a view.
+  const bytes =
+    typeof contents === 'string' ? new TextEncoder().encode(contents) : contents.slice();
+  await (await database).put('files', bytes, path);
 }
 
 async function deletePath(path: string): Promise<void> {
-  const { directoryPath, name } = splitPath(path);
-  const directory = await openDirectory(directoryPath).catch(ignoreMissing);
-  await directory?.removeEntry(name, { recursive: true }).catch(ignoreMissing);
+  const { store, done } = (await database).transaction('files', 'readwrite');
+  await Promise.all([store.delete(path), store.delete(getDescendantRange(path)), done]);
 }
 
-/** Files in the origin private file system. */
+/** Files in IndexedDB, by path. The origin private file system is many times slower for tiles. */
 export const browserFileStore: FileStore = {
-  readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
-  readText: async (path) => (await readFile(path)).text(),
-  writeFile: (path, contents) => writeStream(path, new Blob([contents.slice()]).stream()),
+  readBytes,
+  readText: async (path) => new TextDecoder().decode(await readBytes(path)),
+  writeFile,
   moveFile: async (sourcePath, destinationPath) => {
-    await writeStream(destinationPath, (await readFile(sourcePath)).stream());
+    await writeFile(destinationPath, await readBytes(sourcePath));
     await deletePath(sourcePath);
   },
   deletePath,
   listDirectory: async (path) => {
-    const directory = await openDirectory(path).catch(ignoreMissing);
-    return directory ? Array.fromAsync(directory.keys()) : [];
+    const filePaths = await (await database).getAllKeys('files', getDescendantRange(path));
+    const names = filePaths.flatMap((filePath) => filePath.slice(path.length + 1).split('/', 1));
+    return [...new Set(names)];
   },
-  getFileSize: async (path) => (await readFile(path).catch(ignoreMissing))?.size ?? null,
+  getFileSize: async (path) => (await (await database).get('files', path))?.length ?? null,
   getFreeBytes: async () => {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  getImageUri: async (path) => URL.createObjectURL(await readFile(path)),
+  getImageUri: async (path) => URL.createObjectURL(new Blob([await readBytes(path)])),
 };

@@ -6,7 +6,7 @@ import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, signIn } from './support/appActions';
 import {
   checkEveryFile,
-  deleteStoredPath,
+  deleteStoredDirectory,
   downloadRegion,
   expectPackageStatus,
   getPackageCard,
@@ -133,7 +133,7 @@ test('lost tiles stay reported after a restart, and a repair says why it waits',
 }) => {
   await openDownloads(page);
   await downloadRegion(page, REGION);
-  await deleteStoredPath(page, 'packages/tiles/7');
+  await deleteStoredDirectory(page, 'packages/tiles/7');
   await checkEveryFile(page);
   await expect(getText(page, 'Part of it is damaged')).toBeVisible();
 

@@ -12,7 +12,7 @@ import type { MapTileLayer } from '@/device/mapView';
 
 import { browserFileStore } from '../fileStore';
 
-/** Reads tiles from the origin private file system. */
+/** Reads tiles from `browserFileStore`. */
 class StoredTileLayer extends GridLayer {
   private readonly directory: string;
 

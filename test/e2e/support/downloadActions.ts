@@ -2,7 +2,6 @@ import { expect, type Page, type Route } from '@playwright/test';
 
 import { getButton } from './appActions';
 
-// The browser's file system takes several milliseconds for each tile.
 const TILES_TIMEOUT_MS = 90_000;
 
 export function getPackageCard(page: Page, name: string) {
@@ -47,11 +46,13 @@ export async function startStalledDownload(page: Page, name: string, clickOption
   };
 }
 
-/** Deletes a file or directory of the app's, as a cleaner app or a disk fault would. */
-export function deleteStoredPath(page: Page, path: string) {
-  return page.evaluate(async (names) => {
-    let directory = await navigator.storage.getDirectory();
-    for (const name of names.slice(0, -1)) directory = await directory.getDirectoryHandle(name);
-    await directory.removeEntry(names.at(-1)!, { recursive: true });
-  }, path.split('/'));
+/** Deletes a directory of the app's, as a cleaner app or a disk fault would. */
+export function deleteStoredDirectory(page: Page, path: string) {
+  return page.evaluate(async (prefix) => {
+    const request = indexedDB.open('documents');
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+    const transaction = request.result.transaction('files', 'readwrite');
+    transaction.objectStore('files').delete(IDBKeyRange.bound(prefix, `${prefix}\uffff`));
+    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
+  }, `${path}/`);
 }
