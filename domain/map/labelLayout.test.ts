@@ -218,6 +218,25 @@ test('at the closest zoom, the nearest place in each direction is pointed to', (
   ]);
 });
 
+test('a place too near the edge for its name is pointed to', () => {
+  const places = [{ ...createPlace('Westchester Lagoon', 'lake'), lon: -149.908 }];
+  const labels = listLabels(
+    { center: ANCHORAGE, zoom: 15 },
+    { areas: [], places, position: ANCHORAGE },
+  );
+  expect(labels).toMatchObject([{ kind: 'pointer', bearingDegrees: 270 }]);
+});
+
+test('close up, a peak beside the position’s dot is named, and not also pointed to', () => {
+  const sources = {
+    areas: [],
+    places: [{ ...createPlace('Government Hill', 'summit'), lon: -149.899 }],
+    position: ANCHORAGE,
+    coveredBoxes: [{ left: 185, top: 320, right: 205, bottom: 340 }],
+  };
+  expect(listLabels({ center: ANCHORAGE, zoom: 15 }, sources)).toMatchObject([{ kind: 'peak' }]);
+});
+
 test('no place is pointed to from a position that is out of view', () => {
   const sources = {
     areas: [],

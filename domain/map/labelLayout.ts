@@ -14,6 +14,7 @@ import {
   filterPlacesInBox,
   listCandidatePlaces,
   listNearbyPlaces,
+  PLACE_RANGE_METERS,
   type LabelledPlace,
   type LabelledPlaces,
 } from './labelledPlaces';
@@ -34,7 +35,7 @@ const MARKED_PLACE_METERS = 10;
 const POSITION_SURROUNDINGS = { width: 100, height: 70 };
 /** Below the mark, above it, below the dot, and above the dot. */
 const NAME_OFFSETS_POINTS = [12, -12, 18, 23, -18, -23];
-/** A view with fewer places than this also points to places outside it. */
+/** A view with fewer places than this also points to places that it cannot name. */
 const MIN_VISIBLE_PLACE_COUNT = 4;
 
 interface LabelSources extends Pick<MapGeometry, 'areaShapes' | 'specialAreaShapes'> {
@@ -103,8 +104,9 @@ export function layOutLabels(
   const viewportTop = centerPoint.y - viewport.height / 2;
   const labelsById = new Map<string, MapLabel>();
   const occupiedBoxes: ScreenBox[] = [];
+  const isClose = camera.zoom >= EXACT_BOUNDARY_ZOOM;
   const avoidedBoxes = candidatePlaces
-    .slice(0, camera.zoom < EXACT_BOUNDARY_ZOOM ? 0 : AVOIDED_PLACE_COUNT)
+    .slice(0, isClose ? AVOIDED_PLACE_COUNT : 0)
     .map((place) => computeScreenBox(createPlaceLabel(place)));
 
   function computeScreenBox(label: MapLabel): ScreenBox {
@@ -163,9 +165,11 @@ export function layOutLabels(
     }
   }
 
-  function addCommunityBeside(center: Coordinate): void {
+  function addPlaceBeside(center: Coordinate): void {
     const box = computeViewBox({ center, zoom: camera.zoom }, POSITION_SURROUNDINGS);
-    const place = filterPlacesInBox(candidatePlaces, box).find(({ kind }) => kind === 'community');
+    const adjacentPlaces = filterPlacesInBox(candidatePlaces, box);
+    const community = adjacentPlaces.find(({ kind }) => kind === 'community');
+    const place = isClose ? (community ?? adjacentPlaces[0]) : community;
     if (!place) return;
     const labels = NAME_OFFSETS_POINTS.map((nameOffset) => ({
       ...createPlaceLabel(place),
@@ -178,7 +182,7 @@ export function layOutLabels(
   const markedPlace = marker && listNearbyPlaces(places, marker, MARKED_PLACE_METERS)[0]?.place;
   if (markedPlace) addMajorPlaceLabel(markedPlace);
   occupiedBoxes.push(...coveredBoxes);
-  if (position) addCommunityBeside(position);
+  if (position) addPlaceBeside(position);
 
   places.mainTowns.slice(0, LANDMARK_TOWN_COUNT).forEach(addMajorPlaceLabel);
   const [highestPeak] = places.mainPeaks;
@@ -192,7 +196,13 @@ export function layOutLabels(
   }
   candidatePlaces.forEach((place) => addLabel(createPlaceLabel(place)));
   if (position && candidatePlaces.length < MIN_VISIBLE_PLACE_COUNT) {
-    for (const pointer of listPlacePointers(places, position, camera, viewport)) addLabel(pointer);
+    const unnamedPlaces = listNearbyPlaces(places, position, PLACE_RANGE_METERS).filter(
+      ({ place }) =>
+        !candidatePlaces.includes(place) || !labelsById.has(createPlaceLabel(place).id),
+    );
+    listPlacePointers(unnamedPlaces, position, camera, viewport).forEach((pointer) =>
+      addLabel(pointer),
+    );
   }
   return [...labelsById.values()];
 }

@@ -9,12 +9,7 @@ import {
   type ViewportSize,
 } from './camera';
 import { isInViewport, measureLabel, type MapLabel } from './labelBox';
-import {
-  listNearbyPlaces,
-  PLACE_RANGE_METERS,
-  type LabelledPlaces,
-  type NearbyPlace,
-} from './labelledPlaces';
+import type { NearbyPlace } from './labelledPlaces';
 
 const QUADRANT_INDEXES = [0, 1, 2, 3];
 /** The distances from the viewport's edge to try. The later ones clear the controls. */
@@ -59,26 +54,19 @@ function listPointerLabels(
 }
 
 /**
- * Labels that give the range and direction from `position` to the nearest place outside the viewport
- * in each quadrant. Those with equal ids are alternatives. Empty if `position` is not in view.
+ * Labels that give the range and direction from `position` to the first of `nearbyPlaces` in each
+ * quadrant. Those with equal ids are alternatives. Empty if `position` is not in view.
  */
 export function listPlacePointers(
-  places: LabelledPlaces,
+  nearbyPlaces: NearbyPlace[],
   position: Coordinate,
   camera: MapCamera,
   viewport: ViewportSize,
 ): MapLabel[] {
-  function isInView(coordinate: Coordinate): boolean {
-    const { x, y } = projectToViewport(coordinate, camera, viewport);
-    return isInViewport({ left: x, top: y, right: x, bottom: y }, viewport);
-  }
-
-  if (!isInView(position)) return [];
-  const nearbyPlaces = listNearbyPlaces(places, position, PLACE_RANGE_METERS);
+  const { x, y } = projectToViewport(position, camera, viewport);
+  if (!isInViewport({ left: x, top: y, right: x, bottom: y }, viewport)) return [];
   return QUADRANT_INDEXES.flatMap((quadrantIndex) => {
-    const nearest = nearbyPlaces.find(
-      (nearby) => getQuadrantIndex(nearby) === quadrantIndex && !isInView(nearby.place),
-    );
+    const nearest = nearbyPlaces.find((nearby) => getQuadrantIndex(nearby) === quadrantIndex);
     return nearest ? listPointerLabels(nearest, position, camera, viewport) : [];
   });
 }
