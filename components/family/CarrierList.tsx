@@ -4,12 +4,11 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
-
-import { RemoveButton } from './RemoveButton';
 
 function CarrierCard({
   name,

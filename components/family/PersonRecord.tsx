@@ -6,12 +6,11 @@ import { AgencyContact } from '@/components/account/AgencyContact';
 import { RecordDetails } from '@/components/account/RecordDetails';
 import { UnsentHarvestsWarning } from '@/components/account/UnsentHarvestsWarning';
 import { Button } from '@/components/ui/Button';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useSession } from '@/hooks/useSession';
 import { useWallet } from '@/hooks/useWallet';
-
-import { RemoveButton } from './RemoveButton';
 
 /** A record's details, with the ways to change them or to take it off the account. */
 export function PersonRecord({ person }: { person: Person }): ReactNode {
@@ -59,7 +58,7 @@ export function PersonRecord({ person }: { person: Person }): ReactNode {
         >
           <UnsentHarvestsWarning
             customerId={customerId}
-            consequence="Send them first. Afterwards they go to the agency for review, and do not count as reports."
+            consequence="Anything sent after the removal goes to the agency for review, not as a report."
           />
         </RemoveButton>
       )}

@@ -23,7 +23,7 @@ function OrderBanner({ order }: { order: KnownOrder }): ReactNode {
   const { title } = describeOrderStatus(order, isOverdue);
   return (
     <Banner
-      kind={isOrderAbandoned(order) ? 'warning' : 'info'}
+      kind={order.isLost || isOrderAbandoned(order) ? 'warning' : 'info'}
       title={isUndelivered && !order.isLost ? 'Issued, but not on this phone yet' : title}
       message={`${summarizeItems(order.items)}, for ${person.name}`}
       action={{ label: 'View order', onPress: () => router.navigate(`/order/${order.id}`) }}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { RemoveButton } from '@/components/ui/RemoveButton';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOrders } from '@/hooks/useOrders';
 import type { KnownOrder } from '@/services/storage/ordersStorage';
@@ -52,15 +53,16 @@ function RetryActions({ order }: { order: KnownOrder }): ReactNode {
 
 function LostOrderActions({ orderId }: { orderId: string }): ReactNode {
   const dismissOrder = useOrders((state) => state.dismissOrder);
-  const { runAction, errorMessage } = useAsyncAction(async () => {
+  async function handleRemove(): Promise<void> {
     await dismissOrder(orderId);
     router.dismissTo('/');
-  });
+  }
   return (
-    <>
-      <ErrorBanner message={errorMessage} />
-      <Button label="Remove from this phone" variant="secondary" onPress={runAction} />
-    </>
+    <RemoveButton
+      name="this order"
+      message="This phone holds the only copy. Keep it until the agency has issued your licence or refunded you."
+      onRemove={handleRemove}
+    />
   );
 }
 

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexGrow: 0,
     width: '100%',
     maxWidth: 400,
-    maxHeight: '85%',
+    maxHeight: '90%',
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.softHairline,

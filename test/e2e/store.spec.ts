@@ -213,6 +213,26 @@ test('a payment whose licence has not been issued can be shown offline', async (
   await expect(getText(page, 'Order number')).toBeVisible();
 });
 
+test('a paid order that the server has lost is removed only after a confirmation', async ({
+  page,
+  backend,
+}) => {
+  await blockCredentialInserts(backend, 'RES-FISH');
+  await addFishingLicenceToCart(page);
+  await payByCard(page);
+  await expect(getText(page, 'Payment received')).toBeVisible();
+  await backend.db.delete(orders);
+  await page.goto('/');
+  await getButton(page, 'View order').click();
+
+  await getButton(page, 'Remove this order').click();
+  await expect(page.getByRole('dialog')).toContainText('This phone holds the only copy.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+
+  await expect(getText(page, 'No licences yet')).toBeVisible();
+  await expect(getButton(page, 'View order')).toBeHidden();
+});
+
 test('a short stamp starts with the licence in the cart', async ({ page }) => {
   const startDate = addDays(getAlaskaDate(new Date()), 30);
   await signIn(page, 'nonresident');

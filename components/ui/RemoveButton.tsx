@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+
+import { ErrorBanner } from './Banner';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
 
 interface RemoveButtonProps {
   /** Who or what is removed. */
