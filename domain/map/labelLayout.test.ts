@@ -237,6 +237,12 @@ test('close up, a peak beside the position’s dot is named, and not also pointe
   expect(listLabels({ center: ANCHORAGE, zoom: 15 }, sources)).toMatchObject([{ kind: 'peak' }]);
 });
 
+test('zoomed out, a lake beside the position is not pointed to from the edge', () => {
+  const places = [{ ...createPlace('Otter Lake', 'lake'), lat: 61.25 }, ...GAZETTEER];
+  const sources = { areas: [], places, position: ANCHORAGE };
+  expect(listLabels({ center: ANCHORAGE, zoom: 7 }, sources)).toEqual([]);
+});
+
 test('no place is pointed to from a position that is out of view', () => {
   const sources = {
     areas: [],

@@ -8,7 +8,7 @@ import { resolveFix } from '../geo/areaResolution';
 import type { Coordinate, Position } from '../geo/geometry';
 import type { Line } from './borderTracer';
 import { MAX_ZOOM, TILE_POINTS } from './camera';
-import { countVertices, EXACT_BOUNDARY_ZOOM, getCellPoints } from './mapGeometry';
+import { countVertices, EXACT_BOUNDARY_ZOOM } from './mapGeometry';
 import { projectCoordinate } from './tileGrid';
 
 const BORDER_POINT = { lat: 65.5, lon: -148 };
@@ -78,9 +78,10 @@ test('near a boundary, the area drawn under the dot is the one that opens', () =
       fc.integer({ min: 652_000, max: 658_000 }).map((value) => value / 10_000 + 1e-7),
       fc.integer({ min: 4 * EXACT_BOUNDARY_ZOOM, max: 4 * MAX_ZOOM }).map((value) => value / 4),
       fc.constantFrom(-20, -5, -2, 2, 5, 20),
-      (border, lat, zoom, offsetCells) => {
-        const lonPerCell = (getCellPoints(zoom) * 360) / (TILE_POINTS * 2 ** zoom);
-        const dot = { lat, lon: listCrossings([border], lat)[0]! + offsetCells * lonPerCell };
+      (border, lat, zoom, offsetSteps) => {
+        // The nearest dot is 2 points from the line, or 4 below zoom 11. Its own radius is 10.
+        const lonPerStep = ((zoom < 11 ? 2 : 1) * 360) / (TILE_POINTS * 2 ** zoom);
+        const dot = { lat, lon: listCrossings([border], lat)[0]! + offsetSteps * lonPerStep };
         const exactAreas = createNeighbours(border);
 
         const { lines } = prepareView({ outlines: OUTLINES, exactAreas }, { center: dot, zoom });

@@ -10,7 +10,8 @@ import { createCellGrid, simplifyPolygon, type CellGrid } from './simplifyPolygo
 
 /** Below this zoom, an outline's error is smaller than the position's dot. */
 export const EXACT_BOUNDARY_ZOOM = 9.5;
-const HALF_DETAIL_ZOOM = 10;
+/** Below this zoom, a view of exact boundaries spans so many vertices that it needs wider cells. */
+const FINE_CELL_ZOOM = 10;
 const FULL_DETAIL_ZOOM = 11;
 /** Below this zoom, a leaf's coarse geometry is within one cell of its outline. */
 const OUTLINE_ZOOM = 7.25;
@@ -52,10 +53,10 @@ export function listExactAreaIds(outlines: BoundarySet, window: DrawingWindow): 
 }
 
 /** The cell size of the simplification. A drawn line is within one cell of its boundary. */
-export function getCellPoints(zoom: number): number {
+function getCellPoints(zoom: number): number {
   if (zoom <= GROUND_ZOOM) return 5.5;
   if (zoom < EXACT_BOUNDARY_ZOOM) return 4;
-  if (zoom < HALF_DETAIL_ZOOM) return 3;
+  if (zoom < FINE_CELL_ZOOM) return 3;
   return zoom < FULL_DETAIL_ZOOM ? 2 : 1;
 }
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { createBoxPolygon, createLeafArea } from '@/test/support/mapFixtures';
+import { createBoxPolygon, createLeafArea, VIEWPORT } from '@/test/support/mapFixtures';
 
 import type { RegArea } from '../regulations/regulation';
-import { parseMapTarget } from './mapTarget';
+import { frameTarget, parseMapTarget } from './mapTarget';
 
 const UNIT_12 = createLeafArea('12', [createBoxPolygon(-144, 62, 3, 1)]);
 const UNIT_20E = createLeafArea('20E', [createBoxPolygon(-144, 63, 3, 2)], 'region-3-unit-20');
@@ -55,4 +55,20 @@ test.each([
   { lat: '47.6', lon: '-122.3' },
 ])('%o targets nothing', (params) => {
   expect(parseMapTarget(params, AREAS, OUTLINES)).toBeNull();
+});
+
+test.each([
+  { name: 'adjacent islands are framed together', isletWest: -169.7, expectedLon: -169.8 },
+  {
+    name: 'of islands too far apart to draw, the largest is framed',
+    isletWest: -135,
+    expectedLon: -169.9,
+  },
+])('$name', ({ isletWest, expectedLon }) => {
+  const islands = [
+    createBoxPolygon(isletWest, 57, 0.1, 0.05),
+    createBoxPolygon(-170, 57, 0.2, 0.1),
+  ];
+  const target = { kind: 'areas', name: 'Refuge', areas: [createLeafArea('10', islands)] };
+  expect(frameTarget(target, VIEWPORT).center.lon).toBeCloseTo(expectedLon);
 });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Coordinate, Position } from '../geo/geometry';
+import type { Coordinate, Position, Ring } from '../geo/geometry';
 import { findArea, listLeafIds } from '../regulations/areaTree';
 import type { LeafArea, RegArea } from '../regulations/regulation';
 import { numberTextSchema, parseOrNull } from '../schemas';
@@ -8,6 +8,8 @@ import { framePositions, isWithinPanLimits, type MapCamera, type ViewportSize } 
 
 /** The zoom at which a single place or position is shown. */
 export const PLACE_ZOOM = 10;
+/** This many zooms out from the one that it fills, a ring is about 16 points wide. */
+const MAX_RING_ZOOM_DIFFERENCE = 4.5;
 
 // The whole Aleutian chain would make the rest of the state too small to read.
 const MAINLAND_CORNERS: Position[] = [
@@ -58,9 +60,22 @@ export function parseMapTarget(
   };
 }
 
+/** Frames only the largest of `rings` if they are so scattered that none would be drawn. */
+function frameArea(rings: Ring[], viewport: ViewportSize): MapCamera {
+  const wholeCamera = framePositions(rings.flat(), viewport);
+  const largestRingCamera = rings
+    .map((ring) => framePositions(ring, viewport))
+    .reduce((farthest, camera) => (camera.zoom < farthest.zoom ? camera : farthest));
+  const isScattered = largestRingCamera.zoom - wholeCamera.zoom > MAX_RING_ZOOM_DIFFERENCE;
+  return isScattered ? largestRingCamera : wholeCamera;
+}
+
 /** Without a target, frames the mainland. */
 export function frameTarget(target: MapTarget | null, viewport: ViewportSize): MapCamera {
   if (target?.kind === 'place') return { center: target.coordinate, zoom: PLACE_ZOOM };
-  const positions = target?.areas.flatMap(({ geometry }) => geometry.coordinates.flat(2)) ?? [];
-  return framePositions(positions.length > 0 ? positions : MAINLAND_CORNERS, viewport);
+  const rings = target?.areas.flatMap(({ geometry }) => geometry.coordinates.flat()) ?? [];
+  if (rings.length === 0) return framePositions(MAINLAND_CORNERS, viewport);
+  return target?.areas.length === 1
+    ? frameArea(rings, viewport)
+    : framePositions(rings.flat(), viewport);
 }

@@ -49,7 +49,8 @@ function listPointerLabels(
       computeReach(dot.y, step.y, viewport.height, gap + height / 2),
     );
     const point = { x: start.x + reach * step.x, y: start.y + reach * step.y };
-    return reach > 0 ? { ...label, coordinate: unprojectFromPoints(point, camera.zoom) } : [];
+    const isBeforePlace = reach > 0 && reach < 1;
+    return isBeforePlace ? { ...label, coordinate: unprojectFromPoints(point, camera.zoom) } : [];
   });
 }
 

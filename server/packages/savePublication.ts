@@ -20,7 +20,7 @@ import type { Transaction } from '../database/connection';
 import type { AreaTree } from './areaTree';
 import { DOCUMENT_CONTENT_TYPE, saveTextFile } from './publishedFiles';
 import { savePackage, type PackageDraft, type SavedPackage } from './savePackage';
-import { addSpecialAreaOutlines, simplifyOutlines } from './simplifyOutlines';
+import { coarsenSpecialAreas, simplifyOutlines } from './simplifyOutlines';
 import { packages } from './tables';
 import { bundleTiles, type BundledMap } from './tileBundles';
 
@@ -113,7 +113,7 @@ async function buildStatewideDraft(
     areas,
     outlines: await writeDocument(outlines),
     specialAreas:
-      specialAreas.length > 0 ? await writeDocument(addSpecialAreaOutlines(specialAreas)) : null,
+      specialAreas.length > 0 ? await writeDocument(coarsenSpecialAreas(specialAreas)) : null,
     sections: await writeDocument(sections),
     places: await writeDocument(places.filter(isStatewidePlace)),
     baseMap: map?.baseMap ?? null,

@@ -1,12 +1,14 @@
+import { joinOutlines } from '@ptarmigan/domain/downloads/rules';
 import { createAreaIndex } from '@ptarmigan/domain/geo/areaIndex';
 import type { MultiPolygon, Ring } from '@ptarmigan/domain/geo/geometry';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { createLeafArea, createRectangleRing } from '@/test/support/mapFixtures';
 import { createSpecialArea } from '@/test/support/regulationFactories';
 import { createSquareRing } from '@/test/support/regulationFixtures';
 
-import { addSpecialAreaOutlines, simplifyOutlines } from './simplifyOutlines';
+import { coarsenSpecialAreas, simplifyOutlines } from './simplifyOutlines';
 
 const OUTLINE_ERROR_METERS = simplifyOutlines([]).errorMeters;
 
@@ -121,7 +123,23 @@ test('a coarse geometry leaves out an islet, and keeps an island 10 km wide', ()
 
 test('a special area keeps its exact geometry beside a much smaller coarse one', () => {
   const geometry = createGeometry(createRadialRing(62, Array(10_000).fill(0.5)));
-  const [specialArea] = addSpecialAreaOutlines([{ ...createSpecialArea(), geometry }]);
+  const [specialArea] = coarsenSpecialAreas([{ ...createSpecialArea(), geometry }]);
   expect(specialArea.geometry.coordinates.flat(2)).toHaveLength(10_001);
   expect(specialArea.coarseGeometry.coordinates.flat(2).length).toBeLessThan(100);
+});
+
+test('a strip 400 m wide along another special area keeps its interior', () => {
+  const specialAreas = [
+    createRectangleRing(-150, 62, -149.8, 62.0036),
+    createRectangleRing(-150, 61.9, -149.8, 62),
+  ].map((ring) => createSpecialArea({ geometry: createGeometry(ring) }));
+  const [{ coarseGeometry }] = coarsenSpecialAreas(specialAreas);
+  const { findArea } = createAreaIndex([{ geometry: coarseGeometry }]);
+  expect(findArea({ lat: 62.002, lon: -149.9 })).not.toBeNull();
+});
+
+test('the phone keeps the coarse geometry when it joins the outlines with the tree', () => {
+  const { geometry, ...leaf } = createLeafArea('12', [[createSquareRing(-144, 62)]]);
+  const outlines = simplifyOutlines([{ id: leaf.id, geometry }]);
+  expect(joinOutlines(outlines, [leaf]).areas).toMatchObject([{ coarseGeometry: geometry }]);
 });

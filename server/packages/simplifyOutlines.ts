@@ -1,5 +1,5 @@
 import { computeBoundingBox } from '@ptarmigan/domain/geo/boundingBox';
-import type { MultiPolygon, Position } from '@ptarmigan/domain/geo/geometry';
+import type { MultiPolygon, Polygon, Position } from '@ptarmigan/domain/geo/geometry';
 import type { Outlines } from '@ptarmigan/domain/packages/packageFile';
 import type { SpecialArea } from '@ptarmigan/domain/regulations/specialArea';
 import simplify from 'simplify-js';
@@ -65,6 +65,11 @@ function measureExtentMeters(positions: Position[]): number {
   return Math.max(widthMeters, (north - south) * MAX_METERS_PER_DEGREE);
 }
 
+/** A narrow polygon that has two arcs can be simplified to a line. */
+function isCollapsed([outerRing = []]: Polygon): boolean {
+  return new Set(outerRing.map(String)).size < MIN_RING_LENGTH - 1;
+}
+
 /** A coarse geometry is only drawn, so it leaves out the islets that would be too small to draw. */
 function addCoarseGeometries<Source extends Area>(
   areas: Source[],
@@ -72,9 +77,13 @@ function addCoarseGeometries<Source extends Area>(
 ): (Source & { coarseGeometry: MultiPolygon })[] {
   const simplifyArea = createBorderSimplifier(areas, errorMeters);
   return areas.map((area, index) => {
-    const coordinates = simplifyArea(index).coordinates.filter(
-      (rings) => measureExtentMeters(rings.flat()) >= 2 * errorMeters,
-    );
+    const simplifiedPolygons = simplifyArea(index).coordinates;
+    const coordinates = area.geometry.coordinates
+      .map((polygon, polygonIndex) => {
+        const simplified = simplifiedPolygons[polygonIndex];
+        return simplified && !isCollapsed(simplified) ? simplified : polygon;
+      })
+      .filter((rings) => measureExtentMeters(rings.flat()) >= 2 * errorMeters);
     return { ...area, coarseGeometry: { type: 'MultiPolygon', coordinates } };
   });
 }
@@ -88,7 +97,7 @@ export function simplifyOutlines(leaves: Outlines['areas']): Outlines {
   };
 }
 
-/** The map draws these at the zooms at which it draws the leaves' outlines. */
-export function addSpecialAreaOutlines(specialAreas: SpecialArea[]): SpecialArea[] {
+/** Adds each area's `coarseGeometry`, which the map draws while it draws the leaves' outlines. */
+export function coarsenSpecialAreas(specialAreas: SpecialArea[]): SpecialArea[] {
   return addCoarseGeometries(specialAreas, OUTLINE_ERROR_METERS);
 }
