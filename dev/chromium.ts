@@ -40,7 +40,7 @@ export function findChromium(): string {
   throw new OperatorError('Chromium was not found. Install it, or set CHROMIUM_PATH.');
 }
 
-/** With these arguments, Chromium reaches only this machine, and finds each origin on its port. */
+/** With these arguments, Chromium reaches only loopback, and finds each origin on its port. */
 function buildChromiumArguments(portsByOrigin: Record<string, number>): string[] {
   const resolverRules = [
     ...Object.entries(portsByOrigin).map(

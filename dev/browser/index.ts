@@ -5,7 +5,7 @@ import { start } from '@/start';
 import { BrowserDateInput } from './BrowserDateInput';
 import { browserFileStore } from './fileStore';
 import { loadFonts } from './fonts';
-import { browserMapView } from './mapView';
+import { BrowserMapView } from './map/BrowserMapView';
 
 void loadFonts();
 start({
@@ -13,5 +13,5 @@ start({
   // A web page cannot change the screen's brightness.
   brightness: { maximizeBrightness: async () => {}, restoreBrightness: async () => {} },
   DateInput: BrowserDateInput,
-  MapView: browserMapView,
+  MapView: BrowserMapView,
 });

@@ -8,6 +8,7 @@ import {
   type TileEvent,
 } from 'leaflet';
 
+import { colors } from '@/constants/theme';
 import type { MapTileLayer } from '@/device/mapView';
 
 import { browserFileStore } from '../fileStore';
@@ -39,9 +40,11 @@ class StoredTileLayer extends GridLayer {
   }
 }
 
-/** At a fractional zoom, Leaflet's additive blending draws a white hairline between tiles. */
-function resetBlendMode({ tile }: TileEvent): void {
+function preventSeams({ tile }: TileEvent): void {
+  // At a fractional zoom, Leaflet's additive blending draws a white hairline between tiles.
   tile.style.mixBlendMode = 'normal';
+  // Chromium enlarges an image that has no background in separate squares of 256 pixels.
+  tile.style.backgroundColor = colors.mapGround;
 }
 
 export function createTileLayer(
@@ -54,5 +57,5 @@ export function createTileLayer(
     'baseUrl' in source
       ? new TileLayer(`${source.baseUrl}/{z}/{x}/{y}.png`, { ...options, crossOrigin: true })
       : new StoredTileLayer(source.directory, options);
-  return layer.on('tileloadstart', resetBlendMode);
+  return layer.on('tileloadstart', preventSeams);
 }
