@@ -1,13 +1,20 @@
-import { carriers } from '@ptarmigan/server/accounts/tables';
+import { accounts, carriers, sessions } from '@ptarmigan/server/accounts/tables';
 import { credentials, UNUSED_CREDENTIAL } from '@ptarmigan/server/credentials/tables';
 import { harvests, validations } from '@ptarmigan/server/harvests/tables';
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 
+import { readMailedCode } from '@/test/support/accountActions';
 import { test } from '@/test/support/backendTest';
+import { createCustomer } from '@/test/support/factories';
 import { buildFields } from '@/test/support/harvestFixtures';
 import { postHarvest } from '@/test/support/harvestRequests';
-import { HarvestApp, signInHunter, signInParent } from '@/test/support/harvestScenario';
+import {
+  createMooseTicket,
+  HarvestApp,
+  signInHunter,
+  signInParent,
+} from '@/test/support/harvestScenario';
 import type { TestBackend } from '@/test/support/testBackend';
 
 /** Leaves the database as a dump from before the first report has it, sequences included. */
@@ -179,4 +186,51 @@ test('the wallet tells a person lost in a restore from a removed one', async ({ 
     formerPeople: [{ name: child.name, isRemoved: false }],
     missingCredentials: [{ number: ticket.number }],
   });
+});
+
+/** Reports a moose, loses the account in a restore, and creates it again on the same phone. */
+async function loseAccountInRestore(backend: TestBackend) {
+  const login = { email: 'ada@example.test', password: 'correct horse battery' };
+  async function requestRegistration() {
+    await backend.sendRequest('POST', '/auth/register', { body: login });
+    return { ...login, code: readMailedCode(backend, login.email) };
+  }
+  const customer = await createCustomer(backend);
+  const { ticket, mooseFields } = await createMooseTicket(backend, customer);
+  await backend.sendRequest('POST', '/auth/register/confirm', {
+    body: await requestRegistration(),
+  });
+  const app = await HarvestApp.signIn(backend, login);
+  await app.session.linkRecord('holder', customer);
+  const id = await app.submitAndSync(mooseFields);
+  await app.syncFully();
+
+  await restoreEarlierDump(backend);
+  for (const table of [carriers, sessions, accounts]) await backend.db.delete(table);
+  await app.syncFully();
+  await app.session.confirmEmailCode('register', await requestRegistration());
+  await app.syncFully();
+  return { app, customer, ticket, id };
+}
+
+test('an account that is created again after a restore is told what it has lost', async ({
+  backend,
+}) => {
+  const { app, customer, ticket } = await loseAccountInRestore(backend);
+
+  expect(app.wallet).toMatchObject({
+    formerPeople: [{ name: customer.name, isRemoved: false }],
+    missingCredentials: [{ number: ticket.number }],
+  });
+});
+
+test('an account that is created again resends its report once it is linked', async ({
+  backend,
+}) => {
+  const { app, customer, id } = await loseAccountInRestore(backend);
+
+  await app.session.linkRecord('holder', customer);
+  await app.syncFully();
+
+  expect(await backend.db.select().from(harvests)).toMatchObject([{ id, disposition: 'accepted' }]);
 });

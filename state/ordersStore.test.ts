@@ -1,4 +1,5 @@
 import { createCartItem } from '@ptarmigan/domain/store/order';
+import { carriers } from '@ptarmigan/server/accounts/tables';
 import { products } from '@ptarmigan/server/catalogue/tables';
 import { customers } from '@ptarmigan/server/customers/tables';
 import { PAYMENT_TIMEOUT_MS, sweepOrders } from '@ptarmigan/server/orders/sweepOrders';
@@ -469,4 +470,26 @@ test('a paid order that the server has lost stays on the phone', async ({
   await orders.getState().syncWithServer();
 
   expect(orders.getState().ordersById.get(id)).toMatchObject({ status: 'paid', isLost: true });
+});
+
+test('a paid order stays on the phone although the server has also lost its person', async ({
+  backend,
+  buyer,
+  phone,
+}) => {
+  const child = await createCarriedCustomer(backend, buyer.id);
+  const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
+  await orders.getState().fetchProducts();
+  const unblockInserts = await blockCredentialInserts(backend, 'RES-CREW');
+  await addProducts(orders, child.id, 'RES-CREW');
+  const { id } = await payForCart(backend, orders);
+  await orders.getState().syncWithServer();
+  await backend.db.delete(ordersTable).where(eq(ordersTable.id, id));
+  await backend.db.delete(carriers).where(eq(carriers.customerId, child.id));
+  await unblockInserts();
+
+  await wallet.getState().syncWithServer();
+  await orders.getState().syncWithServer();
+
+  expect(orders.getState().unfinishedOrders).toMatchObject([{ id, isLost: true }]);
 });

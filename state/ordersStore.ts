@@ -139,11 +139,13 @@ export function createOrdersStore(
       filterOrdersInMemory(isKept);
     }
 
-    wallet.subscribe(({ people }, previous) => {
+    wallet.subscribe(({ people, formerPeople }, previous) => {
+      // The order of a person lost in a database restore may be the only record of a payment.
+      const keptPeople = [...people, ...formerPeople.filter(({ isRemoved }) => !isRemoved)];
       for (const { customerId } of previous.people) {
-        const isCarried = people.some((person) => person.customerId === customerId);
+        const isKept = keptPeople.some((person) => person.customerId === customerId);
         // If the write fails, screens still leave the person out, and signing out erases them.
-        if (!isCarried) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
+        if (!isKept) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
       }
     });
 

@@ -52,13 +52,11 @@ export function SignInScreen(): ReactNode {
           onPress={() => openAuthScreen('/reset-password', email)}
         />
       </Card>
-      {currentEmail === null && (
-        <Button
-          label="Create an account"
-          variant="link"
-          onPress={() => openAuthScreen('/create-account', email)}
-        />
-      )}
+      <Button
+        label="Create an account"
+        variant="link"
+        onPress={() => openAuthScreen('/create-account', email)}
+      />
     </StackScreen>
   );
 }

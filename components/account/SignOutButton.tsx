@@ -6,6 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
 
+import { LostPurchasesWarning } from './LostPurchasesWarning';
 import { UnsentHarvestsWarning } from './UnsentHarvestsWarning';
 
 export function SignOutButton(): ReactNode {
@@ -27,6 +28,7 @@ export function SignOutButton(): ReactNode {
         onDismiss={() => setIsConfirming(false)}
       >
         <UnsentHarvestsWarning consequence="Unsent harvests wait on this phone until you sign in again." />
+        <LostPurchasesWarning />
         <ErrorBanner message={signOut.errorMessage} />
         <Button
           label="Sign out"

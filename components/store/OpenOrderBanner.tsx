@@ -19,13 +19,13 @@ function OrderBanner({ order }: { order: KnownOrder }): ReactNode {
     ({ credentials }) => order.status === 'fulfilled' && !isOrderFinished(order, credentials),
   );
   const person = usePerson(order.customerId);
-  if (!person) return null;
+  if (!person && !order.isLost) return null;
   const { title } = describeOrderStatus(order, isOverdue);
   return (
     <Banner
       kind={order.isLost || isOrderAbandoned(order) ? 'warning' : 'info'}
       title={isUndelivered && !order.isLost ? 'Issued, but not on this phone yet' : title}
-      message={`${summarizeItems(order.items)}, for ${person.name}`}
+      message={`${summarizeItems(order.items)}, for ${person?.name ?? order.customerName}`}
       action={{ label: 'View order', onPress: () => router.navigate(`/order/${order.id}`) }}
     />
   );

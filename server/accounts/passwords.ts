@@ -6,6 +6,7 @@ import {
 import type { SessionResponse } from '@ptarmigan/domain/accounts/user';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
+import { v5 as deriveUuid } from 'uuid';
 
 import type { Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
@@ -39,6 +40,11 @@ export async function sendPasswordCode(
   );
 }
 
+/** A phone keeps its records under this id, so an account lost in a restore must get it again. */
+function deriveAccountId(email: string): string {
+  return deriveUuid(`mailto:${email}`, deriveUuid.URL);
+}
+
 /**
  * Creates the account or replaces its password, and ends its sessions and its other codes. Returns
  * undefined if the code has been used.
@@ -54,7 +60,10 @@ async function savePassword(
 
   const query =
     purpose === 'register'
-      ? transaction.insert(accounts).values({ email, passwordHash }).onConflictDoNothing()
+      ? transaction
+          .insert(accounts)
+          .values({ id: deriveAccountId(email), email, passwordHash })
+          .onConflictDoNothing()
       : transaction.update(accounts).set({ passwordHash }).where(eq(accounts.email, email));
   const [account] = await query.returning();
   if (!account) throw createCodeError();

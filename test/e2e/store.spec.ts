@@ -8,6 +8,7 @@ import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 import { SEED_CHILD, SENIOR_CARD } from '@/dev/seed/seedAccounts';
 import { readMailedCode } from '@/test/support/accountActions';
 import { blockCredentialInserts, submitCard } from '@/test/support/orderActions';
+import type { TestBackend } from '@/test/support/testBackend';
 
 import { expectAccessible } from './support/accessibility';
 import {
@@ -15,6 +16,7 @@ import {
   getButton,
   getSeedAccount,
   getText,
+  openTab,
   signIn,
   submitSignIn,
 } from './support/appActions';
@@ -213,16 +215,28 @@ test('a payment whose licence has not been issued can be shown offline', async (
   await expect(getText(page, 'Order number')).toBeVisible();
 });
 
-test('a paid order that the server has lost is removed only after a confirmation', async ({
-  page,
-  backend,
-}) => {
+async function losePaidOrder(page: Page, backend: TestBackend) {
   await blockCredentialInserts(backend, 'RES-FISH');
   await addFishingLicenceToCart(page);
   await payByCard(page);
   await expect(getText(page, 'Payment received')).toBeVisible();
   await backend.db.delete(orders);
   await page.goto('/');
+  await expect(getText(page, 'Paid, but missing at the agency')).toBeVisible();
+}
+
+test('signing out warns of a paid order that the server has lost', async ({ page, backend }) => {
+  await losePaidOrder(page, backend);
+  await openTab(page, 'More');
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText(/Missing at the agency.*Order \w{8}-/s);
+});
+
+test('a paid order that the server has lost is removed only after a confirmation', async ({
+  page,
+  backend,
+}) => {
+  await losePaidOrder(page, backend);
   await getButton(page, 'View order').click();
 
   await getButton(page, 'Remove this order').click();
