@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BACKGROUND_COLOR = '#07111F';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.ptarmigan';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '2';
 
 const FONT_PATHS = ['MaterialDesignIcons', 'Inter-Regular', 'Inter-SemiBold', 'Inter-Bold'].map(
   (family) => `./assets/fonts/${family}.ttf`,
@@ -14,16 +15,21 @@ if (process.env.NODE_ENV === 'production' && !process.env.EXPO_PUBLIC_API_URL) {
 const config: ExpoConfig = {
   name: 'Ptarmigan',
   slug: 'ptarmigan',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'ptarmigan',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: BUILD_NUMBER,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
+    versionCode: Number(BUILD_NUMBER),
     // A backup would copy the session token off the phone.
     allowBackup: false,
     adaptiveIcon: {

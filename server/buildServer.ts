@@ -88,7 +88,7 @@ export async function buildServer(options: ServerOptions): Promise<ApiServer> {
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Ptarmigan API', version: '1.0.0' },
+      info: { title: 'Ptarmigan API', version: '2.0.0' },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
     transform: convertRouteToOpenApi,
