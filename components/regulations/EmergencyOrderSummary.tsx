@@ -12,7 +12,7 @@ import { useUnexpiredEmergencyOrders } from '@/hooks/useHunts';
 
 import { describeEmergencyOrderScope, EMERGENCY_ORDER_APPEARANCES } from './emergencyOrderText';
 
-const MAX_ORDER_COUNT = 3;
+const MAX_LISTED_COUNT = 3;
 
 function openEmergencyOrders(): void {
   router.navigate('/emergency-orders');
@@ -32,7 +32,7 @@ export function EmergencyOrderSummary(): ReactNode {
     <>
       <SectionLabel title="Emergency orders" />
       <ListCard>
-        {ordersInForce.slice(-MAX_ORDER_COUNT).map((emergencyOrder) => (
+        {ordersInForce.slice(-MAX_LISTED_COUNT).map((emergencyOrder) => (
           <ListRow
             key={emergencyOrder.number}
             {...EMERGENCY_ORDER_APPEARANCES[emergencyOrder.action]}

@@ -55,7 +55,9 @@ function HuntListRow({ item, fix }: { item: HuntListItem; fix?: LocationFix }): 
       {item.type === 'species' && (
         <SectionLabel title={capitalizeText(item.species)} count={item.huntCount} />
       )}
-      {item.type === 'order' && <EmergencyOrderCard emergencyOrder={item.emergencyOrder} />}
+      {item.type === 'emergencyOrder' && (
+        <EmergencyOrderCard emergencyOrder={item.emergencyOrder} />
+      )}
       {item.type === 'hunt' && <HuntCard hunt={item.hunt} fix={fix} />}
     </View>
   );

@@ -65,13 +65,13 @@ export function getHuntStatusChip(status: HuntStatus): Required<StatusChipProps>
 const CLOSED_EXPLANATIONS = {
   noOpenSeason: 'There is no open season.',
   seasonEnded: 'The season is over for this regulatory year.',
-  order: 'An emergency order closes this hunt, whatever its dates say.',
+  emergencyOrder: 'An emergency order closes this hunt, whatever its dates say.',
 };
 
 export function explainHuntStatus(status: HuntStatus): string {
   switch (status.kind) {
     case 'open':
-      return status.reason === 'order'
+      return status.reason === 'emergencyOrder'
         ? 'An emergency order has opened this hunt. Read it for its limits.'
         : 'Today is in the published season.';
     case 'partlyOpen':

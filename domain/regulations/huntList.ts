@@ -7,7 +7,7 @@ import { mayBeOpen, type Hunt } from './huntStatus';
 import { STATEWIDE_AREA, type EmergencyOrder, type RegEntry } from './regulation';
 
 export type HuntListItem =
-  | { type: 'order'; key: string; emergencyOrder: EmergencyOrder }
+  | { type: 'emergencyOrder'; key: string; emergencyOrder: EmergencyOrder }
   | { type: 'species'; key: string; species: string; huntCount: number }
   | { type: 'hunt'; key: string; hunt: Hunt };
 
@@ -120,5 +120,5 @@ export function buildHuntList(
 }
 
 function createEmergencyOrderItem(emergencyOrder: EmergencyOrder): HuntListItem {
-  return { type: 'order', key: `order:${emergencyOrder.number}`, emergencyOrder };
+  return { type: 'emergencyOrder', key: `order:${emergencyOrder.number}`, emergencyOrder };
 }

@@ -237,7 +237,7 @@ test('the list has each order once, above every hunt that it touches', () => {
       const huntIndex = items.findIndex((item) => item.type === 'hunt' && item.hunt === hunt);
       for (const { emergencyOrder } of hunt.effects) {
         const orderItems = items.filter(
-          (item) => item.type === 'order' && item.emergencyOrder === emergencyOrder,
+          (item) => item.type === 'emergencyOrder' && item.emergencyOrder === emergencyOrder,
         );
         expect(orderItems).toHaveLength(1);
         expect(items.indexOf(orderItems[0])).toBeLessThan(huntIndex);

@@ -153,7 +153,7 @@ describe('a closure', () => {
 
   test('over a whole season to come removes its opening date', () => {
     const closure = createEmergencyOrder({ startsAt: '2026-10-27T00:00-08:00' });
-    const expected = { kind: 'closed', reason: 'order' };
+    const expected = { kind: 'closed', reason: 'emergencyOrder' };
     expect(getStatus(createEntry(), BEFORE_SEASON, closure)).toEqual(expected);
   });
 
@@ -166,8 +166,8 @@ describe('a closure', () => {
 describe('an opening', () => {
   test.each([
     ['2027-04-05T17:59-08:00', { kind: 'opensLater', date: '2027-04-05' }],
-    ['2027-04-05T18:00-08:00', { kind: 'open', reason: 'order' }],
-    ['2027-04-15T17:59-08:00', { kind: 'open', reason: 'order' }],
+    ['2027-04-05T18:00-08:00', { kind: 'open', reason: 'emergencyOrder' }],
+    ['2027-04-15T17:59-08:00', { kind: 'open', reason: 'emergencyOrder' }],
     ['2027-04-15T18:00-08:00', { kind: 'closed', reason: 'seasonEnded' }],
   ])('at %s gives %o', (time, expected) => {
     expect(getStatus(createEntry(), time, createOpening())).toEqual(expected);
@@ -295,7 +295,7 @@ describe('overlapping orders', () => {
       createEmergencyOrder({ residency: 'nonresident' }),
     ];
     const status = getStatus(createEntry({ residency: 'both' }), IN_SEASON, ...closures);
-    expect(status).toEqual({ kind: 'closed', reason: 'order' });
+    expect(status).toEqual({ kind: 'closed', reason: 'emergencyOrder' });
   });
 
   test('an opening during an earlier closure refers to their text', () => {

@@ -12,14 +12,14 @@ import type { EmergencyOrder, HunterResidency, RegEntry } from './regulation';
 
 /** What the published season and the emergency orders say, wherever the hunter stands. */
 export type SeasonStatus =
-  | { kind: 'open'; reason: 'season' | 'order' }
+  | { kind: 'open'; reason: 'season' | 'emergencyOrder' }
   /** Out of season, but an order opens a part, or opens it to some hunters. */
   | { kind: 'partlyOpen' }
   /** Otherwise open, but an order closes a part, or closes it to some hunters. */
   | { kind: 'partlyClosed' }
   | { kind: 'opensLater'; date: CalendarDate }
   | { kind: 'toBeAnnounced' }
-  | { kind: 'closed'; reason: 'noOpenSeason' | 'seasonEnded' | 'order' }
+  | { kind: 'closed'; reason: 'noOpenSeason' | 'seasonEnded' | 'emergencyOrder' }
   /** An order may change the status, and only its text can tell. */
   | { kind: 'seeOrder' }
   /** The entry's regulatory year is over, so it says nothing about today. */
@@ -53,7 +53,7 @@ function applyOpenings(openings: EmergencyOrderEffect[], isInSeason: boolean): S
   const certainOpenings = openings.filter(({ isCertain }) => isCertain);
   if (certainOpenings.length === 0) return { kind: 'seeOrder' };
   return certainOpenings.some(({ part }) => part === null)
-    ? { kind: 'open', reason: 'order' }
+    ? { kind: 'open', reason: 'emergencyOrder' }
     : { kind: 'partlyOpen' };
 }
 
@@ -81,7 +81,7 @@ function applyEffects(effects: EmergencyOrderEffect[], isInSeason: boolean): Sea
   let isEveryClosureFinal = true;
   for (const closure of closures) {
     if (hasLaterOpening(closure, openings)) isEveryClosureFinal = false;
-    else if (closure.part === null) return { kind: 'closed', reason: 'order' };
+    else if (closure.part === null) return { kind: 'closed', reason: 'emergencyOrder' };
   }
   if (statusWithoutClosures === null) return null;
   return statusWithoutClosures.kind === 'open' && isEveryClosureFinal
@@ -159,5 +159,5 @@ export function getSeasonStatus(query: StatusQuery, now: Moment): SeasonStatus {
   if (seasonEnd !== null && seasonEnd < now.date) return { kind: 'closed', reason: 'seasonEnded' };
   // A season that is still to come, yet never opens, is in doubt or has been cancelled.
   const isInDoubt = changes.some((moment) => getStatusInForce(query, moment)?.kind === 'seeOrder');
-  return isInDoubt ? { kind: 'seeOrder' } : { kind: 'closed', reason: 'order' };
+  return isInDoubt ? { kind: 'seeOrder' } : { kind: 'closed', reason: 'emergencyOrder' };
 }

@@ -155,7 +155,7 @@ describe('on a phone', () => {
     test('cancels that season', async () => {
       await importOrders(closure);
       expect(await readHunts('25C', '2027-08-05')).toMatchObject([
-        { status: { kind: 'closed', reason: 'order' } },
+        { status: { kind: 'closed', reason: 'emergencyOrder' } },
       ]);
     });
 
@@ -328,4 +328,12 @@ test.each([
   const { stderr } = await importOrders({ ...QUOTA_CLOSURE, number: 'first' }, overrides);
   expect(stderr).toMatch(expectedMessage);
   expect(await fetchOrders()).toEqual([]);
+});
+
+test('a file of 501 new orders is refused', async () => {
+  const items = Array.from({ length: 501 }, (_, index) => ({
+    ...QUOTA_CLOSURE,
+    number: `${index}`,
+  }));
+  expect((await importOrders(...items)).stderr).toContain('at most 500 orders');
 });

@@ -37,6 +37,8 @@ import { emergencyOrders, type EmergencyOrderRow } from './tables';
 
 // Every phone fetches the unexpired orders whenever one of them changes.
 const MAX_TEXT_LENGTH = 20_000;
+// The report compares each order with every other, so its cost is quadratic.
+const MAX_CHANGED_COUNT = 500;
 
 function parseEmergencyOrderArea(text: string): string | null {
   if (normalizeKey(text) === STATEWIDE_AREA) return STATEWIDE_AREA;
@@ -171,6 +173,11 @@ export const emergencyOrdersImporter: Importer = {
       }
       locationsByNumber.set(row.number, item.location);
       if (!countChange(summary, storedByNumber.get(row.number), row)) continue;
+      if (changedRows.length === MAX_CHANGED_COUNT) {
+        throw new OperatorError(
+          `${item.location}: one import can add or change at most ${MAX_CHANGED_COUNT} orders.`,
+        );
+      }
       assertEmergencyOrderTakesEffect(row, item.location, { rules, storedNumbers, now });
       changedRows.push(row);
     }

@@ -86,7 +86,7 @@ function assessRules(packages: PackagesData): Finding {
     : { level: 'ready', detail: 'The whole state' };
 }
 
-function assessOrders({ versions, failures }: PackagesData, now: Date): Finding {
+function assessEmergencyOrders({ versions, failures }: PackagesData, now: Date): Finding {
   if (!versions || failures.save) return NOT_SAVED;
   const detail = `Checked ${formatAge(versions.serverTime, now)}`;
   return isRecentlyConfirmed(versions, now) ? { level: 'ready', detail } : reportOutdated(detail);
@@ -126,7 +126,7 @@ export function selectReadiness(sources: ReadinessSources, now: Date): Readiness
   return [
     ...assessWallet(sources),
     { title: 'Rules', errorMessage, ...assessRules(packages) },
-    { title: 'Emergency orders', errorMessage, ...assessOrders(packages, now) },
+    { title: 'Emergency orders', errorMessage, ...assessEmergencyOrders(packages, now) },
     ...assessDownloads(packages),
     { title: 'Species guide', errorMessage: species.failure?.message, ...assessGuide(species) },
   ];
