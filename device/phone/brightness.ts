@@ -5,6 +5,8 @@ import {
 } from 'expo-brightness';
 import { Platform } from 'react-native';
 
+import { createTaskQueue } from '@/services/concurrency';
+
 import type { ScreenBrightness } from '../device';
 
 const MAX_BRIGHTNESS = 1;
@@ -18,13 +20,8 @@ const androidBrightness: ScreenBrightness = {
 // iOS sets the brightness of the whole screen and never restores it, so the old value is kept.
 function createIosBrightness(): ScreenBrightness {
   let originalBrightness: number | null = null;
-  let lastOperation = Promise.resolve();
-
   // Overlapping calls would read the maximum as the original value, so they run in order.
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueueOperation = createTaskQueue();
 
   return {
     maximizeBrightness: () =>
