@@ -141,7 +141,10 @@ export function layOutLabels(
   function chooseAreaLabel({ id, kind, text }: AreaName, anchors: Coordinate[]): MapLabel | null {
     let clearLabel: MapLabel | null = null;
     let coveringLabel: MapLabel | null = null;
-    for (const coordinate of anchors) {
+    // Runs for every anchor of every area, on an interpreter, so it avoids an iterator.
+    for (let index = 0; index < anchors.length; index++) {
+      const coordinate = anchors[index];
+      if (!coordinate) break;
       const label = { id, kind, text, coordinate };
       const box = computeScreenBox(label);
       if (!isFree(box, LABEL_METRICS[kind].gap)) continue;

@@ -29,7 +29,7 @@ const BANDS_PER_DEGREE = 4;
 const PLACE_PRECEDENCE: PlaceLabelKind[][] = [['community'], ['peak', 'water'], ['landform']];
 const COMMUNITY_ZOOM = 6;
 /** From this zoom, every place may be named. */
-const FEATURE_ZOOM = 8.5;
+const FEATURE_ZOOM = 9;
 /** A position is described from places within this distance. */
 export const PLACE_RANGE_METERS = 15 * METERS_PER_MILE;
 

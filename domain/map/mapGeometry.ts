@@ -9,12 +9,12 @@ import type { DrawingWindow } from './drawingWindow';
 import { createCellGrid, simplifyPolygon, type CellGrid } from './simplifyPolygon';
 
 /** Below this zoom, an outline's error is smaller than the position's dot. */
-export const EXACT_BOUNDARY_ZOOM = 9.5;
+export const EXACT_BOUNDARY_ZOOM = 10;
 /** Below this zoom, a view of exact boundaries spans so many vertices that it needs wider cells. */
-const FINE_CELL_ZOOM = 10;
+const FINE_CELL_ZOOM = 10.5;
 const FULL_DETAIL_ZOOM = 11;
-/** Below this zoom, a leaf's coarse geometry is within one cell of its outline. */
-const OUTLINE_ZOOM = 7.25;
+/** Below these zooms, a coarse geometry is within about one cell, and lacks only undrawn islets. */
+const FULL_GEOMETRY_ZOOMS = { leaf: 7.25, specialArea: 9.5 };
 /** Below these zooms, special areas would bury the units. */
 const SPECIAL_AREA_ZOOMS = { closed: 6.5, restricted: 6.5, info: 7.75 };
 /** Below this zoom, lines are thin and downloads are tinted. From it, people read the ground. */
@@ -81,7 +81,7 @@ function traceUnits(
   const exactAreas = isClose ? sources.exactAreas : [];
   const exactIds = new Set(exactAreas.map(({ id }) => id));
   const remainingOutlines = outlines.areas.filter(({ id }) => !exactIds.has(id));
-  const detail = window.zoom < OUTLINE_ZOOM ? 'coarse' : 'full';
+  const detail = window.zoom < FULL_GEOMETRY_ZOOMS.leaf ? 'coarse' : 'full';
   const shapes = buildAreaShapes([...exactAreas, ...remainingOutlines], detail, window, grid);
   const isErrorVisible = isClose && outlines.outlineErrorMeters > 0;
   const sharpShapes = filterShapes(shapes, ({ id }) => !isErrorVisible || exactIds.has(id));
@@ -114,7 +114,7 @@ function traceSpecialAreas(
   const shownAreas = specialAreas.filter(
     ({ id, effect }) => window.zoom >= SPECIAL_AREA_ZOOMS[effect] || selectedIds.includes(id),
   );
-  const detail = window.zoom < EXACT_BOUNDARY_ZOOM ? 'coarse' : 'full';
+  const detail = window.zoom < FULL_GEOMETRY_ZOOMS.specialArea ? 'coarse' : 'full';
   const shapes = buildAreaShapes(shownAreas, detail, window, grid);
   const traceBorders = createBorderTracer(window, grid);
   // A shared border takes the more restrictive effect.

@@ -97,7 +97,7 @@ export function simplifyOutlines(leaves: Outlines['areas']): Outlines {
   };
 }
 
-/** Adds each area's `coarseGeometry`, which the map draws while it draws the leaves' outlines. */
+/** Adds each area's `coarseGeometry`, which the map draws when zoomed out. */
 export function coarsenSpecialAreas(specialAreas: SpecialArea[]): SpecialArea[] {
   return addCoarseGeometries(specialAreas, OUTLINE_ERROR_METERS);
 }
