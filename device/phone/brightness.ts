@@ -3,9 +3,8 @@ import {
   restoreSystemBrightnessAsync,
   setBrightnessAsync,
 } from 'expo-brightness';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
-
-import { createTaskQueue } from '@/services/concurrency';
 
 import type { ScreenBrightness } from '../device';
 
@@ -21,7 +20,7 @@ const androidBrightness: ScreenBrightness = {
 function createIosBrightness(): ScreenBrightness {
   let originalBrightness: number | null = null;
   // Overlapping calls would read the maximum as the original value, so they run in order.
-  const enqueueOperation = createTaskQueue();
+  const enqueueOperation = pLimit(1);
 
   return {
     maximizeBrightness: () =>

@@ -82,9 +82,11 @@ export function listLabelAnchors(
   const halfWidth = (labelWidth / 2) * lonPerPoint;
 
   const scan = scanPolygons(polygons.slice(0, MAX_POLYGON_COUNT), viewBox, latPerRow);
+  const spans = listSpans(scan);
+  if (spans.length === 0) return [];
   const clearAnchors: Coordinate[] = [];
   const otherAnchors: Coordinate[] = [];
-  listCentralAnchors(listSpans(scan), 2 * halfWidth, lonPerPoint).forEach(({ span, lon }) => {
+  listCentralAnchors(spans, 2 * halfWidth, lonPerPoint).forEach(({ span, lon }) => {
     const west = lon - halfWidth;
     const east = lon + halfWidth;
     const isClear =

@@ -28,6 +28,8 @@ const MAX_LABEL_COUNT = 60;
 const LANDMARK_TOWN_COUNT = 7;
 /** Close up, an area's label moves aside for this many of the most important places, if it can. */
 const AVOIDED_PLACE_COUNT = 6;
+/** Zoomed out, a view has dozens of areas, so each tries only its best anchors. */
+const MAX_DISTANT_ANCHOR_COUNT = 8;
 /** A unit whose label is this near the viewport's edge is barely in view, and yields to text. */
 const EDGE_POINTS = 8;
 const MARKED_PLACE_METERS = 10;
@@ -105,6 +107,7 @@ export function layOutLabels(
   const labelsById = new Map<string, MapLabel>();
   const occupiedBoxes: ScreenBox[] = [];
   const isClose = camera.zoom >= EXACT_BOUNDARY_ZOOM;
+  const maxAnchorCount = isClose ? Infinity : MAX_DISTANT_ANCHOR_COUNT;
   const avoidedBoxes = candidatePlaces
     .slice(0, isClose ? AVOIDED_PLACE_COUNT : 0)
     .map((place) => computeScreenBox(createPlaceLabel(place)));
@@ -158,7 +161,8 @@ export function layOutLabels(
   function addAreaLabel(name: AreaName, polygons: Polygon[]): void {
     if (labelsById.size === MAX_LABEL_COUNT) return;
     const { width } = measureLabel(name);
-    const label = chooseAreaLabel(name, listLabelAnchors(polygons, width, viewBox, viewport));
+    const anchors = listLabelAnchors(polygons, width, viewBox, viewport);
+    const label = chooseAreaLabel(name, anchors.slice(0, maxAnchorCount));
     if (!label || addLabel(label)) return;
     const sideAnchors = listAnchorsBeside(label.coordinate, polygons, width, viewBox, viewport);
     const sideLabel = chooseAreaLabel(name, sideAnchors);

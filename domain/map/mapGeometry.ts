@@ -198,10 +198,10 @@ export function prepareMapGeometry(sources: MapSources, window: DrawingWindow): 
   return {
     lines,
     fills: fitFills(fills, window, cellPoints, maxFillVertexCount),
-    areaShapes: [...areaShapes].sort(
-      (left, right) =>
-        Number(selectedIds.includes(right.area.id)) - Number(selectedIds.includes(left.area.id)),
-    ),
+    areaShapes: [
+      ...filterShapes(areaShapes, ({ id }) => selectedIds.includes(id)),
+      ...filterShapes(areaShapes, ({ id }) => !selectedIds.includes(id)),
+    ],
     specialAreaShapes,
   };
 }
