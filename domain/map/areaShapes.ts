@@ -64,7 +64,7 @@ function listVisiblePolygons(
   const sizedPolygons = getSizedPolygons(geometry);
   for (let index = 0; index < sizedPolygons.length; index++) {
     const polygon = sizedPolygons[index];
-    if (!polygon || polygon.size < minSize) break;
+    if (!polygon || polygon.size < minSize || polygons.length > MAX_ISLAND_COUNT) break;
     if (isInWindow(polygon.box, window)) polygons.push(polygon);
   }
   return polygons;

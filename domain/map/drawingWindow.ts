@@ -9,7 +9,7 @@ import {
 } from './camera';
 
 /** The window reaches one to two steps past the viewport, so that a short pan shows no edge. */
-const WINDOW_STEP_POINTS = 48;
+const WINDOW_STEP_POINTS = 32;
 const ZOOM_STEP = 0.25;
 
 /** In points at `zoom`. Cameras that differ only slightly have equal extents. */

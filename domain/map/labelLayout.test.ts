@@ -337,3 +337,9 @@ test('the name of the town at the position moves off a tile’s name', () => {
   const sources = { areas: [], places: [createPlace('Spenard')], position: ANCHORAGE, textBoxes };
   expect(listLabels(camera, sources)).toMatchObject([{ text: 'Spenard', nameOffset: -12 }]);
 });
+
+test('a lone lake is named although hundreds of creeks crowd another part of the view', () => {
+  const creeks = Array.from({ length: 300 }, (_, index) => createPlace(`Creek ${index}`, 'stream'));
+  const lake = { ...createPlace('Otter Lake', 'lake'), lat: 61.3 };
+  expect(listPlaceNames(10, [...creeks, lake])).toEqual(['Creek 0', 'Otter Lake']);
+});

@@ -27,6 +27,9 @@ const LABEL_KINDS = new Map<string, PlaceLabelKind>([
 const MAX_LANDMARK_COUNT = 500;
 const BANDS_PER_DEGREE = 4;
 const PLACE_PRECEDENCE: PlaceLabelKind[][] = [['community'], ['peak', 'water'], ['landform']];
+/** On a phone, a cell is about 55 by 40 points: less than a name and its margin. */
+const THINNING_COLUMN_COUNT = 7;
+const THINNING_ROW_COUNT = 16;
 const COMMUNITY_ZOOM = 6;
 /** From this zoom, every place may be named. */
 const FEATURE_ZOOM = 9;
@@ -114,6 +117,22 @@ function listPlacesInBox({ placesByBand }: LabelledPlaces, box: BoundingBox): La
   ).flat();
 }
 
+/** Keeps the first place in each cell of a grid over `viewBox`, since their names would collide. */
+function thinPlaces(places: LabelledPlace[], viewBox: BoundingBox): LabelledPlace[] {
+  if (places.length <= (THINNING_COLUMN_COUNT * THINNING_ROW_COUNT) / 2) return places;
+  const { west, south, east, north } = viewBox;
+  const columnsPerDegree = THINNING_COLUMN_COUNT / (east - west);
+  const rowsPerDegree = THINNING_ROW_COUNT / (north - south);
+  const isCellTaken: boolean[] = [];
+  return places.filter(({ lat, lon }) => {
+    const column = ((unwrapLongitude(lon) - west) * columnsPerDegree) | 0;
+    const cellIndex = column + THINNING_COLUMN_COUNT * (((lat - south) * rowsPerDegree) | 0);
+    const isFirst = !isCellTaken[cellIndex];
+    isCellTaken[cellIndex] = true;
+    return isFirst;
+  });
+}
+
 /** The places that `zoom` may name in `viewBox`, most important first. A main one can be listed twice. */
 export function listCandidatePlaces(
   places: LabelledPlaces,
@@ -126,9 +145,10 @@ export function listCandidatePlaces(
     zoom < FEATURE_ZOOM
       ? filterPlacesInBox(places.overviewPlaces, viewBox)
       : listPlacesInBox(places, viewBox);
-  return mainPlaces.concat(
-    ...PLACE_PRECEDENCE.map((kinds) => visiblePlaces.filter(({ kind }) => kinds.includes(kind))),
+  const rankedPlaces = PLACE_PRECEDENCE.flatMap((kinds) =>
+    visiblePlaces.filter(({ kind }) => kinds.includes(kind)),
   );
+  return mainPlaces.concat(thinPlaces(rankedPlaces, viewBox));
 }
 
 export interface NearbyPlace {

@@ -14,7 +14,7 @@ export const EXACT_BOUNDARY_ZOOM = 10;
 const FINE_CELL_ZOOM = 10.5;
 const FULL_DETAIL_ZOOM = 11;
 /** Below these zooms, a coarse geometry is within about one cell, and lacks only undrawn islets. */
-const FULL_GEOMETRY_ZOOMS = { leaf: 7.25, specialArea: 9.5 };
+const FULL_GEOMETRY_ZOOMS = { leaf: 7.5, specialArea: 9.5 };
 /** Below these zooms, special areas would bury the units. */
 const SPECIAL_AREA_ZOOMS = { closed: 6.5, restricted: 6.5, info: 7.75 };
 /** Below this zoom, lines are thin and downloads are tinted. From it, people read the ground. */
@@ -55,6 +55,7 @@ export function listExactAreaIds(outlines: BoundarySet, window: DrawingWindow): 
 /** The cell size of the simplification. A drawn line is within one cell of its boundary. */
 function getCellPoints(zoom: number): number {
   if (zoom <= GROUND_ZOOM) return 5.5;
+  if (zoom <= SPECIAL_AREA_ZOOMS.info) return 5;
   if (zoom < EXACT_BOUNDARY_ZOOM) return 4;
   if (zoom < FINE_CELL_ZOOM) return 3;
   return zoom < FULL_DETAIL_ZOOM ? 2 : 1;

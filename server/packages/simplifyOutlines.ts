@@ -10,8 +10,8 @@ import type { MultiPolygon as TopologyPolygons } from 'topojson-specification';
 import { MIN_RING_LENGTH } from '../regulations/parseGeometry';
 
 const OUTLINE_ERROR_METERS = 500;
-/** Under one cell of the map's simplification, at the zooms that draw a leaf's coarse geometry. */
-const COARSE_OUTLINE_ERROR_METERS = 1500;
+/** About one cell of the map's simplification, at the zooms that draw a leaf's coarse geometry. */
+const COARSE_OUTLINE_ERROR_METERS = 2500;
 /** The length of a degree at the poles, where it is longest. */
 const MAX_METERS_PER_DEGREE = 111_700;
 const MIN_TOLERANCE_METERS = 1;
