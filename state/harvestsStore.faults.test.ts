@@ -108,7 +108,7 @@ async function runSteps(backend: TestBackend, steps: Step[]) {
   backend.faults.setFault({ kind: 'none' });
   const restartedApps = await Promise.all(apps.map((app) => app.restartApp()));
   // The second round brings each phone what the other sent in the first.
-  for (const app of [...restartedApps, ...restartedApps]) await app.session.syncWithServer();
+  for (const app of [...restartedApps, ...restartedApps]) await app.syncFully();
   for (const app of restartedApps) await app.harvests.loadHistory();
   return { apps: restartedApps, queuedReports, queuedValidations };
 }

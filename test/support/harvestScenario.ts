@@ -6,6 +6,7 @@ import type { HarvestFields } from '@ptarmigan/domain/harvests/harvest';
 import type { Customer } from '@ptarmigan/server/customers/tables';
 import { onTestFinished } from 'vitest';
 
+import { yieldToEventLoop } from '@/services/concurrency';
 import { selectHarvest } from '@/state/harvestSelectors';
 
 import { createAccount, createCarriedCustomer, createCredential } from './factories';
@@ -95,6 +96,7 @@ export class HarvestApp {
   async submitAndSync(fields: HarvestFields, id: string = randomUUID()) {
     await this.harvests.submitHarvest(id, fields);
     await this.harvests.syncWithServer();
+    await this.waitUntilIdle();
     return id;
   }
 
@@ -102,10 +104,10 @@ export class HarvestApp {
     return this.harvests.validateCredential(credential.id, getAlaskaDate(new Date()));
   }
 
-  /** The first round can find a record that the server lacks, and the second has then sent it. */
+  /** Syncs once, and waits for what that starts, such as resending a record that the server lacks. */
   async syncFully() {
     await this.session.syncWithServer();
-    await this.session.syncWithServer();
+    await this.waitUntilIdle();
   }
 
   /** Removes every harvest and validation from AsyncStorage, which leaves their mirrors. */
@@ -121,6 +123,13 @@ export class HarvestApp {
     this.phone.files.contents.forEach((file, path) => phone.files.contents.set(path, file));
     await this.stopApp();
     return new HarvestApp(phone, await phone.launchApp());
+  }
+
+  // Memory storage resolves in microtasks, so a run's successor has started by the next check.
+  private async waitUntilIdle() {
+    do {
+      await yieldToEventLoop();
+    } while (this.wallet.isSyncing || this.harvests.isSending || this.harvests.isUpdatingHistory);
   }
 
   // Cancels this launch's requests and retry timers. What it erases is no longer in use.
