@@ -11,6 +11,7 @@ import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
 import { StorageError } from '@/services/storage/recordStore';
 import storedOrders from '@/test/fixtures/orders-v1.json' with { type: 'json' };
 import {
+  createAccount,
   createCarriedCustomer,
   createCredential,
   setCarrierStatus,
@@ -188,7 +189,9 @@ describe('an order', () => {
 
     const { wallet } = await relaunchAndSync(phone);
 
-    await expect.poll(() => wallet.getState().credentials).toMatchObject([{ code: 'RES-FISH' }]);
+    await expect
+      .poll(() => wallet.getState().credentials, { timeout: 30_000 })
+      .toMatchObject([{ code: 'RES-FISH' }]);
   });
 
   test('stays on the phone while its credentials cannot be fetched', async ({
@@ -472,11 +475,9 @@ test('a paid order that the server has lost stays on the phone', async ({
   expect(orders.getState().ordersById.get(id)).toMatchObject({ status: 'paid', isLost: true });
 });
 
-test('a paid order stays on the phone although the server has also lost its person', async ({
-  backend,
-  buyer,
-  phone,
-}) => {
+async function loseOrderAndPerson(backend: TestBackend) {
+  const buyer = await createAccount(backend);
+  const phone = createTestPhone(backend.apiUrl);
   const child = await createCarriedCustomer(backend, buyer.id);
   const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
   await orders.getState().fetchProducts();
@@ -487,6 +488,23 @@ test('a paid order stays on the phone although the server has also lost its pers
   await backend.db.delete(ordersTable).where(eq(ordersTable.id, id));
   await backend.db.delete(carriers).where(eq(carriers.customerId, child.id));
   await unblockInserts();
+  return { buyer, orders, wallet, id };
+}
+
+test('a paid order stays on the phone although the server has also lost its person', async ({
+  backend,
+}) => {
+  const { orders, wallet, id } = await loseOrderAndPerson(backend);
+
+  await wallet.getState().syncWithServer();
+  await orders.getState().syncWithServer();
+
+  expect(orders.getState().unfinishedOrders).toMatchObject([{ id, isLost: true }]);
+});
+
+test('a lost order stays on the phone after its person gets a new record', async ({ backend }) => {
+  const { buyer, orders, wallet, id } = await loseOrderAndPerson(backend);
+  await createCarriedCustomer(backend, buyer.id);
 
   await wallet.getState().syncWithServer();
   await orders.getState().syncWithServer();

@@ -139,13 +139,12 @@ export function createOrdersStore(
       filterOrdersInMemory(isKept);
     }
 
-    wallet.subscribe(({ people, formerPeople }, previous) => {
+    wallet.subscribe(({ formerPeople }, previous) => {
       // The order of a person lost in a database restore may be the only record of a payment.
-      const keptPeople = [...people, ...formerPeople.filter(({ isRemoved }) => !isRemoved)];
-      for (const { customerId } of previous.people) {
-        const isKept = keptPeople.some((person) => person.customerId === customerId);
+      for (const { customerId } of formerPeople.filter(({ isRemoved }) => isRemoved)) {
+        const wasCarried = previous.people.some((person) => person.customerId === customerId);
         // If the write fails, screens still leave the person out, and signing out erases them.
-        if (!isKept) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
+        if (wasCarried) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
       }
     });
 

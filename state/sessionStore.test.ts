@@ -1,3 +1,5 @@
+import { accounts } from '@ptarmigan/server/accounts/tables';
+import { eq } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
 
 import { createAccount, createCredential } from '@/test/support/factories';
@@ -82,6 +84,21 @@ test('signing in to another account erases the last', async ({ backend }) => {
   const { account, session, readStorage } = await signInWithCredential(backend);
   await session.getState().signIn(await createAccount(backend));
   expect(readStorage()).not.toContain(account.id);
+});
+
+test('a new account with the same address does not erase the wallet', async ({ backend }) => {
+  const { account, credential, session, readStorage } = await signInWithCredential(backend);
+  const { id, email } = account;
+  await backend.db
+    .update(accounts)
+    .set({ email: `lost.${email}` })
+    .where(eq(accounts.id, id));
+  const newAccount = await createAccount(backend);
+  await backend.db.update(accounts).set({ email }).where(eq(accounts.id, newAccount.id));
+
+  await expect(session.getState().signIn({ ...newAccount, email })).rejects.toThrow('sign out');
+
+  expect(readStorage()).toContain(credential.number);
 });
 
 test("a stranger's wrong passwords do not keep this phone out", async ({ backend }) => {

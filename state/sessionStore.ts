@@ -46,6 +46,9 @@ export function selectIsUnlinked({ user }: SessionState): boolean {
   return user?.customerId === null;
 }
 
+const REPLACED_ACCOUNT_MESSAGE =
+  'The agency has lost your old account, and this address now has a new one. Write down the licences and harvests on this phone. Then sign out under More, and sign in again.';
+
 const CUSTOMER_FIELDS = ['customerId', 'customerNumber', 'name', 'dob', 'residency'] as const;
 
 /** The wallet lists the account's own record too, so it tells when the user must be fetched. */
@@ -88,6 +91,11 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       });
       await writePhoneKey(records, phoneKey);
       const isSameAccount = get().account?.id === session.user.id;
+      // A restore lost the account, so this phone may hold the only copy of its records.
+      if (!isSameAccount && get().user?.authSubject === session.user.authSubject) {
+        await revokeToken(session.token);
+        throw new FailureError('refused', { message: REPLACED_ACCOUNT_MESSAGE });
+      }
       if (!isSameAccount) await get().signOut();
       await writeSession(records, session.user.id, session);
       if (isSameAccount) set(session);

@@ -5,7 +5,12 @@ import { OrderScreen } from '@/components/store/OrderScreen';
 
 export default function OrderRoute(): ReactNode {
   return (
-    <AccountGate screen="stack" title="Your order" signInMessage="Sign in to see this order.">
+    <AccountGate
+      screen="stack"
+      title="Your order"
+      signInMessage="Sign in to see this order."
+      allowsUnlinked
+    >
       <OrderScreen />
     </AccountGate>
   );

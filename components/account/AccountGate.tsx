@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { OpenOrderBanner } from '@/components/store/OpenOrderBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -62,6 +63,7 @@ function LinkGate(props: AccountGateProps): ReactNode {
   return (
     <PromptScreen {...props}>
       <FormerPeopleNotices />
+      <OpenOrderBanner />
       <LinkCustomer role="holder" />
     </PromptScreen>
   );

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/ui/Banner';
+import { Banner, ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useSession';
+import { selectNeedsSignIn } from '@/state/sessionStore';
 
 import { LostPurchasesWarning } from './LostPurchasesWarning';
 import { UnsentHarvestsWarning } from './UnsentHarvestsWarning';
@@ -12,6 +13,7 @@ import { UnsentHarvestsWarning } from './UnsentHarvestsWarning';
 export function SignOutButton(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useAsyncAction(useSession((session) => session.signOut));
+  const needsSignIn = useSession(selectNeedsSignIn);
 
   return (
     <>
@@ -27,6 +29,13 @@ export function SignOutButton(): ReactNode {
         message="Every licence on your account will be removed from this phone. To get them back you will need a connection, your email and your password."
         onDismiss={() => setIsConfirming(false)}
       >
+        {needsSignIn && (
+          <Banner
+            kind="warning"
+            title="Sign in again first"
+            message="This phone may hold the only copy of your reports. If your password fails, reset it or create the account again."
+          />
+        )}
         <UnsentHarvestsWarning consequence="Unsent harvests wait on this phone until you sign in again." />
         <LostPurchasesWarning />
         <ErrorBanner message={signOut.errorMessage} />

@@ -8,6 +8,7 @@ import { test } from '@/test/support/sharedBackendTest';
 import type { TestBackend } from '@/test/support/testBackend';
 
 import * as referenceNumber from '../referenceNumber';
+import { deriveAccountId } from './passwords';
 import { emailCodes } from './tables';
 import { findAccount } from './users';
 
@@ -45,6 +46,11 @@ test('a mailed code creates an unlinked account with an Argon2id password', asyn
 
   expect(response.json().user).toMatchObject({ authSubject: email, customerId: null });
   expect((await findAccount(backend.db, email))?.passwordHash).toMatch(/^\$argon2id\$/);
+});
+
+test('an account’s id cannot be derived without the signing secret', () => {
+  const email = generateEmail();
+  expect(deriveAccountId('one secret', email)).not.toBe(deriveAccountId('another secret', email));
 });
 
 test('a code works in lower case and with spaces for its dashes', async ({ backend }) => {

@@ -6,14 +6,14 @@ import {
 import type { SessionResponse } from '@ptarmigan/domain/accounts/user';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
-import { v5 as deriveUuid } from 'uuid';
+import { v5 as deriveUuid, NIL } from 'uuid';
 
 import type { Transaction } from '../database/connection';
 import { acquireLock } from '../database/locks';
 import type { ServerDependencies } from '../dependencies';
 import { consumeCode, createCodeError, findCode, sendCode, type EmailCode } from './emailCodes';
 import { composePasswordCodeMail, WRONG_FLOW_MAILS } from './messages';
-import { hashSecret } from './secrets';
+import { computeMac, hashSecret } from './secrets';
 import { startSession, verifyPassword } from './signIn';
 import { accounts, emailCodes, sessions, type Account } from './tables';
 import { findAccount } from './users';
@@ -40,9 +40,12 @@ export async function sendPasswordCode(
   );
 }
 
-/** A phone keeps its records under this id, so an account lost in a restore must get it again. */
-function deriveAccountId(email: string): string {
-  return deriveUuid(`mailto:${email}`, deriveUuid.URL);
+/**
+ * A phone keeps its records under this id, so an account lost in a restore must get it again. Other
+ * carriers see the id, and `signingSecret` keeps them from testing addresses against it.
+ */
+export function deriveAccountId(signingSecret: string, email: string): string {
+  return deriveUuid(computeMac(signingSecret, 'account-id', email), NIL);
 }
 
 /**
@@ -51,6 +54,7 @@ function deriveAccountId(email: string): string {
  */
 async function savePassword(
   transaction: Transaction,
+  signingSecret: string,
   code: EmailCode,
   passwordHash: string,
 ): Promise<Account | undefined> {
@@ -62,7 +66,7 @@ async function savePassword(
     purpose === 'register'
       ? transaction
           .insert(accounts)
-          .values({ id: deriveAccountId(email), email, passwordHash })
+          .values({ id: deriveAccountId(signingSecret, email), email, passwordHash })
           .onConflictDoNothing()
       : transaction.update(accounts).set({ passwordHash }).where(eq(accounts.email, email));
   const [account] = await query.returning();
@@ -87,13 +91,13 @@ export async function confirmPasswordCode(
   purpose: EmailCodePurpose,
   { email, code, password }: ConfirmEmailCodeRequest,
 ): Promise<SessionResponse> {
-  const { db } = dependencies;
+  const { db, signingSecret } = dependencies;
   const storedCode = await findCode(dependencies, purpose, code);
   if (storedCode?.email !== email) throw createCodeError();
 
   const passwordHash = await hashSecret(password);
   const savedAccount = await db.transaction((transaction) =>
-    savePassword(transaction, storedCode, passwordHash),
+    savePassword(transaction, signingSecret, storedCode, passwordHash),
   );
   // A used code sets nothing. With the password that it set, it is a retry after a lost reply.
   const account =

@@ -1,3 +1,5 @@
+import { sessions } from '@ptarmigan/server/accounts/tables';
+
 import { readMailedCode } from '@/test/support/accountActions';
 import { createAccount, createCredential } from '@/test/support/factories';
 
@@ -115,4 +117,16 @@ test('signing out asks first, then leaves no credential on the phone', async ({
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
   expect(await readStorage()).not.toContain('PT1:');
+});
+
+test('signing out of an ended session advises signing in first', async ({ page, backend }) => {
+  await signIn(page, await createAccount(backend));
+  await backend.db.delete(sessions);
+  await page.goto('/');
+  await expect(getText(page, 'Sign in again')).toBeVisible();
+
+  await openTab(page, 'More');
+  await getButton(page, 'Sign out').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Sign in again first');
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { addDays, formatDate } from '@ptarmigan/domain/dates/calendarDate';
-import { sessions } from '@ptarmigan/server/accounts/tables';
+import { accounts, sessions } from '@ptarmigan/server/accounts/tables';
 import { orders } from '@ptarmigan/server/orders/tables';
 
 import { TEST_CARDS } from '@/dev/payments/fakeProcessor';
@@ -164,6 +164,9 @@ test('picking a licence again after paying and killing the app shows it', async 
   page,
   backend,
 }) => {
+  // From November, the store offers next year's licence instead.
+  backend.clock.setTime(`${new Date().getFullYear()}-07-12T20:00:00Z`);
+  await page.clock.install({ time: backend.clock.getTime() });
   backend.processor.sendsNotices = false;
   await addFishingLicenceToCart(page);
   await openPaymentPage(page);
@@ -193,9 +196,12 @@ test('a paid order that is not issued in 10 minutes reads as pending until it is
 
   await expect(getText(page, 'Purchase received – licence pending')).toBeVisible();
   await unblockInserts();
-  backend.clock.advanceTime(5 * 60_000);
-  await page.clock.fastForward('05:00');
-  await expect(getButton(page, SHOW_FISHING_LICENCE)).toBeVisible();
+  // A jump also times out the request that the previous one started, if it is still in flight.
+  await expect(async () => {
+    backend.clock.advanceTime(5 * 60_000);
+    await page.clock.fastForward('05:00');
+    await expect(getButton(page, SHOW_FISHING_LICENCE)).toBeVisible();
+  }).toPass();
 });
 
 test('a payment whose licence has not been issued can be shown offline', async ({
@@ -230,6 +236,20 @@ test('signing out warns of a paid order that the server has lost', async ({ page
   await openTab(page, 'More');
   await getButton(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText(/Missing at the agency.*Order \w{8}-/s);
+});
+
+test('a lost order opens although the server has also lost its buyer’s record', async ({
+  page,
+  backend,
+}) => {
+  await losePaidOrder(page, backend);
+  await backend.db.update(accounts).set({ customerId: null, linkedAt: null });
+  await page.goto('/');
+  await expect(page.getByLabel('Date of birth')).toBeVisible();
+
+  await getButton(page, 'View order').click();
+
+  await expect(getText(page, 'Order number')).toBeVisible();
 });
 
 test('a paid order that the server has lost is removed only after a confirmation', async ({
