@@ -227,6 +227,20 @@ test('a place too near the edge for its name is pointed to', () => {
   expect(labels).toMatchObject([{ kind: 'pointer', bearingDegrees: 270 }]);
 });
 
+test('an unnamed place in view does not suppress the pointer to a farther one', () => {
+  const sources = {
+    areas: [],
+    places: [
+      { ...createPlace('Government Hill', 'summit'), lat: 61.222 },
+      { ...createPlace('Otter Lake', 'lake'), lat: 61.25 },
+    ],
+    position: ANCHORAGE,
+    coveredBoxes: [{ left: 150, top: 200, right: 240, bottom: 270 }],
+  };
+  const labels = listLabels({ center: ANCHORAGE, zoom: 15 }, sources);
+  expect(labels).toMatchObject([{ id: 'pointer/Otter Lake' }]);
+});
+
 test('close up, a peak beside the position’s dot is named, and not also pointed to', () => {
   const sources = {
     areas: [],

@@ -56,7 +56,8 @@ function listPointerLabels(
 
 /**
  * Labels that give the range and direction from `position` to the first of `nearbyPlaces` in each
- * quadrant. Those with equal ids are alternatives. Empty if `position` is not in view.
+ * quadrant that lies beyond its label. Those with equal ids are alternatives. Empty if `position` is
+ * not in view.
  */
 export function listPlacePointers(
   nearbyPlaces: NearbyPlace[],
@@ -67,7 +68,11 @@ export function listPlacePointers(
   const { x, y } = projectToViewport(position, camera, viewport);
   if (!isInViewport({ left: x, top: y, right: x, bottom: y }, viewport)) return [];
   return QUADRANT_INDEXES.flatMap((quadrantIndex) => {
-    const nearest = nearbyPlaces.find((nearby) => getQuadrantIndex(nearby) === quadrantIndex);
-    return nearest ? listPointerLabels(nearest, position, camera, viewport) : [];
+    for (const nearby of nearbyPlaces) {
+      if (getQuadrantIndex(nearby) !== quadrantIndex) continue;
+      const labels = listPointerLabels(nearby, position, camera, viewport);
+      if (labels.length > 0) return labels;
+    }
+    return [];
   });
 }
