@@ -14,7 +14,7 @@ import { createAccount, createCarriedCustomer, createCredential } from '@/test/s
 import type { TestBackend } from '@/test/support/testBackend';
 
 import { expectAccessible } from './support/accessibility';
-import { coldStartOffline, getButton, getText, signIn } from './support/appActions';
+import { doubleTap, coldStartOffline, getButton, getText, signIn } from './support/appActions';
 import { expect, test } from './support/fixtures';
 
 const LONG_NAME = 'Wilhelmina Montgomery-Vandersteenhoven';
@@ -192,12 +192,13 @@ test('another credential is one tap away, and a double tap on Close stops at the
   page,
   backend,
 }) => {
+  await page.clock.install();
   await openDisplay(page, backend);
   await getButton(page, /^Switch to Moose ticket/).click();
   await expect(getButton(page, /^Switch to Resident hunting/)).toBeVisible();
 
   const { x, y } = (await getButton(page, 'Close').boundingBox())!;
-  await page.mouse.dblclick(x + 10, y + 22, { delay: 80 });
+  await doubleTap(page, x + 10, y + 22);
 
   await getButton(page, 'Store').click({ trial: true });
   await expect(page).toHaveURL('/');

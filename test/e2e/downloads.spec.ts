@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getTileAt, writeTileDirectory } from '@/test/support/regulationFixtures';
 
 import { expectAccessible } from './support/accessibility';
-import { coldStartOffline, getButton, getText, signIn } from './support/appActions';
+import { doubleTap, coldStartOffline, getButton, getText, signIn } from './support/appActions';
 import {
   checkEveryFile,
   deleteStoredDirectory,
@@ -88,11 +88,15 @@ test('a download keeps its progress through a cold start, and ends on reconnect'
 test('a double tap on the lower edge of Download neither cancels nor pauses it', async ({
   page,
 }) => {
+  await page.clock.install();
   await openDownloads(page);
-  const { width, height } = (await getButton(page, `Download ${REGION}`).boundingBox())!;
-  const doubleTap = { clickCount: 2, delay: 60, position: { x: width - 4, y: height - 2 } };
+  const button = getButton(page, `Download ${REGION}`);
+  await button.click({ trial: true });
+  const { x, y, width, height } = (await button.boundingBox())!;
 
-  const releaseRequests = await startStalledDownload(page, REGION, doubleTap);
+  const releaseRequests = await startStalledDownload(page, REGION, () =>
+    doubleTap(page, x + width - 4, y + height - 2),
+  );
   await releaseRequests();
 
   await expectPackageStatus(page, REGION, 'Downloaded');

@@ -50,7 +50,9 @@ function importClosure(backend: TestBackend, startsAt: string) {
   return backend.importText('emergency-orders', JSON.stringify([closure]));
 }
 
+/** Closes the app first, or it would synchronize as soon as its clock jumps. */
 async function advanceDays(page: Page, backend: TestBackend, dayCount: number) {
+  await page.goto('about:blank');
   backend.clock.advanceTime(dayCount * MILLISECONDS_PER_DAY);
   await page.clock.setSystemTime(backend.clock.getTime());
 }

@@ -89,7 +89,9 @@ test('a first launch offline loads the guide when the signal returns', async ({ 
 test('a first launch behind a Wi-Fi sign-in page can be retried', async ({ page, backend }) => {
   backend.faults.setFault({ kind: 'htmlPage' });
   // The launch's own synchronization must have failed too, or it could fetch the guide first.
+  const launchResponse = page.waitForResponse('**/packages/versions');
   await page.goto('/species', { waitUntil: 'networkidle' });
+  await launchResponse;
   await expect(getText(page, /^This Wi-Fi needs a sign-in/)).toBeVisible();
 
   backend.faults.setFault({ kind: 'none' });

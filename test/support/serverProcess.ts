@@ -67,8 +67,8 @@ export async function startServerProcess(
       PUBLIC_URL: url,
       SIGNING_SECRET: DEV_SIGNING_SECRET,
       AGENCY_NAME: 'Sample Wildlife Agency',
-      // No caller makes the server send mail.
-      SMTP_URL: `smtp://${HOST}:${port}`,
+      // Nothing listens on this reserved port, so a receipt fails at once.
+      SMTP_URL: `smtp://${HOST}:${await findFreePort()}`,
       MAIL_FROM: 'licences@example.test',
       PAYMENT_URL: toolsUrl + API_PREFIX,
       PAYMENT_SECRET,

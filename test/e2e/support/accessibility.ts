@@ -7,6 +7,8 @@ const TARGET_SELECTOR =
 
 /** Fails on a critical or serious axe-core violation, or a touch target under 44 points. */
 export async function expectAccessible(page: Page) {
+  // A modal gets its role only when it has faded in.
+  await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()

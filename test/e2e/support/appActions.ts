@@ -20,6 +20,13 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).and(notHidden).filter({ visible: true });
 }
 
+/** Stops the installed clock between the taps, so that a slow machine cannot separate them. */
+export async function doubleTap(page: Page, x: number, y: number) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.mouse.dblclick(x, y, { delay: 80 });
+  await page.clock.resume();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }

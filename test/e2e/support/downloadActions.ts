@@ -31,14 +31,18 @@ export async function checkEveryFile(page: Page) {
 }
 
 /** Starts a download and stalls its requests after the fourth. Resolves to a function that ends that. */
-export async function startStalledDownload(page: Page, name: string, clickOptions = {}) {
+export async function startStalledDownload(
+  page: Page,
+  name: string,
+  pressDownload = () => getButton(page, `Download ${name}`).click(),
+) {
   const stalledRoutes: Route[] = [];
   let remainingCount = 4;
   await page.route('**/packages/bundles/*', async (route) => {
     if (remainingCount-- > 0) await route.continue();
     else stalledRoutes.push(route);
   });
-  await getButton(page, `Download ${name}`).click(clickOptions);
+  await pressDownload();
   await expect.poll(() => stalledRoutes.length).toBe(3);
   return async () => {
     remainingCount = Infinity;
