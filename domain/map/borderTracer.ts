@@ -76,9 +76,12 @@ function appendRingBorders(
   else if (vertexCount - lineStartIndex > 1) lines.push(ring.slice(lineStartIndex));
 }
 
-/** `grid` must be the one that the shapes were simplified with. */
+/** Allocating 128 KB for each tracer would bring on a garbage collection every few views. */
+const sharedSlots = new Float64Array(SLOT_COUNT);
+
+/** `grid` must be the one that the shapes were simplified with. Invalidates every earlier tracer. */
 export function createBorderTracer(window: DrawingWindow, grid: CellGrid): BorderTracer {
-  const tracedSegments = { slots: new Float64Array(SLOT_COUNT), collidedKeys: new Set<number>() };
+  const tracedSegments = { slots: sharedSlots.fill(0), collidedKeys: new Set<number>() };
   return (shapes) => {
     const lines: Line[] = [];
     const traceRing = (ring: Ring): void =>

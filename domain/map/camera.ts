@@ -1,7 +1,7 @@
 import { computeBoundingBox, type BoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Position } from '../geo/geometry';
 import { METERS_PER_DEGREE_LATITUDE, wrapLongitude } from '../geo/planarRuler';
-import { projectCoordinate, unprojectPoint } from './tileGrid';
+import { projectLatitude, projectLongitude, unprojectPoint } from './tileGrid';
 
 /** A tile covers this many screen points at its own zoom, whatever its size in pixels. */
 export const TILE_POINTS = 256;
@@ -44,8 +44,10 @@ export function unwrapLongitude(lon: number): number {
 
 /** Projects to points at `zoom`, continuously across the antimeridian. */
 export function projectToPoints({ lat, lon }: Coordinate, zoom: number): ScreenPoint {
-  const { x, y } = projectCoordinate({ lat, lon: unwrapLongitude(lon) }, zoom);
-  return { x: x * TILE_POINTS, y: y * TILE_POINTS };
+  return {
+    x: projectLongitude(unwrapLongitude(lon), zoom) * TILE_POINTS,
+    y: projectLatitude(lat, zoom) * TILE_POINTS,
+  };
 }
 
 export function unprojectFromPoints({ x, y }: ScreenPoint, zoom: number): Coordinate {

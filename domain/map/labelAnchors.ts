@@ -1,17 +1,24 @@
 import type { BoundingBox } from '../geo/boundingBox';
 import type { Coordinate, Polygon } from '../geo/geometry';
-import { wrapLongitude } from '../geo/planarRuler';
 import { unwrapLongitude, type ViewportSize } from './camera';
-import { isRangeInside, listSpans, scanPolygons, type Span } from './polygonScan';
+import { isRangeInside, listSpans, scanPolygons, type PolygonScan, type Span } from './polygonScan';
 
 const ROW_SPACING_POINTS = 12;
 const MAX_ANCHOR_COUNT = 16;
 /** Smaller islands are too many to scan, and a label would hide them. */
 const MAX_POLYGON_COUNT = 4;
 
-interface Anchor {
+/** The visible part of an area, scanned for one label. */
+interface LabelRegion {
+  scan: PolygonScan;
+  lonPerPoint: number;
+  latPerRow: number;
+  /** Of the label, in degrees of longitude. */
+  halfWidth: number;
+}
+
+interface Anchor extends Coordinate {
   span: Span;
-  lon: number;
   /** From the centroid, in points. */
   squaredDistance: number;
 }
@@ -40,9 +47,13 @@ function insertAnchor(anchors: Anchor[], anchor: Anchor): void {
   if (index < MAX_ANCHOR_COUNT) anchors[index] = anchor;
 }
 
-/** At most one anchor for each of `spans`, nearest to their centroid first. */
-function listCentralAnchors(spans: Span[], maxMargin: number, lonPerPoint: number): Anchor[] {
+/** At most one anchor for each of `spans`, nearest to their centroid first. Longitudes are unwrapped. */
+function listCentralAnchors(
+  spans: Span[],
+  { lonPerPoint, latPerRow, halfWidth }: LabelRegion,
+): Anchor[] {
   const { meanLon, meanRow } = computeCentroid(spans);
+  const maxMargin = 2 * halfWidth;
   const anchors: Anchor[] = [];
 
   function addAnchor(span: Span | undefined): void {
@@ -54,7 +65,9 @@ function listCentralAnchors(spans: Span[], maxMargin: number, lonPerPoint: numbe
     if (lon > east - margin) lon = east - margin;
     const x = (lon - meanLon) / lonPerPoint;
     const y = (row - meanRow) * ROW_SPACING_POINTS;
-    insertAnchor(anchors, { span, lon, squaredDistance: x * x + y * y });
+    const squaredDistance = x * x + y * y;
+    if (squaredDistance >= (anchors[MAX_ANCHOR_COUNT - 1]?.squaredDistance ?? Infinity)) return;
+    insertAnchor(anchors, { lat: row * latPerRow, lon, span, squaredDistance });
   }
 
   // From the middle outward, the anchors are almost sorted already.
@@ -67,26 +80,14 @@ function listCentralAnchors(spans: Span[], maxMargin: number, lonPerPoint: numbe
   return anchors;
 }
 
-/**
- * Coordinates inside the visible part of `polygons` (largest first), best first: those where a label `labelWidth`
- * points wide touches no boundary, then the others, each by distance from the part's centre.
- */
-export function listLabelAnchors(
-  polygons: Polygon[],
-  labelWidth: number,
-  viewBox: BoundingBox,
-  viewport: ViewportSize,
-): Coordinate[] {
-  const lonPerPoint = (viewBox.east - viewBox.west) / viewport.width;
-  const latPerRow = (ROW_SPACING_POINTS * (viewBox.north - viewBox.south)) / viewport.height;
-  const halfWidth = (labelWidth / 2) * lonPerPoint;
-
-  const scan = scanPolygons(polygons.slice(0, MAX_POLYGON_COUNT), viewBox, latPerRow);
-  const spans = listSpans(scan);
+function listAnchorsBetween(region: LabelRegion, minLon: number, maxLon: number): Coordinate[] {
+  const { scan, halfWidth } = region;
+  const spans = listSpans(scan, minLon, maxLon);
   if (spans.length === 0) return [];
   const clearAnchors: Coordinate[] = [];
   const otherAnchors: Coordinate[] = [];
-  listCentralAnchors(spans, 2 * halfWidth, lonPerPoint).forEach(({ span, lon }) => {
+  listCentralAnchors(spans, region).forEach((anchor) => {
+    const { span, lon } = anchor;
     const west = lon - halfWidth;
     const east = lon + halfWidth;
     const isClear =
@@ -94,27 +95,36 @@ export function listLabelAnchors(
       span.east >= east &&
       isRangeInside(scan, span.row - 1, west, east) &&
       isRangeInside(scan, span.row + 1, west, east);
-    const coordinate = { lat: span.row * latPerRow, lon: wrapLongitude(lon) };
-    (isClear ? clearAnchors : otherAnchors).push(coordinate);
+    (isClear ? clearAnchors : otherAnchors).push(anchor);
   });
   return clearAnchors.concat(otherAnchors);
 }
 
-/** The anchors of the visible parts of `polygons` that lie west, and then east, of `coordinate`. */
-export function listAnchorsBeside(
-  coordinate: Coordinate,
+/** `polygons` are sorted largest first, and `labelWidth` is in points. */
+export function scanLabelRegion(
   polygons: Polygon[],
   labelWidth: number,
   viewBox: BoundingBox,
   viewport: ViewportSize,
-): Coordinate[] {
+): LabelRegion {
+  const lonPerPoint = (viewBox.east - viewBox.west) / viewport.width;
+  const latPerRow = (ROW_SPACING_POINTS * (viewBox.north - viewBox.south)) / viewport.height;
+  const scan = scanPolygons(polygons.slice(0, MAX_POLYGON_COUNT), viewBox, latPerRow);
+  return { scan, lonPerPoint, latPerRow, halfWidth: (labelWidth / 2) * lonPerPoint };
+}
+
+/**
+ * Coordinates inside `region`, in unwrapped longitudes, best first: those where the label touches no
+ * boundary, then the others, each by distance from the region's centre.
+ */
+export function listLabelAnchors(region: LabelRegion): Coordinate[] {
+  return listAnchorsBetween(region, -Infinity, Infinity);
+}
+
+/** The anchors of the parts of `region` that lie west, and then east, of `coordinate`. */
+export function listAnchorsBeside(region: LabelRegion, coordinate: Coordinate): Coordinate[] {
   const lon = unwrapLongitude(coordinate.lon);
-  const pointsPerLon = viewport.width / (viewBox.east - viewBox.west);
-  return [
-    { ...viewBox, east: lon },
-    { ...viewBox, west: lon },
-  ].flatMap((box) => {
-    const width = (box.east - box.west) * pointsPerLon;
-    return listLabelAnchors(polygons, labelWidth, box, { ...viewport, width });
-  });
+  return listAnchorsBetween(region, -Infinity, lon).concat(
+    listAnchorsBetween(region, lon, Infinity),
+  );
 }

@@ -84,7 +84,10 @@ export function measureLabel({ kind, text }: Pick<MapLabel, 'kind' | 'text'>): V
 }
 
 /** The box of `label` when its coordinate is drawn at `x`, `y`. */
-export function computeLabelBox(label: MapLabel, { x, y }: ScreenPoint): ScreenBox {
+export function computeLabelBox(
+  label: Omit<MapLabel, 'coordinate'>,
+  { x, y }: ScreenPoint,
+): ScreenBox {
   const { width, height: fullHeight } = measureLabel(label);
   // A moved name leaves its mark behind, where the position's dot may cover it.
   const height = label.nameOffset === undefined ? fullHeight : LINE_HEIGHT_POINTS;

@@ -1,7 +1,8 @@
 import type { Coordinate, Polygon } from '../geo/geometry';
+import { wrapLongitude } from '../geo/planarRuler';
 import { formatPlaceName } from '../search/placeNames';
 import { computeViewBox, projectToPoints, type MapCamera, type ViewportSize } from './camera';
-import { listAnchorsBeside, listLabelAnchors } from './labelAnchors';
+import { listAnchorsBeside, listLabelAnchors, scanLabelRegion } from './labelAnchors';
 import {
   computeLabelBox,
   isInViewport,
@@ -81,6 +82,10 @@ function createPlaceLabel({ kind, name, lat, lon }: LabelledPlace): MapLabel {
   return { id: `${kind}/${text}`, kind, text, coordinate: { lat, lon } };
 }
 
+function createAreaLabel({ id, kind, text }: AreaName, { lat, lon }: Coordinate): MapLabel {
+  return { id, kind, text, coordinate: { lat, lon: wrapLongitude(lon) } };
+}
+
 /**
  * Chooses labels that fit the viewport without touching: the largest towns and peak, one label for
  * each unit and special area, the other communities, and then peaks, creeks, lakes and other features.
@@ -102,8 +107,8 @@ export function layOutLabels(
   const candidatePlaces = listCandidatePlaces(places, camera.zoom, viewBox);
   const textObstacles = listTextObstacles(textBoxes, camera, viewport);
   const centerPoint = projectToPoints(camera.center, camera.zoom);
-  const viewportLeft = centerPoint.x - viewport.width / 2;
-  const viewportTop = centerPoint.y - viewport.height / 2;
+  // Where the projection's origin is, from the viewport's top left corner.
+  const origin = { x: viewport.width / 2 - centerPoint.x, y: viewport.height / 2 - centerPoint.y };
   const labelsById = new Map<string, MapLabel>();
   const occupiedBoxes: ScreenBox[] = [];
   const isClose = camera.zoom >= EXACT_BOUNDARY_ZOOM;
@@ -112,9 +117,16 @@ export function layOutLabels(
     .slice(0, isClose ? AVOIDED_PLACE_COUNT : 0)
     .map((place) => computeScreenBox(createPlaceLabel(place)));
 
+  function translateBox(
+    { left, top, right, bottom }: ScreenBox,
+    coordinate: Coordinate,
+  ): ScreenBox {
+    const { x, y } = projectToPoints(coordinate, camera.zoom);
+    return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
+  }
+
   function computeScreenBox(label: MapLabel): ScreenBox {
-    const { x, y } = projectToPoints(label.coordinate, camera.zoom);
-    return computeLabelBox(label, { x: x - viewportLeft, y: y - viewportTop });
+    return translateBox(computeLabelBox(label, origin), label.coordinate);
   }
 
   function isFree(box: ScreenBox, gap: number): boolean {
@@ -141,31 +153,30 @@ export function layOutLabels(
   }
 
   /** Among the free anchors, prefers one that covers no text, and then one that displaces no place. */
-  function chooseAreaLabel({ id, kind, text }: AreaName, anchors: Coordinate[]): MapLabel | null {
-    let clearLabel: MapLabel | null = null;
-    let coveringLabel: MapLabel | null = null;
+  function chooseAreaLabel(name: AreaName, anchors: Coordinate[]): MapLabel | null {
+    const boxAtOrigin = computeLabelBox(name, origin);
+    let clearAnchor: Coordinate | null = null;
+    let coveringAnchor: Coordinate | null = null;
     // Runs for every anchor of every area, on an interpreter, so it avoids an iterator.
     for (let index = 0; index < anchors.length; index++) {
-      const coordinate = anchors[index];
-      if (!coordinate) break;
-      const label = { id, kind, text, coordinate };
-      const box = computeScreenBox(label);
-      if (!isFree(box, LABEL_METRICS[kind].gap)) continue;
-      if (coversText(box)) coveringLabel ??= label;
-      else if (hasRoom(box, LABEL_METRICS.peak.gap, avoidedBoxes)) return label;
-      else clearLabel ??= label;
+      const anchor = anchors[index];
+      if (!anchor) break;
+      const box = translateBox(boxAtOrigin, anchor);
+      if (!isFree(box, LABEL_METRICS[name.kind].gap)) continue;
+      if (coversText(box)) coveringAnchor ??= anchor;
+      else if (!hasRoom(box, LABEL_METRICS.peak.gap, avoidedBoxes)) clearAnchor ??= anchor;
+      else return createAreaLabel(name, anchor);
     }
-    return clearLabel ?? coveringLabel;
+    const anchor = clearAnchor ?? coveringAnchor;
+    return anchor && createAreaLabel(name, anchor);
   }
 
   function addAreaLabel(name: AreaName, polygons: Polygon[]): void {
     if (labelsById.size === MAX_LABEL_COUNT) return;
-    const { width } = measureLabel(name);
-    const anchors = listLabelAnchors(polygons, width, viewBox, viewport);
-    const label = chooseAreaLabel(name, anchors.slice(0, maxAnchorCount));
+    const region = scanLabelRegion(polygons, measureLabel(name).width, viewBox, viewport);
+    const label = chooseAreaLabel(name, listLabelAnchors(region).slice(0, maxAnchorCount));
     if (!label || addLabel(label)) return;
-    const sideAnchors = listAnchorsBeside(label.coordinate, polygons, width, viewBox, viewport);
-    const sideLabel = chooseAreaLabel(name, sideAnchors);
+    const sideLabel = chooseAreaLabel(name, listAnchorsBeside(region, label.coordinate));
     if (sideLabel && addLabel(sideLabel)) return;
     if (name.kind === 'area' && isInViewport(computeScreenBox(label), viewport, EDGE_POINTS)) {
       addLabel(label, { mayCoverText: true });

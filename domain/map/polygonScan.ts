@@ -9,7 +9,7 @@ interface Crossing {
 }
 
 /** Where rings cross the parallels of a view. A row's latitude is `row * latPerRow`. */
-interface PolygonScan {
+export interface PolygonScan {
   firstRow: number;
   lastRow: number;
   /** The range of the rows that have crossings. */
@@ -94,13 +94,15 @@ export function scanPolygons(
   return scan;
 }
 
-/** From south to north. */
-export function listSpans(scan: PolygonScan): Span[] {
+/** From south to north, clipped to the longitudes from `minLon` to `maxLon`. */
+export function listSpans(scan: PolygonScan, minLon: number, maxLon: number): Span[] {
   const { firstRow, firstCrossedRow, lastCrossedRow, crossingsByRow } = scan;
   const spans: Span[] = [];
   for (let row = firstCrossedRow; row <= lastCrossedRow; row++) {
     for (let entry = crossingsByRow[row - firstRow]; entry?.next; entry = entry.next.next) {
-      if (entry.lon < entry.next.lon) spans.push({ row, west: entry.lon, east: entry.next.lon });
+      const west = entry.lon < minLon ? minLon : entry.lon;
+      const east = entry.next.lon > maxLon ? maxLon : entry.next.lon;
+      if (west < east) spans.push({ row, west, east });
     }
   }
   return spans;

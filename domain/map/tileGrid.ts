@@ -16,10 +16,17 @@ export interface GridPoint {
   y: number;
 }
 
-export function projectCoordinate({ lat, lon }: Coordinate, zoom: number): GridPoint {
-  const gridSize = 2 ** zoom;
+export function projectLongitude(lon: number, zoom: number): number {
+  return ((lon + 180) / 360) * 2 ** zoom;
+}
+
+export function projectLatitude(lat: number, zoom: number): number {
   const northing = Math.asinh(Math.tan((lat * Math.PI) / 180));
-  return { x: ((lon + 180) / 360) * gridSize, y: ((1 - northing / Math.PI) / 2) * gridSize };
+  return ((1 - northing / Math.PI) / 2) * 2 ** zoom;
+}
+
+export function projectCoordinate({ lat, lon }: Coordinate, zoom: number): GridPoint {
+  return { x: projectLongitude(lon, zoom), y: projectLatitude(lat, zoom) };
 }
 
 /** For a tile's x and y, the result is the tile's northwest corner. */
