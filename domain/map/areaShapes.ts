@@ -70,6 +70,10 @@ function listVisiblePolygons(
   return polygons;
 }
 
+function hasRings(polygon: Polygon): boolean {
+  return polygon.length > 0;
+}
+
 function selectGeometry(area: DrawableArea, detail: GeometryDetail): MultiPolygon {
   return detail === 'coarse' ? (area.coarseGeometry ?? area.geometry) : area.geometry;
 }
@@ -98,12 +102,13 @@ export function buildAreaShapes<Area extends DrawableArea>(
   // The outer ring is known to be visible.
   const isRingVisible = ({ root: { box } }: RingTree, index: number): boolean =>
     index === 0 || (isInWindow(box, window) && measureBox(box) >= minSize);
+  const isDrawn = (polygon: SizedPolygon, index: number): boolean =>
+    index === 0 || drawnIslands.has(polygon);
+  const simplifyRings = ({ rings }: SizedPolygon): Polygon =>
+    simplifyPolygon(rings.filter(isRingVisible), window, grid);
 
   return visibleAreas.map(({ area, polygons }) => ({
     area,
-    polygons: polygons
-      .filter((polygon, index) => index === 0 || drawnIslands.has(polygon))
-      .map(({ rings }) => simplifyPolygon(rings.filter(isRingVisible), window, grid))
-      .filter((rings) => rings.length > 0),
+    polygons: polygons.filter(isDrawn).map(simplifyRings).filter(hasRings),
   }));
 }

@@ -86,7 +86,8 @@ export function createBorderTracer(window: DrawingWindow, grid: CellGrid): Borde
     const lines: Line[] = [];
     const traceRing = (ring: Ring): void =>
       appendRingBorders(lines, ring, window, grid, tracedSegments);
-    shapes.forEach(({ polygons }) => polygons.forEach((rings) => rings.forEach(traceRing)));
+    const tracePolygon = (rings: Polygon): void => rings.forEach(traceRing);
+    shapes.forEach(({ polygons }) => polygons.forEach(tracePolygon));
     return lines;
   };
 }

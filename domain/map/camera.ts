@@ -42,12 +42,17 @@ export function unwrapLongitude(lon: number): number {
   return lon - 360 * Math.ceil(lon / 360);
 }
 
+export function projectToX(lon: number, zoom: number): number {
+  return projectLongitude(unwrapLongitude(lon), zoom) * TILE_POINTS;
+}
+
+export function projectToY(lat: number, zoom: number): number {
+  return projectLatitude(lat, zoom) * TILE_POINTS;
+}
+
 /** Projects to points at `zoom`, continuously across the antimeridian. */
 export function projectToPoints({ lat, lon }: Coordinate, zoom: number): ScreenPoint {
-  return {
-    x: projectLongitude(unwrapLongitude(lon), zoom) * TILE_POINTS,
-    y: projectLatitude(lat, zoom) * TILE_POINTS,
-  };
+  return { x: projectToX(lon, zoom), y: projectToY(lat, zoom) };
 }
 
 export function unprojectFromPoints({ x, y }: ScreenPoint, zoom: number): Coordinate {

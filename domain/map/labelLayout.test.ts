@@ -162,7 +162,7 @@ test('a label avoids its area’s hole', () => {
 test('an island beyond 180° is labelled from a camera on the other side', () => {
   const areas = [createLeafArea('10', [createBoxPolygon(179, 51.5, 0.5, 0.3)])];
   expect(listLabels({ center: { lat: 51.7, lon: -179.5 }, zoom: 6 }, { areas })).toMatchObject([
-    { text: '10' },
+    { text: '10', coordinate: { lon: expect.closeTo(179.25) } },
   ]);
 });
 

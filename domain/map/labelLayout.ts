@@ -1,8 +1,21 @@
 import type { Coordinate, Polygon } from '../geo/geometry';
 import { wrapLongitude } from '../geo/planarRuler';
 import { formatPlaceName } from '../search/placeNames';
-import { computeViewBox, projectToPoints, type MapCamera, type ViewportSize } from './camera';
-import { listAnchorsBeside, listLabelAnchors, scanLabelRegion } from './labelAnchors';
+import {
+  computeViewBox,
+  projectToPoints,
+  projectToViewport,
+  projectToX,
+  projectToY,
+  type MapCamera,
+  type ViewportSize,
+} from './camera';
+import {
+  listAnchorsBeside,
+  listLabelAnchors,
+  MAX_ANCHOR_COUNT,
+  scanLabelRegion,
+} from './labelAnchors';
 import {
   computeLabelBox,
   isInViewport,
@@ -60,11 +73,18 @@ interface LabelOptions {
   mayCoverText?: boolean;
 }
 
-function hasRoom(box: ScreenBox, gap: number, occupiedBoxes: ScreenBox[]): boolean {
-  const left = box.left - gap;
-  const top = box.top - gap;
-  const right = box.right + gap;
-  const bottom = box.bottom + gap;
+/** Whether `box`, translated by `x` and `y`, stays `gap` away from `occupiedBoxes`. */
+function hasRoom(
+  box: ScreenBox,
+  gap: number,
+  occupiedBoxes: ScreenBox[],
+  x: number,
+  y: number,
+): boolean {
+  const left = box.left + x - gap;
+  const top = box.top + y - gap;
+  const right = box.right + x + gap;
+  const bottom = box.bottom + y + gap;
   // Newest first, because neighbours are labelled in turn. A callback for each box is slow on Hermes.
   for (let index = occupiedBoxes.length - 1; index >= 0; index--) {
     const other = occupiedBoxes[index];
@@ -112,25 +132,27 @@ export function layOutLabels(
   const labelsById = new Map<string, MapLabel>();
   const occupiedBoxes: ScreenBox[] = [];
   const isClose = camera.zoom >= EXACT_BOUNDARY_ZOOM;
-  const maxAnchorCount = isClose ? Infinity : MAX_DISTANT_ANCHOR_COUNT;
+  const maxAnchorCount = isClose ? MAX_ANCHOR_COUNT : MAX_DISTANT_ANCHOR_COUNT;
   const avoidedBoxes = candidatePlaces
     .slice(0, isClose ? AVOIDED_PLACE_COUNT : 0)
     .map((place) => computeScreenBox(createPlaceLabel(place)));
 
-  function translateBox(
-    { left, top, right, bottom }: ScreenBox,
-    coordinate: Coordinate,
-  ): ScreenBox {
-    const { x, y } = projectToPoints(coordinate, camera.zoom);
-    return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
-  }
-
   function computeScreenBox(label: MapLabel): ScreenBox {
-    return translateBox(computeLabelBox(label, origin), label.coordinate);
+    return computeLabelBox(label, projectToViewport(label.coordinate, camera, viewport));
   }
 
-  function isFree(box: ScreenBox, gap: number): boolean {
-    return isInViewport(box, viewport) && hasRoom(box, gap, occupiedBoxes);
+  /** `boxAtOrigin` moved to the coordinate, or null if it does not fit. Most do not, and allocate nothing. */
+  function findFreeBox(
+    boxAtOrigin: ScreenBox,
+    { lat, lon }: Coordinate,
+    gap: number,
+  ): ScreenBox | null {
+    const x = projectToX(lon, camera.zoom);
+    const y = projectToY(lat, camera.zoom);
+    if (!hasRoom(boxAtOrigin, gap, occupiedBoxes, x, y)) return null;
+    const { left, top, right, bottom } = boxAtOrigin;
+    const box = { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
+    return isInViewport(box, viewport) ? box : null;
   }
 
   function coversText(box: ScreenBox): boolean {
@@ -139,9 +161,9 @@ export function layOutLabels(
 
   function addLabel(label: MapLabel, options?: LabelOptions): boolean {
     if (labelsById.size === MAX_LABEL_COUNT) return false;
-    const box = computeScreenBox(label);
-    if (!isFree(box, options?.gap ?? LABEL_METRICS[label.kind].gap)) return false;
-    if (labelsById.has(label.id)) return false;
+    const gap = options?.gap ?? LABEL_METRICS[label.kind].gap;
+    const box = findFreeBox(computeLabelBox(label, origin), label.coordinate, gap);
+    if (!box || labelsById.has(label.id)) return false;
     if (!options?.mayCoverText && coversText(box)) return false;
     labelsById.set(label.id, label);
     occupiedBoxes.push(box);
@@ -161,10 +183,10 @@ export function layOutLabels(
     for (let index = 0; index < anchors.length; index++) {
       const anchor = anchors[index];
       if (!anchor) break;
-      const box = translateBox(boxAtOrigin, anchor);
-      if (!isFree(box, LABEL_METRICS[name.kind].gap)) continue;
+      const box = findFreeBox(boxAtOrigin, anchor, LABEL_METRICS[name.kind].gap);
+      if (!box) continue;
       if (coversText(box)) coveringAnchor ??= anchor;
-      else if (!hasRoom(box, LABEL_METRICS.peak.gap, avoidedBoxes)) clearAnchor ??= anchor;
+      else if (!hasRoom(box, LABEL_METRICS.peak.gap, avoidedBoxes, 0, 0)) clearAnchor ??= anchor;
       else return createAreaLabel(name, anchor);
     }
     const anchor = clearAnchor ?? coveringAnchor;
@@ -174,7 +196,7 @@ export function layOutLabels(
   function addAreaLabel(name: AreaName, polygons: Polygon[]): void {
     if (labelsById.size === MAX_LABEL_COUNT) return;
     const region = scanLabelRegion(polygons, measureLabel(name).width, viewBox, viewport);
-    const label = chooseAreaLabel(name, listLabelAnchors(region).slice(0, maxAnchorCount));
+    const label = chooseAreaLabel(name, listLabelAnchors(region, maxAnchorCount));
     if (!label || addLabel(label)) return;
     const sideLabel = chooseAreaLabel(name, listAnchorsBeside(region, label.coordinate));
     if (sideLabel && addLabel(sideLabel)) return;

@@ -19,12 +19,8 @@ export interface PolygonScan {
   crossingsByRow: (Crossing | undefined)[];
 }
 
-/** The part of a parallel that is inside an area, in unwrapped longitudes. */
-export interface Span {
-  row: number;
-  west: number;
-  east: number;
-}
+/** Receives a span: the part of a parallel that is inside an area, in unwrapped longitudes. */
+type SpanVisitor = (row: number, west: number, east: number) => void;
 
 /** Returns the list's new head. */
 function insertCrossing(head: Crossing | undefined, lon: number): Crossing {
@@ -95,17 +91,20 @@ export function scanPolygons(
 }
 
 /** From south to north, clipped to the longitudes from `minLon` to `maxLon`. */
-export function listSpans(scan: PolygonScan, minLon: number, maxLon: number): Span[] {
+export function visitSpans(
+  scan: PolygonScan,
+  minLon: number,
+  maxLon: number,
+  visitSpan: SpanVisitor,
+): void {
   const { firstRow, firstCrossedRow, lastCrossedRow, crossingsByRow } = scan;
-  const spans: Span[] = [];
   for (let row = firstCrossedRow; row <= lastCrossedRow; row++) {
     for (let entry = crossingsByRow[row - firstRow]; entry?.next; entry = entry.next.next) {
       const west = entry.lon < minLon ? minLon : entry.lon;
       const east = entry.next.lon > maxLon ? maxLon : entry.next.lon;
-      if (west < east) spans.push({ row, west, east });
+      if (west < east) visitSpan(row, west, east);
     }
   }
-  return spans;
 }
 
 /** Whether one span of `row` covers the longitudes from `west` to `east`. */

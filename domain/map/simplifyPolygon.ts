@@ -80,30 +80,43 @@ function appendCellEntries(
   }
 }
 
+function appendNode(
+  output: Position[],
+  ring: Ring,
+  node: RingNode,
+  grid: CellGrid,
+  windowBox: BoundingBox,
+): void {
+  const lastPosition = ring[node.lastIndex];
+  const leftChild = node.children[0];
+  const rightChild = node.children[1];
+  if (lastPosition && !doBoxesIntersect(node.box, windowBox)) {
+    output.push(lastPosition);
+  } else if (leftChild && rightChild) {
+    appendNode(output, ring, leftChild, grid, windowBox);
+    appendNode(output, ring, rightChild, grid, windowBox);
+  } else {
+    appendCellEntries(output, ring, node, grid, windowBox);
+  }
+}
+
 /**
  * Keeps one vertex of `ring` for each grid cell that it enters, so two rings that share a border
  * pass through the same cells. Runs outside `window` become straight segments, unread.
  */
 function simplifyRing({ ring, root }: RingTree, window: DrawingWindow, grid: CellGrid): Ring {
-  const windowBox = getWindowBox(window, root.box.west);
   const output = ring.slice(0, 1);
-
-  function visitNode(node: RingNode): void {
-    const lastPosition = ring[node.lastIndex];
-    if (lastPosition && !doBoxesIntersect(node.box, windowBox)) output.push(lastPosition);
-    else if (node.children.length === 0) appendCellEntries(output, ring, node, grid, windowBox);
-    else node.children.forEach(visitNode);
-  }
-
-  visitNode(root);
+  appendNode(output, ring, root, grid, getWindowBox(window, root.box.west));
   // The last cell is the first one, and its first vertex closes the ring.
   if (output[0]) output[output.length - 1] = output[0];
   return output;
 }
 
+function hasArea(ring: Ring): boolean {
+  return ring.length >= MIN_RING_LENGTH;
+}
+
 /** Leaves out the rings that collapse. */
 export function simplifyPolygon(rings: RingTree[], window: DrawingWindow, grid: CellGrid): Polygon {
-  return rings
-    .map((ring) => simplifyRing(ring, window, grid))
-    .filter((ring) => ring.length >= MIN_RING_LENGTH);
+  return rings.map((ring) => simplifyRing(ring, window, grid)).filter(hasArea);
 }
