@@ -41,9 +41,11 @@ function DocumentListRow({ href, ...row }: DocumentRow): ReactNode {
 function DocumentList({
   hunt: { entry, status },
   hunter,
+  customerId,
 }: {
   hunt: Hunt;
   hunter: Hunter;
+  customerId: string | null;
 }): ReactNode {
   const today = useToday();
   const earliestDate = entry.effectiveFrom > today ? entry.effectiveFrom : today;
@@ -52,7 +54,7 @@ function DocumentList({
     <>
       <ListCard>
         {listHuntDocuments(entry, hunter, date).map((document) => (
-          <DocumentListRow key={document.type} {...describeDocument(document, entry)} />
+          <DocumentListRow key={document.type} {...describeDocument(document, entry, customerId)} />
         ))}
       </ListCard>
       <Text variant="caption" color="supporting">
@@ -85,7 +87,11 @@ function PersonDocuments({ hunt }: { hunt: Hunt }): ReactNode {
           onChange={setSelectedId}
         />
       )}
-      <DocumentList hunt={hunt} hunter={{ ...person, credentials }} />
+      <DocumentList
+        hunt={hunt}
+        hunter={{ ...person, credentials }}
+        customerId={person.customerId}
+      />
     </>
   );
 }
@@ -103,7 +109,11 @@ function VisitorDocuments({ hunt }: { hunt: Hunt }): ReactNode {
       {options.length > 1 && (
         <ChoiceField label="Hunter" options={options} value={residency} onChange={setSelected} />
       )}
-      <DocumentList hunt={hunt} hunter={{ residency, dob: null, credentials: [] }} />
+      <DocumentList
+        hunt={hunt}
+        hunter={{ residency, dob: null, credentials: [] }}
+        customerId={null}
+      />
     </>
   );
 }

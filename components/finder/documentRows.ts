@@ -35,7 +35,12 @@ function getDocumentTitle(type: HuntDocument['type'], { species, huntCode }: Reg
   return capitalizeText(titles[type]);
 }
 
-export function describeDocument(document: HuntDocument, entry: RegEntry): DocumentRow {
+/** `customerId` is the person to buy for, or null for a reader without a wallet. */
+export function describeDocument(
+  document: HuntDocument,
+  entry: RegEntry,
+  customerId: string | null,
+): DocumentRow {
   const { type, credential, exemption, mayBeWaived } = document;
   if (credential) {
     const { id, validTo } = credential;
@@ -65,6 +70,6 @@ export function describeDocument(document: HuntDocument, entry: RegEntry): Docum
       : 'Needed. Go to the store.',
     icon: 'cart-outline',
     tone: 'amber',
-    href: { pathname: '/store', params: { group } },
+    href: { pathname: '/store', params: { group, ...(customerId && { customerId }) } },
   };
 }

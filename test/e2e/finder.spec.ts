@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { getAlaskaDate } from '@ptarmigan/domain/dates/alaskaTime';
 import { getRegulatoryYear } from '@ptarmigan/domain/dates/regulatoryYear';
 
-import { createAccount, createCredential } from '@/test/support/factories';
+import { createAccount, createCarriedCustomer, createCredential } from '@/test/support/factories';
 import { FIXTURE_HUNTS, importHunts, publishFixture } from '@/test/support/regulationFixtures';
 
 import { expectAccessible } from './support/accessibility';
@@ -66,4 +66,24 @@ test('a hunt’s page defines its terms, and says which documents are held', asy
   await expect(getButton(page, /^Resident hunting licence, Held/)).toBeVisible();
   await getButton(page, /^Moose harvest ticket, Needed/).click();
   await expect(page.getByRole('radio', { name: 'Harvest tickets' })).toBeChecked();
+});
+
+test('a document that a carried person needs opens the store for that person', async ({
+  page,
+  backend,
+}) => {
+  const hunt = { ...FIXTURE_HUNTS[2], season_text: 'No closed season' };
+  await publishFixture(backend, { hunts: [hunt] });
+  const account = await createAccount(backend);
+  const { name } = await createCarriedCustomer(backend, account.id);
+  await signIn(page, account);
+  await page.goto('/area/14A');
+  await getButton(page, /^Moose, /).click();
+  await page.getByRole('radio', { name }).click();
+
+  await getButton(page, /^Moose harvest ticket, Needed/).click();
+
+  await expect(
+    page.getByRole('radiogroup', { name: 'Buying for' }).getByRole('radio', { name }),
+  ).toBeChecked();
 });
