@@ -20,10 +20,12 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).and(notHidden).filter({ visible: true });
 }
 
-/** Stops the installed clock between the taps, so that a slow machine cannot separate them. */
+/** Sets the interval with the installed clock, so that a slow machine cannot lengthen it. */
 export async function doubleTap(page: Page, x: number, y: number) {
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-  await page.mouse.dblclick(x, y, { delay: 80 });
+  await page.mouse.click(x, y);
+  await page.clock.runFor(200);
+  await page.mouse.click(x, y);
   await page.clock.resume();
 }
 
