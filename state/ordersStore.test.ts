@@ -458,6 +458,23 @@ test('a removed person’s cart and orders are erased at the next sync', async (
   expect(phone.storage.items.get(`account/${buyer.id}/orders`)).not.toContain(child.id);
 });
 
+test('a removed record’s cart is erased although a duplicate replaces it', async ({
+  backend,
+  buyer,
+  phone,
+}) => {
+  const child = await createCarriedCustomer(backend, buyer.id);
+  const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
+  await orders.getState().fetchProducts();
+  await addProducts(orders, child.id, 'RES-CREW');
+  await setCarrierStatus(backend, buyer.id, child.id, 'removed');
+  await createCarriedCustomer(backend, buyer.id);
+
+  await wallet.getState().syncWithServer();
+
+  await expect.poll(() => orders.getState().carts).toEqual([]);
+});
+
 test('a paid order that the server has lost stays on the phone', async ({
   backend,
   orders,

@@ -139,12 +139,12 @@ export function createOrdersStore(
       filterOrdersInMemory(isKept);
     }
 
-    wallet.subscribe(({ formerPeople }, previous) => {
+    wallet.subscribe(({ removedCustomerIds }, previous) => {
       // The order of a person lost in a database restore may be the only record of a payment.
-      for (const { customerId } of formerPeople.filter(({ isRemoved }) => isRemoved)) {
-        const wasCarried = previous.people.some((person) => person.customerId === customerId);
+      for (const { customerId } of previous.people) {
+        const isRemoved = removedCustomerIds.includes(customerId);
         // If the write fails, screens still leave the person out, and signing out erases them.
-        if (wasCarried) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
+        if (isRemoved) enqueueRequest(() => erasePerson(customerId)).catch(() => {});
       }
     });
 

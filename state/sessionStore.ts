@@ -27,6 +27,8 @@ import { createSessionRevoker } from './sessionRevoker';
 export interface SessionState extends Session, PeopleActions {
   /** Null when signed out. */
   account: ActiveAccount | null;
+  /** A sign-in since launch has found another account at this one's address. */
+  isAccountReplaced: boolean;
   loadFromStorage: () => Promise<void>;
   syncWithServer: () => Promise<void>;
   signIn: (request: SignInRequest) => Promise<void>;
@@ -47,7 +49,7 @@ export function selectIsUnlinked({ user }: SessionState): boolean {
 }
 
 const REPLACED_ACCOUNT_MESSAGE =
-  'The agency has lost your old account, and this address now has a new one. Write down the licences and harvests on this phone. Then sign out under More, and sign in again.';
+  'The agency has lost your old account, and this address now has a new one. Write down the licences and harvests on this phone. Then sign out under More, sign in again, and report the harvests again.';
 
 const CUSTOMER_FIELDS = ['customerId', 'customerNumber', 'name', 'dob', 'residency'] as const;
 
@@ -75,7 +77,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
 
     function activateAccount(accountId: string, session: Session): Promise<void> {
       const account = createActiveAccount(dependencies, accountId, session.user, tokens);
-      set({ account, ...session });
+      set({ account, ...session, isAccountReplaced: false });
       account.wallet.subscribe(({ isSyncing, lastSync }, previous) => {
         if (isSyncing && lastSync !== previous.lastSync) void syncUser();
       });
@@ -93,6 +95,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       const isSameAccount = get().account?.id === session.user.id;
       // A restore lost the account, so this phone may hold the only copy of its records.
       if (!isSameAccount && get().user?.authSubject === session.user.authSubject) {
+        set({ isAccountReplaced: true });
         await revokeToken(session.token);
         throw new FailureError('refused', { message: REPLACED_ACCOUNT_MESSAGE });
       }
@@ -130,6 +133,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       account: null,
       user: null,
       token: null,
+      isAccountReplaced: false,
       loadFromStorage: async () => {
         const stored = await readSession(dependencies.services);
         if (stored) await activateAccount(stored.accountId, stored.session);

@@ -32,6 +32,8 @@ export interface WalletState extends Wallet, AccountStoreLifecycle {
   isSyncing: boolean;
   /** Why the last synchronization failed, or null. */
   syncFailure: Failure | null;
+  /** From the last response since launch. */
+  removedCustomerIds: string[];
   dismissMissingCredentials: () => Promise<void>;
   dismissRevocations: () => Promise<void>;
   dismissFormerPerson: (customerId: string) => Promise<void>;
@@ -72,7 +74,14 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
       const knownCredentials = [...get().missingCredentials, ...get().credentials];
       const missingCredentials = listMissingCredentials(knownCredentials, wallet, removedIds);
       const newlyRevokedIds = listNewlyRevokedIds(get(), wallet.credentials);
-      set({ ...wallet, missingCredentials, newlyRevokedIds, formerPeople, loadStatus: 'loaded' });
+      set({
+        ...wallet,
+        missingCredentials,
+        newlyRevokedIds,
+        formerPeople,
+        removedCustomerIds: removedIds,
+        loadStatus: 'loaded',
+      });
     }
 
     // This also runs after a failed request, so an earlier response can still be saved offline.
@@ -121,6 +130,7 @@ export function createWalletStore(dependencies: AccountStoreDependencies): Walle
       loadStatus: 'loading',
       isSyncing: false,
       syncFailure: null,
+      removedCustomerIds: [],
       loadFromStorage,
       syncWithServer,
       dismissMissingCredentials: () => dismissNotices({ missingCredentials: [] }),

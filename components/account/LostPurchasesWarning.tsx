@@ -5,17 +5,19 @@ import { Banner } from '@/components/ui/Banner';
 import { useOrders } from '@/hooks/useOrders';
 import { useWallet } from '@/hooks/useWallet';
 
-/** Names what the server has lost, which a later sign-in cannot bring back. */
-export function LostPurchasesWarning(): ReactNode {
+/** Names what the server has lost, of `customerId` or else of everyone, before it is erased. */
+export function LostPurchasesWarning({ customerId }: { customerId?: string }): ReactNode {
+  const isIncluded = (purchase: { customerId: string | null }): boolean =>
+    customerId === undefined || purchase.customerId === customerId;
   const missingCredentials = useWallet((wallet) => wallet.missingCredentials);
   const lostOrders = useOrders((orders) => orders.unfinishedOrders).filter(({ isLost }) => isLost);
   const lines = [
-    ...missingCredentials.map(formatCredentialName),
-    ...lostOrders.map(({ id }) => `Order ${id}`),
+    ...missingCredentials.filter(isIncluded).map(formatCredentialName),
+    ...lostOrders.filter(isIncluded).map(({ id }) => `Order ${id}`),
   ];
   if (lines.length === 0) return null;
 
-  const advice = 'Signing out erases these numbers. Write them down first.';
+  const advice = 'This erases these numbers. Write them down first.';
   return (
     <Banner kind="warning" title="Missing at the agency" message={[...lines, advice].join('\n')} />
   );

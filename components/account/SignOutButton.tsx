@@ -14,6 +14,7 @@ export function SignOutButton(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useAsyncAction(useSession((session) => session.signOut));
   const needsSignIn = useSession(selectNeedsSignIn);
+  const isAccountReplaced = useSession((session) => session.isAccountReplaced);
 
   return (
     <>
@@ -29,14 +30,20 @@ export function SignOutButton(): ReactNode {
         message="Every licence on your account will be removed from this phone. To get them back you will need a connection, your email and your password."
         onDismiss={() => setIsConfirming(false)}
       >
-        {needsSignIn && (
+        {needsSignIn && !isAccountReplaced && (
           <Banner
             kind="warning"
             title="Sign in again first"
             message="This phone may hold the only copy of your reports. If your password fails, reset it or create the account again."
           />
         )}
-        <UnsentHarvestsWarning consequence="Unsent harvests wait on this phone until you sign in again." />
+        <UnsentHarvestsWarning
+          consequence={
+            isAccountReplaced
+              ? 'Write these down, and report them again after you sign in.'
+              : 'Unsent harvests wait on this phone until you sign in again.'
+          }
+        />
         <LostPurchasesWarning />
         <ErrorBanner message={signOut.errorMessage} />
         <Button

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AgencyContact } from '@/components/account/AgencyContact';
+import { LostPurchasesWarning } from '@/components/account/LostPurchasesWarning';
 import { RecordDetails } from '@/components/account/RecordDetails';
 import { UnsentHarvestsWarning } from '@/components/account/UnsentHarvestsWarning';
 import { Button } from '@/components/ui/Button';
@@ -60,6 +61,7 @@ export function PersonRecord({ person }: { person: Person }): ReactNode {
             customerId={customerId}
             consequence="Anything sent after the removal goes to the agency for review, not as a report."
           />
+          <LostPurchasesWarning customerId={customerId} />
         </RemoveButton>
       )}
     </>
