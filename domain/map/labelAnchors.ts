@@ -7,8 +7,8 @@ const ROW_SPACING_POINTS = 12;
 export const MAX_ANCHOR_COUNT = 16;
 /** Smaller islands are too many to scan, and a label would hide them. */
 const MAX_POLYGON_COUNT = 4;
-/** Above any squared distance within a viewport. */
-const BOUNDARY_COST = 1e8;
+/** A label moves up to eight rows from the centre to stay off a boundary. */
+const BOUNDARY_COST = (8 * ROW_SPACING_POINTS) ** 2;
 
 /** The visible part of an area, scanned for one label. */
 interface LabelRegion {
@@ -93,8 +93,8 @@ export function scanLabelRegion(
 }
 
 /**
- * Coordinates inside `region`, in unwrapped longitudes, best first: those where the label touches no
- * boundary, then the others, each by distance from the region's centre.
+ * Coordinates inside `region`, in unwrapped longitudes, best first: near the region's centre, and
+ * where the label touches no boundary.
  */
 export function listLabelAnchors(region: LabelRegion, maxCount: number): Coordinate[] {
   return listAnchorsBetween(region, -Infinity, Infinity, maxCount);

@@ -159,6 +159,18 @@ test('a label avoids its area’s hole', () => {
   expect(createAreaIndex(areas).findArea(label!.coordinate)?.id).toBe('13A');
 });
 
+test('a narrow area is labelled although its only wide part is covered', () => {
+  const strip = createBoxPolygon(-150.15, 60.7, 0.5, 1.05);
+  const lobe = createBoxPolygon(-150.3, 61.75, 0.8, 0.5);
+  const area = { id: 'park', name: 'Birch Creek National Park', effect: 'closed' };
+  const sources = {
+    areas: [],
+    specialAreaShapes: [{ area, polygons: [strip, lobe] }],
+    coveredBoxes: [{ left: 0, top: 0, right: VIEWPORT.width, bottom: 130 }],
+  };
+  expect(listLabels({ center: ANCHORAGE, zoom: 8 }, sources)).toMatchObject([{ kind: 'closed' }]);
+});
+
 test('an island beyond 180° is labelled from a camera on the other side', () => {
   const areas = [createLeafArea('10', [createBoxPolygon(179, 51.5, 0.5, 0.3)])];
   expect(listLabels({ center: { lat: 51.7, lon: -179.5 }, zoom: 6 }, { areas })).toMatchObject([
