@@ -505,7 +505,7 @@ async function loseOrderAndPerson(backend: TestBackend) {
   await backend.db.delete(ordersTable).where(eq(ordersTable.id, id));
   await backend.db.delete(carriers).where(eq(carriers.customerId, child.id));
   await unblockInserts();
-  return { buyer, orders, wallet, id };
+  return { buyer, child, orders, wallet, id };
 }
 
 test('a paid order stays on the phone although the server has also lost its person', async ({
@@ -527,4 +527,15 @@ test('a lost order stays on the phone after its person gets a new record', async
   await orders.getState().syncWithServer();
 
   expect(orders.getState().unfinishedOrders).toMatchObject([{ id, isLost: true }]);
+});
+
+test('a lost order stays on the phone after its person is removed', async ({ backend }) => {
+  const { buyer, child, orders, wallet, id } = await loseOrderAndPerson(backend);
+  await orders.getState().syncWithServer();
+  await setCarrierStatus(backend, buyer.id, child.id, 'removed');
+
+  await wallet.getState().syncWithServer();
+  await orders.getState().fetchOrders();
+
+  expect(orders.getState().ordersById.get(id)).toMatchObject({ isLost: true });
 });

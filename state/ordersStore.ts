@@ -126,21 +126,22 @@ export function createOrdersStore(
       return updateStored((stored) => mergeOrders(stored, orders, wallet.getState().credentials));
     }
 
-    function filterOrdersInMemory(isKept: (order: Order) => boolean): void {
+    function filterOrdersInMemory(isKept: (order: KnownOrder) => boolean): void {
       set({ ordersById: new Map([...get().ordersById].filter(([, order]) => isKept(order))) });
     }
 
     async function erasePerson(removedId: string): Promise<void> {
-      const isKept = ({ customerId }: Cart | Order): boolean => customerId !== removedId;
+      // A lost order may be the only record of a payment.
+      const isKept = ({ customerId, isLost }: KnownOrder): boolean =>
+        customerId !== removedId || isLost === true;
       await updateStored(({ carts, unfinishedOrders }) => ({
-        carts: carts.filter(isKept),
+        carts: carts.filter(({ customerId }) => customerId !== removedId),
         unfinishedOrders: unfinishedOrders.filter(isKept),
       }));
       filterOrdersInMemory(isKept);
     }
 
     wallet.subscribe(({ removedCustomerIds }, previous) => {
-      // The order of a person lost in a database restore may be the only record of a payment.
       for (const { customerId } of previous.people) {
         const isRemoved = removedCustomerIds.includes(customerId);
         // If the write fails, screens still leave the person out, and signing out erases them.

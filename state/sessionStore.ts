@@ -77,7 +77,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
 
     function activateAccount(accountId: string, session: Session): Promise<void> {
       const account = createActiveAccount(dependencies, accountId, session.user, tokens);
-      set({ account, ...session, isAccountReplaced: false });
+      set({ account, ...session });
       account.wallet.subscribe(({ isSyncing, lastSync }, previous) => {
         if (isSyncing && lastSync !== previous.lastSync) void syncUser();
       });
@@ -101,6 +101,7 @@ export function createSessionStore(dependencies: StoreDependencies): SessionStor
       }
       if (!isSameAccount) await get().signOut();
       await writeSession(records, session.user.id, session);
+      set({ isAccountReplaced: false });
       if (isSameAccount) set(session);
       else await activateAccount(session.user.id, session);
       void get().account?.syncWithServer();

@@ -5,15 +5,18 @@ import { Banner } from '@/components/ui/Banner';
 import { useOrders } from '@/hooks/useOrders';
 import { useWallet } from '@/hooks/useWallet';
 
-/** Names what the server has lost, of `customerId` or else of everyone, before it is erased. */
+/** Names what the server has lost, and that a sign-out, or the removal of `customerId`, would erase. */
 export function LostPurchasesWarning({ customerId }: { customerId?: string }): ReactNode {
-  const isIncluded = (purchase: { customerId: string | null }): boolean =>
-    customerId === undefined || purchase.customerId === customerId;
-  const missingCredentials = useWallet((wallet) => wallet.missingCredentials);
-  const lostOrders = useOrders((orders) => orders.unfinishedOrders).filter(({ isLost }) => isLost);
+  const isSignOut = customerId === undefined;
+  const missingCredentials = useWallet((wallet) => wallet.missingCredentials).filter(
+    (credential) => isSignOut || credential.customerId === customerId,
+  );
+  const lostOrders = useOrders((orders) => orders.unfinishedOrders).filter(
+    ({ isLost }) => isSignOut && isLost,
+  );
   const lines = [
-    ...missingCredentials.filter(isIncluded).map(formatCredentialName),
-    ...lostOrders.filter(isIncluded).map(({ id }) => `Order ${id}`),
+    ...missingCredentials.map(formatCredentialName),
+    ...lostOrders.map(({ id }) => `Order ${id}`),
   ];
   if (lines.length === 0) return null;
 

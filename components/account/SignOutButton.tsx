@@ -30,6 +30,13 @@ export function SignOutButton(): ReactNode {
         message="Every licence on your account will be removed from this phone. To get them back you will need a connection, your email and your password."
         onDismiss={() => setIsConfirming(false)}
       >
+        {isAccountReplaced && (
+          <Banner
+            kind="warning"
+            title="Missing at the agency"
+            message="This phone may hold the only copy of your licences and reports. Write them all down first."
+          />
+        )}
         {needsSignIn && !isAccountReplaced && (
           <Banner
             kind="warning"

@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
+import { credentials } from '@ptarmigan/server/credentials/tables';
+import { eq } from 'drizzle-orm';
 
 import { readMailedCode } from '@/test/support/accountActions';
-import { createCustomer } from '@/test/support/factories';
+import {
+  createAccount,
+  createCarriedCustomer,
+  createCredential,
+  createCustomer,
+} from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
 import {
@@ -77,4 +84,20 @@ test('a holder sees who carries their record, and removes them', async ({ page }
   await expect(getText(page, getSeedAccount('parent').email)).toBeVisible();
   await confirmRemoval(page, 'Jonah Kessler');
   await expect(getText(page, /^Nobody\./)).toBeVisible();
+});
+
+test('removing a person warns of their licence that the server has lost', async ({
+  page,
+  backend,
+}) => {
+  const account = await createAccount(backend);
+  const child = await createCarriedCustomer(backend, account.id);
+  const { id, number } = await createCredential(backend, child);
+  await signIn(page, account);
+  await backend.db.delete(credentials).where(eq(credentials.id, id));
+  await page.goto(`/person/${child.id}`);
+
+  await getButton(page, `Remove ${child.name}`).click();
+
+  await expect(page.getByRole('dialog')).toContainText(number);
 });
