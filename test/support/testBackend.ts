@@ -20,8 +20,12 @@ const MAX_WORKER_COUNT = 64;
 
 /** Each test worker has its own range, so two cannot pick one port before either listens on it. */
 export function findFreePort() {
-  const { VITEST_POOL_ID, JEST_WORKER_ID, TEST_PARALLEL_INDEX } = process.env;
-  const workerIndex = Number(VITEST_POOL_ID ?? JEST_WORKER_ID ?? TEST_PARALLEL_INDEX ?? 0);
+  const workerIndex = Number(
+    process.env.VITEST_POOL_ID ??
+      process.env.JEST_WORKER_ID ??
+      process.env.TEST_PARALLEL_INDEX ??
+      0,
+  );
   const firstPort = FIRST_PORT + (workerIndex % MAX_WORKER_COUNT) * PORTS_PER_WORKER;
   const candidates = Array.from({ length: 20 }, () => firstPort + randomInt(PORTS_PER_WORKER));
   return getPort({ port: candidates, reserve: true });
