@@ -440,15 +440,8 @@ test('an order that never arrived keeps its cart, and is asked for once', async 
   expect(listCartIds(orders)).toEqual(['RES-FISH']);
 });
 
-test('a removed person’s cart and orders are erased at the next sync', async ({
-  backend,
-  buyer,
-  phone,
-}) => {
-  const child = await createCarriedCustomer(backend, buyer.id);
-  const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
-  await orders.getState().fetchProducts();
-  await addProducts(orders, child.id, 'RES-CREW');
+test('a removed person’s cart and orders are erased at the next sync', async ({ backend }) => {
+  const { buyer, phone, child, orders, wallet } = await fillChildCart(backend);
   await orders.getState().cancelOrder((await orderCart(orders)).id);
   await setCarrierStatus(backend, buyer.id, child.id, 'removed');
 
@@ -458,15 +451,8 @@ test('a removed person’s cart and orders are erased at the next sync', async (
   expect(phone.storage.items.get(`account/${buyer.id}/orders`)).not.toContain(child.id);
 });
 
-test('a removed record’s cart is erased although a duplicate replaces it', async ({
-  backend,
-  buyer,
-  phone,
-}) => {
-  const child = await createCarriedCustomer(backend, buyer.id);
-  const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
-  await orders.getState().fetchProducts();
-  await addProducts(orders, child.id, 'RES-CREW');
+test('a removed record’s cart is erased although a duplicate replaces it', async ({ backend }) => {
+  const { buyer, child, orders, wallet } = await fillChildCart(backend);
   await setCarrierStatus(backend, buyer.id, child.id, 'removed');
   await createCarriedCustomer(backend, buyer.id);
 
@@ -492,14 +478,19 @@ test('a paid order that the server has lost stays on the phone', async ({
   expect(orders.getState().ordersById.get(id)).toMatchObject({ status: 'paid', isLost: true });
 });
 
-async function loseOrderAndPerson(backend: TestBackend) {
+async function fillChildCart(backend: TestBackend) {
   const buyer = await createAccount(backend);
   const phone = createTestPhone(backend.apiUrl);
   const child = await createCarriedCustomer(backend, buyer.id);
   const { orders, wallet } = (await phone.launchAndSignIn(buyer)).getAccount();
   await orders.getState().fetchProducts();
-  const unblockInserts = await blockCredentialInserts(backend, 'RES-CREW');
   await addProducts(orders, child.id, 'RES-CREW');
+  return { buyer, phone, child, orders, wallet };
+}
+
+async function loseOrderAndPerson(backend: TestBackend) {
+  const { buyer, child, orders, wallet } = await fillChildCart(backend);
+  const unblockInserts = await blockCredentialInserts(backend, 'RES-CREW');
   const { id } = await payForCart(backend, orders);
   await orders.getState().syncWithServer();
   await backend.db.delete(ordersTable).where(eq(ordersTable.id, id));
