@@ -35,6 +35,8 @@ async function openDisplay(page: Page, backend: TestBackend, name = 'Ada Sorense
   await signIn(page, account);
   await getButton(page, /^Show Resident/).click();
   await expect(getCode(page)).toBeVisible();
+  // The details render after the first frame.
+  await expect(getText(page, /^Issued by/)).toBeVisible();
   return credential;
 }
 

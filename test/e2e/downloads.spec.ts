@@ -8,6 +8,7 @@ import {
   checkEveryFile,
   deleteStoredDirectory,
   downloadRegion,
+  expectAfterDownload,
   expectPackageStatus,
   getPackageCard,
   openDownloads,
@@ -26,7 +27,9 @@ function getProgressText(page: Page) {
 async function downloadUnit(page: Page, leafId: string) {
   await page.goto(`/area/${leafId}`);
   await getButton(page, /^Download for offline, Unit .* · [\d.]+ [KM]B$/).click();
-  await expect(getButton(page, `Downloaded, Unit ${leafId} works without a signal`)).toBeVisible();
+  await expectAfterDownload(
+    getButton(page, `Downloaded, Unit ${leafId} works without a signal`),
+  ).toBeVisible();
 }
 
 test('a new install lists what it lacks, and each region’s size, version and date', async ({
@@ -54,7 +57,7 @@ test('a wallet and a region are "Ready for offline" after an offline cold start'
   await signIn(page, 'resident');
   await openDownloads(page);
   await downloadRegion(page, REGION);
-  await expect(getText(page, 'Ready for offline')).toBeVisible();
+  await expectAfterDownload(getText(page, 'Ready for offline')).toBeVisible();
 
   await coldStartOffline(page, '/downloads');
   await expect(getText(page, `Overview map, ${REGION}`)).toBeVisible();
@@ -148,7 +151,7 @@ test('lost tiles stay reported after a restart, and a repair says why it waits',
   await expect(getText(page, /^No connection\./).first()).toBeInViewport();
   await page.context().setOffline(false);
 
-  await expect(getText(page, `Overview map, ${REGION}`)).toBeVisible();
+  await expectAfterDownload(getText(page, `Overview map, ${REGION}`)).toBeVisible();
 });
 
 test('the map names every download that has a newer map, and one tap updates them', async ({
@@ -167,5 +170,5 @@ test('the map names every download that has a newer map, and one tap updates the
   ).toBeVisible();
   await getButton(page, 'Update all').click();
 
-  await expect(getText(page, 'May be outdated')).toBeHidden();
+  await expectAfterDownload(getText(page, 'May be outdated')).toBeHidden();
 });

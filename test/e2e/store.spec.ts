@@ -116,7 +116,8 @@ test('a first-time visitor gets from no account to showing a 7-day licence', asy
   await getButton(page, /^Show Nonresident 7-day sport fishing licence/).click();
 
   await expect(page).toHaveURL(/\/credential\//);
-  await expect(getText(page, 'Ines Okafor')).toBeVisible();
+  // The holder's name, and her signature.
+  await expect(getText(page, 'Ines Okafor')).toHaveCount(2);
   await expect(getText(page, new RegExp(formatDate(addDays(startDate, 6)))).first()).toBeVisible();
 });
 
