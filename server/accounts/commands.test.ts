@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { requestRecord } from '@/test/support/accountActions';
+import { requestRecord, requestWithConsent } from '@/test/support/accountActions';
 import {
   createAccount,
   createCarriedCustomer,
@@ -22,12 +22,29 @@ test('unlink takes the credentials away from the account', async ({ backend }) =
   expect(response.json()).toMatchObject({ customerId: null, credentials: [] });
 });
 
-test('unlink frees the record for another account', async ({ backend }) => {
-  const { email, customer } = await createAccount(backend);
+test.for([
+  { recordEmail: null, expectedCode: 'link_barred' },
+  { recordEmail: 'disputed@example.test', expectedCode: 'code_required' },
+])(
+  'after unlink, a new account gets $expectedCode for a record whose address is $recordEmail',
+  async ({ recordEmail, expectedCode }, { backend }) => {
+    const { email, customer } = await createAccount(backend, { email: recordEmail });
+    await backend.runAdmin('unlink', email);
+
+    const account = await createUnlinkedAccount(backend);
+    const response = await requestRecord(backend, '/auth/link', account, customer);
+    expect(response.json().error.code).toBe(expectedCode);
+  },
+);
+
+test("after unlink, a code sent to the record's address links it", async ({ backend }) => {
+  const recordEmail = 'owner@example.test';
+  const { email, customer } = await createAccount(backend, { email: recordEmail });
   await backend.runAdmin('unlink', email);
 
   const account = await createUnlinkedAccount(backend);
-  expect((await requestRecord(backend, '/auth/link', account, customer)).statusCode).toBe(200);
+  await requestWithConsent(backend, '/auth/link', account, customer, recordEmail);
+  expect((await findHolder(backend.db, customer.id))?.id).toBe(account.id);
 });
 
 test('an unlinked account cannot link the record again', async ({ backend }) => {

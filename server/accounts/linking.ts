@@ -88,13 +88,12 @@ async function identifyByBirthDate(
   }
 }
 
-async function isBarred(
-  db: QueryExecutor,
-  accountId: string,
-  customerId: string,
-): Promise<boolean> {
-  const isCarrierRow = and(eq(carriers.accountId, accountId), eq(carriers.customerId, customerId));
-  return (await db.$count(carriers, and(isCarrierRow, eq(carriers.status, 'barred')))) > 0;
+async function listBarredAccountIds(db: QueryExecutor, customerId: string): Promise<string[]> {
+  const rows = await db
+    .select({ accountId: carriers.accountId })
+    .from(carriers)
+    .where(and(eq(carriers.customerId, customerId), eq(carriers.status, 'barred')));
+  return rows.map(({ accountId }) => accountId);
 }
 
 async function settleClaim(
@@ -105,12 +104,21 @@ async function settleClaim(
 ): Promise<ClaimOutcome> {
   const updatedAt = clock.getTime();
   const customer = await lockCustomer(transaction, customerId, 'update');
-  if (await isBarred(transaction, accountId, customerId)) {
+  const barredAccountIds = await listBarredAccountIds(transaction, customerId);
+  if (barredAccountIds.includes(accountId)) {
     const message = `${agencyName} took this record off your account. Contact them to get it back.`;
     throw new HttpError(403, 'link_barred', message);
   }
 
   const approvers = await listApprovers(transaction, customer, role, updatedAt);
+  // A barred user knows the birth date and a number, and can create another account.
+  if (approvers.length === 0 && barredAccountIds.length > 0) {
+    if (customer.email === null) {
+      const message = `Only ${agencyName} can put this record on an account. Contact them.`;
+      throw new HttpError(403, 'link_barred', message);
+    }
+    approvers.push(customer.email);
+  }
   if (code) {
     // The code's recipient may have lost the record since it was mailed.
     const isApproved = approvers.length === 0 || approvers.includes(code.email);
