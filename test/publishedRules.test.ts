@@ -28,7 +28,7 @@ function publishRules(backend: TestBackend, options: PublishOptions, regulatoryY
   return publishFixture(backend, { ...options, tiles: null });
 }
 
-async function importOrder(backend: TestBackend, order: object) {
+async function importEmergencyOrder(backend: TestBackend, order: object) {
   const orders = [{ number: '05-01-26', text: 'By order.', ...order }];
   const result = await backend.importText('emergency-orders', JSON.stringify(orders));
   expect(result).toMatchObject({ exitCode: 0 });
@@ -69,7 +69,7 @@ test('a season that may be announced is open only during its order', async ({ ba
   await publishRules(backend, {
     hunts: [{ hunt_code: 'RM844', season_text: 'Season may be announced' }],
   });
-  await importOrder(backend, {
+  await importEmergencyOrder(backend, {
     action: 'opening',
     huntCodes: ['RM844'],
     startsAt: '2026-12-01',
@@ -120,7 +120,11 @@ test('a subunit lists every hunt with its written area, in order', async ({ back
 
 test('a closure of a code reaches every subunit that the hunt spans', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ subunit: 'D' }, { subunit: 'E' }] });
-  await importOrder(backend, { action: 'closure', huntCodes: ['rc867'], startsAt: '2026-11-05' });
+  await importEmergencyOrder(backend, {
+    action: 'closure',
+    huntCodes: ['rc867'],
+    startsAt: '2026-11-05',
+  });
 
   expect(await readStatuses(backend, '2026-11-10T12:00-09:00', '20D')).toEqual(['closed']);
   expect(await readStatuses(backend, '2026-11-10T12:00-09:00', '20E')).toEqual(['closed']);
@@ -195,7 +199,7 @@ test('a conflicting date in the notes is kept and does not set the status', asyn
 
 test('an order reopens a hunt that has ended', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ hunt_code: 'RM841', season_text: 'Sept. 1-30' }] });
-  await importOrder(backend, {
+  await importEmergencyOrder(backend, {
     action: 'opening',
     huntCodes: ['RM841'],
     startsAt: '2026-10-03',
@@ -209,7 +213,7 @@ test('an order reopens a hunt that has ended', async ({ backend }) => {
 
 test('a closure takes effect at 11:59 p.m. Alaska time', async ({ backend }) => {
   await publishRules(backend, { hunts: [{ hunt_code: 'RG869', season_text: 'Sept. 1-Oct. 31' }] });
-  await importOrder(backend, {
+  await importEmergencyOrder(backend, {
     action: 'closure',
     huntCodes: ['RG869'],
     startsAt: '2026-09-20 11:59 p.m.',
@@ -229,7 +233,7 @@ test.for([
     await publishRules(backend, {
       hunts: [{ hunt_code: 'RG331-RG352' }, { hunt_code: 'RG353', subunit: 'D' }],
     });
-    await importOrder(backend, {
+    await importEmergencyOrder(backend, {
       action: 'closure',
       huntCodes: [closedCodes],
       startsAt: '2026-11-05',

@@ -23,16 +23,16 @@ export function EmergencyOrderSummary(): ReactNode {
   const now = useCurrentMinute();
   const { confirmedAt } = useEmergencyOrders();
   const emergencyOrders = useUnexpiredEmergencyOrders();
-  const ordersInForce = emergencyOrders.filter((emergencyOrder) =>
+  const emergencyOrdersInForce = emergencyOrders.filter((emergencyOrder) =>
     hasEmergencyOrderStarted(emergencyOrder, now),
   );
-  const counts = `${ordersInForce.length} in force, ${emergencyOrders.length - ordersInForce.length} upcoming`;
+  const counts = `${emergencyOrdersInForce.length} in force, ${emergencyOrders.length - emergencyOrdersInForce.length} upcoming`;
 
   return (
     <>
       <SectionLabel title="Emergency orders" />
       <ListCard>
-        {ordersInForce.slice(-MAX_LISTED_COUNT).map((emergencyOrder) => (
+        {emergencyOrdersInForce.slice(-MAX_LISTED_COUNT).map((emergencyOrder) => (
           <ListRow
             key={emergencyOrder.number}
             {...EMERGENCY_ORDER_APPEARANCES[emergencyOrder.action]}

@@ -20,7 +20,7 @@ function createMooseEntry(overrides = {}, year = 2026) {
   return createEntry({ ...defaults, seasonText: 'Sept. 1-25', ...overrides }, year);
 }
 
-function createMooseOrder(overrides) {
+function createMooseEmergencyOrder(overrides) {
   const defaults = { areas: ['20E'], huntCodes: [], species: ['moose'] };
   return createEmergencyOrder({ ...defaults, startsAt: '2026-07-20T00:00-08:00', ...overrides });
 }
@@ -88,20 +88,20 @@ test('a season without an end stops with its regulatory year', () => {
 
 test('a closure during the dates splits the open time', () => {
   const times = { startsAt: '2026-09-08T00:00-08:00', endsAt: '2026-09-10T23:59:59.999-08:00' };
-  expect(listSpans(createMooseEntry(), { orders: [createMooseOrder(times)] })).toEqual([
+  expect(listSpans(createMooseEntry(), { orders: [createMooseEmergencyOrder(times)] })).toEqual([
     ['open', '09-05', '09-08'],
     ['open', '09-11', '09-16'],
   ]);
 });
 
 test('a hunt that closed earlier today is not found', () => {
-  const orders = [createMooseOrder({ startsAt: '2026-09-05T10:00-08:00' })];
+  const orders = [createMooseEmergencyOrder({ startsAt: '2026-09-05T10:00-08:00' })];
   const now = new Date('2026-09-05T11:00-08:00');
   expect(findAreas([createMooseEntry()], { orders, now })).toEqual([]);
 });
 
 test("an order's bag limit replaces the published one", () => {
-  const orders = [createMooseOrder({ action: 'notice', bagLimit: 'Bulls only' })];
+  const orders = [createMooseEmergencyOrder({ action: 'notice', bagLimit: 'Bulls only' })];
   expect(findAreas([createMooseEntry()], { orders })[0].hunts[0].bagLimit).toBe('Bulls only');
 });
 
@@ -135,7 +135,7 @@ test("at every instant of the dates, the finder gives the status of the area's p
       length: fc.integer({ min: 1, max: 12 }),
     })
     .map(({ start, length, ...fields }) =>
-      createMooseOrder({
+      createMooseEmergencyOrder({
         ...fields,
         startsAt: getInstant(start * 12),
         endsAt: getInstant((start + length) * 12),

@@ -93,12 +93,12 @@ function evaluateEntry(
 
 function findAreaHunts(
   areaEntries: RegEntry[],
-  areaOrders: EmergencyOrder[],
+  areaEmergencyOrders: EmergencyOrder[],
   filter: HuntFilter,
   timeline: Timeline,
 ): FoundHunt[] {
-  const mayOpenAnyHunt = areaOrders.some(mayOpenOutOfSeason);
-  const mayHaveEffects = createEntryFilter(areaOrders);
+  const mayOpenAnyHunt = areaEmergencyOrders.some(mayOpenOutOfSeason);
+  const mayHaveEffects = createEntryFilter(areaEmergencyOrders);
   // Indexed by species rank, which sorts the hunts without comparing them.
   const huntsByRank: FoundHunt[][] = [];
   for (const entry of areaEntries) {
@@ -106,7 +106,7 @@ function findAreaHunts(
     const season = getSeason(entry, timeline);
     if (!mayOpenAnyHunt && season.openSpans.length === 0) continue;
     const effects = mayHaveEffects(entry)
-      ? getEmergencyOrderEffects(entry, areaEntries, areaOrders)
+      ? getEmergencyOrderEffects(entry, areaEntries, areaEmergencyOrders)
       : [];
     const hunt = evaluateEntry(entry, season, effects, filter, timeline);
     if (hunt) (huntsByRank[getSpeciesRank(entry.speciesCodes[0] ?? '')] ??= []).push(hunt);
@@ -131,8 +131,10 @@ export function findHunts(
     .sort((left, right) => compareAreaIds(left.id, right.id))
     .map((area) => {
       const areaEntries = entriesByAreaId.get(area.id) ?? [];
-      const areaOrders = orders.filter((order) => doesEmergencyOrderReachArea(order, area.id));
-      return { area, hunts: findAreaHunts(areaEntries, areaOrders, filter, timeline) };
+      const areaEmergencyOrders = orders.filter((order) =>
+        doesEmergencyOrderReachArea(order, area.id),
+      );
+      return { area, hunts: findAreaHunts(areaEntries, areaEmergencyOrders, filter, timeline) };
     })
     .filter(({ hunts }) => hunts.length > 0);
 }

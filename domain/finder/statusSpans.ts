@@ -43,7 +43,7 @@ export interface Timeline {
   start: Moment;
   end: Moment;
   /** When each order starts and ends, if that is between `start` and `end`. */
-  orderChanges: Map<EmergencyOrder, Moment[]>;
+  emergencyOrderChanges: Map<EmergencyOrder, Moment[]>;
   /** The cache of `getSeason`, by regulatory year and season text. */
   getSeasonCache: (effectiveFrom: CalendarDate) => Map<string, Season>;
 }
@@ -69,9 +69,11 @@ export function createTimeline(
       .map(roundUpToMinute)
       .filter((instant) => start.instant < instant && instant < end.instant)
       .map((instant) => ({ instant, date: getAlaskaDate(instant) }));
-  const orderChanges = new Map(emergencyOrders.map((order) => [order, listChanges(order)]));
+  const emergencyOrderChanges = new Map(
+    emergencyOrders.map((order) => [order, listChanges(order)]),
+  );
   const getSeasonCache = memoize<CalendarDate, Map<string, Season>>(() => new Map());
-  return { range, start, end, orderChanges, getSeasonCache };
+  return { range, start, end, emergencyOrderChanges, getSeasonCache };
 }
 
 function compareMoments(left: Moment, right: Moment): number {
@@ -141,7 +143,8 @@ export function listOpenSpans(
   const changes: Moment[] = [];
   for (const { emergencyOrder } of query.effects) {
     if (mayOpenOutOfSeason(emergencyOrder)) intervals = season.intervals;
-    for (const change of timeline.orderChanges.get(emergencyOrder) ?? []) changes.push(change);
+    for (const change of timeline.emergencyOrderChanges.get(emergencyOrder) ?? [])
+      changes.push(change);
   }
   if (query.effects.length > 1) changes.sort(compareMoments);
   return collectOpenSpans(query, intervals, changes);

@@ -103,12 +103,15 @@ export function doesEmergencyOrderMatch(emergencyOrder: EmergencyOrder, entry: R
 /** A quick test that passes every entry that any of `emergencyOrders` matches, and few others. */
 export function createEntryFilter(emergencyOrders: EmergencyOrder[]): (entry: RegEntry) => boolean {
   const overlapTests = emergencyOrders.flatMap(({ huntCodes }) => huntCodes.map(createOverlapTest));
-  const uncodedOrders = emergencyOrders.filter(({ huntCodes }) => huntCodes.length === 0);
-  if (uncodedOrders.some(({ speciesCodes }) => speciesCodes.length === 0)) return () => true;
-  const orderSpeciesCodes = uncodedOrders.flatMap(({ speciesCodes }) => speciesCodes);
+  const uncodedEmergencyOrders = emergencyOrders.filter(({ huntCodes }) => huntCodes.length === 0);
+  if (uncodedEmergencyOrders.some(({ speciesCodes }) => speciesCodes.length === 0))
+    return () => true;
+  const emergencyOrderSpeciesCodes = uncodedEmergencyOrders.flatMap(
+    ({ speciesCodes }) => speciesCodes,
+  );
 
   return ({ huntCode, speciesCodes }) => {
-    if (doSpeciesListsOverlap(orderSpeciesCodes, speciesCodes)) return true;
+    if (doSpeciesListsOverlap(emergencyOrderSpeciesCodes, speciesCodes)) return true;
     if (huntCode === null) return false;
     for (const doesOverlap of overlapTests) if (doesOverlap(huntCode)) return true;
     return false;

@@ -52,9 +52,9 @@ export function findUnmatchedEmergencyOrders(
   areaId: string,
   hunts: Hunt[],
 ): EmergencyOrder[] {
-  const matchedOrders = listEmergencyOrders(hunts);
+  const matchedEmergencyOrders = listEmergencyOrders(hunts);
   return emergencyOrders.filter((emergencyOrder) => {
-    if (matchedOrders.includes(emergencyOrder)) return false;
+    if (matchedEmergencyOrders.includes(emergencyOrder)) return false;
     const { areas, huntCodes, species } = emergencyOrder;
     // With hunt codes, a whole unit or the whole state means only the areas that have those hunts.
     if (huntCodes.length > 0) return areas.includes(areaId);
@@ -91,12 +91,14 @@ export function buildHuntList(
       return { species, hunts: speciesHunts, orders: listEmergencyOrders(speciesHunts) };
     })
     .sort((left, right) => compareSpeciesHunts(left.hunts, right.hunts));
-  const sharedOrders = listEmergencyOrders(hunts).filter(
+  const sharedEmergencyOrders = listEmergencyOrders(hunts).filter(
     (order) => groups.filter(({ orders }) => orders.includes(order)).length > 1,
   );
 
-  const items = [...sharedOrders, ...unmatchedEmergencyOrders].map(createEmergencyOrderItem);
-  const listedOrders = [...sharedOrders];
+  const items = [...sharedEmergencyOrders, ...unmatchedEmergencyOrders].map(
+    createEmergencyOrderItem,
+  );
+  const listedEmergencyOrders = [...sharedEmergencyOrders];
   for (const { species, hunts: speciesHunts } of groups) {
     items.push({
       type: 'species',
@@ -105,11 +107,11 @@ export function buildHuntList(
       huntCount: speciesHunts.length,
     });
     for (const hunt of speciesHunts) {
-      const newOrders = listEmergencyOrders([hunt]).filter(
-        (order) => !listedOrders.includes(order),
+      const newEmergencyOrders = listEmergencyOrders([hunt]).filter(
+        (order) => !listedEmergencyOrders.includes(order),
       );
-      listedOrders.push(...newOrders);
-      items.push(...newOrders.map(createEmergencyOrderItem), {
+      listedEmergencyOrders.push(...newEmergencyOrders);
+      items.push(...newEmergencyOrders.map(createEmergencyOrderItem), {
         type: 'hunt',
         key: `hunt:${hunt.entry.id}`,
         hunt,

@@ -59,7 +59,7 @@ const entryArbitrary = fc
   })
   .map(({ year, ...overrides }) => createEntry(overrides, year));
 
-const orderArbitrary = fc
+const emergencyOrderArbitrary = fc
   .record({
     action: fc.constantFrom('opening', 'closure', 'notice'),
     areas: fc.subarray(['20', '20D', '20E', 'statewide'], { maxLength: 2 }),
@@ -81,7 +81,7 @@ const orderArbitrary = fc
 
 const scenarioArbitrary = fc.record({
   entries: fc.array(entryArbitrary, { minLength: 1, maxLength: 5 }),
-  orders: fc.array(orderArbitrary, { maxLength: 5 }),
+  orders: fc.array(emergencyOrderArbitrary, { maxLength: 5 }),
   now: instantArbitrary,
   residency: fc.constantFrom(null, ...RESIDENCIES, 'alien'),
 });
@@ -236,11 +236,11 @@ test('the list has each order once, above every hunt that it touches', () => {
     for (const hunt of hunts) {
       const huntIndex = items.findIndex((item) => item.type === 'hunt' && item.hunt === hunt);
       for (const { emergencyOrder } of hunt.effects) {
-        const orderItems = items.filter(
+        const emergencyOrderItems = items.filter(
           (item) => item.type === 'emergencyOrder' && item.emergencyOrder === emergencyOrder,
         );
-        expect(orderItems).toHaveLength(1);
-        expect(items.indexOf(orderItems[0])).toBeLessThan(huntIndex);
+        expect(emergencyOrderItems).toHaveLength(1);
+        expect(items.indexOf(emergencyOrderItems[0])).toBeLessThan(huntIndex);
       }
     }
   });

@@ -129,14 +129,14 @@ export function evaluateHunts(
   { residency: readerResidency = null, specialAreaMatches = [] }: Viewpoint = {},
 ): Hunt[] {
   const areaId = areaEntries[0]?.areaId ?? '';
-  const areaOrders = getUnexpiredEmergencyOrders(
+  const areaEmergencyOrders = getUnexpiredEmergencyOrders(
     emergencyOrders.filter((emergencyOrder) => doesEmergencyOrderReachArea(emergencyOrder, areaId)),
     now,
   );
   const moment = { instant: now, date: getAlaskaDate(now) };
 
   return areaEntries.map((entry) => {
-    const effects = getEmergencyOrderEffects(entry, areaEntries, areaOrders);
+    const effects = getEmergencyOrderEffects(entry, areaEntries, areaEmergencyOrders);
     const residency = narrowResidency(entry, effects, readerResidency);
     const residencies = listEntryResidencies({ residency });
     const seasonStatus = getSeasonStatus({ entry, effects, residencies }, moment);

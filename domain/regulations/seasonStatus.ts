@@ -134,13 +134,13 @@ function listUpcomingChanges({ entry, effects }: StatusQuery, now: Moment): Mome
     .filter((date) => date > now.date)
     .map((date) => ({ date, instant: getAlaskaDayStart(date) }));
   if (effects.length === 0) return seasonStarts;
-  const orderBoundaries = effects
+  const emergencyOrderBoundaries = effects
     .flatMap(({ emergencyOrder }) => [emergencyOrder.startsAt, emergencyOrder.endsAt])
     .filter((timestamp) => timestamp !== null)
     .map(roundUpToMinute)
     .filter((instant) => instant > now.instant)
     .map((instant) => ({ instant, date: getAlaskaDate(instant) }));
-  return [...seasonStarts, ...orderBoundaries].sort(
+  return [...seasonStarts, ...emergencyOrderBoundaries].sort(
     (left, right) => left.instant.getTime() - right.instant.getTime(),
   );
 }

@@ -75,11 +75,11 @@ function selectEntries(
   ignoredSelectors: Selector[],
   entries: RegEntry[],
 ): RegEntry[] {
-  const widenedOrder = { ...emergencyOrder };
+  const widenedEmergencyOrder = { ...emergencyOrder };
   for (const { property } of ignoredSelectors) {
-    widenedOrder[property === 'species' ? 'speciesCodes' : property] = [];
+    widenedEmergencyOrder[property === 'species' ? 'speciesCodes' : property] = [];
   }
-  return entries.filter((entry) => doesEmergencyOrderMatch(widenedOrder, entry));
+  return entries.filter((entry) => doesEmergencyOrderMatch(widenedEmergencyOrder, entry));
 }
 
 /**

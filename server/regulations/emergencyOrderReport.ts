@@ -43,12 +43,14 @@ function describeChange(before: Hunt, after: Hunt, limits: string | null): strin
 /** A line for each entry that `row` touches, with its status before and after the order starts. */
 function listChanges(
   row: EmergencyOrderRow,
-  unexpiredOrders: EmergencyOrder[],
+  unexpiredEmergencyOrders: EmergencyOrder[],
   entries: RegEntry[],
   now: Date,
 ): string[] {
   const emergencyOrder = convertEmergencyOrderRow(row);
-  const otherOrders = unexpiredOrders.filter(({ number }) => number !== row.number);
+  const otherEmergencyOrders = unexpiredEmergencyOrders.filter(
+    ({ number }) => number !== row.number,
+  );
   const instant = max([now, roundUpToMinute(emergencyOrder.startsAt)]);
   const areaIds = entries
     .filter((entry) => doesEmergencyOrderMatch(emergencyOrder, entry))
@@ -56,8 +58,12 @@ function listChanges(
 
   return [...new Set(areaIds)].flatMap((areaId) => {
     const areaEntries = entries.filter((entry) => entry.areaId === areaId);
-    const huntsWithout = evaluateHunts(areaEntries, otherOrders, instant);
-    const huntsWith = evaluateHunts(areaEntries, [...otherOrders, emergencyOrder], instant);
+    const huntsWithout = evaluateHunts(areaEntries, otherEmergencyOrders, instant);
+    const huntsWith = evaluateHunts(
+      areaEntries,
+      [...otherEmergencyOrders, emergencyOrder],
+      instant,
+    );
     return huntsWith.flatMap((huntWith, index) => {
       const huntWithout = huntsWithout[index];
       const effect = huntWith.effects.find((each) => each.emergencyOrder === emergencyOrder);
@@ -72,7 +78,7 @@ function listChanges(
 /** The lines that let an operator confirm how `row` was read, and what it does. */
 export function reportEmergencyOrder(
   row: EmergencyOrderRow,
-  unexpiredOrders: EmergencyOrder[],
+  unexpiredEmergencyOrders: EmergencyOrder[],
   entries: { published: RegEntry[]; imported: RegEntry[] },
   now: Date,
 ): string[] {
@@ -81,8 +87,8 @@ export function reportEmergencyOrder(
   const heading = `${row.number}: ${row.action} ${row.rescinded ? 'rescinded' : times}.`;
   if (row.endsAt !== null && row.endsAt <= now) return [heading, '  It has already ended.'];
 
-  const changes = listChanges(row, unexpiredOrders, entries.published, now);
-  const laterChanges = listChanges(row, unexpiredOrders, entries.imported, now).filter(
+  const changes = listChanges(row, unexpiredEmergencyOrders, entries.published, now);
+  const laterChanges = listChanges(row, unexpiredEmergencyOrders, entries.imported, now).filter(
     (line) => !changes.includes(line),
   );
   return [

@@ -43,12 +43,12 @@ function importHuntsCsv(csv: string, year = '2027') {
   return assertSuccess(backend.importText('hunts', csv, '--year', year));
 }
 
-function importOrders(...overrides: object[]) {
+function importEmergencyOrders(...overrides: object[]) {
   const items = overrides.map((override) => ({ ...CLOSURE, ...override }));
   return backend.importText('emergency-orders', JSON.stringify(items));
 }
 
-async function fetchOrders() {
+async function fetchEmergencyOrders() {
   return (await fetchVersions(backend)).emergencyOrders;
 }
 
@@ -57,7 +57,7 @@ async function readHunts(areaId: string, date: string, residency?: 'resident' | 
   const { entries } = await fetchPackage(backend, '3');
   const areaEntries = entries.filter((entry) => entry.areaId === areaId);
   const now = new Date(`${date}T12:00-09:00`);
-  return evaluateHunts(areaEntries, await fetchOrders(), now, { residency }).filter(
+  return evaluateHunts(areaEntries, await fetchEmergencyOrders(), now, { residency }).filter(
     ({ entry }) => entry.effectiveFrom <= date && date <= entry.effectiveTo,
   );
 }
@@ -86,12 +86,16 @@ afterAll(() => backend.closeBackend());
 
 describe('on a phone', () => {
   test('a closure of one zone leaves the other open', async () => {
-    await importOrders({ huntCodes: ['RM615'], zones: ['1'], startsAt: '2027-09-06 11:59 p.m.' });
+    await importEmergencyOrders({
+      huntCodes: ['RM615'],
+      zones: ['1'],
+      startsAt: '2027-09-06 11:59 p.m.',
+    });
     expect(await readStatuses('18', '2027-09-10')).toEqual(['Closed', 'Open']);
   });
 
   test('a closure of part of a hunt names the part', async () => {
-    await importOrders({
+    await importEmergencyOrders({
       huntCodes: ['RG150'],
       part: 'One lake basin',
       startsAt: 'Monday, November 1, 2027 11:59 PM',
@@ -110,7 +114,7 @@ describe('on a phone', () => {
   ] as const)(
     'a statewide closure to nonresidents, in %s for residency %s, reads %j',
     async (areaId, residency, expected) => {
-      await importOrders({
+      await importEmergencyOrders({
         areas: ['statewide'],
         species: ['black bears'],
         residency: 'nonresident',
@@ -122,7 +126,7 @@ describe('on a phone', () => {
   );
 
   test('a notice replaces the bag limit of a hunt that stays open', async () => {
-    await importOrders({
+    await importEmergencyOrders({
       action: 'notice',
       areas: ['4'],
       species: ['deer'],
@@ -135,7 +139,7 @@ describe('on a phone', () => {
   });
 
   test('a notice is attached to a hunt that has not opened yet', async () => {
-    await importOrders({ action: 'notice', huntCodes: ['RC562'], startsAt: '2027-08-01' });
+    await importEmergencyOrders({ action: 'notice', huntCodes: ['RC562'], startsAt: '2027-08-01' });
     expect(await readHunts('13A', '2027-08-05')).toMatchObject([
       {
         status: { kind: 'opensLater', date: '2027-09-01' },
@@ -153,21 +157,21 @@ describe('on a phone', () => {
     };
 
     test('cancels that season', async () => {
-      await importOrders(closure);
+      await importEmergencyOrders(closure);
       expect(await readHunts('25C', '2027-08-05')).toMatchObject([
         { status: { kind: 'closed', reason: 'emergencyOrder' } },
       ]);
     });
 
     test('can be rescinded', async () => {
-      await importOrders(closure);
-      await importOrders({ ...closure, rescinded: true });
+      await importEmergencyOrders(closure);
+      await importEmergencyOrders({ ...closure, rescinded: true });
       expect(await readStatuses('25C', '2027-08-05')).toEqual(['Opens Aug 11']);
     });
   });
 
   test('an extension for residents leaves the nonresident hunt closed', async () => {
-    await importOrders({
+    await importEmergencyOrders({
       action: 'opening',
       areas: ['8'],
       species: ['deer'],
@@ -182,13 +186,13 @@ describe('on a phone', () => {
     ['2027-12-10', ['Closed', 'Open']],
     ['2028-12-10', ['Open', 'Open']],
   ])('a closure without an end reads, on %s, %j', async (date, expected) => {
-    await importOrders(QUOTA_CLOSURE);
+    await importEmergencyOrders(QUOTA_CLOSURE);
     expect(await readStatuses('20E', date)).toEqual(expected);
   });
 });
 
 test('an order is served at once, with its spelling normalized', async () => {
-  await importOrders({
+  await importEmergencyOrders({
     action: 'Closure',
     areas: ['20e', 25],
     hunt_codes: 'rc867, RC 860',
@@ -196,7 +200,7 @@ test('an order is served at once, with its spelling normalized', async () => {
     zones: ['Zone 4'],
     residency: 'Residents',
   });
-  expect(await fetchOrders()).toMatchObject([
+  expect(await fetchEmergencyOrders()).toMatchObject([
     {
       action: 'closure',
       areas: ['20E', '25'],
@@ -217,55 +221,58 @@ test.each([
   'the %s from %s to %s lasts from %s to %s',
   async (action, startTime, endTime, startsAt, endsAt) => {
     const times = { startsAt: `2027-11-20 ${startTime}`, endsAt: `2027-11-25 ${endTime}` };
-    await importOrders({ ...QUOTA_CLOSURE, action, ...times });
-    expect(await fetchOrders()).toMatchObject([{ startsAt, endsAt }]);
+    await importEmergencyOrders({ ...QUOTA_CLOSURE, action, ...times });
+    expect(await fetchEmergencyOrders()).toMatchObject([{ startsAt, endsAt }]);
   },
 );
 
 test('an order from the end of 30 June lasts through the next regulatory year', async () => {
-  await importOrders({ ...QUOTA_CLOSURE, startsAt: '2028-06-30 11:59 PM' });
-  expect(await fetchOrders()).toMatchObject([{ endsAt: '2029-07-01T07:59:59.999Z' }]);
+  await importEmergencyOrders({ ...QUOTA_CLOSURE, startsAt: '2028-06-30 11:59 PM' });
+  expect(await fetchEmergencyOrders()).toMatchObject([{ endsAt: '2029-07-01T07:59:59.999Z' }]);
 });
 
 test('only orders that are in force or to come are served', async () => {
-  await importOrders(
+  await importEmergencyOrders(
     { ...QUOTA_CLOSURE, number: 'future' },
     { huntCodes: ['XX001'], number: 'ended', startsAt: '2027-07-01', endsAt: '2027-07-19' },
     { ...QUOTA_CLOSURE, number: 'last day', startsAt: '2027-07-01', endsAt: '2027-07-20' },
   );
-  expect((await fetchOrders()).map(({ number }) => number)).toEqual(['last day', 'future']);
+  expect((await fetchEmergencyOrders()).map(({ number }) => number)).toEqual([
+    'last day',
+    'future',
+  ]);
 });
 
 test('an import updates by number and removes no order', async () => {
-  await importOrders(...['1', '2', '3'].map((number) => ({ ...QUOTA_CLOSURE, number })));
-  const { stdout } = await importOrders(
+  await importEmergencyOrders(...['1', '2', '3'].map((number) => ({ ...QUOTA_CLOSURE, number })));
+  const { stdout } = await importEmergencyOrders(
     { ...QUOTA_CLOSURE, number: '1' },
     { ...QUOTA_CLOSURE, number: '2', endsAt: '2027-12-31' },
   );
   expect(stdout).toContain('0 added, 1 changed, 0 removed, 1 unchanged');
-  expect(await fetchOrders()).toHaveLength(3);
+  expect(await fetchEmergencyOrders()).toHaveLength(3);
 });
 
 describe('a rescinded order', () => {
   beforeEach(async () => {
-    await importOrders(QUOTA_CLOSURE);
-    await importOrders({ ...QUOTA_CLOSURE, rescinded: true });
+    await importEmergencyOrders(QUOTA_CLOSURE);
+    await importEmergencyOrders({ ...QUOTA_CLOSURE, rescinded: true });
   });
 
   test('is not reinstated by its original file', async () => {
-    const { stderr } = await importOrders(QUOTA_CLOSURE);
+    const { stderr } = await importEmergencyOrders(QUOTA_CLOSURE);
     expect(stderr).toContain('order "03-07-27" has been rescinded');
-    expect(await fetchOrders()).toEqual([]);
+    expect(await fetchEmergencyOrders()).toEqual([]);
   });
 
   test('is reinstated by "rescinded": false', async () => {
-    await importOrders({ ...QUOTA_CLOSURE, rescinded: false });
-    expect(await fetchOrders()).toHaveLength(1);
+    await importEmergencyOrders({ ...QUOTA_CLOSURE, rescinded: false });
+    expect(await fetchEmergencyOrders()).toHaveLength(1);
   });
 });
 
 test('the summary gives the times as they were read, and each hunt that is touched', async () => {
-  const { stdout } = await importOrders({ areas: ['16'], residency: 'nonresident' });
+  const { stdout } = await importEmergencyOrders({ areas: ['16'], residency: 'nonresident' });
   expect(stdout.trimEnd().split('\n').slice(1)).toEqual([
     '03-07-27: closure from Nov 20, 2027, 11:59 PM AKST until Jun 30, 2028, 11:59 PM AKDT.',
     '  16A black bear (2027), harvest ticket, nonresidents: Open -> Closed',
@@ -280,26 +287,28 @@ describe('after a hunt’s code has changed in the imported hunts', () => {
   });
 
   test('an order can still close the published hunt', async () => {
-    await importOrders(QUOTA_CLOSURE);
+    await importEmergencyOrders(QUOTA_CLOSURE);
     expect(await readStatuses('20E', '2027-12-10')).toEqual(['Closed', 'Open']);
   });
 
   test('publish stops rather than reopen the closed hunt', async () => {
-    await importOrders(QUOTA_CLOSURE);
+    await importEmergencyOrders(QUOTA_CLOSURE);
     expect((await backend.runAdmin('publish')).stderr).toContain(
       'Emergency order 03-07-27, property huntCodes: "RC867" matches no hunt',
     );
   });
 
   test('an order for the new code says that it waits for publish', async () => {
-    expect((await importOrders({ huntCodes: ['RC868'] })).stdout).toMatch(
+    expect((await importEmergencyOrders({ huntCodes: ['RC868'] })).stdout).toMatch(
       /no published hunt\.\n {2}After the next publish:\n.*RC868.*Open -> Closed/,
     );
   });
 });
 
 test('an order for an area without hunts is accepted', async () => {
-  expect((await importOrders({ action: 'notice', areas: ['20D'] })).stdout).toContain('1 added');
+  expect((await importEmergencyOrders({ action: 'notice', areas: ['20D'] })).stdout).toContain(
+    '1 added',
+  );
 });
 
 test.each([
@@ -325,9 +334,9 @@ test.each([
   [{ areas: ['4'], rescinded: true }, /there is no order "03-07-27" to rescind/],
   [{ areas: ['4'], number: 'first' }, /number: "first" repeats/],
 ])('%j is refused, and so is the rest of its file', async (overrides, expectedMessage) => {
-  const { stderr } = await importOrders({ ...QUOTA_CLOSURE, number: 'first' }, overrides);
+  const { stderr } = await importEmergencyOrders({ ...QUOTA_CLOSURE, number: 'first' }, overrides);
   expect(stderr).toMatch(expectedMessage);
-  expect(await fetchOrders()).toEqual([]);
+  expect(await fetchEmergencyOrders()).toEqual([]);
 });
 
 test('a file of 501 new orders is refused', async () => {
@@ -335,5 +344,5 @@ test('a file of 501 new orders is refused', async () => {
     ...QUOTA_CLOSURE,
     number: `${index}`,
   }));
-  expect((await importOrders(...items)).stderr).toContain('at most 500 orders');
+  expect((await importEmergencyOrders(...items)).stderr).toContain('at most 500 orders');
 });

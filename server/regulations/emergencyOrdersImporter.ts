@@ -183,9 +183,9 @@ export const emergencyOrdersImporter: Importer = {
     }
     await upsertRows(transaction, emergencyOrders, emergencyOrders.number, changedRows);
 
-    const unexpiredOrders = await prepareEmergencyOrdersQuery(transaction)(now);
+    const unexpiredEmergencyOrders = await prepareEmergencyOrdersQuery(transaction)(now);
     summary.notes = changedRows.flatMap((row) =>
-      reportEmergencyOrder(row, unexpiredOrders, { published, imported }, now),
+      reportEmergencyOrder(row, unexpiredEmergencyOrders, { published, imported }, now),
     );
     return summary;
   },
