@@ -73,17 +73,18 @@ export function confirmOrder(stored: StoredOrders, order: Order): Partial<Stored
   return { ...changes, unconfirmedOrder: null };
 }
 
-/** Drops an order that the server does not have, unless it is the buyer's proof of a payment. */
+/** Drops an order that the server refuses, unless it is lost and is the buyer's proof of a payment. */
 export function recordUnknownOrder(
   { unconfirmedOrder, unfinishedOrders }: StoredOrders,
   orderId: string,
+  { isLost }: { isLost: boolean },
 ): Partial<StoredOrders> {
   return {
     unconfirmedOrder:
       unconfirmedOrder?.id === orderId ? { id: orderId, wasNotFound: true } : unconfirmedOrder,
     unfinishedOrders: unfinishedOrders
-      .filter(({ id, paidAt }) => id !== orderId || paidAt !== null)
-      .map((order) => (order.id === orderId ? { ...order, isLost: true } : order)),
+      .filter(({ id, paidAt }) => id !== orderId || (isLost && paidAt !== null))
+      .map((order) => (order.id === orderId ? { ...order, isLost } : order)),
   };
 }
 

@@ -510,6 +510,29 @@ test('a paid order stays on the phone although the server has also lost its pers
   expect(orders.getState().unfinishedOrders).toMatchObject([{ id, isLost: true }]);
 });
 
+test('a lost order is in every state that a refresh publishes', async ({ backend }) => {
+  const { orders, id } = await loseOrderAndPerson(backend);
+  const presences = new Set<boolean>();
+  orders.subscribe(({ ordersById }) => presences.add(ordersById.has(id)));
+
+  await orders.getState().syncWithServer();
+
+  expect([...presences]).toEqual([true]);
+});
+
+test('a removed person’s paid order is not taken for a lost one', async ({ backend }) => {
+  const { buyer, child, orders } = await fillChildCart(backend);
+  const unblockInserts = await blockCredentialInserts(backend, 'RES-CREW');
+  await payForCart(backend, orders);
+  await orders.getState().syncWithServer();
+  await unblockInserts();
+  await setCarrierStatus(backend, buyer.id, child.id, 'removed');
+
+  await orders.getState().syncWithServer();
+
+  expect(orders.getState().unfinishedOrders).toEqual([]);
+});
+
 test('a lost order stays on the phone after its person gets a new record', async ({ backend }) => {
   const { buyer, orders, wallet, id } = await loseOrderAndPerson(backend);
   await createCarriedCustomer(backend, buyer.id);

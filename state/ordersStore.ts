@@ -75,8 +75,9 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
 
 export type OrdersStore = StoreApi<OrdersState>;
 
+/** The server has no such order, or it is that of a person who has left the account. */
 export function isUnknownOrder(error: unknown): boolean {
-  return hasErrorCode(error, 'unknown_order');
+  return hasErrorCode(error, 'unknown_order') || hasErrorCode(error, 'not_carried');
 }
 
 function buildRequestBody({ customerId, items, declaration }: Cart): EligibilityRequest {
@@ -193,13 +194,20 @@ export function createOrdersStore(
       return order;
     }
 
+    async function saveUnknownOrder(orderId: string, cause: { isLost: boolean }): Promise<void> {
+      await updateStored((stored) => recordUnknownOrder(stored, orderId, cause));
+      // Replaced in one update, or the order's screen would remount and close its dialog.
+      const lostOrder = get().unfinishedOrders.find(({ id }) => id === orderId);
+      if (lostOrder) set({ ordersById: new Map(get().ordersById).set(orderId, lostOrder) });
+      else filterOrdersInMemory(({ id }) => id !== orderId);
+    }
+
     async function refreshOrder(orderId: string): Promise<Order> {
       try {
         return await requestOrder('GET', `/orders/${encodeURIComponent(orderId)}`);
       } catch (error) {
         if (isUnknownOrder(error)) {
-          filterOrdersInMemory(({ id }) => id !== orderId);
-          await updateStored((stored) => recordUnknownOrder(stored, orderId));
+          await saveUnknownOrder(orderId, { isLost: hasErrorCode(error, 'unknown_order') });
         }
         throw error;
       }

@@ -6,11 +6,15 @@ import {
   type Order,
 } from '@ptarmigan/domain/store/order';
 import { eligibilityRequestSchema, orderRequestSchema } from '@ptarmigan/domain/store/requests';
-import { and, desc, eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { requireCarriedCustomer } from '../accounts/access';
+import {
+  createNotCarriedError,
+  requireCarriedCustomer,
+  selectRemovedIds,
+} from '../accounts/access';
 import { recordAttempt } from '../accounts/attemptLimits';
 import { createAuthenticator, SESSION_SECURITY } from '../accounts/sessions';
 import { customers } from '../customers/tables';
@@ -72,11 +76,19 @@ export function registerOrderRoutes(server: ApiServer, dependencies: ServerDepen
 
   async function loadCarriedOrder(request: FastifyRequest, orderId: string): Promise<OrderRow> {
     const { accountId } = await authenticateRequest(request);
-    const isRequestedOrder = and(eq(orders.id, orderId), isCarriedOrder(accountId));
-    const isUuid = v.is(uuidSchema, orderId);
-    const [order] = isUuid ? await db.select().from(orders).where(isRequestedOrder) : [];
-    if (!order) throw new HttpError(404, 'unknown_order', 'Your account has no such order.');
-    return order;
+    const query = db
+      .select({
+        order: orders,
+        isCarried: isCarriedOrder(accountId),
+        removedIds: selectRemovedIds(accountId),
+      })
+      .from(orders)
+      .where(eq(orders.id, orderId));
+    const [row] = v.is(uuidSchema, orderId) ? await query : [];
+    if (row?.isCarried) return row.order;
+    // A phone takes `unknown_order` for a paid order to mean that the server has lost it.
+    if (row?.removedIds.includes(row.order.customerId)) throw createNotCarriedError();
+    throw new HttpError(404, 'unknown_order', 'Your account has no such order.');
   }
 
   /** Returns `order` unchanged if `runStep` fails. The next poll or the sweep repeats the step. */
