@@ -133,10 +133,14 @@ test('an island that is cut at 180° is drawn on both sides, without the cut', (
   expect(listCrossings(lines.boundary, 52.01).sort()).toEqual([-179.8, 179.8]);
 });
 
-function countDrawnIslands(isletCount: number, zoom: number) {
-  const islets = Array.from({ length: isletCount }, (_, index) =>
-    createBoxPolygon(-153 + 0.05 * (index % 40), 57 + 0.03 * Math.floor(index / 40), 0.04, 0.02),
+function createIslets(isletCount: number, width: number) {
+  return Array.from({ length: isletCount }, (_, index) =>
+    createBoxPolygon(-153 + 0.05 * (index % 40), 57 + 0.03 * Math.floor(index / 40), width, 0.02),
   );
+}
+
+function countDrawnIslands(isletCount: number, zoom: number) {
+  const islets = createIslets(isletCount, 0.04);
   const areas = [createLeafArea('8', [createBoxPolygon(-153, 56, 2, 0.9), ...islets])];
   const { areaShapes } = prepareView(
     { outlines: { areas, outlineErrorMeters: 500 } },
@@ -151,6 +155,21 @@ test('an islet is drawn once it is large enough to see', () => {
 
 test('thousands of islets give a bounded number of shapes', () => {
   expect(countDrawnIslands(3000, 9)).toBe(80);
+});
+
+test('a refuge’s larger islets do not displace those of a closed area', () => {
+  const createArchipelago = (effect: 'closed' | 'info', isletCount: number, width: number) => {
+    const geometry = { type: 'MultiPolygon', coordinates: createIslets(isletCount, width) };
+    return createSpecialArea({ id: effect, effect, geometry });
+  };
+  const specialAreas = [
+    createArchipelago('info', 3000, 0.048),
+    createArchipelago('closed', 12, 0.04),
+  ];
+
+  const { fills } = prepareView({ specialAreas }, { center: { lat: 57, lon: -152.7 }, zoom: 9 });
+
+  expect(fills.closed).toHaveLength(12);
 });
 
 test('a very long border is coarsened to at most 10,000 vertices', () => {

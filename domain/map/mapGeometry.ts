@@ -116,13 +116,24 @@ function traceSpecialAreas(
     ({ id, effect }) => window.zoom >= SPECIAL_AREA_ZOOMS[effect] || selectedIds.includes(id),
   );
   const detail = window.zoom < FULL_GEOMETRY_ZOOMS.specialArea ? 'coarse' : 'full';
-  const shapes = buildAreaShapes(shownAreas, detail, window, grid);
+  // Each effect has its own limit on islands, so that a refuge's cannot displace a closed area's.
+  const buildShapes = (effect: Effect): AreaShape<SpecialArea>[] => {
+    const areas = shownAreas.filter((area) => area.effect === effect);
+    return buildAreaShapes(areas, detail, window, grid);
+  };
+  const closed = buildShapes('closed');
+  const restricted = buildShapes('restricted');
+  const info = buildShapes('info');
   const traceBorders = createBorderTracer(window, grid);
-  // A shared border takes the more restrictive effect.
-  const closed = traceBorders(filterShapes(shapes, ({ effect }) => effect === 'closed'));
-  const restricted = traceBorders(filterShapes(shapes, ({ effect }) => effect === 'restricted'));
-  const info = traceBorders(filterShapes(shapes, ({ effect }) => effect === 'info'));
-  return { shapes, lines: { closed, restricted, info } };
+  return {
+    shapes: [...closed, ...restricted, ...info],
+    // A shared border takes the more restrictive effect.
+    lines: {
+      closed: traceBorders(closed),
+      restricted: traceBorders(restricted),
+      info: traceBorders(info),
+    },
+  };
 }
 
 function prepareLines(
