@@ -30,6 +30,8 @@ type Fault = v.InferOutput<typeof faultSchema>;
 export interface FaultSwitch {
   /** Applies to requests that arrive from now on. */
   setFault: (fault: v.InferInput<typeof faultSchema>) => void;
+  /** Ends the fault, and sends every reply that it is delaying. */
+  releaseReplies: () => void;
 }
 
 const RETRY_AFTER = { retryAfterSeconds: 30 };
@@ -50,11 +52,12 @@ export function registerFaultSwitch(
   toolsServer: FastifyInstance,
 ): FaultSwitch {
   let currentFault = v.parse(faultSchema, { kind: 'none' });
-  const faultsByRequest = new WeakMap<FastifyRequest, Fault>();
+  let delayController = new AbortController();
+  const faultsByRequest = new WeakMap<FastifyRequest, Fault & { signal: AbortSignal }>();
 
   apiServer.addHook('onRequest', async (request, reply) => {
     if (!request.url.startsWith(currentFault.pathPrefix)) return;
-    faultsByRequest.set(request, currentFault);
+    faultsByRequest.set(request, { ...currentFault, signal: delayController.signal });
     switch (currentFault.kind) {
       case 'unauthorized':
         throw new HttpError(401, 'sign_in_required', 'Sign in again to continue.');
@@ -76,7 +79,10 @@ export function registerFaultSwitch(
 
   apiServer.addHook('onSend', async (request) => {
     const fault = faultsByRequest.get(request);
-    if (fault?.kind === 'delay') await delay(fault.delayMs, undefined, { ref: false });
+    if (fault?.kind === 'delay') {
+      // Rejects only when `releaseReplies` aborts it.
+      await delay(fault.delayMs, undefined, { ref: false, signal: fault.signal }).catch(() => {});
+    }
     if (fault?.kind === 'droppedReply') request.socket.destroy();
   });
 
@@ -96,6 +102,11 @@ export function registerFaultSwitch(
   return {
     setFault: (fault) => {
       currentFault = v.parse(faultSchema, fault);
+    },
+    releaseReplies: () => {
+      currentFault = v.parse(faultSchema, { kind: 'none' });
+      delayController.abort();
+      delayController = new AbortController();
     },
   };
 }

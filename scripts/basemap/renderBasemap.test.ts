@@ -2,14 +2,17 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Coordinate } from '@ptarmigan/domain/geo/geometry';
+import { MIN_ZOOM } from '@ptarmigan/domain/map/camera';
 import { indexTextBoxes, listTextObstacles } from '@ptarmigan/domain/map/textBoxes';
 import { formatTilePath, projectCoordinate } from '@ptarmigan/domain/map/tileGrid';
 import { readTileDirectory } from '@ptarmigan/server/packages/tileDirectory';
 import sharp from 'sharp';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, vi } from 'vitest';
 
 import { ensureBasemap } from '@/dev/basemap';
+import { test } from '@/test/support/directoryTest';
 
+import { renderBasemap } from './renderBasemap';
 import { BASEMAP_COLORS, TILE_PIXELS } from './style';
 
 const RENDER_TIMEOUT_MS = 300_000;
@@ -49,6 +52,21 @@ test.each([
     expect(Math.max(...errors)).toBeLessThanOrEqual(MAX_CHANNEL_ERROR);
   }
 });
+
+test(
+  'progress counts up to the last tile',
+  { timeout: RENDER_TIMEOUT_MS },
+  async ({ directory }) => {
+    const reportProgress = vi.fn();
+    const options = { outputDirectory: directory, maxZoom: MIN_ZOOM, credits: [] };
+
+    const tileCount = await renderBasemap({ ...options, printLine: () => {}, reportProgress });
+
+    expect(reportProgress).toHaveBeenLastCalledWith(
+      `Rendered ${tileCount} of ${tileCount} tiles (zoom ${MIN_ZOOM}).`,
+    );
+  },
+);
 
 test('the sample draws the Denali Highway in red', async () => {
   const [red, green] = await readPixel({ lat: 63.08, lon: -146.2 }, 8);

@@ -1,4 +1,5 @@
-import { sessions } from '@ptarmigan/server/accounts/tables';
+import { accounts, sessions } from '@ptarmigan/server/accounts/tables';
+import { eq } from 'drizzle-orm';
 
 import { readMailedCode } from '@/test/support/accountActions';
 import { createAccount, createCredential } from '@/test/support/factories';
@@ -130,4 +131,27 @@ test('signing out of an ended session advises signing in first', async ({ page, 
   await getButton(page, 'Sign out').click();
 
   await expect(page.getByRole('dialog')).toContainText('Sign in again first');
+});
+
+test('signing out of an account that the server has replaced warns of the only copy', async ({
+  page,
+  backend,
+}) => {
+  const account = await createAccount(backend);
+  await signIn(page, account);
+  await backend.db.delete(sessions);
+  await backend.db
+    .update(accounts)
+    .set({ id: crypto.randomUUID() })
+    .where(eq(accounts.id, account.id));
+  await page.goto('/');
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, account);
+  await expect(page.getByRole('alert')).toContainText('The agency has lost your old account');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'More');
+  await getButton(page, 'Sign out').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Write them all down first.');
 });

@@ -1,4 +1,5 @@
 import { PLACE_ZOOM } from '@ptarmigan/domain/map/mapTarget';
+import { STATEWIDE_PACKAGE_ID } from '@ptarmigan/domain/packages/packageFile';
 
 import { FILL_COLORS, STROKES } from '@/components/map/mapStyles';
 import {
@@ -6,6 +7,7 @@ import {
   CHICKEN,
   createSpecialAreaFeature,
   createSquareRing,
+  fetchPackage,
   importSpecialAreas,
   publishFixture,
   TOK,
@@ -158,6 +160,7 @@ test('walking from a unit boundary into a closed area, the map follows and says 
   await setPosition(page, { lat: 64.5, lon: -142.99886 }, 5);
   await page.goto('/map');
   await expect(getText(page, /^In 20E · 60.yd from 20D · GPS.±5.yd$/)).toBeVisible();
+  await expect(getText(page, /^64\.5000.*142\.9989/)).toBeVisible();
   await getButton(page, 'Show my position').click();
   await expect.poll(() => countShapes(page, `[stroke="${STROKES.boundary.color}"]`)).toBe(1);
 
@@ -167,6 +170,19 @@ test('walking from a unit boundary into a closed area, the map follows and says 
   await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
   await getMapLabel(page, 'Birch Park').click();
   await expect(getButton(page, /RC867.*Closed here|Closed here.*RC867/).first()).toBeVisible();
+});
+
+test('the position line says so if the closed areas have not arrived', async ({
+  page,
+  backend,
+}) => {
+  const { specialAreas } = await fetchPackage(backend, STATEWIDE_PACKAGE_ID);
+  await page.route(`**/packages/bundles/${specialAreas[0].sha256}`, (route) => route.abort());
+  await setPosition(page, CHICKEN);
+
+  await page.goto('/map');
+
+  await expect(getText(page, 'Closed areas are not on this phone yet')).toBeVisible();
 });
 
 /** Drawn only when the view is as close as one subunit. */

@@ -5,13 +5,13 @@ import { createPicture, fetchGuide, importSpecies } from '@/test/support/species
 
 import { expectAccessible } from './support/accessibility';
 import { coldStartOffline, getButton, getText, openTab } from './support/appActions';
-import { openDownloads } from './support/downloadActions';
+import { expectAfterDownload, openDownloads } from './support/downloadActions';
 import { expect, test } from './support/fixtures';
 
 /** Launches the app and waits, without opening the guide, until it is on the phone. */
 async function cacheGuide(page: Page) {
   await openDownloads(page);
-  await expect(getText(page, 'Saved on this phone')).toBeVisible();
+  await expectAfterDownload(getText(page, 'Saved on this phone')).toBeVisible();
 }
 
 function decodePicture(page: Page, label: string) {

@@ -175,6 +175,7 @@ test('picking a licence again after paying and killing the app shows it', async 
   await submitCard(backend, order.id);
 
   await page.goto('/');
+  await expect(getButton(page, SHOW_FISHING_LICENCE)).toBeVisible();
   await openProduct(page, FISHING_LICENCE);
 
   await expect(getText(page, `“${FISHING_LICENCE}” is already in the wallet.`)).toBeVisible();

@@ -194,11 +194,12 @@ test('on a slow link, the verdict is provisional until the server answers', asyn
   const { signedPayload, number } = await issueLicence(backend);
   await openVerifyPage(page, backend);
   await backend.runAdmin('revoke', number, '--reason', 'Court order');
-  backend.faults.setFault({ kind: 'delay', delayMs: 4500 });
+  backend.faults.setFault({ kind: 'delay', delayMs: 600_000 });
 
   await pasteCode(page, signedPayload);
 
   await expect(page.getByRole('alert')).toHaveText(/Valid so far.*This result may change/s);
+  backend.faults.releaseReplies();
   await expectVerdict(page, 'Revoked');
 });
 
@@ -211,7 +212,10 @@ test('a stop lists each document once, by holder, until it is ended', async ({ p
   const stop = page.getByRole('region', { name: 'This stop' });
   await openVerifyPage(page, backend);
 
-  for (const { signedPayload } of [ticket, licence, ticket]) await pasteCode(page, signedPayload);
+  for (const credential of [ticket, licence, ticket]) {
+    await pasteCode(page, credential.signedPayload);
+    await expectVerdict(page, credential === ticket ? 'Validated' : 'Valid');
+  }
   await pasteCode(page, licence.number);
 
   await expectVerdict(page, 'Not a code');

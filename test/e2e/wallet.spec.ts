@@ -102,10 +102,11 @@ test('"No licences yet" never shows while signing in again over a slow link', as
   await getButton(page, 'Sign in').click();
 
   await createCredential(backend, account.customer);
-  backend.faults.setFault({ kind: 'delay', pathPrefix: '/credentials', delayMs: 8000 });
+  backend.faults.setFault({ kind: 'delay', pathPrefix: '/credentials', delayMs: 600_000 });
   await submitSignIn(page, account);
   await expect(getButton(page, /^Show /)).toHaveCount(1);
-  await expect(getButton(page, /^Show /)).toHaveCount(2, { timeout: 30_000 });
+  backend.faults.releaseReplies();
+  await expect(getButton(page, /^Show /)).toHaveCount(2);
   expect(await page.evaluate(() => sessionStorage.getItem('sawEmpty'))).toBeNull();
 });
 
