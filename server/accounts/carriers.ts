@@ -18,14 +18,18 @@ export async function findHolder(
   return holder;
 }
 
-/** The accounts that carry the record besides its holder, the earliest first. */
-export function listCarriers(db: QueryExecutor, customerId: string): Promise<Carrier[]> {
+/** The record's carriers that have `status`, the earliest first. Its holder is not one. */
+export function listCarriers(
+  db: QueryExecutor,
+  customerId: string,
+  status: CarrierRow['status'] = 'active',
+): Promise<Carrier[]> {
   return db
     .select({ accountId: accounts.id, email: accounts.email, name: customers.name })
     .from(carriers)
     .innerJoin(accounts, eq(accounts.id, carriers.accountId))
     .leftJoin(customers, eq(customers.id, accounts.customerId))
-    .where(and(eq(carriers.customerId, customerId), eq(carriers.status, 'active')))
+    .where(and(eq(carriers.customerId, customerId), eq(carriers.status, status)))
     .orderBy(carriers.updatedAt);
 }
 

@@ -47,6 +47,52 @@ test("after unlink, a code sent to the record's address links it", async ({ back
   expect((await findHolder(backend.db, customer.id))?.id).toBe(account.id);
 });
 
+test("after unlink, a new account cannot carry a child's record", async ({ backend }) => {
+  const { id, email } = await createAccount(backend);
+  const child = await createCarriedCustomer(backend, id);
+  await backend.runAdmin('unlink', email, child.number);
+
+  const response = await requestRecord(backend, '/people', await createAccount(backend), child);
+  expect(response.json().error.code).toBe('link_barred');
+});
+
+test("a barred account's address approves nobody, although it is on the record", async ({
+  backend,
+}) => {
+  const { id, email } = await createAccount(backend);
+  const child = await createCarriedCustomer(backend, id, { email });
+  await backend.runAdmin('unlink', email, child.number);
+  const owner = await createUnlinkedAccount(backend);
+  await backend.runAdmin('link', owner.email, child.number);
+
+  await requestWithConsent(
+    backend,
+    '/auth/link',
+    await createUnlinkedAccount(backend),
+    child,
+    email,
+  );
+  expect((await findHolder(backend.db, child.id))?.id).toBe(owner.id);
+});
+
+test('unlink removes the carriers that the holder approved', async ({ backend }) => {
+  const { email, customer } = await createAccount(backend);
+  const carrier = await createAccount(backend);
+  await setCarrierStatus(backend, carrier.id, customer.id, 'active');
+
+  await backend.runAdmin('unlink', email);
+  expect(await isCarrying(backend.db, carrier.id, customer.id)).toBe(false);
+});
+
+test('unlink lists who still has the record', async ({ backend }) => {
+  const { email, customer } = await createAccount(backend);
+  const carrier = await createAccount(backend);
+  await setCarrierStatus(backend, carrier.id, customer.id, 'active');
+
+  const { stdout } = await backend.runAdmin('unlink', carrier.email, customer.number);
+  expect(stdout).toContain(`Holder: ${email}\nBarred: ${carrier.email}\n`);
+});
+
 test('an unlinked account cannot link the record again', async ({ backend }) => {
   const account = await createAccount(backend);
   await backend.runAdmin('unlink', account.email);

@@ -3,7 +3,7 @@ import { emailSchema } from '@ptarmigan/domain/accounts/requests';
 import { parseOrNull } from '@ptarmigan/domain/schemas';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 import type { Command } from 'commander';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, gte, ne } from 'drizzle-orm';
 
 import type { AdminContext } from '../admin/context';
 import { reissueCredentials } from '../credentials/issuing';
@@ -13,7 +13,7 @@ import { customers } from '../customers/tables';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/httpError';
 import { OperatorError } from '../operatorError';
-import { findHolder, grantAccess, listCarriers, revokeAccess } from './carriers';
+import { findHolder, grantAccess, listCarriers, removeCarriers, revokeAccess } from './carriers';
 import { carriers, type Account } from './tables';
 import { findAccount } from './users';
 
@@ -35,6 +35,17 @@ async function loadCustomerId(db: Database, number: string): Promise<string> {
   return customer.id;
 }
 
+async function printAccounts(context: AdminContext, customerId: string): Promise<void> {
+  const db = await context.getDatabase();
+  context.printLine(`Holder: ${(await findHolder(db, customerId))?.email ?? 'none'}`);
+  for (const { email } of await listCarriers(db, customerId)) {
+    context.printLine(`Carrier: ${email}`);
+  }
+  for (const { email } of await listCarriers(db, customerId, 'barred')) {
+    context.printLine(`Barred: ${email}`);
+  }
+}
+
 // The account's sessions stay valid, so that its phones learn of the change and erase the record.
 async function unlinkAccount(
   context: AdminContext,
@@ -42,7 +53,7 @@ async function unlinkAccount(
   number: string | undefined,
 ): Promise<void> {
   const db = await context.getDatabase();
-  const { id: accountId, email, customerId: ownId } = await loadAccount(db, emailText);
+  const { id: accountId, email, customerId: ownId, linkedAt } = await loadAccount(db, emailText);
   const customerId = number === undefined ? ownId : await loadCustomerId(db, number);
   if (customerId === null) throw new OperatorError(`Account ${email} is not linked.`);
   // A removed carrier counts, because its phones may still hold the codes.
@@ -56,9 +67,14 @@ async function unlinkAccount(
     await lockCustomer(transaction, customerId, 'update');
     const change = { accountId, customerId, updatedAt: context.clock.getTime() };
     await revokeAccess(transaction, change, 'barred');
+    // A holder may have approved other accounts of their own.
+    if (customerId === ownId && linkedAt) {
+      await removeCarriers(transaction, change, gte(carriers.updatedAt, linkedAt));
+    }
     await reissueCredentials(transaction, signer, [customerId]);
   });
   context.printLine(`Unlinked ${email}. The codes on its phones no longer verify.`);
+  await printAccounts(context, customerId);
 }
 
 async function linkAccount(
@@ -87,18 +103,13 @@ async function linkAccount(
 }
 
 async function printCarriers(context: AdminContext, number: string): Promise<void> {
-  const db = await context.getDatabase();
-  const customerId = await loadCustomerId(db, number);
-  context.printLine(`Holder: ${(await findHolder(db, customerId))?.email ?? 'none'}`);
-  for (const { email } of await listCarriers(db, customerId)) {
-    context.printLine(`Carrier: ${email}`);
-  }
+  await printAccounts(context, await loadCustomerId(await context.getDatabase(), number));
 }
 
 export function addAccountCommands(program: Command, context: AdminContext): void {
   program
     .command('carriers')
-    .description('list the accounts that hold or carry a customer record')
+    .description('list the accounts that hold, carry or are barred from a customer record')
     .argument('<number>', 'the customer number')
     .action((number: string) => printCarriers(context, number));
   program

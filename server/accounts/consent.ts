@@ -22,7 +22,10 @@ export function getConsentPurpose({ role, accountId }: Applicant, customerId = '
   return `${role}:${accountId}:${customerId}`;
 }
 
-/** The addresses that can each agree to `role` on the record. Empty if no consent is needed. */
+/**
+ * The addresses that can each agree to `role` on the record. If there is none, no consent is needed,
+ * unless the record has a barred account.
+ */
 export async function listApprovers(
   db: QueryExecutor,
   customer: Customer,
@@ -31,14 +34,20 @@ export async function listApprovers(
 ): Promise<string[]> {
   const holderEmail = (await findHolder(db, customer.id))?.email;
   const carrierEmail = (await listCarriers(db, customer.id))[0]?.email;
+  const accountEmail = holderEmail ?? carrierEmail;
+  const barredAccounts = await listCarriers(db, customer.id, 'barred');
+  const isAddressBarred = barredAccounts.some(({ email }) => email === customer.email);
+  const recordEmail = isAddressBarred ? null : customer.email;
+  // A barred user knows the birth date and a number, and can create another account.
+  if (!accountEmail && barredAccounts.length > 0) return recordEmail ? [recordEmail] : [];
+
   if (role === 'carrier') {
-    const adultEmail = isAdult(customer.dob, getAlaskaDate(now)) ? customer.email : null;
+    const adultEmail = isAdult(customer.dob, getAlaskaDate(now)) ? recordEmail : null;
     const approver = holderEmail ?? adultEmail ?? carrierEmail;
     return approver ? [approver] : [];
   }
-  // The address on the record can always claim it, so whoever took it first cannot keep it.
-  const accountEmail = holderEmail ?? carrierEmail;
-  return accountEmail ? [...new Set([accountEmail, customer.email ?? accountEmail])] : [];
+  // The address on the record can claim it, so whoever took it first cannot keep it.
+  return accountEmail ? [...new Set([accountEmail, recordEmail ?? accountEmail])] : [];
 }
 
 /** Mails a code to each of `approvers`. Returns those reached, and throws if none was. */

@@ -1,16 +1,16 @@
 import type { LinkRequest } from '@ptarmigan/domain/accounts/requests';
-import { and, eq, gte } from 'drizzle-orm';
+import { gte } from 'drizzle-orm';
 
 import { lockCustomer } from '../customers/lockCustomer';
 import type { Customer } from '../customers/tables';
-import type { QueryExecutor, Transaction } from '../database/connection';
+import type { Transaction } from '../database/connection';
 import { unwrapQueryError } from '../database/errors';
 import { getNumberKey } from '../database/numberKey';
 import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { isCarrying } from './access';
 import { limitWrongGuesses, type AttemptCounter } from './attemptLimits';
-import { findHolder, grantAccess, removeCarriers, revokeAccess } from './carriers';
+import { findHolder, grantAccess, listCarriers, removeCarriers, revokeAccess } from './carriers';
 import { getConsentPurpose, listApprovers, sendConsentCodes, type Applicant } from './consent';
 import { consumeCode, createCodeError, findCode, type EmailCode } from './emailCodes';
 import { findCustomer } from './findCustomer';
@@ -88,14 +88,6 @@ async function identifyByBirthDate(
   }
 }
 
-async function listBarredAccountIds(db: QueryExecutor, customerId: string): Promise<string[]> {
-  const rows = await db
-    .select({ accountId: carriers.accountId })
-    .from(carriers)
-    .where(and(eq(carriers.customerId, customerId), eq(carriers.status, 'barred')));
-  return rows.map(({ accountId }) => accountId);
-}
-
 async function settleClaim(
   { clock, agencyName }: ServerDependencies,
   transaction: Transaction,
@@ -104,20 +96,16 @@ async function settleClaim(
 ): Promise<ClaimOutcome> {
   const updatedAt = clock.getTime();
   const customer = await lockCustomer(transaction, customerId, 'update');
-  const barredAccountIds = await listBarredAccountIds(transaction, customerId);
-  if (barredAccountIds.includes(accountId)) {
+  const barredAccounts = await listCarriers(transaction, customerId, 'barred');
+  if (barredAccounts.some((account) => account.accountId === accountId)) {
     const message = `${agencyName} took this record off your account. Contact them to get it back.`;
     throw new HttpError(403, 'link_barred', message);
   }
 
   const approvers = await listApprovers(transaction, customer, role, updatedAt);
-  // A barred user knows the birth date and a number, and can create another account.
-  if (approvers.length === 0 && barredAccountIds.length > 0) {
-    if (customer.email === null) {
-      const message = `Only ${agencyName} can put this record on an account. Contact them.`;
-      throw new HttpError(403, 'link_barred', message);
-    }
-    approvers.push(customer.email);
+  if (approvers.length === 0 && barredAccounts.length > 0) {
+    const message = `Only ${agencyName} can put this record on an account. Contact them.`;
+    throw new HttpError(403, 'link_barred', message);
   }
   if (code) {
     // The code's recipient may have lost the record since it was mailed.
