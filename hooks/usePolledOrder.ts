@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 
 import { coalesceCalls } from '@/services/concurrency';
 import type { KnownOrder } from '@/services/storage/ordersStorage';
-import { isUnknownOrder } from '@/state/ordersStore';
+import { isOrderUnavailable } from '@/state/ordersStore';
 
 import { useClock } from './useClock';
 import { useOrders } from './useOrders';
@@ -36,7 +36,7 @@ export function usePolledOrder(orderId: string): PolledOrder {
     if (order) setError(null);
   }
   const canChange = !order || (isOrderOpen(order) && !order.isLost);
-  const isPolling = canChange && !isOverdue && !isUnknownOrder(error);
+  const isPolling = canChange && !isOverdue && !isOrderUnavailable(error);
 
   const pollOrder = useCallback(
     () => refreshOrder(orderId).then(() => setError(null), setError),

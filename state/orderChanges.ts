@@ -79,9 +79,10 @@ export function recordUnknownOrder(
   orderId: string,
   { isLost }: { isLost: boolean },
 ): Partial<StoredOrders> {
+  // The next checkout can reuse the id only if no order on the server has it.
+  const reusableOrder = isLost ? { id: orderId, wasNotFound: true } : null;
   return {
-    unconfirmedOrder:
-      unconfirmedOrder?.id === orderId ? { id: orderId, wasNotFound: true } : unconfirmedOrder,
+    unconfirmedOrder: unconfirmedOrder?.id === orderId ? reusableOrder : unconfirmedOrder,
     unfinishedOrders: unfinishedOrders
       .filter(({ id, paidAt }) => id !== orderId || (isLost && paidAt !== null))
       .map((order) => (order.id === orderId ? { ...order, isLost } : order)),

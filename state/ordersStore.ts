@@ -76,7 +76,7 @@ export interface OrdersState extends StoredOrders, AccountStoreLifecycle {
 export type OrdersStore = StoreApi<OrdersState>;
 
 /** The server has no such order, or it is that of a person who has left the account. */
-export function isUnknownOrder(error: unknown): boolean {
+export function isOrderUnavailable(error: unknown): boolean {
   return hasErrorCode(error, 'unknown_order') || hasErrorCode(error, 'not_carried');
 }
 
@@ -206,7 +206,7 @@ export function createOrdersStore(
       try {
         return await requestOrder('GET', `/orders/${encodeURIComponent(orderId)}`);
       } catch (error) {
-        if (isUnknownOrder(error)) {
+        if (isOrderUnavailable(error)) {
           await saveUnknownOrder(orderId, { isLost: hasErrorCode(error, 'unknown_order') });
         }
         throw error;

@@ -11,10 +11,10 @@ import { StackScreen } from '@/components/ui/Screen';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useOrders } from '@/hooks/useOrders';
 import { usePolledOrder } from '@/hooks/usePolledOrder';
-import { isUnauthorized } from '@/services/api/errors';
+import { hasErrorCode, isUnauthorized } from '@/services/api/errors';
 import { getErrorMessage } from '@/services/errorMessage';
 import type { KnownOrder } from '@/services/storage/ordersStorage';
-import { isUnknownOrder } from '@/state/ordersStore';
+import { isOrderUnavailable } from '@/state/ordersStore';
 
 import { CartBanners } from './CartBanners';
 import { OrderActions } from './OrderActions';
@@ -47,13 +47,17 @@ function MissingOrder({
   retryButton: ReactNode;
 }): ReactNode {
   if (error === null) return <LoadingState message="Checking your order" />;
-  if (isUnknownOrder(error)) {
+  if (isOrderUnavailable(error)) {
     return (
       <EmptyState
         icon="cart-outline"
         tone="amber"
         title="Order not found"
-        message="If you ordered with another account, sign in to that one."
+        message={
+          hasErrorCode(error, 'not_carried')
+            ? 'It is for a person who is no longer on your account. If you have paid, do not pay again.'
+            : 'If you ordered with another account, sign in to that one.'
+        }
       >
         <Button label="Go to Licences" onPress={() => router.dismissTo('/')} />
       </EmptyState>

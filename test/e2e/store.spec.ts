@@ -223,6 +223,17 @@ test('a payment whose licence has not been issued can be shown offline', async (
   await expect(getText(page, 'Order number')).toBeVisible();
 });
 
+test('the order of a person who has left the account says so', async ({ page, backend }) => {
+  await addFishingLicenceToCart(page);
+  await openPaymentPage(page);
+  const [order] = await backend.db.select().from(orders);
+  await backend.runAdmin('unlink', getSeedAccount('empty').email);
+
+  await page.goto(`/order/${order.id}`);
+
+  await expect(getText(page, /^It is for a person who is no longer on your account/)).toBeVisible();
+});
+
 async function losePaidOrder(page: Page, backend: TestBackend) {
   await blockCredentialInserts(backend, 'RES-FISH');
   await addFishingLicenceToCart(page);
