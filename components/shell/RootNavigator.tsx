@@ -23,9 +23,19 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
+function DeferredOverlays(): ReactNode {
+  const isAfterFirstFrame = useAfterFirstFrame();
+  if (!isAfterFirstFrame) return null;
+  return (
+    <>
+      <DoubleTapGuard />
+      <ToastHost />
+    </>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   const account = useSession((session) => session.account);
-  const isAfterFirstFrame = useAfterFirstFrame();
   useSyncTriggers();
 
   return (
@@ -40,8 +50,7 @@ export function RootNavigator(): ReactNode {
             options={{ gestureEnabled: false, animation: 'none' }}
           />
         </Stack>
-        {isAfterFirstFrame && <DoubleTapGuard />}
-        {isAfterFirstFrame && <ToastHost />}
+        <DeferredOverlays />
       </ThemeProvider>
     </AccountContext>
   );

@@ -68,7 +68,7 @@ export function CredentialList({ credentials, showsHolder }: CredentialsProps): 
     valid.some((credential) => getDisplayedStatus(credential, clock) === 'checkDate'),
   );
   // The first screenful draws at once, however large the wallet is; the rest follows.
-  const isComplete = useAfterFirstFrame();
+  const isComplete = useAfterFirstFrame({ isInterruptible: true });
 
   return (
     <>

@@ -61,7 +61,7 @@ export function FamilyCredentials({ credentials }: CredentialsProps): ReactNode 
   const people = usePeople();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedPerson = usePerson(selectedId);
-  const isAfterFirstFrame = useAfterFirstFrame();
+  const isAfterFirstFrame = useAfterFirstFrame({ isInterruptible: true });
   const shownPeople = selectedPerson ? [selectedPerson] : people;
 
   return (

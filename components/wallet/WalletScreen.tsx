@@ -45,7 +45,7 @@ export function WalletScreen(): ReactNode {
   );
   const needsSignIn = useSession(selectNeedsSignIn);
   const now = useCurrentMinute();
-  const isAfterFirstFrame = useAfterFirstFrame();
+  const isAfterFirstFrame = useAfterFirstFrame({ isInterruptible: true });
   useSyncOnFocus();
 
   return (

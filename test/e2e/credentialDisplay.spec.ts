@@ -92,6 +92,25 @@ test('offline, the display has its fields, code, band and clock', async ({ page,
   await expect(clock).not.toHaveText(await clock.innerText());
 });
 
+test('the details render although the band and clock leave no idle time', async ({
+  page,
+  backend,
+}) => {
+  await openDisplay(page, backend);
+  // React schedules each slice of a render with a message, so an update now precedes every slice.
+  await page.evaluate(() => {
+    const { postMessage } = MessagePort.prototype;
+    MessagePort.prototype.postMessage = function (message) {
+      setTimeout(() => postMessage.call(this, message), 200);
+    };
+  });
+
+  await getButton(page, /^Switch to Moose ticket/).click();
+
+  await expect(getButton(page, /^Switch to Resident/)).toBeVisible();
+  await expect(getText(page, /^Issued by/)).toBeVisible();
+});
+
 test('independent libraries read and verify a screenshot of the code', async ({
   page,
   backend,

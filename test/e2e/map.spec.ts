@@ -168,7 +168,8 @@ test('walking from a unit boundary into a closed area, the map follows and says 
 
   await expect(getText(page, 'In Birch Park · Closed to hunting')).toBeVisible();
   await expect(getMapLabel(page, 'Chicken')).toBeInViewport();
-  await getMapLabel(page, 'Birch Park').click();
+  // A mouse click is lost if the label moves between its press and its release.
+  await getMapLabel(page, 'Birch Park').tap();
   await expect(getButton(page, /RC867.*Closed here|Closed here.*RC867/).first()).toBeVisible();
 });
 
