@@ -28,6 +28,7 @@ export function SpeciesPicture({
           source={{ uri }}
           resizeMode="contain"
           accessible={isLabelled}
+          role="img"
           aria-label={accessibilityLabel}
           accessibilityIgnoresInvertColors
           style={StyleSheet.absoluteFill}
