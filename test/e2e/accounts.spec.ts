@@ -7,7 +7,6 @@ import { createAccount, createCredential } from '@/test/support/factories';
 import { expectAccessible } from './support/accessibility';
 import {
   getButton,
-  getLastToast,
   getSeedAccount,
   getText,
   openTab,
@@ -77,7 +76,7 @@ test('a forgotten password is reset with a mailed code, although a reply is lost
   await expect(getText(page, `Enter the code that you received at ${email}.`)).toBeVisible();
 
   await getButton(page, 'Send a new code').click();
-  await expect(getLastToast(page, 'Email sent')).toBeAttached();
+  await expect(getText(page, 'Email sent')).toBeVisible();
   await page.getByLabel('Code', { exact: true }).fill(readMailedCode(backend, email)!);
   await page.getByLabel('New password').fill('a much better password');
   backend.faults.setFault({ kind: 'droppedReply', pathPrefix: '/auth/reset/confirm' });
@@ -99,7 +98,7 @@ test('an unlinked account changes its password, and is told so', async ({ page, 
   await page.getByLabel('Code', { exact: true }).fill(readMailedCode(backend, account.email)!);
   await getButton(page, 'Save password').click();
 
-  await expect(getLastToast(page, 'Password saved')).toBeAttached();
+  await expect(getText(page, 'Password saved')).toBeVisible();
   await expect(page).toHaveURL('/profile');
 });
 

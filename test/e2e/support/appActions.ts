@@ -20,11 +20,6 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).and(notHidden).filter({ visible: true });
 }
 
-/** Also matches a toast that has timed out, which stays in the document until the next one. */
-export function getLastToast(page: Page, text: string) {
-  return page.getByText(text, { exact: true });
-}
-
 /** Sets the interval with the installed clock, so that a slow machine cannot lengthen it. */
 export async function doubleTap(page: Page, x: number, y: number) {
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
