@@ -1,5 +1,5 @@
 import { MAX_PEOPLE, type AccessRole, type Carrier } from '@ptarmigan/domain/accounts/person';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNull, type SQL } from 'drizzle-orm';
 
 import { customers } from '../customers/tables';
 import type { QueryExecutor, Transaction } from '../database/connection';
@@ -63,6 +63,16 @@ export async function removeCarriers(
     .update(carriers)
     .set({ status: 'removed', updatedAt })
     .where(and(eq(carriers.customerId, customerId), eq(carriers.status, 'active'), condition));
+}
+
+/** Removes the carriers that were added while `account` held the record. It may own them too. */
+export async function removeApprovedCarriers(
+  db: QueryExecutor,
+  change: AccessChange,
+  account: Account,
+): Promise<void> {
+  if (account.customerId !== change.customerId || !account.linkedAt) return;
+  await removeCarriers(db, change, gte(carriers.updatedAt, account.linkedAt));
 }
 
 async function setHolder(

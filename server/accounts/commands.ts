@@ -3,7 +3,7 @@ import { emailSchema } from '@ptarmigan/domain/accounts/requests';
 import { parseOrNull } from '@ptarmigan/domain/schemas';
 import { normalizeIdentifier } from '@ptarmigan/domain/text/normalize';
 import type { Command } from 'commander';
-import { and, eq, gte, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import type { AdminContext } from '../admin/context';
 import { reissueCredentials } from '../credentials/issuing';
@@ -13,7 +13,13 @@ import { customers } from '../customers/tables';
 import type { Database } from '../database/connection';
 import { HttpError } from '../http/httpError';
 import { OperatorError } from '../operatorError';
-import { findHolder, grantAccess, listCarriers, removeCarriers, revokeAccess } from './carriers';
+import {
+  findHolder,
+  grantAccess,
+  listCarriers,
+  removeApprovedCarriers,
+  revokeAccess,
+} from './carriers';
 import { carriers, type Account } from './tables';
 import { findAccount } from './users';
 
@@ -53,7 +59,8 @@ async function unlinkAccount(
   number: string | undefined,
 ): Promise<void> {
   const db = await context.getDatabase();
-  const { id: accountId, email, customerId: ownId, linkedAt } = await loadAccount(db, emailText);
+  const account = await loadAccount(db, emailText);
+  const { id: accountId, email, customerId: ownId } = account;
   const customerId = number === undefined ? ownId : await loadCustomerId(db, number);
   if (customerId === null) throw new OperatorError(`Account ${email} is not linked.`);
   // A removed carrier counts, because its phones may still hold the codes.
@@ -67,10 +74,7 @@ async function unlinkAccount(
     await lockCustomer(transaction, customerId, 'update');
     const change = { accountId, customerId, updatedAt: context.clock.getTime() };
     await revokeAccess(transaction, change, 'barred');
-    // A holder may have approved other accounts of their own.
-    if (customerId === ownId && linkedAt) {
-      await removeCarriers(transaction, change, gte(carriers.updatedAt, linkedAt));
-    }
+    await removeApprovedCarriers(transaction, change, account);
     await reissueCredentials(transaction, signer, [customerId]);
   });
   context.printLine(`Unlinked ${email}. The codes on its phones no longer verify.`);

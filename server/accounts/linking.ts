@@ -1,5 +1,4 @@
 import type { LinkRequest } from '@ptarmigan/domain/accounts/requests';
-import { gte } from 'drizzle-orm';
 
 import { lockCustomer } from '../customers/lockCustomer';
 import type { Customer } from '../customers/tables';
@@ -10,12 +9,17 @@ import type { ServerDependencies } from '../dependencies';
 import { HttpError } from '../http/httpError';
 import { isCarrying } from './access';
 import { limitWrongGuesses, type AttemptCounter } from './attemptLimits';
-import { findHolder, grantAccess, listCarriers, removeCarriers, revokeAccess } from './carriers';
+import {
+  findHolder,
+  grantAccess,
+  listCarriers,
+  removeApprovedCarriers,
+  revokeAccess,
+} from './carriers';
 import { getConsentPurpose, listApprovers, sendConsentCodes, type Applicant } from './consent';
 import { consumeCode, createCodeError, findCode, type EmailCode } from './emailCodes';
 import { findCustomer } from './findCustomer';
 import { composeAccessNotice } from './messages';
-import { carriers } from './tables';
 
 /** The record that a request names, and the mailed code that came with it. */
 interface Claim {
@@ -120,8 +124,8 @@ async function settleClaim(
     const change = { accountId: formerHolder.id, customerId, updatedAt };
     await revokeAccess(transaction, change, 'removed');
     // A holder who did not agree may be an impostor, so the consents that it gave end too.
-    if (formerHolder.linkedAt && code?.email !== formerHolder.email) {
-      await removeCarriers(transaction, change, gte(carriers.updatedAt, formerHolder.linkedAt));
+    if (code?.email !== formerHolder.email) {
+      await removeApprovedCarriers(transaction, change, formerHolder);
     }
   }
   await grantAccess(transaction, { accountId, customerId, updatedAt }, role);
